@@ -1,0 +1,7 @@
+export class FakeSystemSettings {
+  openCount = 0;
+
+  openAppSettings = async () => {
+    this.openCount += 1;
+  };
+}
