@@ -1,0 +1,117 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { enUS } from 'date-fns/locale/en-US';
+import { id } from 'date-fns/locale/id';
+import { parseISO } from 'date-fns/parseISO';
+import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+
+// An `isoDate` is a calendar date such as '2027-01-09'. An `instant` is a Date or an ISO timestamp.
+
+export const DEFAULT_TIME_ZONE = 'Asia/Jakarta';
+export const ISO_DATE_PATTERN = 'yyyy-MM-dd';
+export const TIME_PATTERN = 'HH:mm';
+
+const LOCALES = { en: enUS, id };
+
+const DATE_PATTERNS = {
+  short: 'd MMM',
+  medium: 'd MMM yyyy',
+  weekday: 'EEE, d MMM',
+  long: 'EEEE, d MMMM',
+  month: 'MMMM yyyy',
+  dayOnly: 'd',
+  weekdayOnly: 'EEE',
+  monthOnly: 'MMM',
+};
+
+const DURATION_UNITS = {
+  en: { hour: 'h', minute: 'min' },
+  id: { hour: 'jam', minute: 'mnt' },
+};
+
+export function getBusinessDate(instant, timeZone) {
+  return formatInTimeZone(new Date(instant), timeZone, ISO_DATE_PATTERN);
+}
+
+/** Returns the Date at which clocks in `timeZone` show `time` ('HH:mm') on `isoDate`. */
+export function createInstant(isoDate, time, timeZone) {
+  return fromZonedTime(`${isoDate}T${time}:00`, timeZone);
+}
+
+export function addDaysToDate(isoDate, dayCount) {
+  return format(addDays(parseISO(isoDate), dayCount), ISO_DATE_PATTERN);
+}
+
+/** Returns the number of days from `from` to `to`, both included. */
+export function countDays(from, to) {
+  return differenceInCalendarDays(parseISO(to), parseISO(from)) + 1;
+}
+
+function getMonthStart(isoDate) {
+  return `${isoDate.slice(0, 7)}-01`;
+}
+
+function getYearStart(isoDate) {
+  return `${isoDate.slice(0, 4)}-01-01`;
+}
+
+export function isSameYear(firstIsoDate, secondIsoDate) {
+  return getYearStart(firstIsoDate) === getYearStart(secondIsoDate);
+}
+
+const PRESET_RANGES = {
+  today: (today) => ({ from: today, to: today }),
+  yesterday: (today) => ({ from: addDaysToDate(today, -1), to: addDaysToDate(today, -1) }),
+  last7Days: (today) => ({ from: addDaysToDate(today, -6), to: today }),
+  last30Days: (today) => ({ from: addDaysToDate(today, -29), to: today }),
+  thisMonth: (today) => ({ from: getMonthStart(today), to: today }),
+  lastMonth: (today) => {
+    const to = addDaysToDate(getMonthStart(today), -1);
+    return { from: getMonthStart(to), to };
+  },
+  thisYear: (today) => ({ from: getYearStart(today), to: today }),
+};
+
+export function getPresetRange(preset, today) {
+  return PRESET_RANGES[preset](today);
+}
+
+export function formatDate(isoDate, language, style = 'medium') {
+  return format(parseISO(isoDate), DATE_PATTERNS[style], { locale: LOCALES[language] });
+}
+
+export function formatTime(instant, timeZone) {
+  return formatInTimeZone(new Date(instant), timeZone, TIME_PATTERN);
+}
+
+export function formatDateTime(instant, timeZone, language) {
+  const date = formatDate(getBusinessDate(instant, timeZone), language);
+  return `${date}, ${formatTime(instant, timeZone)}`;
+}
+
+/** Formats a range without repeating the month or the year that both ends share. */
+export function formatDateRange(from, to, language) {
+  if (from === to) {
+    return formatDate(to, language, 'short');
+  }
+  if (getMonthStart(from) === getMonthStart(to)) {
+    return `${formatDate(from, language, 'dayOnly')}–${formatDate(to, language, 'short')}`;
+  }
+  const style = isSameYear(from, to) ? 'short' : 'medium';
+  return `${formatDate(from, language, style)} – ${formatDate(to, language, style)}`;
+}
+
+export function formatDuration(durationMinutes, language) {
+  const units = DURATION_UNITS[language];
+  const wholeMinutes = Math.round(durationMinutes);
+  const hours = Math.floor(wholeMinutes / 60);
+  const minutes = wholeMinutes % 60;
+  if (hours === 0) {
+    return `${minutes} ${units.minute}`;
+  }
+  if (minutes === 0) {
+    return `${hours} ${units.hour}`;
+  }
+  return `${hours} ${units.hour} ${minutes} ${units.minute}`;
+}

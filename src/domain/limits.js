@@ -1,0 +1,37 @@
+export const LIMITS = {
+  maxAmount: 1_000_000_000,
+  maxLineCount: 100,
+  maxQuantity: 999,
+  maxNameLength: 100,
+  maxNoteLength: 500,
+  minPasswordLength: 8,
+  maxPasswordBytes: 72,
+  maxReportDays: 1_096,
+  maxImportBytes: 10 * 1024 * 1024,
+};
+
+const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
+
+const isNotBlank = (text) => text.trim() !== '';
+const isEmailAddress = (text) => EMAIL_PATTERN.test(text.trim());
+const fitsPasswordLimit = (text) =>
+  new TextEncoder().encode(text).length <= LIMITS.maxPasswordBytes;
+
+/** Rules for react-hook-form. A rule's name selects its message, `common:validation.<name>`. */
+export const RULES = {
+  required: { required: true },
+  name: { required: true, maxLength: LIMITS.maxNameLength, validate: { required: isNotBlank } },
+  note: { maxLength: LIMITS.maxNoteLength },
+  reason: { required: true, maxLength: LIMITS.maxNoteLength, validate: { required: isNotBlank } },
+  email: { required: true, validate: { email: isEmailAddress } },
+  newPassword: {
+    required: true,
+    minLength: LIMITS.minPasswordLength,
+    validate: { passwordSize: fitsPasswordLimit },
+  },
+  amount: { required: true, max: LIMITS.maxAmount },
+  positiveAmount: { required: true, min: 1, max: LIMITS.maxAmount },
+  optionalAmount: { max: LIMITS.maxAmount },
+  percent: { required: true, max: 100 },
+  optionalPercent: { max: 100 },
+};

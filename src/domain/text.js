@@ -1,0 +1,35 @@
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+// ASCII punctuation, then the typographic dashes and quotes that phone keyboards substitute.
+const PUNCTUATION = /[!-/:-@[-`{-~\u2010-\u2027]/g;
+
+/** Lowercases `text` and removes accents, punctuation and repeated spaces. */
+export function normalizeSearchText(text) {
+  return text
+    .normalize('NFD')
+    .replace(COMBINING_MARKS, '')
+    .replace(PUNCTUATION, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .toLowerCase();
+}
+
+/** Returns whether `text` contains every word of `query`, in any order. */
+export function matchesSearch(text, query) {
+  const normalizedText = normalizeSearchText(text);
+  return normalizeSearchText(query)
+    .split(' ')
+    .every((word) => normalizedText.includes(word));
+}
+
+export function getInitials(name) {
+  const words = name.replace(PUNCTUATION, '').split(/\s+/).filter(Boolean);
+  return words
+    .slice(0, 2)
+    .map(([firstCharacter]) => firstCharacter.toUpperCase())
+    .join('');
+}
+
+/** Joins the non-empty `details` into one line of metadata. */
+export function joinDetails(details) {
+  return details.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,43 @@
+import account from './account.json';
+import attendance from './attendance.json';
+import auth from './auth.json';
+import branches from './branches.json';
+import common from './common.json';
+import customers from './customers.json';
+import imports from './imports.json';
+import payroll from './payroll.json';
+import pos from './pos.json';
+import printer from './printer.json';
+import queue from './queue.json';
+import receipt from './receipt.json';
+import reports from './reports.json';
+import services from './services.json';
+import shifts from './shifts.json';
+import staff from './staff.json';
+import stock from './stock.json';
+import sync from './sync.json';
+import transactions from './transactions.json';
+import vouchers from './vouchers.json';
+
+export const en = {
+  account,
+  attendance,
+  auth,
+  branches,
+  common,
+  customers,
+  imports,
+  payroll,
+  pos,
+  printer,
+  queue,
+  receipt,
+  reports,
+  services,
+  shifts,
+  staff,
+  stock,
+  sync,
+  transactions,
+  vouchers,
+};

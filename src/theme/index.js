@@ -1,0 +1,3 @@
+export { createStyles } from './createStyles';
+export { FONT_FILES } from './fonts';
+export { ThemeProvider, useTheme } from './ThemeProvider';
