@@ -1,0 +1,3 @@
+export const tabScreens = {};
+
+export const stackScreens = {};
