@@ -1,0 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getAdapter } from 'axios';
+import { randomUUID } from 'expo-crypto';
+
+import { createConnectivity } from './connectivity';
+import { createCrashReporter } from './crashReporter';
+import { DateTimePicker } from './DateTimePicker';
+import { files } from './files';
+import { haptics } from './haptics';
+import { location } from './location';
+import { pdf } from './pdf';
+import { createBlePrinter } from './printer/createBlePrinter';
+import { push } from './push';
+import { secureStorage } from './secureStorage';
+import { sharing } from './sharing';
+import { systemSettings } from './systemSettings';
+
+/** Returns the adapters through which the app reaches the phone and the network. */
+export function createDeviceAdapters({ apiUrl, sentryDsn }) {
+  if (!apiUrl) {
+    throw new Error('apiUrl is empty: set EXPO_PUBLIC_API_URL before building the app');
+  }
+  const baseUrl = apiUrl.replace(/\/+$/, '');
+
+  return {
+    crashReporter: createCrashReporter(sentryDsn),
+    apiUrl: baseUrl,
+    httpAdapter: getAdapter('xhr'),
+    createWebSocket: (url) => new WebSocket(url),
+    createId: randomUUID,
+    keyValueStorage: AsyncStorage,
+    secureStorage,
+    connectivity: createConnectivity(baseUrl),
+    printer: createBlePrinter(),
+    location,
+    systemSettings,
+    sharing,
+    files,
+    pdf,
+    push,
+    haptics,
+    DateTimePicker,
+  };
+}

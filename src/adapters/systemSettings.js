@@ -1,0 +1,5 @@
+import { Linking } from 'react-native';
+
+export const systemSettings = {
+  openAppSettings: () => Linking.openSettings(),
+};
