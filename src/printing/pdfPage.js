@@ -1,0 +1,62 @@
+import { layOutBlocks } from './layout';
+
+const PAGE_WIDTH_PT = 227; // 80 mm
+const COLUMN_COUNT = 32;
+const LINE_HEIGHT_PX = 19;
+const PADDING_PX = 24;
+/** Android prints a CSS pixel as 0.75 pt and iOS as 0.8 pt. The larger keeps both on one page. */
+const POINTS_PER_PIXEL = 0.8;
+
+const STYLES = `
+  @page { margin: 0; }
+  body {
+    width: ${COLUMN_COUNT}ch;
+    margin: 0 auto;
+    padding-top: ${PADDING_PX}px;
+    font: 13px/${LINE_HEIGHT_PX}px Menlo, 'Droid Sans Mono', monospace;
+  }
+  p { display: flex; height: ${LINE_HEIGHT_PX}px; margin: 0; white-space: pre; }
+  .row { justify-content: space-between; }
+  .centered { justify-content: center; }
+  .bold { font-weight: bold; }
+`;
+
+const HTML_ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
+
+function escapeHtml(text) {
+  return text.replace(/[&<>"']/g, (character) => HTML_ENTITIES[character]);
+}
+
+function renderLine({ text, value, isCentered, isBold }) {
+  const className = `${isCentered ? 'centered' : 'row'}${isBold ? ' bold' : ''}`;
+  return `<p class="${className}"><span>${escapeHtml(text)}</span><span>${escapeHtml(value)}</span></p>`;
+}
+
+/**
+ * Returns the argument of the PDF adapter's `createFile`: one receipt-width page, as long as
+ * `document` needs.
+ * @param {import('../domain/receiptBlocks').ReceiptDocument} document
+ */
+export function buildPdfPage(document) {
+  const lines = layOutBlocks(document.blocks, COLUMN_COUNT);
+  const html = `<!DOCTYPE html>
+<html>
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${escapeHtml(document.title)}</title>
+<style>${STYLES}</style>
+</head>
+<body>
+${lines.map(renderLine).join('\n')}
+</body>
+</html>`;
+
+  return {
+    html,
+    // A file name can contain a person's name, and with it a path separator.
+    fileName: `${document.fileName.replace(/[^\w-]+/g, '-')}.pdf`,
+    widthPt: PAGE_WIDTH_PT,
+    heightPt: Math.ceil((lines.length * LINE_HEIGHT_PX + 2 * PADDING_PX) * POINTS_PER_PIXEL),
+  };
+}
