@@ -11,11 +11,11 @@ export function createCartStore({ keyValueStorage, createId }) {
     persist(
       (set, get) => ({
         cart: createCart(createId()),
-        updateCart: async (getNextCart) => {
+        updateCart: (getNextCart) => {
           const cart = getNextCart(get().cart);
           if (cart === get().cart) return;
           // A failed write leaves the cart usable in memory. Confirm reports a failing storage.
-          await set({ cart }).catch(() => {});
+          set({ cart }).catch(() => {});
         },
         clearCart: () => get().updateCart(() => createCart(createId())),
       }),
