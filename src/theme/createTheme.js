@@ -20,7 +20,7 @@ export function createTheme({ isDark, isTablet }) {
     colors,
     tones: createTones(colors),
     fonts: FONTS,
-    spacing: { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 },
+    spacing: { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, card: 14 },
     radius: { control: 12, card: 16, sheet: 28, pill: 999 },
     sizes: { button: 52, input: 48, touchTarget: 48 },
     centeredColumn: { width: '100%', maxWidth: 720, alignSelf: 'center' },

@@ -1,0 +1,9 @@
+import { View } from 'react-native';
+
+import { useTheme } from '../../../theme';
+
+export function Divider() {
+  const { colors } = useTheme();
+
+  return <View style={{ height: 1, backgroundColor: colors.border }} />;
+}

@@ -1,0 +1,6 @@
+import { createStyles } from '../../../theme';
+
+export const useStyles = createStyles(() => ({
+  tile: { alignItems: 'center', justifyContent: 'center' },
+  text: { fontVariant: ['tabular-nums'] },
+}));

@@ -1,0 +1,25 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { formatNumber } from '../../domain/money';
+
+/** Binds a field to its form. A failed rule without its own message gets the one for its name. */
+export function useField({ control, name, rules, formatLimit = formatNumber }) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name, rules });
+  const { ref: inputRef, value, onChange, onBlur } = field;
+
+  function describeError({ type, message }) {
+    const limit = rules?.[type];
+    const values = typeof limit === 'number' ? { limit: formatLimit(limit) } : {};
+    return message || t([`validation.${type}`, 'validation.invalid'], values);
+  }
+
+  return {
+    inputRef,
+    value,
+    onChange,
+    onBlur,
+    error: fieldState.error && describeError(fieldState.error),
+  };
+}

@@ -1,0 +1,78 @@
+import { View } from 'react-native';
+
+import { Icon } from '../../atoms/Icon/Icon';
+import { IconTile } from '../../atoms/IconTile/IconTile';
+import { Row } from '../../atoms/Row/Row';
+import { Text } from '../../atoms/Text/Text';
+import { Touchable } from '../../atoms/Touchable/Touchable';
+import { useStyles } from './styles';
+
+/**
+ * `trailing` is drawn inside the row, beneath `value`. `action` is a control beside the row, outside
+ * its press area, so that a screen reader reaches both.
+ */
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  name,
+  number,
+  tone,
+  value,
+  valueColor,
+  trailing,
+  action,
+  onPress,
+  destructive,
+  ...touchableProps
+}) {
+  const styles = useStyles();
+  const hasTile = Boolean(icon || name) || number != null;
+  const hasEnd = value != null || Boolean(trailing);
+
+  const content = (
+    <>
+      {hasTile && (
+        <IconTile
+          icon={icon}
+          name={name}
+          number={number}
+          tone={destructive ? 'danger' : tone}
+          size={number == null ? 40 : 46}
+        />
+      )}
+      <View style={styles.texts}>
+        <Text variant="label" color={destructive ? 'danger' : 'title'} numberOfLines={3}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && <Text variant="meta">{subtitle}</Text>}
+      </View>
+      {hasEnd && (
+        <View style={styles.end}>
+          {value != null && (
+            <Text variant="label" color={valueColor}>
+              {value}
+            </Text>
+          )}
+          {trailing}
+        </View>
+      )}
+      {onPress && !hasEnd && !action && (
+        <Icon name="chevron-forward" size={18} color="textSecondary" />
+      )}
+    </>
+  );
+
+  return (
+    <Row gap="md">
+      {onPress ? (
+        <Touchable onPress={() => onPress()} style={styles.row} {...touchableProps}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.row}>{content}</View>
+      )}
+      {action}
+    </Row>
+  );
+}

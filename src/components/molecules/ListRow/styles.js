@@ -1,0 +1,14 @@
+import { createStyles } from '../../../theme';
+
+export const useStyles = createStyles(({ spacing }) => ({
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingVertical: 11,
+  },
+  texts: { flex: 1 },
+  end: { alignItems: 'flex-end', gap: 2, maxWidth: '55%' },
+}));

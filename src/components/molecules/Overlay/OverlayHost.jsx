@@ -1,0 +1,49 @@
+import { createContext, useContext, useId, useLayoutEffect, useState } from 'react';
+import { View } from 'react-native';
+
+import { useStyles } from './styles';
+
+const SetOverlaysContext = createContext(null);
+
+/**
+ * Draws sheets and dialogs above `children`, in the order in which they opened. They are plain
+ * views because iOS refuses to present a native modal while another one is being dismissed.
+ */
+export function OverlayHost({ children }) {
+  const styles = useStyles();
+  const [overlays, setOverlays] = useState(new Map());
+
+  return (
+    <>
+      <View collapsable={false} aria-hidden={overlays.size > 0} style={styles.app}>
+        {children}
+      </View>
+      {[...overlays].map(([id, overlay], index) => (
+        <View
+          key={id}
+          collapsable={false}
+          aria-hidden={index < overlays.size - 1}
+          style={styles.layer}
+        >
+          {overlay}
+        </View>
+      ))}
+    </>
+  );
+}
+
+/** Renders `children` in the OverlayHost. They see only the contexts provided above the host. */
+export function Portal({ children }) {
+  const id = useId();
+  const setOverlays = useContext(SetOverlaysContext);
+
+  useLayoutEffect(() => {
+    setOverlays((overlays) => new Map(overlays).set(id, children));
+  }, [children, id, setOverlays]);
+
+  useLayoutEffect(() => {
+    return () => setOverlays((overlays) => new Map([...overlays].filter(([key]) => key !== id)));
+  }, [id, setOverlays]);
+
+  return null;
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { LIMITS } from '../../../domain/limits';
+import { IconButton } from '../../atoms/IconButton/IconButton';
+import { Row } from '../../atoms/Row/Row';
+import { Text } from '../../atoms/Text/Text';
+import { useStyles } from './styles';
+
+export function QuantityStepper({ value, onChange, itemName, max = LIMITS.maxQuantity }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const decrementProps =
+    value > 1
+      ? { icon: 'remove', accessibilityLabel: t('quantity.decrement', { name: itemName }) }
+      : {
+          icon: 'trash-outline',
+          tone: 'danger',
+          accessibilityLabel: t('quantity.remove', { name: itemName }),
+        };
+
+  return (
+    <Row gap="xs">
+      <IconButton {...decrementProps} onPress={() => onChange(value - 1)} />
+      <Text variant="label" style={styles.value}>
+        {value}
+      </Text>
+      <IconButton
+        icon="add"
+        accessibilityLabel={t('quantity.increment', { name: itemName })}
+        disabled={value >= max}
+        onPress={() => onChange(value + 1)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Gradient } from '../../atoms/Gradient/Gradient';
+import { Icon } from '../../atoms/Icon/Icon';
+import { Row } from '../../atoms/Row/Row';
+import { Text } from '../../atoms/Text/Text';
+import { Touchable } from '../../atoms/Touchable/Touchable';
+import { HeaderAction } from '../HeaderAction/HeaderAction';
+import { useStyles } from './styles';
+
+const SUBTITLE_HIT_SLOP = { top: 22, bottom: 10 };
+
+function Subtitle({ text, onPress }) {
+  const styles = useStyles();
+  const label = (
+    <Text
+      variant="meta"
+      weight="medium"
+      color="onGradient"
+      numberOfLines={1}
+      style={styles.subtitle}
+    >
+      {text}
+    </Text>
+  );
+
+  if (!onPress) {
+    return label;
+  }
+  return (
+    <Touchable hitSlop={SUBTITLE_HIT_SLOP} onPress={() => onPress()} style={styles.subtitleButton}>
+      {label}
+      <Icon name="caret-down" size={11} color="onGradient" />
+    </Touchable>
+  );
+}
+
+export function ScreenHeader({ title, subtitle, onSubtitlePress, onBack, action, headerEnd }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Gradient
+      style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
+    >
+      <Row style={styles.header}>
+        {onBack && (
+          <Touchable accessibilityLabel={t('back')} onPress={onBack} style={styles.backButton}>
+            <Icon name="chevron-back" size={26} color="onGradient" />
+          </Touchable>
+        )}
+        <View style={styles.titles}>
+          <Text role="heading" variant="title" color="onGradient" numberOfLines={2}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && <Subtitle text={subtitle} onPress={onSubtitlePress} />}
+        </View>
+        {action && <HeaderAction {...action} />}
+        {headerEnd}
+      </Row>
+    </Gradient>
+  );
+}

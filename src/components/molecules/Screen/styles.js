@@ -1,0 +1,30 @@
+import { createStyles } from '../../../theme';
+
+export const useStyles = createStyles(({ centeredColumn, colors, sizes, spacing }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: { minHeight: 68, paddingHorizontal: spacing.lg },
+  backButton: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    marginLeft: -spacing.md,
+    marginRight: -6,
+  },
+  titles: { flex: 1, paddingVertical: spacing.md },
+  subtitle: { flexShrink: 1 },
+  subtitleButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: spacing.xs,
+    maxWidth: '100%',
+  },
+  body: { flex: 1 },
+  column: centeredColumn,
+  toolbar: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  scrollContent: { flexGrow: 1 },
+  content: { flexGrow: 1, padding: spacing.lg, paddingTop: spacing.md },
+  footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
+  footerContent: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+}));

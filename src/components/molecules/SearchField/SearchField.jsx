@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { Input } from '../../atoms/Input/Input';
+import { InputButton } from '../../atoms/Input/InputButton';
+
+export function SearchField({ value, onChange, placeholder, ...inputProps }) {
+  const { t } = useTranslation();
+
+  return (
+    <Input
+      icon="search-outline"
+      value={value}
+      onChangeText={onChange}
+      placeholder={placeholder}
+      accessibilityLabel={placeholder}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      trailing={
+        value !== '' && (
+          <InputButton
+            icon="close-circle"
+            accessibilityLabel={t('clearText')}
+            onPress={() => onChange('')}
+          />
+        )
+      }
+      {...inputProps}
+    />
+  );
+}

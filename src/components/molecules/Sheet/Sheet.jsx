@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import Animated, { SlideInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Column } from '../../atoms/Column/Column';
+import { IconButton } from '../../atoms/IconButton/IconButton';
+import { Row } from '../../atoms/Row/Row';
+import { Text } from '../../atoms/Text/Text';
+import { Overlay, OVERLAY_ANIMATION_MS } from '../Overlay/Overlay';
+import { useStyles } from './styles';
+
+/** A bottom sheet as tall as its content. With `scroll={false}` it has a fixed height, for a List. */
+export function Sheet({
+  visible = true,
+  title,
+  subtitle,
+  onClose,
+  toolbar,
+  footer,
+  scroll = true,
+  children,
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  if (!visible) {
+    return null;
+  }
+  return (
+    <Overlay position="bottom" onClose={onClose}>
+      <Animated.View
+        role="dialog"
+        aria-label={title}
+        entering={SlideInDown.duration(OVERLAY_ANIMATION_MS)}
+        style={[styles.sheet, !scroll && styles.tall, { paddingBottom: insets.bottom }]}
+      >
+        <Row gap="md" style={styles.header}>
+          <Column flex gap="none">
+            <Text role="heading" variant="title" numberOfLines={2}>
+              {title}
+            </Text>
+            {Boolean(subtitle) && <Text variant="meta">{subtitle}</Text>}
+          </Column>
+          <IconButton
+            icon="close"
+            tone="neutral"
+            accessibilityLabel={t('close')}
+            onPress={() => onClose()}
+          />
+        </Row>
+        {toolbar && <Column style={styles.toolbar}>{toolbar}</Column>}
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.body}>{children}</View>
+        )}
+        {footer && (
+          <Column gap="sm" style={styles.footer}>
+            {footer}
+          </Column>
+        )}
+      </Animated.View>
+    </Overlay>
+  );
+}
