@@ -1,0 +1,74 @@
+import { FakeWebSocket } from '../adapters/FakeWebSocket';
+import { settleResponse } from '../network/httpResponses';
+import { createAuthRoutes } from './authRoutes';
+import { ADMIN, BARBER, BRANCH, BUSINESS, CASHIER } from './builders';
+import { createDatabase } from './database';
+import { createRefusal, HttpResponse, matchRoute, parseRequest } from './http';
+import { syncRoutes } from './syncRoutes';
+
+/**
+ * A stand-in for the API of one business, as an axios adapter. It checks tokens and repeated ids,
+ * and none of the server's other rules.
+ *
+ * @param {object} [options.records] Initial records by collection, and `business`.
+ * @param {{email, password, staffId}[]} [options.accounts] Who can sign in.
+ */
+export function createMemoryServer({ records = {}, accounts = [] } = {}) {
+  const database = createDatabase();
+  const defaults = { business: BUSINESS, branches: [BRANCH], staff: [ADMIN, CASHIER, BARBER] };
+  for (const [collection, initialRecords] of Object.entries({ ...defaults, ...records })) {
+    [initialRecords].flat().forEach((record) => database.saveRecord(collection, record));
+  }
+  const auth = createAuthRoutes(database, accounts);
+  const routes = Object.entries({
+    ...auth.routes,
+    ...syncRoutes,
+  });
+  const requests = [];
+
+  function handleRequest(request) {
+    const staff = auth.findStaff(request);
+    const requestLine = `${request.method} ${request.path}`;
+    const [route, handler] = routes.find(([candidate]) => matchRoute(candidate, request)) ?? [];
+    if (!route) throw createRefusal(404, 'not_found', `No route for ${requestLine}`);
+    if (!staff && !auth.isPublicRoute(route)) {
+      throw createRefusal(401, 'not_authenticated', 'Sign in again.');
+    }
+    return handler({ ...request, params: matchRoute(route, request), staff, server });
+  }
+
+  async function createResponse(request) {
+    try {
+      const result = await handleRequest(request);
+      return result instanceof HttpResponse ? result : new HttpResponse(result ? 200 : 204, result);
+    } catch (error) {
+      if (error instanceof HttpResponse) return error;
+      throw error;
+    }
+  }
+
+  const server = {
+    ...database,
+    revokeTokens: auth.revokeTokens,
+    createWebSocket: (url) => new FakeWebSocket(url),
+
+    async httpAdapter(config) {
+      const request = parseRequest(config);
+      requests.push(request);
+      return settleResponse(config, await createResponse({ ...request, config }));
+    },
+
+    /** Answers `route` with `response`, a body or a handler. Returns a function that undoes it. */
+    stubRoute(route, response) {
+      const stub = [route, typeof response === 'function' ? response : () => response];
+      routes.unshift(stub);
+      return () => routes.splice(routes.indexOf(stub), 1);
+    },
+
+    getRequests: (route) =>
+      requests
+        .map((request) => ({ ...request, params: matchRoute(route, request) }))
+        .filter((request) => request.params),
+  };
+  return server;
+}

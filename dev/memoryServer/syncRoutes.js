@@ -1,0 +1,126 @@
+import { calculatePointsEarned } from '../../src/domain/points';
+import { calculateTotals } from '../../src/domain/pricing';
+import {
+  buildCashMovement,
+  buildCustomer,
+  buildReview,
+  buildShift,
+  buildTransaction,
+  buildTransactionLine,
+} from './builders';
+import { createRefusal, HttpResponse } from './http';
+
+/** Answers 200 with the record whose `key` matches the request's, or else 201 with a new one. */
+function defineCreation(collection, key, buildRecord) {
+  return (request) => {
+    const { server, body } = request;
+    const existing = server.getRecords(collection).find((record) => record[key] === body[key]);
+    return existing ?? new HttpResponse(201, server.saveRecord(collection, buildRecord(request)));
+  };
+}
+
+function pullChanges({ server, query, staff }) {
+  const changes = server.getChanges(Number(query.since ?? 0));
+  const isOwn = (record) => record.cashierId === staff.id;
+  return {
+    ...changes,
+    shifts: changes.shifts.filter(isOwn),
+    hasMore: false,
+    reset: !query.since,
+    serverTime: new Date().toISOString(),
+    currentStaff: staff,
+  };
+}
+
+function openShift({ server, body, staff }) {
+  const shift = server
+    .getRecords('shifts')
+    .filter(({ cashierId, branchId }) => cashierId === staff.id && branchId === body.branchId)
+    .find(({ status }) => status === 'open');
+  if (shift) {
+    const details = { shiftId: shift.id, openingCash: shift.openingCash };
+    throw createRefusal(409, 'shift_already_open', 'You already have an open shift.', details);
+  }
+  return buildShift({ ...body, cashierId: staff.id, cashierName: staff.name });
+}
+
+function closeShift({ server, body: { shiftId, countedCash, closedAt, reason = null } }) {
+  return server.saveRecord('shifts', {
+    ...server.getRecord('shifts', shiftId),
+    status: 'closed',
+    countedCash,
+    closedAt: closedAt ?? new Date().toISOString(),
+    closeReason: reason,
+  });
+}
+
+function updateCustomerAndVoucher(server, { sale, customer, voucher }) {
+  if (voucher) server.saveRecord('vouchers', { ...voucher, usedCount: voucher.usedCount + 1 });
+  if (!customer) return;
+  server.saveRecord('customers', {
+    ...customer,
+    pointsBalance: sale.pointsBalanceAfter,
+    visitCount: customer.visitCount + 1,
+    lastVisitAt: sale.createdAt,
+  });
+}
+
+function recordSale({ server, body: { queueTicketIds, ...body }, staff }) {
+  const [business] = server.getRecords('business');
+  const customer = server.getRecord('customers', body.customerId);
+  const voucher = server.getRecord('vouchers', body.voucherId);
+  const getStaffName = (staffId) => server.getRecord('staff', staffId)?.name ?? null;
+  const { totalBeforePoints, ...totals } = calculateTotals({
+    ...body,
+    manualDiscount: { kind: 'amount', value: body.manualDiscount ?? 0 },
+    voucher,
+    pointValue: business.pointValue,
+  });
+  const pointsEarned = calculatePointsEarned({ ...business, total: totals.total, customer });
+  const sale = buildTransaction({
+    ...body,
+    ...totals,
+    branchId: server.getRecord('shifts', body.shiftId).branchId,
+    cashierId: staff.id,
+    cashierName: staff.name,
+    customerName: customer?.name ?? null,
+    voucherCode: voucher?.code ?? null,
+    tipBarberName: getStaffName(body.tipBarberId),
+    change: body.amountPaid - totals.total - (body.tipAmount ?? 0),
+    pointsEarned,
+    pointsBalanceAfter:
+      customer && customer.pointsBalance + pointsEarned - (body.pointsRedeemed ?? 0),
+    lines: body.lines.map(({ barberId = null, ...line }) =>
+      buildTransactionLine({
+        ...line,
+        name: server.getRecord('services', line.serviceId)?.name ?? '',
+        barberId,
+        barberName: getStaffName(barberId),
+      }),
+    ),
+  });
+  updateCustomerAndVoucher(server, { sale, customer, voucher });
+  const counter = String(server.getRecords('transactions').length + 1).padStart(4, '0');
+  return { ...sale, receiptNo: sale.receiptNo.replace(/\d+$/, counter) };
+}
+
+function createReview({ server, body }) {
+  const { shiftId = null, total, amount } = body.payload;
+  const staffName = server.getRecord('staff', body.staffId).name;
+  return buildReview({ ...body, staffName, shiftId, amount: total ?? amount ?? 0 });
+}
+
+/** The routes that the sync engine calls. */
+export const syncRoutes = {
+  'GET /sync': pullChanges,
+  'POST /shifts/open': defineCreation('shifts', 'id', openShift),
+  'POST /shifts/close': closeShift,
+  'POST /shifts/:shiftId/cash-movements': defineCreation(
+    'cashMovements',
+    'id',
+    ({ body, params }) => buildCashMovement({ ...body, ...params }),
+  ),
+  'POST /customers': defineCreation('customers', 'id', ({ body }) => buildCustomer(body)),
+  'POST /transactions': defineCreation('transactions', 'clientId', recordSale),
+  'POST /reviews': defineCreation('reviews', 'clientId', createReview),
+};

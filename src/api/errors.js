@@ -1,0 +1,31 @@
+/**
+ * A failed request. When the API answered, `message` is its text for the user. Otherwise `status`
+ * is null and `code` is `network_error` or `timeout`.
+ */
+export class ApiError extends Error {
+  constructor({ status = null, code, message, details }) {
+    super(message);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = code;
+    this.details = details ?? {};
+  }
+}
+
+/** A failed write to the device's storage. */
+export class StorageError extends Error {
+  constructor(cause) {
+    super('keyValueStorage write failed', { cause });
+    this.name = 'StorageError';
+    this.code = 'storage_error';
+  }
+}
+
+/** @param {'network_error' | 'timeout'} code */
+export function createTransportError(code) {
+  return new ApiError({ code, message: `No answer from the API: code=${code}` });
+}
+
+export function isTransportError(error) {
+  return error instanceof ApiError && error.status === null;
+}

@@ -1,0 +1,19 @@
+import { createTransportError } from './errors';
+
+/** Rejects JSON that lacks `field`: it came from a proxy or a captive portal, not from the API. */
+function requireField(body, field) {
+  if (body?.[field] == null) throw createTransportError('network_error');
+  return body;
+}
+
+/** Fetches one page of the changes after `cursor`, or of all records when `cursor` is null. */
+export async function fetchSyncPage(apiClient, cursor) {
+  const response = await apiClient.get('/sync', { params: { since: cursor } });
+  return requireField(response.data, 'cursor');
+}
+
+/** Sends an idempotent POST and returns the record that the server stored. */
+export async function postRecord(apiClient, path, body) {
+  const response = await apiClient.post(path, body);
+  return requireField(response.data, 'id');
+}

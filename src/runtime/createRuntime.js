@@ -1,0 +1,94 @@
+import { createApiClient } from '../api/client';
+import { createQueryClient } from '../api/queryClient';
+import { createI18n } from '../i18n/createI18n';
+import { resolveLanguage } from '../i18n/languages';
+import { createCartStore } from '../stores/cartStore';
+import { createOutboxStore } from '../stores/outboxStore';
+import { createPreferencesStore } from '../stores/preferencesStore';
+import { createRecordsStore } from '../stores/recordsStore';
+import { createSessionStore } from '../stores/sessionStore';
+import { createClock } from '../sync/clock';
+import { findLocalSale } from '../sync/localRecords';
+import { createOutboxActions } from '../sync/outboxActions';
+import { createSyncEngine, createSyncStore } from '../sync/syncEngine';
+import { createDeviceStorage } from './deviceStorage';
+import { createSessionActions } from './sessionActions';
+
+function createState(adapters) {
+  const { keyValueStorage, secureStorage, createId } = adapters;
+  const storage = createDeviceStorage(adapters);
+  return {
+    clock: createClock(storage),
+    queryClient: createQueryClient(),
+    sessionStore: createSessionStore({ storage, secureStorage }),
+    recordsStore: createRecordsStore(storage),
+    outboxStore: createOutboxStore(storage),
+    syncStore: createSyncStore(),
+    cartStore: createCartStore({ keyValueStorage, createId }),
+    preferencesStore: createPreferencesStore(keyValueStorage),
+  };
+}
+
+/** Restores the stored state. It makes no request, so the app also starts offline. */
+async function loadState(state) {
+  const { cartStore, clock, outboxStore, preferencesStore, recordsStore, sessionStore } = state;
+  await Promise.all([
+    clock.load(),
+    outboxStore.getState().load(),
+    cartStore.persist.rehydrate(),
+    preferencesStore.persist.rehydrate(),
+  ]);
+  const session = await sessionStore.getState().readSession();
+  await recordsStore.getState().load(session);
+
+  const records = recordsStore.getState();
+  const { cart, clearCart } = cartStore.getState();
+  // The app may have been killed between storing a sale and clearing its cart.
+  if (findLocalSale(records, outboxStore.getState().entries, cart.clientId)) await clearCart();
+  if (session)
+    await sessionStore.getState().activateSession({ ...session, branches: records.branches });
+}
+
+/** Creates the state and services of one device from its `adapters`. */
+export function createRuntime(adapters) {
+  const state = createState(adapters);
+  const { cartStore, preferencesStore, sessionStore } = state;
+  const { captureError } = adapters.crashReporter;
+  const getLanguage = () => resolveLanguage(preferencesStore.getState().language);
+  const i18n = createI18n('en');
+  const translate = (key, values) => i18n.t(key, { ...values, lng: getLanguage() });
+  const apiClient = createApiClient({
+    adapters,
+    getLanguage,
+    getAccessToken: () => sessionStore.getState().accessToken,
+    onUnauthorized: (accessToken) => sessionActions.expireSession(accessToken).catch(captureError),
+  });
+  const dependencies = { ...state, adapters, apiClient, getLanguage, translate };
+  const sessionActions = createSessionActions(dependencies);
+  const syncEngine = createSyncEngine({ ...dependencies, renewToken: sessionActions.renewToken });
+  const outboxActions = createOutboxActions({ ...dependencies, syncEngine });
+  let loading = null;
+  let isStarted = false;
+
+  sessionStore.subscribe((session, previous) => {
+    const hasLeftBranch =
+      previous.activeBranchId && session.activeBranchId !== previous.activeBranchId;
+    if (hasLeftBranch) cartStore.getState().clearCart();
+  });
+
+  async function start() {
+    isStarted = true;
+    loading ??= loadState(state).catch(captureError);
+    await loading;
+    if (sessionStore.getState().status === 'loading')
+      sessionStore.setState({ status: 'signedOut' });
+    if (isStarted) syncEngine.start();
+  }
+
+  function stop() {
+    isStarted = false;
+    syncEngine.stop();
+  }
+
+  return { ...dependencies, sessionActions, outboxActions, syncEngine, start, stop };
+}

@@ -1,0 +1,88 @@
+import { createTransportError } from '../api/errors';
+import { createTaskQueue } from '../sync/taskQueue';
+
+export const TOKEN_RENEWAL_INTERVAL_MS = 24 * 60 * 60 * 1000;
+
+/** Signs in and out, and keeps one user's data from reaching the next. The outbox is never cleared. */
+export function createSessionActions({
+  apiClient,
+  cartStore,
+  queryClient,
+  recordsStore,
+  sessionStore,
+}) {
+  const enqueueTask = createTaskQueue();
+  let sessionRequestCount = 0;
+
+  async function endSession(nextState) {
+    queryClient.clear();
+    await Promise.all([
+      sessionStore.getState().endSession(nextState),
+      cartStore.getState().clearCart(),
+      recordsStore.getState().reset(null),
+    ]);
+  }
+
+  /** The previous session is removed first, so a crash never pairs its user with the new token. */
+  async function startSession(session) {
+    const { status, writeSession, activateSession } = sessionStore.getState();
+    try {
+      await endSession({ status: status === 'signedIn' ? 'loading' : 'signedOut' });
+      await recordsStore.getState().reset(session);
+      await writeSession(session);
+      await activateSession(session);
+    } catch (error) {
+      await endSession({ status: 'signedOut' });
+      throw error;
+    }
+  }
+
+  /** Ignores a token that arrives after its user has signed out. */
+  async function replaceToken(session) {
+    const current = sessionStore.getState();
+    if (current.staff?.id === session.staff.id) await current.replaceToken(session);
+  }
+
+  async function requestSession(path, body, applySession) {
+    sessionRequestCount += 1;
+    try {
+      const { data } = await apiClient.post(path, body);
+      if (!data?.accessToken) throw createTransportError('network_error');
+      await enqueueTask(() => applySession({ ...data, tokenIssuedAt: Date.now() }));
+    } finally {
+      sessionRequestCount -= 1;
+    }
+  }
+
+  return {
+    register: (body) => requestSession('/auth/register', body, startSession),
+    signIn: (body) => requestSession('/auth/login', body, startSession),
+    acceptInvitation: (body) => requestSession('/auth/accept', body, startSession),
+    resetPassword: (body) => requestSession('/auth/reset-password', body, startSession),
+    switchBusiness: (staffId) => requestSession('/auth/switch', { staffId }, startSession),
+    changePassword: (body) => requestSession('/auth/change-password', body, replaceToken),
+    selectBranch: (branchId) => sessionStore.getState().selectBranch(branchId),
+
+    /** Renews the token once a day. A device clock that was set back also counts as due. */
+    async renewToken() {
+      const tokenAgeMs = Date.now() - sessionStore.getState().tokenIssuedAt;
+      if (tokenAgeMs >= 0 && tokenAgeMs < TOKEN_RENEWAL_INTERVAL_MS) return;
+      await requestSession('/auth/refresh', undefined, replaceToken);
+    },
+
+    /** Signs out at once, without waiting for the server to revoke the token. */
+    signOut() {
+      Promise.allSettled([apiClient.post('/auth/logout')]);
+      return enqueueTask(() => endSession({ status: 'signedOut' }));
+    },
+
+    /** Handles a 401, unless `rejectedToken` has been replaced or is being replaced. */
+    expireSession(rejectedToken) {
+      return enqueueTask(async () => {
+        if (sessionRequestCount > 0 || rejectedToken !== sessionStore.getState().accessToken)
+          return;
+        await endSession({ status: 'signedOut', isExpired: true });
+      });
+    },
+  };
+}

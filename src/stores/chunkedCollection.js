@@ -1,0 +1,76 @@
+/**
+ * Records by id, stored as arrays of at most `chunkSize` under `keyPrefix` + index. A record stays
+ * in its chunk, so changing it rewrites one storage value.
+ */
+export function createChunkedCollection({ storage, keyPrefix, chunkSize }) {
+  const chunks = [];
+  const dirtyChunks = new Set();
+  let cachedRecords = [];
+
+  function markChanged(chunk) {
+    dirtyChunks.add(chunk);
+    cachedRecords = null;
+  }
+
+  function appendChunk() {
+    const chunk = new Map();
+    chunks.push(chunk);
+    return chunk;
+  }
+
+  return {
+    /** Reads the stored chunks. Returns false if one of them is unreadable. */
+    async load() {
+      const pairs = await storage.readValues(keyPrefix);
+      for (const [key, records] of pairs) {
+        const index = Number(key.slice(keyPrefix.length));
+        while (chunks.length <= index) appendChunk();
+        if (records) records.forEach((record) => chunks[index].set(record.id, record));
+        else dirtyChunks.add(chunks[index]);
+      }
+      cachedRecords = null;
+      return pairs.every(([, records]) => records !== null);
+    },
+
+    /** Returns the same array until a record changes. */
+    getRecords() {
+      cachedRecords ??= chunks.flatMap((chunk) => [...chunk.values()]);
+      return cachedRecords;
+    },
+
+    putRecord(record) {
+      const chunk =
+        chunks.find((candidate) => candidate.has(record.id)) ??
+        chunks.find((candidate) => candidate.size < chunkSize) ??
+        appendChunk();
+      chunk.set(record.id, record);
+      markChanged(chunk);
+    },
+
+    hasRecord: (id) => chunks.some((chunk) => chunk.has(id)),
+
+    deleteRecord(id) {
+      const chunk = chunks.find((candidate) => candidate.has(id));
+      if (!chunk) return;
+      chunk.delete(id);
+      markChanged(chunk);
+    },
+
+    clear() {
+      for (const chunk of chunks.filter(({ size }) => size > 0)) {
+        chunk.clear();
+        markChanged(chunk);
+      }
+    },
+
+    /** Writes the changed chunks. After a failed write, the next call writes the rest. */
+    async save() {
+      for (const chunk of [...dirtyChunks]) {
+        const key = keyPrefix + chunks.indexOf(chunk);
+        if (chunk.size > 0) await storage.writeValue(key, [...chunk.values()]);
+        else await storage.removeValue(key);
+        dirtyChunks.delete(chunk);
+      }
+    },
+  };
+}

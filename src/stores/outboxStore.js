@@ -1,0 +1,104 @@
+import { createStore } from 'zustand/vanilla';
+
+import { findCloseEntry } from '../sync/localRecords';
+import { moveEntryToShift } from '../sync/outboxEntries';
+import { createTaskQueue } from '../sync/taskQueue';
+
+const ENTRY_KEY_PREFIX = 'klimis.outbox.';
+const MERGE_NOTICE_KEY = 'klimis.mergeNotice';
+
+function findDuplicateEntry(entries, entry) {
+  if (entry.type === 'close_shift') return findCloseEntry(entries, entry.shiftId);
+  return entries.find(({ id }) => id === entry.id);
+}
+
+/**
+ * The outbox of every user of this device, in creation order, with one storage key per entry.
+ * Changes run one at a time, and reach the state only after they are stored.
+ */
+export function createOutboxStore(storage) {
+  const enqueueTask = createTaskQueue();
+
+  return createStore((set, get) => {
+    async function replaceEntry(entry) {
+      await storage.writeValue(ENTRY_KEY_PREFIX + entry.id, entry);
+      set({ entries: get().entries.map((other) => (other.id === entry.id ? entry : other)) });
+    }
+
+    async function addEntry(newEntry) {
+      const { entries, mergedShiftIds } = get();
+      // A screen can still hold the id of a shift that was merged a moment ago.
+      const mergedShiftId = mergedShiftIds[newEntry.shiftId];
+      const entry = {
+        ...(mergedShiftId ? moveEntryToShift(newEntry, mergedShiftId) : newEntry),
+        sequence: (entries[entries.length - 1]?.sequence ?? 0) + 1,
+      };
+      const duplicate = findDuplicateEntry(entries, entry);
+      if (duplicate) return duplicate;
+      await storage.writeValue(ENTRY_KEY_PREFIX + entry.id, entry);
+      set({ entries: [...entries, entry] });
+      return entry;
+    }
+
+    async function updateEntry(entryId, changes) {
+      const entry = get().entries.find(({ id }) => id === entryId);
+      if (entry) await replaceEntry({ ...entry, ...changes });
+    }
+
+    async function removeEntries(entryIds) {
+      for (const entryId of entryIds) await storage.removeValue(ENTRY_KEY_PREFIX + entryId);
+      const removedIds = new Set(entryIds);
+      set({ entries: get().entries.filter(({ id }) => !removedIds.has(id)) });
+    }
+
+    /** `openEntry` is stored last, so an interrupted merge is repeated by the next sync run. */
+    async function mergeShift(openEntry, { shiftId, openingCash }) {
+      const movedEntries = get()
+        .entries.filter((entry) => entry.shiftId === openEntry.id && entry.id !== openEntry.id)
+        .map((entry) => moveEntryToShift(entry, shiftId));
+      const record = { ...openEntry.record, id: shiftId, openingCash };
+      const changedEntries = [...movedEntries, { ...openEntry, shiftId, record, status: 'synced' }];
+      const mergeNotice = {
+        staffId: openEntry.staffId,
+        openingCash,
+        enteredOpeningCash: openEntry.payload.openingCash,
+      };
+
+      await storage.writeValue(MERGE_NOTICE_KEY, mergeNotice);
+      for (const entry of changedEntries)
+        await storage.writeValue(ENTRY_KEY_PREFIX + entry.id, entry);
+      const changedById = new Map(changedEntries.map((entry) => [entry.id, entry]));
+      set({
+        entries: get().entries.map((entry) => changedById.get(entry.id) ?? entry),
+        mergedShiftIds: { ...get().mergedShiftIds, [openEntry.id]: shiftId },
+        mergeNotice,
+      });
+    }
+
+    return {
+      entries: [],
+      /** Maps the id of a shift opened on this device to the server's shift that replaced it. */
+      mergedShiftIds: {},
+      mergeNotice: null,
+
+      async load() {
+        const pairs = await storage.readValues(ENTRY_KEY_PREFIX);
+        const entries = pairs.map(([, entry]) => entry).filter(Boolean);
+        entries.sort((first, second) => first.sequence - second.sequence);
+        set({ entries, mergeNotice: await storage.readValue(MERGE_NOTICE_KEY) });
+      },
+
+      addEntry: (entry) => enqueueTask(() => addEntry(entry)),
+      updateEntry: (entryId, changes) => enqueueTask(() => updateEntry(entryId, changes)),
+      failEntry: (entryId, { code, message }) =>
+        get().updateEntry(entryId, { status: 'failed', error: { code, message } }),
+      removeEntries: (entryIds) => enqueueTask(() => removeEntries(entryIds)),
+      mergeShift: (openEntry, openShift) => enqueueTask(() => mergeShift(openEntry, openShift)),
+
+      async dismissMergeNotice() {
+        set({ mergeNotice: null });
+        await storage.removeValue(MERGE_NOTICE_KEY);
+      },
+    };
+  });
+}

@@ -1,0 +1,138 @@
+import { createStore } from 'zustand/vanilla';
+
+import { createTaskQueue } from '../sync/taskQueue';
+import { createChunkedCollection } from './chunkedCollection';
+import { findExpiredRecords } from './recordRetention';
+
+const HEADER_KEY = 'klimis.snapshot';
+const EMPTY_HEADER = { staffId: null, cursor: null, business: null, hasRecords: false };
+
+/** Records per storage value: under 1 MB even when each record is as large as the API allows. */
+const CHUNK_SIZES = {
+  branches: 200,
+  staff: 100,
+  services: 100,
+  customers: 200,
+  vouchers: 200,
+  queue: 100,
+  shifts: 1,
+  transactions: 8,
+  cashMovements: 200,
+  stockLevels: 200,
+  reviews: 10,
+  receipts: 8,
+};
+
+/** `receipts` holds the recorded sales of this device. The others come from `GET /sync`. */
+const PULLED_COLLECTIONS = Object.keys(CHUNK_SIZES).filter((name) => name !== 'receipts');
+
+function mapValues(object, mapValue) {
+  return Object.fromEntries(
+    Object.entries(object).map(([key, value]) => [key, mapValue(value, key)]),
+  );
+}
+
+/** The pulled snapshot: `business`, `hasRecords`, and one array per collection. */
+export function createRecordsStore(storage) {
+  const enqueueTask = createTaskQueue();
+  const collections = mapValues(CHUNK_SIZES, (chunkSize, name) =>
+    createChunkedCollection({ storage, keyPrefix: `klimis.records.${name}.`, chunkSize }),
+  );
+  const getRecords = () => mapValues(collections, (collection) => collection.getRecords());
+  let header = EMPTY_HEADER;
+  let storedHeaderText = null;
+
+  /** The cursor is written last. After a crash, the next pull repeats the interrupted changes. */
+  async function saveSnapshot() {
+    for (const collection of Object.values(collections)) await collection.save();
+    const headerText = JSON.stringify(header);
+    if (headerText === storedHeaderText) return;
+    await storage.writeValue(HEADER_KEY, header);
+    storedHeaderText = headerText;
+  }
+
+  function mergePage(page) {
+    for (const name of PULLED_COLLECTIONS) {
+      if (page.reset || header.cursor === null) collections[name].clear();
+      page[name].forEach(collections[name].putRecord);
+    }
+    // A newer server may name a collection that this version of the app does not store.
+    page.tombstones.forEach(({ collection, id }) => collections[collection]?.deleteRecord(id));
+    page.transactions
+      .filter((transaction) => collections.receipts.hasRecord(transaction.id))
+      .forEach(collections.receipts.putRecord);
+  }
+
+  function deleteExpiredRecords(now) {
+    for (const [name, records] of Object.entries(findExpiredRecords(getRecords(), now))) {
+      records.forEach((record) => collections[name].deleteRecord(record.id));
+    }
+  }
+
+  return createStore((set) => {
+    function publishSnapshot() {
+      set({ ...getRecords(), business: header.business, hasRecords: header.hasRecords });
+    }
+
+    /** Screens see a pull only when its last page has arrived. */
+    async function applyPage(page) {
+      mergePage(page);
+      header = {
+        staffId: header.staffId,
+        cursor: page.cursor,
+        business: page.business ?? header.business,
+        hasRecords: header.hasRecords || !page.hasMore,
+      };
+      if (!page.hasMore) {
+        deleteExpiredRecords(Date.parse(page.serverTime));
+        publishSnapshot();
+      }
+      await saveSnapshot();
+    }
+
+    async function saveReceipts(sales) {
+      sales.forEach(collections.receipts.putRecord);
+      publishSnapshot();
+      await saveSnapshot();
+    }
+
+    /** The header is removed first, so that a half-deleted snapshot is never loaded. */
+    async function resetSnapshot(account) {
+      Object.values(collections).forEach((collection) => collection.clear());
+      header = EMPTY_HEADER;
+      if (account) {
+        header = { ...EMPTY_HEADER, staffId: account.staff.id, business: account.business };
+        account.branches.forEach(collections.branches.putRecord);
+      }
+      publishSnapshot();
+      storedHeaderText = null;
+      await storage.removeValue(HEADER_KEY);
+      await saveSnapshot();
+    }
+
+    async function loadSnapshot(account) {
+      const storedHeader = await storage.readValue(HEADER_KEY);
+      const results = await Promise.all(Object.values(collections).map(({ load }) => load()));
+      if (account && storedHeader?.staffId === account.staff.id && results.every(Boolean)) {
+        header = storedHeader;
+        publishSnapshot();
+      } else {
+        await resetSnapshot(account);
+      }
+    }
+
+    return {
+      ...getRecords(),
+      business: null,
+      /** Whether a pull has finished since sign-in. */
+      hasRecords: false,
+
+      getCursor: () => header.cursor,
+      /** `account` is `{staff, business, branches}`, or null when nobody is signed in. */
+      load: (account) => enqueueTask(() => loadSnapshot(account)),
+      reset: (account) => enqueueTask(() => resetSnapshot(account)),
+      applyPage: (page) => enqueueTask(() => applyPage(page)),
+      saveReceipts: (sales) => enqueueTask(() => saveReceipts(sales)),
+    };
+  });
+}

@@ -1,0 +1,133 @@
+import { REQUEST_TIMEOUT_MS } from '../api/client';
+import { getBusinessDate } from '../domain/dates';
+import { findLocalSale } from './localRecords';
+import {
+  buildCashMovementEntry,
+  buildCloseShiftEntry,
+  buildCustomerEntry,
+  buildOpenShiftEntry,
+  buildSaleEntry,
+} from './outboxEntries';
+
+export const RECEIPT_NUMBER_TIMEOUT_MS = 2_000;
+
+/** Resolves when `promise` does or after `timeoutMs`, whichever comes first. */
+function waitWithTimeout(promise, timeoutMs) {
+  let timer;
+  const timeout = new Promise((resolve) => {
+    timer = setTimeout(resolve, timeoutMs);
+  });
+  return Promise.race([promise, timeout]).finally(() => clearTimeout(timer));
+}
+
+/**
+ * The writes that work offline. Each resolves with the local record once its entry is stored, and
+ * rejects with `StorageError` if it could not be.
+ */
+export function createOutboxActions({
+  adapters,
+  clock,
+  outboxStore,
+  recordsStore,
+  sessionStore,
+  syncEngine,
+  syncStore,
+  translate,
+}) {
+  const salesInProgress = new Map();
+
+  function getOrigin() {
+    const { staff, activeBranchId } = sessionStore.getState();
+    const branch = recordsStore.getState().branches.find(({ id }) => id === activeBranchId);
+    const now = clock.getNow();
+    const businessDate = getBusinessDate(now, branch.timeZone);
+    return { staff, branchId: branch.id, businessDate, createdAt: now.toISOString() };
+  }
+
+  function getLocalSale(clientId) {
+    return findLocalSale(recordsStore.getState(), outboxStore.getState().entries, clientId);
+  }
+
+  async function enqueueEntry(buildEntry, fields) {
+    const newEntry = buildEntry(getOrigin(), { id: adapters.createId(), ...fields });
+    const entry = await outboxStore.getState().addEntry(newEntry);
+    syncEngine.syncNow();
+    return entry.record;
+  }
+
+  /** Rejects if the server refuses the sale in time. Any other outcome leaves it in the outbox. */
+  async function waitForAcceptance(clientId) {
+    let refusal = null;
+    syncEngine.refusalHandlers.set(clientId, (error) => {
+      refusal = { error, removal: outboxStore.getState().removeEntries([clientId]) };
+      return refusal.removal;
+    });
+    await waitForPush(clientId, REQUEST_TIMEOUT_MS);
+    syncEngine.refusalHandlers.delete(clientId);
+    if (!refusal) return;
+    // An entry that could not be deleted will be sent again, so its sale must count as saved.
+    const [removal] = await Promise.allSettled([refusal.removal]);
+    if (removal.status === 'fulfilled') throw refusal.error;
+  }
+
+  /** Waits until the entry is no longer pending, a sync run has ended, or `timeoutMs` has passed. */
+  async function waitForPush(entryId, timeoutMs) {
+    const isPending = ({ entries }) =>
+      entries.some(({ id, status }) => id === entryId && status === 'pending');
+    if (!syncStore.getState().isOnline || !isPending(outboxStore.getState())) return;
+    let unsubscribe;
+    const push = new Promise((resolve) => {
+      unsubscribe = outboxStore.subscribe((outbox) => {
+        if (!isPending(outbox)) resolve();
+      });
+    });
+    await waitWithTimeout(Promise.race([push, syncEngine.syncNow()]), timeoutMs);
+    unsubscribe();
+  }
+
+  async function saveSale(sale) {
+    const { clientId, voucherId, pointsRedeemed } = sale.payload;
+    if (!getLocalSale(clientId)) {
+      await enqueueEntry(buildSaleEntry, sale);
+      if (voucherId || pointsRedeemed > 0) await waitForAcceptance(clientId);
+    }
+    return getLocalSale(clientId);
+  }
+
+  return {
+    openShift: (fields) => enqueueEntry(buildOpenShiftEntry, fields),
+    createCustomer: (fields) => enqueueEntry(buildCustomerEntry, fields),
+    addCashMovement: (fields) => enqueueEntry(buildCashMovementEntry, fields),
+    closeShift: (fields) => enqueueEntry(buildCloseShiftEntry, fields),
+
+    /**
+     * Saves `{payload, record}` once per `payload.clientId`. Online, a sale with a voucher or points
+     * waits for the server, and rejects with the `ApiError` of a refusal.
+     */
+    recordSale(sale) {
+      const { clientId } = sale.payload;
+      if (!salesInProgress.has(clientId)) {
+        const result = saveSale(sale).finally(() => salesInProgress.delete(clientId));
+        salesInProgress.set(clientId, result);
+      }
+      return salesInProgress.get(clientId);
+    },
+
+    /** Resolves with the local sale, which has `receiptNo` if the server answered in time. */
+    async waitForReceiptNumber(clientId) {
+      await waitForPush(clientId, RECEIPT_NUMBER_TIMEOUT_MS);
+      return getLocalSale(clientId);
+    },
+
+    /** Marks the pending entries of `staffId` failed, so that the signed-in Admin uploads them. */
+    async sendEntriesToReview(staffId) {
+      const { entries, failEntry } = outboxStore.getState();
+      for (const entry of entries) {
+        if (entry.staffId !== staffId || entry.status !== 'pending') continue;
+        const message = translate('sync:errors.leftOnDevice', { name: entry.staffName });
+        await failEntry(entry.id, { code: 'left_on_device', message });
+      }
+      await syncEngine.syncNow();
+    },
+  };
+}

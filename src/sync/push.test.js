@@ -1,0 +1,265 @@
+import { syncRoutes } from '../../dev/memoryServer/syncRoutes';
+import { CASHIER, createRefusal, HttpResponse } from '../test/builders';
+import { getEntries, HAIRCUT, OPEN_SHIFT, recordSale, startCashierDevice } from '../test/sales';
+import { startDevice } from '../test/startDevice';
+
+const REFUSAL = createRefusal(422, 'total_mismatch', 'The total is wrong.');
+const SERVER_ERROR = createRefusal(500, 'internal_error', 'Something went wrong.');
+
+const getStatuses = (device) => getEntries(device).map((entry) => entry.status);
+const getRecordedIds = ({ server }) =>
+  server.getRecords('transactions').map((sale) => sale.clientId);
+
+async function startOfflineDevice(records) {
+  const device = await startCashierDevice(records);
+  await device.goOffline();
+  return device;
+}
+
+/** Refuses the sale with `clientId`, and passes the others to the server's own handler. */
+function refuseSale(server, clientId) {
+  server.stubRoute('POST /transactions', (request) =>
+    request.body.clientId === clientId ? REFUSAL : syncRoutes['POST /transactions'](request),
+  );
+}
+
+async function syncRepeatedly(device, runCount) {
+  for (let index = 0; index < runCount; index += 1) await device.sync();
+}
+
+describe('sending', () => {
+  test('acceptance check 8: an offline sale is recorded once when synced twice', async () => {
+    const device = await startOfflineDevice();
+    const sale = await recordSale(device);
+
+    await device.goOnline();
+    await device.sync();
+
+    expect(getRecordedIds(device)).toEqual([sale.clientId]);
+    expect(getEntries(device)).toEqual([]);
+  });
+
+  test('sends a whole offline day in the order it happened', async () => {
+    const device = await startOfflineDevice({ shifts: [] });
+    const actions = device.runtime.outboxActions;
+    const { id: shiftId } = await actions.openShift({ openingCash: 100_000 });
+    const { id: customerId } = await actions.createCustomer({ name: 'Rudi' });
+    await recordSale(device, { shiftId, customerId });
+    await actions.addCashMovement({
+      shiftId,
+      direction: 'out',
+      amount: 5_000,
+      category: 'expense',
+    });
+    await actions.closeShift({ shiftId, countedCash: 145_000 });
+
+    await device.goOnline();
+
+    expect(device.server.getRequests('POST /(?!auth).*').map(({ path }) => path)).toEqual([
+      '/shifts/open',
+      '/customers',
+      '/transactions',
+      `/shifts/${shiftId}/cash-movements`,
+      '/shifts/close',
+    ]);
+  });
+
+  test('records a sale once when its response is lost after the commit', async () => {
+    const device = await startCashierDevice();
+    device.network.setSwitches({ isLosingResponses: true });
+    const sale = await recordSale(device);
+    await device.sync();
+
+    device.network.setSwitches({ isLosingResponses: false });
+    await device.sync();
+
+    expect(device.server.getRequests('POST /transactions').length).toBeGreaterThan(1);
+    expect(getRecordedIds(device)).toEqual([sale.clientId]);
+    expect(getEntries(device)).toEqual([]);
+  });
+
+  test('sends the price that was charged when the price is raised before the sync', async () => {
+    const device = await startOfflineDevice();
+    await recordSale(device);
+    device.server.saveRecord('services', { ...HAIRCUT, price: 60_000 });
+
+    await device.goOnline();
+
+    expect(device.server.getRecords('transactions')).toMatchObject([{ total: 50_000 }]);
+  });
+});
+
+describe('retryable errors', () => {
+  test.each([
+    ['429', createRefusal(429, 'rate_limited', 'Slow down.')],
+    ['503', createRefusal(503, 'unavailable', 'Try again.')],
+    ["a proxy's 502", new HttpResponse(502, '<h1>Bad Gateway</h1>', 'text/html')],
+    ["a captive portal's 200", new HttpResponse(200, '<h1>Wi-Fi login</h1>', 'text/html')],
+    ["a captive portal's 200 with JSON", new HttpResponse(200, { isCaptive: true })],
+    ["a captive portal's 403", new HttpResponse(403, '<h1>Forbidden</h1>', 'text/html')],
+  ])('keeps an entry pending after %s', async (_, response) => {
+    const device = await startCashierDevice();
+    device.server.stubRoute('POST /transactions', response);
+
+    await recordSale(device);
+    await syncRepeatedly(device, 6);
+
+    expect(getStatuses(device)).toEqual(['pending']);
+  });
+
+  test('holds later entries back while an earlier one waits for a retry', async () => {
+    const device = await startOfflineDevice();
+    await recordSale(device);
+    await device.runtime.outboxActions.closeShift({ shiftId: OPEN_SHIFT.id, countedCash: 0 });
+    device.server.stubRoute('POST /transactions', SERVER_ERROR);
+
+    await device.goOnline();
+
+    expect(device.server.getRequests('POST /shifts/close')).toEqual([]);
+  });
+
+  test('marks an entry failed after five 500s in a row', async () => {
+    const device = await startCashierDevice();
+    device.server.stubRoute('POST /transactions', SERVER_ERROR);
+
+    await recordSale(device);
+    await syncRepeatedly(device, 7);
+
+    expect(device.server.getRequests('POST /transactions')).toHaveLength(5);
+    expect(getStatuses(device)).toEqual(['failed']);
+  });
+
+  test('restarts the count of 500s after another outcome', async () => {
+    const device = await startCashierDevice();
+    device.server.stubRoute('POST /transactions', SERVER_ERROR);
+    await recordSale(device);
+    await device.sync();
+
+    await device.goOffline();
+
+    expect(getEntries(device)).toMatchObject([{ serverErrorCount: 0 }]);
+  });
+});
+
+describe('refusals', () => {
+  test('records the first and third of three entries when the second is refused', async () => {
+    const device = await startOfflineDevice();
+    const sales = [await recordSale(device), await recordSale(device), await recordSale(device)];
+    refuseSale(device.server, sales[1].clientId);
+
+    await device.goOnline();
+
+    expect(getRecordedIds(device)).toEqual([sales[0].clientId, sales[2].clientId]);
+    expect(getEntries(device)).toMatchObject([
+      { id: sales[1].clientId, status: 'failed', error: { message: 'The total is wrong.' } },
+    ]);
+  });
+
+  test('uploads a refused sale for review once', async () => {
+    const device = await startCashierDevice();
+    device.server.stubRoute('POST /transactions', REFUSAL);
+
+    const { clientId } = await recordSale(device);
+    await syncRepeatedly(device, 3);
+
+    expect(device.server.getRequests('POST /reviews')).toMatchObject([
+      {
+        body: {
+          clientId,
+          staffId: CASHIER.id,
+          errorCode: 'total_mismatch',
+          payload: { total: 50_000 },
+        },
+      },
+    ]);
+  });
+
+  test.each([
+    ['shift', 'POST /shifts/open', 'shiftId', (actions) => actions.openShift({ openingCash: 0 })],
+    [
+      'customer',
+      'POST /customers',
+      'customerId',
+      (actions) => actions.createCustomer({ name: 'Rudi' }),
+    ],
+  ])('sends a sale to review when its %s was refused', async (_, route, field, createRecord) => {
+    const device = await startOfflineDevice();
+    const record = await createRecord(device.runtime.outboxActions);
+    await recordSale(device, { [field]: record.id });
+    device.server.stubRoute(route, REFUSAL);
+
+    await device.goOnline();
+
+    expect(device.server.getRequests('POST /transactions')).toEqual([]);
+    expect(device.server.getRecords('reviews')[1]).toMatchObject({
+      errorCode: 'dependency_failed',
+    });
+  });
+
+  test('keeps a failed entry whose upload is refused too', async () => {
+    const device = await startCashierDevice();
+    device.server.stubRoute('POST /(transactions|reviews)', REFUSAL);
+
+    await recordSale(device);
+    await device.sync();
+
+    expect(getStatuses(device)).toEqual(['failed']);
+  });
+
+  test.each(['recorded', 'discarded'])('deletes a failed entry once it is %s', async (status) => {
+    const device = await startCashierDevice();
+    device.server.stubRoute('POST /transactions', REFUSAL);
+    await recordSale(device);
+    await device.sync();
+
+    device.server.saveRecord('reviews', { ...device.server.getRecords('reviews')[0], status });
+    await device.sync();
+
+    expect(getEntries(device)).toEqual([]);
+  });
+});
+
+describe('the same cashier opens a shift on two devices', () => {
+  async function openTwoShifts() {
+    const device = await startOfflineDevice({ shifts: [] });
+    const otherDevice = await startDevice({ role: 'cashier', server: device.server });
+    const serverShift = await otherDevice.runtime.outboxActions.openShift({ openingCash: 200_000 });
+    await otherDevice.sync();
+    const localShift = await device.runtime.outboxActions.openShift({ openingCash: 50_000 });
+    return { device, serverShift, localShift };
+  }
+
+  test("moves queued entries to the server's shift", async () => {
+    const { device, serverShift, localShift } = await openTwoShifts();
+    await recordSale(device, { shiftId: localShift.id });
+    await device.runtime.outboxActions.closeShift({ shiftId: localShift.id, countedCash: 250_000 });
+
+    await device.goOnline();
+
+    expect(device.server.getRecords('shifts')).toMatchObject([
+      { id: serverShift.id, status: 'closed' },
+    ]);
+    expect(device.server.getRecords('transactions')).toMatchObject([{ shiftId: serverShift.id }]);
+  });
+
+  test('moves a later sale that still names the merged shift', async () => {
+    const { device, serverShift, localShift } = await openTwoShifts();
+    await device.goOnline();
+
+    const sale = await recordSale(device, { shiftId: localShift.id });
+
+    expect(sale.shiftId).toBe(serverShift.id);
+  });
+
+  test('keeps the notice about the opening cash across a restart', async () => {
+    const { device } = await openTwoShifts();
+    await device.goOnline();
+
+    await device.restart();
+
+    expect(device.runtime.outboxStore.getState().mergeNotice).toMatchObject({
+      openingCash: 200_000,
+      enteredOpeningCash: 50_000,
+    });
+  });
+});

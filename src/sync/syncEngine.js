@@ -1,0 +1,153 @@
+import { createStore } from 'zustand/vanilla';
+
+import { ApiError, isTransportError } from '../api/errors';
+import { calculateBackoffMs } from './backoff';
+import { createLiveConnection } from './liveConnection';
+import { pullChanges } from './pull';
+import { pushPendingEntries, uploadFailedEntries } from './push';
+
+export const POLL_INTERVAL_MS = 15_000;
+
+/** A half-open socket reports no error, so polling continues at a low rate while connected. */
+const LIVE_POLL_INTERVAL_MS = 60_000;
+
+/** `isOnline` is the latest evidence about the server, from a sync run or from `connectivity`. */
+export function createSyncStore() {
+  return createStore(() => ({
+    isOnline: true,
+    isSyncing: false,
+    isLive: false,
+    lastSyncedAt: null,
+    error: null,
+  }));
+}
+
+async function pushThenPull(context) {
+  let pushError = null;
+  try {
+    await pushPendingEntries(context);
+    await uploadFailedEntries(context);
+  } catch (error) {
+    if (isTransportError(error)) throw error;
+    pushError = error;
+  }
+  // An entry that waits for a retry must not keep prices and the queue from updating.
+  await pullChanges(context);
+  if (pushError) throw pushError;
+}
+
+/** Decides when to sync. `push.js` and `pull.js` hold what a run does. */
+export function createSyncEngine({ adapters, syncStore, renewToken, ...dependencies }) {
+  const { clock, sessionStore } = dependencies;
+  /** By entry id: functions that take over a refusal, which otherwise marks the entry failed. */
+  const refusalHandlers = new Map();
+  let subscriptions = null;
+  let lastRun = Promise.resolve();
+  let queuedRun = null;
+  let timer = null;
+  let failureCount = 0;
+  let sessionNumber = 0;
+
+  const liveConnection = createLiveConnection({
+    adapters,
+    getAccessToken: () => sessionStore.getState().accessToken,
+    onChange: syncNow,
+    onStatusChange(isLive) {
+      const wasLive = syncStore.getState().isLive;
+      syncStore.setState({ isLive });
+      // Only a request can tell an outage from a revoked token.
+      if (wasLive && !isLive) syncNow();
+    },
+  });
+
+  function isActive() {
+    return subscriptions !== null && sessionStore.getState().status === 'signedIn';
+  }
+
+  function scheduleRun() {
+    const intervalMs = syncStore.getState().isLive ? LIVE_POLL_INTERVAL_MS : POLL_INTERVAL_MS;
+    timer = setTimeout(syncNow, failureCount > 0 ? calculateBackoffMs(failureCount) : intervalMs);
+  }
+
+  function finishRun(error) {
+    failureCount = error ? failureCount + 1 : 0;
+    syncStore.setState({
+      isSyncing: false,
+      isOnline: !isTransportError(error),
+      error,
+      ...(!error && { lastSyncedAt: clock.getNow().toISOString() }),
+    });
+    scheduleRun();
+  }
+
+  async function runSync() {
+    if (!isActive()) return;
+    const runSessionNumber = sessionNumber;
+    const isCurrent = () => sessionNumber === runSessionNumber;
+    const { staff } = sessionStore.getState();
+    let runError = null;
+    clearTimeout(timer);
+    syncStore.setState({ isSyncing: true });
+    try {
+      await pushThenPull({ ...dependencies, refusalHandlers, staff, isCurrent });
+      if (isCurrent()) await renewToken();
+    } catch (error) {
+      runError = error;
+      if (!(error instanceof ApiError)) adapters.crashReporter.captureError(error);
+    }
+    if (isCurrent()) finishRun(runError);
+  }
+
+  /**
+   * Resolves after a run that began after this call, and never rejects. One run is active at a
+   * time, and all calls made meanwhile share the next one.
+   */
+  function syncNow() {
+    queuedRun ??= lastRun.then(() => {
+      queuedRun = null;
+      return runSync();
+    });
+    lastRun = queuedRun;
+    return queuedRun;
+  }
+
+  /** Abandons the previous user's run, timer and socket, and starts those of the current user. */
+  function restartSync() {
+    sessionNumber += 1;
+    failureCount = 0;
+    clearTimeout(timer);
+    liveConnection.disconnect();
+    if (!isActive()) return;
+    syncStore.setState({ isSyncing: false, isLive: false, lastSyncedAt: null, error: null });
+    adapters.push.register();
+    liveConnection.connect();
+    syncNow();
+  }
+
+  function handleConnectivityChange(isConnected) {
+    syncStore.setState({ isOnline: isConnected });
+    if (!isConnected || !isActive()) return;
+    liveConnection.connect();
+    syncNow();
+  }
+
+  function start() {
+    if (subscriptions) return;
+    subscriptions = [
+      adapters.connectivity.subscribe(handleConnectivityChange),
+      adapters.push.onMessage(syncNow),
+      sessionStore.subscribe((session, previous) => {
+        if (session.status !== previous.status) restartSync();
+      }),
+    ];
+    restartSync();
+  }
+
+  function stop() {
+    subscriptions?.forEach((unsubscribe) => unsubscribe());
+    subscriptions = null;
+    restartSync();
+  }
+
+  return { start, stop, syncNow, refusalHandlers };
+}

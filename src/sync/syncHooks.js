@@ -1,0 +1,40 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useRefresh } from '../hooks/useRefresh';
+import { useRuntime } from '../runtime/RuntimeContext';
+
+export function useIsOnline() {
+  return useStore(useRuntime().syncStore, (state) => state.isOnline);
+}
+
+export function useSyncState() {
+  return useStore(useRuntime().syncStore);
+}
+
+export function useOutboxActions() {
+  return useRuntime().outboxActions;
+}
+
+/** Returns the entries that match `predicate(entry, currentStaff)`, oldest first. */
+export function useFilteredEntries(predicate) {
+  const { outboxStore, sessionStore } = useRuntime();
+  const staff = useStore(sessionStore, (state) => state.staff);
+  return useStore(
+    outboxStore,
+    useShallow(({ entries }) => entries.filter((entry) => staff && predicate(entry, staff))),
+  );
+}
+
+/** Returns the current user's pending and failed entries, oldest first. */
+export function useOutboxEntries() {
+  return useFilteredEntries(
+    (entry, staff) => entry.staffId === staff.id && entry.status !== 'synced',
+  );
+}
+
+/** Returns a list's `refreshing` and `onRefresh` props. They sync, and call `refetch` if given. */
+export function usePullToRefresh(refetch) {
+  const { syncEngine } = useRuntime();
+  return useRefresh(() => Promise.all([syncEngine.syncNow(), refetch?.()]));
+}

@@ -1,0 +1,45 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { AppProviders } from '../AppProviders';
+import { renderDevice } from './renderDevice';
+
+const Stack = createNativeStackNavigator();
+
+const ROUTE_NAMES = `
+  Home Pos Queue Customers Shift Reports Settings More Attendance MyCommission Cart Payment Receipt
+  Printer CustomerDetail CustomerForm Vouchers VoucherForm Loyalty Transactions TransactionDetail
+  CloseShift ShiftSummary ShiftHistory CashMovementForm SyncStatus Reviews ReviewDetail Services
+  ServiceForm Staff StaffForm Branches BranchForm BranchPicker BusinessProfile ChangePassword
+  Account QueueTicketForm MyAttendance AttendanceLog Export Import Payslips PayslipDetail MyPay
+  Commission Stock StockDetail
+`.match(/\w+/g);
+
+function BlankScreen() {
+  return null;
+}
+
+/**
+ * Renders `component` as the route `name`, above a blank `Home`. Every route that `screens` does
+ * not map to a component is blank too, so the test loads no other screen. See `startDevice`.
+ */
+export function renderScreen(component, { name = 'Subject', params, screens, ...options } = {}) {
+  const components = {
+    ...Object.fromEntries(ROUTE_NAMES.map((routeName) => [routeName, BlankScreen])),
+    ...screens,
+    [name]: component,
+  };
+  const navigationState = { routes: [{ name: 'Home' }, { name, params }] };
+
+  return renderDevice(
+    (props) => (
+      <AppProviders {...props} initialNavigationState={navigationState}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {Object.keys(components).map((routeName) => (
+            <Stack.Screen key={routeName} name={routeName} component={components[routeName]} />
+          ))}
+        </Stack.Navigator>
+      </AppProviders>
+    ),
+    options,
+  );
+}
