@@ -1,0 +1,54 @@
+from datetime import date, datetime
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from klimis.clock import get_current_time
+from klimis.database.base import TenantModel, build_foreign_key
+
+
+class Attendance(TenantModel):
+    __tablename__ = "attendance"
+    __table_args__ = (
+        build_foreign_key("staff_id", "staff"),
+        build_foreign_key("branch_id", "branches"),
+        Index(
+            "uq_attendance_one_open",
+            "business_id",
+            "staff_id",
+            unique=True,
+            postgresql_where=text("clock_out IS NULL AND NOT missing_clock_out"),
+        ),
+        Index(None, "business_id", "business_date", "clock_in", "id"),
+        Index(None, "business_id", "staff_id", "business_date"),
+        CheckConstraint("clock_out >= clock_in", name="times_are_ordered"),
+    )
+
+    staff_id: Mapped[UUID]
+    branch_id: Mapped[UUID]
+    business_date: Mapped[date]
+    clock_in: Mapped[datetime]
+    clock_out: Mapped[datetime | None]
+    missing_clock_out: Mapped[bool] = mapped_column(default=False)
+    in_lat: Mapped[float]
+    in_lng: Mapped[float]
+    distance_m: Mapped[int]
+
+
+class AttendanceCorrection(TenantModel):
+    """The times that an attendance record had before an Admin changed them."""
+
+    __tablename__ = "attendance_corrections"
+    __table_args__ = (
+        build_foreign_key("attendance_id", "attendance"),
+        build_foreign_key("corrected_by_id", "staff"),
+        Index(None, "business_id", "attendance_id"),
+    )
+
+    attendance_id: Mapped[UUID]
+    previous_clock_in: Mapped[datetime]
+    previous_clock_out: Mapped[datetime | None]
+    reason: Mapped[str]
+    corrected_by_id: Mapped[UUID]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)

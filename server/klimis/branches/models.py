@@ -1,0 +1,28 @@
+from datetime import datetime
+
+from sqlalchemy import CheckConstraint, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from klimis.clock import get_current_time
+from klimis.database.base import SyncedMixin, TenantModel
+
+DEFAULT_ATTENDANCE_RADIUS_M = 150
+DEFAULT_TIME_ZONE = "Asia/Jakarta"
+
+
+class Branch(SyncedMixin, TenantModel):
+    __tablename__ = "branches"
+    __table_args__ = (
+        UniqueConstraint("business_id", "code"),
+        CheckConstraint("(lat IS NULL) = (lng IS NULL)", name="coordinates_are_paired"),
+    )
+
+    name: Mapped[str]
+    code: Mapped[str]
+    address: Mapped[str] = mapped_column(default="")
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
+    attendance_radius_m: Mapped[int] = mapped_column(default=DEFAULT_ATTENDANCE_RADIUS_M)
+    time_zone: Mapped[str] = mapped_column(default=DEFAULT_TIME_ZONE)
+    archived: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -1,0 +1,56 @@
+from datetime import date, datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from klimis.database.base import SyncedMixin, TenantModel, build_foreign_key
+
+
+class CashDirection(StrEnum):
+    IN = auto()
+    OUT = auto()
+
+
+class CashCategory(StrEnum):
+    EXPENSE = auto()
+    BANK_DEPOSIT = auto()
+    CASH_REPLENISHMENT = auto()
+    REFUND = auto()
+    TIP_PAYOUT = auto()
+    SALARY_ADVANCE = auto()
+
+
+class CashMovement(SyncedMixin, TenantModel):
+    __tablename__ = "cash_movements"
+    __table_args__ = (
+        build_foreign_key("branch_id", "branches"),
+        build_foreign_key("shift_id", "shifts"),
+        build_foreign_key("cashier_id", "staff"),
+        build_foreign_key("staff_id", "staff"),
+        build_foreign_key("payslip_id", "payslips"),
+        Index(None, "business_id", "shift_id"),
+        Index(None, "business_id", "business_date"),
+        Index(None, "business_id", "staff_id"),
+        CheckConstraint("amount > 0", name="amount_is_positive"),
+        CheckConstraint(
+            "staff_id IS NOT NULL OR category NOT IN ('tip_payout', 'salary_advance')",
+            name="payout_has_recipient",
+        ),
+    )
+
+    branch_id: Mapped[UUID]
+    shift_id: Mapped[UUID]
+    cashier_id: Mapped[UUID]
+    direction: Mapped[CashDirection]
+    category: Mapped[CashCategory]
+    amount: Mapped[int]
+    note: Mapped[str] = mapped_column(default="")
+    # The recipient of a tip payout or a salary advance.
+    staff_id: Mapped[UUID | None]
+    payslip_id: Mapped[UUID | None]
+    # Recorded from review after the shift closed, so outside the shift's stored summary.
+    is_adjustment: Mapped[bool] = mapped_column(default=False)
+    business_date: Mapped[date]
+    created_at: Mapped[datetime]

@@ -1,0 +1,54 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from klimis.clock import get_current_time
+from klimis.database.base import SyncedMixin, TenantModel, build_foreign_key
+
+
+class Customer(SyncedMixin, TenantModel):
+    __tablename__ = "customers"
+    __table_args__ = (
+        Index(None, "business_id", "sync_version", "id"),
+        Index(None, "business_id", "normalized_name", "id"),
+    )
+
+    name: Mapped[str]
+    normalized_name: Mapped[str]
+    phone: Mapped[str | None]
+    notes: Mapped[str] = mapped_column(default="")
+    # Always the sum of the customer's ledger entries.
+    points_balance: Mapped[int] = mapped_column(default=0)
+    visit_count: Mapped[int] = mapped_column(default=0)
+    last_visit_at: Mapped[datetime | None]
+    # Includes voided sales. Stored because a cashier's row policy hides most past sales.
+    has_sales: Mapped[bool] = mapped_column(default=False)
+    archived: Mapped[bool] = mapped_column(default=False)
+    # A tombstone: a sale that was made offline before the deletion can still reference the row.
+    deleted: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+class PointsReason(StrEnum):
+    EARN = auto()
+    REDEEM = auto()
+    VOID_REVERSAL = auto()
+    OPENING_BALANCE = auto()
+
+
+class PointsLedgerEntry(TenantModel):
+    __tablename__ = "points_ledger"
+    __table_args__ = (
+        build_foreign_key("customer_id", "customers"),
+        build_foreign_key("transaction_id", "transactions"),
+        Index(None, "business_id", "customer_id", "created_at", "id"),
+    )
+
+    customer_id: Mapped[UUID]
+    transaction_id: Mapped[UUID | None]
+    delta: Mapped[int]
+    reason: Mapped[PointsReason]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -1,0 +1,106 @@
+"""FastAPI dependencies.
+
+They are async and do no I/O. An endpoint opens its own transaction in a `with` block, which
+commits before the response is sent, and holds a connection only while it also holds a thread.
+"""
+
+from collections.abc import Collection, Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from typing import Annotated, cast
+from uuid import UUID
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy import and_
+from sqlalchemy.orm import Session, sessionmaker
+
+from klimis.auth.models import AuthSession
+from klimis.auth.tokens import decode_access_token
+from klimis.clock import get_current_time
+from klimis.database.context import RequestContext, enter_request_context, lock_business
+from klimis.errors import ForbiddenError, UnauthenticatedError
+from klimis.localization import Language, parse_language
+from klimis.settings import Settings
+from klimis.staff.models import Role, Staff
+
+ANY_ROLE = frozenset(Role)
+ADMIN_OR_CASHIER = frozenset({Role.ADMIN, Role.CASHIER})
+ADMIN_ONLY = frozenset({Role.ADMIN})
+
+
+@dataclass(frozen=True)
+class CallerDatabase:
+    """Opens transactions as the holder of an access token."""
+
+    session_factory: sessionmaker[Session]
+    auth_session_id: UUID
+
+    @contextmanager
+    def begin_read(self, allowed_roles: Collection[Role]) -> Iterator[RequestContext]:
+        """Open a read-only transaction whose statements all see the same snapshot."""
+        with self.session_factory.begin() as session:
+            session.connection(
+                execution_options={
+                    "isolation_level": "REPEATABLE READ",
+                    "postgresql_readonly": True,
+                }
+            )
+            yield self._authorize_caller(session, allowed_roles)
+
+    @contextmanager
+    def begin_write(self, allowed_roles: Collection[Role]) -> Iterator[RequestContext]:
+        """Open a transaction that holds the business's write lock, and commit it on exit."""
+        with self.session_factory.begin() as session:
+            context = self._authorize_caller(session, allowed_roles)
+            lock_business(session, context.business_id)
+            yield context
+
+    def _authorize_caller(
+        self, session: Session, allowed_roles: Collection[Role]
+    ) -> RequestContext:
+        holds_token = and_(
+            AuthSession.id == self.auth_session_id,
+            AuthSession.expires_at > get_current_time(),
+            AuthSession.business_id == Staff.business_id,
+            AuthSession.staff_id == Staff.id,
+        )
+        context = enter_request_context(session, holds_token)
+        if context.caller.role not in allowed_roles:
+            raise ForbiddenError
+        return context
+
+
+async def get_settings(connection: HTTPConnection) -> Settings:
+    return cast(Settings, connection.app.state.settings)
+
+
+async def get_session_factory(connection: HTTPConnection) -> sessionmaker[Session]:
+    return cast(sessionmaker[Session], connection.app.state.session_factory)
+
+
+async def get_language(connection: HTTPConnection) -> Language:
+    return parse_language(connection.headers.get("accept-language", ""))
+
+
+AppSettings = Annotated[Settings, Depends(get_settings)]
+RequestLanguage = Annotated[Language, Depends(get_language)]
+# Its sessions bypass row-level security. Only authentication and the health check may use it.
+UnrestrictedSessionFactory = Annotated[sessionmaker[Session], Depends(get_session_factory)]
+BearerCredentials = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
+
+
+async def get_caller_database(
+    credentials: BearerCredentials,
+    settings: AppSettings,
+    session_factory: UnrestrictedSessionFactory,
+) -> CallerDatabase:
+    if credentials is None:
+        raise UnauthenticatedError
+    return CallerDatabase(session_factory, decode_access_token(credentials.credentials, settings))
+
+
+Database = Annotated[CallerDatabase, Depends(get_caller_database)]

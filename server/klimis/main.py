@@ -1,0 +1,93 @@
+"""The production entry point: `uvicorn --factory klimis.main:create_app`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from klimis.attendance.router import router as attendance_router
+from klimis.auth.router import router as auth_router
+from klimis.branches.router import router as branches_router
+from klimis.business.router import router as business_router
+from klimis.cash_movements.router import router as cash_movements_router
+from klimis.customers.router import router as customers_router
+from klimis.database.engine import create_database_engine, create_session_factory
+from klimis.exports.router import router as exports_router
+from klimis.http.body_limit import BodyLimitMiddleware
+from klimis.http.error_handlers import register_error_handlers
+from klimis.http.health import router as health_router
+from klimis.http.request_log import RequestLogMiddleware
+from klimis.imports.router import router as imports_router
+from klimis.live.router import router as live_router
+from klimis.logs import configure_logging
+from klimis.mail import Mailer, SmtpMailer
+from klimis.payroll.router import router as payroll_router
+from klimis.queue.router import router as queue_router
+from klimis.reports.router import router as reports_router
+from klimis.reviews.router import router as reviews_router
+from klimis.schemas import ErrorRead
+from klimis.services.router import router as services_router
+from klimis.settings import Settings
+from klimis.shifts.router import router as shifts_router
+from klimis.staff.router import router as staff_router
+from klimis.stock.router import router as stock_router
+from klimis.sync.router import router as sync_router
+from klimis.transactions.router import router as transactions_router
+from klimis.vouchers.router import router as vouchers_router
+
+ROUTERS = (
+    attendance_router,
+    auth_router,
+    branches_router,
+    business_router,
+    cash_movements_router,
+    customers_router,
+    exports_router,
+    health_router,
+    imports_router,
+    live_router,
+    payroll_router,
+    queue_router,
+    reports_router,
+    reviews_router,
+    services_router,
+    shifts_router,
+    staff_router,
+    stock_router,
+    sync_router,
+    transactions_router,
+    vouchers_router,
+)
+
+
+@asynccontextmanager
+async def close_database_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    app.state.engine.dispose()
+
+
+def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -> FastAPI:
+    """Build the API. By default, settings come from the environment and mail goes over SMTP."""
+    configure_logging()
+    settings = settings or Settings()
+
+    app = FastAPI(
+        title="Klimis API",
+        version="1.0.0",
+        lifespan=close_database_on_shutdown,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"default": {"model": ErrorRead, "description": "Error"}},
+    )
+    app.state.settings = settings
+    app.state.mailer = mailer or SmtpMailer(settings)
+    app.state.engine = create_database_engine(settings)
+    app.state.session_factory = create_session_factory(app.state.engine)
+
+    register_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(GZipMiddleware, minimum_size=2048, compresslevel=3)
+    app.add_middleware(RequestLogMiddleware)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

@@ -1,0 +1,42 @@
+from datetime import date, datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from klimis.clock import get_current_time
+from klimis.database.base import SyncedMixin, TenantModel, build_foreign_key
+
+
+class TicketStatus(StrEnum):
+    WAITING = auto()
+    CALLED = auto()
+    IN_SERVICE = auto()
+    DONE = auto()
+    CANCELLED = auto()
+
+
+class QueueTicket(SyncedMixin, TenantModel):
+    __tablename__ = "queue_tickets"
+    __table_args__ = (
+        build_foreign_key("branch_id", "branches"),
+        build_foreign_key("customer_id", "customers"),
+        build_foreign_key("barber_id", "staff"),
+        build_foreign_key("transaction_id", "transactions"),
+        UniqueConstraint("business_id", "branch_id", "business_date", "number"),
+    )
+
+    branch_id: Mapped[UUID]
+    business_date: Mapped[date]
+    number: Mapped[int]
+    customer_id: Mapped[UUID | None]
+    name: Mapped[str]
+    barber_id: Mapped[UUID | None]
+    service_ids: Mapped[list[UUID]] = mapped_column(default=list)
+    status: Mapped[TicketStatus] = mapped_column(default=TicketStatus.WAITING)
+    transaction_id: Mapped[UUID | None]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    called_at: Mapped[datetime | None]
+    started_at: Mapped[datetime | None]
+    finished_at: Mapped[datetime | None]

@@ -1,0 +1,56 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from klimis.database.base import SyncedMixin, TenantModel, build_foreign_key
+
+
+class EntryType(StrEnum):
+    OPEN_SHIFT = auto()
+    CREATE_CUSTOMER = auto()
+    SALE = auto()
+    CASH_MOVEMENT = auto()
+    CLOSE_SHIFT = auto()
+
+
+class ReviewStatus(StrEnum):
+    PENDING = auto()
+    RECORDED = auto()
+    DISCARDED = auto()
+
+
+class Review(SyncedMixin, TenantModel):
+    """An outbox entry that the API refused, kept until an Admin records or discards it."""
+
+    __tablename__ = "reviews"
+    __table_args__ = (
+        build_foreign_key("staff_id", "staff"),
+        build_foreign_key("branch_id", "branches"),
+        build_foreign_key("resolved_by_id", "staff"),
+        build_foreign_key("transaction_id", "transactions"),
+        UniqueConstraint("business_id", "client_id"),
+        Index(None, "business_id", "sync_version", "id"),
+        Index(None, "business_id", "shift_id"),
+    )
+
+    client_id: Mapped[UUID]
+    entry_type: Mapped[EntryType]
+    staff_id: Mapped[UUID]
+    staff_name: Mapped[str]
+    branch_id: Mapped[UUID]
+    # Not a foreign key: the entry that opens the shift can itself be awaiting review.
+    shift_id: Mapped[UUID | None]
+    payload: Mapped[dict[str, Any]]
+    amount: Mapped[int]
+    error_code: Mapped[str]
+    error_message: Mapped[str]
+    status: Mapped[ReviewStatus] = mapped_column(default=ReviewStatus.PENDING)
+    resolution_reason: Mapped[str | None]
+    resolved_by_id: Mapped[UUID | None]
+    resolved_at: Mapped[datetime | None]
+    transaction_id: Mapped[UUID | None]
+    created_at: Mapped[datetime]

@@ -1,0 +1,54 @@
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from klimis.database.base import SyncedMixin, TenantModel, build_foreign_key
+
+
+class ServiceType(StrEnum):
+    SERVICE = auto()
+    PRODUCT = auto()
+
+
+class Service(SyncedMixin, TenantModel):
+    __tablename__ = "services"
+    __table_args__ = (
+        Index(None, "business_id", "sync_version", "id"),
+        Index(None, "business_id", "normalized_name", "id"),
+        CheckConstraint("price >= 0", name="price_is_not_negative"),
+    )
+
+    name: Mapped[str]
+    normalized_name: Mapped[str]
+    category: Mapped[str] = mapped_column(default="")
+    type: Mapped[ServiceType]
+    price: Mapped[int]
+    duration_min: Mapped[int]
+    commission_pct: Mapped[Decimal]
+    track_stock: Mapped[bool] = mapped_column(default=False)
+    low_stock_threshold: Mapped[int] = mapped_column(default=3)
+    archived: Mapped[bool] = mapped_column(default=False)
+    # A tombstone: a sale that was made offline before the deletion can still reference the row.
+    deleted: Mapped[bool] = mapped_column(default=False)
+
+
+class ServicePrice(TenantModel):
+    """A price that a service has or had, against which a sale's `unitPrice` is checked."""
+
+    __tablename__ = "service_prices"
+    __table_args__ = (
+        build_foreign_key("service_id", "services"),
+        build_foreign_key("branch_id", "branches"),
+        Index(None, "business_id", "service_id"),
+    )
+
+    service_id: Mapped[UUID]
+    # Null for the base price; otherwise this is the branch's override.
+    branch_id: Mapped[UUID | None]
+    price: Mapped[int]
+    # Null while the price is current.
+    replaced_at: Mapped[datetime | None]

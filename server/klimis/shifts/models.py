@@ -1,0 +1,51 @@
+from datetime import date, datetime
+from enum import StrEnum, auto
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from klimis.database.base import SyncedMixin, TenantModel, build_foreign_key
+
+
+class ShiftStatus(StrEnum):
+    OPEN = auto()
+    CLOSED = auto()
+
+
+class Shift(SyncedMixin, TenantModel):
+    __tablename__ = "shifts"
+    __table_args__ = (
+        build_foreign_key("branch_id", "branches"),
+        build_foreign_key("cashier_id", "staff"),
+        build_foreign_key("closed_by_id", "staff"),
+        Index(
+            "uq_shifts_one_open",
+            "business_id",
+            "cashier_id",
+            "branch_id",
+            unique=True,
+            postgresql_where=text("status = 'open'"),
+        ),
+        Index(None, "business_id", "opened_at", "id"),
+        Index(None, "business_id", "cashier_id", "sync_version"),
+        CheckConstraint("opening_cash >= 0", name="opening_cash_is_not_negative"),
+        CheckConstraint(
+            "(status = 'closed') = (closing_summary IS NOT NULL)", name="closed_has_summary"
+        ),
+    )
+
+    branch_id: Mapped[UUID]
+    cashier_id: Mapped[UUID]
+    cashier_name: Mapped[str]
+    status: Mapped[ShiftStatus] = mapped_column(default=ShiftStatus.OPEN)
+    business_date: Mapped[date]
+    opened_at: Mapped[datetime]
+    opening_cash: Mapped[int]
+    closed_at: Mapped[datetime | None]
+    closed_by_id: Mapped[UUID | None]
+    close_reason: Mapped[str | None]
+    counted_cash: Mapped[int | None]
+    # Stored once, at closing.
+    closing_summary: Mapped[dict[str, Any] | None]

@@ -1,0 +1,46 @@
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from klimis.clock import get_current_time
+from klimis.database.base import SyncedMixin, TenantModel
+
+
+class Role(StrEnum):
+    ADMIN = auto()
+    CASHIER = auto()
+    BARBER = auto()
+
+
+class InvitationStatus(StrEnum):
+    NONE = auto()
+    SENDING = auto()
+    SENT = auto()
+    FAILED = auto()
+    ACCEPTED = auto()
+
+
+class Staff(SyncedMixin, TenantModel):
+    __tablename__ = "staff"
+    __table_args__ = (
+        UniqueConstraint("user_id", "business_id"),
+        UniqueConstraint("business_id", "email"),
+        CheckConstraint("role <> 'barber' OR performs_services", name="barber_performs_services"),
+    )
+
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    name: Mapped[str]
+    email: Mapped[str | None]
+    role: Mapped[Role]
+    # Ignored for an Admin, who has every branch.
+    branch_ids: Mapped[list[UUID]]
+    # Overrides the service's rate when not null, even at 0.
+    commission_pct: Mapped[Decimal | None]
+    performs_services: Mapped[bool]
+    active: Mapped[bool] = mapped_column(default=True)
+    invitation_status: Mapped[InvitationStatus] = mapped_column(default=InvitationStatus.NONE)
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -1,0 +1,139 @@
+from datetime import date, datetime
+from decimal import Decimal
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Index, SmallInteger, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from klimis.database.base import Base, SyncedMixin, TenantModel, build_foreign_key
+from klimis.payroll.models import EarningMixin
+
+
+class PaymentMethod(StrEnum):
+    CASH = auto()
+    TRANSFER = auto()
+    QRIS = auto()
+
+
+class TransactionStatus(StrEnum):
+    PAID = auto()
+    VOID = auto()
+
+
+class ReceiptCounter(Base):
+    __tablename__ = "receipt_counters"
+    __table_args__ = (build_foreign_key("branch_id", "branches"),)
+
+    business_id: Mapped[UUID] = mapped_column(primary_key=True)
+    branch_id: Mapped[UUID] = mapped_column(primary_key=True)
+    last_number: Mapped[int]
+
+
+class TransactionLine(EarningMixin, TenantModel):
+    __tablename__ = "transaction_lines"
+    __table_args__ = (
+        build_foreign_key("transaction_id", "transactions"),
+        build_foreign_key("service_id", "services"),
+        build_foreign_key("barber_id", "staff"),
+        build_foreign_key("payslip_id", "payslips"),
+        build_foreign_key("reversal_payslip_id", "payslips"),
+        UniqueConstraint("business_id", "transaction_id", "line_index"),
+        Index(None, "business_id", "barber_id", "business_date"),
+        CheckConstraint("qty > 0", name="qty_is_positive"),
+        CheckConstraint(
+            "commission_amount BETWEEN 0 AND net_amount", name="commission_is_in_range"
+        ),
+    )
+
+    transaction_id: Mapped[UUID]
+    line_index: Mapped[int] = mapped_column(SmallInteger)
+    service_id: Mapped[UUID]
+    name: Mapped[str]
+    unit_price: Mapped[int]
+    qty: Mapped[int] = mapped_column(SmallInteger)
+    # The line's share of the sale's total, after discounts.
+    net_amount: Mapped[int]
+    barber_id: Mapped[UUID | None]
+    barber_name: Mapped[str | None]
+    commission_pct: Mapped[Decimal]
+    commission_amount: Mapped[int]
+    # Copied from the sale for the row policy.
+    cashier_id: Mapped[UUID]
+
+
+class Transaction(SyncedMixin, TenantModel):
+    """A sale, with the names, prices and rates that applied when it was made."""
+
+    __tablename__ = "transactions"
+    __table_args__ = (
+        build_foreign_key("branch_id", "branches"),
+        build_foreign_key("shift_id", "shifts"),
+        build_foreign_key("cashier_id", "staff"),
+        build_foreign_key("customer_id", "customers"),
+        build_foreign_key("voucher_id", "vouchers"),
+        build_foreign_key("tip_barber_id", "staff"),
+        build_foreign_key("voided_by_id", "staff"),
+        UniqueConstraint("business_id", "client_id"),
+        UniqueConstraint("business_id", "receipt_sequence", "branch_id"),
+        Index(None, "business_id", "shift_id", "sync_version"),
+        Index(None, "business_id", "business_date", "created_at", "id"),
+        Index(None, "business_id", "customer_id", "created_at", "id"),
+        CheckConstraint("total >= 0", name="total_is_not_negative"),
+        CheckConstraint(
+            "total = subtotal - manual_discount - voucher_discount - points_discount",
+            name="total_balances",
+        ),
+        CheckConstraint(
+            "change >= 0 AND change = amount_paid - total - tip_amount", name="change_balances"
+        ),
+        CheckConstraint("(status = 'void') = (voided_at IS NOT NULL)", name="void_has_time"),
+    )
+
+    client_id: Mapped[UUID]
+    branch_id: Mapped[UUID]
+    shift_id: Mapped[UUID]
+    receipt_sequence: Mapped[int]
+    receipt_no: Mapped[str]
+    cashier_id: Mapped[UUID]
+    cashier_name: Mapped[str]
+    customer_id: Mapped[UUID | None]
+    customer_name: Mapped[str | None]
+
+    subtotal: Mapped[int]
+    manual_discount: Mapped[int]
+    voucher_id: Mapped[UUID | None]
+    voucher_code: Mapped[str | None]
+    voucher_discount: Mapped[int]
+    points_redeemed: Mapped[int]
+    points_discount: Mapped[int]
+    total: Mapped[int]
+    points_earned: Mapped[int]
+    points_balance_after: Mapped[int | None]
+
+    method: Mapped[PaymentMethod]
+    amount_paid: Mapped[int]
+    change: Mapped[int]
+    # The part of a transfer or QRIS sale's total that was paid in cash.
+    split_cash_amount: Mapped[int] = mapped_column(default=0)
+    tip_amount: Mapped[int] = mapped_column(default=0)
+    tip_barber_id: Mapped[UUID | None]
+    tip_barber_name: Mapped[str | None]
+
+    status: Mapped[TransactionStatus] = mapped_column(default=TransactionStatus.PAID)
+    void_reason: Mapped[str | None]
+    voided_at: Mapped[datetime | None]
+    voided_by_id: Mapped[UUID | None]
+    voided_by_name: Mapped[str | None]
+    # Recorded, or voided, after the shift closed, so outside the shift's stored summary.
+    is_adjustment: Mapped[bool] = mapped_column(default=False)
+    voided_after_close: Mapped[bool] = mapped_column(default=False)
+
+    created_at: Mapped[datetime]
+    # The date and hour of `created_at` in the branch's time zone.
+    business_date: Mapped[date]
+    business_hour: Mapped[int] = mapped_column(SmallInteger)
+
+    lines: Mapped[list[TransactionLine]] = relationship(
+        order_by=TransactionLine.line_index, lazy="selectin"
+    )

@@ -1,0 +1,80 @@
+import pytest
+from fastapi.testclient import TestClient
+from hypothesis import HealthCheck
+from hypothesis import settings as hypothesis_settings
+
+from dev.databases import create_temporary_database
+from dev.main import build_dev_settings
+from klimis.main import create_app
+from klimis.staff.models import Role
+from tests.support.mailer import RecordingMailer
+from tests.support.shop import Shop
+
+hypothesis_settings.register_profile(
+    "seeded",
+    derandomize=True,
+    deadline=None,
+    suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow],
+)
+hypothesis_settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database("klimis_test") as url:
+        yield url
+
+
+@pytest.fixture(scope="session")
+def app(database_url):
+    return create_app(build_dev_settings(database_url), RecordingMailer())
+
+
+@pytest.fixture(scope="session")
+def client(app):
+    """A client without an access token."""
+    with TestClient(app) as test_client:
+        yield test_client
+
+
+@pytest.fixture
+def mailer(app, monkeypatch):
+    recording_mailer = RecordingMailer()
+    monkeypatch.setattr(app.state, "mailer", recording_mailer)
+    return recording_mailer
+
+
+@pytest.fixture
+def shop(client):
+    """A new business. Earlier tests' businesses stay in the database, as other tenants."""
+    return Shop(client)
+
+
+@pytest.fixture
+def other_shop(client):
+    return Shop(client, name="Cukur Pagi")
+
+
+@pytest.fixture
+def admin(shop):
+    return shop.admin
+
+
+@pytest.fixture
+def cashier(shop):
+    return shop.add_member(Role.CASHIER, name="Sari")
+
+
+@pytest.fixture
+def barber(shop):
+    return shop.add_member(Role.BARBER, name="Dimas")
+
+
+@pytest.fixture
+def haircut(shop):
+    return shop.add_service(name="Haircut", price=50_000, commission_pct=40)
+
+
+@pytest.fixture
+def customer(shop):
+    return shop.add_customer(name="Budi Santoso")

@@ -1,0 +1,18 @@
+import json
+
+from alembic.autogenerate import compare_metadata
+from alembic.migration import MigrationContext
+
+from dev.write_openapi import OPENAPI_PATH
+from klimis.database.metadata import metadata
+
+
+def test_migrations_match_the_models(app):
+    with app.state.engine.connect() as connection:
+        differences = compare_metadata(MigrationContext.configure(connection), metadata)
+
+    assert differences == []
+
+
+def test_openapi_file_matches_the_routes(app):
+    assert json.loads(OPENAPI_PATH.read_bytes()) == app.openapi(), "run `npm run generate:api`"

@@ -1,0 +1,19 @@
+import pytest
+from fastapi.testclient import TestClient
+
+from dev.databases import build_database_url
+from dev.main import build_dev_settings
+from klimis.main import create_app
+
+
+@pytest.mark.parametrize("method", ["GET", "HEAD"])
+def test_health_answers_204(client, method):
+    assert client.request(method, "/health").status_code == 204
+
+
+def test_health_answers_503_without_a_database():
+    app = create_app(build_dev_settings(build_database_url("klimis_missing_database")))
+
+    response = TestClient(app).get("/health")
+
+    assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")

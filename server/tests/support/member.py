@@ -1,0 +1,43 @@
+from contextlib import contextmanager
+from functools import partialmethod
+
+from pydantic_core import to_jsonable_python
+
+from klimis.auth.tokens import issue_access_token
+from klimis.database.context import enter_request_context
+from klimis.staff.models import Staff
+
+
+class Member:
+    """A staff member signed in on one device, with an HTTP client's methods."""
+
+    def __init__(self, client, staff):
+        self.id = staff.id
+        self.name = staff.name
+        self.email = staff.email
+        self._client = client
+        self._state = client.app.state
+        with self._state.session_factory.begin() as session:
+            self.access_token = issue_access_token(
+                session, staff=staff, settings=self._state.settings
+            )
+
+    def send_request(self, method, path, *, json=None, headers=None, **options):
+        """Send an authenticated request. `json` may hold UUIDs, dates and enums."""
+        headers = {"Authorization": f"Bearer {self.access_token}", **(headers or {})}
+        return self._client.request(
+            method, path, json=to_jsonable_python(json), headers=headers, **options
+        )
+
+    get = partialmethod(send_request, "GET")
+    post = partialmethod(send_request, "POST")
+    put = partialmethod(send_request, "PUT")
+    patch = partialmethod(send_request, "PATCH")
+    delete = partialmethod(send_request, "DELETE")
+
+    @contextmanager
+    def open_sql_session(self):
+        """Yield a session under this member's row-level security, and roll it back afterwards."""
+        with self._state.session_factory() as session:
+            enter_request_context(session, Staff.id == self.id)
+            yield session
