@@ -1,0 +1,79 @@
+from datetime import date, datetime
+from typing import Annotated
+from uuid import UUID, uuid4
+
+from pydantic import AfterValidator, Field
+from pydantic_core import PydanticCustomError
+
+from klimis.customers.models import PointsReason
+from klimis.customers.phone import normalize_phone
+from klimis.schemas import OMITTED, ApiModel, LongText, Name, ShortText
+
+
+def validate_phone(text: str | None) -> str | None:
+    if not text:
+        return None
+    phone = normalize_phone(text)
+    if phone is None:
+        raise PydanticCustomError("phone", "phone must be an Indonesian or an E.164 number")
+    return phone
+
+
+OptionalPhone = Annotated[ShortText | None, AfterValidator(validate_phone)]
+
+
+class CustomerCreate(ApiModel):
+    id: UUID = Field(default_factory=uuid4, description="A repeat returns the stored customer.")
+    name: Name
+    phone: OptionalPhone = None
+    notes: LongText = ""
+
+
+class CustomerUpdate(ApiModel):
+    name: Name = OMITTED
+    phone: OptionalPhone = None
+    notes: LongText = OMITTED
+    archived: bool = OMITTED
+
+
+class CustomerRead(ApiModel):
+    id: UUID
+    business_id: UUID
+    name: str
+    phone: str | None
+    notes: str
+    points_balance: int
+    visit_count: int
+    last_visit_at: datetime | None
+    archived: bool
+    created_at: datetime
+
+
+class PointsLedgerEntryRead(ApiModel):
+    id: UUID
+    customer_id: UUID
+    transaction_id: UUID | None
+    delta: int
+    reason: PointsReason
+    created_at: datetime
+
+
+class VisitLineRead(ApiModel):
+    service_id: UUID
+    name: str
+    qty: int
+    barber_id: UUID | None
+    barber_name: str | None
+
+
+class VisitRead(ApiModel):
+    """The part of a paid sale that a cashier of any branch may see."""
+
+    id: UUID
+    created_at: datetime
+    business_date: date
+    branch_name: str
+    lines: list[VisitLineRead]
+    total: int
+    points_earned: int
+    points_redeemed: int
