@@ -8,6 +8,8 @@ from klimis.database.base import SyncedMixin, TenantModel
 
 DEFAULT_ATTENDANCE_RADIUS_M = 150
 DEFAULT_TIME_ZONE = "Asia/Jakarta"
+# The most branches that one request can name.
+MAX_BRANCH_COUNT = 200
 
 
 class Branch(SyncedMixin, TenantModel):

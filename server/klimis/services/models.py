@@ -3,10 +3,12 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import CheckConstraint, Index, and_
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from klimis.database.base import SyncedMixin, TenantModel, build_foreign_key
+
+DEFAULT_LOW_STOCK_THRESHOLD = 3
 
 
 class ServiceType(StrEnum):
@@ -30,10 +32,22 @@ class Service(SyncedMixin, TenantModel):
     duration_min: Mapped[int]
     commission_pct: Mapped[Decimal]
     track_stock: Mapped[bool] = mapped_column(default=False)
-    low_stock_threshold: Mapped[int] = mapped_column(default=3)
+    low_stock_threshold: Mapped[int] = mapped_column(default=DEFAULT_LOW_STOCK_THRESHOLD)
     archived: Mapped[bool] = mapped_column(default=False)
     # A tombstone: a sale that was made offline before the deletion can still reference the row.
     deleted: Mapped[bool] = mapped_column(default=False)
+
+    branch_prices: Mapped[list["ServicePrice"]] = relationship(
+        primaryjoin=lambda: and_(
+            ServicePrice.business_id == Service.business_id,
+            ServicePrice.service_id == Service.id,
+            ServicePrice.branch_id.is_not(None),
+            ServicePrice.replaced_at.is_(None),
+        ),
+        order_by=lambda: ServicePrice.branch_id,
+        lazy="selectin",
+        viewonly=True,
+    )
 
 
 class ServicePrice(TenantModel):

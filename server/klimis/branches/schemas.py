@@ -1,0 +1,81 @@
+import re
+from functools import cache
+from typing import Annotated
+from uuid import UUID
+from zoneinfo import available_timezones
+
+from pydantic import AfterValidator, Field
+from pydantic_core import PydanticCustomError
+
+from klimis.branches.models import DEFAULT_ATTENDANCE_RADIUS_M, DEFAULT_TIME_ZONE
+from klimis.schemas import OMITTED, ApiModel, LongText, Name
+
+MAX_BRANCH_CODE_LENGTH = 6
+MIN_ATTENDANCE_RADIUS_M = 10
+MAX_ATTENDANCE_RADIUS_M = 10_000
+
+
+def normalize_branch_code(text: str) -> str:
+    code = text.strip().upper()
+    if not re.fullmatch(f"[A-Z0-9]{{1,{MAX_BRANCH_CODE_LENGTH}}}", code):
+        raise PydanticCustomError(
+            "branch_code",
+            "code must be 1 to {max_length} ASCII letters or digits",
+            {"max_length": MAX_BRANCH_CODE_LENGTH},
+        )
+    return code
+
+
+@cache
+def list_time_zones() -> set[str]:
+    """Return the IANA names, except those such as `CET` that PostgreSQL reads as a fixed offset."""
+    return {name for name in available_timezones() if "/" in name} | {"UTC", "GMT"}
+
+
+def reject_unknown_time_zone(time_zone: str) -> str:
+    if time_zone not in list_time_zones():
+        raise PydanticCustomError("time_zone", "time_zone must be an IANA time zone name")
+    return time_zone
+
+
+BranchCode = Annotated[str, AfterValidator(normalize_branch_code)]
+TimeZone = Annotated[str, AfterValidator(reject_unknown_time_zone)]
+Latitude = Annotated[float, Field(strict=True, ge=-90, le=90)]
+Longitude = Annotated[float, Field(strict=True, ge=-180, le=180)]
+AttendanceRadius = Annotated[
+    int, Field(strict=True, ge=MIN_ATTENDANCE_RADIUS_M, le=MAX_ATTENDANCE_RADIUS_M)
+]
+
+
+class BranchCreate(ApiModel):
+    name: Name
+    code: BranchCode | None = Field(default=None, description="By default, the next of B1, B2, ...")
+    address: LongText = ""
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+    attendance_radius_m: AttendanceRadius = DEFAULT_ATTENDANCE_RADIUS_M
+    time_zone: TimeZone = DEFAULT_TIME_ZONE
+
+
+class BranchUpdate(ApiModel):
+    name: Name = OMITTED
+    code: BranchCode = OMITTED
+    address: LongText = OMITTED
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+    attendance_radius_m: AttendanceRadius = OMITTED
+    time_zone: TimeZone = OMITTED
+    archived: bool = OMITTED
+
+
+class BranchRead(ApiModel):
+    id: UUID
+    business_id: UUID
+    name: str
+    code: str
+    address: str
+    lat: float | None
+    lng: float | None
+    attendance_radius_m: int
+    time_zone: str
+    archived: bool

@@ -1,0 +1,20 @@
+from datetime import datetime
+from uuid import UUID
+
+from klimis.schemas import OMITTED, Amount, ApiModel, LongText, Name
+
+
+class BusinessUpdate(ApiModel):
+    name: Name = OMITTED
+    receipt_footer: LongText = OMITTED
+    points_per_amount: Amount = OMITTED
+    point_value: Amount = OMITTED
+
+
+class BusinessRead(ApiModel):
+    id: UUID
+    name: str
+    receipt_footer: str
+    points_per_amount: int
+    point_value: int
+    created_at: datetime
