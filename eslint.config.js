@@ -21,7 +21,15 @@ const layerZones = Object.entries(FORBIDDEN_IMPORTS).map(([directory, forbiddenD
 }));
 
 module.exports = defineConfig([
-  globalIgnores(['android', 'build', 'ios', 'server', '**/.expo', 'src/api/schema.d.ts']),
+  globalIgnores([
+    'android',
+    'build',
+    'dev/dist',
+    'ios',
+    'server',
+    '**/.expo',
+    'src/api/schema.d.ts',
+  ]),
   expoConfig,
   {
     rules: {

@@ -13,14 +13,14 @@ def attach_request_id(record: logging.LogRecord) -> bool:
     return True
 
 
-def configure_logging() -> None:
+def configure_logging(level: str) -> None:
     handler = logging.StreamHandler()
     handler.setFormatter(
         logging.Formatter("%(asctime)s %(levelname)s request_id=%(request_id)s %(message)s")
     )
     logger.handlers = [handler]
     logger.addFilter(attach_request_id)
-    logger.setLevel(logging.INFO)
+    logger.setLevel(level)
     # RequestLogMiddleware replaces this log, which has query strings and no request id.
     logging.getLogger("uvicorn.access").disabled = True
 

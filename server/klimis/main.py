@@ -69,8 +69,8 @@ async def close_database_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
 
 def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -> FastAPI:
     """Build the API. By default, settings come from the environment and mail goes over SMTP."""
-    configure_logging()
     settings = settings or Settings()
+    configure_logging(settings.log_level)
 
     app = FastAPI(
         title="Klimis API",

@@ -21,6 +21,7 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     jwt_secret: SecretStr
     bcrypt_rounds: int = Field(default=12, ge=4, le=31)
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
 
     smtp_host: str = "localhost"
     smtp_port: int = 587
