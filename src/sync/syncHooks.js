@@ -38,3 +38,24 @@ export function usePullToRefresh(refetch) {
   const { syncEngine } = useRuntime();
   return useRefresh(() => Promise.all([syncEngine.syncNow(), refetch?.()]));
 }
+
+/** Returns the pending entries that other staff of this business left on the device. */
+export function useOtherStaffEntries() {
+  return useFilteredEntries(
+    (entry, staff) =>
+      entry.businessId === staff.businessId &&
+      entry.staffId !== staff.id &&
+      entry.status === 'pending',
+  );
+}
+
+/** `notice` is set after the user's offline shift was merged into one that was already open. */
+export function useMergeNotice() {
+  const { outboxStore, sessionStore } = useRuntime();
+  const staffId = useStore(sessionStore, (state) => state.staff?.id);
+  const notice = useStore(outboxStore, (state) => state.mergeNotice);
+  return {
+    notice: notice?.staffId === staffId ? notice : null,
+    dismissNotice: outboxStore.getState().dismissMergeNotice,
+  };
+}
