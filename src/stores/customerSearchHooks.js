@@ -1,0 +1,27 @@
+import { useMemo } from 'react';
+
+import { buildCustomerIndex, getAbsenceCutoff, searchCustomers } from '../domain/customerSearch';
+import { useRuntime } from '../runtime/RuntimeContext';
+import { useCustomers } from './recordHooks';
+
+// One index per records store outlives the screens, so opening a picker does not rebuild it.
+const cachedIndexes = new WeakMap();
+
+function getCustomerIndex(recordsStore, customers) {
+  const cached = cachedIndexes.get(recordsStore);
+  if (cached?.customers === customers) return cached.index;
+  const index = buildCustomerIndex(customers, cached?.index);
+  cachedIndexes.set(recordsStore, { customers, index });
+  return index;
+}
+
+/** Searches the customers on this device. `absentDayCount` keeps those not seen for that long. */
+export function useCustomerSearch({ query, archived, absentDayCount }) {
+  const { clock, recordsStore } = useRuntime();
+  const customers = useCustomers();
+  return useMemo(() => {
+    const lastSeenBy = absentDayCount && getAbsenceCutoff(clock.getNow(), absentDayCount);
+    const index = getCustomerIndex(recordsStore, customers);
+    return searchCustomers(index, { query, archived, lastSeenBy });
+  }, [clock, recordsStore, customers, query, archived, absentDayCount]);
+}
