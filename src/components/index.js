@@ -47,7 +47,7 @@ export { OverlayHost } from './molecules/Overlay/OverlayHost';
 export { QuantityStepper } from './molecules/QuantityStepper/QuantityStepper';
 export { QueryState } from './molecules/QueryState/QueryState';
 export { RadioRow } from './molecules/RadioRow/RadioRow';
-export { FOCUSED_FIELD_MARGIN, Screen } from './molecules/Screen/Screen';
+export { Screen } from './molecules/Screen/Screen';
 export { SearchField } from './molecules/SearchField/SearchField';
 export { SectionCard } from './molecules/SectionCard/SectionCard';
 export { SegmentedControl } from './molecules/SegmentedControl/SegmentedControl';

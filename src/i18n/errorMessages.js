@@ -1,10 +1,10 @@
-/** Returns the text to show for `error`. Only the server's own messages are written for users. */
+const MESSAGE_KEYS = {
+  network_error: 'common:errors.network',
+  timeout: 'common:errors.timeout',
+  storage_error: 'sync:errors.storage',
+};
+
+/** Returns the text to show for `error`. Only an answer of the API has a message for users. */
 export function getErrorMessage(error, t) {
-  if (error.code === 'network_error') {
-    return t('common:errors.network');
-  }
-  if (error.code === 'timeout') {
-    return t('common:errors.timeout');
-  }
-  return error.status ? error.message : t('common:errors.unexpected');
+  return error.status ? error.message : t(MESSAGE_KEYS[error.code] ?? 'common:errors.unexpected');
 }

@@ -14,7 +14,7 @@ export function OverlayHost({ children }) {
   const [overlays, setOverlays] = useState(new Map());
 
   return (
-    <>
+    <SetOverlaysContext value={setOverlays}>
       <View collapsable={false} aria-hidden={overlays.size > 0} style={styles.app}>
         {children}
       </View>
@@ -28,7 +28,7 @@ export function OverlayHost({ children }) {
           {overlay}
         </View>
       ))}
-    </>
+    </SetOverlaysContext>
   );
 }
 

@@ -10,7 +10,7 @@ import { ScreenHeader } from './ScreenHeader';
 import { useStyles } from './styles';
 
 /** The distance kept beneath the caret, so that the field's error is visible above the keyboard. */
-export const FOCUSED_FIELD_MARGIN = 56;
+const FOCUSED_FIELD_MARGIN = 56;
 
 /** The layout of a screen: header, banner, toolbar, body, and a footer above the keyboard. */
 export function Screen({

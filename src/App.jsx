@@ -1,0 +1,32 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { AppProviders } from './AppProviders';
+import { RootNavigator } from './navigation/RootNavigator';
+import { FONT_FILES } from './theme';
+
+SplashScreen.preventAutoHideAsync();
+
+export function App({ runtime, navigationRef }) {
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...Ionicons.font });
+  const isSessionLoaded = useStore(runtime.sessionStore, ({ status }) => status !== 'loading');
+  // After a font error the app starts with the system font.
+  const isReady = isSessionLoaded && (areFontsLoaded || Boolean(fontError));
+
+  useEffect(() => {
+    if (isReady) {
+      SplashScreen.hide();
+    }
+  }, [isReady]);
+
+  return (
+    <AppProviders runtime={runtime} navigationRef={navigationRef}>
+      <StatusBar style="light" />
+      {isReady && <RootNavigator />}
+    </AppProviders>
+  );
+}

@@ -1,0 +1,17 @@
+import { useMemo, useState } from 'react';
+
+import { getPresetRange } from '../domain/dates';
+import { useDates } from './useDates';
+
+/** Returns `[{ preset, from, to }, setRange]`. A preset range moves at the branch's midnight. */
+export function useDateRange(initialPreset) {
+  const { today } = useDates();
+  const [selection, setSelection] = useState({ preset: initialPreset });
+
+  const range = useMemo(() => {
+    const { preset } = selection;
+    return preset === 'custom' ? selection : { preset, ...getPresetRange(preset, today) };
+  }, [selection, today]);
+
+  return [range, setSelection];
+}

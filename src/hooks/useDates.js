@@ -1,0 +1,45 @@
+import { useMemo, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  addDaysToDate,
+  DEFAULT_TIME_ZONE,
+  formatDate,
+  formatDateRange,
+  formatDateTime,
+  formatDuration,
+  formatTime,
+  getBusinessDate,
+  isSameYear,
+} from '../domain/dates';
+import { useClock } from '../runtime/RuntimeContext';
+import { useActiveBranch } from '../stores/sessionHooks';
+import { subscribeToClock } from './useNow';
+
+/** Returns `today` and the date formatters, bound to the language and the active branch's zone. */
+export function useDates() {
+  const { t, i18n } = useTranslation();
+  const { language } = i18n;
+  const clock = useClock();
+  const timeZone = useActiveBranch()?.timeZone ?? DEFAULT_TIME_ZONE;
+  const today = useSyncExternalStore(subscribeToClock, () =>
+    getBusinessDate(clock.getNow(), timeZone),
+  );
+
+  return useMemo(() => {
+    const dayNames = { [today]: t('today'), [addDaysToDate(today, -1)]: t('yesterday') };
+    return {
+      today,
+      timeZone,
+      getBusinessDate: (instant, zone = timeZone) => getBusinessDate(instant, zone),
+      formatDate: (isoDate, style) => formatDate(isoDate, language, style),
+      formatDay: (isoDate) =>
+        dayNames[isoDate] ??
+        formatDate(isoDate, language, isSameYear(isoDate, today) ? 'weekday' : 'medium'),
+      formatDateRange: (from, to) => formatDateRange(from, to, language),
+      formatTime: (instant, zone = timeZone) => formatTime(instant, zone),
+      formatDateTime: (instant, zone = timeZone) => formatDateTime(instant, zone, language),
+      formatDuration: (minutes) => formatDuration(minutes, language),
+    };
+  }, [language, t, timeZone, today]);
+}

@@ -1,0 +1,58 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { BranchPickerScreen } from '../screens/authenticated/BranchPicker';
+import { FirstSyncScreen } from '../screens/authenticated/FirstSync';
+import { AcceptInvitationScreen } from '../screens/unauthenticated/AcceptInvitation';
+import { ForgotPasswordScreen } from '../screens/unauthenticated/ForgotPassword';
+import { RegisterScreen } from '../screens/unauthenticated/Register';
+import { ResetPasswordScreen } from '../screens/unauthenticated/ResetPassword';
+import { SignInScreen } from '../screens/unauthenticated/SignIn';
+import { useHasRecords } from '../stores/recordHooks';
+import { useActiveBranch, useCurrentStaff } from '../stores/sessionHooks';
+import { HomeTabs } from './HomeTabs';
+import { STACK_SCREENS } from './routes';
+
+const Stack = createNativeStackNavigator();
+
+/** The screens that exist at each stage of a session. A stage opens on its first screen. */
+const SCREENS_BY_STAGE = {
+  signedOut: {
+    SignIn: SignInScreen,
+    Register: RegisterScreen,
+    AcceptInvitation: AcceptInvitationScreen,
+    ForgotPassword: ForgotPasswordScreen,
+    ResetPassword: ResetPasswordScreen,
+  },
+  choosingBranch: { FirstBranchPicker: BranchPickerScreen },
+  syncing: { FirstSync: FirstSyncScreen },
+  ready: { Home: HomeTabs, ...STACK_SCREENS },
+};
+
+function getStage({ staff, branch, hasRecords }) {
+  if (!staff) {
+    return 'signedOut';
+  }
+  if (!branch) {
+    return 'choosingBranch';
+  }
+  return hasRecords ? 'ready' : 'syncing';
+}
+
+export function RootNavigator() {
+  const staff = useCurrentStaff();
+  const branch = useActiveBranch();
+  const hasRecords = useHasRecords();
+  const screens = SCREENS_BY_STAGE[getStage({ staff, branch, hasRecords })];
+  // A new key closes every open screen, so none carries state to another user, role or branch.
+  const navigationKey = [staff?.id, staff?.role, branch?.id].join('/');
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Group navigationKey={navigationKey}>
+        {Object.entries(screens).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

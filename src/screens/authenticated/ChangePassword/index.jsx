@@ -1,0 +1,37 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormCard, Notice, PasswordField, useToast } from '../../../components';
+import { useSubmit } from '../../../hooks/useSubmit';
+import { useSessionActions } from '../../../stores/sessionHooks';
+import { FormScreen } from '../shared/FormScreen';
+
+export function ChangePasswordScreen({ navigation }) {
+  const { t } = useTranslation('account');
+  const toast = useToast();
+  const { changePassword } = useSessionActions();
+  const form = useForm({ defaultValues: { currentPassword: '', newPassword: '' } });
+  const { control } = form;
+
+  const submit = useSubmit(form, async (values) => {
+    await changePassword(values);
+    toast.showSuccess(t('password.changed'));
+    navigation.goBack();
+  });
+
+  return (
+    <FormScreen title={t('menu.ChangePassword.title')} control={control} onSubmit={submit}>
+      <FormCard>
+        <PasswordField control={control} name="currentPassword" label={t('password.current')} />
+        <PasswordField
+          isNew
+          control={control}
+          name="newPassword"
+          label={t('auth:newPassword')}
+          onSubmit={submit}
+        />
+      </FormCard>
+      <Notice icon="shield-checkmark-outline" message={t('password.otherDevices')} />
+    </FormScreen>
+  );
+}

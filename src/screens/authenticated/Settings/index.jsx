@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { SectionCard } from '../../../components';
+import { usePreferences } from '../../../stores/preferencesStore';
+import { AppScreen } from '../shared/AppScreen';
+import { MenuRow } from '../shared/MenuRow';
+import { SignOutButton } from '../shared/SignOutButton';
+
+export function SettingsScreen() {
+  const { t } = useTranslation('account');
+  const printer = usePreferences((preferences) => preferences.printer);
+
+  return (
+    <AppScreen title={t('common:tabs.Settings')}>
+      <SectionCard rows icon="business-outline" title={t('sections.business')}>
+        <MenuRow routeName="BusinessProfile" />
+        <MenuRow routeName="Branches" />
+        <MenuRow routeName="Staff" />
+      </SectionCard>
+      <SectionCard rows icon="pricetags-outline" title={t('sections.selling')}>
+        <MenuRow routeName="Services" />
+        <MenuRow routeName="Stock" />
+        <MenuRow routeName="Vouchers" />
+        <MenuRow routeName="Loyalty" />
+      </SectionCard>
+      <SectionCard rows icon="construct-outline" title={t('sections.tools')}>
+        <MenuRow routeName="Import" />
+        <MenuRow routeName="Printer" subtitle={printer?.name} />
+      </SectionCard>
+      <SignOutButton />
+    </AppScreen>
+  );
+}

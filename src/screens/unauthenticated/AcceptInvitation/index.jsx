@@ -1,0 +1,44 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { DiscardGuard, EmailField, FormCard, PasswordField } from '../../../components';
+import { LIMITS } from '../../../domain/limits';
+import { useSubmit } from '../../../hooks/useSubmit';
+import { useSessionActions } from '../../../stores/sessionHooks';
+import { AuthFormScreen } from '../shared/AuthFormScreen';
+import { CodeField } from '../shared/CodeField';
+
+export function AcceptInvitationScreen({ route }) {
+  const { t } = useTranslation('auth');
+  const { acceptInvitation } = useSessionActions();
+  const form = useForm({
+    defaultValues: { email: route.params?.email ?? '', invitationCode: '', password: '' },
+  });
+  const { control } = form;
+  const submit = useSubmit(form, acceptInvitation);
+
+  return (
+    <AuthFormScreen
+      title={t('invitation.title')}
+      icon="mail-open-outline"
+      introduction={t('invitation.introduction')}
+      control={control}
+      submitLabel={t('invitation.submit')}
+      onSubmit={submit}
+    >
+      <DiscardGuard control={control} />
+      <FormCard>
+        <EmailField control={control} name="email" />
+        <CodeField control={control} name="invitationCode" label={t('invitation.code')} />
+        <PasswordField
+          isNew
+          control={control}
+          name="password"
+          label={t('password')}
+          hint={t('invitation.passwordHint', { limit: LIMITS.minPasswordLength })}
+          onSubmit={submit}
+        />
+      </FormCard>
+    </AuthFormScreen>
+  );
+}

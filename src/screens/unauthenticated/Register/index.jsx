@@ -1,0 +1,84 @@
+import { getCalendars } from 'expo-localization';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { DiscardGuard, EmailField, FormCard, PasswordField, TextField } from '../../../components';
+import { DEFAULT_TIME_ZONE } from '../../../domain/dates';
+import { RULES } from '../../../domain/limits';
+import { useSubmit } from '../../../hooks/useSubmit';
+import { useSessionActions } from '../../../stores/sessionHooks';
+import { AuthFormScreen } from '../shared/AuthFormScreen';
+
+function getDeviceTimeZone() {
+  return getCalendars()[0].timeZone ?? DEFAULT_TIME_ZONE;
+}
+
+export function RegisterScreen({ route }) {
+  const { t } = useTranslation('auth');
+  const { register } = useSessionActions();
+  const form = useForm({
+    defaultValues: {
+      businessName: '',
+      branchName: '',
+      name: '',
+      email: route.params?.email ?? '',
+      password: '',
+    },
+  });
+  const { control } = form;
+  const submit = useSubmit(form, (values) =>
+    register({ ...values, timeZone: getDeviceTimeZone() }),
+  );
+
+  return (
+    <AuthFormScreen
+      title={t('register.title')}
+      icon="storefront-outline"
+      introduction={t('register.introduction')}
+      control={control}
+      submitLabel={t('register.submit')}
+      onSubmit={submit}
+    >
+      <DiscardGuard control={control} />
+      <FormCard icon="business-outline" title={t('register.shopSection')}>
+        <TextField
+          control={control}
+          name="businessName"
+          label={t('businessName')}
+          placeholder={t('register.businessNamePlaceholder')}
+          icon="cut-outline"
+          autoCapitalize="words"
+          rules={RULES.name}
+        />
+        <TextField
+          control={control}
+          name="branchName"
+          label={t('register.branchName')}
+          placeholder={t('register.branchNamePlaceholder')}
+          icon="location-outline"
+          autoCapitalize="words"
+          rules={RULES.name}
+        />
+      </FormCard>
+      <FormCard icon="person-outline" title={t('register.accountSection')}>
+        <TextField
+          control={control}
+          name="name"
+          label={t('register.name')}
+          icon="person-outline"
+          autoCapitalize="words"
+          autoComplete="name"
+          rules={RULES.name}
+        />
+        <EmailField control={control} name="email" />
+        <PasswordField
+          isNew
+          control={control}
+          name="password"
+          label={t('password')}
+          onSubmit={submit}
+        />
+      </FormCard>
+    </AuthFormScreen>
+  );
+}
