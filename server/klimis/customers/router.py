@@ -1,3 +1,70 @@
-from fastapi import APIRouter
+from uuid import UUID
 
-router = APIRouter(tags=["customers"])
+from fastapi import APIRouter, Response, status
+
+from klimis.customers import history, service
+from klimis.customers.schemas import (
+    CustomerCreate,
+    CustomerRead,
+    CustomerUpdate,
+    PointsLedgerEntryRead,
+    VisitRead,
+)
+from klimis.http.dependencies import ADMIN_OR_CASHIER, Database
+from klimis.pagination import Page, PageQuery
+
+router = APIRouter(prefix="/customers", tags=["customers"])
+
+
+@router.get("")
+def list_customers(page: PageQuery, database: Database) -> Page[CustomerRead]:
+    with database.begin_read(ADMIN_OR_CASHIER) as context:
+        return service.list_customers(context, page=page)
+
+
+@router.post(
+    "",
+    status_code=status.HTTP_201_CREATED,
+    responses={status.HTTP_200_OK: {"model": CustomerRead, "description": "Already recorded"}},
+)
+def create_customer(body: CustomerCreate, response: Response, database: Database) -> CustomerRead:
+    with database.begin_write(ADMIN_OR_CASHIER) as context:
+        customer, is_created = service.create_customer(context, values=body)
+        if not is_created:
+            response.status_code = status.HTTP_200_OK
+        return CustomerRead.model_validate(customer)
+
+
+@router.get("/{customer_id}")
+def get_customer(customer_id: UUID, database: Database) -> CustomerRead:
+    with database.begin_read(ADMIN_OR_CASHIER) as context:
+        return CustomerRead.model_validate(service.get_customer(context, customer_id=customer_id))
+
+
+@router.patch("/{customer_id}")
+def update_customer(customer_id: UUID, body: CustomerUpdate, database: Database) -> CustomerRead:
+    with database.begin_write(ADMIN_OR_CASHIER) as context:
+        customer = service.update_customer(context, customer_id=customer_id, changes=body)
+        return CustomerRead.model_validate(customer)
+
+
+@router.delete("/{customer_id}")
+def delete_customer(customer_id: UUID, database: Database) -> CustomerRead:
+    """Delete a customer. One who appears in a sale is archived instead."""
+    with database.begin_write(ADMIN_OR_CASHIER) as context:
+        customer = service.delete_customer(context, customer_id=customer_id)
+        return CustomerRead.model_validate(customer)
+
+
+@router.get("/{customer_id}/visits")
+def list_visits(customer_id: UUID, page: PageQuery, database: Database) -> Page[VisitRead]:
+    with database.begin_read(ADMIN_OR_CASHIER) as context:
+        return history.list_visits(context, customer_id=customer_id, page=page)
+
+
+@router.get("/{customer_id}/points-ledger")
+def list_points_ledger_entries(
+    customer_id: UUID, page: PageQuery, database: Database
+) -> Page[PointsLedgerEntryRead]:
+    with database.begin_read(ADMIN_OR_CASHIER) as context:
+        return history.list_ledger_entries(context, customer_id=customer_id, page=page)

@@ -1,3 +1,41 @@
-from fastapi import APIRouter
+from uuid import UUID
 
-router = APIRouter(tags=["vouchers"])
+from fastapi import APIRouter, status
+
+from klimis.http.dependencies import ADMIN_ONLY, ADMIN_OR_CASHIER, Database
+from klimis.pagination import Page, PageQuery
+from klimis.vouchers import service
+from klimis.vouchers.schemas import VoucherCreate, VoucherRead, VoucherUpdate
+
+router = APIRouter(prefix="/vouchers", tags=["vouchers"])
+
+
+@router.get("")
+def list_vouchers(page: PageQuery, database: Database) -> Page[VoucherRead]:
+    with database.begin_read(ADMIN_OR_CASHIER) as context:
+        return service.list_vouchers(context, page=page)
+
+
+@router.post("", status_code=status.HTTP_201_CREATED)
+def create_voucher(body: VoucherCreate, database: Database) -> VoucherRead:
+    with database.begin_write(ADMIN_ONLY) as context:
+        return VoucherRead.model_validate(service.create_voucher(context, values=body))
+
+
+@router.get("/{voucher_id}")
+def get_voucher(voucher_id: UUID, database: Database) -> VoucherRead:
+    with database.begin_read(ADMIN_OR_CASHIER) as context:
+        return VoucherRead.model_validate(service.get_voucher(context, voucher_id=voucher_id))
+
+
+@router.patch("/{voucher_id}")
+def update_voucher(voucher_id: UUID, body: VoucherUpdate, database: Database) -> VoucherRead:
+    with database.begin_write(ADMIN_ONLY) as context:
+        voucher = service.update_voucher(context, voucher_id=voucher_id, changes=body)
+        return VoucherRead.model_validate(voucher)
+
+
+@router.delete("/{voucher_id}")
+def delete_voucher(voucher_id: UUID, database: Database) -> VoucherRead:
+    with database.begin_write(ADMIN_ONLY) as context:
+        return VoucherRead.model_validate(service.delete_voucher(context, voucher_id=voucher_id))

@@ -1,0 +1,76 @@
+from uuid import UUID
+
+from sqlalchemy import exists, select
+
+from klimis.database.context import RequestContext
+from klimis.errors import NotFoundError
+from klimis.pagination import Page, PageRequest, fetch_page
+from klimis.vouchers.errors import (
+    VoucherAmountFractionalError,
+    VoucherCodeTakenError,
+    VoucherDatesReversedError,
+    VoucherPercentTooHighError,
+)
+from klimis.vouchers.models import Voucher, VoucherKind
+from klimis.vouchers.schemas import VoucherCreate, VoucherRead, VoucherUpdate
+
+MAX_PERCENT = 100
+
+
+def require_unused_code(context: RequestContext, *, code: str) -> None:
+    if context.session.scalar(select(exists().where(Voucher.code == code, ~Voucher.deleted))):
+        raise VoucherCodeTakenError(voucher_code=code)
+
+
+def validate_terms(voucher: Voucher) -> None:
+    """Check the rules that span two fields, of which an update may carry only one."""
+    if voucher.kind is VoucherKind.PERCENT and voucher.value > MAX_PERCENT:
+        raise VoucherPercentTooHighError
+    if voucher.kind is VoucherKind.AMOUNT and voucher.value != int(voucher.value):
+        raise VoucherAmountFractionalError
+    if voucher.valid_to < voucher.valid_from:
+        raise VoucherDatesReversedError
+
+
+def get_voucher(context: RequestContext, *, voucher_id: UUID) -> Voucher:
+    voucher = context.get_record(Voucher, voucher_id)
+    if voucher.deleted:
+        raise NotFoundError
+    return voucher
+
+
+def list_vouchers(context: RequestContext, *, page: PageRequest) -> Page[VoucherRead]:
+    return fetch_page(
+        context.session,
+        select(Voucher).where(~Voucher.deleted),
+        page=page,
+        schema=VoucherRead,
+        sort_columns=[Voucher.code],
+    )
+
+
+def create_voucher(context: RequestContext, *, values: VoucherCreate) -> Voucher:
+    voucher = Voucher(business_id=context.business_id, **values.model_dump())
+    validate_terms(voucher)
+    require_unused_code(context, code=voucher.code)
+    context.session.add(voucher)
+    context.session.flush()
+    return voucher
+
+
+def update_voucher(context: RequestContext, *, voucher_id: UUID, changes: VoucherUpdate) -> Voucher:
+    voucher = get_voucher(context, voucher_id=voucher_id)
+    if "code" in changes.model_fields_set and changes.code != voucher.code:
+        require_unused_code(context, code=changes.code)
+    voucher.apply_changes(changes.model_dump(exclude_unset=True))
+    validate_terms(voucher)
+    context.session.flush()
+    return voucher
+
+
+def delete_voucher(context: RequestContext, *, voucher_id: UUID) -> Voucher:
+    """Turn the voucher into a tombstone, which frees its code. Past sales keep their own copy."""
+    voucher = get_voucher(context, voucher_id=voucher_id)
+    voucher.deleted = True
+    context.session.flush()
+    return voucher
