@@ -9,6 +9,8 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from klimis.database.base import Base, SyncedMixin, TenantModel, build_foreign_key
 from klimis.payroll.models import EarningMixin
 
+REFERENCE_LENGTH = 8
+
 
 class PaymentMethod(StrEnum):
     CASH = auto()
@@ -137,3 +139,12 @@ class Transaction(SyncedMixin, TenantModel):
     lines: Mapped[list[TransactionLine]] = relationship(
         order_by=TransactionLine.line_index, lazy="selectin"
     )
+
+    @property
+    def reference(self) -> str:
+        """The code on the receipt that identifies the sale even before it has a number."""
+        return self.client_id.hex[:REFERENCE_LENGTH].upper()
+
+    @property
+    def walk_in(self) -> bool:
+        return self.customer_id is None

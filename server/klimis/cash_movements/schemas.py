@@ -1,0 +1,30 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AwareDatetime, Field
+
+from klimis.cash_movements.models import CashCategory, CashDirection
+from klimis.schemas import Amount, ApiModel, LongText
+
+
+class CashMovementCreate(ApiModel):
+    id: UUID
+    direction: CashDirection
+    amount: Annotated[Amount, Field(gt=0)]
+    category: CashCategory
+    note: LongText = ""
+    staff_id: UUID | None = None
+    created_at: AwareDatetime | None = None
+
+
+class CashMovementRead(ApiModel):
+    id: UUID
+    shift_id: UUID
+    branch_id: UUID
+    direction: CashDirection
+    amount: int
+    category: CashCategory
+    note: str
+    staff_id: UUID | None
+    created_at: datetime

@@ -1,0 +1,64 @@
+"""Reads and cleans an entry's payload, which may be the very input that the API refused."""
+
+import math
+import re
+from typing import Any, TypeVar
+
+from pydantic import TypeAdapter, ValidationError
+from pydantic_core import PydanticCustomError, to_json
+
+# Four times a sale with the maximum line count.
+MAX_PAYLOAD_KILOBYTES = 64
+MAX_PAYLOAD_DEPTH = 8
+
+# PostgreSQL stores neither U+0000 nor an unpaired surrogate.
+UNSTORABLE_CHARACTER = re.compile(r"[\x00\ud800-\udfff]")
+
+ValueT = TypeVar("ValueT")
+
+
+def sanitize_text(text: str) -> str:
+    return UNSTORABLE_CHARACTER.sub("\N{REPLACEMENT CHARACTER}", text)
+
+
+def sanitize_json(value: object, depth: int = 0) -> object:
+    """Return `value` as JSONB can store it. NaN, infinity and excess nesting become null."""
+    if depth > MAX_PAYLOAD_DEPTH:
+        return None
+    match value:
+        case dict():
+            return {
+                sanitize_text(key): sanitize_json(item, depth + 1) for key, item in value.items()
+            }
+        case list():
+            return [sanitize_json(item, depth + 1) for item in value]
+        case str():
+            return sanitize_text(value)
+        case float() if not math.isfinite(value):
+            return None
+        case _:
+            return value
+
+
+def sanitize_payload(payload: object) -> object:
+    """Return `payload` as a storable JSON object. Any other JSON value is kept under `value`."""
+    sanitized_payload = sanitize_json(payload if isinstance(payload, dict) else {"value": payload})
+    if len(to_json(sanitized_payload)) > MAX_PAYLOAD_KILOBYTES * 1024:
+        raise PydanticCustomError(
+            "payload_too_large",
+            "payload exceeds {max_kilobytes} KB",
+            {"max_kilobytes": MAX_PAYLOAD_KILOBYTES},
+        )
+    return sanitized_payload
+
+
+def parse_field(
+    payload: dict[str, Any], field_name: str | None, adapter: TypeAdapter[ValueT]
+) -> ValueT | None:
+    """Return the field's value, or None if it is absent or invalid."""
+    if field_name is None:
+        return None
+    try:
+        return adapter.validate_python(payload.get(field_name))
+    except ValidationError:
+        return None
