@@ -19,6 +19,7 @@ from klimis.http.error_handlers import register_error_handlers
 from klimis.http.health import router as health_router
 from klimis.http.request_log import RequestLogMiddleware
 from klimis.imports.router import router as imports_router
+from klimis.live.listener import listen_for_changes
 from klimis.live.router import router as live_router
 from klimis.logs import configure_logging
 from klimis.mail import Mailer, SmtpMailer
@@ -62,8 +63,10 @@ ROUTERS = (
 
 
 @asynccontextmanager
-async def close_database_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
-    yield
+async def manage_connections(app: FastAPI) -> AsyncIterator[None]:
+    async with listen_for_changes(app.state.settings.database_url) as registry:
+        app.state.subscription_registry = registry
+        yield
     app.state.engine.dispose()
 
 
@@ -75,7 +78,7 @@ def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -
     app = FastAPI(
         title="Klimis API",
         version="1.0.0",
-        lifespan=close_database_on_shutdown,
+        lifespan=manage_connections,
         generate_unique_id_function=lambda route: route.name,
         responses={"default": {"model": ErrorRead, "description": "Error"}},
     )

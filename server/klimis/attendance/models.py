@@ -1,11 +1,21 @@
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
+from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Index, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from klimis.clock import get_current_time
 from klimis.database.base import TenantModel, build_foreign_key
+
+# A record that stays open for longer is missing its clock-out.
+MAX_OPEN_DURATION = timedelta(hours=16)
+
+
+class AttendanceStatus(StrEnum):
+    OPEN = auto()
+    CLOSED = auto()
+    MISSING_CLOCK_OUT = auto()
 
 
 class Attendance(TenantModel):
@@ -30,10 +40,31 @@ class Attendance(TenantModel):
     business_date: Mapped[date]
     clock_in: Mapped[datetime]
     clock_out: Mapped[datetime | None]
+    # Set by the next clock-in, which releases this record from `uq_attendance_one_open`.
     missing_clock_out: Mapped[bool] = mapped_column(default=False)
     in_lat: Mapped[float]
     in_lng: Mapped[float]
     distance_m: Mapped[int]
+
+    corrections: Mapped[list["AttendanceCorrection"]] = relationship(
+        order_by="AttendanceCorrection.created_at"
+    )
+
+    @property
+    def status(self) -> AttendanceStatus:
+        if self.clock_out:
+            return AttendanceStatus.CLOSED
+        if self.missing_clock_out or get_current_time() - self.clock_in > MAX_OPEN_DURATION:
+            return AttendanceStatus.MISSING_CLOCK_OUT
+        return AttendanceStatus.OPEN
+
+    @property
+    def worked_minutes(self) -> int:
+        """Ignores seconds, so that it equals the difference between the displayed times."""
+        if self.clock_out is None:
+            return 0
+        start_time = self.clock_in.replace(second=0, microsecond=0)
+        return (self.clock_out - start_time) // timedelta(minutes=1)
 
 
 class AttendanceCorrection(TenantModel):

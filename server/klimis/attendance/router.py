@@ -1,3 +1,86 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
 
-router = APIRouter(tags=["attendance"])
+from fastapi import APIRouter, Query, Response, status
+
+from klimis.attendance import corrections, queries, service
+from klimis.attendance.distance import Position
+from klimis.attendance.errors import PositionRequiredError
+from klimis.attendance.schemas import (
+    AttendanceCorrectionCreate,
+    AttendanceRead,
+    AttendanceSummaryRead,
+    ClockedInBarbersRead,
+    ClockRequest,
+)
+from klimis.http.dependencies import ADMIN_ONLY, ANY_ROLE, Database
+from klimis.pagination import Page, PageQuery
+from klimis.schemas import BusinessDate
+
+router = APIRouter(prefix="/attendance", tags=["attendance"])
+
+
+@router.post(
+    "/clock",
+    status_code=status.HTTP_201_CREATED,
+    responses={status.HTTP_200_OK: {"model": AttendanceRead, "description": "A clock-out"}},
+)
+def clock_attendance(body: ClockRequest, database: Database, response: Response) -> AttendanceRead:
+    with database.begin_write(ANY_ROLE) as context:
+        if body.action == "out":
+            response.status_code = status.HTTP_200_OK
+            return AttendanceRead.model_validate(service.record_clock_out(context))
+
+        if body.lat is None or body.lng is None:
+            raise PositionRequiredError
+        position = Position(body.lat, body.lng)
+        record = service.record_clock_in(context, branch_id=body.branch_id, position=position)
+        return AttendanceRead.model_validate(record)
+
+
+@router.get("")
+def list_attendance(
+    page: PageQuery,
+    database: Database,
+    from_date: Annotated[BusinessDate | None, Query(alias="from")] = None,
+    to_date: Annotated[BusinessDate | None, Query(alias="to")] = None,
+    branch: UUID | None = None,
+    staff: UUID | None = None,
+    open_only: Annotated[bool, Query(alias="openOnly")] = False,
+) -> Page[AttendanceRead]:
+    with database.begin_read(ANY_ROLE) as context:
+        return queries.list_attendance(
+            context,
+            from_date=from_date,
+            to_date=to_date,
+            branch_id=branch,
+            staff_id=staff,
+            open_only=open_only,
+            page=page,
+        )
+
+
+@router.get("/summary")
+def summarize_own_attendance(
+    from_date: Annotated[BusinessDate, Query(alias="from")],
+    to_date: Annotated[BusinessDate, Query(alias="to")],
+    database: Database,
+) -> AttendanceSummaryRead:
+    with database.begin_read(ANY_ROLE) as context:
+        return queries.summarize_own_attendance(context, from_date=from_date, to_date=to_date)
+
+
+@router.get("/clocked-in-barbers")
+def list_clocked_in_barbers(branch: UUID, database: Database) -> ClockedInBarbersRead:
+    with database.begin_read(ANY_ROLE) as context:
+        barber_ids = queries.list_clocked_in_barbers(context, branch_id=branch)
+        return ClockedInBarbersRead(barber_ids=barber_ids)
+
+
+@router.post("/{attendance_id}/corrections", status_code=status.HTTP_201_CREATED)
+def correct_attendance(
+    attendance_id: UUID, body: AttendanceCorrectionCreate, database: Database
+) -> AttendanceRead:
+    with database.begin_write(ADMIN_ONLY) as context:
+        record = corrections.correct_attendance(context, attendance_id=attendance_id, values=body)
+        return AttendanceRead.model_validate(record)

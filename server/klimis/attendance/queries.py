@@ -1,0 +1,70 @@
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import selectinload
+
+from klimis.attendance.models import MAX_OPEN_DURATION, Attendance
+from klimis.attendance.schemas import AttendanceRead, AttendanceSummaryRead
+from klimis.attendance.service import find_open_record
+from klimis.branches.models import Branch
+from klimis.clock import get_current_time
+from klimis.database.context import RequestContext
+from klimis.pagination import Page, PageRequest, fetch_page
+
+
+def list_attendance(
+    context: RequestContext,
+    *,
+    from_date: date | None,
+    to_date: date | None,
+    branch_id: UUID | None,
+    staff_id: UUID | None,
+    open_only: bool,
+    page: PageRequest,
+) -> Page[AttendanceRead]:
+    """Return the matching records, newest first. Policies limit a non-Admin to their own."""
+    query = select(Attendance).options(selectinload(Attendance.corrections))
+    if from_date:
+        query = query.where(Attendance.business_date >= from_date)
+    if to_date:
+        query = query.where(Attendance.business_date <= to_date)
+    if branch_id:
+        query = query.where(Attendance.branch_id == context.get_record(Branch, branch_id).id)
+    if staff_id:
+        query = query.where(Attendance.staff_id == staff_id)
+    if open_only:
+        query = query.filter_by(clock_out=None, missing_clock_out=False).where(
+            Attendance.clock_in >= get_current_time() - MAX_OPEN_DURATION
+        )
+    return fetch_page(
+        context.session,
+        query,
+        page=page,
+        schema=AttendanceRead,
+        sort_columns=[Attendance.business_date, Attendance.clock_in, Attendance.id],
+        descending=True,
+    )
+
+
+def summarize_own_attendance(
+    context: RequestContext, *, from_date: date, to_date: date
+) -> AttendanceSummaryRead:
+    query = select(Attendance).where(
+        Attendance.staff_id == context.caller.staff_id,
+        Attendance.business_date.between(from_date, to_date),
+    )
+    records = context.session.scalars(query).all()
+    open_record = find_open_record(context)
+    return AttendanceSummaryRead(
+        open_record=AttendanceRead.model_validate(open_record) if open_record else None,
+        day_count=len({record.business_date for record in records}),
+        worked_minutes=sum(record.worked_minutes for record in records),
+    )
+
+
+def list_clocked_in_barbers(context: RequestContext, *, branch_id: UUID) -> list[UUID]:
+    context.caller.require_branch(context.get_record(Branch, branch_id).id)
+    min_clock_in = get_current_time() - MAX_OPEN_DURATION
+    query = select(func.list_clocked_in_barbers(branch_id, min_clock_in))
+    return list(context.session.scalars(query))

@@ -1,0 +1,63 @@
+from datetime import UTC, date, datetime
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import AfterValidator, AwareDatetime, Field
+
+from klimis.attendance.models import AttendanceStatus
+from klimis.branches.schemas import Latitude, Longitude
+from klimis.schemas import ApiModel, Reason
+
+# Bounded, so that converting it to another time zone cannot overflow.
+UtcTime = Annotated[
+    AwareDatetime,
+    Field(ge=datetime(1970, 1, 1, tzinfo=UTC), le=datetime(2999, 12, 31, tzinfo=UTC)),
+    AfterValidator(lambda instant: instant.astimezone(UTC)),
+]
+
+
+class ClockRequest(ApiModel):
+    action: Literal["in", "out"]
+    branch_id: UUID
+    lat: Latitude | None = Field(default=None, description="Required to clock in.")
+    lng: Longitude | None = Field(default=None, description="Required to clock in.")
+
+
+class AttendanceCorrectionCreate(ApiModel):
+    clock_in: UtcTime
+    clock_out: UtcTime | None = Field(default=None, description="Null leaves an open record open.")
+    reason: Reason
+
+
+class AttendanceCorrectionRead(ApiModel):
+    id: UUID
+    previous_clock_in: datetime
+    previous_clock_out: datetime | None
+    reason: str
+    corrected_by_id: UUID
+    created_at: datetime
+
+
+class AttendanceRead(ApiModel):
+    id: UUID
+    staff_id: UUID
+    branch_id: UUID
+    business_date: date
+    clock_in: datetime
+    clock_out: datetime | None
+    in_lat: float
+    in_lng: float
+    distance_m: int
+    status: AttendanceStatus
+    worked_minutes: int = Field(description="0 until the record has a clock-out.")
+    corrections: list[AttendanceCorrectionRead] = Field(description="Oldest first.")
+
+
+class AttendanceSummaryRead(ApiModel):
+    open_record: AttendanceRead | None = Field(description="Whatever its business date.")
+    day_count: int
+    worked_minutes: int
+
+
+class ClockedInBarbersRead(ApiModel):
+    barber_ids: list[UUID]

@@ -1,0 +1,62 @@
+"""The process's one LISTEN connection, which is outside the request pool."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, suppress
+
+import psycopg
+from psycopg.sql import SQL, Identifier
+from sqlalchemy import make_url
+
+from klimis.database.context import CHANGE_CHANNEL
+from klimis.database.engine import CONNECT_TIMEOUT_SECONDS
+from klimis.live.changes import parse_change
+from klimis.live.subscriptions import SubscriptionRegistry
+from klimis.logs import logger
+
+APPLICATION_NAME = "klimis_listener"
+RECONNECT_DELAY_SECONDS = 2
+
+# The connection never sends, so only TCP keepalives detect a database host that has vanished.
+KEEPALIVE_SECONDS = 10
+KEEPALIVE_COUNT = 3
+
+
+async def forward_notifications(database_url: str, registry: SubscriptionRegistry) -> None:
+    libpq_url = make_url(database_url).set(drivername="postgresql")
+    async with await psycopg.AsyncConnection.connect(
+        libpq_url.render_as_string(hide_password=False),
+        autocommit=True,
+        application_name=APPLICATION_NAME,
+        connect_timeout=CONNECT_TIMEOUT_SECONDS,
+        keepalives_idle=KEEPALIVE_SECONDS,
+        keepalives_interval=KEEPALIVE_SECONDS,
+        keepalives_count=KEEPALIVE_COUNT,
+    ) as connection:
+        await connection.execute(SQL("LISTEN {}").format(Identifier(CHANGE_CHANNEL)))
+        # PostgreSQL does not replay the notifications that were sent before LISTEN.
+        registry.wake_all_subscriptions()
+        async for notification in connection.notifies():
+            registry.publish_change(parse_change(notification.payload))
+
+
+async def run_listener(database_url: str, registry: SubscriptionRegistry) -> None:
+    while True:
+        try:
+            await forward_notifications(database_url, registry)
+        except (psycopg.Error, ValueError) as error:
+            logger.warning("change listener reconnects: error_type=%s", type(error).__qualname__)
+        await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+
+
+@asynccontextmanager
+async def listen_for_changes(database_url: str) -> AsyncIterator[SubscriptionRegistry]:
+    """Yield a registry that receives every process's changes until the block exits."""
+    registry = SubscriptionRegistry()
+    listener_task = asyncio.create_task(run_listener(database_url, registry))
+    try:
+        yield registry
+    finally:
+        listener_task.cancel()
+        with suppress(asyncio.CancelledError):
+            await listener_task

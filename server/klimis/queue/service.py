@@ -1,0 +1,110 @@
+from collections.abc import Collection
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import func, select, update
+
+from klimis.branches.models import Branch
+from klimis.clock import get_business_date, get_current_time
+from klimis.customers.models import Customer
+from klimis.database.context import RequestContext
+from klimis.live.changes import notify_branch
+from klimis.pagination import Page, PageRequest, fetch_page
+from klimis.queue.errors import TicketBarberUnavailableError, TicketFinishedError
+from klimis.queue.models import QueueTicket, TicketStatus
+from klimis.queue.schemas import QueueTicketCreate, QueueTicketRead, QueueTicketUpdate
+from klimis.queue.transitions import ACTIVE_STATUSES, apply_transition
+from klimis.services.models import Service
+from klimis.staff.models import Role, Staff
+
+
+def list_tickets(
+    context: RequestContext, *, branch_id: UUID, page: PageRequest
+) -> Page[QueueTicketRead]:
+    """Return the tickets of the branch's current business date, by number."""
+    branch = context.get_record(Branch, branch_id)
+    context.caller.require_branch(branch.id)
+    query = select(QueueTicket).filter_by(
+        branch_id=branch.id, business_date=get_business_date(get_current_time(), branch.time_zone)
+    )
+    return fetch_page(
+        context.session, query, page=page, schema=QueueTicketRead, sort_columns=[QueueTicket.number]
+    )
+
+
+def require_available_barber(context: RequestContext, *, barber_id: UUID, branch_id: UUID) -> None:
+    barber = context.get_record(Staff, barber_id)
+    has_branch = barber.role is Role.ADMIN or branch_id in barber.branch_ids
+    if not (barber.active and barber.performs_services and has_branch):
+        raise TicketBarberUnavailableError(barber_name=barber.name)
+
+
+def get_next_number(context: RequestContext, *, branch_id: UUID, business_date: date) -> int:
+    """The business's write lock keeps two requests from reading the same maximum."""
+    query = select(func.max(QueueTicket.number)).where(
+        QueueTicket.branch_id == branch_id, QueueTicket.business_date == business_date
+    )
+    return (context.session.scalar(query) or 0) + 1
+
+
+def create_ticket(context: RequestContext, *, values: QueueTicketCreate) -> QueueTicket:
+    branch = context.get_record(Branch, values.branch_id)
+    context.caller.require_branch(branch.id)
+    if values.customer_id:
+        context.get_record(Customer, values.customer_id)
+    if values.barber_id:
+        require_available_barber(context, barber_id=values.barber_id, branch_id=branch.id)
+    for service_id in values.service_ids:
+        context.get_record(Service, service_id)
+
+    business_date = get_business_date(get_current_time(), branch.time_zone)
+    ticket = QueueTicket(
+        business_id=context.business_id,
+        business_date=business_date,
+        number=get_next_number(context, branch_id=branch.id, business_date=business_date),
+        **values.model_dump(),
+    )
+    context.session.add(ticket)
+    context.session.flush()
+    notify_branch(context, branch_id=branch.id)
+    return ticket
+
+
+def assign_barber(context: RequestContext, *, ticket: QueueTicket, barber_id: UUID | None) -> None:
+    if ticket.status not in ACTIVE_STATUSES:
+        raise TicketFinishedError(number=ticket.number)
+    if barber_id:
+        require_available_barber(context, barber_id=barber_id, branch_id=ticket.branch_id)
+    ticket.barber_id = barber_id
+
+
+def update_ticket(
+    context: RequestContext, *, ticket_id: UUID, changes: QueueTicketUpdate
+) -> QueueTicket:
+    ticket = context.get_record(QueueTicket, ticket_id)
+    if "barber_id" in changes.model_fields_set:
+        assign_barber(context, ticket=ticket, barber_id=changes.barber_id)
+    if "status" in changes.model_fields_set:
+        apply_transition(ticket, changes.status)
+    context.session.flush()
+    notify_branch(context, branch_id=ticket.branch_id)
+    return ticket
+
+
+def complete_tickets(
+    context: RequestContext, *, ticket_ids: Collection[UUID], branch_id: UUID, transaction_id: UUID
+) -> None:
+    """Mark a sale's tickets done. An unknown or finished ticket is skipped: the sale is paid."""
+    if not ticket_ids:
+        return
+    context.session.execute(
+        update(QueueTicket)
+        .where(
+            QueueTicket.id.in_(ticket_ids),
+            QueueTicket.branch_id == branch_id,
+            QueueTicket.status.in_(ACTIVE_STATUSES),
+        )
+        .values(
+            status=TicketStatus.DONE, transaction_id=transaction_id, finished_at=get_current_time()
+        )
+    )

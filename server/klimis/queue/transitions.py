@@ -1,0 +1,28 @@
+"""The state machine of a ticket."""
+
+from klimis.clock import get_current_time
+from klimis.queue.errors import InvalidTransitionError
+from klimis.queue.models import QueueTicket, TicketStatus
+
+# A status without an entry is final.
+NEXT_STATUSES = {
+    TicketStatus.WAITING: {TicketStatus.CALLED, TicketStatus.CANCELLED},
+    TicketStatus.CALLED: {TicketStatus.IN_SERVICE, TicketStatus.CANCELLED},
+    TicketStatus.IN_SERVICE: {TicketStatus.DONE, TicketStatus.CANCELLED},
+}
+ACTIVE_STATUSES = tuple(NEXT_STATUSES)
+
+TIMESTAMP_ATTRIBUTES = {
+    TicketStatus.CALLED: "called_at",
+    TicketStatus.IN_SERVICE: "started_at",
+    TicketStatus.DONE: "finished_at",
+    TicketStatus.CANCELLED: "finished_at",
+}
+
+
+def apply_transition(ticket: QueueTicket, status: TicketStatus) -> None:
+    if status not in NEXT_STATUSES.get(ticket.status, set()):
+        raise InvalidTransitionError(
+            number=ticket.number, current_status=ticket.status, requested_status=status
+        )
+    ticket.apply_changes({"status": status, TIMESTAMP_ATTRIBUTES[status]: get_current_time()})
