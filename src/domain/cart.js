@@ -28,6 +28,10 @@ export function countItems(lines) {
   return sumBy(lines, (line) => line.qty);
 }
 
+export function countServiceItems(lines, serviceId) {
+  return countItems(lines.filter((line) => line.serviceId === serviceId));
+}
+
 export function needsBarber(line) {
   return line.type === 'service' && line.barberId === null;
 }

@@ -44,6 +44,14 @@ function revalidateLines(cart, context) {
   return results.flatMap(({ notices }) => notices).reduce(addNotice, { ...cart, lines });
 }
 
+/** An empty cart shows no discounts, so one that stayed would reach the next customer unseen. */
+function removeUnusedDiscounts(cart) {
+  const hasDiscount = cart.manualDiscount || cart.voucher || cart.pointsRedeemed > 0;
+  if (cart.lines.length > 0 || !hasDiscount) return cart;
+  const cartWithoutDiscounts = { ...cart, manualDiscount: null, voucher: null, pointsRedeemed: 0 };
+  return addNotice(cartWithoutDiscounts, { code: 'discounts_removed' });
+}
+
 function revalidateSelectedBarber(cart, { barbers }) {
   const isValid = cart.barberId === null || barbers.some(({ id }) => id === cart.barberId);
   return isValid ? cart : { ...cart, barberId: null };
@@ -91,6 +99,7 @@ export function revalidateDiscounts(cart, context) {
 const REVALIDATION_STEPS = [
   revalidateTickets,
   revalidateLines,
+  removeUnusedDiscounts,
   revalidateSelectedBarber,
   revalidateCustomer,
   revalidateDiscounts,

@@ -39,6 +39,7 @@ export function calculatePayment(total, input) {
     amountDue,
     amountPaid,
     change: amountPaid - amountDue,
+    surplusCash: isCash && input.cashReceived > total ? input.cashReceived - total : 0,
     splitCashAmount,
     nonCashAmount: isCash ? 0 : amountDue - splitCashAmount,
     error,

@@ -1,0 +1,13 @@
+import { useCartActions } from '../../../stores/cartHooks';
+import { CustomerPicker } from '../shared/CustomerPicker/CustomerPicker';
+
+export function CartCustomerPicker({ onClose }) {
+  const { selectCustomer } = useCartActions();
+
+  return (
+    <CustomerPicker
+      onSelect={(customer) => selectCustomer(customer?.id ?? null)}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useLayoutEffect } from 'react';
+
+import { revalidateCart } from '../../../domain/cartRevalidation';
+import { useDates } from '../../../hooks/useDates';
+import { useCart, useCartActions, useCartCustomer, useCatalog } from '../../../stores/cartHooks';
+import { useHasRecords, useQueueTickets } from '../../../stores/recordHooks';
+import { useIsOnline } from '../../../sync/syncHooks';
+
+/** Returns the `context` argument of the functions in `domain/cartRevalidation`. */
+export function useRevalidationContext() {
+  return {
+    ...useCatalog(),
+    customer: useCartCustomer(),
+    tickets: useQueueTickets(),
+    businessDate: useDates().today,
+    isOnline: useIsOnline(),
+  };
+}
+
+/** Revalidates the cart only while its screen has focus, so that Payment's amounts stay fixed. */
+export function useCartRevalidation() {
+  const cart = useCart();
+  const context = useRevalidationContext();
+  const hasRecords = useHasRecords();
+  const isFocused = useIsFocused();
+  const { replaceCart } = useCartActions();
+
+  useLayoutEffect(() => {
+    if (isFocused && hasRecords) replaceCart(cart, revalidateCart(cart, context));
+  });
+}

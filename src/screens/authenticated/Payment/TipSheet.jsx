@@ -1,0 +1,80 @@
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ChipRow, ChoiceField, MoneyField } from '../../../components';
+import { getLineBarbers, resolveBarberId } from '../../../domain/cart';
+import { RULES } from '../../../domain/limits';
+import { formatNumber } from '../../../domain/money';
+import { useCart } from '../../../stores/cartHooks';
+import { useBarbers, useStaffList } from '../../../stores/recordHooks';
+import { AdjustmentSheet } from '../Cart/AdjustmentSheet';
+import { listBarberOptions } from '../Cart/barberOptions';
+
+const TIP_PRESETS = [5_000, 10_000, 20_000];
+
+function listAmountOptions(surplusCash, t) {
+  const presets = TIP_PRESETS.filter((value) => value !== surplusCash).map((value) => ({
+    value,
+    label: formatNumber(value),
+  }));
+  return surplusCash > 0
+    ? [{ value: surplusCash, label: t('tip.keepChange') }, ...presets]
+    : presets;
+}
+
+export function TipSheet({ payment: { tip, surplusCash }, onChange, onClose }) {
+  const { t } = useTranslation('pos');
+  const lines = useCart((cart) => cart.lines);
+  const barbers = useBarbers();
+  const staffList = useStaffList();
+  const { control, handleSubmit, setValue } = useForm({
+    defaultValues: {
+      amount: tip?.amount ?? null,
+      barberId: resolveBarberId(tip?.barberId, getLineBarbers(lines, barbers)),
+    },
+  });
+  const typedAmount = useWatch({ control, name: 'amount' });
+
+  function applyTip(nextTip) {
+    onChange({ tip: nextTip });
+    onClose();
+  }
+
+  const submit = handleSubmit(({ amount, barberId }) => {
+    const barberName = staffList.find((staff) => staff.id === barberId).name;
+    applyTip({ amount, barberId, barberName });
+  });
+
+  return (
+    <AdjustmentSheet
+      title={t('tip.title')}
+      subtitle={t('tip.subtitle')}
+      isApplied={tip !== null}
+      onApply={submit}
+      onRemove={() => applyTip(null)}
+      onClose={onClose}
+    >
+      <MoneyField
+        large
+        control={control}
+        name="amount"
+        label={t('tip.amount')}
+        placeholder="0"
+        rules={RULES.positiveAmount}
+        onSubmit={submit}
+      />
+      <ChipRow
+        options={listAmountOptions(surplusCash, t)}
+        value={typedAmount}
+        onChange={(amount) => setValue('amount', amount, { shouldValidate: true })}
+      />
+      <ChoiceField
+        control={control}
+        name="barberId"
+        label={t('tip.recipient')}
+        options={listBarberOptions(barbers)}
+        rules={{ required: t('cart.chooseBarber') }}
+      />
+    </AdjustmentSheet>
+  );
+}

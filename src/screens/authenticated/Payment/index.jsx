@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Column, OptionTiles, SectionCard } from '../../../components';
+import { LIMITS } from '../../../domain/limits';
+import { formatRupiah } from '../../../domain/money';
+import { calculatePayment, DEFAULT_PAYMENT_INPUT } from '../../../domain/payment';
+import { calculateTotals } from '../../../domain/pricing';
+import { useCart } from '../../../stores/cartHooks';
+import { useBarbers, useOpenShift } from '../../../stores/recordHooks';
+import { CartNotices } from '../Cart/CartNotices';
+import { NoShiftState } from '../Pos/NoShiftState';
+import { AppScreen } from '../shared/AppScreen';
+import { CashCard } from './CashCard';
+import { ConfirmFooter } from './ConfirmFooter';
+import { NonCashCard } from './NonCashCard';
+import { useStyles } from './styles';
+import { TipSheet } from './TipSheet';
+import { TotalsCard } from './TotalsCard';
+import { useCheckout } from './useCheckout';
+
+const METHOD_ICONS = {
+  cash: 'cash-outline',
+  transfer: 'swap-horizontal-outline',
+  qris: 'qr-code-outline',
+};
+
+function MethodCard({ method, onChange }) {
+  const { t } = useTranslation('pos');
+  const options = Object.entries(METHOD_ICONS).map(([value, icon]) => ({
+    value,
+    icon,
+    label: t(`common:methods.${value}`),
+  }));
+
+  return (
+    <SectionCard title={t('payment.method')} icon="card-outline">
+      <OptionTiles options={options} value={method} onChange={onChange} />
+    </SectionCard>
+  );
+}
+
+function PaymentForm({ shiftId }) {
+  const { t } = useTranslation('pos');
+  const styles = useStyles();
+  const cart = useCart();
+  const hasBarbers = useBarbers().length > 0;
+  const [input, setInput] = useState(DEFAULT_PAYMENT_INPUT);
+  const [isTipOpen, setIsTipOpen] = useState(false);
+  const totals = calculateTotals(cart);
+  const payment = calculatePayment(totals.total, input);
+  const checkout = useCheckout({ cart, payment, shiftId });
+
+  const updateInput = (changes) => setInput((previous) => ({ ...previous, ...changes }));
+  const AmountCard = input.method === 'cash' ? CashCard : NonCashCard;
+  const errorValues = {
+    total: formatRupiah(totals.total),
+    maxAmount: formatRupiah(LIMITS.maxAmount),
+  };
+  const tipAction = {
+    label: t(input.tip ? 'tip.edit' : 'tip.add'),
+    icon: 'heart-outline',
+    disabled: checkout.isSaving,
+    onPress: () => setIsTipOpen(true),
+  };
+
+  return (
+    <AppScreen
+      title={t('payment.title')}
+      action={hasBarbers ? tipAction : undefined}
+      footer={<ConfirmFooter cart={cart} payment={payment} checkout={checkout} />}
+    >
+      <Column style={checkout.isSaving && styles.locked}>
+        <CartNotices />
+        <TotalsCard cart={cart} totals={totals} payment={payment} />
+        <MethodCard method={input.method} onChange={(method) => updateInput({ method })} />
+        <AmountCard
+          input={input}
+          payment={payment}
+          errorMessage={payment.error && t(`payment.errors.${payment.error}`, errorValues)}
+          onChange={updateInput}
+        />
+      </Column>
+      {isTipOpen && (
+        <TipSheet payment={payment} onChange={updateInput} onClose={() => setIsTipOpen(false)} />
+      )}
+    </AppScreen>
+  );
+}
+
+export function PaymentScreen({ navigation }) {
+  const { t } = useTranslation('pos');
+  const shift = useOpenShift();
+
+  if (shift) return <PaymentForm shiftId={shift.id} />;
+  // An Admin can close the shift from another device while this screen is open.
+  return (
+    <AppScreen title={t('payment.title')}>
+      <NoShiftState onGoToShift={() => navigation.popTo('Home', { screen: 'Shift' })} />
+    </AppScreen>
+  );
+}

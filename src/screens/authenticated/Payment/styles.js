@@ -1,0 +1,11 @@
+import { createStyles } from '../../../theme';
+
+export const useStyles = createStyles(({ radius, spacing }) => ({
+  locked: { pointerEvents: 'none' },
+  highlight: {
+    minHeight: 52,
+    paddingHorizontal: spacing.card,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
+  },
+}));
