@@ -6,10 +6,17 @@ import { OverlayHost, ToastProvider } from './components';
 import { LanguageProvider } from './i18n/LanguageProvider';
 import { ThemedNavigationContainer } from './navigation/ThemedNavigationContainer';
 import { RuntimeProvider } from './runtime/RuntimeContext';
+import { ErrorBoundary } from './screens/ErrorBoundary';
 import { ThemeProvider } from './theme';
+
+/** A new key closes every screen and overlay, so none outlives its user, role or branch. */
+function getSessionKey({ staff, activeBranchId }) {
+  return [staff?.id, staff?.role, activeBranchId].join('/');
+}
 
 export function AppProviders({ runtime, navigationRef, initialNavigationState, children }) {
   const { appearance, language } = useStore(runtime.preferencesStore);
+  const sessionKey = useStore(runtime.sessionStore, getSessionKey);
 
   return (
     <RuntimeProvider runtime={runtime}>
@@ -18,12 +25,15 @@ export function AppProviders({ runtime, navigationRef, initialNavigationState, c
           <ThemeProvider appearance={appearance}>
             <LanguageProvider preference={language}>
               <ToastProvider haptics={runtime.adapters.haptics}>
-                <ThemedNavigationContainer
-                  ref={navigationRef}
-                  initialState={initialNavigationState}
-                >
-                  <OverlayHost>{children}</OverlayHost>
-                </ThemedNavigationContainer>
+                <ErrorBoundary onError={runtime.adapters.crashReporter.captureError}>
+                  <ThemedNavigationContainer
+                    key={sessionKey}
+                    ref={navigationRef}
+                    initialState={initialNavigationState}
+                  >
+                    <OverlayHost>{children}</OverlayHost>
+                  </ThemedNavigationContainer>
+                </ErrorBoundary>
               </ToastProvider>
             </LanguageProvider>
           </ThemeProvider>

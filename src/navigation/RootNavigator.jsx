@@ -43,16 +43,12 @@ export function RootNavigator() {
   const branch = useActiveBranch();
   const hasRecords = useHasRecords();
   const screens = SCREENS_BY_STAGE[getStage({ staff, branch, hasRecords })];
-  // A new key closes every open screen, so none carries state to another user, role or branch.
-  const navigationKey = [staff?.id, staff?.role, branch?.id].join('/');
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Group navigationKey={navigationKey}>
-        {Object.entries(screens).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
-        ))}
-      </Stack.Group>
+      {Object.entries(screens).map(([name, component]) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
     </Stack.Navigator>
   );
 }

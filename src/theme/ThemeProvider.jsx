@@ -5,7 +5,6 @@ import { createTheme } from './createTheme';
 
 const TABLET_MIN_SHORT_SIDE = 600;
 
-// The default serves the error boundary's fallback, which renders outside the provider.
 const ThemeContext = createContext(createTheme({ isDark: false, isTablet: false }));
 
 /** `appearance` is 'light', 'dark' or 'system'. */

@@ -1,0 +1,18 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+/** Presses the control with `role` and the accessible `name`, and flushes the updates it causes. */
+export async function pressControl(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await act(async () => {});
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+/** Types each value of `textsByLabel` into the input with that label. */
+export async function fillFields(textsByLabel) {
+  for (const [label, text] of Object.entries(textsByLabel)) {
+    await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+  }
+}
