@@ -5,6 +5,7 @@ const CENTRAL_JAKARTA = { lat: -6.1754, lng: 106.8272 };
 
 export class FakeLocation {
   position = { ...CENTRAL_JAKARTA, accuracyM: 10 };
+  distanceM = null;
   /** While set, `getCurrentPosition` rejects with this DeviceError code. */
   errorCode = null;
 
@@ -15,6 +16,7 @@ export class FakeLocation {
 
   /** Moves the position `distanceM` meters north of `origin`. */
   setDistanceFrom(origin, distanceM) {
+    this.distanceM = distanceM;
     this.position = {
       ...this.position,
       lat: origin.lat + distanceM / METERS_PER_DEGREE_OF_LATITUDE,

@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+
+import { DevApp } from './DevApp';
+
+registerRootComponent(DevApp);
