@@ -1,3 +1,6 @@
+import { PrinterScreen } from '../../screens/authenticated/Printer';
+import { ReceiptScreen } from '../../screens/authenticated/Receipt';
+
 export const tabScreens = {};
 
-export const stackScreens = {};
+export const stackScreens = { Receipt: ReceiptScreen, Printer: PrinterScreen };

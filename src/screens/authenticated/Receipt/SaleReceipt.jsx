@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../../components';
+import { buildSaleReceipt } from '../../../domain/receipt';
+import { usePreferences } from '../../../stores/preferencesStore';
+import { useOutboxActions } from '../../../sync/syncHooks';
+import { AppScreen } from '../shared/AppScreen';
+import { DocumentActions } from '../shared/DocumentActions/DocumentActions';
+import { DocumentPreview } from '../shared/DocumentPreview/DocumentPreview';
+import { useDocumentContext } from '../shared/useDocumentContext';
+import { useSaleReceipt } from '../shared/useSaleReceipt';
+import { PaymentOutcome } from './PaymentOutcome';
+
+const SYNC_STATUS_ICONS = {
+  synced: 'cloud-done-outline',
+  pending: 'cloud-upload-outline',
+  failed: 'alert-circle-outline',
+};
+
+export function SaleReceipt({ sale, primaryAction }) {
+  const { t } = useTranslation('receipt');
+  const { waitForReceiptNumber } = useOutboxActions();
+  const printAfterSale = usePreferences((preferences) => preferences.printAfterSale);
+  const documentContext = useDocumentContext(sale.branchId);
+  const receipt = useSaleReceipt(sale);
+
+  async function loadNumberedReceipt() {
+    const latestSale = await waitForReceiptNumber(sale.clientId);
+    return buildSaleReceipt({ ...documentContext, sale: latestSale ?? sale });
+  }
+
+  return (
+    <AppScreen
+      hideBack
+      title={t('title')}
+      action={{
+        icon: SYNC_STATUS_ICONS[sale.syncStatus],
+        label: t(`syncStatus.${sale.syncStatus}`),
+      }}
+      footer={
+        <>
+          <DocumentActions
+            {...receipt}
+            loadAutoPrintDocument={printAfterSale ? loadNumberedReceipt : undefined}
+          />
+          {primaryAction}
+        </>
+      }
+    >
+      <PaymentOutcome sale={sale} />
+      {sale.syncStatus === 'failed' && (
+        <Notice tone="warning" title={t('refused.title')} message={t('refused.message')} />
+      )}
+      <DocumentPreview document={receipt.document} />
+    </AppScreen>
+  );
+}
