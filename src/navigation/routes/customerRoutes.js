@@ -1,3 +1,16 @@
-export const tabScreens = {};
+import { CustomerDetailScreen } from '../../screens/authenticated/CustomerDetail';
+import { CustomerFormScreen } from '../../screens/authenticated/CustomerForm';
+import { CustomersScreen } from '../../screens/authenticated/Customers';
+import { LoyaltyScreen } from '../../screens/authenticated/Loyalty';
+import { VoucherFormScreen } from '../../screens/authenticated/VoucherForm';
+import { VouchersScreen } from '../../screens/authenticated/Vouchers';
 
-export const stackScreens = {};
+export const tabScreens = { Customers: CustomersScreen };
+
+export const stackScreens = {
+  CustomerDetail: CustomerDetailScreen,
+  CustomerForm: CustomerFormScreen,
+  Loyalty: LoyaltyScreen,
+  VoucherForm: VoucherFormScreen,
+  Vouchers: VouchersScreen,
+};

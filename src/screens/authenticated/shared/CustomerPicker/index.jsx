@@ -6,22 +6,17 @@ import {
   EmptyState,
   List,
   ListRow,
-  ListSkeleton,
   NoResults,
   SearchField,
   Sheet,
 } from '../../../../components';
-import { formatPhone } from '../../../../domain/phone';
 import { useCustomerSearch } from '../../../../stores/customerSearchHooks';
-import { useHasRecords } from '../../../../stores/recordHooks';
-import { PointsPill } from '../PointsPill';
+import { CustomerRow } from '../CustomerRow';
 import { QuickAddSheet } from './QuickAddSheet';
 
 function NoCustomers({ query, onClear }) {
   const { t } = useTranslation('customers');
-  const hasRecords = useHasRecords();
 
-  if (!hasRecords) return <ListSkeleton />;
   if (query) return <NoResults query={query} onClear={onClear} />;
   return (
     <EmptyState
@@ -76,17 +71,7 @@ function PickerSheet({ onSelect, onClose }) {
           </Card>
         }
         empty={<NoCustomers query={query} onClear={() => setSearchText('')} />}
-        renderItem={({ item: customer }) => (
-          <ListRow
-            name={customer.name}
-            title={customer.name}
-            subtitle={customer.phone ? formatPhone(customer.phone) : t('noPhone')}
-            trailing={
-              customer.pointsBalance !== 0 && <PointsPill pointCount={customer.pointsBalance} />
-            }
-            onPress={() => onSelect(customer)}
-          />
-        )}
+        renderItem={({ item }) => <CustomerRow customer={item} onPress={() => onSelect(item)} />}
       />
     </Sheet>
   );

@@ -1,0 +1,48 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useUpdateBusiness } from '../../../api/business';
+import { FormCard, MoneyField, Notice, useToast } from '../../../components';
+import { RULES } from '../../../domain/limits';
+import { useSubmit } from '../../../hooks/useSubmit';
+import { useBusiness } from '../../../stores/recordHooks';
+import { FormScreen } from '../shared/FormScreen';
+import { WorkedExample } from './WorkedExample';
+
+export function LoyaltyScreen({ navigation }) {
+  const { t } = useTranslation('vouchers');
+  const toast = useToast();
+  const { pointsPerAmount, pointValue } = useBusiness();
+  const updateBusiness = useUpdateBusiness();
+  const form = useForm({ defaultValues: { pointsPerAmount, pointValue } });
+
+  const submit = useSubmit(form, async (rules) => {
+    await updateBusiness.mutateAsync(rules);
+    toast.showSuccess(t('loyalty.saved'));
+    navigation.goBack();
+  });
+
+  return (
+    <FormScreen title={t('loyalty.title')} control={form.control} onSubmit={submit}>
+      <FormCard>
+        <MoneyField
+          control={form.control}
+          name="pointsPerAmount"
+          label={t('loyalty.pointsPerAmount')}
+          hint={t('loyalty.pointsPerAmountHint')}
+          rules={RULES.amount}
+        />
+        <MoneyField
+          control={form.control}
+          name="pointValue"
+          label={t('loyalty.pointValue')}
+          hint={t('loyalty.pointValueHint')}
+          rules={RULES.amount}
+          onSubmit={submit}
+        />
+      </FormCard>
+      <WorkedExample control={form.control} />
+      <Notice message={t('loyalty.scopeNotice')} />
+    </FormScreen>
+  );
+}

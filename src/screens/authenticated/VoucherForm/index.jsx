@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useDeleteVoucher, useSaveVoucher } from '../../../api/vouchers';
+import { Button, ConfirmDialog, useToast } from '../../../components';
+import { useDates } from '../../../hooks/useDates';
+import { useSubmit } from '../../../hooks/useSubmit';
+import { useVouchers } from '../../../stores/recordHooks';
+import { useIsOnline } from '../../../sync/syncHooks';
+import { FormScreen } from '../shared/FormScreen';
+import { convertToFormValues, convertToRequestBody, createFormValues } from './formValues';
+import { DiscountFields, ValidityFields } from './VoucherFields';
+
+export function VoucherFormScreen({ navigation, route }) {
+  const { t } = useTranslation('vouchers');
+  const toast = useToast();
+  const isOnline = useIsOnline();
+  const { today } = useDates();
+  const voucherId = route.params?.voucherId;
+  const voucher = useVouchers().find(({ id }) => id === voucherId);
+  const saveVoucher = useSaveVoucher(voucherId);
+  const deleteVoucher = useDeleteVoucher(voucherId);
+  const [codeToDelete, setCodeToDelete] = useState(null);
+  const isDeleting = codeToDelete !== null;
+  const form = useForm({
+    defaultValues: voucher ? convertToFormValues(voucher) : createFormValues(today),
+  });
+
+  const submit = useSubmit(form, async (values) => {
+    const { code } = await saveVoucher.mutateAsync(convertToRequestBody(values));
+    toast.showSuccess(t('form.saved', { code }));
+    navigation.goBack();
+  });
+
+  async function handleDelete() {
+    const { code } = await deleteVoucher.mutateAsync();
+    toast.showSuccess(t('delete.done', { code }));
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      title={t(voucherId ? 'form.editTitle' : 'form.newTitle')}
+      control={form.control}
+      allowDiscard={isDeleting}
+      onSubmit={submit}
+    >
+      <DiscountFields control={form.control} />
+      <ValidityFields
+        control={form.control}
+        usedCount={voucher?.usedCount ?? 0}
+        onSubmit={submit}
+      />
+      {voucher && (
+        <Button
+          variant="dangerSoft"
+          icon="trash-outline"
+          label={t('delete.button')}
+          disabled={!isOnline}
+          onPress={() => setCodeToDelete(voucher.code)}
+        />
+      )}
+      <ConfirmDialog
+        visible={isDeleting}
+        icon="trash-outline"
+        title={t('delete.title', { code: codeToDelete })}
+        message={t('delete.message')}
+        confirmLabel={t('common:delete')}
+        onConfirm={handleDelete}
+        onClose={() => setCodeToDelete(null)}
+      />
+    </FormScreen>
+  );
+}
