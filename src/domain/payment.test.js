@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { calculatePayment, DEFAULT_PAYMENT_INPUT, suggestCashAmounts } from './payment';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import pricingCases from '../../test-cases/pricing-cases.json';
 import { buildService, buildVoucher } from '../test/builders';

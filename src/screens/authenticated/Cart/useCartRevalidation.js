@@ -4,7 +4,7 @@ import { useLayoutEffect } from 'react';
 import { revalidateCart } from '../../../domain/cartRevalidation';
 import { useDates } from '../../../hooks/useDates';
 import { useCart, useCartActions, useCartCustomer, useCatalog } from '../../../stores/cartHooks';
-import { useHasRecords, useQueueTickets } from '../../../stores/recordHooks';
+import { useQueueTickets } from '../../../stores/recordHooks';
 import { useIsOnline } from '../../../sync/syncHooks';
 
 /** Returns the `context` argument of the functions in `domain/cartRevalidation`. */
@@ -22,11 +22,10 @@ export function useRevalidationContext() {
 export function useCartRevalidation() {
   const cart = useCart();
   const context = useRevalidationContext();
-  const hasRecords = useHasRecords();
   const isFocused = useIsFocused();
   const { replaceCart } = useCartActions();
 
   useLayoutEffect(() => {
-    if (isFocused && hasRecords) replaceCart(cart, revalidateCart(cart, context));
+    if (isFocused) replaceCart(cart, revalidateCart(cart, context));
   });
 }
