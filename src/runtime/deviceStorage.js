@@ -21,9 +21,13 @@ export function createDeviceStorage({ keyValueStorage, crashReporter }) {
     return parseValue(key, await keyValueStorage.getItem(key));
   }
 
+  async function listKeys(prefix) {
+    return (await keyValueStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  }
+
   /** Returns `[key, value]` for each key that starts with `prefix`. */
   async function readValues(prefix) {
-    const keys = (await keyValueStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+    const keys = await listKeys(prefix);
     if (keys.length === 0) return [];
     const pairs = await keyValueStorage.multiGet(keys);
     return pairs.map(([key, text]) => [key, parseValue(key, text)]);
@@ -45,5 +49,9 @@ export function createDeviceStorage({ keyValueStorage, crashReporter }) {
     }
   }
 
-  return { readValue, readValues, writeValue, removeValue };
+  async function removeValues(prefix) {
+    for (const key of await listKeys(prefix)) await removeValue(key);
+  }
+
+  return { readValue, readValues, writeValue, removeValue, removeValues };
 }

@@ -25,8 +25,7 @@ export function createChunkedCollection({ storage, keyPrefix, chunkSize }) {
       for (const [key, records] of pairs) {
         const index = Number(key.slice(keyPrefix.length));
         while (chunks.length <= index) appendChunk();
-        if (records) records.forEach((record) => chunks[index].set(record.id, record));
-        else dirtyChunks.add(chunks[index]);
+        records?.forEach((record) => chunks[index].set(record.id, record));
       }
       cachedRecords = null;
       return pairs.every(([, records]) => records !== null);

@@ -5,6 +5,7 @@ import { createChunkedCollection } from './chunkedCollection';
 import { findExpiredRecords } from './recordRetention';
 
 const HEADER_KEY = 'klimis.snapshot';
+const CHUNK_KEY_PREFIX = 'klimis.records.';
 const EMPTY_HEADER = { staffId: null, cursor: null, business: null, hasRecords: false };
 
 /** Records per storage value: under 1 MB even when each record is as large as the API allows. */
@@ -36,7 +37,7 @@ function mapValues(object, mapValue) {
 export function createRecordsStore(storage) {
   const enqueueTask = createTaskQueue();
   const collections = mapValues(CHUNK_SIZES, (chunkSize, name) =>
-    createChunkedCollection({ storage, keyPrefix: `klimis.records.${name}.`, chunkSize }),
+    createChunkedCollection({ storage, keyPrefix: `${CHUNK_KEY_PREFIX}${name}.`, chunkSize }),
   );
   const getRecords = () => mapValues(collections, (collection) => collection.getRecords());
   let header = EMPTY_HEADER;
@@ -107,6 +108,7 @@ export function createRecordsStore(storage) {
       publishSnapshot();
       storedHeaderText = null;
       await storage.removeValue(HEADER_KEY);
+      await storage.removeValues(CHUNK_KEY_PREFIX);
       await saveSnapshot();
     }
 

@@ -36,9 +36,17 @@ function buildReviewRequest({ id, type, staffId, branchId, shiftId, payload, err
   };
 }
 
-async function handleRefusal({ outboxStore, refusalHandlers }, entry, error) {
+/**
+ * An entry that depends on a failed one is still sent, because an Admin may have recorded the
+ * dependency since the last pull. If it is refused, the dependency is reported as the cause.
+ */
+async function handleRefusal({ outboxStore, refusalHandlers, translate }, entry, error) {
   const outbox = outboxStore.getState();
-  if (error.code === 'shift_already_open') {
+  const dependency = findFailedDependency(entry, outbox.entries);
+  if (dependency) {
+    const message = translate(`sync:errors.blockedBy.${dependency.type}`);
+    await outbox.failEntry(entry.id, { code: 'dependency_failed', message });
+  } else if (error.code === 'shift_already_open') {
     await outbox.mergeShift(entry, error.details);
   } else if (refusalHandlers.has(entry.id)) {
     await refusalHandlers.get(entry.id)(error);
@@ -63,12 +71,6 @@ async function handleRetryableError({ outboxStore }, entry, error) {
 
 async function pushEntry(context, entry) {
   const outbox = context.outboxStore.getState();
-  const dependency = findFailedDependency(entry, outbox.entries);
-  if (dependency) {
-    const message = context.translate(`sync:errors.blockedBy.${dependency.type}`);
-    await outbox.failEntry(entry.id, { code: 'dependency_failed', message });
-    return;
-  }
   try {
     const path = REQUEST_PATHS[entry.type](entry);
     const record = await postRecord(context.apiClient, path, entry.payload);

@@ -125,9 +125,14 @@ export function createSyncEngine({ adapters, syncStore, renewToken, ...dependenc
   }
 
   function handleConnectivityChange(isConnected) {
+    const wasOnline = syncStore.getState().isOnline;
     syncStore.setState({ isOnline: isConnected });
     if (!isConnected || !isActive()) return;
-    liveConnection.connect();
+    if (!wasOnline) {
+      // A socket from before the outage can be dead without having reported it.
+      liveConnection.disconnect();
+      liveConnection.connect();
+    }
     syncNow();
   }
 

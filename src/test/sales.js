@@ -27,6 +27,12 @@ export function startCashierDevice(records = {}) {
   });
 }
 
+export async function startOfflineDevice(records) {
+  const device = await startCashierDevice(records);
+  await device.goOffline();
+  return device;
+}
+
 export function recordSale({ runtime }, fields) {
   return runtime.outboxActions.recordSale(buildSale(fields));
 }
