@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { Icon, Text, Touchable } from '../../../components';
 import { formatRupiah } from '../../../domain/money';
 import { useRuntime } from '../../../runtime/RuntimeContext';
+import { useHasRecords } from '../../../stores/recordHooks';
 import { useActiveBranch } from '../../../stores/sessionHooks';
 import {
   useIsOnline,
@@ -72,6 +73,7 @@ function SyncStateBanner() {
   const navigation = useNavigation();
   const route = useRoute();
   const branch = useActiveBranch();
+  const hasRecords = useHasRecords();
   const description = describeSyncState(t, {
     isOnline: useIsOnline(),
     hasError: useStore(useRuntime().syncStore, (state) => state.error !== null),
@@ -79,8 +81,8 @@ function SyncStateBanner() {
     otherStaffEntries: useOtherStaffEntries(),
   });
 
-  // The SyncStatus route exists only once a branch is active.
-  if (!description || !branch || route.name === 'SyncStatus') return null;
+  // The SyncStatus route exists only once a branch is active and the first pull has finished.
+  if (!description || !branch || !hasRecords || route.name === 'SyncStatus') return null;
   return (
     <Banner
       {...description}

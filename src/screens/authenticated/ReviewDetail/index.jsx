@@ -1,0 +1,116 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState, Notice, OfflineNotice, Row } from '../../../components';
+import { useReviews } from '../../../stores/recordHooks';
+import { useIsOnline, usePullToRefresh } from '../../../sync/syncHooks';
+import { AppScreen } from '../shared/AppScreen';
+import { REVIEW_STATUS_STYLES } from '../shared/ReviewRow';
+import { EntryDetails } from './EntryDetails';
+import { DiscardDialog, RecordDialog } from './ReviewDialogs';
+import { ReviewSummary } from './ReviewSummary';
+
+/** Returns the pending review of the shift or the customer that `review` needs, if there is one. */
+function findBlockingReview(review, reviews) {
+  const { shiftId, customerId } = review.payload;
+  return reviews.find(
+    ({ clientId, status }) => status === 'pending' && [shiftId, customerId].includes(clientId),
+  );
+}
+
+function PendingNotices({ blockingReview, navigation }) {
+  const { t } = useTranslation('sync');
+  const isOnline = useIsOnline();
+
+  return (
+    <>
+      {!isOnline && <OfflineNotice />}
+      {blockingReview && (
+        <Notice
+          message={t(`detail.recordFirst.${blockingReview.entryType}`)}
+          action={{
+            label: t('status.openReview'),
+            onPress: () => navigation.push('ReviewDetail', { reviewId: blockingReview.id }),
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+function ReviewDetail({ review, blockingReview, navigation }) {
+  const { t } = useTranslation('sync');
+  const isOnline = useIsOnline();
+  const refresh = usePullToRefresh();
+  const [openDialog, setOpenDialog] = useState(null);
+  const { status, transactionId } = review;
+  const dialogProps = { review, onResolved: navigation.goBack, onClose: () => setOpenDialog(null) };
+
+  const footers = {
+    pending: (
+      <Row align="stretch">
+        <Button
+          flex
+          variant="dangerSoft"
+          icon="trash-outline"
+          label={t('detail.discard')}
+          disabled={!isOnline}
+          onPress={() => setOpenDialog('discard')}
+        />
+        <Button
+          flex
+          icon="checkmark-circle-outline"
+          label={t('detail.record')}
+          disabled={!isOnline || Boolean(blockingReview)}
+          onPress={() => setOpenDialog('record')}
+        />
+      </Row>
+    ),
+    recorded: transactionId && (
+      <Button
+        variant="outline"
+        icon="receipt-outline"
+        label={t('detail.viewSale')}
+        onPress={() => navigation.navigate('TransactionDetail', { transactionId })}
+      />
+    ),
+  };
+
+  return (
+    <AppScreen title={t('detail.title')} refresh={refresh} footer={footers[status]}>
+      <ReviewSummary review={review} />
+      {status === 'pending' ? (
+        <PendingNotices blockingReview={blockingReview} navigation={navigation} />
+      ) : (
+        <Notice
+          tone={REVIEW_STATUS_STYLES[status].tone}
+          title={t(`detail.results.${status}`)}
+          message={review.resolutionReason}
+        />
+      )}
+      <EntryDetails review={review} />
+      {openDialog === 'record' && <RecordDialog {...dialogProps} />}
+      {openDialog === 'discard' && <DiscardDialog {...dialogProps} />}
+    </AppScreen>
+  );
+}
+
+export function ReviewDetailScreen({ navigation, route }) {
+  const { t } = useTranslation('sync');
+  const reviews = useReviews();
+  const review = reviews.find(({ id }) => id === route.params.reviewId);
+
+  if (review) {
+    const blockingReview = findBlockingReview(review, reviews);
+    return <ReviewDetail review={review} blockingReview={blockingReview} navigation={navigation} />;
+  }
+  return (
+    <AppScreen title={t('detail.title')}>
+      <EmptyState
+        icon="search-outline"
+        title={t('detail.notFound')}
+        action={{ label: t('common:back'), onPress: navigation.goBack }}
+      />
+    </AppScreen>
+  );
+}
