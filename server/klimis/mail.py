@@ -5,6 +5,7 @@ from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
 from typing import Protocol
 
+from klimis.logs import log_exception
 from klimis.settings import Settings
 
 SMTP_TIMEOUT_SECONDS = 10
@@ -20,6 +21,16 @@ class Mail:
 class Mailer(Protocol):
     def send_mail(self, mail: Mail) -> None:
         """Deliver `mail`, or raise OSError."""
+
+
+def try_send_mail(mailer: Mailer, mail: Mail) -> bool:
+    """Return whether the SMTP server accepted `mail`. A failure is logged."""
+    try:
+        mailer.send_mail(mail)
+    except OSError as error:
+        log_exception("mail delivery failed", error)
+        return False
+    return True
 
 
 @dataclass(frozen=True)
@@ -49,5 +60,6 @@ class SmtpMailer:
         message["Subject"] = mail.subject
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
-        message.set_content(mail.body)
+        # Not every SMTP server accepts the default, 8-bit text.
+        message.set_content(mail.body, cte="quoted-printable")
         return message

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
@@ -16,6 +16,8 @@ class User(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     email: Mapped[str] = mapped_column(unique=True)
     password_hash: Mapped[str]
+    # The user's Staff rows, the most recently used first.
+    recent_staff_ids: Mapped[list[UUID]] = mapped_column(default=list)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
 
@@ -38,6 +40,11 @@ class OneTimeCodeMixin:
     code_hash: Mapped[str]
     expires_at: Mapped[datetime]
     failed_attempt_count: Mapped[int] = mapped_column(default=0)
+
+    def replace_code(self, code_hash: str, lifetime: timedelta) -> None:
+        self.code_hash = code_hash
+        self.expires_at = get_current_time() + lifetime
+        self.failed_attempt_count = 0
 
 
 class Invitation(OneTimeCodeMixin, TenantModel):

@@ -1,3 +1,46 @@
-from fastapi import APIRouter
+from uuid import UUID
 
-router = APIRouter(tags=["branches"])
+from fastapi import APIRouter, Response, status
+from sqlalchemy import select
+
+from klimis.branches import service
+from klimis.branches.models import Branch
+from klimis.branches.schemas import BranchCreate, BranchRead, BranchUpdate
+from klimis.http.dependencies import ADMIN_ONLY, ANY_ROLE, Database
+from klimis.pagination import Page, PageQuery, fetch_page
+
+router = APIRouter(prefix="/branches", tags=["branches"])
+
+
+@router.get("")
+def list_branches(page: PageQuery, database: Database) -> Page[BranchRead]:
+    with database.begin_read(ANY_ROLE) as context:
+        return fetch_page(
+            context.session,
+            select(Branch),
+            page=page,
+            schema=BranchRead,
+            sort_columns=[Branch.created_at, Branch.id],
+        )
+
+
+@router.post("", status_code=status.HTTP_201_CREATED)
+def create_branch(body: BranchCreate, response: Response, database: Database) -> BranchRead:
+    with database.begin_write(ADMIN_ONLY) as context:
+        if stored_branch := context.find_record(Branch, body.id):
+            response.status_code = status.HTTP_200_OK
+            return BranchRead.model_validate(stored_branch)
+        return BranchRead.model_validate(service.create_branch(context, values=body))
+
+
+@router.get("/{branch_id}")
+def get_branch(branch_id: UUID, database: Database) -> BranchRead:
+    with database.begin_read(ANY_ROLE) as context:
+        return BranchRead.model_validate(context.get_record(Branch, branch_id))
+
+
+@router.patch("/{branch_id}")
+def update_branch(branch_id: UUID, body: BranchUpdate, database: Database) -> BranchRead:
+    with database.begin_write(ADMIN_ONLY) as context:
+        branch = service.update_branch(context, branch_id=branch_id, values=body)
+        return BranchRead.model_validate(branch)

@@ -1,7 +1,7 @@
 import re
 from functools import cache
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, Field
@@ -48,6 +48,7 @@ AttendanceRadius = Annotated[
 
 
 class BranchCreate(ApiModel):
+    id: UUID = Field(default_factory=uuid4, description="Makes a retry safe.")
     name: Name
     code: BranchCode | None = Field(default=None, description="By default, the next of B1, B2, ...")
     address: LongText = ""

@@ -1,3 +1,53 @@
-from fastapi import APIRouter
+from uuid import UUID
 
-router = APIRouter(tags=["services"])
+from fastapi import APIRouter, Response, status
+from sqlalchemy import select
+
+from klimis.http.dependencies import ADMIN_ONLY, ANY_ROLE, Database
+from klimis.pagination import Page, PageQuery, fetch_page
+from klimis.services import service
+from klimis.services.models import Service
+from klimis.services.schemas import ServiceCreate, ServiceRead, ServiceUpdate
+
+router = APIRouter(prefix="/services", tags=["services"])
+
+
+@router.get("")
+def list_services(page: PageQuery, database: Database) -> Page[ServiceRead]:
+    with database.begin_read(ANY_ROLE) as context:
+        return fetch_page(
+            context.session,
+            select(Service).where(~Service.deleted),
+            page=page,
+            schema=ServiceRead,
+            sort_columns=[Service.normalized_name, Service.id],
+        )
+
+
+@router.post("", status_code=status.HTTP_201_CREATED)
+def create_service(body: ServiceCreate, response: Response, database: Database) -> ServiceRead:
+    with database.begin_write(ADMIN_ONLY) as context:
+        if stored_service := context.find_record(Service, body.id):
+            response.status_code = status.HTTP_200_OK
+            return ServiceRead.model_validate(stored_service)
+        return ServiceRead.model_validate(service.create_service(context, values=body))
+
+
+@router.get("/{service_id}")
+def get_service(service_id: UUID, database: Database) -> ServiceRead:
+    with database.begin_read(ANY_ROLE) as context:
+        return ServiceRead.model_validate(service.get_service(context, service_id=service_id))
+
+
+@router.patch("/{service_id}")
+def update_service(service_id: UUID, body: ServiceUpdate, database: Database) -> ServiceRead:
+    with database.begin_write(ADMIN_ONLY) as context:
+        updated_service = service.update_service(context, service_id=service_id, values=body)
+        return ServiceRead.model_validate(updated_service)
+
+
+@router.delete("/{service_id}")
+def delete_service(service_id: UUID, database: Database) -> ServiceRead:
+    """`archived` is true if the service appears in a sale and was archived instead."""
+    with database.begin_write(ADMIN_ONLY) as context:
+        return ServiceRead.model_validate(service.delete_service(context, service_id=service_id))

@@ -1,6 +1,6 @@
 from decimal import Decimal
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import AfterValidator, Field
 from pydantic_core import PydanticCustomError
@@ -33,6 +33,7 @@ BranchPrices = Annotated[
 
 
 class ServiceCreate(ApiModel):
+    id: UUID = Field(default_factory=uuid4, description="Makes a retry safe.")
     name: Name
     category: ShortText = ""
     type: ServiceType = ServiceType.SERVICE

@@ -1,3 +1,49 @@
-from fastapi import APIRouter
+from uuid import UUID
 
-router = APIRouter(tags=["staff"])
+from fastapi import APIRouter, Response, status
+from sqlalchemy import select
+
+from klimis.http.dependencies import ADMIN_ONLY, ANY_ROLE, Database
+from klimis.pagination import Page, PageQuery, fetch_page
+from klimis.staff import service
+from klimis.staff.models import Staff
+from klimis.staff.schemas import StaffCreate, StaffRead, StaffUpdate, serialize_staff
+
+router = APIRouter(prefix="/staff", tags=["staff"])
+
+
+@router.get("")
+def list_staff(page: PageQuery, database: Database) -> Page[StaffRead]:
+    with database.begin_read(ANY_ROLE) as context:
+        staff_page = fetch_page(
+            context.session,
+            select(Staff),
+            page=page,
+            schema=StaffRead,
+            sort_columns=[Staff.created_at, Staff.id],
+        )
+        items = [serialize_staff(staff, context.caller.role) for staff in staff_page.items]
+        return Page(items=items, next_cursor=staff_page.next_cursor)
+
+
+@router.post("", status_code=status.HTTP_201_CREATED)
+def create_staff(body: StaffCreate, response: Response, database: Database) -> StaffRead:
+    """Adds someone by name alone. `POST /auth/invite` gives them an account later."""
+    with database.begin_write(ADMIN_ONLY) as context:
+        if stored_staff := context.find_record(Staff, body.id):
+            response.status_code = status.HTTP_200_OK
+            return serialize_staff(stored_staff, context.caller.role)
+        return serialize_staff(service.create_staff(context, values=body), context.caller.role)
+
+
+@router.get("/{staff_id}")
+def get_staff(staff_id: UUID, database: Database) -> StaffRead:
+    with database.begin_read(ANY_ROLE) as context:
+        return serialize_staff(context.get_record(Staff, staff_id), context.caller.role)
+
+
+@router.patch("/{staff_id}")
+def update_staff(staff_id: UUID, body: StaffUpdate, database: Database) -> StaffRead:
+    with database.begin_write(ADMIN_ONLY) as context:
+        staff = service.update_staff(context, staff_id=staff_id, values=body)
+        return serialize_staff(staff, context.caller.role)

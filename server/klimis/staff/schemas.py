@@ -1,7 +1,7 @@
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
 from klimis.branches.models import MAX_BRANCH_COUNT
 from klimis.schemas import OMITTED, ApiModel, Name, Percent
@@ -9,15 +9,26 @@ from klimis.staff.models import InvitationStatus, Role, Staff
 
 ADMIN_ONLY_FIELDS = ("email", "user_id", "commission_pct", "invitation_status")
 
-BranchIds = Annotated[list[UUID], Field(max_length=MAX_BRANCH_COUNT)]
+
+def remove_duplicates(branch_ids: list[UUID]) -> list[UUID]:
+    return list(dict.fromkeys(branch_ids))
 
 
-class StaffCreate(ApiModel):
+BranchIds = Annotated[
+    list[UUID], Field(max_length=MAX_BRANCH_COUNT), AfterValidator(remove_duplicates)
+]
+
+
+class StaffFields(ApiModel):
     name: Name
     role: Role = Role.BARBER
     branch_ids: BranchIds = Field(default_factory=list, description="Optional only for an Admin.")
     performs_services: bool = Field(default=False, description="Always true for a barber.")
     commission_pct: Percent | None = None
+
+
+class StaffCreate(StaffFields):
+    id: UUID = Field(default_factory=uuid4, description="Makes a retry safe.")
 
 
 class StaffUpdate(ApiModel):

@@ -38,6 +38,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("recent_staff_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
@@ -438,15 +439,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("business_id", "id", name=op.f("pk_shifts")),
     )
     op.create_index(
-        op.f("ix_shifts_business_id_cashier_id_sync_version"),
+        op.f("ix_shifts_business_id_business_date_opened_at_id"),
         "shifts",
-        ["business_id", "cashier_id", "sync_version"],
+        ["business_id", "business_date", "opened_at", "id"],
         unique=False,
     )
     op.create_index(
-        op.f("ix_shifts_business_id_opened_at_id"),
+        op.f("ix_shifts_business_id_cashier_id_sync_version"),
         "shifts",
-        ["business_id", "opened_at", "id"],
+        ["business_id", "cashier_id", "sync_version"],
         unique=False,
     )
     op.create_index(
@@ -732,6 +733,13 @@ def upgrade() -> None:
         "transactions",
         ["business_id", "shift_id", "sync_version"],
         unique=False,
+    )
+    op.create_index(
+        "ix_transactions_void",
+        "transactions",
+        ["business_id", "business_date", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'void'"),
     )
     op.create_table(
         "points_ledger",

@@ -1,0 +1,85 @@
+from dataclasses import dataclass
+from http import HTTPStatus
+
+from klimis.errors import ApiError, ConflictError, InvalidInputError, UnauthenticatedError
+
+
+class InvalidCredentialsError(UnauthenticatedError):
+    code = "invalid_credentials"
+
+
+class AccountDeactivatedError(UnauthenticatedError):
+    code = "account_deactivated"
+
+
+class AccountChangedError(ConflictError):
+    """A concurrent request created the account or changed its password."""
+
+    code = "account_changed"
+
+
+class EmailTakenError(ConflictError):
+    code = "email_taken"
+    input_field = "email"
+
+
+class AlreadyRegisteredError(EmailTakenError):
+    code = "already_registered"
+
+
+class WrongCurrentPasswordError(InvalidInputError):
+    code = "wrong_current_password"
+    input_field = "currentPassword"
+
+
+class WrongAccountPasswordError(InvalidInputError):
+    code = "wrong_account_password"
+    input_field = "password"
+
+
+class InvalidInvitationCodeError(InvalidInputError):
+    code = "invalid_invitation_code"
+    input_field = "invitationCode"
+
+
+class InvalidResetCodeError(InvalidInputError):
+    code = "invalid_reset_code"
+    input_field = "resetCode"
+
+
+@dataclass
+class StaffEmailTakenError(ConflictError):
+    code = "staff_email_taken"
+    input_field = "email"
+
+    staff_name: str
+
+
+@dataclass
+class InvitationAcceptedError(ConflictError):
+    code = "invitation_accepted"
+
+    staff_name: str
+
+
+@dataclass
+class InviteeDeactivatedError(ConflictError):
+    code = "invitee_deactivated"
+
+    staff_name: str
+
+
+@dataclass
+class RateLimitError(ApiError):
+    status_code = HTTPStatus.TOO_MANY_REQUESTS
+
+    max_count: int
+    retry_after_minutes: int
+
+
+class TooManySignInsError(RateLimitError):
+    code = "too_many_sign_ins"
+
+
+class TooManyMailsError(RateLimitError):
+    code = "too_many_mails"

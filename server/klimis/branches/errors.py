@@ -1,0 +1,31 @@
+from dataclasses import dataclass
+
+from klimis.errors import ConflictError, InvalidInputError
+
+
+@dataclass
+class BranchCodeTakenError(ConflictError):
+    code = "branch_code_taken"
+    input_field = "code"
+
+    branch_name: str
+
+
+class BranchCodeFixedError(ConflictError):
+    code = "branch_code_fixed"
+    input_field = "code"
+
+
+class UnpairedCoordinatesError(InvalidInputError):
+    code = "unpaired_coordinates"
+
+
+class LastBranchError(ConflictError):
+    code = "last_branch"
+
+
+@dataclass
+class BranchHasOpenShiftError(ConflictError):
+    code = "branch_has_open_shift"
+
+    cashier_name: str

@@ -1,0 +1,58 @@
+"""Keeps the price history against which a sale's `unitPrice` is checked."""
+
+from collections.abc import Mapping
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Uuid, any_, insert, literal, update
+from sqlalchemy.orm.attributes import flag_modified
+
+from klimis.branches.service import require_known_branches
+from klimis.clock import get_current_time
+from klimis.database.context import RequestContext
+from klimis.services.models import Service, ServicePrice
+from klimis.services.schemas import BranchPrice
+
+
+def record_base_prices(context: RequestContext, *, prices: Mapping[UUID, int]) -> None:
+    """Record each service id's new base price, in bulk. The caller sets `Service.price`."""
+    if not prices:
+        return
+    # One array parameter, since an import can have more ids than a statement can have parameters.
+    service_ids = literal(list(prices), ARRAY(Uuid))
+    context.session.execute(
+        update(ServicePrice)
+        .where(ServicePrice.service_id == any_(service_ids))
+        .filter_by(branch_id=None, replaced_at=None)
+        .values(replaced_at=get_current_time())
+    )
+    context.session.execute(
+        insert(ServicePrice),
+        [
+            {"business_id": context.business_id, "service_id": service_id, "price": price}
+            for service_id, price in prices.items()
+        ],
+    )
+
+
+def replace_branch_prices(
+    context: RequestContext, *, service: Service, branch_prices: list[BranchPrice]
+) -> None:
+    """Make `branch_prices` the only overrides of `service`, and keep the others as history."""
+    require_known_branches(context, branch_ids=[entry.branch_id for entry in branch_prices])
+    stored_rows = {(row.branch_id, row.price): row for row in service.branch_prices}
+    requested_keys = {(entry.branch_id, entry.price) for entry in branch_prices}
+    if requested_keys == stored_rows.keys():
+        return
+
+    for key in stored_rows.keys() - requested_keys:
+        stored_rows[key].replaced_at = get_current_time()
+    context.session.add_all(
+        ServicePrice(
+            business_id=context.business_id, service_id=service.id, branch_id=branch_id, price=price
+        )
+        for branch_id, price in requested_keys - stored_rows.keys()
+    )
+    # Devices pull overrides with the service, so its row needs a new sync version.
+    flag_modified(service, "price")
+    context.session.flush()
+    context.session.expire(service, ["branch_prices"])
