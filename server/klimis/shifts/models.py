@@ -28,7 +28,7 @@ class Shift(SyncedMixin, TenantModel):
             unique=True,
             postgresql_where=text("status = 'open'"),
         ),
-        Index(None, "business_id", "opened_at", "id"),
+        Index(None, "business_id", "business_date", "opened_at", "id"),
         Index(None, "business_id", "cashier_id", "sync_version"),
         CheckConstraint("opening_cash >= 0", name="opening_cash_is_not_negative"),
         CheckConstraint(
@@ -49,3 +49,7 @@ class Shift(SyncedMixin, TenantModel):
     counted_cash: Mapped[int | None]
     # Stored once, at closing.
     closing_summary: Mapped[dict[str, Any] | None]
+
+    @property
+    def is_closed(self) -> bool:
+        return self.status is ShiftStatus.CLOSED

@@ -1,3 +1,14 @@
 from fastapi import APIRouter
 
-router = APIRouter(tags=["sync"])
+from klimis.http.dependencies import ANY_ROLE, Database
+from klimis.sync import service
+from klimis.sync.schemas import SyncRead
+
+router = APIRouter(prefix="/sync", tags=["sync"])
+
+
+@router.get("")
+def pull_changes(database: Database, since: str = "") -> SyncRead:
+    """Return the records that changed after the cursor `since`, or all of them without it."""
+    with database.begin_read(ANY_ROLE) as context:
+        return service.pull_changes(context, since=since)

@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, SmallInteger, UniqueConstraint
+from sqlalchemy import CheckConstraint, Index, SmallInteger, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from klimis.database.base import Base, SyncedMixin, TenantModel, build_foreign_key
@@ -80,6 +80,14 @@ class Transaction(SyncedMixin, TenantModel):
         UniqueConstraint("business_id", "receipt_sequence", "branch_id"),
         Index(None, "business_id", "shift_id", "sync_version"),
         Index(None, "business_id", "business_date", "created_at", "id"),
+        Index(
+            "ix_transactions_void",
+            "business_id",
+            "business_date",
+            "created_at",
+            "id",
+            postgresql_where=text("status = 'void'"),
+        ),
         Index(None, "business_id", "customer_id", "created_at", "id"),
         CheckConstraint("total >= 0", name="total_is_not_negative"),
         CheckConstraint(
@@ -148,3 +156,7 @@ class Transaction(SyncedMixin, TenantModel):
     @property
     def walk_in(self) -> bool:
         return self.customer_id is None
+
+    @property
+    def points_delta(self) -> int:
+        return self.points_earned - self.points_redeemed

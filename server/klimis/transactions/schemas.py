@@ -15,6 +15,10 @@ class TransactionLineCreate(ApiModel):
     qty: Annotated[int, Field(strict=True, ge=1, le=MAX_LINE_QUANTITY)]
     barber_id: UUID | None = None
 
+    @property
+    def amount(self) -> int:
+        return self.unit_price * self.qty
+
 
 class TransactionCreate(ApiModel):
     client_id: UUID
@@ -32,6 +36,14 @@ class TransactionCreate(ApiModel):
     tip_barber_id: UUID | None = None
     queue_ticket_ids: list[UUID] = Field(default=[], max_length=MAX_SALE_LINE_COUNT)
     created_at: AwareDatetime | None = None
+
+    @property
+    def subtotal(self) -> int:
+        return sum(line.amount for line in self.lines)
+
+    @property
+    def amount_due(self) -> int:
+        return self.total + self.tip_amount
 
 
 class TransactionVoid(ApiModel):

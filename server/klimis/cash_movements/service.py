@@ -1,0 +1,66 @@
+from datetime import datetime
+from uuid import UUID
+
+from klimis.branches.models import Branch
+from klimis.cash_movements.errors import CashDirectionMismatchError, CashRecipientRequiredError
+from klimis.cash_movements.models import CashCategory, CashDirection, CashMovement
+from klimis.cash_movements.schemas import CashMovementCreate
+from klimis.clock import get_business_date, resolve_device_time
+from klimis.database.context import RequestContext
+from klimis.reviews.entries import insert_entry_record, resolve_entry_review
+from klimis.shifts.models import Shift
+from klimis.shifts.service import get_shift, require_writable_shift
+from klimis.staff.models import Staff
+
+CATEGORY_DIRECTIONS = {
+    CashCategory.CASH_REPLENISHMENT: CashDirection.IN,
+    CashCategory.EXPENSE: CashDirection.OUT,
+    CashCategory.BANK_DEPOSIT: CashDirection.OUT,
+    CashCategory.REFUND: CashDirection.OUT,
+    CashCategory.TIP_PAYOUT: CashDirection.OUT,
+    CashCategory.SALARY_ADVANCE: CashDirection.OUT,
+}
+PAYOUT_CATEGORIES = {CashCategory.TIP_PAYOUT, CashCategory.SALARY_ADVANCE}
+
+
+def record_cash_movement(
+    context: RequestContext, *, shift_id: UUID, values: CashMovementCreate
+) -> tuple[CashMovement, bool]:
+    """Return the movement with `values.id`, and whether this call created it."""
+    if stored_movement := context.find_record(CashMovement, values.id):
+        return stored_movement, False
+
+    resolve_entry_review(context, client_id=values.id)
+    shift = get_shift(context, shift_id=shift_id)
+    require_writable_shift(context, shift)
+    created_at = resolve_device_time(values.created_at)
+    return store_cash_movement(context, shift=shift, values=values, created_at=created_at), True
+
+
+def store_cash_movement(
+    context: RequestContext, *, shift: Shift, values: CashMovementCreate, created_at: datetime
+) -> CashMovement:
+    """Validate `values` and add the movement to `shift`, as an adjustment if that is closed."""
+    if values.direction is not CATEGORY_DIRECTIONS[values.category]:
+        raise CashDirectionMismatchError
+    if values.category in PAYOUT_CATEGORIES and values.staff_id is None:
+        raise CashRecipientRequiredError
+
+    branch = context.get_record(Branch, shift.branch_id)
+    movement = CashMovement(
+        business_id=context.business_id,
+        id=values.id,
+        branch_id=branch.id,
+        shift_id=shift.id,
+        cashier_id=shift.cashier_id,
+        direction=values.direction,
+        category=values.category,
+        amount=values.amount,
+        note=values.note,
+        staff_id=context.get_record(Staff, values.staff_id).id if values.staff_id else None,
+        is_adjustment=shift.is_closed,
+        business_date=get_business_date(created_at, branch.time_zone),
+        created_at=created_at,
+    )
+    insert_entry_record(context, movement)
+    return movement

@@ -1,0 +1,89 @@
+from collections import Counter
+
+from sqlalchemy import func, select
+
+from klimis.cash_movements.models import CashDirection, CashMovement
+from klimis.database.context import RequestContext
+from klimis.shifts.models import Shift
+from klimis.shifts.schemas import CommissionTotalRead, ShiftSummaryRead
+from klimis.staff.models import Staff
+from klimis.transactions.models import (
+    PaymentMethod,
+    Transaction,
+    TransactionLine,
+    TransactionStatus,
+)
+
+IS_PAID = Transaction.status == TransactionStatus.PAID
+
+
+def calculate_summary(
+    context: RequestContext, *, shift: Shift, counted_cash: int | None
+) -> ShiftSummaryRead:
+    """Sum the paid sales and the cash movements of an open shift."""
+    sales_query = (
+        select(
+            Transaction.method,
+            func.count(),
+            func.sum(Transaction.total),
+            func.sum(Transaction.split_cash_amount),
+            func.sum(Transaction.tip_amount),
+        )
+        .where(Transaction.shift_id == shift.id, IS_PAID)
+        .group_by(Transaction.method)
+    )
+    transaction_count = 0
+    sales: Counter[PaymentMethod] = Counter()
+    tips: Counter[PaymentMethod] = Counter()
+    for method, row_count, total, split_cash, tip_total in context.session.execute(sales_query):
+        transaction_count += row_count
+        sales[method] += total - split_cash
+        sales[PaymentMethod.CASH] += split_cash
+        tips[method] += tip_total
+
+    movements = sum_cash_movements(context, shift)
+    expected_cash = (
+        shift.opening_cash
+        + sales[PaymentMethod.CASH]
+        + tips[PaymentMethod.CASH]
+        + movements[CashDirection.IN]
+        - movements[CashDirection.OUT]
+    )
+    return ShiftSummaryRead(
+        transaction_count=transaction_count,
+        sales_total=sales.total(),
+        cash_total=sales[PaymentMethod.CASH],
+        transfer_total=sales[PaymentMethod.TRANSFER],
+        qris_total=sales[PaymentMethod.QRIS],
+        tip_total=tips.total(),
+        cash_tip_total=tips[PaymentMethod.CASH],
+        cash_in_total=movements[CashDirection.IN],
+        cash_out_total=movements[CashDirection.OUT],
+        expected_cash=expected_cash,
+        cash_difference=None if counted_cash is None else counted_cash - expected_cash,
+        commissions=sum_commissions(context, shift),
+    )
+
+
+def sum_cash_movements(context: RequestContext, shift: Shift) -> Counter[CashDirection]:
+    query = (
+        select(CashMovement.direction, func.sum(CashMovement.amount).label("amount"))
+        .where(CashMovement.shift_id == shift.id)
+        .group_by(CashMovement.direction)
+    )
+    return Counter({row.direction: row.amount for row in context.session.execute(query)})
+
+
+def sum_commissions(context: RequestContext, shift: Shift) -> list[CommissionTotalRead]:
+    """Return each barber's commission, highest first."""
+    amount = func.sum(TransactionLine.commission_amount).label("amount")
+    query = (
+        select(TransactionLine.barber_id, Staff.name, amount)
+        .select_from(Transaction)
+        .join(Transaction.lines)
+        .join(Staff, Staff.id == TransactionLine.barber_id)
+        .where(Transaction.shift_id == shift.id, IS_PAID)
+        .group_by(TransactionLine.barber_id, Staff.name)
+        .order_by(amount.desc(), Staff.name)
+    )
+    return [CommissionTotalRead.model_validate(row) for row in context.session.execute(query)]

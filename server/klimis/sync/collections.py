@@ -1,0 +1,93 @@
+"""The collections that devices keep, in the order in which a pull sends them."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from functools import cached_property
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, or_, select, true, tuple_
+
+from klimis.branches.dates import list_branch_dates
+from klimis.branches.models import Branch
+from klimis.cash_movements.models import CashMovement
+from klimis.customers.models import Customer
+from klimis.database.context import RequestContext
+from klimis.queue.models import QueueTicket
+from klimis.reviews.models import Review
+from klimis.services.models import Service
+from klimis.shifts.models import Shift, ShiftStatus
+from klimis.staff.models import Staff
+from klimis.stock.models import StockLevel
+from klimis.transactions.models import Transaction
+from klimis.vouchers.models import Voucher
+
+
+@dataclass
+class Pull:
+    context: RequestContext
+    # None in a full reset.
+    since_version: int | None
+    # The business's version at the pull's first page.
+    start_version: int
+
+    @cached_property
+    def shift_ids(self) -> list[UUID]:
+        """The caller's open shifts, and those that the device may still hold as open."""
+        known_version = self.start_version if self.since_version is None else self.since_version
+        query = select(Shift.id).where(
+            Shift.cashier_id == self.context.caller.staff_id,
+            or_(Shift.status == ShiftStatus.OPEN, Shift.sync_version > known_version),
+        )
+        return list(self.context.session.scalars(query))
+
+
+def match_any_row(_pull: Pull) -> ColumnElement[bool]:
+    return true()
+
+
+def match_todays_tickets(pull: Pull) -> ColumnElement[bool]:
+    branch_dates = list_branch_dates(pull.context)
+    return tuple_(QueueTicket.branch_id, QueueTicket.business_date).in_(branch_dates.items())
+
+
+@dataclass(frozen=True)
+class SyncedCollection:
+    # The field of `SyncRead`.
+    name: str
+    # A `TenantModel` with `SyncedMixin`.
+    model: type[Any]
+    # Narrows the rows further than row-level security does.
+    build_condition: Callable[[Pull], ColumnElement[bool]] = match_any_row
+    # Whether the model has a `deleted` flag.
+    has_tombstones: bool = False
+    # Saves a query that row-level security would answer with no rows, after scanning them all.
+    is_hidden_from_barbers: bool = False
+
+
+COLLECTIONS = (
+    SyncedCollection("branches", Branch),
+    SyncedCollection("staff", Staff),
+    SyncedCollection("services", Service, has_tombstones=True),
+    SyncedCollection("customers", Customer, has_tombstones=True, is_hidden_from_barbers=True),
+    SyncedCollection("vouchers", Voucher, has_tombstones=True, is_hidden_from_barbers=True),
+    SyncedCollection("stock_levels", StockLevel, is_hidden_from_barbers=True),
+    SyncedCollection("queue", QueueTicket, match_todays_tickets),
+    # A device deletes its entry once it has the resolved review, so the entry's record follows.
+    SyncedCollection("reviews", Review),
+    SyncedCollection(
+        "shifts", Shift, lambda pull: Shift.id.in_(pull.shift_ids), is_hidden_from_barbers=True
+    ),
+    SyncedCollection(
+        "transactions",
+        Transaction,
+        lambda pull: Transaction.shift_id.in_(pull.shift_ids),
+        is_hidden_from_barbers=True,
+    ),
+    SyncedCollection(
+        "cash_movements",
+        CashMovement,
+        lambda pull: CashMovement.shift_id.in_(pull.shift_ids),
+        is_hidden_from_barbers=True,
+    ),
+)

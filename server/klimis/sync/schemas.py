@@ -1,0 +1,44 @@
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import Field
+
+from klimis.branches.schemas import BranchRead
+from klimis.business.schemas import BusinessRead
+from klimis.cash_movements.schemas import CashMovementRead
+from klimis.customers.schemas import CustomerRead
+from klimis.queue.schemas import QueueTicketRead
+from klimis.reviews.schemas import ReviewRead
+from klimis.schemas import ApiModel
+from klimis.services.schemas import ServiceRead
+from klimis.shifts.schemas import ShiftRead
+from klimis.staff.schemas import StaffRead
+from klimis.stock.schemas import StockLevelRead
+from klimis.transactions.schemas import TransactionRead
+from klimis.vouchers.schemas import VoucherRead
+
+
+class TombstoneRead(ApiModel):
+    collection: str
+    id: UUID
+
+
+class SyncRead(ApiModel):
+    cursor: str = Field(description="The `since` of the next request.")
+    has_more: bool
+    reset: bool = Field(description="Drop the stored snapshot before applying this page.")
+    server_time: datetime
+    current_staff: StaffRead
+    business: BusinessRead | None = Field(description="Null if unchanged.")
+    branches: list[BranchRead]
+    staff: list[StaffRead]
+    services: list[ServiceRead]
+    customers: list[CustomerRead]
+    vouchers: list[VoucherRead]
+    queue: list[QueueTicketRead]
+    shifts: list[ShiftRead]
+    transactions: list[TransactionRead]
+    cash_movements: list[CashMovementRead]
+    stock_levels: list[StockLevelRead]
+    reviews: list[ReviewRead]
+    tombstones: list[TombstoneRead]

@@ -1,0 +1,58 @@
+from sqlalchemy import ColumnElement, and_, or_, select, tuple_
+
+from klimis.branches.dates import list_branch_dates
+from klimis.database.context import RequestContext
+from klimis.history_filter import HistoryFilter, apply_history_filter
+from klimis.pagination import Page, PageRequest, fetch_page
+from klimis.shifts.models import Shift, ShiftStatus
+from klimis.transactions.models import PaymentMethod, Transaction, TransactionStatus
+from klimis.transactions.schemas import TransactionRead
+from klimis.transactions.search import build_search_condition
+
+
+def build_cashier_condition(context: RequestContext) -> ColumnElement[bool]:
+    """Match today's sales in the caller's branches, and the sales of the caller's open shifts."""
+    branch_dates = list_branch_dates(context)
+    open_shift_ids = context.session.scalars(
+        select(Shift.id).filter_by(cashier_id=context.caller.staff_id, status=ShiftStatus.OPEN)
+    ).all()
+    is_in_open_shift = Transaction.shift_id.in_(open_shift_ids)
+    is_today = tuple_(Transaction.branch_id, Transaction.business_date).in_(branch_dates.items())
+
+    # The list of dates is redundant, but keeps the index scan from reading earlier history.
+    open_shift_dates = context.session.scalars(
+        select(Transaction.business_date).where(is_in_open_shift).distinct()
+    )
+    dates = [*branch_dates.values(), *open_shift_dates]
+    return and_(Transaction.business_date.in_(dates), or_(is_today, is_in_open_shift))
+
+
+def list_transactions(
+    context: RequestContext,
+    *,
+    history_filter: HistoryFilter,
+    method: PaymentMethod | None,
+    status: TransactionStatus | None,
+    search_text: str,
+    page: PageRequest,
+) -> Page[TransactionRead]:
+    """Return the matching sales, newest first."""
+    query = apply_history_filter(context, select(Transaction), history_filter)
+    if history_filter.branch_id:
+        context.caller.require_branch(history_filter.branch_id)
+    if not context.caller.is_admin:
+        query = query.where(build_cashier_condition(context))
+    if method:
+        query = query.where(Transaction.method == method)
+    if status:
+        query = query.where(Transaction.status == status)
+    if search_text:
+        query = query.where(build_search_condition(search_text))
+    return fetch_page(
+        context.session,
+        query,
+        page=page,
+        schema=TransactionRead,
+        sort_columns=[Transaction.business_date, Transaction.created_at, Transaction.id],
+        descending=True,
+    )

@@ -1,0 +1,48 @@
+"""Checks of a sale's lines and payment. Each function raises the first refusal that applies."""
+
+from klimis.limits import MAX_AMOUNT
+from klimis.services.models import ServiceType
+from klimis.transactions import errors
+from klimis.transactions.models import PaymentMethod
+from klimis.transactions.references import SaleReferences, list_barber_ids
+from klimis.transactions.schemas import TransactionCreate
+
+
+def validate_integrity(values: TransactionCreate, references: SaleReferences) -> None:
+    """Check what every stored sale satisfies, even one that an Admin records from review."""
+    if any(line.service_id not in references.services for line in values.lines):
+        raise errors.SaleServiceNotFoundError
+    if any(barber_id not in references.barbers for barber_id in list_barber_ids(values)):
+        raise errors.SaleBarberNotFoundError
+    if values.subtotal > MAX_AMOUNT:
+        raise errors.SubtotalTooLargeError(max_amount=MAX_AMOUNT)
+    if values.tip_amount and values.tip_barber_id is None:
+        raise errors.TipBarberRequiredError
+    validate_payment(values)
+
+
+def validate_payment(values: TransactionCreate) -> None:
+    is_cash = values.method is PaymentMethod.CASH
+    if is_cash and values.amount_paid < values.amount_due:
+        raise errors.CashInsufficientError(amount_due=values.amount_due)
+    if not is_cash and values.amount_paid != values.amount_due:
+        raise errors.AmountPaidMismatchError(amount_due=values.amount_due)
+    if values.split_cash_amount and (is_cash or values.split_cash_amount >= values.total):
+        raise errors.SplitOutOfRangeError
+
+
+def validate_references(values: TransactionCreate, references: SaleReferences) -> None:
+    """Check the rules that an Admin overrides by recording the sale from review."""
+    if values.customer_id and references.customer is None:
+        raise errors.SaleCustomerNotFoundError
+    if values.voucher_id and references.voucher is None:
+        raise errors.VoucherNotFoundError
+    for barber in references.barbers.values():
+        if not barber.performs_services:
+            raise errors.SaleBarberIneligibleError(staff_name=barber.name)
+    for line in values.lines:
+        service = references.services[line.service_id]
+        if service.type is ServiceType.SERVICE and line.barber_id is None:
+            raise errors.BarberRequiredError(service_name=service.name)
+        if line.unit_price not in references.accepted_prices[service.id]:
+            raise errors.PriceMismatchError(service_name=service.name, unit_price=line.unit_price)
