@@ -7,6 +7,7 @@ import { RULES } from '../../../domain/limits';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { useBusiness } from '../../../stores/recordHooks';
 import { FormScreen } from '../shared/FormScreen';
+import { ReceiptSample } from './ReceiptSample';
 
 export function BusinessProfileScreen({ navigation }) {
   const { t } = useTranslation('account');
@@ -46,6 +47,7 @@ export function BusinessProfileScreen({ navigation }) {
           rules={RULES.note}
         />
       </FormCard>
+      <ReceiptSample control={control} />
     </FormScreen>
   );
 }

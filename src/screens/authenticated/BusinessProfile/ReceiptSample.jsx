@@ -1,0 +1,36 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { SectionLabel } from '../../../components';
+import { formatNumber } from '../../../domain/money';
+import {
+  createCenteredText,
+  createHeaderBlocks,
+  createRow,
+  joinSections,
+} from '../../../domain/receiptBlocks';
+import { useActiveBranch } from '../../../stores/sessionHooks';
+import { DocumentPreview } from '../shared/DocumentPreview/DocumentPreview';
+
+const SAMPLE_PRICE = formatNumber(50_000);
+
+export function ReceiptSample({ control }) {
+  const { t } = useTranslation('account');
+  const business = useWatch({ control });
+  const branch = useActiveBranch();
+  const blocks = joinSections([
+    createHeaderBlocks(business, branch),
+    [
+      createRow(t('business.sampleLine'), SAMPLE_PRICE),
+      createRow(t('common:total').toUpperCase(), SAMPLE_PRICE, { isBold: true }),
+    ],
+    [business.receiptFooter && createCenteredText(business.receiptFooter)],
+  ]);
+
+  return (
+    <>
+      <SectionLabel>{t('business.sample')}</SectionLabel>
+      <DocumentPreview document={{ blocks }} />
+    </>
+  );
+}
