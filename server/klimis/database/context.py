@@ -95,14 +95,16 @@ LOCK_STATEMENT = text("""
     UPDATE sync_counters SET version = version + 1 WHERE business_id = :business_id
     RETURNING
         set_config('klimis.sync_version', version::text, true),
-        pg_notify(:channel, business_id::text)
+        CASE WHEN :notify THEN pg_notify(:channel, business_id::text) END
 """)
 
 
-def lock_business(session: Session, business_id: UUID) -> None:
+def lock_business(session: Session, business_id: UUID, *, notify: bool = True) -> None:
     """Serialize this transaction with the business's other writes, and take the next version.
 
     Versions therefore commit in order, which makes the sync cursor exact. The notification is
-    delivered on commit, and wakes the business's WebSockets in every server process.
+    delivered on commit, and wakes the business's WebSockets in every server process. A write
+    that concerns only one branch passes `notify=False` and calls `notify_branch` instead.
     """
-    session.execute(LOCK_STATEMENT, {"business_id": business_id, "channel": CHANGE_CHANNEL}).one()
+    parameters = {"business_id": business_id, "channel": CHANGE_CHANNEL, "notify": notify}
+    session.execute(LOCK_STATEMENT, parameters).one()

@@ -50,11 +50,13 @@ class CallerDatabase:
             yield self._authorize_caller(session, allowed_roles)
 
     @contextmanager
-    def begin_write(self, allowed_roles: Collection[Role]) -> Iterator[RequestContext]:
+    def begin_write(
+        self, allowed_roles: Collection[Role], *, notify: bool = True
+    ) -> Iterator[RequestContext]:
         """Open a transaction that holds the business's write lock, and commit it on exit."""
         with self.session_factory.begin() as session:
             context = self._authorize_caller(session, allowed_roles)
-            lock_business(session, context.business_id)
+            lock_business(session, context.business_id, notify=notify)
             yield context
 
     def _authorize_caller(

@@ -25,7 +25,7 @@ def list_queue_tickets(branch: UUID, page: PageQuery, database: Database) -> Pag
 def create_queue_ticket(
     body: QueueTicketCreate, database: Database, response: Response
 ) -> QueueTicketRead:
-    with database.begin_write(ADMIN_OR_CASHIER) as context:
+    with database.begin_write(ADMIN_OR_CASHIER, notify=False) as context:
         if existing_ticket := context.find_record(QueueTicket, body.id):
             response.status_code = status.HTTP_200_OK
             return QueueTicketRead.model_validate(existing_ticket)
@@ -36,6 +36,6 @@ def create_queue_ticket(
 def update_queue_ticket(
     ticket_id: UUID, body: QueueTicketUpdate, database: Database
 ) -> QueueTicketRead:
-    with database.begin_write(ADMIN_OR_CASHIER) as context:
+    with database.begin_write(ADMIN_OR_CASHIER, notify=False) as context:
         ticket = service.update_ticket(context, ticket_id=ticket_id, changes=body)
         return QueueTicketRead.model_validate(ticket)

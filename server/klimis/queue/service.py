@@ -3,11 +3,13 @@ from datetime import date
 from uuid import UUID
 
 from sqlalchemy import func, select, update
+from sqlalchemy.exc import IntegrityError
 
 from klimis.branches.models import Branch
 from klimis.clock import get_business_date, get_current_time
 from klimis.customers.models import Customer
 from klimis.database.context import RequestContext
+from klimis.errors import BranchForbiddenError
 from klimis.live.changes import notify_branch
 from klimis.pagination import Page, PageRequest, fetch_page
 from klimis.queue.errors import TicketBarberUnavailableError, TicketFinishedError
@@ -65,7 +67,10 @@ def create_ticket(context: RequestContext, *, values: QueueTicketCreate) -> Queu
         **values.model_dump(),
     )
     context.session.add(ticket)
-    context.session.flush()
+    try:
+        context.session.flush()
+    except IntegrityError as error:  # `values.id` is a ticket of a branch that the caller lacks.
+        raise BranchForbiddenError from error
     notify_branch(context, branch_id=branch.id)
     return ticket
 

@@ -1,0 +1,28 @@
+from datetime import datetime, timedelta
+from zoneinfo import ZoneInfo
+
+BRANCH_COORDINATES = {"lat": -6.2607, "lng": 106.8137}
+METERS_PER_DEGREE_OF_LATITUDE = 111_195
+OPENING_TIME = datetime(2025, 3, 3, 9, tzinfo=ZoneInfo("Asia/Jakarta"))
+
+
+def post_clock(member, action, branch, *, distance_m=0):
+    """Clock in or out from `distance_m` meters north of `BRANCH_COORDINATES`."""
+    body = {
+        "action": action,
+        "branchId": branch.id,
+        "lat": BRANCH_COORDINATES["lat"] + distance_m / METERS_PER_DEGREE_OF_LATITUDE,
+        "lng": BRANCH_COORDINATES["lng"],
+    }
+    return member.post("/attendance/clock", json=body)
+
+
+def record_work_period(member, branch, clock, *, hours):
+    """Clock in, advance `clock` by `hours`, clock out, and return the record."""
+    post_clock(member, "in", branch).raise_for_status()
+    clock.shift(timedelta(hours=hours))
+    return post_clock(member, "out", branch).raise_for_status().json()
+
+
+def list_records(member, **filters):
+    return member.get("/attendance", params=filters).raise_for_status().json()["items"]
