@@ -1,3 +1,47 @@
-from fastapi import APIRouter
+from http import HTTPStatus
+from uuid import UUID
 
-router = APIRouter(tags=["reviews"])
+from fastapi import APIRouter, Response
+
+from klimis.http.dependencies import ADMIN_ONLY, ANY_ROLE, Database
+from klimis.pagination import Page, PageQuery
+from klimis.reviews import service
+from klimis.reviews.models import ReviewStatus
+from klimis.reviews.schemas import ReviewCreate, ReviewDiscard, ReviewRead
+
+router = APIRouter(prefix="/reviews", tags=["reviews"])
+
+
+@router.post(
+    "",
+    status_code=HTTPStatus.CREATED,
+    responses={200: {"model": ReviewRead, "description": "Already uploaded"}},
+)
+def create_review(body: ReviewCreate, response: Response, database: Database) -> ReviewRead:
+    """Upload a refused entry. Any role may, since a change of role is one cause of a refusal."""
+    with database.begin_write(ANY_ROLE) as context:
+        review, is_created = service.create_review(context, values=body)
+        if not is_created:
+            response.status_code = HTTPStatus.OK
+        return ReviewRead.model_validate(review)
+
+
+@router.get("")
+def list_reviews(
+    page: PageQuery, database: Database, status: ReviewStatus | None = None
+) -> Page[ReviewRead]:
+    with database.begin_read(ANY_ROLE) as context:
+        return service.list_reviews(context, status=status, page=page)
+
+
+@router.post("/{review_id}/record")
+def record_review(review_id: UUID, database: Database) -> ReviewRead:
+    with database.begin_write(ADMIN_ONLY) as context:
+        return ReviewRead.model_validate(service.record_review(context, review_id=review_id))
+
+
+@router.post("/{review_id}/discard")
+def discard_review(review_id: UUID, body: ReviewDiscard, database: Database) -> ReviewRead:
+    with database.begin_write(ADMIN_ONLY) as context:
+        review = service.discard_review(context, review_id=review_id, reason=body.reason)
+        return ReviewRead.model_validate(review)

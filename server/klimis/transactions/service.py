@@ -6,7 +6,7 @@ from sqlalchemy import select
 from klimis.clock import get_business_date, resolve_device_time
 from klimis.database.context import RequestContext
 from klimis.reviews.entries import reject_discarded_entry
-from klimis.shifts.service import require_shift_owner, require_writable_shift
+from klimis.shifts.service import require_writable_shift
 from klimis.transactions import pricing
 from klimis.transactions.errors import TotalMismatchError
 from klimis.transactions.models import Transaction
@@ -42,11 +42,10 @@ def record_sale(context: RequestContext, *, values: TransactionCreate) -> tuple[
 
 
 def record_reviewed_sale(
-    context: RequestContext, *, values: TransactionCreate, cashier_id: UUID, created_at: datetime
+    context: RequestContext, *, values: TransactionCreate, created_at: datetime
 ) -> Transaction:
     """Record a refused sale at the prices and the total that the customer paid."""
     references = load_references(context, values)
-    require_shift_owner(references.shift, cashier_id)
     validate_integrity(values, references)
 
     totals = pricing.reconcile_totals(
