@@ -1,0 +1,116 @@
+"""Replays a branch's working day: attendance, the shift, its sales and its cash movements."""
+
+from datetime import date, datetime, time, timedelta
+from uuid import uuid4
+from zoneinfo import ZoneInfo
+
+from dev.demo.impersonation import impersonate_staff
+from dev.demo.sales import build_sale
+from dev.demo.shop import BranchTeam, DemoShop
+from klimis.attendance.distance import Position
+from klimis.attendance.service import record_clock_in, record_clock_out
+from klimis.cash_movements.models import CashCategory, CashDirection
+from klimis.cash_movements.schemas import CashMovementCreate
+from klimis.cash_movements.service import record_cash_movement
+from klimis.shifts.models import Shift
+from klimis.shifts.schemas import ShiftClose, ShiftOpen
+from klimis.shifts.service import close_shift, open_shift
+from klimis.shifts.summary import calculate_summary
+from klimis.stock.ledger import apply_stock_deltas
+from klimis.stock.models import StockReason
+from klimis.transactions.service import record_sale
+from klimis.transactions.voids import void_sale
+
+OPENING_TIME = time(9)
+OPEN_DURATION = timedelta(hours=10)
+# Monday to Sunday.
+SALES_PER_BARBER = (2.5, 2.2, 2.4, 2.8, 3.6, 5.6, 5.0)
+RESTOCK_INTERVAL_DAYS = 21
+
+
+def start_day(shop: DemoShop, team: BranchTeam, opened_at: datetime) -> Shift:
+    branch = team.branch
+    assert branch.lat is not None
+    assert branch.lng is not None
+    for staff in (team.cashier, *team.barbers):
+        arrived_at = opened_at - timedelta(minutes=shop.random.randint(0, 20))
+        position = Position(branch.lat + shop.random.uniform(0, 0.0004), branch.lng)
+        with impersonate_staff(shop.session, staff, arrived_at) as context:
+            record_clock_in(context, branch_id=branch.id, position=position)
+
+    with impersonate_staff(shop.session, team.cashier, opened_at) as context:
+        values = ShiftOpen(id=uuid4(), branch_id=branch.id, opening_cash=200_000)
+        shift, _ = open_shift(context, values=values)
+    return shift
+
+
+def record_sales(shop: DemoShop, team: BranchTeam, shift: Shift, duration: timedelta) -> None:
+    random = shop.random
+    mean_count = SALES_PER_BARBER[shift.business_date.weekday()] * len(team.barbers)
+    sale_count = round(mean_count * random.uniform(0.8, 1.2))
+    for day_fraction in sorted(random.triangular(0, 1, 0.75) for _ in range(sale_count)):
+        sold_at = shift.opened_at + duration * day_fraction
+        with impersonate_staff(shop.session, team.cashier, sold_at) as context:
+            sale, _ = record_sale(context, values=build_sale(shop, team, shift))
+        if random.random() < 0.012:
+            with impersonate_staff(shop.session, shop.admin, sold_at) as context:
+                void_sale(context, transaction_id=sale.id, reason="Wrong barber")
+
+
+def record_cash_out(shop: DemoShop, team: BranchTeam, shift: Shift, paid_at: datetime) -> None:
+    movement = CashMovementCreate(
+        id=uuid4(),
+        direction=CashDirection.OUT,
+        category=CashCategory.EXPENSE,
+        amount=20_000,
+        note=shop.random.choice(["Drinking water", "Towel laundry", "Razor blades"]),
+    )
+    if shop.random.random() < 0.1:
+        movement.category = CashCategory.SALARY_ADVANCE
+        movement.staff_id = shop.random.choice(team.barbers).id
+        movement.amount = 150_000
+        movement.note = ""
+    with impersonate_staff(shop.session, team.cashier, paid_at) as context:
+        record_cash_movement(context, shift_id=shift.id, values=movement)
+
+
+def end_day(shop: DemoShop, team: BranchTeam, shift: Shift) -> None:
+    closed_at = shift.opened_at + OPEN_DURATION
+    with impersonate_staff(shop.session, team.cashier, closed_at) as context:
+        expected_cash = calculate_summary(context, shift=shift, counted_cash=None).expected_cash
+        cash_difference = shop.random.choices([0, -5_000, 2_000], [8, 1, 1])[0]
+        values = ShiftClose(shift_id=shift.id, counted_cash=expected_cash + cash_difference)
+        close_shift(context, values=values)
+
+    for staff in (team.cashier, *team.barbers):
+        left_at = closed_at + timedelta(minutes=shop.random.randint(0, 15))
+        with impersonate_staff(shop.session, staff, left_at) as context:
+            record_clock_out(context)
+
+
+def receive_stock(shop: DemoShop, team: BranchTeam, received_at: datetime) -> None:
+    deltas = {product.id: 4 * len(team.barbers) for product in shop.products}
+    with impersonate_staff(shop.session, shop.admin, received_at) as context:
+        apply_stock_deltas(
+            context, branch_id=team.branch.id, deltas=deltas, reason=StockReason.RECEIVE
+        )
+
+
+def replay_past_day(shop: DemoShop, team: BranchTeam, day: date) -> None:
+    opened_at = datetime.combine(day, OPENING_TIME, ZoneInfo(team.branch.time_zone))
+    if day.toordinal() % RESTOCK_INTERVAL_DAYS == 0:
+        receive_stock(shop, team, opened_at)
+    shift = start_day(shop, team, opened_at)
+    record_sales(shop, team, shift, OPEN_DURATION)
+    record_cash_out(shop, team, shift, opened_at + OPEN_DURATION / 2)
+    end_day(shop, team, shift)
+
+
+def replay_current_day(shop: DemoShop, team: BranchTeam, now: datetime) -> None:
+    """Leave a shift open with sales. In the morning, it opens early to make time for them."""
+    local_now = now.astimezone(ZoneInfo(team.branch.time_zone))
+    usual_opening = datetime.combine(local_now.date(), OPENING_TIME, local_now.tzinfo)
+    opened_at = min(usual_opening, now - timedelta(hours=3))
+    shift = start_day(shop, team, opened_at)
+    record_sales(shop, team, shift, now - opened_at)
+    record_cash_out(shop, team, shift, now - timedelta(hours=1))

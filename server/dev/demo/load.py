@@ -1,0 +1,45 @@
+"""Loads the demo shop through the service layer, so that its data obeys the business rules."""
+
+from datetime import timedelta
+
+from sqlalchemy.orm import Session
+
+from dev.demo.days import receive_stock, replay_current_day, replay_past_day
+from dev.demo.queue import fill_queue
+from dev.demo.shop import ACCOUNTS, create_shop
+from dev.main import build_dev_settings
+from klimis.auth.credentials import find_user
+from klimis.clock import get_business_date, get_current_time
+from klimis.database.engine import create_database_engine, create_session_factory
+from klimis.settings import Settings
+from klimis.staff.models import Role
+
+PAST_DAY_COUNT = 60
+
+
+def create_demo_history(session: Session, settings: Settings) -> None:
+    now = get_current_time()
+    created_at = now - timedelta(days=PAST_DAY_COUNT + 1)
+    shop = create_shop(session, settings, created_at)
+    for team in shop.teams:
+        receive_stock(shop, team, created_at)
+
+    for day_offset in range(-PAST_DAY_COUNT, 0):
+        for team in shop.teams:
+            today = get_business_date(now, team.branch.time_zone)
+            replay_past_day(shop, team, today + timedelta(days=day_offset))
+
+    for team in shop.teams:
+        replay_current_day(shop, team, now)
+        fill_queue(shop, team, now)
+
+
+def load_demo_data(database_url: str) -> None:
+    """Create the demo shop in one transaction, unless the database already has it."""
+    settings = build_dev_settings(database_url)
+    engine = create_database_engine(settings)
+    with create_session_factory(engine).begin() as session:
+        if find_user(session, ACCOUNTS[Role.ADMIN]["email"]) is None:
+            print(f"Loading {PAST_DAY_COUNT} days of demo data...", flush=True)
+            create_demo_history(session, settings)
+    engine.dispose()
