@@ -1,3 +1,4 @@
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -21,23 +22,25 @@ export function AppProviders({ runtime, navigationRef, initialNavigationState, c
   return (
     <RuntimeProvider runtime={runtime}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider>
-          <ThemeProvider appearance={appearance}>
-            <LanguageProvider preference={language}>
-              <ToastProvider haptics={runtime.adapters.haptics}>
-                <ErrorBoundary onError={runtime.adapters.crashReporter.captureError}>
-                  <ThemedNavigationContainer
-                    key={sessionKey}
-                    ref={navigationRef}
-                    initialState={initialNavigationState}
-                  >
-                    <OverlayHost>{children}</OverlayHost>
-                  </ThemedNavigationContainer>
-                </ErrorBoundary>
-              </ToastProvider>
-            </LanguageProvider>
-          </ThemeProvider>
-        </KeyboardProvider>
+        <GestureHandlerRootView>
+          <KeyboardProvider>
+            <ThemeProvider appearance={appearance}>
+              <LanguageProvider preference={language}>
+                <ToastProvider haptics={runtime.adapters.haptics}>
+                  <ErrorBoundary onError={runtime.adapters.crashReporter.captureError}>
+                    <ThemedNavigationContainer
+                      key={sessionKey}
+                      ref={navigationRef}
+                      initialState={initialNavigationState}
+                    >
+                      <OverlayHost>{children}</OverlayHost>
+                    </ThemedNavigationContainer>
+                  </ErrorBoundary>
+                </ToastProvider>
+              </LanguageProvider>
+            </ThemeProvider>
+          </KeyboardProvider>
+        </GestureHandlerRootView>
       </SafeAreaProvider>
     </RuntimeProvider>
   );

@@ -11,6 +11,7 @@ const TEXT_PAIRS = [
   ...TONES.map((tone) => [tone, `${tone}Soft`]),
   ...TONES.map((tone) => ['onPrimary', tone]),
   ['text', 'neutralSoft'],
+  ['placeholder', 'surface'],
   ['ink', 'paper'],
 ];
 

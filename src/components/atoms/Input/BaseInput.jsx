@@ -51,7 +51,7 @@ export function BaseInput({
       <TextInput
         keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        placeholderTextColor={colors.textSecondary}
+        placeholderTextColor={colors.placeholder}
         cursorColor={colors.primary}
         onFocus={handleFocus}
         onBlur={handleBlur}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,65 +10,69 @@ import { Row } from '../../atoms/Row/Row';
 import { Text } from '../../atoms/Text/Text';
 import { Overlay, OVERLAY_ANIMATION_MS } from '../Overlay/Overlay';
 import { useStyles } from './styles';
+import { useDragToClose } from './useDragToClose';
 
-/** A bottom sheet as tall as its content. With `scroll={false}` it has a fixed height, for a List. */
-export function Sheet({
-  visible = true,
-  title,
-  subtitle,
-  onClose,
-  toolbar,
-  footer,
-  scroll = true,
-  children,
-}) {
+function SheetPanel({ title, subtitle, onClose, toolbar, footer, scroll = true, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { dragGesture, dragStyle } = useDragToClose(onClose);
 
+  return (
+    <Animated.View
+      role="dialog"
+      aria-label={title}
+      entering={SlideInDown.duration(OVERLAY_ANIMATION_MS)}
+      style={[styles.sheet, !scroll && styles.tall, { paddingBottom: insets.bottom }, dragStyle]}
+    >
+      <GestureDetector gesture={dragGesture}>
+        <View collapsable={false} style={styles.header}>
+          <View style={styles.handle} />
+          <Row gap="md">
+            <Column flex gap="none">
+              <Text role="heading" variant="title" numberOfLines={2}>
+                {title}
+              </Text>
+              {Boolean(subtitle) && <Text variant="meta">{subtitle}</Text>}
+            </Column>
+            <IconButton
+              icon="close"
+              tone="neutral"
+              accessibilityLabel={t('close')}
+              onPress={() => onClose()}
+            />
+          </Row>
+        </View>
+      </GestureDetector>
+      {toolbar && <Column style={styles.toolbar}>{toolbar}</Column>}
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.body}>{children}</View>
+      )}
+      {footer && (
+        <Column gap="sm" style={styles.footer}>
+          {footer}
+        </Column>
+      )}
+    </Animated.View>
+  );
+}
+
+/** A bottom sheet as tall as its content. With `scroll={false}` it has a fixed height, for a List. */
+export function Sheet({ visible = true, ...panelProps }) {
   if (!visible) {
     return null;
   }
   return (
-    <Overlay position="bottom" onClose={onClose}>
-      <Animated.View
-        role="dialog"
-        aria-label={title}
-        entering={SlideInDown.duration(OVERLAY_ANIMATION_MS)}
-        style={[styles.sheet, !scroll && styles.tall, { paddingBottom: insets.bottom }]}
-      >
-        <Row gap="md" style={styles.header}>
-          <Column flex gap="none">
-            <Text role="heading" variant="title" numberOfLines={2}>
-              {title}
-            </Text>
-            {Boolean(subtitle) && <Text variant="meta">{subtitle}</Text>}
-          </Column>
-          <IconButton
-            icon="close"
-            tone="neutral"
-            accessibilityLabel={t('close')}
-            onPress={() => onClose()}
-          />
-        </Row>
-        {toolbar && <Column style={styles.toolbar}>{toolbar}</Column>}
-        {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={styles.body}>{children}</View>
-        )}
-        {footer && (
-          <Column gap="sm" style={styles.footer}>
-            {footer}
-          </Column>
-        )}
-      </Animated.View>
+    <Overlay position="bottom" onClose={panelProps.onClose}>
+      <SheetPanel {...panelProps} />
     </Overlay>
   );
 }

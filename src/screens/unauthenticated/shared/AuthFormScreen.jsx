@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFormState } from 'react-hook-form';
 
-import { Button, FormError, IconTile, Row, Screen, Text } from '../../../components';
+import { Button, Column, FormError, IconTile, Screen, Text } from '../../../components';
+import { useStyles } from './styles';
 
 /** The layout of the forms that open from Sign in. */
 export function AuthFormScreen({
@@ -13,6 +14,7 @@ export function AuthFormScreen({
   onSubmit,
   children,
 }) {
+  const styles = useStyles();
   const navigation = useNavigation();
   const { isSubmitting } = useFormState({ control });
 
@@ -27,12 +29,12 @@ export function AuthFormScreen({
         </>
       }
     >
-      <Row gap="md">
-        <IconTile icon={icon} size={56} />
-        <Text flex color="textSecondary">
+      <Column align="center" style={styles.introduction}>
+        <IconTile icon={icon} size={72} />
+        <Text align="center" color="textSecondary">
           {introduction}
         </Text>
-      </Row>
+      </Column>
       {children}
     </Screen>
   );
