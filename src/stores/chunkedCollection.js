@@ -22,10 +22,16 @@ export function createChunkedCollection({ storage, keyPrefix, chunkSize }) {
     /** Reads the stored chunks. Returns false if one of them is unreadable. */
     async load() {
       const pairs = await storage.readValues(keyPrefix);
+      const loadedIds = new Set();
       for (const [key, records] of pairs) {
         const index = Number(key.slice(keyPrefix.length));
         while (chunks.length <= index) appendChunk();
-        records?.forEach((record) => chunks[index].set(record.id, record));
+        for (const record of records ?? []) {
+          // A reset moves records, so one that was interrupted can leave a record in two chunks.
+          if (loadedIds.has(record.id)) markChanged(chunks[index]);
+          else chunks[index].set(record.id, record);
+          loadedIds.add(record.id);
+        }
       }
       cachedRecords = null;
       return pairs.every(([, records]) => records !== null);

@@ -14,17 +14,12 @@ function findDuplicateEntry(entries, entry) {
 
 /**
  * The outbox of every user of this device, in creation order, with one storage key per entry.
- * Changes run one at a time, and reach the state only after they are stored.
+ * Changes run one at a time, and a new entry reaches the state only after it is stored.
  */
 export function createOutboxStore(storage) {
   const enqueueTask = createTaskQueue();
 
   return createStore((set, get) => {
-    async function replaceEntry(entry) {
-      await storage.writeValue(ENTRY_KEY_PREFIX + entry.id, entry);
-      set({ entries: get().entries.map((other) => (other.id === entry.id ? entry : other)) });
-    }
-
     async function addEntry(newEntry) {
       const { entries, mergedShiftIds } = get();
       // A screen can still hold the id of a shift that was merged a moment ago.
@@ -40,9 +35,16 @@ export function createOutboxStore(storage) {
       return entry;
     }
 
+    /**
+     * A failed write is ignored, so that a full storage cannot keep sales from the server. After a
+     * restart the entry is sent again, which is harmless.
+     */
     async function updateEntry(entryId, changes) {
       const entry = get().entries.find(({ id }) => id === entryId);
-      if (entry) await replaceEntry({ ...entry, ...changes });
+      if (!entry) return;
+      const changedEntry = { ...entry, ...changes };
+      await Promise.allSettled([storage.writeValue(ENTRY_KEY_PREFIX + entryId, changedEntry)]);
+      set({ entries: get().entries.map((other) => (other === entry ? changedEntry : other)) });
     }
 
     async function removeEntries(entryIds) {

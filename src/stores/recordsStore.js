@@ -75,19 +75,14 @@ export function createRecordsStore(storage) {
       set({ ...getRecords(), business: header.business, hasRecords: header.hasRecords });
     }
 
-    /** Screens see a pull only when its last page has arrived. */
+    /** Screens and storage get a pull only with its last page, so an outage never leaves half of it. */
     async function applyPage(page) {
       mergePage(page);
-      header = {
-        staffId: header.staffId,
-        cursor: page.cursor,
-        business: page.business ?? header.business,
-        hasRecords: header.hasRecords || !page.hasMore,
-      };
-      if (!page.hasMore) {
-        deleteExpiredRecords(Date.parse(page.serverTime));
-        publishSnapshot();
-      }
+      header = { ...header, cursor: page.cursor, business: page.business ?? header.business };
+      if (page.hasMore) return;
+      header = { ...header, hasRecords: true };
+      deleteExpiredRecords(Date.parse(page.serverTime));
+      publishSnapshot();
       await saveSnapshot();
     }
 

@@ -54,6 +54,19 @@ test('drops the snapshot on a reset', async () => {
   expect(getRecords(device).customers).toEqual([]);
 });
 
+test('keeps the previous snapshot when an outage interrupts a reset', async () => {
+  const device = await startCashierDevice();
+  device.server.stubRoute('GET /sync', (request) => {
+    device.network.setSwitches({ isOffline: true });
+    return { ...syncRoutes['GET /sync'](request), reset: true, hasMore: true };
+  });
+
+  await device.sync();
+  await device.restart();
+
+  expect(getRecords(device).shifts).toEqual([OPEN_SHIFT]);
+});
+
 test('rewrites one chunk and then the cursor when one of many customers changes', async () => {
   const customers = buildMany(1_000, () => buildCustomer());
   const device = await startCashierDevice({ customers });

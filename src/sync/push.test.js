@@ -79,6 +79,18 @@ describe('sending', () => {
     expect(getEntries(device)).toEqual([]);
   });
 
+  test('sends every stored sale while the storage is full', async () => {
+    const device = await startOfflineDevice();
+    await recordSale(device);
+    await recordSale(device);
+    await device.sync();
+    device.adapters.keyValueStorage.failsWrites = true;
+
+    await device.goOnline();
+
+    expect(getRecordedIds(device)).toHaveLength(2);
+  });
+
   test('sends the price that was charged when the price is raised before the sync', async () => {
     const device = await startOfflineDevice();
     await recordSale(device);
