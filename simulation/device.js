@@ -1,0 +1,111 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+
+import { getAdapter } from 'axios';
+
+import { FakeConnectivity } from '../dev/adapters/FakeConnectivity';
+import { FakeCrashReporter } from '../dev/adapters/FakeCrashReporter';
+import { FakeKeyValueStorage } from '../dev/adapters/FakeKeyValueStorage';
+import { FakePush } from '../dev/adapters/FakePush';
+import { FakeWebSocket } from '../dev/adapters/FakeWebSocket';
+import { createNetwork } from '../dev/network/createNetwork';
+import {
+  createNetworkError,
+  createTimeoutError,
+  settleResponse,
+} from '../dev/network/httpResponses';
+import { createRuntime } from '../src/runtime/createRuntime';
+
+const REQUEST_FAULT_PROBABILITY = 0.06;
+const STORAGE_METHODS = ['getItem', 'setItem', 'removeItem', 'getAllKeys', 'multiGet'];
+
+const sendRequest = (config) => getAdapter('http')({ ...config, proxy: false });
+
+const REQUEST_FAULTS = {
+  async loseResponse(config) {
+    await Promise.allSettled([sendRequest(config)]);
+    throw createNetworkError(config);
+  },
+  /** The retry can reach the server while this request is still being handled. */
+  async timeOutEarly(config) {
+    Promise.allSettled([sendRequest(config)]);
+    throw createTimeoutError(config);
+  },
+  async showCaptivePortal(config) {
+    return settleResponse(config, {
+      status: 200,
+      body: '<h1>Wi-Fi</h1>',
+      contentType: 'text/html',
+    });
+  },
+};
+
+/** Once `appProcess.isKilled` is set, calls of the returned function neither start nor return. */
+function bindToProcess(appProcess, operation) {
+  const blockIfKilled = () => appProcess.isKilled && new Promise(() => {});
+  return async (...args) => {
+    await yieldToEventLoop();
+    await blockIfKilled();
+    return operation(...args).finally(blockIfKilled);
+  };
+}
+
+function bindStorageToProcess(appProcess, storage) {
+  return Object.fromEntries(
+    STORAGE_METHODS.map((name) => [name, bindToProcess(appProcess, storage[name].bind(storage))]),
+  );
+}
+
+/** A phone that runs the app's real runtime. Its storage outlives the app's process. */
+export function createDevice({ apiUrl, credentials, random, countEvent }) {
+  const keyValueStorage = new FakeKeyValueStorage();
+  const secureStorage = new FakeKeyValueStorage();
+  let appProcess = {};
+
+  function sendWithFaults(config) {
+    if (!device.hasFaults || !random.getBoolean(REQUEST_FAULT_PROBABILITY))
+      return sendRequest(config);
+    const faultName = random.pickItem(Object.keys(REQUEST_FAULTS));
+    countEvent(faultName);
+    return REQUEST_FAULTS[faultName](config);
+  }
+
+  const device = {
+    hasFaults: false,
+    runtime: null,
+    crashReporter: new FakeCrashReporter(),
+    network: createNetwork({
+      httpAdapter: sendWithFaults,
+      connectivity: new FakeConnectivity(),
+      createWebSocket: (url) => new FakeWebSocket(url),
+    }),
+
+    /** Kills the app in the middle of whatever it is doing, and starts it again. */
+    async restart() {
+      appProcess.isKilled = true;
+      device.runtime?.stop();
+      appProcess = { isKilled: false };
+      device.runtime = createRuntime({
+        ...device.network.adapters,
+        apiUrl,
+        httpAdapter: bindToProcess(appProcess, device.network.adapters.httpAdapter),
+        keyValueStorage: bindStorageToProcess(appProcess, keyValueStorage),
+        secureStorage: bindStorageToProcess(appProcess, secureStorage),
+        createId: randomUUID,
+        crashReporter: device.crashReporter,
+        push: new FakePush(),
+      });
+      await device.runtime.start();
+    },
+
+    /** Signs in and pulls, over a connection without faults. */
+    async signIn() {
+      device.hasFaults = false;
+      device.network.setSwitches({ isOffline: false });
+      await device.runtime.sessionActions.signIn(credentials);
+      await device.runtime.syncEngine.syncNow();
+      device.hasFaults = true;
+    },
+  };
+  return device;
+}

@@ -1,0 +1,8 @@
+const ONE_HOUR_MS = 60 * 60 * 1000;
+
+module.exports = {
+  rootDir: '..',
+  roots: ['<rootDir>/simulation'],
+  testEnvironment: 'node',
+  testTimeout: ONE_HOUR_MS,
+};
