@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Notice } from '../../../components';
+import { formatNumber } from '../../../domain/money';
+import { useAdapters } from '../../../runtime/RuntimeContext';
+
+const MAX_RELIABLE_ACCURACY_M = 50;
+const CODES_FIXED_IN_SETTINGS = ['permission_denied', 'approximate_only'];
+
+export function LocationButton({ onLocate }) {
+  const { t } = useTranslation('branches');
+  const { location, systemSettings } = useAdapters();
+  const [{ accuracyM, errorCode }, setResult] = useState({});
+  const settingsAction = {
+    label: t('common:openSettings'),
+    onPress: () => systemSettings.openAppSettings(),
+  };
+
+  async function locateDevice() {
+    setResult({});
+    try {
+      const position = await location.getCurrentPosition();
+      setResult({ accuracyM: position.accuracyM });
+      onLocate(position);
+    } catch (error) {
+      setResult({ errorCode: error.code ?? 'unavailable' });
+    }
+  }
+
+  return (
+    <>
+      <Button
+        variant="soft"
+        icon="locate-outline"
+        label={t('location.use')}
+        onPress={locateDevice}
+      />
+      {errorCode && (
+        <Notice
+          tone="danger"
+          message={t([`location.errors.${errorCode}`, 'location.errors.unavailable'])}
+          action={CODES_FIXED_IN_SETTINGS.includes(errorCode) ? settingsAction : undefined}
+        />
+      )}
+      {accuracyM > MAX_RELIABLE_ACCURACY_M && (
+        <Notice
+          tone="warning"
+          message={t('location.inaccurate', { accuracy: formatNumber(Math.round(accuracyM)) })}
+        />
+      )}
+    </>
+  );
+}

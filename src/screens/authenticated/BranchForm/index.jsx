@@ -1,0 +1,52 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useSaveBranch } from '../../../api/branches';
+import { Notice } from '../../../components';
+import { useSubmit } from '../../../hooks/useSubmit';
+import { useBranches } from '../../../stores/recordHooks';
+import { useActiveBranch, useAvailableBranches } from '../../../stores/sessionHooks';
+import { ArchiveAction } from '../shared/ArchiveAction';
+import { FormScreen } from '../shared/FormScreen';
+import { useCloseWithToast } from '../shared/useCloseWithToast';
+import { DetailsCard } from './DetailsCard';
+import { convertToFormValues, convertToRequestBody, createFormValues } from './formValues';
+import { LocationCard } from './LocationCard';
+import { UnassignedStaffNotice } from './UnassignedStaffNotice';
+
+export function BranchFormScreen({ route }) {
+  const { t } = useTranslation('branches');
+  const closeWithToast = useCloseWithToast();
+  const branchId = route.params?.branchId;
+  const branch = useBranches().find(({ id }) => id === branchId);
+  const hasOtherBranch = useAvailableBranches().some(({ id }) => id !== branchId);
+  const activeBranch = useActiveBranch();
+  const saveBranch = useSaveBranch(branchId);
+
+  const form = useForm({
+    defaultValues: branch ? convertToFormValues(branch) : createFormValues(activeBranch.timeZone),
+  });
+  const submit = useSubmit(form, async (values) => {
+    const { name } = await saveBranch.mutateAsync(convertToRequestBody(values));
+    closeWithToast(t('form.saved', { name }));
+  });
+
+  return (
+    <FormScreen
+      title={t(branch ? 'form.editTitle' : 'form.newTitle')}
+      control={form.control}
+      onSubmit={submit}
+    >
+      {branch?.archived && (
+        <Notice tone="warning" icon="archive-outline" message={t('form.archivedNotice')} />
+      )}
+      <DetailsCard control={form.control} branch={branch} />
+      <LocationCard form={form} onSubmit={submit} />
+      {branch && hasOtherBranch && (
+        <ArchiveAction record={branch} namespace="branches" onSave={saveBranch.mutateAsync}>
+          {!branch.archived && <UnassignedStaffNotice branch={branch} />}
+        </ArchiveAction>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { useBranches } from '../../../stores/recordHooks';
+import { AppScreen } from '../shared/AppScreen';
+import { RecordSections } from '../shared/RecordSections';
+import { BranchCard } from './BranchCard';
+
+export function BranchesScreen({ navigation }) {
+  const { t } = useTranslation('branches');
+  const branches = useBranches();
+  const openForm = (branchId) => navigation.navigate('BranchForm', { branchId });
+
+  return (
+    <AppScreen
+      title={t('title')}
+      scroll={false}
+      action={{ label: t('common:add'), icon: 'add', onPress: () => openForm() }}
+    >
+      <RecordSections
+        sections={[
+          { title: t('common:active'), records: branches.filter(({ archived }) => !archived) },
+          { title: t('common:archived'), records: branches.filter(({ archived }) => archived) },
+        ]}
+        renderRecord={(branch) => (
+          <BranchCard branch={branch} onPress={() => openForm(branch.id)} />
+        )}
+      />
+    </AppScreen>
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDeleteService, useSaveService } from '../../../api/services';
+import { Row } from '../../../components';
+import { ArchiveAction } from '../shared/ArchiveAction';
+import { ConfirmedAction } from '../shared/ConfirmedAction';
+import { useCloseWithToast } from '../shared/useCloseWithToast';
+
+export function ServiceActions({ service }) {
+  const { t } = useTranslation('services');
+  const closeWithToast = useCloseWithToast();
+  const saveService = useSaveService(service.id);
+  const deleteService = useDeleteService(service.id);
+
+  async function handleDelete() {
+    const { archived, name } = await deleteService.mutateAsync();
+    closeWithToast(t(archived ? 'delete.archivedInstead' : 'delete.done', { name }));
+  }
+
+  return (
+    <Row gap="md" align="stretch">
+      <ArchiveAction flex record={service} namespace="services" onSave={saveService.mutateAsync} />
+      <ConfirmedAction
+        flex
+        tone="danger"
+        icon="trash-outline"
+        label={t('common:delete')}
+        title={t('delete.title', { name: service.name })}
+        message={t('delete.message')}
+        onConfirm={handleDelete}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,56 @@
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useSaveService } from '../../../api/services';
+import { Notice } from '../../../components';
+import { listCategories } from '../../../domain/catalog';
+import { useSubmit } from '../../../hooks/useSubmit';
+import { useServices } from '../../../stores/recordHooks';
+import { useAvailableBranches } from '../../../stores/sessionHooks';
+import { FormScreen } from '../shared/FormScreen';
+import { useCloseWithToast } from '../shared/useCloseWithToast';
+import { BranchPricesCard } from './BranchPricesCard';
+import { DetailsCard } from './DetailsCard';
+import { convertToFormValues, convertToRequestBody } from './formValues';
+import { PriceCard } from './PriceCard';
+import { ServiceActions } from './ServiceActions';
+import { StockCard } from './StockCard';
+
+export function ServiceFormScreen({ route }) {
+  const { t } = useTranslation('services');
+  const closeWithToast = useCloseWithToast();
+  const serviceId = route.params?.serviceId;
+  const services = useServices();
+  const branches = useAvailableBranches();
+  const saveService = useSaveService(serviceId);
+  const service = services.find(({ id }) => id === serviceId);
+  const categories = listCategories(services.filter((other) => other !== service)).sort();
+  const isDeleted = Boolean(serviceId) && !service;
+  const offersBranchPrices = branches.length > 1 || service?.branchPrices.length > 0;
+
+  const form = useForm({ defaultValues: convertToFormValues({ service, branches }) });
+  const { control } = form;
+  const type = useWatch({ control, name: 'type' });
+  const submit = useSubmit(form, async (values) => {
+    const { name } = await saveService.mutateAsync(convertToRequestBody(values, categories));
+    closeWithToast(t('form.saved', { name }));
+  });
+
+  return (
+    <FormScreen
+      title={t(serviceId ? `form.${type}.editTitle` : `form.${type}.newTitle`)}
+      control={control}
+      allowDiscard={isDeleted}
+      onSubmit={submit}
+    >
+      {service?.archived && (
+        <Notice tone="warning" icon="archive-outline" message={t('form.archivedNotice')} />
+      )}
+      <DetailsCard form={form} type={type} categories={categories} />
+      <PriceCard control={control} type={type} onSubmit={submit} />
+      {type === 'product' && <StockCard control={control} onSubmit={submit} />}
+      {offersBranchPrices && <BranchPricesCard control={control} branches={branches} />}
+      {service && <ServiceActions service={service} />}
+    </FormScreen>
+  );
+}

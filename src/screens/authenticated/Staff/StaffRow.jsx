@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, Pill } from '../../../components';
+import { formatPercent } from '../../../domain/money';
+import { listStaffBranches } from '../../../domain/staffBranches';
+import { joinDetails } from '../../../domain/text';
+import { useAvailableBranches, useCurrentStaff } from '../../../stores/sessionHooks';
+
+const ROLE_TONES = { admin: 'warning', cashier: 'success', barber: 'primary' };
+const STATUS_TONES = {
+  current: 'primary',
+  noBranch: 'warning',
+  none: 'neutral',
+  sending: 'info',
+  sent: 'info',
+  failed: 'danger',
+};
+
+/** Returns a key of `STATUS_TONES`, or null when there is nothing to point out. */
+function getStatus(staff, { currentStaffId, branchCount }) {
+  if (!staff.active) return null;
+  if (staff.id === currentStaffId) return 'current';
+  if (branchCount === 0) return 'noBranch';
+  return staff.invitationStatus === 'accepted' ? null : staff.invitationStatus;
+}
+
+export function StaffRow({ staff, onPress }) {
+  const { t, i18n } = useTranslation('staff');
+  const currentStaffId = useCurrentStaff().id;
+  const branchNames = listStaffBranches(staff, useAvailableBranches()).map(({ name }) => name);
+  const status = getStatus(staff, { currentStaffId, branchCount: branchNames.length });
+  const hasOverride = staff.performsServices && staff.commissionPct !== null;
+
+  return (
+    <ListRow
+      name={staff.name}
+      tone={staff.active ? ROLE_TONES[staff.role] : 'neutral'}
+      title={staff.name}
+      subtitle={joinDetails([
+        !staff.active && t(`common:roles.${staff.role}`),
+        staff.role === 'admin' ? t('common:allBranches') : branchNames.join(', '),
+        staff.role !== 'barber' && staff.performsServices && t('row.alsoCuts'),
+        hasOverride &&
+          t('row.commission', { percent: formatPercent(staff.commissionPct, i18n.language) }),
+      ])}
+      trailing={status && <Pill tone={STATUS_TONES[status]} label={t(`status.${status}`)} />}
+      onPress={onPress}
+    />
+  );
+}

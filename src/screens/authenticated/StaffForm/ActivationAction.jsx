@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { useSaveStaff } from '../../../api/staff';
+import { ConfirmedAction } from '../shared/ConfirmedAction';
+import { useCloseWithToast } from '../shared/useCloseWithToast';
+
+const ACTION_STYLES = {
+  deactivate: { icon: 'person-remove-outline', tone: 'danger' },
+  reactivate: { icon: 'person-add-outline', tone: 'primary' },
+};
+
+export function ActivationAction({ staff: { id, name, active } }) {
+  const actionName = active ? 'deactivate' : 'reactivate';
+  const { t } = useTranslation('staff', { keyPrefix: actionName });
+  const closeWithToast = useCloseWithToast();
+  const saveStaff = useSaveStaff(id);
+
+  async function handleConfirm() {
+    await saveStaff.mutateAsync({ active: !active });
+    closeWithToast(t('done', { name }));
+  }
+
+  return (
+    <ConfirmedAction
+      key={actionName}
+      {...ACTION_STYLES[actionName]}
+      label={t('button')}
+      title={t('title', { name })}
+      message={t('message')}
+      onConfirm={handleConfirm}
+    />
+  );
+}

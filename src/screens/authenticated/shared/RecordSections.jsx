@@ -1,0 +1,30 @@
+import { List, SectionLabel } from '../../../components';
+import { formatNumber } from '../../../domain/money';
+import { joinDetails } from '../../../domain/text';
+import { usePullToRefresh } from '../../../sync/syncHooks';
+
+const isSectionLabel = (item) => 'sectionLabel' in item;
+const compareNames = (first, second) => first.name.localeCompare(second.name);
+
+function listSectionItems({ title, records }) {
+  if (records.length === 0) return [];
+  const sectionLabel = joinDetails([title, formatNumber(records.length)]);
+  return [{ id: title, sectionLabel }, ...[...records].sort(compareNames)];
+}
+
+/** Lists the synced `records` of each of `sections` by name, beneath its `title` and count. */
+export function RecordSections({ sections, renderRecord, ...listProps }) {
+  const refresh = usePullToRefresh();
+
+  return (
+    <List
+      data={sections.flatMap(listSectionItems)}
+      isSectionLabel={isSectionLabel}
+      renderItem={({ item }) =>
+        isSectionLabel(item) ? <SectionLabel>{item.sectionLabel}</SectionLabel> : renderRecord(item)
+      }
+      refresh={refresh}
+      {...listProps}
+    />
+  );
+}
