@@ -1,0 +1,7 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { startOfMinute } from 'date-fns/startOfMinute';
+
+/** Ignores seconds, so the result equals the difference of the displayed times. Never negative. */
+export function countElapsedMinutes(startInstant, endInstant) {
+  return Math.max(0, differenceInMinutes(endInstant, startOfMinute(startInstant)));
+}

@@ -1,0 +1,23 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import { useRuntime } from '../runtime/RuntimeContext';
+
+/**
+ * Refetches the queries under a constant `queryKey` when the screen gains focus, and after each
+ * sync while it has focus. Data that `GET /sync` does not carry thereby follows live updates too.
+ */
+export function useRefetchAfterSync(queryKey) {
+  const { queryClient, syncStore } = useRuntime();
+
+  useFocusEffect(
+    useCallback(() => {
+      const refetchQueries = () =>
+        queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+      refetchQueries();
+      return syncStore.subscribe((state, previous) => {
+        if (previous.isSyncing && !state.isSyncing && !state.error) refetchQueries();
+      });
+    }, [queryClient, queryKey, syncStore]),
+  );
+}

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, FormCard, IconButton, ListRow, TextField } from '../../../components';
+import { RULES } from '../../../domain/limits';
+import { formatPhone } from '../../../domain/phone';
+import { CustomerPicker } from '../shared/CustomerPicker';
+
+/** Takes either a registered `customer` or the form's `name`. */
+export function TicketCustomerCard({ control, customer, onCustomerChange }) {
+  const { t } = useTranslation('queue');
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const openPicker = () => setIsPickerOpen(true);
+
+  return (
+    <>
+      {customer ? (
+        <Card rows>
+          <ListRow
+            name={customer.name}
+            title={customer.name}
+            subtitle={customer.phone && formatPhone(customer.phone)}
+            onPress={openPicker}
+            action={
+              <IconButton
+                icon="close"
+                tone="neutral"
+                accessibilityLabel={t('form.removeCustomer')}
+                onPress={() => onCustomerChange(null)}
+              />
+            }
+          />
+        </Card>
+      ) : (
+        <FormCard>
+          <TextField
+            control={control}
+            name="name"
+            label={t('common:name')}
+            placeholder={t('form.namePlaceholder')}
+            icon="person-outline"
+            autoCapitalize="words"
+            rules={RULES.name}
+          />
+          <Button
+            variant="soft"
+            size="small"
+            icon="search-outline"
+            label={t('form.chooseCustomer')}
+            onPress={openPicker}
+          />
+        </FormCard>
+      )}
+      <CustomerPicker
+        visible={isPickerOpen}
+        onSelect={onCustomerChange}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useCreateTicket } from '../../../api/queue';
+import { useToast } from '../../../components';
+import { useSubmit } from '../../../hooks/useSubmit';
+import { useAdapters } from '../../../runtime/RuntimeContext';
+import { useCustomer } from '../../../stores/recordHooks';
+import { useActiveBranch } from '../../../stores/sessionHooks';
+import { FormScreen } from '../shared/FormScreen';
+import { TicketChoicesCard } from './TicketChoicesCard';
+import { TicketCustomerCard } from './TicketCustomerCard';
+
+export function QueueTicketFormScreen({ navigation, route }) {
+  const { t } = useTranslation('queue');
+  const toast = useToast();
+  const { createId } = useAdapters();
+  const branchId = useActiveBranch().id;
+  const createTicket = useCreateTicket();
+  // One id per form, so that saving again after a timeout adds no second ticket.
+  const [id] = useState(() => createId());
+  const form = useForm({
+    defaultValues: {
+      id,
+      name: '',
+      customerId: route.params?.customerId ?? null,
+      barberId: null,
+      serviceIds: [],
+    },
+  });
+  const customer = useCustomer(useWatch({ control: form.control, name: 'customerId' }));
+
+  function changeCustomer(nextCustomer) {
+    form.setValue('customerId', nextCustomer?.id ?? null, { shouldDirty: true });
+    form.clearErrors('name');
+  }
+
+  const submit = useSubmit(form, async (values) => {
+    const ticket = await createTicket.mutateAsync({
+      ...values,
+      branchId,
+      customerId: customer?.id ?? null,
+      name: customer?.name ?? values.name,
+    });
+    toast.showSuccess(t('form.added', { name: ticket.name, number: ticket.number }));
+    navigation.popTo('Home', { screen: 'Queue' });
+  });
+
+  return (
+    <FormScreen
+      title={t('form.title')}
+      control={form.control}
+      submitLabel={t('form.submit')}
+      onSubmit={submit}
+    >
+      <TicketCustomerCard
+        control={form.control}
+        customer={customer}
+        onCustomerChange={changeCustomer}
+      />
+      <TicketChoicesCard control={form.control} />
+    </FormScreen>
+  );
+}
