@@ -7,30 +7,24 @@ from sqlalchemy.orm import selectinload
 from klimis.attendance.models import MAX_OPEN_DURATION, Attendance
 from klimis.attendance.schemas import AttendanceRead, AttendanceSummaryRead
 from klimis.attendance.service import find_open_record
-from klimis.branches.models import Branch
+from klimis.branches.lookup import get_active_branch
 from klimis.clock import get_current_time
 from klimis.database.context import RequestContext
+from klimis.history_filter import HistoryFilter, apply_history_filter
 from klimis.pagination import Page, PageRequest, fetch_page
 
 
 def list_attendance(
     context: RequestContext,
     *,
-    from_date: date | None,
-    to_date: date | None,
-    branch_id: UUID | None,
+    history_filter: HistoryFilter,
     staff_id: UUID | None,
     open_only: bool,
     page: PageRequest,
 ) -> Page[AttendanceRead]:
     """Return the matching records, newest first. Policies limit a non-Admin to their own."""
     query = select(Attendance).options(selectinload(Attendance.corrections))
-    if from_date:
-        query = query.where(Attendance.business_date >= from_date)
-    if to_date:
-        query = query.where(Attendance.business_date <= to_date)
-    if branch_id:
-        query = query.where(Attendance.branch_id == context.get_record(Branch, branch_id).id)
+    query = apply_history_filter(context, query, history_filter)
     if staff_id:
         query = query.where(Attendance.staff_id == staff_id)
     if open_only:
@@ -64,7 +58,7 @@ def summarize_own_attendance(
 
 
 def list_clocked_in_barbers(context: RequestContext, *, branch_id: UUID) -> list[UUID]:
-    context.caller.require_branch(context.get_record(Branch, branch_id).id)
+    branch = get_active_branch(context, branch_id=branch_id)
     min_clock_in = get_current_time() - MAX_OPEN_DURATION
-    query = select(func.list_clocked_in_barbers(branch_id, min_clock_in))
+    query = select(func.list_clocked_in_barbers(branch.id, min_clock_in))
     return list(context.session.scalars(query))

@@ -13,6 +13,7 @@ from klimis.attendance.schemas import (
     ClockedInBarbersRead,
     ClockRequest,
 )
+from klimis.history_filter import HistoryQuery
 from klimis.http.dependencies import ADMIN_ONLY, ANY_ROLE, Database
 from klimis.pagination import Page, PageQuery
 from klimis.schemas import BusinessDate
@@ -40,20 +41,16 @@ def clock_attendance(body: ClockRequest, database: Database, response: Response)
 
 @router.get("")
 def list_attendance(
+    history_filter: HistoryQuery,
     page: PageQuery,
     database: Database,
-    from_date: Annotated[BusinessDate | None, Query(alias="from")] = None,
-    to_date: Annotated[BusinessDate | None, Query(alias="to")] = None,
-    branch: UUID | None = None,
     staff: UUID | None = None,
     open_only: Annotated[bool, Query(alias="openOnly")] = False,
 ) -> Page[AttendanceRead]:
     with database.begin_read(ANY_ROLE) as context:
         return queries.list_attendance(
             context,
-            from_date=from_date,
-            to_date=to_date,
-            branch_id=branch,
+            history_filter=history_filter,
             staff_id=staff,
             open_only=open_only,
             page=page,

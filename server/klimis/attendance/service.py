@@ -12,6 +12,7 @@ from klimis.attendance.errors import (
     OutsideRadiusError,
 )
 from klimis.attendance.models import Attendance, AttendanceStatus
+from klimis.branches.lookup import get_active_branch
 from klimis.branches.models import Branch
 from klimis.clock import get_business_date, get_current_time
 from klimis.database.context import RequestContext
@@ -38,8 +39,7 @@ def measure_branch_distance(branch: Branch, position: Position) -> int:
 
 
 def record_clock_in(context: RequestContext, *, branch_id: UUID, position: Position) -> Attendance:
-    branch = context.get_record(Branch, branch_id)
-    context.caller.require_branch(branch.id)
+    branch = get_active_branch(context, branch_id=branch_id)
     distance_m = measure_branch_distance(branch, position)
     if distance_m > branch.attendance_radius_m:
         raise OutsideRadiusError(

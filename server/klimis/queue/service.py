@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import func, select, update
 from sqlalchemy.exc import IntegrityError
 
-from klimis.branches.models import Branch
+from klimis.branches.lookup import get_active_branch
 from klimis.clock import get_business_date, get_current_time
 from klimis.customers.models import Customer
 from klimis.database.context import RequestContext
@@ -24,8 +24,7 @@ def list_tickets(
     context: RequestContext, *, branch_id: UUID, page: PageRequest
 ) -> Page[QueueTicketRead]:
     """Return the tickets of the branch's current business date, by number."""
-    branch = context.get_record(Branch, branch_id)
-    context.caller.require_branch(branch.id)
+    branch = get_active_branch(context, branch_id=branch_id)
     query = select(QueueTicket).filter_by(
         branch_id=branch.id, business_date=get_business_date(get_current_time(), branch.time_zone)
     )
@@ -50,8 +49,7 @@ def get_next_number(context: RequestContext, *, branch_id: UUID, business_date: 
 
 
 def create_ticket(context: RequestContext, *, values: QueueTicketCreate) -> QueueTicket:
-    branch = context.get_record(Branch, values.branch_id)
-    context.caller.require_branch(branch.id)
+    branch = get_active_branch(context, branch_id=values.branch_id)
     if values.customer_id:
         context.get_record(Customer, values.customer_id)
     if values.barber_id:

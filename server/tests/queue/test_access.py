@@ -1,4 +1,3 @@
-import pytest
 from sqlalchemy import text
 
 from tests.support.queue import add_ticket, post_ticket
@@ -53,3 +52,7 @@ def test_service_of_another_business_is_not_found(other_shop, haircut):
     response = post_ticket(other_shop.admin, other_shop.branch, serviceIds=[haircut.id])
 
     assert response.status_code == 404
+
+
+def test_archived_branch_takes_no_ticket(shop, admin):
+    assert post_ticket(admin, shop.add_branch(archived=True)).json()["code"] == "branch_archived"

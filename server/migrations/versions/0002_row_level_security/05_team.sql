@@ -40,3 +40,13 @@ BEGIN ATOMIC
 END;
 REVOKE ALL ON FUNCTION list_clocked_in_barbers FROM PUBLIC;
 GRANT EXECUTE ON FUNCTION list_clocked_in_barbers TO klimis_request;
+
+-- A WebSocket checks its token after each notification, so this closes it when the token is revoked.
+CREATE FUNCTION notify_token_revocation() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    PERFORM pg_notify('klimis_changes', OLD.business_id::text);
+    RETURN NULL;
+END
+$$;
+CREATE TRIGGER notify_token_revocation AFTER DELETE ON auth_sessions
+FOR EACH ROW EXECUTE FUNCTION notify_token_revocation();
