@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { useQueueCallNotice } from '../screens/authenticated/Queue/useQueueCallNotice';
 import { usePendingReviewCount } from '../stores/recordHooks';
 import { useCurrentStaff } from '../stores/sessionHooks';
 import { TAB_SCREENS } from './routes';
@@ -17,6 +18,7 @@ export function HomeTabs() {
   const { role } = useCurrentStaff();
   const reviewCount = usePendingReviewCount();
   const badgeCounts = role === 'admin' ? { More: reviewCount } : {};
+  useQueueCallNotice();
 
   return (
     <Tabs.Navigator

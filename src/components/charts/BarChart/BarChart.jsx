@@ -5,7 +5,7 @@ import { formatRupiah } from '../../../domain/money';
 import { joinDetails } from '../../../domain/text';
 import { Column } from '../../atoms/Column/Column';
 import { Text } from '../../atoms/Text/Text';
-import { getBarLength } from '../getBarLength';
+import { getBarFraction } from '../getBarFraction';
 import { useStyles } from './styles';
 
 const MAX_LABEL_COUNT = 7;
@@ -44,7 +44,7 @@ export function BarChart({ bars, formatValue = formatRupiah }) {
                 styles.bar,
                 bars.length > MAX_WIDE_BAR_COUNT && styles.narrowBar,
                 bar === selectedBar && styles.selectedBar,
-                { height: getBarLength(bar.value, maxValue) },
+                { height: `${getBarFraction(bar.value, maxValue) * 100}%` },
               ]}
             />
           </Pressable>

@@ -1,14 +1,11 @@
-import { View } from 'react-native';
-
 import { formatRupiah } from '../../../domain/money';
 import { Column } from '../../atoms/Column/Column';
+import { ProgressBar } from '../../atoms/ProgressBar/ProgressBar';
 import { Row } from '../../atoms/Row/Row';
 import { Text } from '../../atoms/Text/Text';
-import { getBarLength } from '../getBarLength';
-import { useStyles } from './styles';
+import { getBarFraction } from '../getBarFraction';
 
 export function RankedBars({ items, formatValue = formatRupiah }) {
-  const styles = useStyles();
   const maxValue = Math.max(...items.map((item) => item.value));
 
   return (
@@ -19,9 +16,7 @@ export function RankedBars({ items, formatValue = formatRupiah }) {
             <Text flex>{label}</Text>
             <Text variant="label">{formatValue(value)}</Text>
           </Row>
-          <View style={styles.track}>
-            <View style={[styles.bar, { width: getBarLength(value, maxValue) }]} />
-          </View>
+          <ProgressBar fraction={getBarFraction(value, maxValue)} />
           {Boolean(detail) && <Text variant="meta">{detail}</Text>}
         </Column>
       ))}

@@ -44,7 +44,10 @@ export function ScreenHeader({ title, subtitle, onSubtitlePress, onBack, action,
 
   return (
     <Gradient
-      style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
+      style={[
+        styles.gradient,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
     >
       <Row style={styles.header}>
         {onBack && (

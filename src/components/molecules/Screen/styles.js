@@ -2,6 +2,8 @@ import { createStyles } from '../../../theme';
 
 export const useStyles = createStyles(({ centeredColumn, colors, sizes, spacing }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  // The shadow separates the header from a gradient band that scrolls beneath it.
+  gradient: { zIndex: 1, boxShadow: `0 1px 4px ${colors.gradientShade}` },
   header: { minHeight: 68, paddingHorizontal: spacing.lg },
   backButton: {
     alignItems: 'center',
