@@ -8,6 +8,7 @@ from dev.main import build_dev_settings
 from klimis.main import create_app
 from klimis.staff.models import Role
 from tests.support.mailer import RecordingMailer
+from tests.support.sales import build_line, build_sale, get_success_body, open_shift
 from tests.support.shop import Shop
 
 hypothesis_settings.register_profile(
@@ -78,3 +79,31 @@ def haircut(shop):
 @pytest.fixture
 def customer(shop):
     return shop.add_customer(name="Budi Santoso")
+
+
+@pytest.fixture
+def shift(shop, cashier):
+    """The cashier's open shift, with 100,000 opening cash."""
+    return open_shift(cashier, shop.branch)
+
+
+@pytest.fixture
+def build_haircut_sale(shift, haircut, barber):
+    """Return a builder of a sale in `shift`: by default, one 50,000 haircut paid in cash."""
+
+    def build(lines=None, **fields):
+        return build_sale(
+            shift, [build_line(haircut, barber)] if lines is None else lines, **fields
+        )
+
+    return build
+
+
+@pytest.fixture
+def post_sale(cashier, build_haircut_sale):
+    return lambda **fields: cashier.post("/transactions", json=build_haircut_sale(**fields))
+
+
+@pytest.fixture
+def create_sale(post_sale):
+    return lambda **fields: get_success_body(post_sale(**fields))

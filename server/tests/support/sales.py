@@ -69,3 +69,16 @@ def post_cash_movement(member, shift, **fields):
 
 def record_cash_movement(member, shift, **fields):
     return get_success_body(post_cash_movement(member, shift, **fields))
+
+
+def get_customer(member, customer):
+    return get_success_body(member.get(f"/customers/{customer.id}"))
+
+
+def list_ledger_entries(member, customer):
+    response = member.get(f"/customers/{customer.id}/points-ledger", params={"limit": 200})
+    return get_success_body(response)["items"]
+
+
+def get_voucher_use_count(admin, voucher):
+    return get_success_body(admin.get(f"/vouchers/{voucher.id}"))["usedCount"]
