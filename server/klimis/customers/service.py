@@ -7,6 +7,7 @@ from klimis.customers.schemas import CustomerCreate, CustomerRead, CustomerUpdat
 from klimis.database.context import RequestContext
 from klimis.errors import NotFoundError
 from klimis.pagination import Page, PageRequest, fetch_page
+from klimis.reviews.entries import resolve_entry_review
 from klimis.text import normalize_name
 
 
@@ -33,6 +34,7 @@ def create_customer(context: RequestContext, *, values: CustomerCreate) -> tuple
     if stored_customer is not None:
         return stored_customer, False
 
+    resolve_entry_review(context, client_id=values.id)
     customer = Customer(
         business_id=context.business_id,
         normalized_name=normalize_name(values.name),

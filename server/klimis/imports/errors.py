@@ -1,0 +1,54 @@
+from dataclasses import dataclass
+from http import HTTPStatus
+
+from klimis.errors import ApiError, InvalidInputError
+
+
+class UnreadableFileError(InvalidInputError):
+    code = "import_file_unreadable"
+
+
+class EmptyFileError(InvalidInputError):
+    code = "import_file_empty"
+
+
+@dataclass
+class MalformedCsvError(InvalidInputError):
+    code = "import_csv_malformed"
+
+    row_number: int
+
+
+@dataclass
+class TooManyRowsError(InvalidInputError):
+    code = "import_too_many_rows"
+
+    max_row_count: int
+
+
+@dataclass
+class UnpackedSizeError(ApiError):
+    status_code = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+    code = "import_unpacked_too_large"
+
+    max_megabytes: int
+
+
+class UnknownColumnError(InvalidInputError):
+    code = "import_column_unknown"
+
+
+@dataclass
+class MissingColumnsError(InvalidInputError):
+    code = "import_columns_missing"
+
+    missing_fields: list[str]
+
+
+class RowError(ValueError):
+    """Skips one row. The user's message is `import_row.<code>`, filled with `values`."""
+
+    def __init__(self, code: str, **values: object) -> None:
+        super().__init__(code)
+        self.code = code
+        self.values = values

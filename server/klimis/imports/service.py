@@ -1,0 +1,66 @@
+"""Matches parsed rows with stored records, and writes the differences in bulk."""
+
+from uuid import uuid4
+
+from sqlalchemy import select
+
+from klimis.database.bulk import ColumnValues, build_bulk_insert
+from klimis.database.context import RequestContext
+from klimis.imports.errors import MissingColumnsError
+from klimis.imports.parsing import MatchKey, ParsedFile, ValidRow
+from klimis.imports.targets import Change, ImportAction, ImportTarget
+
+
+def load_stored_values(
+    context: RequestContext, target: ImportTarget
+) -> dict[MatchKey, ColumnValues]:
+    model = target.model
+    names = ["id", "normalized_name", "name", *{*target.defaults, *target.updatable_columns}]
+    query = (
+        select(*(model.__table__.c[name] for name in names))
+        .where(~model.deleted)
+        # The last of several records with one key is matched, so an active one sorts last.
+        .order_by(model.archived.desc(), model.id)
+    )
+    records = (dict(zip(names, row, strict=True)) for row in context.session.execute(query).all())
+    return {(record["normalized_name"], record[target.match_column]): record for record in records}
+
+
+def plan_change(row: ValidRow, stored_values: ColumnValues, target: ImportTarget) -> Change:
+    if not stored_values:
+        values = {"id": uuid4(), **target.defaults, **row.values}
+        return Change(row.number, ImportAction.CREATE, values, stored_values)
+
+    updates = {name: row.values[name] for name in target.updatable_columns if name in row.values}
+    values = stored_values | updates
+    action = ImportAction.KEEP if values == stored_values else ImportAction.UPDATE
+    return Change(row.number, action, values, stored_values)
+
+
+def plan_import(context: RequestContext, *, parsed_file: ParsedFile) -> list[Change]:
+    target = parsed_file.target
+    stored_values = load_stored_values(context, target)
+    return [
+        plan_change(row, stored_values.get(row.match_key, {}), target)
+        for row in parsed_file.valid_rows
+    ]
+
+
+def apply_import(context: RequestContext, *, parsed_file: ParsedFile) -> list[Change]:
+    if parsed_file.missing_fields:
+        raise MissingColumnsError(missing_fields=parsed_file.missing_fields)
+
+    target = parsed_file.target
+    changes = plan_import(context, parsed_file=parsed_file)
+    rows = [change.values for change in changes if change.action is not ImportAction.KEEP]
+    if rows:
+        statement = build_bulk_insert(context, target.model, rows)
+        updated_columns = (*target.updatable_columns, "sync_version")
+        context.session.execute(
+            statement.on_conflict_do_update(
+                index_elements=["business_id", "id"],
+                set_={name: statement.excluded[name] for name in updated_columns},
+            )
+        )
+        target.write_related_rows(context, changes)
+    return changes

@@ -1,0 +1,59 @@
+"""The text cells of a file, whatever its format."""
+
+from collections.abc import Collection, Iterable
+from dataclasses import dataclass
+from typing import NamedTuple
+
+from klimis.imports.errors import EmptyFileError, TooManyRowsError
+from klimis.imports.fields import ImportField, score_header
+from klimis.limits import MAX_IMPORT_ROW_COUNT
+
+HEADER_SEARCH_ROW_COUNT = 30
+MAX_FILLED_ROW_COUNT = MAX_IMPORT_ROW_COUNT + HEADER_SEARCH_ROW_COUNT
+# The height of a worksheet. It bounds the work on a file of empty rows.
+MAX_ROW_NUMBER = 1_048_576
+MAX_COLUMN_COUNT = 200
+
+
+class Row(NamedTuple):
+    # As a spreadsheet shows it: from 1, and counting empty rows.
+    number: int
+    cells: list[str]
+
+    def get_cell(self, index: int) -> str:
+        return self.cells[index] if index < len(self.cells) else ""
+
+
+@dataclass(frozen=True)
+class Table:
+    headers: list[str]
+    rows: list[Row]
+    # None for a CSV file.
+    sheet_name: str | None
+
+
+def collect_filled_rows(cell_rows: Iterable[list[str]]) -> list[Row]:
+    rows: list[Row] = []
+    for number, cells in enumerate(cell_rows, start=1):
+        if "".join(cells).strip():
+            rows.append(Row(number, [cell.strip() for cell in cells[:MAX_COLUMN_COUNT]]))
+        if len(rows) > MAX_FILLED_ROW_COUNT or number > MAX_ROW_NUMBER:
+            raise TooManyRowsError(max_row_count=MAX_IMPORT_ROW_COUNT)
+    return rows
+
+
+def build_table(
+    rows: list[Row], *, fields: Collection[ImportField], has_header: bool, sheet_name: str | None
+) -> Table:
+    """Split off the header. Titles above it and its repeats on later pages are dropped."""
+    if not rows:
+        raise EmptyFileError
+    if has_header:
+        candidates = rows[:HEADER_SEARCH_ROW_COUNT]
+        header_number, headers = max(candidates, key=lambda row: score_header(row.cells, fields))
+        rows = [row for row in rows if row.number > header_number and row.cells != headers]
+    else:
+        headers = [""] * max(len(row.cells) for row in rows)
+    if len(rows) > MAX_IMPORT_ROW_COUNT:
+        raise TooManyRowsError(max_row_count=MAX_IMPORT_ROW_COUNT)
+    return Table(headers, rows, sheet_name)
