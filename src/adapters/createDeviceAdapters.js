@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getAdapter } from 'axios';
+import axios, { getAdapter } from 'axios';
 import { randomUUID } from 'expo-crypto';
 
 import { createConnectivity } from './connectivity';
@@ -25,7 +25,7 @@ export function createDeviceAdapters({ apiUrl, sentryDsn }) {
   return {
     crashReporter: createCrashReporter(sentryDsn),
     apiUrl: baseUrl,
-    httpAdapter: getAdapter('xhr'),
+    httpAdapter: getAdapter(axios.defaults.adapter),
     createWebSocket: (url) => new WebSocket(url),
     createId: randomUUID,
     keyValueStorage: AsyncStorage,

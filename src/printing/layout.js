@@ -38,7 +38,8 @@ function layOutRow({ text, value, isIndented }, columnCount) {
   const valueLines = wrapText(value, columnCount);
   const labelColumnCount = columnCount - indent.length - (value ? value.length + 1 : 0);
   // An amount always stays beside its label. Only a long value, such as a name, moves below.
-  const fitsBesideLabel = value.length <= columnCount / 2 || text.length <= labelColumnCount;
+  const fitsBesideLabel =
+    value.length <= columnCount / 2 || Math.max(text.length, 1) <= labelColumnCount;
 
   if (fitsBesideLabel && valueLines.length === 1) {
     return wrapText(text, labelColumnCount).map((line, index) => ({

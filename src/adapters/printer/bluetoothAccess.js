@@ -48,7 +48,8 @@ export async function hasBluetoothPermission(manager) {
     const checks = getAndroidPermissions().map((name) => PermissionsAndroid.check(name));
     return (await Promise.all(checks)).every(Boolean);
   }
-  return (await manager.state()) !== State.Unauthorized;
+  const state = await waitForSettledState(manager).catch(() => State.Unknown);
+  return state !== State.Unauthorized;
 }
 
 /** Asks for the permission when needed, and resolves once Bluetooth is powered on. */

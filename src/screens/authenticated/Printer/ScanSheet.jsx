@@ -4,61 +4,82 @@ import { ActivityIndicator } from 'react-native';
 
 import {
   Button,
-  Card,
   EmptyState,
+  List,
   ListRow,
   ListSkeleton,
+  Notice,
   Row,
   Sheet,
   Text,
 } from '../../../components';
+import { useAdapters } from '../../../runtime/RuntimeContext';
 import { useTheme } from '../../../theme';
-import { PrinterErrorNotice } from '../shared/PrinterErrorNotice';
 import { usePrinterScan } from './usePrinterScan';
 
-function ScanResults({ onSelect, onRetry }) {
+function ScanError({ errorCode }) {
+  const { t } = useTranslation('printer');
+  const { systemSettings } = useAdapters();
+  const openSettings = { label: t('common:openSettings'), onPress: systemSettings.openAppSettings };
+
+  return (
+    <EmptyState
+      tone="warning"
+      icon="bluetooth"
+      title={t(`errors.${errorCode}.title`)}
+      message={t(`errors.${errorCode}.message`)}
+      action={errorCode === 'permission_denied' && openSettings}
+    />
+  );
+}
+
+function ScanResults({ onSelect }) {
   const { t } = useTranslation('printer');
   const { colors } = useTheme();
   const { printers, isScanning, errorCode } = usePrinterScan();
 
-  if (errorCode) return <PrinterErrorNotice errorCode={errorCode} onRetry={onRetry} />;
-  if (!isScanning && printers.length === 0) {
+  function renderEmptyState() {
+    if (errorCode) return <ScanError errorCode={errorCode} />;
+    if (isScanning) return <ListSkeleton rowCount={2} />;
     return (
       <EmptyState
-        compact
         icon="print-outline"
         title={t('notFound.title')}
         message={t('notFound.message')}
       />
     );
   }
+
   return (
-    <>
-      {printers.length === 0 ? (
-        <ListSkeleton rowCount={2} />
-      ) : (
-        <Card rows>
-          {printers.map((printer) => (
-            <ListRow
-              key={printer.address}
-              icon="bluetooth"
-              title={printer.name}
-              subtitle={printer.address}
-              onPress={() => onSelect(printer)}
-            />
-          ))}
-        </Card>
+    <List
+      grouped
+      data={printers}
+      keyExtractor={({ address }) => address}
+      empty={renderEmptyState()}
+      header={
+        (isScanning || printers.length > 0) && (
+          <Row aria-live="polite">
+            {isScanning && <ActivityIndicator color={colors.primary} />}
+            <Text flex variant="meta">
+              {t(isScanning ? 'searching' : 'nearbyHint')}
+            </Text>
+          </Row>
+        )
+      }
+      footer={!isScanning && printers.length > 0 && <Notice message={t('notListed')} />}
+      renderItem={({ item }) => (
+        <ListRow
+          icon="bluetooth"
+          title={item.name}
+          subtitle={item.address}
+          onPress={() => onSelect(item)}
+        />
       )}
-      <Row aria-live="polite">
-        {isScanning && <ActivityIndicator color={colors.primary} />}
-        <Text flex variant="meta">
-          {t(isScanning ? 'searching' : 'notListed')}
-        </Text>
-      </Row>
-    </>
+    />
   );
 }
 
+/** Has a fixed height, so that a newly found device never moves a row beneath the user's finger. */
 export function ScanSheet({ onSelect, onClose }) {
   const { t } = useTranslation('printer');
   const [scanIndex, setScanIndex] = useState(0);
@@ -66,14 +87,14 @@ export function ScanSheet({ onSelect, onClose }) {
 
   return (
     <Sheet
+      scroll={false}
       title={t('nearby')}
-      subtitle={t('nearbyHint')}
       onClose={onClose}
       footer={
         <Button variant="soft" icon="refresh" label={t('searchAgain')} onPress={restartScan} />
       }
     >
-      <ScanResults key={scanIndex} onSelect={onSelect} onRetry={restartScan} />
+      <ScanResults key={scanIndex} onSelect={onSelect} />
     </Sheet>
   );
 }

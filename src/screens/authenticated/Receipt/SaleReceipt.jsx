@@ -7,15 +7,10 @@ import { useOutboxActions } from '../../../sync/syncHooks';
 import { AppScreen } from '../shared/AppScreen';
 import { DocumentActions } from '../shared/DocumentActions/DocumentActions';
 import { DocumentPreview } from '../shared/DocumentPreview/DocumentPreview';
+import { SYNC_STATUS_STYLES } from '../shared/SyncPill';
 import { useDocumentContext } from '../shared/useDocumentContext';
 import { useSaleReceipt } from '../shared/useSaleReceipt';
 import { PaymentOutcome } from './PaymentOutcome';
-
-const SYNC_STATUS_ICONS = {
-  synced: 'cloud-done-outline',
-  pending: 'cloud-upload-outline',
-  failed: 'alert-circle-outline',
-};
 
 export function SaleReceipt({ sale, primaryAction }) {
   const { t } = useTranslation('receipt');
@@ -34,8 +29,8 @@ export function SaleReceipt({ sale, primaryAction }) {
       hideBack
       title={t('title')}
       action={{
-        icon: SYNC_STATUS_ICONS[sale.syncStatus],
-        label: t(`syncStatus.${sale.syncStatus}`),
+        icon: SYNC_STATUS_STYLES[sale.syncStatus].icon,
+        label: t(`sync:statuses.${sale.syncStatus}`),
       }}
       footer={
         <>

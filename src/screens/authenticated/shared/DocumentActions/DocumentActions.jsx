@@ -26,6 +26,8 @@ export function DocumentActions({ document, whatsAppPhone, loadAutoPrintDocument
   const { printDocument, isPrinting, hasPrinted, errorCode } = usePrintJob();
   const canPairPrinter = useCurrentStaff()?.role !== 'barber';
   const isPrinterReady = printerStatus === 'ready';
+  // The hint covers a denied permission, and unlike `errorCode` it clears once that is granted.
+  const hasPrintError = isPrinterReady && errorCode && errorCode !== 'permission_denied';
 
   const startAutoPrint = useEffectEvent(() => {
     if (loadAutoPrintDocument && isPrinterReady) printDocument(loadAutoPrintDocument());
@@ -53,9 +55,7 @@ export function DocumentActions({ document, whatsAppPhone, loadAutoPrintDocument
   const buttonProps = { variant: 'soft', size: 'small', style: styles.button };
   return (
     <Column gap="sm">
-      {isPrinterReady && errorCode && (
-        <PrinterErrorNotice errorCode={errorCode} onRetry={printOriginalOrCopy} />
-      )}
+      {hasPrintError && <PrinterErrorNotice errorCode={errorCode} onRetry={printOriginalOrCopy} />}
       {!isPrinterReady && canPairPrinter && <PrinterHint status={printerStatus} />}
       <Row wrap>
         {(isPrinterReady || canPairPrinter) && (

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Text } from '../../../../components';
 import { useStyles } from './styles';
 
-const PAPER_WIDTH = 296;
+const PAPER_WIDTH = 304;
 
 function CenteredBlock({ text, isBold }) {
   return (

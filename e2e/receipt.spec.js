@@ -1,0 +1,77 @@
+import { expect, test } from '@playwright/test';
+
+import { getButton, getText, openTab, signIn } from './support/app';
+import { addService, createShop, openShift, recordSale } from './support/shop';
+
+const POINTS_PER_INCH = 72;
+
+async function countPdfPages(context, { html, widthPt, heightPt }) {
+  const page = await context.newPage();
+  await page.setContent(html);
+  const pdf = await page.pdf({
+    width: `${widthPt / POINTS_PER_INCH}in`,
+    height: `${heightPt / POINTS_PER_INCH}in`,
+  });
+  return pdf.toString('latin1').match(/\/Type \/Page\b/g).length;
+}
+
+test("a printer paired before a restart prints each sale with the server's number", async ({
+  page,
+}) => {
+  const shop = await createShop();
+  await openShift(shop);
+  await signIn(page, shop.cashier);
+  await openTab(page, 'More');
+  await getButton(page, /printer/i).tap();
+  await getButton(page, 'Search for printers').tap();
+  await getText(page, 'RPP02N').tap();
+  await page.getByRole('switch', { name: 'Print after each sale' }).tap();
+  await page.reload();
+
+  await page.getByRole('radio', { name: 'Dimas' }).tap();
+  await getButton(page, /^Haircut, /).tap();
+  await getButton(page, 'Pay').tap();
+  await getButton(page, 'Confirm payment').tap();
+
+  await expect
+    .poll(() =>
+      page.evaluate(() => globalThis.klimisDev.adapters.printer.jobs.map(({ text }) => text)),
+    )
+    .toEqual([expect.stringMatching(/No\. +B1-\d{8}-0001/)]);
+});
+
+for (const lineCount of [1, 40]) {
+  test(`the PDF of a ${lineCount}-line sale is a single page`, async ({ context, page }) => {
+    const shop = await createShop();
+    const service = await addService(shop, {
+      name: 'Paket Potong Rambut Keramas dan Pijat',
+      price: 90_000,
+    });
+    const line = {
+      serviceId: service.id,
+      unitPrice: service.price,
+      qty: 1,
+      barberId: shop.barber.id,
+    };
+    const total = service.price * lineCount;
+    const { clientId } = await recordSale(shop, {
+      shift: await openShift(shop),
+      lines: Array(lineCount).fill(line),
+      total,
+      amountPaid: total,
+    });
+    await signIn(page, shop.cashier);
+    await openTab(page, 'POS');
+    await page.evaluate(
+      (params) => globalThis.klimisDev.navigationRef.navigate('Receipt', params),
+      { clientId },
+    );
+
+    await getButton(page, 'Share PDF').tap();
+
+    const pdfPage = await page.waitForFunction(
+      () => globalThis.klimisDev.adapters.pdf.documents[0],
+    );
+    expect(await countPdfPages(context, await pdfPage.jsonValue())).toBe(1);
+  });
+}
