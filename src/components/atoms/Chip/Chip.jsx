@@ -5,7 +5,7 @@ import { useStyles } from './styles';
 
 export const CHIP_HIT_SLOP = { top: 6, bottom: 6, left: 4, right: 4 };
 
-export function Chip({ label, icon, selected = false, role = 'button', ...touchableProps }) {
+export function Chip({ label, icon, selected = false, fill, role = 'button', ...touchableProps }) {
   const styles = useStyles();
   const color = selected ? 'surface' : 'text';
   const selectionState =
@@ -15,7 +15,7 @@ export function Chip({ label, icon, selected = false, role = 'button', ...toucha
     <Touchable
       role={role}
       hitSlop={CHIP_HIT_SLOP}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.chip, fill && styles.fill, selected && styles.selected]}
       {...selectionState}
       {...touchableProps}
     >

@@ -27,7 +27,7 @@ export function IconTile({
 
   return (
     <View
-      style={[styles.tile, shape, number == null && { width: size }]}
+      style={[styles.tile, shape, number == null ? { width: size } : styles.numberTile]}
       aria-hidden={number == null}
     >
       {icon ? (

@@ -7,10 +7,14 @@ import { useStyles } from './styles';
 export function ProgressBar({ fraction, label, tone = 'primary' }) {
   const { tones } = useTheme();
   const styles = useStyles();
+  const percent = Math.min(fraction, 1) * 100;
   const accessibilityProps = label && {
     accessible: true,
     role: 'progressbar',
     accessibilityLabel: label,
+    'aria-valuemin': 0,
+    'aria-valuemax': 100,
+    'aria-valuenow': Math.round(percent),
   };
 
   return (
@@ -18,12 +22,7 @@ export function ProgressBar({ fraction, label, tone = 'primary' }) {
       {...accessibilityProps}
       style={[styles.track, { backgroundColor: tones[tone].background }]}
     >
-      <View
-        style={[
-          styles.bar,
-          { width: `${Math.min(fraction, 1) * 100}%`, backgroundColor: tones[tone].color },
-        ]}
-      />
+      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: tones[tone].color }]} />
     </View>
   );
 }

@@ -1,26 +1,22 @@
-import { useRef } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Chip } from '../../atoms/Chip/Chip';
 import { Row } from '../../atoms/Row/Row';
 import { Text } from '../../atoms/Text/Text';
 import { useStyles } from './styles';
+import { useScrollToSelection } from './useScrollToSelection';
 
 function toggleValue(values, value) {
   return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 }
 
-/** With `multiple`, `value` is the array of selected option values. */
-export function ChipRow({ options, value, onChange, label, wrap, multiple, disabled }) {
+/**
+ * Scrolls sideways, unless `wrap` is set; `fill` then stretches the chips across the row. With
+ * `multiple`, `value` is the array of selected option values.
+ */
+export function ChipRow({ options, value, onChange, label, wrap, fill, multiple, disabled }) {
   const styles = useStyles();
-  const scrollViewRef = useRef(null);
-  const { width: windowWidth } = useWindowDimensions();
-
-  function scrollIntoView({ nativeEvent: { layout } }) {
-    if (layout.x + layout.width > windowWidth) {
-      scrollViewRef.current?.scrollTo({ x: layout.x - windowWidth / 3, animated: false });
-    }
-  }
+  const { scrollViewRef, measureViewport, measureChip } = useScrollToSelection(value);
 
   const content = (
     <>
@@ -39,7 +35,8 @@ export function ChipRow({ options, value, onChange, label, wrap, multiple, disab
             icon={option.icon}
             selected={isSelected}
             disabled={disabled || option.disabled}
-            onLayout={isSelected ? scrollIntoView : undefined}
+            fill={fill}
+            onLayout={(event) => measureChip(option.value, event)}
             onPress={() => onChange(multiple ? toggleValue(value, option.value) : option.value)}
           />
         );
@@ -54,6 +51,7 @@ export function ChipRow({ options, value, onChange, label, wrap, multiple, disab
     <ScrollView
       ref={scrollViewRef}
       horizontal
+      onLayout={measureViewport}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
