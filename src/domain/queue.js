@@ -1,6 +1,3 @@
-export const ACTIVE_STATUSES = ['in_service', 'called', 'waiting'];
-export const FINISHED_STATUSES = ['done', 'cancelled'];
-
 export function filterByStatus(tickets, status) {
   return tickets.filter((ticket) => ticket.status === status);
 }

@@ -4,26 +4,20 @@ import { DeviceError } from '../../../adapters/DeviceError';
 import { Notice } from '../../../components';
 import { formatDistance } from '../../../domain/distance';
 import { getErrorMessage } from '../../../i18n/errorMessages';
-import { useAdapters } from '../../../runtime/RuntimeContext';
-
-const CODES_FIXED_IN_APP_SETTINGS = ['permission_denied', 'approximate_only'];
+import { useLocationSettingsAction } from '../shared/useLocationSettingsAction';
 
 export function RefusalNotice({ refusal: { distanceM, error }, branch }) {
   const { t } = useTranslation('attendance');
-  const { systemSettings } = useAdapters();
+  const settingsAction = useLocationSettingsAction(error?.code);
 
   if (error instanceof DeviceError) {
-    const settingsAction = {
-      label: t('common:openSettings'),
-      onPress: () => systemSettings.openAppSettings(),
-    };
     return (
       <Notice
         tone="danger"
         icon="navigate-outline"
         title={t(`locationErrors.${error.code}.title`)}
         message={t(`locationErrors.${error.code}.message`)}
-        action={CODES_FIXED_IN_APP_SETTINGS.includes(error.code) && settingsAction}
+        action={settingsAction}
       />
     );
   }

@@ -2,16 +2,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useCorrectAttendance } from '../../../api/attendance';
-import {
-  AmountRow,
-  Card,
-  DateField,
-  FormCard,
-  Notice,
-  Row,
-  TextField,
-  useToast,
-} from '../../../components';
+import { AmountRow, Card, DateField, FormCard, Notice, Row, TextField } from '../../../components';
 import { isOvernight, resolveClockTimes } from '../../../domain/attendance';
 import { countElapsedMinutes } from '../../../domain/elapsedTime';
 import { RULES } from '../../../domain/limits';
@@ -21,6 +12,7 @@ import { useSubmit } from '../../../hooks/useSubmit';
 import { AttendanceRow } from '../shared/AttendanceRecord/AttendanceRow';
 import { useRecordDetails } from '../shared/AttendanceRecord/useRecordDetails';
 import { FormScreen } from '../shared/FormScreen';
+import { useCloseWithToast } from '../shared/useCloseWithToast';
 
 function HoursPreview({ control, record, timeZone }) {
   const { t } = useTranslation('attendance');
@@ -43,10 +35,10 @@ function HoursPreview({ control, record, timeZone }) {
   );
 }
 
-export function AttendanceCorrectionScreen({ navigation, route }) {
+export function AttendanceCorrectionScreen({ route }) {
   const { record } = route.params;
   const { t } = useTranslation('attendance');
-  const toast = useToast();
+  const closeWithToast = useCloseWithToast();
   const { formatDate } = useDates();
   const { staffName, branchName, timeZone, times } = useRecordDetails(record);
   const correctAttendance = useCorrectAttendance(record.id);
@@ -58,8 +50,7 @@ export function AttendanceCorrectionScreen({ navigation, route }) {
       ...resolveClockTimes(record, correctedTimes, timeZone),
       reason,
     });
-    toast.showSuccess(t('correction.saved'));
-    navigation.goBack();
+    closeWithToast(t('correction.saved'));
   });
 
   return (

@@ -1,41 +1,31 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, List, SectionLabel } from '../../../components';
-import { ACTIVE_STATUSES, filterByStatus, FINISHED_STATUSES } from '../../../domain/queue';
-import { joinDetails } from '../../../domain/text';
-import { usePullToRefresh } from '../../../sync/syncHooks';
+import { Button } from '../../../components';
+import { filterByStatus } from '../../../domain/queue';
+import { RecordSections } from '../shared/RecordSections';
 
-const isSectionLabel = (item) => 'ticketCount' in item;
+const ACTIVE_STATUSES = ['in_service', 'called', 'waiting'];
+const FINISHED_STATUSES = ['done', 'cancelled'];
 
-function buildSections(tickets, statuses) {
-  return statuses.flatMap((status) => {
-    const sectionTickets = filterByStatus(tickets, status);
-    const ticketCount = sectionTickets.length;
-    return ticketCount === 0 ? [] : [{ id: status, ticketCount }, ...sectionTickets];
-  });
-}
+const compareNumbers = (first, second) => first.number - second.number;
 
 /** Lists `tickets` in a section per status. Finished ones stay hidden until the user asks. */
 export function TicketList({ tickets, renderTicket, ...listProps }) {
   const { t } = useTranslation('queue');
-  const refresh = usePullToRefresh();
   const [showsFinished, setShowsFinished] = useState(false);
   const statuses = showsFinished ? [...ACTIVE_STATUSES, ...FINISHED_STATUSES] : ACTIVE_STATUSES;
   const finishedCount = tickets.filter(({ status }) => FINISHED_STATUSES.includes(status)).length;
 
-  function renderItem({ item }) {
-    if (!isSectionLabel(item)) return renderTicket(item);
-    return <SectionLabel>{joinDetails([t(`statuses.${item.id}`), item.ticketCount])}</SectionLabel>;
-  }
-
   return (
-    <List
+    <RecordSections
       {...listProps}
-      data={buildSections(tickets, statuses)}
-      isSectionLabel={isSectionLabel}
-      renderItem={renderItem}
-      refresh={refresh}
+      sections={statuses.map((status) => ({
+        title: t(`statuses.${status}`),
+        records: filterByStatus(tickets, status),
+      }))}
+      compareRecords={compareNumbers}
+      renderRecord={renderTicket}
       footer={
         finishedCount > 0 && (
           <Button

@@ -44,7 +44,8 @@ export function QueueTicketFormScreen({ navigation, route }) {
       name: customer?.name ?? values.name,
     });
     toast.showSuccess(t('form.added', { name: ticket.name, number: ticket.number }));
-    navigation.popTo('Home', { screen: 'Queue' });
+    // The user may have left during the request.
+    if (navigation.isFocused()) navigation.popTo('Home', { screen: 'Queue' });
   });
 
   return (

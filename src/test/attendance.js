@@ -1,0 +1,24 @@
+import { BARBER, BRANCH, createSequentialId } from './builders';
+
+/** Returns a record from 08:51 to 18:05 in Jakarta on 3 March 2025. */
+export function buildAttendance(fields) {
+  return {
+    id: createSequentialId(),
+    staffId: BARBER.id,
+    branchId: BRANCH.id,
+    businessDate: '2025-03-03',
+    clockIn: '2025-03-03T01:51:20Z',
+    clockOut: '2025-03-03T11:05:40Z',
+    inLat: BRANCH.lat,
+    inLng: BRANCH.lng,
+    distanceM: 12,
+    status: 'closed',
+    workedMinutes: 554,
+    corrections: [],
+    ...fields,
+  };
+}
+
+export function buildUnclosedAttendance(status) {
+  return buildAttendance({ status, clockOut: null, workedMinutes: 0 });
+}

@@ -1,0 +1,19 @@
+import { ADMIN, BARBER, buildQueueTicket, buildStaff, CASHIER } from './builders';
+
+export const SECOND_BARBER = buildStaff({ name: 'Rizky' });
+export const STAFF_WITH_TWO_BARBERS = [ADMIN, CASHIER, BARBER, SECOND_BARBER];
+
+/** Returns a ticket that has every timestamp, so that it is valid in any status. */
+export function buildTicket(fields) {
+  const now = new Date().toISOString();
+  return buildQueueTicket({ calledAt: now, startedAt: now, finishedAt: now, ...fields });
+}
+
+export const QUEUE_STUBS = {
+  'GET /attendance/clocked-in-barbers': { barberIds: [] },
+  'POST /queue': ({ body, server }) => server.saveRecord('queue', buildQueueTicket(body)),
+  'PATCH /queue/:id': ({ body, params, server }) => {
+    const ticket = server.getRecords('queue').find(({ id }) => id === params.id);
+    return server.saveRecord('queue', { ...ticket, ...body });
+  },
+};
