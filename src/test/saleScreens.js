@@ -1,5 +1,3 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
 import { CartScreen } from '../screens/authenticated/Cart';
 import { PaymentScreen } from '../screens/authenticated/Payment';
 import { PosScreen } from '../screens/authenticated/Pos';
@@ -29,19 +27,4 @@ export async function renderSaleScreen(name, { cart, records, ...options } = {})
     ...options,
   });
   return { ...device, getCart: () => device.runtime.cartStore.getState().cart };
-}
-
-async function pressControl(role, name) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => {
-    fireEvent.press(control);
-  });
-}
-
-export const pressButton = (name) => pressControl('button', name);
-export const selectOption = (name) => pressControl('radio', name);
-
-export async function fillInput(label, text) {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
 }

@@ -2,8 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildCustomer, buildVoucher } from '../../../test/builders';
 import { buildCart, HAIRCUT, RIZKY, SHAVE } from '../../../test/carts';
+import { fillFields, pressButton, pressControl } from '../../../test/interactions';
 import { recordSale } from '../../../test/sales';
-import { fillInput, pressButton, renderSaleScreen, selectOption } from '../../../test/saleScreens';
+import { renderSaleScreen } from '../../../test/saleScreens';
 
 const VOUCHER = buildVoucher({ code: 'HEMAT10', kind: 'percent', value: 10, minSpend: 50_000 });
 const BUDI = buildCustomer({ name: 'Budi', pointsBalance: 24 });
@@ -26,7 +27,7 @@ function expectTotal(amountText) {
 
 async function applyInSheet(rowName, inputLabel, text) {
   await pressButton(rowName);
-  await fillInput(inputLabel, text);
+  await fillFields({ [inputLabel]: text });
   await pressButton('Apply');
 }
 
@@ -46,7 +47,7 @@ describe('lines', () => {
   test('a line takes another barber', async () => {
     const { getCart } = await renderCart();
 
-    await selectOption('Rizky');
+    await pressControl('radio', 'Rizky');
 
     expect(getCart().lines).toMatchObject([{ barberId: RIZKY.id }]);
   });
@@ -74,8 +75,8 @@ describe('manual discount', () => {
   test('takes a percentage with a decimal comma', async () => {
     await renderCart();
     await pressButton(/Discount/);
-    await selectOption('Percentage');
-    await fillInput('Discount percentage', '12,5');
+    await pressControl('radio', 'Percentage');
+    await fillFields({ 'Discount percentage': '12,5' });
 
     await pressButton('Apply');
 

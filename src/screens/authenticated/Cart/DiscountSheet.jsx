@@ -80,6 +80,8 @@ export function DiscountSheet({ onClose }) {
         onSubmit={submit}
       />
       <ChipRow
+        wrap
+        fill
         options={presets.map((value) => ({ value, label: format(value, i18n.language) }))}
         value={values[kind]}
         onChange={(value) => setValue(kind, value, { shouldValidate: true })}

@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ChipRow, FieldFrame, NumberInput, SectionCard } from '../../../components';
 import { formatNumber } from '../../../domain/money';
 import { suggestCashAmounts } from '../../../domain/payment';
-import { AmountHighlight } from './AmountHighlight';
+import { ChangeRow } from './ChangeRow';
 
 /** An empty input stands for the exact amount, so the plain sale needs no typing. */
 export function CashCard({ input, payment, errorMessage, onChange }) {
   const { t } = useTranslation('pos');
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isShort = payment.error === 'cash_insufficient';
   const suggestions = [
     { value: null, label: t('payment.exact') },
@@ -37,13 +39,14 @@ export function CashCard({ input, payment, errorMessage, onChange }) {
           onChange={(cashReceived) => onChange({ cashReceived })}
         />
       </FieldFrame>
-      <ChipRow wrap options={suggestions} value={input.cashReceived} onChange={selectSuggestion} />
-      {isShort && (
-        <AmountHighlight tone="danger" label={t('payment.shortBy')} amount={-payment.change} />
-      )}
-      {!payment.error && (
-        <AmountHighlight tone="success" label={t('payment.change')} amount={payment.change} />
-      )}
+      <ChipRow
+        wrap
+        fill
+        options={suggestions}
+        value={input.cashReceived}
+        onChange={selectSuggestion}
+      />
+      {!isKeyboardVisible && <ChangeRow payment={payment} />}
     </SectionCard>
   );
 }

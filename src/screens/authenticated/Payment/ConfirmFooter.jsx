@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button, Notice } from '../../../components';
 import { findLimitError } from '../../../domain/cart';
@@ -7,6 +8,7 @@ import { getErrorMessage } from '../../../i18n/errorMessages';
 import { useCartActions } from '../../../stores/cartHooks';
 import { useCartMessages } from '../Cart/useCartMessages';
 import { useRevalidationContext } from '../Cart/useCartRevalidation';
+import { ChangeRow } from './ChangeRow';
 
 const VOUCHER_ERROR_PATTERN = /^(voucher_|subtotal_below_min_spend$)/;
 const POINTS_ERROR_PATTERN = /^points_/;
@@ -57,8 +59,10 @@ function useBlockingNotice(cart) {
   };
 }
 
+/** Also shows the change while the keyboard covers its row in the cash card. */
 export function ConfirmFooter({ cart, payment, checkout }) {
   const { t } = useTranslation('pos');
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const blockingNotice = useBlockingNotice(cart);
   // While it is being saved, the sale itself may use up its voucher or points.
   const isBlocked = blockingNotice !== null && !checkout.isSaving;
@@ -73,6 +77,7 @@ export function ConfirmFooter({ cart, payment, checkout }) {
         />
       )}
       {!isBlocked && checkout.error && <FailureNotice error={checkout.error} />}
+      {isKeyboardVisible && <ChangeRow payment={payment} />}
       <Button
         icon="checkmark-circle-outline"
         label={t('payment.confirm')}

@@ -8,14 +8,9 @@ import {
   createRefusal,
 } from '../../../test/builders';
 import { buildCart, CATALOG, DIMAS, EMPTY_CART, HAIRCUT } from '../../../test/carts';
+import { fillFields, pressButton, pressControl } from '../../../test/interactions';
 import { getEntries } from '../../../test/sales';
-import {
-  fillInput,
-  pressButton,
-  renderSaleScreen,
-  selectOption,
-  SHOP_RECORDS,
-} from '../../../test/saleScreens';
+import { renderSaleScreen, SHOP_RECORDS } from '../../../test/saleScreens';
 import { ReceiptScreen } from '../Receipt';
 
 const VOUCHER = buildVoucher({ code: 'HEMAT10', kind: 'percent', value: 10 });
@@ -43,7 +38,7 @@ async function confirmPayment({ server, sync }) {
 describe('cash', () => {
   test('acceptance check 2: 100,000 for a 50,000 haircut gives 50,000 change and a receipt', async () => {
     await renderPayment({}, { screens: { Receipt: ReceiptScreen } });
-    await fillInput('Cash received', '100000');
+    await fillFields({ 'Cash received': '100000' });
     expect(screen.getByLabelText('Change: Rp50.000')).toBeOnTheScreen();
 
     await pressButton('Confirm payment');
@@ -54,7 +49,7 @@ describe('cash', () => {
   test('a banknote suggestion sets the amount paid', async () => {
     const device = await renderPayment();
 
-    await selectOption('100.000');
+    await pressControl('radio', '100.000');
 
     expect(await confirmPayment(device)).toMatchObject({ amountPaid: 100_000 });
   });
@@ -62,7 +57,7 @@ describe('cash', () => {
   test('too little cash blocks Confirm and shows the shortfall', async () => {
     await renderPayment();
 
-    await fillInput('Cash received', '45000');
+    await fillFields({ 'Cash received': '45000' });
 
     expect(screen.getByLabelText('Short by: Rp5.000')).toBeOnTheScreen();
     expect(getConfirmButton()).toBeDisabled();
@@ -84,10 +79,10 @@ test('lists each discount and the points earned', async () => {
 
 test('records the cash part of a QRIS payment', async () => {
   const device = await renderPayment();
-  await selectOption(/QRIS/);
+  await pressControl('radio', /QRIS/);
   fireEvent(screen.getByRole('switch'), 'valueChange', true);
 
-  await fillInput('Cash part', '20000');
+  await fillFields({ 'Cash part': '20000' });
 
   expect(await confirmPayment(device)).toMatchObject({
     method: 'qris',
@@ -100,7 +95,7 @@ describe('tip', () => {
   test("goes to the sale's barber, outside the total", async () => {
     const device = await renderPayment();
     await pressButton(/Add tip/);
-    await selectOption('10.000');
+    await pressControl('radio', '10.000');
 
     await pressButton('Apply');
 
@@ -114,9 +109,9 @@ describe('tip', () => {
 
   test('"Keep the change" leaves no change', async () => {
     await renderPayment();
-    await fillInput('Cash received', '57000');
+    await fillFields({ 'Cash received': '57000' });
     await pressButton(/Add tip/);
-    await selectOption('Keep the change');
+    await pressButton('Keep the change · Rp7.000');
 
     await pressButton('Apply');
 

@@ -1,26 +1,16 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChipRow, ChoiceField, MoneyField } from '../../../components';
+import { Button, ChipRow, ChoiceField, MoneyField } from '../../../components';
 import { getLineBarbers, resolveBarberId } from '../../../domain/cart';
 import { RULES } from '../../../domain/limits';
-import { formatNumber } from '../../../domain/money';
+import { formatNumber, formatRupiah } from '../../../domain/money';
 import { useCart } from '../../../stores/cartHooks';
 import { useBarbers, useStaffList } from '../../../stores/recordHooks';
 import { AdjustmentSheet } from '../Cart/AdjustmentSheet';
 import { listBarberOptions } from '../Cart/barberOptions';
 
-const TIP_PRESETS = [5_000, 10_000, 20_000];
-
-function listAmountOptions(surplusCash, t) {
-  const presets = TIP_PRESETS.filter((value) => value !== surplusCash).map((value) => ({
-    value,
-    label: formatNumber(value),
-  }));
-  return surplusCash > 0
-    ? [{ value: surplusCash, label: t('tip.keepChange') }, ...presets]
-    : presets;
-}
+const TIP_PRESETS = [5_000, 10_000, 20_000, 50_000];
 
 export function TipSheet({ payment: { tip, surplusCash }, onChange, onClose }) {
   const { t } = useTranslation('pos');
@@ -34,6 +24,7 @@ export function TipSheet({ payment: { tip, surplusCash }, onChange, onClose }) {
     },
   });
   const typedAmount = useWatch({ control, name: 'amount' });
+  const fillAmount = (amount) => setValue('amount', amount, { shouldValidate: true });
 
   function applyTip(nextTip) {
     onChange({ tip: nextTip });
@@ -64,10 +55,21 @@ export function TipSheet({ payment: { tip, surplusCash }, onChange, onClose }) {
         onSubmit={submit}
       />
       <ChipRow
-        options={listAmountOptions(surplusCash, t)}
+        wrap
+        fill
+        options={TIP_PRESETS.map((value) => ({ value, label: formatNumber(value) }))}
         value={typedAmount}
-        onChange={(amount) => setValue('amount', amount, { shouldValidate: true })}
+        onChange={fillAmount}
       />
+      {surplusCash > 0 && (
+        <Button
+          size="small"
+          variant="soft"
+          icon="cash-outline"
+          label={t('tip.keepChange', { amount: formatRupiah(surplusCash) })}
+          onPress={() => fillAmount(surplusCash)}
+        />
+      )}
       <ChoiceField
         control={control}
         name="barberId"

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { Icon, Row, Text, Touchable } from '../../../components';
-import { countItems, getLineBarbers, needsBarber } from '../../../domain/cart';
+import { countItems, getLineBarbers, isCartEmpty, needsBarber } from '../../../domain/cart';
 import { formatRupiah } from '../../../domain/money';
 import { calculateTotals } from '../../../domain/pricing';
 import { joinDetails } from '../../../domain/text';
@@ -14,7 +14,9 @@ import { PayButton } from '../Cart/PayButton';
 import { useCartRevalidation } from '../Cart/useCartRevalidation';
 import { useStyles } from './styles';
 
-function describeCart({ lines, tickets }, barbers, t) {
+function describeCart(cart, barbers, t) {
+  if (isCartEmpty(cart)) return t('cart.empty');
+  const { lines, tickets } = cart;
   const ticketNumbers = tickets.map((ticket) => ticket.number).join(', ');
   const barberNames = getLineBarbers(lines, barbers).map((barber) => barber.name);
   return joinDetails([

@@ -1,17 +1,23 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 
 import * as iconTileModule from '../../../components/atoms/IconTile/IconTile';
-import { ADMIN, BRANCH, buildStockLevel, CASHIER } from '../../../test/builders';
-import { buildCart, DIMAS, HAIRCUT, POMADE, RIZKY, SHAVE } from '../../../test/carts';
-import { renderApp } from '../../../test/renderApp';
+import { addTicket } from '../../../domain/cart';
+import { ADMIN, BRANCH, buildQueueTicket, buildStockLevel, CASHIER } from '../../../test/builders';
 import {
-  fillInput,
-  pressButton,
-  renderSaleScreen,
-  selectOption,
-  SHOP_RECORDS,
-} from '../../../test/saleScreens';
+  buildCart,
+  CATALOG,
+  DIMAS,
+  EMPTY_CART,
+  HAIRCUT,
+  POMADE,
+  RIZKY,
+  SHAVE,
+} from '../../../test/carts';
+import { fillFields, pressButton, pressControl } from '../../../test/interactions';
+import { renderApp } from '../../../test/renderApp';
+import { recordSale } from '../../../test/sales';
+import { renderSaleScreen, SHOP_RECORDS } from '../../../test/saleScreens';
 
 jest.mock('expo-keep-awake');
 
@@ -54,7 +60,7 @@ describe('before a sale is possible', () => {
 
 describe('a plain sale', () => {
   async function sellHaircut() {
-    await selectOption('Rizky');
+    await pressControl('radio', 'Rizky');
     await pressButton(/^Haircut, /);
     await pressButton('Pay');
     await pressButton('Confirm payment');
@@ -85,7 +91,7 @@ describe('a plain sale', () => {
     await renderPos();
     await pressButton(/^Haircut, /);
 
-    await selectOption('Dimas');
+    await pressControl('radio', 'Dimas');
 
     expect(screen.getByText('1 item · Dimas')).toBeOnTheScreen();
   });
@@ -112,7 +118,7 @@ describe('the grid', () => {
   test('filters by search text', async () => {
     await renderPos();
 
-    await fillInput('Search services and products', 'POMA');
+    await fillFields({ 'Search services and products': 'POMA' });
 
     expect(queryTile('Pomade')).toBeOnTheScreen();
     expect(queryTile('Haircut')).toBeNull();
@@ -121,7 +127,7 @@ describe('the grid', () => {
   test('filters by category', async () => {
     await renderPos();
 
-    await selectOption('Beard');
+    await pressControl('radio', 'Beard');
 
     expect(queryTile('Shave')).toBeOnTheScreen();
     expect(queryTile('Haircut')).toBeNull();
@@ -196,6 +202,17 @@ describe('a change that syncs while the cart is open', () => {
 
     expect(screen.getByText(message, { exact: false })).toBeOnTheScreen();
   });
+});
+
+test('a ticket that an unsynced sale settled cannot be sold again', async () => {
+  const ticket = buildQueueTicket({ status: 'in_service', serviceIds: [HAIRCUT.id] });
+  const cart = addTicket(EMPTY_CART, ticket, CATALOG);
+  const device = await renderPos({ cart, records: { queue: [ticket] } });
+  await device.goOffline();
+
+  await act(() => recordSale(device, { queueTicketIds: [ticket.id] }));
+
+  expect(device.getCart()).toMatchObject({ lines: [], tickets: [] });
 });
 
 test('shows the cart beside the grid on a tablet', async () => {
