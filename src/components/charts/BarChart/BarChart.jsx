@@ -53,7 +53,7 @@ export function BarChart({ bars, formatValue = formatRupiah }) {
       <View aria-hidden style={styles.axis}>
         {bars.map(
           (bar, index) =>
-            index % labelInterval === 0 && (
+            index % labelInterval === Math.floor(labelInterval / 2) && (
               <Text
                 key={bar.key}
                 variant="caption"

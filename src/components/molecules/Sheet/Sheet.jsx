@@ -1,29 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { SlideInDown } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from '../../atoms/Column/Column';
 import { IconButton } from '../../atoms/IconButton/IconButton';
 import { Row } from '../../atoms/Row/Row';
 import { Text } from '../../atoms/Text/Text';
-import { Overlay, OVERLAY_ANIMATION_MS } from '../Overlay/Overlay';
+import { Overlay } from '../Overlay/Overlay';
 import { useStyles } from './styles';
-import { useDragToClose } from './useDragToClose';
+import { useSheetMotion } from './useSheetMotion';
 
 function SheetPanel({ title, subtitle, onClose, toolbar, footer, scroll = true, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { dragGesture, dragStyle } = useDragToClose(onClose);
+  const { dragGesture, motionStyle } = useSheetMotion(onClose);
 
   return (
     <Animated.View
       role="dialog"
       aria-label={title}
-      entering={SlideInDown.duration(OVERLAY_ANIMATION_MS)}
-      style={[styles.sheet, !scroll && styles.tall, { paddingBottom: insets.bottom }, dragStyle]}
+      style={[styles.sheet, !scroll && styles.tall, { paddingBottom: insets.bottom }, motionStyle]}
     >
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false} style={styles.header}>

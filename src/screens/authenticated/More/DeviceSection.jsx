@@ -6,7 +6,7 @@ import { useOutboxEntries } from '../../../sync/syncHooks';
 import { MenuRow } from '../shared/MenuRow';
 import { PreferenceRow } from './PreferenceRow';
 
-export function DeviceSection() {
+export function DeviceSection({ canSell }) {
   const { t } = useTranslation('account');
   const { printer, language, setLanguage, appearance, setAppearance } = usePreferences();
   const unsentCount = useOutboxEntries().length;
@@ -14,11 +14,13 @@ export function DeviceSection() {
 
   return (
     <SectionCard rows icon="phone-portrait-outline" title={t('sections.device')}>
-      <MenuRow routeName="Printer" subtitle={printer?.name} />
-      <MenuRow
-        routeName="SyncStatus"
-        trailing={unsentCount > 0 && <Badge count={unsentCount} tone="warning" />}
-      />
+      {canSell && <MenuRow routeName="Printer" subtitle={printer?.name} />}
+      {canSell && (
+        <MenuRow
+          routeName="SyncStatus"
+          trailing={unsentCount > 0 && <Badge count={unsentCount} tone="warning" />}
+        />
+      )}
       <PreferenceRow
         icon="language-outline"
         tone="success"

@@ -41,7 +41,7 @@ export function MoreScreen() {
         {!isBarber && staff.performsServices && <MenuRow routeName="Commission" />}
         <MenuRow routeName="MyPay" />
       </SectionCard>
-      <DeviceSection />
+      <DeviceSection canSell={!isBarber} />
       <SectionCard rows icon="person-outline" title={t('sections.access')}>
         <MenuRow routeName="BranchPicker" subtitle={branch.name} />
         <MenuRow routeName="ChangePassword" />

@@ -1,14 +1,22 @@
+import { useEffect } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { OVERLAY_ANIMATION_MS } from '../Overlay/Overlay';
+
+const ENTRANCE_DISTANCE = 400;
 const ACTIVATION_DISTANCE = 8;
 const CLOSE_DISTANCE = 80;
 
-/** Returns a downward pan gesture that calls `onClose`, and the style that follows the finger. */
-export function useDragToClose(onClose) {
-  const offsetY = useSharedValue(0);
-  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
+/** Returns the style that slides a sheet in, and a downward drag that moves it and calls `onClose`. */
+export function useSheetMotion(onClose) {
+  const offsetY = useSharedValue(ENTRANCE_DISTANCE);
+  const motionStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
+
+  useEffect(() => {
+    offsetY.set(withTiming(0, { duration: OVERLAY_ANIMATION_MS }));
+  }, [offsetY]);
 
   const dragGesture = Gesture.Pan()
     .activeOffsetY(ACTIVATION_DISTANCE)
@@ -21,5 +29,5 @@ export function useDragToClose(onClose) {
       }
     });
 
-  return { dragGesture, dragStyle };
+  return { dragGesture, motionStyle };
 }
