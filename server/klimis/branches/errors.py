@@ -20,6 +20,10 @@ class UnpairedCoordinatesError(InvalidInputError):
     code = "unpaired_coordinates"
 
 
+class BranchArchivedError(ConflictError):
+    code = "branch_archived"
+
+
 class LastBranchError(ConflictError):
     code = "last_branch"
 

@@ -1,12 +1,8 @@
 from uuid import UUID
 
+from klimis.branches.errors import BranchArchivedError
 from klimis.branches.models import Branch
 from klimis.database.context import RequestContext
-from klimis.errors import ConflictError
-
-
-class BranchArchivedError(ConflictError):
-    code = "branch_archived"
 
 
 def get_active_branch(context: RequestContext, *, branch_id: UUID) -> Branch:

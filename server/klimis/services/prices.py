@@ -1,13 +1,14 @@
 """Keeps the price history against which a sale's `unitPrice` is checked."""
 
 from collections.abc import Mapping
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, Uuid, any_, insert, literal, update
+from sqlalchemy import ARRAY, Uuid, any_, literal, update
 from sqlalchemy.orm.attributes import flag_modified
 
 from klimis.branches.service import require_known_branches
 from klimis.clock import get_current_time
+from klimis.database.bulk import build_bulk_insert
 from klimis.database.context import RequestContext
 from klimis.services.models import Service, ServicePrice
 from klimis.services.schemas import BranchPrice
@@ -25,13 +26,11 @@ def record_base_prices(context: RequestContext, *, prices: Mapping[UUID, int]) -
         .filter_by(branch_id=None, replaced_at=None)
         .values(replaced_at=get_current_time())
     )
-    context.session.execute(
-        insert(ServicePrice),
-        [
-            {"business_id": context.business_id, "service_id": service_id, "price": price}
-            for service_id, price in prices.items()
-        ],
-    )
+    rows = [
+        {"id": uuid4(), "service_id": service_id, "price": price}
+        for service_id, price in prices.items()
+    ]
+    context.session.execute(build_bulk_insert(context, ServicePrice, rows))
 
 
 def replace_branch_prices(
