@@ -4,18 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '../../../components';
 import { formatNumber } from '../../../domain/money';
 import { useAdapters } from '../../../runtime/RuntimeContext';
+import { useLocationSettingsAction } from '../shared/useLocationSettingsAction';
 
 const MAX_RELIABLE_ACCURACY_M = 50;
-const CODES_FIXED_IN_SETTINGS = ['permission_denied', 'approximate_only'];
 
 export function LocationButton({ onLocate }) {
   const { t } = useTranslation('branches');
-  const { location, systemSettings } = useAdapters();
+  const { location } = useAdapters();
   const [{ accuracyM, errorCode }, setResult] = useState({});
-  const settingsAction = {
-    label: t('common:openSettings'),
-    onPress: () => systemSettings.openAppSettings(),
-  };
+  const settingsAction = useLocationSettingsAction(errorCode);
 
   async function locateDevice() {
     setResult({});
@@ -40,7 +37,7 @@ export function LocationButton({ onLocate }) {
         <Notice
           tone="danger"
           message={t([`location.errors.${errorCode}`, 'location.errors.unavailable'])}
-          action={CODES_FIXED_IN_SETTINGS.includes(errorCode) ? settingsAction : undefined}
+          action={settingsAction}
         />
       )}
       {accuracyM > MAX_RELIABLE_ACCURACY_M && (

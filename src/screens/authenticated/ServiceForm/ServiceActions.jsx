@@ -1,25 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDeleteService, useSaveService } from '../../../api/services';
 import { Row } from '../../../components';
 import { ArchiveAction } from '../shared/ArchiveAction';
 import { ConfirmedAction } from '../shared/ConfirmedAction';
 import { useCloseWithToast } from '../shared/useCloseWithToast';
 
-export function ServiceActions({ service }) {
+export function ServiceActions({ service, onSave, onDelete }) {
   const { t } = useTranslation('services');
   const closeWithToast = useCloseWithToast();
-  const saveService = useSaveService(service.id);
-  const deleteService = useDeleteService(service.id);
 
   async function handleDelete() {
-    const { archived, name } = await deleteService.mutateAsync();
+    const { archived, name } = await onDelete();
     closeWithToast(t(archived ? 'delete.archivedInstead' : 'delete.done', { name }));
   }
 
   return (
     <Row gap="md" align="stretch">
-      <ArchiveAction flex record={service} namespace="services" onSave={saveService.mutateAsync} />
+      <ArchiveAction flex record={service} namespace="services" onSave={onSave} />
       <ConfirmedAction
         flex
         tone="danger"

@@ -1,7 +1,7 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useSaveService } from '../../../api/services';
+import { useDeleteService, useSaveService } from '../../../api/services';
 import { Notice } from '../../../components';
 import { listCategories } from '../../../domain/catalog';
 import { useSubmit } from '../../../hooks/useSubmit';
@@ -23,9 +23,9 @@ export function ServiceFormScreen({ route }) {
   const services = useServices();
   const branches = useAvailableBranches();
   const saveService = useSaveService(serviceId);
+  const deleteService = useDeleteService(serviceId);
   const service = services.find(({ id }) => id === serviceId);
   const categories = listCategories(services.filter((other) => other !== service)).sort();
-  const isDeleted = Boolean(serviceId) && !service;
   const offersBranchPrices = branches.length > 1 || service?.branchPrices.length > 0;
 
   const form = useForm({ defaultValues: convertToFormValues({ service, branches }) });
@@ -40,7 +40,7 @@ export function ServiceFormScreen({ route }) {
     <FormScreen
       title={t(serviceId ? `form.${type}.editTitle` : `form.${type}.newTitle`)}
       control={control}
-      allowDiscard={isDeleted}
+      allowDiscard={deleteService.isPending || deleteService.isSuccess}
       onSubmit={submit}
     >
       {service?.archived && (
@@ -50,7 +50,13 @@ export function ServiceFormScreen({ route }) {
       <PriceCard control={control} type={type} onSubmit={submit} />
       {type === 'product' && <StockCard control={control} onSubmit={submit} />}
       {offersBranchPrices && <BranchPricesCard control={control} branches={branches} />}
-      {service && <ServiceActions service={service} />}
+      {service && (
+        <ServiceActions
+          service={service}
+          onSave={saveService.mutateAsync}
+          onDelete={deleteService.mutateAsync}
+        />
+      )}
     </FormScreen>
   );
 }

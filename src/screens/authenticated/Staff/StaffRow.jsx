@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, Pill } from '../../../components';
 import { formatPercent } from '../../../domain/money';
-import { listStaffBranches } from '../../../domain/staffBranches';
 import { joinDetails } from '../../../domain/text';
 import { useAvailableBranches, useCurrentStaff } from '../../../stores/sessionHooks';
+import { listAvailableBranches } from '../../../stores/sessionStore';
 
 const ROLE_TONES = { admin: 'warning', cashier: 'success', barber: 'primary' };
 const STATUS_TONES = {
@@ -27,8 +27,10 @@ function getStatus(staff, { currentStaffId, branchCount }) {
 export function StaffRow({ staff, onPress }) {
   const { t, i18n } = useTranslation('staff');
   const currentStaffId = useCurrentStaff().id;
-  const branchNames = listStaffBranches(staff, useAvailableBranches()).map(({ name }) => name);
-  const status = getStatus(staff, { currentStaffId, branchCount: branchNames.length });
+  const branches = listAvailableBranches(staff, useAvailableBranches());
+  const branchLabel =
+    branches.length > 1 ? t('row.branches', { branchCount: branches.length }) : branches[0]?.name;
+  const status = getStatus(staff, { currentStaffId, branchCount: branches.length });
   const hasOverride = staff.performsServices && staff.commissionPct !== null;
 
   return (
@@ -38,7 +40,7 @@ export function StaffRow({ staff, onPress }) {
       title={staff.name}
       subtitle={joinDetails([
         !staff.active && t(`common:roles.${staff.role}`),
-        staff.role === 'admin' ? t('common:allBranches') : branchNames.join(', '),
+        staff.role === 'admin' ? t('common:allBranches') : branchLabel,
         staff.role !== 'barber' && staff.performsServices && t('row.alsoCuts'),
         hasOverride &&
           t('row.commission', { percent: formatPercent(staff.commissionPct, i18n.language) }),

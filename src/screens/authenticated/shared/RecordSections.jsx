@@ -6,19 +6,24 @@ import { usePullToRefresh } from '../../../sync/syncHooks';
 const isSectionLabel = (item) => 'sectionLabel' in item;
 const compareNames = (first, second) => first.name.localeCompare(second.name);
 
-function listSectionItems({ title, records }) {
+function listSectionItems({ title, records }, compareRecords) {
   if (records.length === 0) return [];
   const sectionLabel = joinDetails([title, formatNumber(records.length)]);
-  return [{ id: title, sectionLabel }, ...[...records].sort(compareNames)];
+  return [{ id: title, sectionLabel }, ...[...records].sort(compareRecords)];
 }
 
-/** Lists the synced `records` of each of `sections` by name, beneath its `title` and count. */
-export function RecordSections({ sections, renderRecord, ...listProps }) {
+/** Lists the synced `records` of each of `sections` beneath its `title` and count. */
+export function RecordSections({
+  sections,
+  renderRecord,
+  compareRecords = compareNames,
+  ...listProps
+}) {
   const refresh = usePullToRefresh();
 
   return (
     <List
-      data={sections.flatMap(listSectionItems)}
+      data={sections.flatMap((section) => listSectionItems(section, compareRecords))}
       isSectionLabel={isSectionLabel}
       renderItem={({ item }) =>
         isSectionLabel(item) ? <SectionLabel>{item.sectionLabel}</SectionLabel> : renderRecord(item)
