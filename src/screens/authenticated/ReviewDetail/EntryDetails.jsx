@@ -4,19 +4,25 @@ import { AmountRow, SectionCard } from '../../../components';
 import { useStaffList } from '../../../stores/recordHooks';
 import { SaleDetails } from './SaleDetails';
 
+/** The body may be the very input that the server refused as malformed. */
+function isReadableSale({ lines, total }) {
+  const isReadableLine = (line) => Number.isFinite(line?.unitPrice) && Number.isFinite(line.qty);
+  return Number.isFinite(total) && Array.isArray(lines) && lines.every(isReadableLine);
+}
+
 /** Shows the fields of the entry's request that `ReviewSummary` leaves out. */
 export function EntryDetails({ review: { entryType, payload } }) {
   const { t } = useTranslation('sync');
   const staffList = useStaffList();
 
-  if (entryType === 'sale') return <SaleDetails sale={payload} />;
+  if (entryType === 'sale' && isReadableSale(payload)) return <SaleDetails sale={payload} />;
 
   const rows = [
     [t('detail.category'), payload.category && t(`shifts:categories.${payload.category}`)],
     [t('detail.recipient'), staffList.find(({ id }) => id === payload.staffId)?.name],
     [t('detail.phone'), payload.phone],
     [t('common:note'), payload.note ?? payload.notes],
-  ].filter(([, value]) => value);
+  ].filter(([, value]) => value && typeof value === 'string');
 
   if (rows.length === 0) return null;
   return (

@@ -10,35 +10,7 @@ import { EntryDetails } from './EntryDetails';
 import { DiscardDialog, RecordDialog } from './ReviewDialogs';
 import { ReviewSummary } from './ReviewSummary';
 
-/** Returns the pending review of the shift or the customer that `review` needs, if there is one. */
-function findBlockingReview(review, reviews) {
-  const { shiftId, customerId } = review.payload;
-  return reviews.find(
-    ({ clientId, status }) => status === 'pending' && [shiftId, customerId].includes(clientId),
-  );
-}
-
-function PendingNotices({ blockingReview, navigation }) {
-  const { t } = useTranslation('sync');
-  const isOnline = useIsOnline();
-
-  return (
-    <>
-      {!isOnline && <OfflineNotice />}
-      {blockingReview && (
-        <Notice
-          message={t(`detail.recordFirst.${blockingReview.entryType}`)}
-          action={{
-            label: t('status.openReview'),
-            onPress: () => navigation.push('ReviewDetail', { reviewId: blockingReview.id }),
-          }}
-        />
-      )}
-    </>
-  );
-}
-
-function ReviewDetail({ review, blockingReview, navigation }) {
+function ReviewDetail({ review, navigation }) {
   const { t } = useTranslation('sync');
   const isOnline = useIsOnline();
   const refresh = usePullToRefresh();
@@ -61,7 +33,7 @@ function ReviewDetail({ review, blockingReview, navigation }) {
           flex
           icon="checkmark-circle-outline"
           label={t('detail.record')}
-          disabled={!isOnline || Boolean(blockingReview)}
+          disabled={!isOnline}
           onPress={() => setOpenDialog('record')}
         />
       </Row>
@@ -79,9 +51,8 @@ function ReviewDetail({ review, blockingReview, navigation }) {
   return (
     <AppScreen title={t('detail.title')} refresh={refresh} footer={footers[status]}>
       <ReviewSummary review={review} />
-      {status === 'pending' ? (
-        <PendingNotices blockingReview={blockingReview} navigation={navigation} />
-      ) : (
+      {status === 'pending' && !isOnline && <OfflineNotice />}
+      {status !== 'pending' && (
         <Notice
           tone={REVIEW_STATUS_STYLES[status].tone}
           title={t(`detail.results.${status}`)}
@@ -100,10 +71,7 @@ export function ReviewDetailScreen({ navigation, route }) {
   const reviews = useReviews();
   const review = reviews.find(({ id }) => id === route.params.reviewId);
 
-  if (review) {
-    const blockingReview = findBlockingReview(review, reviews);
-    return <ReviewDetail review={review} blockingReview={blockingReview} navigation={navigation} />;
-  }
+  if (review) return <ReviewDetail review={review} navigation={navigation} />;
   return (
     <AppScreen title={t('detail.title')}>
       <EmptyState

@@ -36,7 +36,7 @@ export function ReviewsScreen({ navigation }) {
   const refresh = usePullToRefresh();
   const [filter, setFilter] = useState('pending');
   const reviewsByFilter = {
-    // Oldest first, because a shift or a customer must be recorded before the sales that need it.
+    // Oldest first, so that a shift's sales are recorded before its close.
     pending: reviews.filter((review) => review.status === 'pending').reverse(),
     resolved: reviews.filter((review) => review.status !== 'pending'),
   };

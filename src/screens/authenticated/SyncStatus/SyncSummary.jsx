@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { AmountRow, Card, Divider, Notice, Pill, Row, Text } from '../../../components';
+import { Card, ListRow, Notice, Pill, Row, Text } from '../../../components';
 import { formatRupiah, sumBy } from '../../../domain/money';
 import { useDates } from '../../../hooks/useDates';
 import { getErrorMessage } from '../../../i18n/errorMessages';
@@ -19,24 +19,31 @@ export function SyncSummary() {
     ({ type, status }) => type === 'sale' && status === 'pending',
   );
   const connection = isOnline ? 'online' : 'offline';
+  const lastSyncText =
+    lastSyncedAt && t('status.lastSynced', { time: dates.formatDateTime(lastSyncedAt) });
 
   return (
     <>
-      <Card>
-        <Row>
-          <Text flex variant="meta">
-            {t('banner.pendingSales', { count: sales.length })}
-          </Text>
-          <Pill label={t(connection)} {...CONNECTION_STYLES[connection]} />
-        </Row>
-        <Text variant="amount">{formatRupiah(sumBy(sales, (sale) => sale.payload.total))}</Text>
-        {lastSyncedAt && (
-          <>
-            <Divider />
-            <AmountRow label={t('status.lastSynced')} value={dates.formatDateTime(lastSyncedAt)} />
-          </>
-        )}
-      </Card>
+      {sales.length > 0 ? (
+        <Card>
+          <Row>
+            <Text flex variant="meta">
+              {t('banner.pendingSales', { count: sales.length })}
+            </Text>
+            <Pill label={t(connection)} {...CONNECTION_STYLES[connection]} />
+          </Row>
+          <Text variant="amount">{formatRupiah(sumBy(sales, (sale) => sale.payload.total))}</Text>
+          {lastSyncText && <Text variant="meta">{lastSyncText}</Text>}
+        </Card>
+      ) : (
+        <Card rows>
+          <ListRow
+            title={t(connection)}
+            subtitle={lastSyncText}
+            {...CONNECTION_STYLES[connection]}
+          />
+        </Card>
+      )}
       {!isOnline && <Notice icon="shield-checkmark-outline" message={t('status.offlineMessage')} />}
       {isOnline && error && (
         <Notice tone="warning" title={t('banner.retrying')} message={getErrorMessage(error, t)} />

@@ -26,7 +26,7 @@ export function ReviewRow({ review, ...rowProps }) {
       tone={REVIEW_STATUS_STYLES[review.status].tone}
       title={title}
       value={amount == null ? null : formatRupiah(amount)}
-      trailing={<ReviewPill status={review.status} />}
+      trailing={review.status !== 'pending' && <ReviewPill status={review.status} />}
       {...rowProps}
     />
   );

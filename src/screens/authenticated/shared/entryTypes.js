@@ -33,6 +33,8 @@ export function describeEntry({ type, payload }, t) {
   return DESCRIPTIONS[type](payload, t);
 }
 
-export function describeReview({ entryType, clientId, payload }, t) {
-  return describeEntry({ type: entryType, payload: { ...payload, clientId } }, t);
+/** Takes the amount from the server, because a refused `payload` may be malformed. */
+export function describeReview({ entryType, clientId, payload, amount }, t) {
+  const description = describeEntry({ type: entryType, payload: { ...payload, clientId } }, t);
+  return { ...description, amount: entryType === 'create_customer' ? null : amount };
 }

@@ -1,0 +1,114 @@
+import { expect, test } from '@playwright/test';
+
+import { API_URL } from './support/addresses';
+import { getButton, getText, openTab, signIn } from './support/app';
+import { createShop, openShift } from './support/shop';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+async function listSales({ admin }) {
+  return (await admin.api.get('/transactions')).items;
+}
+
+/** Signs the cashier in on an open shift, goes offline, and sells a haircut for cash. */
+async function sellOffline(page) {
+  const shop = await createShop();
+  const shift = await openShift(shop);
+  await signIn(page, shop.cashier);
+  await page.getByRole('radio', { name: 'Dimas' }).tap();
+  await page.context().setOffline(true);
+  await getButton(page, /^Haircut, /).tap();
+  await getButton(page, 'Pay').tap();
+  await getButton(page, 'Confirm payment').tap();
+  await expect(getButton(page, 'New sale')).toBeVisible();
+  return { shop, shift };
+}
+
+test('acceptance check 8: an offline sale is recorded once when synced twice', async ({ page }) => {
+  const { shop } = await sellOffline(page);
+  await getButton(page, 'Offline · 1 sale waiting to sync').tap();
+
+  await page.context().setOffline(false);
+  for (let count = 0; count < 2; count += 1) {
+    await getButton(page, 'Sync now').tap();
+    await expect(getButton(page, 'Sync now')).toHaveAttribute('aria-busy', 'false');
+  }
+
+  await expect(getText(page, 'Everything is synced')).toBeVisible();
+  expect(await listSales(shop)).toMatchObject([{ total: 50_000, method: 'cash' }]);
+});
+
+test('the provisional receipt number is replaced when the server answers', async ({ page }) => {
+  await sellOffline(page);
+  await expect(getText(page, /^B1-\d{8}-[0-9A-F]{8}$/)).toBeVisible();
+
+  await page.context().setOffline(false);
+
+  await expect(getText(page, /^B1-\d{8}-0001$/)).toBeVisible();
+});
+
+test('a pending sale survives a cold start without the server', async ({ page }) => {
+  await sellOffline(page);
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await page.context().setOffline(false);
+
+  await page.reload();
+
+  await expect(getButton(page, /^Haircut, /)).toBeVisible();
+  await expect(getButton(page, 'Offline · 1 sale waiting to sync')).toBeVisible();
+});
+
+const CHANGES_BEFORE_SYNC = {
+  'its price is raised': ({ admin, haircut }) =>
+    admin.api.patch(`/services/${haircut.id}`, { price: 60_000 }),
+  'its barber is deactivated': ({ admin, barber }) =>
+    admin.api.patch(`/staff/${barber.id}`, { active: false }),
+};
+
+for (const [description, applyChange] of Object.entries(CHANGES_BEFORE_SYNC)) {
+  test(`an offline sale is recorded as sold after ${description}`, async ({ page }) => {
+    const { shop } = await sellOffline(page);
+    await applyChange(shop);
+
+    await page.context().setOffline(false);
+
+    await expect
+      .poll(() => listSales(shop))
+      .toMatchObject([{ total: 50_000, lines: [{ barberId: shop.barber.id }] }]);
+  });
+}
+
+test("a phone whose clock is a day behind records the server's time", async ({ page }) => {
+  await page.clock.setSystemTime(Date.now() - DAY_MS);
+  const { shop } = await sellOffline(page);
+
+  await page.context().setOffline(false);
+
+  await expect.poll(() => listSales(shop)).toHaveLength(1);
+  const [sale] = await listSales(shop);
+  expect(Date.now() - Date.parse(sale.createdAt)).toBeLessThan(DAY_MS / 2);
+});
+
+test('an Admin records a refused sale from their own phone', async ({ page, browser }) => {
+  const { shop, shift } = await sellOffline(page);
+  await shop.admin.api.post('/shifts/close', {
+    shiftId: shift.id,
+    countedCash: 150_000,
+    reason: 'End of day',
+  });
+  await page.context().setOffline(false);
+  await expect(getButton(page, '1 sale needs an Admin’s review')).toBeVisible();
+  const adminPage = await browser.newPage();
+  await signIn(adminPage, shop.admin);
+
+  await openTab(adminPage, 'More');
+  await getButton(adminPage, /Reviews/).tap();
+  await getButton(adminPage, /Sale [0-9A-F]{8}/).tap();
+  await getButton(adminPage, 'Record').tap();
+  await getButton(adminPage.getByRole('alertdialog'), 'Record').tap();
+
+  await expect(getText(adminPage, 'Nothing to review')).toBeVisible();
+  await expect(getText(page, /^B1-\d{8}-0001$/)).toBeVisible();
+  expect(await listSales(shop)).toMatchObject([{ cashierId: shop.cashier.id, isAdjustment: true }]);
+  await adminPage.close();
+});
