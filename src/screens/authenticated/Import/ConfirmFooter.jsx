@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components';
+import { Button, ProgressBar } from '../../../components';
 import { formatNumber } from '../../../domain/money';
 import { useIsOnline } from '../../../sync/syncHooks';
-import { ProgressBar } from '../shared/ProgressBar';
 import { isMissingColumn } from './ColumnsCard';
 import { ImportNotice } from './ImportNotice';
 

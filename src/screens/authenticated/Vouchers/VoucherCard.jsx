@@ -1,12 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, Divider, Icon, IconTile, Pill, Row, Text } from '../../../components';
+import {
+  Card,
+  Column,
+  Divider,
+  Icon,
+  IconTile,
+  Pill,
+  ProgressBar,
+  Row,
+  Text,
+} from '../../../components';
 import { formatNumber, formatRupiah } from '../../../domain/money';
 import { joinDetails } from '../../../domain/text';
 import { getVoucherStatus } from '../../../domain/vouchers';
 import { useDates } from '../../../hooks/useDates';
 import { formatVoucherValue } from '../shared/formatVoucherValue';
-import { ProgressBar } from '../shared/ProgressBar';
 
 const STATUS_TONES = {
   active: 'success',

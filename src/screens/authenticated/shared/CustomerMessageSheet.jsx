@@ -7,8 +7,8 @@ import {
   ChipRow,
   FieldFrame,
   FormError,
+  FormSheet,
   Notice,
-  Sheet,
   TextField,
 } from '../../../components';
 import { RULES } from '../../../domain/limits';
@@ -61,7 +61,8 @@ export function CustomerMessageSheet({ customer, onDraftOpened, onClose }) {
   ];
 
   return (
-    <Sheet
+    <FormSheet
+      control={form.control}
       title={t('message.open', { name })}
       subtitle={phone && formatPhone(phone)}
       onClose={onClose}
@@ -82,6 +83,6 @@ export function CustomerMessageSheet({ customer, onDraftOpened, onClose }) {
       )}
       {offerText && <Notice tone="success" icon="ticket-outline" message={offerText} />}
       <FormError control={form.control} />
-    </Sheet>
+    </FormSheet>
   );
 }
