@@ -10,6 +10,7 @@ from klimis.database.base import Base, SyncedMixin, TenantModel, build_foreign_k
 from klimis.payroll.models import EarningMixin
 
 REFERENCE_LENGTH = 8
+LIST_ORDER = ("business_date", "created_at", "id")
 
 
 class PaymentMethod(StrEnum):
@@ -79,13 +80,14 @@ class Transaction(SyncedMixin, TenantModel):
         UniqueConstraint("business_id", "client_id"),
         UniqueConstraint("business_id", "receipt_sequence", "branch_id"),
         Index(None, "business_id", "shift_id", "sync_version"),
-        Index(None, "business_id", "business_date", "created_at", "id"),
+        Index(None, "business_id", *LIST_ORDER),
+        # Without these three, a list filter that matches few sales would scan the whole history.
+        Index("ix_transactions_branch", "business_id", "branch_id", *LIST_ORDER),
+        Index("ix_transactions_method", "business_id", "method", *LIST_ORDER),
         Index(
             "ix_transactions_void",
             "business_id",
-            "business_date",
-            "created_at",
-            "id",
+            *LIST_ORDER,
             postgresql_where=text("status = 'void'"),
         ),
         Index(None, "business_id", "customer_id", "created_at", "id"),

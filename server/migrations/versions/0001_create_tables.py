@@ -717,6 +717,12 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        "ix_transactions_branch",
+        "transactions",
+        ["business_id", "branch_id", "business_date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_transactions_business_id_business_date_created_at_id"),
         "transactions",
         ["business_id", "business_date", "created_at", "id"],
@@ -732,6 +738,12 @@ def upgrade() -> None:
         op.f("ix_transactions_business_id_shift_id_sync_version"),
         "transactions",
         ["business_id", "shift_id", "sync_version"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_transactions_method",
+        "transactions",
+        ["business_id", "method", "business_date", "created_at", "id"],
         unique=False,
     )
     op.create_index(
