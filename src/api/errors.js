@@ -1,3 +1,5 @@
+const RETRYABLE_STATUSES = [401, 408, 429];
+
 /**
  * A failed request. When the API answered, `message` is its text for the user. Otherwise `status`
  * is null and `code` is `network_error` or `timeout`.
@@ -28,4 +30,9 @@ export function createTransportError(code) {
 
 export function isTransportError(error) {
   return error instanceof ApiError && error.status === null;
+}
+
+/** A refusal proves that the server stored nothing and would answer a retry the same way. */
+function isRefusal(error) {
+  return error.status >= 400 && error.status < 500 && !RETRYABLE_STATUSES.includes(error.status);
 }

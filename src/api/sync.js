@@ -1,4 +1,4 @@
-import { createTransportError } from './errors';
+import { createTransportError, isRefusal } from './errors';
 
 /** Rejects JSON that lacks `field`: it came from a proxy or a captive portal, not from the API. */
 function requireField(body, field) {
@@ -16,4 +16,14 @@ export async function fetchSyncPage(apiClient, cursor) {
 export async function postRecord(apiClient, path, body) {
   const response = await apiClient.post(path, body);
   return requireField(response.data, 'id');
+}
+
+/** Returns the recorded sale, or null if the user may not read it. */
+export async function fetchTransaction(apiClient, transactionId) {
+  try {
+    return requireField((await apiClient.get(`/transactions/${transactionId}`)).data, 'id');
+  } catch (error) {
+    if (isRefusal(error)) return null;
+    throw error;
+  }
 }

@@ -1,20 +1,30 @@
-import { fetchSyncPage } from '../api/sync';
+import { fetchSyncPage, fetchTransaction } from '../api/sync';
 
-/** Deletes the entries whose outcome the stored snapshot now holds. */
-async function removeSettledEntries({ outboxStore, recordsStore, staff }) {
-  const { reviews, saveReceipts } = recordsStore.getState();
+/** Deletes the acknowledged entries, which the stored snapshot now includes. */
+async function removeSyncedEntries({ outboxStore, recordsStore, staff }) {
   const { entries, removeEntries } = outboxStore.getState();
-  const resolvedIds = new Set(
-    reviews.filter((review) => review.status !== 'pending').map((review) => review.clientId),
-  );
   const synced = entries.filter((entry) => entry.status === 'synced' && entry.staffId === staff.id);
-  const resolved = entries.filter(
-    (entry) => entry.status === 'failed' && resolvedIds.has(entry.id),
-  );
-  if (synced.length === 0 && resolved.length === 0) return;
+  if (synced.length === 0) return;
+  const sales = synced.filter((entry) => entry.type === 'sale').map((entry) => entry.record);
+  await recordsStore.getState().saveReceipts(sales);
+  await removeEntries(synced.map((entry) => entry.id));
+}
 
-  await saveReceipts(synced.filter((entry) => entry.type === 'sale').map((entry) => entry.record));
-  await removeEntries([...synced, ...resolved].map((entry) => entry.id));
+/** Deletes the failed entries that an Admin has recorded or discarded. */
+async function removeReviewedEntries({ apiClient, outboxStore, recordsStore, staff, isCurrent }) {
+  const { entries, removeEntries } = outboxStore.getState();
+  const { reviews, saveReceipts } = recordsStore.getState();
+  for (const entry of entries.filter(({ status }) => status === 'failed')) {
+    const review = reviews.find(({ clientId }) => clientId === entry.id);
+    if (!review || review.status === 'pending') continue;
+    if (review.transactionId && entry.staffId === staff.id) {
+      // A sale that was recorded on a closed shift is not part of a pull.
+      const sale = await fetchTransaction(apiClient, review.transactionId);
+      if (!isCurrent()) return;
+      if (sale) await saveReceipts([sale]);
+    }
+    await removeEntries([entry.id]);
+  }
 }
 
 /** Pulls and stores every page of changes. A page that arrives after sign-out is dropped. */
@@ -31,5 +41,6 @@ export async function pullChanges(context) {
 
   if (!isCurrent()) return;
   await sessionStore.getState().updateAccess(page.currentStaff, recordsStore.getState().branches);
-  if (isCurrent()) await removeSettledEntries(context);
+  if (isCurrent()) await removeSyncedEntries(context);
+  if (isCurrent()) await removeReviewedEntries(context);
 }

@@ -1,8 +1,7 @@
-import { ApiError } from '../api/errors';
+import { ApiError, isRefusal } from '../api/errors';
 import { postRecord } from '../api/sync';
 
 const MAX_SERVER_ERROR_COUNT = 5;
-const RETRYABLE_STATUSES = [401, 408, 429];
 
 const REQUEST_PATHS = {
   open_shift: () => '/shifts/open',
@@ -11,11 +10,6 @@ const REQUEST_PATHS = {
   cash_movement: (entry) => `/shifts/${entry.shiftId}/cash-movements`,
   close_shift: () => '/shifts/close',
 };
-
-/** A refusal proves that the server stored nothing and would answer a retry the same way. */
-function isRefusal(error) {
-  return error.status >= 400 && error.status < 500 && !RETRYABLE_STATUSES.includes(error.status);
-}
 
 /** The entry that opens a shift or creates a customer has that record's id. */
 function findFailedDependency(entry, entries) {

@@ -1,5 +1,5 @@
 import { syncRoutes } from '../../dev/memoryServer/syncRoutes';
-import { CASHIER, createRefusal, HttpResponse } from '../test/builders';
+import { buildTransaction, CASHIER, createRefusal, HttpResponse } from '../test/builders';
 import {
   getEntries,
   HAIRCUT,
@@ -229,6 +229,25 @@ describe('refusals', () => {
     await device.sync();
 
     expect(getEntries(device)).toEqual([]);
+  });
+
+  test('stores the receipt of a sale that an Admin recorded on a closed shift', async () => {
+    const device = await startCashierDevice();
+    device.server.stubRoute('POST /transactions', REFUSAL);
+    const { clientId } = await recordSale(device);
+    await device.sync();
+    const transaction = buildTransaction({ clientId, isAdjustment: true });
+    const [review] = device.server.getRecords('reviews');
+    device.server.stubRoute(`GET /transactions/${transaction.id}`, transaction);
+
+    device.server.saveRecord('reviews', {
+      ...review,
+      status: 'recorded',
+      transactionId: transaction.id,
+    });
+    await device.sync();
+
+    expect(device.runtime.recordsStore.getState().receipts).toEqual([transaction]);
   });
 });
 
