@@ -33,6 +33,6 @@ export function isTransportError(error) {
 }
 
 /** A refusal proves that the server stored nothing and would answer a retry the same way. */
-function isRefusal(error) {
+export function isRefusal(error) {
   return error.status >= 400 && error.status < 500 && !RETRYABLE_STATUSES.includes(error.status);
 }
