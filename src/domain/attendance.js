@@ -32,6 +32,6 @@ export function resolveClockTimes(record, times, timeZone) {
   };
 }
 
-export function formatClockTimes(times) {
-  return `${times.clockIn} – ${times.clockOut ?? '…'}`;
+export function formatClockTimes({ clockIn, clockOut }, t) {
+  return clockOut ? `${clockIn} – ${clockOut}` : t('attendance:record.inAt', { time: clockIn });
 }

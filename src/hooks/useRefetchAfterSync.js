@@ -14,7 +14,7 @@ export function useRefetchAfterSync(queryKey) {
     useCallback(() => {
       const refetchQueries = () =>
         queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
-      refetchQueries();
+      if (syncStore.getState().isOnline) refetchQueries();
       return syncStore.subscribe((state, previous) => {
         if (previous.isSyncing && !state.isSyncing && !state.error) refetchQueries();
       });

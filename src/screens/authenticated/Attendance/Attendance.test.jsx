@@ -140,7 +140,7 @@ test('shows the original times and the reason of a corrected day', async () => {
 
   await pressButton(/Corrected/);
 
-  expect(screen.getByText('Was 09:30 – 18:05')).toBeOnTheScreen();
+  expect(screen.getByText('Before: 09:30 – 18:05')).toBeOnTheScreen();
   expect(screen.getByText('Phone died')).toBeOnTheScreen();
 });
 

@@ -20,7 +20,7 @@ function Person({ record, onPress }) {
       style={styles.person}
     >
       <Column gap="none" align="center">
-        <IconTile name={staffName} tone="success" size={46} />
+        <IconTile name={staffName} tone="success" />
         <Text variant="meta" weight="bold" color="title" numberOfLines={1} style={styles.name}>
           {staffName}
         </Text>
@@ -35,13 +35,13 @@ export function InNowCard({ branchId, onSelect }) {
   const query = useAttendanceRecords({ branch: branchId, openOnly: true, limit: MAX_PAGE_SIZE });
   const records = query.items;
 
-  if (!query.data) return query.isPending && <Skeleton height={150} />;
+  if (!query.data) return query.isPending && <Skeleton height={160} />;
   return (
     <SectionCard icon="people-outline" title={joinDetails([t('log.inNow'), records.length])}>
       {records.length === 0 ? (
         <Text color="textSecondary">{t('log.nobodyIn')}</Text>
       ) : (
-        <Row wrap align="flex-start">
+        <Row wrap gap="none" align="flex-start">
           {records.map((record) => (
             <Person key={record.id} record={record} onPress={() => onSelect(record)} />
           ))}

@@ -15,7 +15,7 @@ export function AttendanceRow({ record, showBranch, ...rowProps }) {
     <ListRow
       {...rowProps}
       subtitle={joinDetails([
-        formatClockTimes(times),
+        formatClockTimes(times, t),
         showBranch && branchName,
         isCorrected && t('corrected'),
       ])}

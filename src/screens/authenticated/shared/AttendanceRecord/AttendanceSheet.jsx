@@ -20,7 +20,7 @@ function CorrectionCard({ correction, timeZone }) {
     <Card>
       <Column gap="xs">
         <Text variant="label">
-          {t('record.previousTimes', { times: formatClockTimes(previousTimes) })}
+          {t('record.previousTimes', { times: formatClockTimes(previousTimes, t) })}
         </Text>
         <Text>{correction.reason}</Text>
         <Text variant="meta">

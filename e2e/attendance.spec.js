@@ -1,0 +1,74 @@
+import { expect, test } from '@playwright/test';
+
+import { fillField, getButton, getText, openTab, signIn } from './support/app';
+import { createShop } from './support/shop';
+
+const BRANCH_POSITION = { lat: -6.2607, lng: 106.8137 };
+
+async function createShopWithLocation() {
+  const shop = await createShop();
+  await shop.admin.api.patch(`/branches/${shop.branch.id}`, BRANCH_POSITION);
+  return shop;
+}
+
+async function clockInFrom(page, distanceM) {
+  await openTab(page, 'Attendance');
+  await page.evaluate(
+    (values) => globalThis.klimisDev.adapters.location.setDistanceFrom(...values),
+    [BRANCH_POSITION, distanceM],
+  );
+  await getButton(page, 'Clock in').tap();
+}
+
+async function listRecords({ admin }) {
+  return (await admin.api.get('/attendance')).items;
+}
+
+test('acceptance check 10: a clock-in 500 m away is refused with the distance', async ({
+  page,
+}) => {
+  const shop = await createShopWithLocation();
+  await signIn(page, shop.barber);
+
+  await clockInFrom(page, 500);
+
+  await expect(getText(page, 'You are 500 m from Kemang')).toBeVisible();
+  expect(await listRecords(shop)).toEqual([]);
+});
+
+test('a barber at the branch clocks in and out', async ({ page }) => {
+  const shop = await createShopWithLocation();
+  await signIn(page, shop.barber);
+
+  await clockInFrom(page, 40);
+  await getButton(page, 'Clock out').tap();
+  await getButton(page.getByRole('alertdialog'), 'Clock out').tap();
+
+  await expect(getText(page, 'Not clocked in')).toBeVisible();
+  expect(await listRecords(shop)).toMatchObject([{ status: 'closed', distanceM: 40 }]);
+});
+
+test("an Admin's correction keeps the original clock-in", async ({ page }) => {
+  const shop = await createShopWithLocation();
+  const record = await shop.barber.api.post('/attendance/clock', {
+    action: 'in',
+    branchId: shop.branch.id,
+    ...BRANCH_POSITION,
+  });
+  await signIn(page, shop.admin);
+  await openTab(page, 'More');
+  await getText(page, 'Attendance log').tap();
+
+  await getButton(page, /^Dimas · Since/).tap();
+  await getButton(page, 'Correct record').tap();
+  await getButton(page, 'Clock-in').tap();
+  await fillField(page, 'Picker value', '00:00');
+  await getButton(page, 'Confirm picker').tap();
+  await fillField(page, 'Reason', 'Phone died');
+  await getButton(page, 'Save').tap();
+
+  await expect(getText(page, 'In at 00:00 · Corrected')).toBeVisible();
+  expect(await listRecords(shop)).toMatchObject([
+    { corrections: [{ previousClockIn: record.clockIn, reason: 'Phone died' }] },
+  ]);
+});
