@@ -62,12 +62,13 @@ export function getAbsenceCutoff(now, dayCount) {
  */
 export function searchCustomers(index, { query = '', archived = false, lastSeenBy = Infinity }) {
   const words = splitQuery(query);
+  const prefix = words.join(' ');
   const prefixMatches = [];
   const otherMatches = [];
   for (const { customer, searchText, lastSeenTime } of index) {
     if (customer.archived !== archived || lastSeenTime > lastSeenBy) continue;
     if (!words.every((word) => searchText.includes(word))) continue;
-    (searchText.startsWith(words[0]) ? prefixMatches : otherMatches).push(customer);
+    (searchText.startsWith(prefix) ? prefixMatches : otherMatches).push(customer);
   }
   return prefixMatches.concat(otherMatches);
 }

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { buildCustomerIndex, getAbsenceCutoff, searchCustomers } from '../domain/customerSearch';
 import { useRuntime } from '../runtime/RuntimeContext';
@@ -15,10 +15,16 @@ function getCustomerIndex(recordsStore, customers) {
   return index;
 }
 
-/** Searches the customers on this device. `absentDayCount` keeps those not seen for that long. */
-export function useCustomerSearch({ query, archived, absentDayCount }) {
+/**
+ * Searches the customers on this device. `absentDayCount` keeps those not seen for that long.
+ * While `isPaused`, pulled changes are ignored, so a hidden screen adds no work to a sale.
+ */
+export function useCustomerSearch({ query, archived, absentDayCount, isPaused = false }) {
   const { clock, recordsStore } = useRuntime();
-  const customers = useCustomers();
+  const latestCustomers = useCustomers();
+  const [customers, setCustomers] = useState(latestCustomers);
+  if (!isPaused && customers !== latestCustomers) setCustomers(latestCustomers);
+
   return useMemo(() => {
     const lastSeenBy = absentDayCount && getAbsenceCutoff(clock.getNow(), absentDayCount);
     const index = getCustomerIndex(recordsStore, customers);

@@ -5,6 +5,8 @@ import { Card, Column, IconButton, IconTile, Notice, Row, Text } from '../../../
 import { formatPhone } from '../../../domain/phone';
 import { CustomerMessageSheet } from '../shared/CustomerMessageSheet';
 
+const MAX_HEADING_LENGTH = 30;
+
 export function ProfileCard({ customer }) {
   const { t } = useTranslation('customers');
   const [isMessaging, setIsMessaging] = useState(false);
@@ -15,7 +17,7 @@ export function ProfileCard({ customer }) {
       <Row gap="md">
         <IconTile name={name} size={56} />
         <Column flex gap="none">
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant={name.length > MAX_HEADING_LENGTH ? 'label' : 'heading'}>
             {name}
           </Text>
           <Text selectable variant="meta">

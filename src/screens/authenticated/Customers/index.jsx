@@ -1,9 +1,12 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipRow, List, NoResults, SearchField, SectionLabel } from '../../../components';
 import { formatNumber } from '../../../domain/money';
+import { useScrollReset } from '../../../hooks/useScrollReset';
 import { useCustomerSearch } from '../../../stores/customerSearchHooks';
+import { useCustomers } from '../../../stores/recordHooks';
 import { usePullToRefresh } from '../../../sync/syncHooks';
 import { AppScreen } from '../shared/AppScreen';
 import { CustomerMessageSheet } from '../shared/CustomerMessageSheet';
@@ -14,13 +17,16 @@ import { NoCustomers } from './NoCustomers';
 
 export function CustomersScreen({ navigation }) {
   const { t } = useTranslation('customers');
+  const isFocused = useIsFocused();
+  const hasCustomers = useCustomers().length > 0;
   const refresh = usePullToRefresh();
   const [query, setQuery] = useState('');
   const [filterName, setFilterName] = useState('all');
   const [recipient, setRecipient] = useState(null);
   const [messagedIds, setMessagedIds] = useState([]);
   const filter = FILTERS[filterName];
-  const customers = useCustomerSearch({ query, ...filter });
+  const customers = useCustomerSearch({ query, ...filter, isPaused: !isFocused });
+  const listRef = useScrollReset(`${filterName} ${query}`);
   const count = customers.length;
 
   const filterOptions = Object.entries(FILTERS).map(([value, { kind, absentDayCount }]) => ({
@@ -65,16 +71,17 @@ export function CustomersScreen({ navigation }) {
         onPress: () => navigation.navigate('CustomerForm'),
       }}
       toolbar={
-        <>
-          <SearchField value={query} onChange={setQuery} placeholder={t('search')} />
-          <ChipRow options={filterOptions} value={filterName} onChange={setFilterName} />
-        </>
+        hasCustomers && (
+          <>
+            <SearchField value={query} onChange={setQuery} placeholder={t('search')} />
+            <ChipRow options={filterOptions} value={filterName} onChange={setFilterName} />
+          </>
+        )
       }
     >
       <List
         grouped
-        // A new filter starts at the top of its list.
-        key={filterName}
+        ref={listRef}
         data={customers}
         renderItem={renderCustomer}
         refresh={refresh}

@@ -8,7 +8,6 @@ import {
   IntegerField,
   MoneyField,
   PercentField,
-  Row,
   SwitchField,
   TextField,
 } from '../../../components';
@@ -80,22 +79,20 @@ export function ValidityFields({ control, usedCount, onSubmit }) {
 
   return (
     <FormCard title={t('form.validitySection')} icon="calendar-outline">
-      <Row align="flex-start">
-        <DateField
-          flex
-          control={control}
-          name="validFrom"
-          label={t('form.validFrom')}
-          rules={{ deps: ['validTo'] }}
-        />
-        <DateField
-          flex
-          control={control}
-          name="validTo"
-          label={t('form.validTo')}
-          rules={{ validate: validateEndDate }}
-        />
-      </Row>
+      <DateField
+        flex
+        control={control}
+        name="validFrom"
+        label={t('form.validFrom')}
+        rules={{ deps: ['validTo'] }}
+      />
+      <DateField
+        flex
+        control={control}
+        name="validTo"
+        label={t('form.validTo')}
+        rules={{ validate: validateEndDate }}
+      />
       <IntegerField
         control={control}
         name="maxUses"

@@ -51,9 +51,9 @@ export function VoucherCard({ voucher, onPress }) {
         <IconTile icon="ticket-outline" tone={tone} size={46} />
         <Column flex gap="none">
           <Row>
-            <Text flex variant="title">
-              {code}
-            </Text>
+            <Column flex>
+              <Text variant="title">{code}</Text>
+            </Column>
             <Pill label={t(`statuses.${status}`)} tone={tone} />
           </Row>
           <Text variant="meta">{terms}</Text>

@@ -10,6 +10,7 @@ import {
   SearchField,
   Sheet,
 } from '../../../../components';
+import { useScrollReset } from '../../../../hooks/useScrollReset';
 import { useCustomerSearch } from '../../../../stores/customerSearchHooks';
 import { CustomerRow } from '../CustomerRow';
 import { QuickAddSheet } from './QuickAddSheet';
@@ -34,6 +35,7 @@ function PickerSheet({ onSelect, onClose }) {
   const [isAdding, setIsAdding] = useState(false);
   const query = searchText.trim();
   const customers = useCustomerSearch({ query });
+  const listRef = useScrollReset(query);
 
   if (isAdding) {
     return <QuickAddSheet query={query} onSelect={onSelect} onClose={() => setIsAdding(false)} />;
@@ -49,6 +51,7 @@ function PickerSheet({ onSelect, onClose }) {
     >
       <List
         grouped
+        ref={listRef}
         data={customers}
         header={
           <Card rows>
