@@ -8,7 +8,7 @@ import {
   createRefusal,
 } from '../../../test/builders';
 import { buildCart, CATALOG, DIMAS, EMPTY_CART, HAIRCUT } from '../../../test/carts';
-import { fillFields, pressButton, pressControl } from '../../../test/interactions';
+import { fillFields, pressButton, pressControl, setSwitch } from '../../../test/interactions';
 import { getEntries } from '../../../test/sales';
 import { renderSaleScreen, SHOP_RECORDS } from '../../../test/saleScreens';
 import { ReceiptScreen } from '../Receipt';
@@ -80,7 +80,7 @@ test('lists each discount and the points earned', async () => {
 test('records the cash part of a QRIS payment', async () => {
   const device = await renderPayment();
   await pressControl('radio', /QRIS/);
-  fireEvent(screen.getByRole('switch'), 'valueChange', true);
+  await setSwitch('Part in cash', true);
 
   await fillFields({ 'Cash part': '20000' });
 
