@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { BRANCH, buildBranch, createRefusal } from '../../../test/builders';
-import { confirmAction } from '../../../test/formInteractions';
-import { fillFields, pressButton, pressControl } from '../../../test/interactions';
+import { confirmAction, fillFields, pressButton, pressControl } from '../../../test/interactions';
 import { createRecordStubs } from '../../../test/recordStubs';
 import { renderScreen } from '../../../test/renderScreen';
 import { BranchFormScreen } from '.';

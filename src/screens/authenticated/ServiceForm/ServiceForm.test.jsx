@@ -1,8 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { BRANCH, buildBranch, buildService } from '../../../test/builders';
-import { confirmAction, setSwitch } from '../../../test/formInteractions';
-import { fillFields, pressButton, pressControl } from '../../../test/interactions';
+import {
+  confirmAction,
+  fillFields,
+  pressButton,
+  pressControl,
+  setSwitch,
+} from '../../../test/interactions';
 import { createRecordStubs } from '../../../test/recordStubs';
 import { renderScreen } from '../../../test/renderScreen';
 import { ServiceFormScreen } from '.';

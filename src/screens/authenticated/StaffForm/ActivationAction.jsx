@@ -11,22 +11,22 @@ const ACTION_STYLES = {
 
 export function ActivationAction({ staff: { id, name, active } }) {
   const actionName = active ? 'deactivate' : 'reactivate';
-  const { t } = useTranslation('staff', { keyPrefix: actionName });
+  const { t } = useTranslation('staff');
   const closeWithToast = useCloseWithToast();
   const saveStaff = useSaveStaff(id);
 
   async function handleConfirm() {
     await saveStaff.mutateAsync({ active: !active });
-    closeWithToast(t('done', { name }));
+    closeWithToast(t(`${actionName}.done`, { name }));
   }
 
   return (
     <ConfirmedAction
       key={actionName}
       {...ACTION_STYLES[actionName]}
-      label={t('button')}
-      title={t('title', { name })}
-      message={t('message')}
+      label={t(`${actionName}.button`)}
+      title={t(`${actionName}.title`, { name })}
+      message={t(`${actionName}.message`)}
       onConfirm={handleConfirm}
     />
   );

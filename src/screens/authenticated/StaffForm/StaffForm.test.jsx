@@ -9,8 +9,13 @@ import {
   createRefusal,
   createSequentialId,
 } from '../../../test/builders';
-import { confirmAction, setSwitch } from '../../../test/formInteractions';
-import { fillFields, pressButton, pressControl } from '../../../test/interactions';
+import {
+  confirmAction,
+  fillFields,
+  pressButton,
+  pressControl,
+  setSwitch,
+} from '../../../test/interactions';
 import { createRecordStubs } from '../../../test/recordStubs';
 import { renderScreen } from '../../../test/renderScreen';
 import { StaffFormScreen } from '.';
