@@ -40,6 +40,7 @@ export { EmptyState } from './molecules/EmptyState/EmptyState';
 export { ErrorState } from './molecules/EmptyState/ErrorState';
 export { NoResults } from './molecules/EmptyState/NoResults';
 export { HeaderAction } from './molecules/HeaderAction/HeaderAction';
+export { BaseList } from './molecules/List/BaseList';
 export { List } from './molecules/List/List';
 export { ListRow } from './molecules/ListRow/ListRow';
 export { Notice } from './molecules/Notice/Notice';

@@ -35,6 +35,10 @@ const DEFINED_KEYS = new Set(listKeys(en));
 
 /** A module that receives `t` as an argument names no namespace, so any namespace may match. */
 function findUndefinedKeys(source) {
+  // With a `keyPrefix`, the full key is known only at run time.
+  if (source.includes('keyPrefix')) {
+    return [];
+  }
   const declaredNamespaces = findMatches(source, /useTranslation\('?(\w*)'?\)/g).map(
     (namespace) => namespace || 'common',
   );

@@ -19,7 +19,7 @@ async function applyCustomDate(fieldLabel, isoDate) {
   await pressControl('radio', 'Custom');
   await pressButton(fieldLabel);
   await fillFields({ 'Picker value': isoDate });
-  await pressButton('Confirm picker');
+  await pressButton(/confirm picker/i);
   await pressButton('Apply');
 }
 

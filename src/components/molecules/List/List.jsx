@@ -1,14 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { ActivityIndicator, View } from 'react-native';
 
 import { useTheme } from '../../../theme';
 import { Column } from '../../atoms/Column/Column';
 import { Divider } from '../../atoms/Divider/Divider';
-import { RefreshControl } from '../../atoms/RefreshControl/RefreshControl';
+import { BaseList } from './BaseList';
 import { useStyles } from './styles';
-
-// By default FlashList anchors the visible rows, which leaves a prepended row off screen.
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 const getId = (item) => item.id;
 
@@ -23,7 +19,6 @@ export function List({
   header,
   footer,
   empty,
-  refresh,
   isLoadingMore,
   grouped,
   isSectionLabel,
@@ -53,7 +48,7 @@ export function List({
   }
 
   return (
-    <FlashList
+    <BaseList
       data={data}
       renderItem={renderCell}
       keyExtractor={keyExtractor}
@@ -66,11 +61,7 @@ export function List({
           {footer}
         </Column>
       }
-      refreshControl={refresh && <RefreshControl {...refresh} />}
       onEndReachedThreshold={0.5}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...listProps}
     />
