@@ -1,11 +1,13 @@
 import json
 from contextlib import ExitStack
 from threading import Thread
+from unittest.mock import Mock
 
 import pytest
 import time_machine
 import uvicorn
 from sqlalchemy import text
+from sqlalchemy.exc import OperationalError
 
 from dev.main import build_dev_settings
 from klimis.auth.tokens import TOKEN_LIFETIME
@@ -108,6 +110,16 @@ def test_change_during_a_listener_outage_arrives_afterwards(app, shop, admin, co
     add_ticket(admin, shop.branch)
 
     assert receive_message(websocket) == CHANGED_MESSAGE
+
+
+def test_database_outage_closes_the_socket_with_try_again_later(address, barber, monkeypatch):
+    outage_error = OperationalError(statement=None, params=None, orig=ConnectionRefusedError())
+    monkeypatch.setattr(router, "authenticate_caller", Mock(side_effect=outage_error))
+
+    with open_websocket(address) as websocket:
+        websocket.send(json.dumps({"accessToken": barber.access_token}))
+
+        assert receive_close_code(websocket) == 1013
 
 
 def test_deactivation_closes_the_socket(shop, barber, connect_device):
