@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ChipRow, Column, NoResults, RefreshControl, SearchField } from '../../../components';
+import { BaseList, ChipRow, Column, NoResults, SearchField } from '../../../components';
 import { filterCatalogItems, listCatalogItems, listCategories } from '../../../domain/catalog';
 import { useAdapters } from '../../../runtime/RuntimeContext';
 import { useCartActions } from '../../../stores/cartHooks';
@@ -17,8 +16,6 @@ import { useCatalogFilter } from './useCatalogFilter';
 
 const MIN_COLUMN_COUNT = 2;
 const MIN_COLUMN_WIDTH = 180;
-// FlashList would otherwise keep the filtered tiles in view when a filter is cleared.
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 function ServiceGrid({ items, empty }) {
   const styles = useStyles();
@@ -41,16 +38,13 @@ function ServiceGrid({ items, empty }) {
 
   return (
     <View onLayout={handleLayout} style={styles.fill}>
-      <FlashList
+      <BaseList
         data={items}
         numColumns={columnCount}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => <ServiceTile item={item} onPress={handlePress} />}
         ListEmptyComponent={empty}
-        refreshControl={<RefreshControl {...refresh} />}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
+        refresh={refresh}
         contentContainerStyle={styles.grid}
       />
     </View>
