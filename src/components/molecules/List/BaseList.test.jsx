@@ -3,6 +3,9 @@ import { render, screen } from '@testing-library/react-native';
 import { Text } from '../../atoms/Text/Text';
 import { BaseList } from './BaseList';
 
+// FlashList schedules updates for the next frame, which would run outside `act`.
+jest.useFakeTimers();
+
 const renderItem = ({ item }) => <Text>{item}</Text>;
 
 function findLayoutHandler(element) {
