@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildVoucher, createRefusal } from '../../../test/builders';
-import { setSwitch } from '../../../test/formInteractions';
-import { fillFields, pressButton, pressControl } from '../../../test/interactions';
+import { fillFields, pressButton, pressControl, setSwitch } from '../../../test/interactions';
 import { createRecordStubs } from '../../../test/recordStubs';
 import { renderScreen } from '../../../test/renderScreen';
 import { VoucherFormScreen } from '.';

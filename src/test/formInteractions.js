@@ -1,1 +1,0 @@
-export { confirmAction, setSwitch } from './interactions';
