@@ -5,6 +5,7 @@ from datetime import timedelta
 from sqlalchemy.orm import Session
 
 from dev.demo.days import receive_stock, replay_current_day, replay_past_day
+from dev.demo.payroll import pay_past_months
 from dev.demo.queue import fill_queue
 from dev.demo.shop import ACCOUNTS, create_shop
 from dev.main import build_dev_settings
@@ -30,6 +31,7 @@ def create_demo_history(session: Session, settings: Settings) -> None:
             replay_past_day(shop, team, today + timedelta(days=day_offset))
 
     for team in shop.teams:
+        pay_past_months(shop, team, created_at, now)
         replay_current_day(shop, team, now)
         fill_queue(shop, team, now)
 

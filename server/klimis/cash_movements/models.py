@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index
+from sqlalchemy import CheckConstraint, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from klimis.database.base import SyncedMixin, TenantModel, build_foreign_key
@@ -32,7 +32,20 @@ class CashMovement(SyncedMixin, TenantModel):
         build_foreign_key("payslip_id", "payslips"),
         Index(None, "business_id", "shift_id"),
         Index(None, "business_id", "business_date"),
-        Index(None, "business_id", "staff_id"),
+        Index(
+            "ix_cash_movements_recipient",
+            "business_id",
+            "staff_id",
+            "business_date",
+            "created_at",
+            "id",
+        ),
+        Index(
+            "ix_cash_movements_unsettled",
+            "business_id",
+            "staff_id",
+            postgresql_where=text("staff_id IS NOT NULL AND payslip_id IS NULL"),
+        ),
         CheckConstraint("amount > 0", name="amount_is_positive"),
         CheckConstraint(
             "staff_id IS NOT NULL OR category NOT IN ('tip_payout', 'salary_advance')",

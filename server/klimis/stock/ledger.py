@@ -1,6 +1,7 @@
 """The only writer of stock levels, which keeps each level equal to the sum of its movements."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
+from dataclasses import asdict, dataclass, field
 from uuid import UUID, uuid4
 
 from sqlalchemy.dialects.postgresql import insert
@@ -11,40 +12,35 @@ from klimis.database.context import RequestContext
 from klimis.stock.models import StockLevel, StockMovement, StockReason
 
 
-def apply_stock_deltas(
-    context: RequestContext,
-    *,
-    branch_id: UUID,
-    deltas: Mapping[UUID, int],
-    reason: StockReason,
-    transaction_id: UUID | None = None,
-    note: str = "",
+@dataclass(frozen=True, kw_only=True)
+class StockChange:
+    """The columns of a new `StockMovement` that the request context does not supply."""
+
+    id: UUID = field(default_factory=uuid4)
+    service_id: UUID
+    delta: int
+    reason: StockReason
+    note: str = ""
+    transaction_id: UUID | None = None
+    counted_quantity: int | None = None
+
+
+def apply_stock_changes(
+    context: RequestContext, *, branch_id: UUID, changes: Sequence[StockChange]
 ) -> None:
-    """Store a movement per service id in `deltas` and add it to the level, in one statement.
+    """Store `changes`, at most one per product, and add them to the levels, in one statement.
 
     A `StockLevel` that the session has already loaded is stale afterwards.
     """
-    if not deltas:
+    if not changes:
         return
     # Every value is explicit: SQLAlchemy skips Python-side defaults in an insert with a CTE.
     branch_key = {"business_id": context.business_id, "branch_id": branch_id}
-    movement_rows = [
-        {
-            **branch_key,
-            "id": uuid4(),
-            "service_id": service_id,
-            "delta": delta,
-            "reason": reason,
-            "note": note,
-            "transaction_id": transaction_id,
-            "staff_id": context.caller.staff_id,
-            "created_at": get_current_time(),
-        }
-        for service_id, delta in deltas.items()
-    ]
+    authorship = {"staff_id": context.caller.staff_id, "created_at": get_current_time()}
+    movement_rows = [{**branch_key, **authorship, **asdict(change)} for change in changes]
     level_rows = [
-        {**branch_key, "id": uuid4(), "service_id": service_id, "quantity": delta}
-        for service_id, delta in deltas.items()
+        {**branch_key, "id": uuid4(), "service_id": change.service_id, "quantity": change.delta}
+        for change in changes
     ]
 
     level_insert = insert(StockLevel).values(level_rows)
@@ -56,3 +52,21 @@ def apply_stock_deltas(
         },
     )
     context.session.execute(level_upsert.add_cte(insert(StockMovement).values(movement_rows).cte()))
+
+
+def apply_stock_deltas(
+    context: RequestContext,
+    *,
+    branch_id: UUID,
+    deltas: Mapping[UUID, int],
+    reason: StockReason,
+    transaction_id: UUID | None = None,
+) -> None:
+    """Apply one change with the same `reason` per service id in `deltas`."""
+    changes = [
+        StockChange(
+            service_id=service_id, delta=delta, reason=reason, transaction_id=transaction_id
+        )
+        for service_id, delta in deltas.items()
+    ]
+    apply_stock_changes(context, branch_id=branch_id, changes=changes)

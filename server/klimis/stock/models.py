@@ -37,7 +37,14 @@ class StockMovement(TenantModel):
         build_foreign_key("branch_id", "branches"),
         build_foreign_key("transaction_id", "transactions"),
         build_foreign_key("staff_id", "staff"),
-        Index(None, "business_id", "service_id", "branch_id", "created_at"),
+        Index(
+            "ix_stock_movements_history",
+            "business_id",
+            "service_id",
+            "branch_id",
+            "created_at",
+            "id",
+        ),
         Index(None, "business_id", "transaction_id"),
     )
 
@@ -45,6 +52,8 @@ class StockMovement(TenantModel):
     branch_id: Mapped[UUID]
     delta: Mapped[int]
     reason: Mapped[StockReason]
+    # What a count found. Its `delta` is the difference from the level at that time.
+    counted_quantity: Mapped[int | None]
     note: Mapped[str] = mapped_column(default="")
     transaction_id: Mapped[UUID | None]
     staff_id: Mapped[UUID]

@@ -1,3 +1,40 @@
-from fastapi import APIRouter
+from http import HTTPStatus
+from typing import Annotated
+from uuid import UUID
 
-router = APIRouter(tags=["stock"])
+from fastapi import APIRouter, Query, Response
+
+from klimis.http.dependencies import ADMIN_ONLY, Database
+from klimis.pagination import Page, PageQuery
+from klimis.stock import service
+from klimis.stock.schemas import StockMovementCreate, StockMovementRead
+
+router = APIRouter(prefix="/stock-movements", tags=["stock"])
+
+
+@router.get("")
+def list_stock_movements(
+    service_id: Annotated[UUID, Query(alias="service")],
+    branch_id: Annotated[UUID, Query(alias="branch")],
+    page: PageQuery,
+    database: Database,
+) -> Page[StockMovementRead]:
+    with database.begin_read(ADMIN_ONLY) as context:
+        return service.list_movements(
+            context, service_id=service_id, branch_id=branch_id, page=page
+        )
+
+
+@router.post(
+    "",
+    status_code=HTTPStatus.CREATED,
+    responses={200: {"model": StockMovementRead, "description": "Already recorded"}},
+)
+def create_stock_movement(
+    body: StockMovementCreate, response: Response, database: Database
+) -> StockMovementRead:
+    with database.begin_write(ADMIN_ONLY) as context:
+        movement, is_created = service.record_movement(context, values=body)
+        if not is_created:
+            response.status_code = HTTPStatus.OK
+        return StockMovementRead.model_validate(movement)

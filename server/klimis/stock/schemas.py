@@ -1,6 +1,13 @@
+from datetime import datetime
+from typing import Literal
 from uuid import UUID
 
-from klimis.schemas import ApiModel
+from pydantic import Field
+
+from klimis.schemas import ApiModel, LongText
+from klimis.stock.models import StockReason
+
+MAX_STOCK_QUANTITY = 100_000
 
 
 class StockLevelRead(ApiModel):
@@ -8,3 +15,27 @@ class StockLevelRead(ApiModel):
     service_id: UUID
     branch_id: UUID
     quantity: int
+
+
+class StockMovementCreate(ApiModel):
+    id: UUID
+    service_id: UUID
+    branch_id: UUID
+    reason: Literal["receive", "count"]
+    quantity: int = Field(
+        strict=True, ge=0, le=MAX_STOCK_QUANTITY, description="Units received, or units counted."
+    )
+    note: LongText = ""
+
+
+class StockMovementRead(ApiModel):
+    id: UUID
+    service_id: UUID
+    branch_id: UUID
+    reason: StockReason
+    delta: int
+    counted_quantity: int | None
+    note: str
+    transaction_id: UUID | None
+    staff_id: UUID
+    created_at: datetime

@@ -7,7 +7,7 @@ from sqlalchemy import CheckConstraint, Index, SmallInteger, UniqueConstraint, t
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from klimis.database.base import Base, SyncedMixin, TenantModel, build_foreign_key
-from klimis.payroll.models import EarningMixin
+from klimis.payroll.models import EarningMixin, build_earning_indexes
 
 REFERENCE_LENGTH = 8
 LIST_ORDER = ("business_date", "created_at", "id")
@@ -42,7 +42,7 @@ class TransactionLine(EarningMixin, TenantModel):
         build_foreign_key("payslip_id", "payslips"),
         build_foreign_key("reversal_payslip_id", "payslips"),
         UniqueConstraint("business_id", "transaction_id", "line_index"),
-        Index(None, "business_id", "barber_id", "business_date"),
+        *build_earning_indexes("transaction_lines"),
         CheckConstraint("qty > 0", name="qty_is_positive"),
         CheckConstraint(
             "commission_amount BETWEEN 0 AND net_amount", name="commission_is_in_range"

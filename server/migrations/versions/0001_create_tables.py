@@ -300,6 +300,97 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "daily_barber_sales",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("barber_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.BigInteger(), nullable=False),
+        sa.Column("commission_total", sa.BigInteger(), nullable=False),
+        sa.Column("tip_total", sa.BigInteger(), nullable=False),
+        sa.Column("sales_total", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id", "barber_id"],
+            ["staff.business_id", "staff.id"],
+            name=op.f("fk_daily_barber_sales_business_id_barber_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id", "branch_id"],
+            ["branches.business_id", "branches.id"],
+            name=op.f("fk_daily_barber_sales_business_id_branch_id"),
+        ),
+        sa.PrimaryKeyConstraint(
+            "business_id",
+            "business_date",
+            "branch_id",
+            "barber_id",
+            name=op.f("pk_daily_barber_sales"),
+        ),
+    )
+    op.create_table(
+        "daily_service_sales",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("service_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.BigInteger(), nullable=False),
+        sa.Column("sales_total", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id", "branch_id"],
+            ["branches.business_id", "branches.id"],
+            name=op.f("fk_daily_service_sales_business_id_branch_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id", "service_id"],
+            ["services.business_id", "services.id"],
+            name=op.f("fk_daily_service_sales_business_id_service_id"),
+        ),
+        sa.PrimaryKeyConstraint(
+            "business_id",
+            "business_date",
+            "branch_id",
+            "service_id",
+            name=op.f("pk_daily_service_sales"),
+        ),
+    )
+    op.create_table(
+        "hourly_sales",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("business_hour", sa.SmallInteger(), nullable=False),
+        sa.Column("cashier_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_count", sa.BigInteger(), nullable=False),
+        sa.Column("cash_total", sa.BigInteger(), nullable=False),
+        sa.Column("transfer_total", sa.BigInteger(), nullable=False),
+        sa.Column("qris_total", sa.BigInteger(), nullable=False),
+        sa.Column("discount_total", sa.BigInteger(), nullable=False),
+        sa.Column("manual_discount_count", sa.BigInteger(), nullable=False),
+        sa.Column("manual_discount_total", sa.BigInteger(), nullable=False),
+        sa.Column("tip_total", sa.BigInteger(), nullable=False),
+        sa.Column("void_count", sa.BigInteger(), nullable=False),
+        sa.Column("void_total", sa.BigInteger(), nullable=False),
+        sa.Column("sales_total", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id", "branch_id"],
+            ["branches.business_id", "branches.id"],
+            name=op.f("fk_hourly_sales_business_id_branch_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id", "cashier_id"],
+            ["staff.business_id", "staff.id"],
+            name=op.f("fk_hourly_sales_business_id_cashier_id"),
+        ),
+        sa.PrimaryKeyConstraint(
+            "business_id",
+            "business_date",
+            "branch_id",
+            "business_hour",
+            "cashier_id",
+            name=op.f("pk_hourly_sales"),
+        ),
+    )
+    op.create_table(
         "invitations",
         sa.Column("business_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -323,10 +414,24 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_invitations_email"), "invitations", ["email"], unique=False)
     op.create_table(
+        "pay_settings",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column("monthly_base_pay", sa.BigInteger(), nullable=False),
+        sa.Column("daily_allowance", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id", "staff_id"],
+            ["staff.business_id", "staff.id"],
+            name=op.f("fk_pay_settings_business_id_staff_id"),
+        ),
+        sa.PrimaryKeyConstraint("business_id", "staff_id", name=op.f("pk_pay_settings")),
+    )
+    op.create_table(
         "payslips",
         sa.Column("business_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column("staff_name", sa.Text(), nullable=False),
         sa.Column(
             "status",
             sa.Enum("draft", "paid", name="payslipstatus", native_enum=False, length=32),
@@ -335,6 +440,18 @@ def upgrade() -> None:
         sa.Column("period_from", sa.Date(), nullable=False),
         sa.Column("period_to", sa.Date(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("paid_by_name", sa.Text(), nullable=True),
+        sa.Column("net_pay", sa.BigInteger(), nullable=True),
+        sa.Column("debt_delta", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "breakdown", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.CheckConstraint(
+            "(status = 'paid') = (net_pay IS NOT NULL)", name=op.f("ck_payslips_paid_has_net_pay")
+        ),
+        sa.CheckConstraint("net_pay >= 0", name=op.f("ck_payslips_net_pay_is_not_negative")),
+        sa.CheckConstraint("period_to >= period_from", name=op.f("ck_payslips_dates_are_ordered")),
         sa.ForeignKeyConstraint(
             ["business_id", "staff_id"],
             ["staff.business_id", "staff.id"],
@@ -344,6 +461,25 @@ def upgrade() -> None:
             ["business_id"], ["businesses.id"], name=op.f("fk_payslips_business_id")
         ),
         sa.PrimaryKeyConstraint("business_id", "id", name=op.f("pk_payslips")),
+    )
+    op.create_index(
+        op.f("ix_payslips_business_id_period_to_created_at_id"),
+        "payslips",
+        ["business_id", "period_to", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payslips_business_id_staff_id_period_to_created_at_id"),
+        "payslips",
+        ["business_id", "staff_id", "period_to", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_payslips_one_draft",
+        "payslips",
+        ["business_id", "staff_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'draft'"),
     )
     op.create_table(
         "receipt_counters",
@@ -600,9 +736,65 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_cash_movements_business_id_staff_id"),
+        "ix_cash_movements_recipient",
+        "cash_movements",
+        ["business_id", "staff_id", "business_date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_cash_movements_unsettled",
         "cash_movements",
         ["business_id", "staff_id"],
+        unique=False,
+        postgresql_where=sa.text("staff_id IS NOT NULL AND payslip_id IS NULL"),
+    )
+    op.create_table(
+        "paid_days",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("base_pay", "allowance", name="dailypaykind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.Column("payslip_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id", "payslip_id"],
+            ["payslips.business_id", "payslips.id"],
+            name=op.f("fk_paid_days_business_id_payslip_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id", "staff_id"],
+            ["staff.business_id", "staff.id"],
+            name=op.f("fk_paid_days_business_id_staff_id"),
+        ),
+        sa.PrimaryKeyConstraint(
+            "business_id", "staff_id", "kind", "business_date", name=op.f("pk_paid_days")
+        ),
+    )
+    op.create_table(
+        "payslip_adjustments",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("payslip_id", sa.Uuid(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id", "payslip_id"],
+            ["payslips.business_id", "payslips.id"],
+            name=op.f("fk_payslip_adjustments_business_id_payslip_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_payslip_adjustments_business_id")
+        ),
+        sa.PrimaryKeyConstraint("business_id", "id", name=op.f("pk_payslip_adjustments")),
+    )
+    op.create_index(
+        op.f("ix_payslip_adjustments_business_id_payslip_id"),
+        "payslip_adjustments",
+        ["business_id", "payslip_id"],
         unique=False,
     )
     op.create_table(
@@ -959,6 +1151,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("counted_quantity", sa.BigInteger(), nullable=True),
         sa.Column("note", sa.Text(), nullable=False),
         sa.Column("transaction_id", sa.Uuid(), nullable=True),
         sa.Column("staff_id", sa.Uuid(), nullable=False),
@@ -989,15 +1182,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("business_id", "id", name=op.f("pk_stock_movements")),
     )
     op.create_index(
-        op.f("ix_stock_movements_business_id_service_id_branch_id_created_at"),
-        "stock_movements",
-        ["business_id", "service_id", "branch_id", "created_at"],
-        unique=False,
-    )
-    op.create_index(
         op.f("ix_stock_movements_business_id_transaction_id"),
         "stock_movements",
         ["business_id", "transaction_id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_stock_movements_history",
+        "stock_movements",
+        ["business_id", "service_id", "branch_id", "created_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -1043,10 +1236,26 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
-        op.f("ix_tips_business_id_barber_id_business_date"),
+        "ix_tips_barber",
+        "tips",
+        ["business_id", "barber_id", "business_date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_tips_unpaid",
         "tips",
         ["business_id", "barber_id", "business_date"],
         unique=False,
+        postgresql_where=sa.text("payslip_id IS NULL AND NOT voided"),
+    )
+    op.create_index(
+        "ix_tips_unreversed",
+        "tips",
+        ["business_id", "barber_id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "voided AND payslip_id IS NOT NULL AND reversal_payslip_id IS NULL"
+        ),
     )
     op.create_table(
         "transaction_lines",
@@ -1112,8 +1321,24 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
-        op.f("ix_transaction_lines_business_id_barber_id_business_date"),
+        "ix_transaction_lines_barber",
+        "transaction_lines",
+        ["business_id", "barber_id", "business_date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_transaction_lines_unpaid",
         "transaction_lines",
         ["business_id", "barber_id", "business_date"],
         unique=False,
+        postgresql_where=sa.text("payslip_id IS NULL AND NOT voided"),
+    )
+    op.create_index(
+        "ix_transaction_lines_unreversed",
+        "transaction_lines",
+        ["business_id", "barber_id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "voided AND payslip_id IS NOT NULL AND reversal_payslip_id IS NULL"
+        ),
     )

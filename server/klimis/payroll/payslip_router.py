@@ -1,0 +1,88 @@
+from http import HTTPStatus
+from uuid import UUID
+
+from fastapi import APIRouter, Response
+
+from klimis.http.dependencies import ADMIN_ONLY, ANY_ROLE, Database
+from klimis.pagination import Page, PageQuery
+from klimis.payroll import service
+from klimis.payroll.breakdown import build_payslip_detail
+from klimis.payroll.models import Payslip, PayslipStatus
+from klimis.payroll.schemas import (
+    PayslipAdjustmentCreate,
+    PayslipAdjustmentRead,
+    PayslipCreate,
+    PayslipDetailRead,
+    PayslipPayment,
+    PayslipRead,
+)
+
+router = APIRouter(prefix="/payslips")
+
+
+@router.get("")
+def list_payslips(
+    page: PageQuery,
+    database: Database,
+    staff: UUID | None = None,
+    status: PayslipStatus | None = None,
+) -> Page[PayslipRead]:
+    with database.begin_read(ANY_ROLE) as context:
+        return service.list_payslips(context, staff_id=staff, status=status, page=page)
+
+
+@router.post(
+    "",
+    status_code=HTTPStatus.CREATED,
+    responses={200: {"model": PayslipDetailRead, "description": "Already created"}},
+)
+def create_payslip(
+    body: PayslipCreate, response: Response, database: Database
+) -> PayslipDetailRead:
+    with database.begin_write(ADMIN_ONLY) as context:
+        payslip, is_created = service.create_draft(context, values=body)
+        if not is_created:
+            response.status_code = HTTPStatus.OK
+        return build_payslip_detail(context, payslip)
+
+
+@router.get("/{payslip_id}")
+def get_payslip(payslip_id: UUID, database: Database) -> PayslipDetailRead:
+    with database.begin_read(ANY_ROLE) as context:
+        return build_payslip_detail(context, context.get_record(Payslip, payslip_id))
+
+
+@router.delete("/{payslip_id}")
+def delete_payslip(payslip_id: UUID, database: Database) -> PayslipRead:
+    with database.begin_write(ADMIN_ONLY) as context:
+        return PayslipRead.model_validate(service.delete_draft(context, payslip_id=payslip_id))
+
+
+@router.post("/{payslip_id}/pay")
+def pay_payslip(payslip_id: UUID, body: PayslipPayment, database: Database) -> PayslipDetailRead:
+    with database.begin_write(ADMIN_ONLY) as context:
+        payslip = service.pay_payslip(
+            context, payslip_id=payslip_id, expected_net_pay=body.expected_net_pay
+        )
+        return build_payslip_detail(context, payslip)
+
+
+@router.post(
+    "/{payslip_id}/adjustments",
+    status_code=HTTPStatus.CREATED,
+    responses={200: {"model": PayslipAdjustmentRead, "description": "Already added"}},
+)
+def add_payslip_adjustment(
+    payslip_id: UUID, body: PayslipAdjustmentCreate, response: Response, database: Database
+) -> PayslipAdjustmentRead:
+    with database.begin_write(ADMIN_ONLY) as context:
+        adjustment, is_created = service.add_adjustment(context, payslip_id=payslip_id, values=body)
+        if not is_created:
+            response.status_code = HTTPStatus.OK
+        return PayslipAdjustmentRead.model_validate(adjustment)
+
+
+@router.delete("/{payslip_id}/adjustments/{adjustment_id}", status_code=HTTPStatus.NO_CONTENT)
+def remove_payslip_adjustment(payslip_id: UUID, adjustment_id: UUID, database: Database) -> None:
+    with database.begin_write(ADMIN_ONLY) as context:
+        service.remove_adjustment(context, payslip_id=payslip_id, adjustment_id=adjustment_id)

@@ -1,0 +1,125 @@
+"""The life cycle of a payslip: draft, adjustments, payment."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+
+from klimis.clock import get_current_time
+from klimis.database.context import RequestContext
+from klimis.pagination import Page, PageRequest, fetch_page
+from klimis.payroll.breakdown import get_breakdown
+from klimis.payroll.daily_pay import mark_dates_paid
+from klimis.payroll.errors import (
+    NetPayChangedError,
+    PayslipDraftExistsError,
+    PayslipPaidError,
+    TooManyAdjustmentsError,
+)
+from klimis.payroll.models import Payslip, PayslipAdjustment, PayslipStatus
+from klimis.payroll.schemas import PayslipAdjustmentCreate, PayslipCreate, PayslipRead
+from klimis.payroll.settlement import settle_amounts
+from klimis.staff.models import Staff
+
+MAX_PERIOD_DAY_COUNT = 366
+MAX_ADJUSTMENT_COUNT = 20
+
+
+def list_payslips(
+    context: RequestContext,
+    *,
+    staff_id: UUID | None,
+    status: PayslipStatus | None,
+    page: PageRequest,
+) -> Page[PayslipRead]:
+    """Return the latest period first. Policies limit a non-Admin to their own paid payslips."""
+    query = select(Payslip)
+    if staff_id:
+        query = query.filter_by(staff_id=context.get_record(Staff, staff_id).id)
+    if status:
+        query = query.filter_by(status=status)
+    return fetch_page(
+        context.session,
+        query,
+        page=page,
+        schema=PayslipRead,
+        sort_columns=[Payslip.period_to, Payslip.created_at, Payslip.id],
+        descending=True,
+    )
+
+
+def find_draft_id(context: RequestContext, *, staff_id: UUID) -> UUID | None:
+    query = select(Payslip.id).filter_by(staff_id=staff_id, status=PayslipStatus.DRAFT)
+    return context.session.scalar(query)
+
+
+def get_draft(context: RequestContext, *, payslip_id: UUID) -> Payslip:
+    payslip = context.get_record(Payslip, payslip_id)
+    if payslip.is_paid:
+        raise PayslipPaidError
+    return payslip
+
+
+def create_draft(context: RequestContext, *, values: PayslipCreate) -> tuple[Payslip, bool]:
+    """Return the payslip with `values.id`, and whether this call created it."""
+    if stored_payslip := context.find_record(Payslip, values.id):
+        return stored_payslip, False
+
+    staff = context.get_record(Staff, values.staff_id)
+    draft = Payslip(business_id=context.business_id, staff_name=staff.name, **values.model_dump())
+    draft.period.validate_length(MAX_PERIOD_DAY_COUNT)
+    if other_draft_id := find_draft_id(context, staff_id=staff.id):
+        raise PayslipDraftExistsError(payslip_id=other_draft_id, staff_name=staff.name)
+    context.session.add(draft)
+    context.session.flush()
+    return draft, True
+
+
+def delete_draft(context: RequestContext, *, payslip_id: UUID) -> Payslip:
+    draft = get_draft(context, payslip_id=payslip_id)
+    context.session.delete(draft)
+    context.session.flush()
+    return draft
+
+
+def add_adjustment(
+    context: RequestContext, *, payslip_id: UUID, values: PayslipAdjustmentCreate
+) -> tuple[PayslipAdjustment, bool]:
+    """Return the adjustment with `values.id`, and whether this call created it."""
+    if stored_adjustment := context.find_record(PayslipAdjustment, values.id):
+        return stored_adjustment, False
+
+    draft = get_draft(context, payslip_id=payslip_id)
+    if len(draft.adjustments) >= MAX_ADJUSTMENT_COUNT:
+        raise TooManyAdjustmentsError(max_count=MAX_ADJUSTMENT_COUNT)
+    adjustment = PayslipAdjustment(**values.model_dump())
+    draft.adjustments.append(adjustment)
+    context.session.flush()
+    return adjustment, True
+
+
+def remove_adjustment(context: RequestContext, *, payslip_id: UUID, adjustment_id: UUID) -> None:
+    """Do nothing if the draft has no such adjustment, so that a retry succeeds."""
+    draft = get_draft(context, payslip_id=payslip_id)
+    draft.adjustments = [row for row in draft.adjustments if row.id != adjustment_id]
+    context.session.flush()
+
+
+def pay_payslip(context: RequestContext, *, payslip_id: UUID, expected_net_pay: int) -> Payslip:
+    """Settle and freeze a draft. A payslip that is already paid is returned unchanged."""
+    payslip = context.get_record(Payslip, payslip_id)
+    breakdown = get_breakdown(context, payslip)
+    if breakdown.net_pay != expected_net_pay:
+        raise NetPayChangedError(expected_net_pay=expected_net_pay, net_pay=breakdown.net_pay)
+    if payslip.is_paid:
+        return payslip
+
+    settle_amounts(context, payslip=payslip)
+    mark_dates_paid(context, payslip=payslip, rates=breakdown)
+    payslip.status = PayslipStatus.PAID
+    payslip.paid_at = get_current_time()
+    payslip.paid_by_name = context.caller.name
+    payslip.net_pay = breakdown.net_pay
+    payslip.debt_delta = breakdown.carried_forward - breakdown.brought_forward
+    payslip.breakdown = breakdown.model_dump()
+    context.session.flush()
+    return payslip

@@ -1,0 +1,78 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Depends, Query
+
+from klimis.http.dependencies import ADMIN_ONLY, ANY_ROLE, Database
+from klimis.limits import MAX_REPORT_DAY_COUNT
+from klimis.pagination import Page, PageQuery
+from klimis.payroll import queries, rates
+from klimis.payroll.periods import Period
+from klimis.payroll.schemas import (
+    CommissionLineRead,
+    CommissionSummaryRead,
+    PayoutRead,
+    PayRates,
+    PaySummaryRead,
+    TipRead,
+)
+from klimis.schemas import BusinessDate
+
+router = APIRouter(prefix="/staff/{staff_id}")
+
+
+async def parse_period(
+    from_date: Annotated[BusinessDate, Query(alias="from")],
+    to_date: Annotated[BusinessDate, Query(alias="to")],
+) -> Period:
+    period = Period(from_date, to_date)
+    period.validate_length(MAX_REPORT_DAY_COUNT)
+    return period
+
+
+PeriodQuery = Annotated[Period, Depends(parse_period)]
+
+
+@router.get("/commission")
+def summarize_commission(
+    staff_id: UUID, database: Database, period: PeriodQuery
+) -> CommissionSummaryRead:
+    with database.begin_read(ANY_ROLE) as context:
+        payee = queries.get_payee(context, staff_id=staff_id)
+        return queries.summarize_commission(context, payee=payee, period=period)
+
+
+@router.get("/commission-lines")
+def list_commission_lines(
+    staff_id: UUID, database: Database, period: PeriodQuery, page: PageQuery
+) -> Page[CommissionLineRead]:
+    with database.begin_read(ANY_ROLE) as context:
+        payee = queries.get_payee(context, staff_id=staff_id)
+        return queries.list_commission_lines(context, payee=payee, period=period, page=page)
+
+
+@router.get("/tips")
+def list_tips(staff_id: UUID, page: PageQuery, database: Database) -> Page[TipRead]:
+    with database.begin_read(ANY_ROLE) as context:
+        payee = queries.get_payee(context, staff_id=staff_id)
+        return queries.list_tips(context, payee=payee, page=page)
+
+
+@router.get("/payouts")
+def list_payouts(staff_id: UUID, page: PageQuery, database: Database) -> Page[PayoutRead]:
+    with database.begin_read(ANY_ROLE) as context:
+        payee = queries.get_payee(context, staff_id=staff_id)
+        return queries.list_payouts(context, payee=payee, page=page)
+
+
+@router.get("/pay")
+def summarize_pay(staff_id: UUID, database: Database) -> PaySummaryRead:
+    with database.begin_read(ANY_ROLE) as context:
+        return queries.summarize_pay(context, payee=queries.get_payee(context, staff_id=staff_id))
+
+
+@router.put("/pay-rates")
+def set_pay_rates(staff_id: UUID, body: PayRates, database: Database) -> PayRates:
+    with database.begin_write(ADMIN_ONLY) as context:
+        rates.set_pay_rates(context, staff_id=staff_id, rates=body)
+        return body

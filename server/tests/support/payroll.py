@@ -1,0 +1,44 @@
+from uuid import uuid4
+
+from tests.support.sales import get_success_body
+
+FEBRUARY = ("2025-02-01", "2025-02-28")
+MARCH = ("2025-03-01", "2025-03-31")
+APRIL = ("2025-04-01", "2025-04-30")
+
+
+def build_draft(payee, period=MARCH):
+    period_from, period_to = period
+    return {"id": uuid4(), "staffId": payee.id, "periodFrom": period_from, "periodTo": period_to}
+
+
+def create_draft(admin, payee, period=MARCH):
+    return get_success_body(admin.post("/payslips", json=build_draft(payee, period)))
+
+
+def get_payslip(member, payslip):
+    return get_success_body(member.get(f"/payslips/{payslip['id']}"))
+
+
+def post_payment(admin, payslip):
+    """Confirm the net pay that `payslip` shows."""
+    body = {"expectedNetPay": payslip["breakdown"]["netPay"]}
+    return admin.post(f"/payslips/{payslip['id']}/pay", json=body)
+
+
+def pay_period(admin, payee, period=MARCH):
+    return get_success_body(post_payment(admin, create_draft(admin, payee, period)))
+
+
+def post_adjustment(admin, payslip, **fields):
+    body = {"label": "Bonus", "amount": 100_000} | fields
+    return admin.post(f"/payslips/{payslip['id']}/adjustments", json=body)
+
+
+def set_pay_rates(admin, payee, *, monthly_base_pay=0, daily_allowance=0):
+    body = {"monthlyBasePay": monthly_base_pay, "dailyAllowance": daily_allowance}
+    get_success_body(admin.put(f"/staff/{payee.id}/pay-rates", json=body))
+
+
+def get_pay_summary(member, payee):
+    return get_success_body(member.get(f"/staff/{payee.id}/pay"))
