@@ -112,6 +112,7 @@ export const buildShift = defineBuilder(() => ({
 }));
 
 export const buildTransactionLine = defineBuilder(({ unitPrice = 50_000, qty = 1 }) => ({
+  transactionId: createSequentialId(),
   serviceId: createSequentialId(),
   name: 'Haircut',
   unitPrice,

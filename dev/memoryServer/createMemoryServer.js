@@ -1,14 +1,16 @@
 import { FakeWebSocket } from '../adapters/FakeWebSocket';
 import { settleResponse } from '../network/httpResponses';
+import { createAttendanceRoutes } from './attendanceRoutes';
 import { createAuthRoutes } from './authRoutes';
 import { ADMIN, BARBER, BRANCH, BUSINESS, CASHIER } from './builders';
 import { createDatabase } from './database';
 import { createRefusal, HttpResponse, matchRoute, parseRequest } from './http';
+import { reportRoutes } from './reportRoutes';
 import { syncRoutes } from './syncRoutes';
 
 /**
- * A stand-in for the API of one business, as an axios adapter. It checks tokens and repeated ids,
- * and none of the server's other rules.
+ * A stand-in for the API of one business, as an axios adapter. It checks tokens, repeated ids and
+ * a second open shift, and none of the server's other rules.
  *
  * @param {object} [options.records] Initial records by collection, and `business`.
  * @param {{email, password, staffId}[]} [options.accounts] Who can sign in.
@@ -23,6 +25,8 @@ export function createMemoryServer({ records = {}, accounts = [] } = {}) {
   const routes = Object.entries({
     ...auth.routes,
     ...syncRoutes,
+    ...reportRoutes,
+    ...createAttendanceRoutes(),
   });
   const requests = [];
 

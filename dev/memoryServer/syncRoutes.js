@@ -1,5 +1,6 @@
 import { calculatePointsEarned } from '../../src/domain/points';
 import { calculateTotals } from '../../src/domain/pricing';
+import { calculateShiftSummary } from '../../src/domain/shiftSummary';
 import {
   buildCashMovement,
   buildCustomer,
@@ -32,6 +33,19 @@ function pullChanges({ server, query, staff }) {
   };
 }
 
+function addShiftDetails(server, shift) {
+  const listOfShift = (name) =>
+    server.getRecords(name).filter(({ shiftId }) => shiftId === shift.id);
+  const cashMovements = listOfShift('cashMovements');
+  const totals = calculateShiftSummary({
+    ...shift,
+    sales: listOfShift('transactions'),
+    cashMovements,
+  });
+  const summary = { ...totals, commissions: [] };
+  return { ...shift, summary, cashMovements, adjustments: [], pendingReviewAmount: 0 };
+}
+
 function openShift({ server, body, staff }) {
   const shift = server
     .getRecords('shifts')
@@ -41,17 +55,21 @@ function openShift({ server, body, staff }) {
     const details = { shiftId: shift.id, openingCash: shift.openingCash };
     throw createRefusal(409, 'shift_already_open', 'You already have an open shift.', details);
   }
-  return buildShift({ ...body, cashierId: staff.id, cashierName: staff.name });
+  return addShiftDetails(
+    server,
+    buildShift({ ...body, cashierId: staff.id, cashierName: staff.name }),
+  );
 }
 
 function closeShift({ server, body: { shiftId, countedCash, closedAt, reason = null } }) {
-  return server.saveRecord('shifts', {
+  const shift = {
     ...server.getRecord('shifts', shiftId),
     status: 'closed',
     countedCash,
     closedAt: closedAt ?? new Date().toISOString(),
     closeReason: reason,
-  });
+  };
+  return server.saveRecord('shifts', addShiftDetails(server, shift));
 }
 
 function updateCustomerAndVoucher(server, { sale, customer, voucher }) {

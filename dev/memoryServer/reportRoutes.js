@@ -1,0 +1,62 @@
+import { addDaysToDate, countDays } from '../../src/domain/dates';
+import { sumBy } from '../../src/domain/money';
+import { HttpResponse } from './http';
+
+/** The real server computes these in SQL. Here they stay empty. */
+const BREAKDOWNS = {
+  salesOverTime: [],
+  salesByHour: [],
+  topServices: [],
+  salesByBarber: [],
+  salesByBranch: [],
+  salesByMethod: [],
+  salesByCashier: [],
+  cashMovements: [],
+};
+
+function listSales(server, { from, to, branch }, status) {
+  return server
+    .getRecords('transactions')
+    .filter((sale) => sale.status === status && (!branch || sale.branchId === branch))
+    .filter((sale) => from <= sale.businessDate && sale.businessDate <= to);
+}
+
+function calculatePeriodTotals(server, query) {
+  const sales = listSales(server, query, 'paid');
+  const lines = sales.flatMap((sale) => sale.lines);
+  const salesTotal = sumBy(sales, (sale) => sale.total);
+  return {
+    fromDate: query.from,
+    toDate: query.to,
+    salesTotal,
+    transactionCount: sales.length,
+    averageSale: Math.round(salesTotal / Math.max(sales.length, 1)),
+    discountTotal: sumBy(sales, (sale) => sale.subtotal - sale.total),
+    commissionTotal: sumBy(lines, (line) => line.commissionAmount),
+    tipTotal: sumBy(sales, (sale) => sale.tipAmount),
+    voidTotal: sumBy(listSales(server, query, 'void'), (sale) => sale.total),
+  };
+}
+
+function getReport({ server, query }) {
+  const previousRange = {
+    from: addDaysToDate(query.from, -countDays(query.from, query.to)),
+    to: addDaysToDate(query.from, -1),
+  };
+  return {
+    ...calculatePeriodTotals(server, query),
+    previousPeriod: calculatePeriodTotals(server, { ...query, ...previousRange }),
+    bucketSize: 'day',
+    ...BREAKDOWNS,
+  };
+}
+
+function exportSales({ server, query }) {
+  const rows = listSales(server, query, 'paid').map((sale) => `${sale.receiptNo},${sale.total}`);
+  return new HttpResponse(200, ['Receipt,Total', ...rows].join('\r\n'), 'text/csv');
+}
+
+export const reportRoutes = {
+  'GET /reports': getReport,
+  'GET /reports/export.csv': exportSales,
+};
