@@ -32,6 +32,7 @@ export { FormSheet } from './forms/FormSheet';
 export { ChoiceField, MultiChoiceField, SwitchField } from './forms/choiceFields';
 export { IntegerField, MoneyField, PercentField } from './forms/numberFields';
 export { EmailField, PasswordField, TextField } from './forms/textFields';
+export { AmountHighlight } from './molecules/AmountHighlight/AmountHighlight';
 export { AmountRow } from './molecules/AmountRow/AmountRow';
 export { ChipRow } from './molecules/ChipRow/ChipRow';
 export { ConfirmDialog } from './molecules/ConfirmDialog/ConfirmDialog';

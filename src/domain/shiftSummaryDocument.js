@@ -8,6 +8,7 @@ import {
   createStamp,
   joinSections,
 } from './receiptBlocks';
+import { describeAdjustment } from './shiftAdjustments';
 
 function createOptionalRow(label, amount) {
   return Boolean(amount) && createRow(label, formatNumber(amount));
@@ -53,6 +54,15 @@ function buildCommissionBlocks(commissions, t) {
   return [title, ...commissions.map(({ name, amount }) => createRow(name, formatNumber(amount)))];
 }
 
+function buildAdjustmentBlocks({ adjustments = [] }, t) {
+  if (adjustments.length === 0) return [];
+  const blocks = adjustments.flatMap((adjustment) => {
+    const { title, value } = describeAdjustment(adjustment, t);
+    return [createRow(title, value), adjustment.receiptNo && createDetail(adjustment.receiptNo)];
+  });
+  return [createSectionTitle(t('shifts:adjustments.title')), ...blocks];
+}
+
 /**
  * Only the server calculates commission, so a `summary` without `commissions` is provisional.
  * @returns {import('./receiptBlocks').ReceiptDocument}
@@ -74,6 +84,7 @@ export function buildShiftSummaryDocument({ shift, summary, business, branch, t,
     buildSalesBlocks(summary, t),
     [...buildDrawerBlocks(shift, summary, t), ...buildCountBlocks(shift, summary, t)],
     buildCommissionBlocks(summary.commissions, t),
+    buildAdjustmentBlocks(shift, t),
   ]);
 
   const openingTime = formatTime(shift.openedAt, branch.timeZone).replace(':', '');

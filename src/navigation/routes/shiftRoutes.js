@@ -1,3 +1,14 @@
-export const tabScreens = {};
+import { CashMovementFormScreen } from '../../screens/authenticated/CashMovementForm';
+import { CloseShiftScreen } from '../../screens/authenticated/CloseShift';
+import { ShiftScreen } from '../../screens/authenticated/Shift';
+import { ShiftHistoryScreen } from '../../screens/authenticated/ShiftHistory';
+import { ShiftSummaryScreen } from '../../screens/authenticated/ShiftSummary';
 
-export const stackScreens = {};
+export const tabScreens = { Shift: ShiftScreen };
+
+export const stackScreens = {
+  CashMovementForm: CashMovementFormScreen,
+  CloseShift: CloseShiftScreen,
+  ShiftHistory: ShiftHistoryScreen,
+  ShiftSummary: ShiftSummaryScreen,
+};

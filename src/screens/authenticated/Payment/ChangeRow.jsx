@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { AmountHighlight } from './AmountHighlight';
+import { AmountHighlight } from '../../../components';
 
 export function ChangeRow({ payment: { method, change, error } }) {
   const { t } = useTranslation('pos');

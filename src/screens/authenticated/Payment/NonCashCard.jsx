@@ -1,7 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { FieldFrame, NumberInput, SectionCard, SwitchRow } from '../../../components';
-import { AmountHighlight } from './AmountHighlight';
+import {
+  AmountHighlight,
+  FieldFrame,
+  NumberInput,
+  SectionCard,
+  SwitchRow,
+} from '../../../components';
 
 export function NonCashCard({ input, payment, errorMessage, onChange }) {
   const { t } = useTranslation('pos');

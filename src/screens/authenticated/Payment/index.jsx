@@ -11,6 +11,7 @@ import { useBarbers, useOpenShift } from '../../../stores/recordHooks';
 import { CartNotices } from '../Cart/CartNotices';
 import { NoShiftState } from '../Pos/NoShiftState';
 import { AppScreen } from '../shared/AppScreen';
+import { listPaymentMethodOptions } from '../shared/paymentMethods';
 import { CashCard } from './CashCard';
 import { ConfirmFooter } from './ConfirmFooter';
 import { NonCashCard } from './NonCashCard';
@@ -19,19 +20,9 @@ import { TipSheet } from './TipSheet';
 import { TotalsCard } from './TotalsCard';
 import { useCheckout } from './useCheckout';
 
-const METHOD_ICONS = {
-  cash: 'cash-outline',
-  transfer: 'swap-horizontal-outline',
-  qris: 'qr-code-outline',
-};
-
 function MethodCard({ method, onChange }) {
   const { t } = useTranslation('pos');
-  const options = Object.entries(METHOD_ICONS).map(([value, icon]) => ({
-    value,
-    icon,
-    label: t(`common:methods.${value}`),
-  }));
+  const options = listPaymentMethodOptions(t);
 
   return (
     <SectionCard title={t('payment.method')} icon="card-outline">

@@ -1,11 +1,5 @@
 import { createStyles } from '../../../theme';
 
-export const useStyles = createStyles(({ radius, spacing }) => ({
+export const useStyles = createStyles(() => ({
   locked: { pointerEvents: 'none' },
-  highlight: {
-    minHeight: 52,
-    paddingHorizontal: spacing.card,
-    paddingVertical: spacing.sm,
-    borderRadius: radius.control,
-  },
 }));

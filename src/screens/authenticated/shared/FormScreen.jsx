@@ -6,19 +6,21 @@ import { useIsOnline } from '../../../sync/syncHooks';
 import { AppScreen } from './AppScreen';
 
 /**
- * The AppScreen of a form that is saved on the server. The reason why saving is disabled or failed
- * sits in the footer, so that it is visible at any scroll position.
+ * The AppScreen of a form that is saved on the server, or with `worksOffline` in the outbox. The
+ * reason why saving is disabled or failed sits in the footer, visible at any scroll position.
  */
 export function FormScreen({
   control,
   onSubmit,
   submitLabel,
   allowDiscard,
+  worksOffline,
   children,
   ...screenProps
 }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const canSubmit = isOnline || worksOffline;
   const { isSubmitting } = useFormState({ control });
 
   return (
@@ -26,11 +28,11 @@ export function FormScreen({
       {...screenProps}
       footer={
         <>
-          {isOnline ? <FormError control={control} /> : <OfflineNotice />}
+          {canSubmit ? <FormError control={control} /> : <OfflineNotice />}
           <Button
             label={submitLabel ?? t('save')}
             loading={isSubmitting}
-            disabled={!isOnline}
+            disabled={!canSubmit}
             onPress={onSubmit}
           />
         </>

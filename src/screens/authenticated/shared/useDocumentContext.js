@@ -1,16 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { useBranches, useBusiness } from '../../../stores/recordHooks';
-import { useActiveBranch } from '../../../stores/sessionHooks';
+import { useBusiness } from '../../../stores/recordHooks';
+import { useRecordBranch } from './useRecordBranch';
 
-/**
- * Returns the arguments that every document builder takes. The active branch substitutes for a
- * `branchId` that the user can no longer read.
- */
+/** Returns the arguments that every document builder takes. */
 export function useDocumentContext(branchId) {
   const { t, i18n } = useTranslation();
   const business = useBusiness();
-  const activeBranch = useActiveBranch();
-  const branch = useBranches().find(({ id }) => id === branchId) ?? activeBranch;
+  const branch = useRecordBranch(branchId);
   return { business, branch, t, language: i18n.language };
 }

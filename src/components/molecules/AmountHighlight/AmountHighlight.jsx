@@ -1,6 +1,7 @@
-import { Row, Text } from '../../../components';
 import { formatRupiah } from '../../../domain/money';
 import { useTheme } from '../../../theme';
+import { Row } from '../../atoms/Row/Row';
+import { Text } from '../../atoms/Text/Text';
 import { useStyles } from './styles';
 
 export function AmountHighlight({ label, amount, tone }) {

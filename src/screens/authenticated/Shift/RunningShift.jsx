@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, ListRow, Row } from '../../../components';
+import { AppScreen } from '../shared/AppScreen';
+import { DrawerCard } from '../shared/ShiftCards/DrawerCard';
+import { MovementsCard } from '../shared/ShiftCards/MovementsCard';
+import { ReviewNotice } from '../shared/ShiftCards/ReviewNotice';
+import { SalesCard } from '../shared/ShiftCards/SalesCard';
+import { DIRECTION_STYLES } from '../shared/ShiftCards/shiftStyles';
+import { CommissionRow } from './CommissionRow';
+
+export function RunningShift({ shift, ...screenProps }) {
+  const { t } = useTranslation('shifts');
+  const navigation = useNavigation();
+
+  const footer = (
+    <Row align="stretch">
+      <Button
+        flex
+        variant="outline"
+        icon="lock-closed-outline"
+        label={t('close.title')}
+        onPress={() => navigation.navigate('CloseShift', { shiftId: shift.id })}
+      />
+      {shift.summary.transactionCount === 0 && (
+        <Button flex label={t('open.startSelling')} onPress={() => navigation.navigate('Pos')} />
+      )}
+    </Row>
+  );
+
+  return (
+    <AppScreen {...screenProps} footer={footer}>
+      <SalesCard shift={shift} />
+      <ReviewNotice amount={shift.pendingReviewAmount} />
+      <DrawerCard shift={shift}>
+        <Row align="stretch">
+          {Object.entries(DIRECTION_STYLES).map(([direction, { icon }]) => (
+            <Button
+              key={direction}
+              flex
+              variant="soft"
+              size="small"
+              icon={icon}
+              label={t(`directions.${direction}`)}
+              onPress={() => navigation.navigate('CashMovementForm', { direction })}
+            />
+          ))}
+        </Row>
+      </DrawerCard>
+      <Card rows>
+        <CommissionRow commissions={shift.summary.commissions} />
+        <ListRow
+          icon="receipt-outline"
+          tone="info"
+          title={t('transactions:title')}
+          subtitle={t('transactionsHint')}
+          onPress={() => navigation.navigate('Transactions')}
+        />
+      </Card>
+      <MovementsCard cashMovements={shift.cashMovements} />
+    </AppScreen>
+  );
+}

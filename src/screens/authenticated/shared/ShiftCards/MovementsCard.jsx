@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '../../../../components';
+import { getSignedAmount } from '../../../../domain/cashMovements';
+import { formatSignedRupiah } from '../../../../domain/money';
+import { joinDetails } from '../../../../domain/text';
+import { useDates } from '../../../../hooks/useDates';
+import { useStaffList } from '../../../../stores/recordHooks';
+import { sortNewestFirst } from '../../../../sync/localRecords';
+import { ExcerptCard } from '../ExcerptCard';
+import { SyncPill } from '../SyncPill';
+import { useRecordBranch } from '../useRecordBranch';
+import { DIRECTION_STYLES } from './shiftStyles';
+
+function MovementRow({ item: movement }) {
+  const { t } = useTranslation('shifts');
+  const { formatTime } = useDates();
+  const { timeZone } = useRecordBranch(movement.branchId);
+  const recipient = useStaffList().find(({ id }) => id === movement.staffId);
+  const { icon, tone } = DIRECTION_STYLES[movement.direction];
+  const { category, createdAt, note, syncStatus = 'synced' } = movement;
+
+  return (
+    <ListRow
+      icon={icon}
+      tone={tone}
+      title={t(`categories.${category}`)}
+      subtitle={joinDetails([formatTime(createdAt, timeZone), recipient?.name, note])}
+      value={formatSignedRupiah(getSignedAmount(movement))}
+      valueColor={tone}
+      trailing={syncStatus !== 'synced' && <SyncPill status={syncStatus} />}
+    />
+  );
+}
+
+export function MovementsCard({ cashMovements }) {
+  const { t } = useTranslation('shifts');
+
+  if (cashMovements.length === 0) return null;
+  return (
+    <ExcerptCard
+      title={t('movement.listTitle')}
+      icon="swap-vertical-outline"
+      items={sortNewestFirst(cashMovements)}
+      RowComponent={MovementRow}
+    />
+  );
+}
