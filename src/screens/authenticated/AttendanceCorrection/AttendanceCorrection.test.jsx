@@ -18,7 +18,7 @@ function renderCorrection(record = buildUnclosedAttendance('missing_clock_out'))
 async function chooseTime(label, time) {
   await pressButton(label);
   await fillFields({ 'Picker value': time });
-  await pressButton('Confirm picker');
+  await pressButton(/confirm picker/i);
 }
 
 async function saveWithReason() {

@@ -56,6 +56,7 @@ test('filters by date', async () => {
   const today = getBusinessDate(new Date(), BRANCH.timeZone);
 
   await pressControl('radio', 'Today');
+  await screen.findByText('Nobody is clocked in right now.');
 
   expect(getLastLogQuery(server)).toMatchObject({ from: today, to: today });
 });
@@ -65,6 +66,7 @@ test('filters by branch', async () => {
 
   await pressButton(/All branches/);
   await pressControl('radio', /Denpasar/);
+  await screen.findByText('Nobody is clocked in right now.');
 
   expect(getLastLogQuery(server).branch).toBe(DENPASAR.id);
 });
