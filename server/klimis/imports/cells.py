@@ -23,10 +23,10 @@ SUMMARY_LABEL = re.compile(r"(?:grand |sub ?)?total:?|jumlah(?: total)?:?", re.I
 THOUSANDS_SPACE = re.compile(r"(?<=\d)\s(?=\d{3}\b)")
 CURRENCY_PREFIX = re.compile(r"^(?:rp\.?|idr)\s*", re.IGNORECASE)
 # Rupiah has no cents in use, so the only accepted fractions are zeros and the `,-` of price lists.
-AMOUNT_PATTERNS = (
-    re.compile(r"(\d+)(?:[.,]00?|,-)?"),
-    re.compile(r"([1-9]\d{0,2}(?:\.\d{3})+)(?:,00?|,-)?"),
-    re.compile(r"([1-9]\d{0,2}(?:,\d{3})+)(?:\.00?)?"),
+AMOUNT_PATTERN = re.compile(
+    r"(\d+)(?:[.,]00?|,-)?"
+    r"|([1-9]\d{0,2}(?:\.\d{3})+)(?:,00?|,-)?"
+    r"|([1-9]\d{0,2}(?:,\d{3})+)(?:\.00?)?"
 )
 PERCENT_PATTERN = re.compile(r"(\d+(?:[.,]\d{1,2})?)\s*%?")
 DURATION_PATTERN = re.compile(
@@ -69,11 +69,10 @@ def parse_name(text: str) -> str:
 
 def parse_whole_number(text: str, *, error_code: str) -> int:
     number_text = THOUSANDS_SPACE.sub("", text)
-    matches = (pattern.fullmatch(number_text) for pattern in AMOUNT_PATTERNS)
-    match = next(filter(None, matches), None)
+    match = AMOUNT_PATTERN.fullmatch(number_text)
     if match is None:
         raise RowError(error_code)
-    number = int(re.sub(r"[.,]", "", match[1]))
+    number = int("".join(match.groups("")).replace(".", "").replace(",", ""))
     if number > MAX_AMOUNT:
         raise RowError("too_high", maximum=MAX_AMOUNT)
     return number

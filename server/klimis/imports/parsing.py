@@ -74,7 +74,7 @@ def parse_row(row: Row, column_indexes: ColumnIndexes, target: ImportTarget) -> 
     for field, text in texts.items():
         if text:
             try:
-                values[field] = parse_cell(field, text)
+                values[str(field)] = parse_cell(field, text)
             except RowError as error:
                 raise RowError(error.code, text=create_excerpt(text), **error.values) from error
         elif field in REQUIRED_FIELDS:

@@ -18,7 +18,7 @@ MAX_COLUMN_COUNT = 200
 class Row(NamedTuple):
     # As a spreadsheet shows it: from 1, and counting empty rows.
     number: int
-    cells: list[str]
+    cells: tuple[str, ...]
 
     def get_cell(self, index: int) -> str:
         return self.cells[index] if index < len(self.cells) else ""
@@ -26,7 +26,7 @@ class Row(NamedTuple):
 
 @dataclass(frozen=True)
 class Table:
-    headers: list[str]
+    headers: tuple[str, ...]
     rows: list[Row]
     # None for a CSV file.
     sheet_name: str | None
@@ -36,7 +36,7 @@ def collect_filled_rows(cell_rows: Iterable[list[str]]) -> list[Row]:
     rows: list[Row] = []
     for number, cells in enumerate(cell_rows, start=1):
         if "".join(cells).strip():
-            rows.append(Row(number, [cell.strip() for cell in cells[:MAX_COLUMN_COUNT]]))
+            rows.append(Row(number, tuple(map(str.strip, cells[:MAX_COLUMN_COUNT]))))
         if len(rows) > MAX_FILLED_ROW_COUNT or number > MAX_ROW_NUMBER:
             raise TooManyRowsError(max_row_count=MAX_IMPORT_ROW_COUNT)
     return rows
@@ -53,7 +53,7 @@ def build_table(
         header_number, headers = max(candidates, key=lambda row: score_header(row.cells, fields))
         rows = [row for row in rows if row.number > header_number and row.cells != headers]
     else:
-        headers = [""] * max(len(row.cells) for row in rows)
+        headers = ("",) * max(len(row.cells) for row in rows)
     if len(rows) > MAX_IMPORT_ROW_COUNT:
         raise TooManyRowsError(max_row_count=MAX_IMPORT_ROW_COUNT)
     return Table(headers, rows, sheet_name)
