@@ -26,18 +26,34 @@ function buildLineBlocks({ name, qty, unitPrice, barberName }) {
   ];
 }
 
+/** Returns `{label, amount}` for each discount that `sale` has. The amounts are negative. */
+export function listSaleDiscounts(sale, t) {
+  const points = formatNumber(sale.pointsRedeemed);
+  return [
+    { label: t('receipt:discount'), amount: -sale.manualDiscount },
+    { label: t('receipt:voucher', { code: sale.voucherCode }), amount: -sale.voucherDiscount },
+    { label: t('receipt:pointsRedeemed', { points }), amount: -sale.pointsDiscount },
+  ].filter(({ amount }) => amount < 0);
+}
+
+/** Returns `{label, amount}` for what was paid by each method, and for the change. */
+export function listSalePayments(sale, t) {
+  const splitCashAmount = sale.splitCashAmount ?? 0;
+  return [
+    splitCashAmount > 0 && { label: t('common:methods.cash'), amount: splitCashAmount },
+    { label: t(`common:methods.${sale.method}`), amount: sale.amountPaid - splitCashAmount },
+    sale.method === 'cash' && { label: t('receipt:change'), amount: sale.change },
+  ].filter(Boolean);
+}
+
+function createAmountRow({ label, amount }) {
+  return createRow(label, formatNumber(amount));
+}
+
 function buildTotalBlocks(sale, t) {
-  const discounts = [
-    [t('receipt:discount'), sale.manualDiscount],
-    [t('receipt:voucher', { code: sale.voucherCode }), sale.voucherDiscount],
-    [
-      t('receipt:pointsRedeemed', { points: formatNumber(sale.pointsRedeemed) }),
-      sale.pointsDiscount,
-    ],
-  ];
   return [
     createRow(t('receipt:subtotal'), formatNumber(sale.subtotal)),
-    ...discounts.map(([label, amount]) => amount > 0 && createRow(label, formatNumber(-amount))),
+    ...listSaleDiscounts(sale, t).map(createAmountRow),
     createRow(t('receipt:total'), formatRupiah(sale.total), { isBold: true }),
   ];
 }
@@ -53,12 +69,7 @@ function buildTipBlocks(sale, t) {
 }
 
 function buildPaymentBlocks(sale, t) {
-  const splitCashAmount = sale.splitCashAmount ?? 0;
-  return [
-    splitCashAmount > 0 && createRow(t('common:methods.cash'), formatNumber(splitCashAmount)),
-    createRow(t(`common:methods.${sale.method}`), formatNumber(sale.amountPaid - splitCashAmount)),
-    sale.method === 'cash' && createRow(t('receipt:change'), formatNumber(sale.change)),
-  ];
+  return listSalePayments(sale, t).map(createAmountRow);
 }
 
 function buildPointsBlocks({ pointsEarned, pointsBalanceAfter }, t) {

@@ -3,6 +3,8 @@ import { CloseShiftScreen } from '../../screens/authenticated/CloseShift';
 import { ShiftScreen } from '../../screens/authenticated/Shift';
 import { ShiftHistoryScreen } from '../../screens/authenticated/ShiftHistory';
 import { ShiftSummaryScreen } from '../../screens/authenticated/ShiftSummary';
+import { TransactionDetailScreen } from '../../screens/authenticated/TransactionDetail';
+import { TransactionsScreen } from '../../screens/authenticated/Transactions';
 
 export const tabScreens = { Shift: ShiftScreen };
 
@@ -11,4 +13,6 @@ export const stackScreens = {
   CloseShift: CloseShiftScreen,
   ShiftHistory: ShiftHistoryScreen,
   ShiftSummary: ShiftSummaryScreen,
+  TransactionDetail: TransactionDetailScreen,
+  Transactions: TransactionsScreen,
 };

@@ -7,8 +7,9 @@ import { DrawerCard } from '../shared/ShiftCards/DrawerCard';
 import { MovementsCard } from '../shared/ShiftCards/MovementsCard';
 import { ReviewNotice } from '../shared/ShiftCards/ReviewNotice';
 import { SalesCard } from '../shared/ShiftCards/SalesCard';
-import { DIRECTION_STYLES } from '../shared/ShiftCards/shiftStyles';
 import { CommissionRow } from './CommissionRow';
+
+const DIRECTION_ICONS = { in: 'arrow-down', out: 'arrow-up' };
 
 export function RunningShift({ shift, ...screenProps }) {
   const { t } = useTranslation('shifts');
@@ -35,7 +36,7 @@ export function RunningShift({ shift, ...screenProps }) {
       <ReviewNotice amount={shift.pendingReviewAmount} />
       <DrawerCard shift={shift}>
         <Row align="stretch">
-          {Object.entries(DIRECTION_STYLES).map(([direction, { icon }]) => (
+          {Object.entries(DIRECTION_ICONS).map(([direction, icon]) => (
             <Button
               key={direction}
               flex

@@ -7,27 +7,25 @@ import { joinDetails } from '../../../../domain/text';
 import { useDates } from '../../../../hooks/useDates';
 import { useStaffList } from '../../../../stores/recordHooks';
 import { sortNewestFirst } from '../../../../sync/localRecords';
+import { CASH_CATEGORY_STYLES } from '../cashCategories';
 import { ExcerptCard } from '../ExcerptCard';
 import { SyncPill } from '../SyncPill';
 import { useRecordBranch } from '../useRecordBranch';
-import { DIRECTION_STYLES } from './shiftStyles';
 
 function MovementRow({ item: movement }) {
   const { t } = useTranslation('shifts');
   const { formatTime } = useDates();
   const { timeZone } = useRecordBranch(movement.branchId);
   const recipient = useStaffList().find(({ id }) => id === movement.staffId);
-  const { icon, tone } = DIRECTION_STYLES[movement.direction];
   const { category, createdAt, note, syncStatus = 'synced' } = movement;
 
   return (
     <ListRow
-      icon={icon}
-      tone={tone}
+      {...CASH_CATEGORY_STYLES[category]}
       title={t(`categories.${category}`)}
       subtitle={joinDetails([formatTime(createdAt, timeZone), recipient?.name, note])}
       value={formatSignedRupiah(getSignedAmount(movement))}
-      valueColor={tone}
+      valueColor={movement.direction === 'in' ? 'success' : 'danger'}
       trailing={syncStatus !== 'synced' && <SyncPill status={syncStatus} />}
     />
   );

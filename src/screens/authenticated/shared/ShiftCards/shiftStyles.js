@@ -4,9 +4,4 @@ export const SHIFT_STATUS_STYLES = {
   provisional: { icon: 'cloud-upload-outline', tone: 'warning' },
 };
 
-export const DIRECTION_STYLES = {
-  in: { icon: 'arrow-down', tone: 'success' },
-  out: { icon: 'arrow-up', tone: 'danger' },
-};
-
 export const DIFFERENCE_TONES = { balanced: 'success', short: 'danger', over: 'warning' };

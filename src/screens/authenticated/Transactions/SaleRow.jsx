@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '../../../components';
+import { describeVisitItems } from '../../../domain/customers';
+import { formatRupiah } from '../../../domain/money';
+import { joinDetails } from '../../../domain/text';
+import { formatShortReceiptNumber } from '../../../domain/transactions';
+import { useDates } from '../../../hooks/useDates';
+import { PAYMENT_METHOD_STYLES } from '../shared/paymentMethods';
+import { SaleStatusPill } from '../shared/SaleStatusPill';
+import { useRecordBranch } from '../shared/useRecordBranch';
+
+export function SaleRow({ sale, showBranch }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatTime } = useDates();
+  const branch = useRecordBranch(sale.branchId);
+  const { icon, tone } = PAYMENT_METHOD_STYLES[sale.method];
+  const isVoid = sale.status === 'void';
+  const params = { transactionId: sale.id, clientId: sale.clientId };
+
+  return (
+    <ListRow
+      icon={icon}
+      tone={isVoid ? 'neutral' : tone}
+      title={describeVisitItems(sale)}
+      subtitle={joinDetails([
+        formatTime(sale.createdAt, branch.timeZone),
+        formatShortReceiptNumber(sale),
+        showBranch ? branch.name : (sale.customerName ?? t('walkIn')),
+      ])}
+      value={formatRupiah(sale.total)}
+      valueColor={isVoid ? 'textSecondary' : 'title'}
+      trailing={<SaleStatusPill hidePaid sale={sale} />}
+      accessibilityHint={t(`methods.${sale.method}`)}
+      onPress={() => navigation.navigate('TransactionDetail', params)}
+    />
+  );
+}

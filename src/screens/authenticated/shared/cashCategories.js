@@ -1,0 +1,8 @@
+export const CASH_CATEGORY_STYLES = {
+  cash_replenishment: { icon: 'add-circle-outline', tone: 'success' },
+  expense: { icon: 'basket-outline', tone: 'warning' },
+  bank_deposit: { icon: 'business-outline', tone: 'info' },
+  refund: { icon: 'arrow-undo-outline', tone: 'danger' },
+  tip_payout: { icon: 'heart-outline', tone: 'primary' },
+  salary_advance: { icon: 'person-outline', tone: 'primary' },
+};
