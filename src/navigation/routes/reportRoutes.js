@@ -1,3 +1,6 @@
-export const tabScreens = {};
+import { ExportScreen } from '../../screens/authenticated/Export';
+import { ReportsScreen } from '../../screens/authenticated/Reports';
 
-export const stackScreens = {};
+export const tabScreens = { Reports: ReportsScreen };
+
+export const stackScreens = { Export: ExportScreen };

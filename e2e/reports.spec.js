@@ -1,0 +1,56 @@
+import { expect, test } from '@playwright/test';
+
+import { getButton, getText, openTab, signIn } from './support/app';
+import { createShop, openShift, recordSale } from './support/shop';
+
+/** Records a cash sale, a QRIS sale with 20,000 in cash, and a voided sale. */
+async function openReportsWithSales(page) {
+  const shop = await createShop();
+  const shift = await openShift(shop);
+  const paidSales = [
+    await recordSale(shop, { shift }),
+    await recordSale(shop, { shift, method: 'qris', splitCashAmount: 20_000 }),
+  ];
+  const voidedSale = await recordSale(shop, { shift });
+  await shop.admin.api.post(`/transactions/${voidedSale.id}/void`, { reason: 'Entered twice' });
+  await signIn(page, shop.admin);
+  await openTab(page, 'Reports');
+  return paidSales;
+}
+
+test('acceptance check 12: a barber has no Reports tab and gets no report', async ({ page }) => {
+  const shop = await createShop();
+
+  await signIn(page, shop.barber);
+
+  await expect(page.getByRole('tab', { name: 'Queue' })).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Reports' })).toHaveCount(0);
+  const request = shop.barber.api.get('/reports?from=2025-03-01&to=2025-03-31');
+  await expect(request).rejects.toMatchObject({ status: 403 });
+});
+
+test('an Admin reads the report of today', async ({ page }) => {
+  await openReportsWithSales(page);
+
+  await page.getByRole('radio', { name: 'Today' }).tap();
+
+  await expect(getText(page, 'Haircut · 2')).toBeVisible();
+  await expect(getText(page, 'Commission Rp40.000')).toBeVisible();
+  await expect(page.getByLabel('Cash: Rp70.000')).toBeVisible();
+  await expect(page.getByLabel('QRIS: Rp30.000')).toBeVisible();
+  await expect(page.getByLabel('Voids · 1: Rp50.000')).toBeVisible();
+});
+
+test('an Admin exports the paid sales to the share sheet', async ({ page }) => {
+  const paidSales = await openReportsWithSales(page);
+
+  await getButton(page, 'Export').tap();
+  await getButton(page, 'Export CSV').tap();
+
+  await expect
+    .poll(() => page.evaluate(() => globalThis.klimisDev.adapters.sharing.shares))
+    .toMatchObject([{ type: 'file', mimeType: 'text/csv' }]);
+  const [file] = await page.evaluate(() => globalThis.klimisDev.adapters.files.downloads);
+  const rows = file.content.trim().split('\r\n').slice(1);
+  expect(rows.map((row) => row.split(',')[0])).toEqual(paidSales.map((sale) => sale.receiptNo));
+});

@@ -1,0 +1,1 @@
+export const REPORT_PRESETS = ['today', 'last7Days', 'thisMonth', 'lastMonth', 'thisYear'];
