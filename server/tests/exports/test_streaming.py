@@ -1,0 +1,138 @@
+"""Runs a real server, because the test client buffers a whole response and never disconnects."""
+
+import tracemalloc
+from contextlib import ExitStack
+from itertools import cycle
+
+import httpx2
+import pytest
+from pydantic_core import to_jsonable_python
+from sqlalchemy import insert
+from sqlalchemy.exc import OperationalError
+
+from dev.main import build_dev_settings
+from klimis.customers.models import Customer
+from klimis.exports import service, streaming
+from klimis.exports.csv_writer import generate_csv
+from klimis.main import create_app
+from tests.support.live import TIMEOUT_SECONDS
+from tests.support.reports import EXPORT_PATH, build_range
+from tests.support.server_thread import run_server_thread
+
+EXPORT_PARAMS = build_range("2025-03-01") | {"exportType": "customers"}
+
+
+@pytest.fixture(scope="module")
+def address(database_url):
+    settings = build_dev_settings(database_url).model_copy(update={"database_pool_size": 1})
+    with run_server_thread(create_app(settings)) as server_address:
+        yield server_address
+
+
+@pytest.fixture
+def http_client(address, admin):
+    headers = {"Authorization": f"Bearer {admin.access_token}", "Accept-Encoding": "identity"}
+    with httpx2.Client(
+        base_url=f"http://{address}", headers=headers, timeout=TIMEOUT_SECONDS, trust_env=False
+    ) as client:
+        yield client
+
+
+@pytest.fixture
+def fill_export_pool(http_client, monkeypatch):
+    """Return a function that starts an endless, unread download on every export connection."""
+    monkeypatch.setattr(streaming, "POOL_TIMEOUT_SECONDS", TIMEOUT_SECONDS)
+
+    with ExitStack() as downloads:
+
+        def start_downloads():
+            with monkeypatch.context() as patch:
+                patch.setattr(service, "generate_csv", lambda *_: cycle(["x" * 1_000_000]))
+                for _ in range(streaming.EXPORT_POOL_SIZE):
+                    download = http_client.stream("GET", EXPORT_PATH, params=EXPORT_PARAMS)
+                    downloads.enter_context(download).raise_for_status()
+            return downloads
+
+        yield start_downloads
+
+
+def add_customers(shop, row_count):
+    row = {"business_id": shop.id, "name": "Budi", "normalized_name": "budi", "notes": "x" * 400}
+    with shop.begin_write() as session:
+        session.execute(insert(Customer), [row] * row_count)
+
+
+def measure_export(http_client):
+    """Return the export's row count, and this process's peak allocation in bytes meanwhile."""
+    tracemalloc.start()
+    try:
+        with http_client.stream("GET", EXPORT_PATH, params=EXPORT_PARAMS) as response:
+            line_count = sum(chunk.count(b"\n") for chunk in response.iter_bytes())
+        return line_count - 1, tracemalloc.get_traced_memory()[1]
+    finally:
+        tracemalloc.stop()
+
+
+def test_ten_times_the_rows_take_about_the_same_memory(shop, http_client):
+    add_customers(shop, 1_500)
+    http_client.get(EXPORT_PATH, params=EXPORT_PARAMS)  # Fills the caches of a first request.
+    small_row_count, small_peak_bytes = measure_export(http_client)
+    add_customers(shop, 13_500)
+
+    large_row_count, large_peak_bytes = measure_export(http_client)
+
+    assert (small_row_count, large_row_count) == (1_500, 15_000)
+    assert large_peak_bytes < small_peak_bytes * 2
+
+
+def test_sale_succeeds_while_exports_hold_all_their_connections(
+    http_client, cashier, build_haircut_sale, fill_export_pool
+):
+    fill_export_pool()
+
+    response = http_client.post(
+        "/transactions",
+        json=to_jsonable_python(build_haircut_sale()),
+        headers={"Authorization": f"Bearer {cashier.access_token}"},
+    )
+
+    assert response.status_code == 201
+
+
+def test_export_beyond_the_pool_is_refused(http_client, fill_export_pool, monkeypatch):
+    fill_export_pool()
+    monkeypatch.setattr(streaming, "POOL_TIMEOUT_SECONDS", 0.01)
+
+    response = http_client.get(EXPORT_PATH, params=EXPORT_PARAMS)
+
+    assert (response.status_code, response.json()["code"]) == (429, "too_many_exports")
+
+
+def test_disconnect_releases_the_connection(http_client, fill_export_pool):
+    downloads = fill_export_pool()
+
+    downloads.close()
+
+    assert http_client.get(EXPORT_PATH, params=EXPORT_PARAMS).status_code == 200
+
+
+def test_client_that_stops_reading_releases_the_connection(
+    http_client, fill_export_pool, monkeypatch
+):
+    monkeypatch.setattr(streaming, "SEND_TIMEOUT_SECONDS", 0.5)
+
+    fill_export_pool()
+
+    assert http_client.get(EXPORT_PATH, params=EXPORT_PARAMS).status_code == 200
+
+
+@pytest.mark.parametrize("encoding", ["identity", "gzip"])
+def test_failure_midway_breaks_the_transfer(http_client, monkeypatch, encoding):
+    def fail_after_header(*arguments):
+        yield next(generate_csv(*arguments))
+        raise OperationalError("FETCH", None, ConnectionResetError())
+
+    monkeypatch.setattr(service, "generate_csv", fail_after_header)
+
+    with pytest.raises(httpx2.RemoteProtocolError, match="incomplete chunked read"):
+        http_client.get(EXPORT_PATH, params=EXPORT_PARAMS, headers={"Accept-Encoding": encoding})
