@@ -77,7 +77,7 @@ test('refuses an end date before the start date', async () => {
 
   await pressButton(/Valid until/);
   await fillFields({ 'Picker value': '2020-01-01' });
-  await pressButton('Confirm picker');
+  await pressButton(/confirm picker/i);
   await pressButton('Save');
 
   expect(screen.getByText('Choose a date on or after the start date.')).toBeOnTheScreen();
