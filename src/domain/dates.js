@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { id } from 'date-fns/locale/id';
@@ -23,6 +24,7 @@ const DATE_PATTERNS = {
   dayOnly: 'd',
   weekdayOnly: 'EEE',
   monthOnly: 'MMM',
+  yearOnly: 'yyyy',
 };
 
 const DURATION_UNITS = {
@@ -48,8 +50,12 @@ export function countDays(from, to) {
   return differenceInCalendarDays(parseISO(to), parseISO(from)) + 1;
 }
 
-function getMonthStart(isoDate) {
+export function getMonthStart(isoDate) {
   return `${isoDate.slice(0, 7)}-01`;
+}
+
+export function getMonthEnd(isoDate) {
+  return format(endOfMonth(parseISO(isoDate)), ISO_DATE_PATTERN);
 }
 
 function getYearStart(isoDate) {

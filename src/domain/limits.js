@@ -2,6 +2,7 @@ export const LIMITS = {
   maxAmount: 1_000_000_000,
   maxLineCount: 100,
   maxQuantity: 999,
+  maxStockQuantity: 100_000,
   maxNameLength: 100,
   maxNoteLength: 500,
   minPasswordLength: 8,

@@ -14,6 +14,10 @@ export function formatNumber(value) {
   return String(value).replace(/\B(?=(\d{3})+$)/g, '.');
 }
 
+export function formatSignedNumber(value) {
+  return value > 0 ? `+${formatNumber(value)}` : formatNumber(value).replace('-', '−');
+}
+
 export function formatRupiah(amount) {
   const sign = amount < 0 ? '−' : '';
   return `${sign}Rp${formatNumber(Math.abs(amount))}`;

@@ -1,9 +1,6 @@
-import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-
-import { Button, DiscardGuard, FormError, OfflineNotice } from '../../../components';
-import { useIsOnline } from '../../../sync/syncHooks';
+import { DiscardGuard } from '../../../components';
 import { AppScreen } from './AppScreen';
+import { SaveFooter } from './SaveFooter';
 
 /**
  * The AppScreen of a form that is saved on the server, or with `worksOffline` in the outbox. The
@@ -18,24 +15,16 @@ export function FormScreen({
   children,
   ...screenProps
 }) {
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const canSubmit = isOnline || worksOffline;
-  const { isSubmitting } = useFormState({ control });
-
   return (
     <AppScreen
       {...screenProps}
       footer={
-        <>
-          {canSubmit ? <FormError control={control} /> : <OfflineNotice />}
-          <Button
-            label={submitLabel ?? t('save')}
-            loading={isSubmitting}
-            disabled={!canSubmit}
-            onPress={onSubmit}
-          />
-        </>
+        <SaveFooter
+          control={control}
+          submitLabel={submitLabel}
+          worksOffline={worksOffline}
+          onSubmit={onSubmit}
+        />
       }
     >
       <DiscardGuard control={control} disabled={allowDiscard} />

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '../../../components';
+import { getServiceKind } from '../../../domain/catalog';
+import { formatPercent, formatRupiah } from '../../../domain/money';
+import { joinDetails } from '../../../domain/text';
+import { useDates } from '../../../hooks/useDates';
+import { useServices } from '../../../stores/recordHooks';
+import { SERVICE_ICONS } from '../shared/serviceIcons';
+import { useRecordBranch } from '../shared/useRecordBranch';
+
+export function CommissionRow({ line }) {
+  const { t, i18n } = useTranslation('payroll');
+  const dates = useDates();
+  const branch = useRecordBranch(line.branchId);
+  const service = useServices().find(({ id }) => id === line.serviceId);
+
+  return (
+    <ListRow
+      {...SERVICE_ICONS[service ? getServiceKind(service) : 'haircut']}
+      title={line.qty > 1 ? `${line.name} × ${line.qty}` : line.name}
+      subtitle={joinDetails([
+        dates.formatTime(line.createdAt, branch.timeZone),
+        t('commission.rate', {
+          percent: formatPercent(line.commissionPct, i18n.language),
+          amount: formatRupiah(line.netAmount),
+        }),
+      ])}
+      value={formatRupiah(line.commissionAmount)}
+      valueColor="success"
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+
+import { PAYROLL_KEY, usePaySummary } from '../../../api/payroll';
+import { Button, QueryState, SummarySkeleton } from '../../../components';
+import { useRefetchAfterSync } from '../../../hooks/useRefetchAfterSync';
+import { usePullToRefresh } from '../../../sync/syncHooks';
+import { AppScreen } from '../shared/AppScreen';
+import { PayRatesCard } from '../shared/PayRatesCard/PayRatesCard';
+import { usePayee } from '../shared/usePayee';
+import { BalanceCard } from './BalanceCard';
+import { PayHistory } from './PayHistory';
+
+/** Shows the user's pay, or to an Admin that of the `staffId` route parameter. */
+export function MyPayScreen({ navigation, route }) {
+  const { t } = useTranslation('payroll');
+  const { payee, isSelf } = usePayee(route.params?.staffId);
+  const query = usePaySummary(payee.id);
+  const refresh = usePullToRefresh(query.refetch);
+  useRefetchAfterSync(PAYROLL_KEY);
+
+  const openCommission = () => navigation.navigate('Commission', { staffId: payee.id });
+  const openPayslipForm = () => navigation.navigate('PayslipForm', { staffId: payee.id });
+
+  return (
+    <AppScreen
+      title={t(isSelf ? 'pay.ownTitle' : 'pay.title')}
+      subtitle={isSelf ? undefined : payee.name}
+      refresh={refresh}
+      footer={!isSelf && <Button icon="add" label={t('form.title')} onPress={openPayslipForm} />}
+    >
+      <QueryState query={query} skeleton={<SummarySkeleton />}>
+        {(summary) => (
+          <>
+            <BalanceCard summary={summary}>
+              {!isSelf && payee.performsServices && (
+                <Button
+                  size="small"
+                  variant="soft"
+                  icon="bar-chart-outline"
+                  label={t('pay.openCommission')}
+                  onPress={openCommission}
+                />
+              )}
+            </BalanceCard>
+            <PayRatesCard staffId={payee.id} staffName={payee.name} rates={summary.rates} />
+            <PayHistory payee={payee} />
+          </>
+        )}
+      </QueryState>
+    </AppScreen>
+  );
+}

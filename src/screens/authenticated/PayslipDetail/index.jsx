@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { PAYROLL_KEY, usePayslip } from '../../../api/payroll';
+import { EmptyState, QueryState, SummarySkeleton } from '../../../components';
+import { useRefetchAfterSync } from '../../../hooks/useRefetchAfterSync';
+import { useBusiness } from '../../../stores/recordHooks';
+import { usePullToRefresh } from '../../../sync/syncHooks';
+import { AppScreen } from '../shared/AppScreen';
+import { PaymentFooter } from './PaymentFooter';
+import { PayslipContents } from './PayslipContents';
+import { ShareFooter } from './ShareFooter';
+
+const FOOTERS = { draft: PaymentFooter, paid: ShareFooter };
+
+export function PayslipDetailScreen({ navigation, route }) {
+  const { t } = useTranslation('payroll');
+  const business = useBusiness();
+  const query = usePayslip(route.params.payslipId);
+  const refresh = usePullToRefresh(query.refetch);
+  useRefetchAfterSync(PAYROLL_KEY);
+  const isDeleted = query.error?.status === 404;
+  const Footer = FOOTERS[query.data?.status];
+
+  return (
+    <AppScreen
+      title={t('payslip.title')}
+      subtitle={business.name}
+      refresh={refresh}
+      footer={Footer && !isDeleted && <Footer payslip={query.data} onOutdated={query.refetch} />}
+    >
+      {isDeleted ? (
+        <EmptyState
+          icon="document-outline"
+          title={t('delete.done')}
+          message={t('delete.message')}
+          action={{ label: t('common:close'), onPress: () => navigation.goBack() }}
+        />
+      ) : (
+        <QueryState query={query} skeleton={<SummarySkeleton />}>
+          {(payslip) => <PayslipContents payslip={payslip} />}
+        </QueryState>
+      )}
+    </AppScreen>
+  );
+}

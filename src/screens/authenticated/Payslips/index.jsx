@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OptionSheet, SegmentedControl } from '../../../components';
+import { joinDetails } from '../../../domain/text';
+import { useBusiness, useStaffList } from '../../../stores/recordHooks';
+import { AppScreen } from '../shared/AppScreen';
+import { PayslipList } from './PayslipList';
+import { TeamList } from './TeamList';
+
+const VIEWS = ['payslips', 'team'];
+
+function listPayeeOptions(staffList, t) {
+  return [...staffList]
+    .sort((first, second) => second.active - first.active || first.name.localeCompare(second.name))
+    .map(({ id, name, role, active }) => ({
+      value: id,
+      label: name,
+      name,
+      subtitle: joinDetails([t(`common:roles.${role}`), !active && t('common:inactive')]),
+    }));
+}
+
+export function PayslipsScreen({ navigation }) {
+  const { t } = useTranslation('payroll');
+  const business = useBusiness();
+  const staffList = useStaffList();
+  const [view, setView] = useState('payslips');
+  const [isChoosingPayee, setIsChoosingPayee] = useState(false);
+  const choosePayee = () => setIsChoosingPayee(true);
+
+  return (
+    <AppScreen
+      title={t('list.title')}
+      subtitle={business.name}
+      scroll={false}
+      action={{ label: t('list.new'), icon: 'add', onPress: choosePayee }}
+      toolbar={
+        <SegmentedControl
+          options={VIEWS.map((value) => ({ value, label: t(`list.views.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
+      }
+    >
+      {view === 'payslips' ? <PayslipList onCreate={choosePayee} /> : <TeamList />}
+      <OptionSheet
+        visible={isChoosingPayee}
+        title={t('list.choosePayee')}
+        options={listPayeeOptions(staffList, t)}
+        onSelect={(staffId) => navigation.navigate('PayslipForm', { staffId })}
+        onClose={() => setIsChoosingPayee(false)}
+      />
+    </AppScreen>
+  );
+}

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '../../../components';
+import { formatTime } from '../../../domain/dates';
+import { formatNumber, formatSignedNumber } from '../../../domain/money';
+import { joinDetails } from '../../../domain/text';
+import { useStaffList } from '../../../stores/recordHooks';
+
+const REASON_TILES = {
+  receive: { icon: 'download-outline', tone: 'success' },
+  count: { icon: 'clipboard-outline', tone: 'info' },
+  sale: { icon: 'receipt-outline', tone: 'primary' },
+  void: { icon: 'arrow-undo-outline', tone: 'warning' },
+};
+
+export function MovementRow({ movement, timeZone }) {
+  const { t } = useTranslation('stock');
+  const navigation = useNavigation();
+  const { reason, delta, countedQuantity, note, transactionId, staffId, createdAt } = movement;
+  const staff = useStaffList().find(({ id }) => id === staffId);
+  const openSale = () => navigation.navigate('TransactionDetail', { transactionId });
+
+  return (
+    <ListRow
+      {...REASON_TILES[reason]}
+      title={joinDetails([
+        t(`reasons.${reason}`),
+        countedQuantity !== null && t('quantity', { quantity: formatNumber(countedQuantity) }),
+      ])}
+      subtitle={joinDetails([formatTime(createdAt, timeZone), staff?.name, note])}
+      value={formatSignedNumber(delta)}
+      valueColor={delta > 0 ? 'success' : 'title'}
+      onPress={transactionId ? openSale : undefined}
+    />
+  );
+}
