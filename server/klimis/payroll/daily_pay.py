@@ -14,8 +14,11 @@ from klimis.payroll.schemas import PayRates
 def calculate_daily_base_pay(monthly_base_pay: int, day: date) -> int:
     """Return the share of `day` in its calendar month. A month's shares sum to exactly its pay."""
     _, month_length = monthrange(day.year, day.month)
-    share, remainder = divmod(monthly_base_pay, month_length)
-    return share + 1 if day.day <= remainder else share
+
+    def prorate_half_up(day_count: int) -> int:
+        return (2 * monthly_base_pay * day_count + month_length) // (2 * month_length)
+
+    return prorate_half_up(day.day) - prorate_half_up(day.day - 1)
 
 
 def select_paid_dates(payslip: Payslip, kind: DailyPayKind) -> Select[date]:

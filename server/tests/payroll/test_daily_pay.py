@@ -28,10 +28,10 @@ def test_calendar_month_pays_the_whole_base_pay(admin, barber, period):
     assert pay_period(admin, barber, period)["netPay"] == 1_000_000
 
 
-def test_base_pay_is_prorated_by_day(admin, barber):
-    set_pay_rates(admin, barber, monthly_base_pay=3_100_000)
+def test_base_pay_is_prorated_by_day_and_rounded_half_up(admin, barber):
+    set_pay_rates(admin, barber, monthly_base_pay=600_000)
 
-    assert pay_period(admin, barber, ("2025-03-01", "2025-03-07"))["netPay"] == 700_000
+    assert pay_period(admin, barber, ("2025-03-01", "2025-03-09"))["netPay"] == 174_194
 
 
 def test_overlapping_periods_pay_exactly_one_base_pay(admin, barber):
