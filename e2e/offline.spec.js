@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { API_URL } from './support/addresses';
-import { getButton, getText, openTab, signIn } from './support/app';
+import { fillField, getButton, getText, openTab, signIn } from './support/app';
 import { createShop, openShift } from './support/shop';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -111,4 +111,36 @@ test('an Admin records a refused sale from their own phone', async ({ page, brow
   await expect(getText(page, /^B1-\d{8}-0001$/)).toBeVisible();
   expect(await listSales(shop)).toMatchObject([{ cashierId: shop.cashier.id, isAdjustment: true }]);
   await adminPage.close();
+});
+
+test('a whole shift worked offline reaches the server', async ({ page, context }) => {
+  const shop = await createShop();
+  await signIn(page, shop.cashier);
+  await openTab(page, 'Shift');
+  await context.setOffline(true);
+
+  await fillField(page, 'Opening cash', '100000');
+  await getButton(page, 'Open shift').tap();
+  await openTab(page, 'POS');
+  await page.getByRole('radio', { name: 'Dimas' }).tap();
+  await getButton(page, /^Haircut, /).tap();
+  await getText(page, 'Walk-in').tap();
+  await getButton(page, /New customer/).tap();
+  await fillField(page, 'Name', 'Budi');
+  await getButton(page, 'Save and choose').tap();
+  await getButton(page, 'Pay').tap();
+  await getButton(page, 'Confirm payment').tap();
+  await getButton(page, 'New sale').tap();
+  await openTab(page, 'Shift');
+  await getButton(page, 'Close shift').tap();
+  await fillField(page, 'Counted cash', '150000');
+  await getButton(page, 'Close shift').tap();
+  await expect(getText(page, 'Provisional')).toBeVisible();
+  await context.setOffline(false);
+
+  await expect(getText(page, 'Provisional')).toBeHidden();
+  expect(await listSales(shop)).toMatchObject([{ customerName: 'Budi', pointsBalanceAfter: 5 }]);
+  expect((await shop.admin.api.get('/shifts')).items).toMatchObject([
+    { summary: { cashDifference: 0, commissions: [{ name: 'Dimas', amount: 20_000 }] } },
+  ]);
 });

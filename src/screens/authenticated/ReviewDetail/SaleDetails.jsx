@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { AmountRow, Divider, ListRow, SectionCard } from '../../../components';
-import { formatNumber, formatRupiah } from '../../../domain/money';
+import { AmountRow, Divider, SectionCard } from '../../../components';
+import { formatNumber } from '../../../domain/money';
 import { calculateSubtotal } from '../../../domain/pricing';
-import { joinDetails } from '../../../domain/text';
 import { useCustomer, useServices, useStaffList, useVouchers } from '../../../stores/recordHooks';
+import { SaleLinesCard } from '../shared/SaleLinesCard';
 
 const findById = (records, id) => records.find((record) => record.id === id);
 
@@ -16,22 +16,15 @@ export function SaleDetails({ sale }) {
   const customer = useCustomer(sale.customerId);
   const voucher = findById(useVouchers(), sale.voucherId);
   const subtotal = calculateSubtotal(sale.lines);
+  const lines = sale.lines.map((line) => ({
+    ...line,
+    name: findById(services, line.serviceId)?.name ?? t('detail.deletedService'),
+    barberName: findById(staffList, line.barberId)?.name,
+  }));
 
   return (
     <>
-      <SectionCard rows title={t('detail.items')} icon="cut-outline">
-        {sale.lines.map((line, index) => (
-          <ListRow
-            key={index}
-            title={findById(services, line.serviceId)?.name ?? t('detail.deletedService')}
-            subtitle={joinDetails([
-              `${line.qty} × ${formatRupiah(line.unitPrice)}`,
-              findById(staffList, line.barberId)?.name,
-            ])}
-            value={formatRupiah(calculateSubtotal([line]))}
-          />
-        ))}
-      </SectionCard>
+      <SaleLinesCard lines={lines} />
       <SectionCard title={t('detail.payment')} icon="card-outline">
         <AmountRow label={t('detail.subtotal')} amount={subtotal} />
         {sale.total < subtotal && (
