@@ -1,4 +1,5 @@
 import { formatRupiah } from '../../../domain/money';
+import { joinDetails } from '../../../domain/text';
 import { Column } from '../../atoms/Column/Column';
 import { ProgressBar } from '../../atoms/ProgressBar/ProgressBar';
 import { Row } from '../../atoms/Row/Row';
@@ -11,7 +12,12 @@ export function RankedBars({ items, formatValue = formatRupiah }) {
   return (
     <Column>
       {items.map(({ key, label, value, detail }) => (
-        <Column key={key} accessible gap="xs">
+        <Column
+          key={key}
+          accessible
+          accessibilityLabel={joinDetails([`${label}: ${formatValue(value)}`, detail])}
+          gap="xs"
+        >
           <Row>
             <Text flex>{label}</Text>
             <Text variant="label">{formatValue(value)}</Text>

@@ -1,18 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, List, SectionLabel } from '../../../components';
-import { useDates } from '../../../hooks/useDates';
+import { EmptyState } from '../../../components';
 import { usePullToRefresh } from '../../../sync/syncHooks';
 import { AttendanceRow } from '../shared/AttendanceRecord/AttendanceRow';
 import { useStaffName } from '../shared/AttendanceRecord/useRecordDetails';
-
-function insertDayLabels(records) {
-  return records.flatMap((record, index) => {
-    const { businessDate } = record;
-    const startsDay = businessDate !== records[index - 1]?.businessDate;
-    return startsDay ? [{ id: businessDate, businessDate, isDayLabel: true }, record] : [record];
-  });
-}
+import { DayList } from '../shared/DayList';
 
 function StaffRecordRow({ record, ...rowProps }) {
   const name = useStaffName(record.staffId);
@@ -21,20 +13,14 @@ function StaffRecordRow({ record, ...rowProps }) {
 
 export function RecordList({ query, header, showBranch, onSelect }) {
   const { t } = useTranslation('attendance');
-  const { formatDay } = useDates();
   const refresh = usePullToRefresh(query.refetch);
 
-  function renderItem({ item }) {
-    if (item.isDayLabel) return <SectionLabel>{formatDay(item.businessDate)}</SectionLabel>;
-    return <StaffRecordRow record={item} showBranch={showBranch} onPress={() => onSelect(item)} />;
-  }
-
   return (
-    <List
-      grouped
-      data={insertDayLabels(query.items)}
-      isSectionLabel={(item) => item.isDayLabel}
-      renderItem={renderItem}
+    <DayList
+      records={query.items}
+      renderRecord={(record) => (
+        <StaffRecordRow record={record} showBranch={showBranch} onPress={() => onSelect(record)} />
+      )}
       header={header}
       empty={
         <EmptyState
