@@ -1,5 +1,6 @@
 from contextlib import contextmanager
 from functools import partialmethod
+from json import dumps
 
 from pydantic_core import to_jsonable_python
 
@@ -25,9 +26,11 @@ class Member:
     def send_request(self, method, path, *, json=None, headers=None, **options):
         """Send an authenticated request. `json` may hold UUIDs, dates and enums."""
         headers = {"Authorization": f"Bearer {self.access_token}", **(headers or {})}
-        return self._client.request(
-            method, path, json=to_jsonable_python(json), headers=headers, **options
-        )
+        if json is not None:
+            # Unlike the client's encoder, this one lets a test send NaN and lone surrogates.
+            options["content"] = dumps(json, default=to_jsonable_python)
+            headers["Content-Type"] = "application/json"
+        return self._client.request(method, path, headers=headers, **options)
 
     get = partialmethod(send_request, "GET")
     post = partialmethod(send_request, "POST")

@@ -1,0 +1,73 @@
+from uuid import uuid4
+
+from klimis.branches.models import Branch
+from klimis.staff.models import Role
+from tests.support import attendance, auth, payroll, queue, reviews, sales
+from tests.support.shop import Shop
+
+
+class Scenario:
+    """A business with a row in every tenant table, and one caller of each kind."""
+
+    def __init__(self, client):
+        self.shop = Shop(client)
+        self.branch = self.shop.branch
+        self.admin = self.shop.admin
+        self.cashier = self.shop.add_member(Role.CASHIER, name="Sari")
+        self.barber = self.shop.add_member(Role.BARBER, name="Dimas")
+        self.other_branch_cashier = self.shop.add_member(
+            Role.CASHIER, name="Ayu", branch_ids=[self.shop.add_branch().id]
+        )
+        self.other_business_admin = Shop(client, name="Cukur Pagi").admin
+
+        self._add_catalog()
+        self._add_sales()
+        self._add_team_records()
+        self._add_payslips()
+
+    def _add_catalog(self):
+        self.product = self.shop.add_product(price=100_000, track_stock=True)
+        self.customer = self.shop.add_customer(points_balance=10)
+        self.voucher = self.shop.add_voucher(value=10)
+
+    def _add_sales(self):
+        self.shift = sales.open_shift(self.cashier, self.branch)
+        self.sale = sales.get_success_body(
+            self.cashier.post("/transactions", json=self.build_sale())
+        )
+        self.review = reviews.upload_review(self.cashier, self.branch, "sale", self.build_sale())
+        sales.record_cash_movement(self.cashier, self.shift)
+
+    def _add_team_records(self):
+        auth.invite_staff(self.shop, auth.generate_email()).raise_for_status()
+        self.ticket = queue.add_ticket(self.cashier, self.branch)
+        self.shop.update_record(Branch, self.branch.id, **attendance.BRANCH_COORDINATES)
+        attendance.post_clock(self.barber, "in", self.branch).raise_for_status()
+        self.attendance = attendance.post_clock(self.barber, "out", self.branch).json()
+        self.admin.post(
+            f"/attendance/{self.attendance['id']}/corrections", json=self.build_correction()
+        ).raise_for_status()
+
+    def _add_payslips(self):
+        period = (self.shop.today, self.shop.today)
+        payroll.set_pay_rates(self.admin, self.barber, daily_allowance=20_000)
+        self.paid_payslip = payroll.pay_period(self.admin, self.barber, period)
+        draft = payroll.create_draft(self.admin, self.barber, period)
+        self.adjustment_id = uuid4()
+        payroll.post_adjustment(self.admin, draft, id=self.adjustment_id).raise_for_status()
+        self.draft_payslip = payroll.get_payslip(self.admin, draft)
+
+    def build_sale(self):
+        return sales.build_sale(
+            self.shift,
+            [sales.build_line(self.product, self.barber)],
+            customerId=self.customer.id,
+            voucherId=self.voucher.id,
+            total=90_000,
+            tipAmount=5_000,
+            tipBarberId=self.barber.id,
+        )
+
+    def build_correction(self):
+        times = {name: self.attendance[name] for name in ("clockIn", "clockOut")}
+        return times | {"reason": "Checked against the camera"}
