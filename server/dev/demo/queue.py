@@ -28,8 +28,6 @@ def fill_queue(shop: DemoShop, team: BranchTeam, now: datetime) -> None:
         )
         changed_at = now - timedelta(minutes=age_minutes)
         with impersonate_staff(shop.session, team.cashier, changed_at) as context:
-            ticket = create_ticket(context, values=values)
+            ticket, _ = create_ticket(context, values=values)
             for status in statuses:
-                update_ticket(
-                    context, ticket_id=ticket.id, changes=QueueTicketUpdate(status=status)
-                )
+                update_ticket(context, ticket_id=ticket.id, values=QueueTicketUpdate(status=status))

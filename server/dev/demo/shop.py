@@ -78,9 +78,10 @@ def create_team(
     context: RequestContext, branch: Branch, *, cashier_name: str, barber_names: list[str]
 ) -> BranchTeam:
     def add_staff(name: str, role: Role) -> Staff:
-        return create_staff(
+        staff, _ = create_staff(
             context, values=StaffCreate(name=name, role=role, branch_ids=[branch.id])
         )
+        return staff
 
     return BranchTeam(
         branch=branch,
@@ -109,7 +110,7 @@ def create_teams(
     kemang.barbers[1].commission_pct = Decimal(45)
     denpasar = create_team(
         context,
-        create_branch(context, values=DENPASAR),
+        create_branch(context, values=DENPASAR)[0],
         cashier_name="Ayu",
         barber_names=["Wayan", "Komang", "Gede"],
     )
@@ -137,10 +138,10 @@ def create_shop(session: Session, settings: Settings, created_at: datetime) -> D
             admin=new_business.admin,
             teams=create_teams(context, new_business.branch, users),
             services=[
-                create_service(context, values=values) for values in catalog.build_services()
+                create_service(context, values=values)[0] for values in catalog.build_services()
             ],
             products=[
-                create_service(context, values=values) for values in catalog.build_products()
+                create_service(context, values=values)[0] for values in catalog.build_products()
             ],
             customers=[
                 create_customer(context, values=values)[0]

@@ -1,7 +1,8 @@
+from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Response, status
+from fastapi import APIRouter, Query, Response
 
 from klimis.attendance import corrections, queries, service
 from klimis.attendance.distance import Position
@@ -23,13 +24,13 @@ router = APIRouter(prefix="/attendance", tags=["attendance"])
 
 @router.post(
     "/clock",
-    status_code=status.HTTP_201_CREATED,
-    responses={status.HTTP_200_OK: {"model": AttendanceRead, "description": "A clock-out"}},
+    status_code=HTTPStatus.CREATED,
+    responses={HTTPStatus.OK: {"model": AttendanceRead, "description": "A clock-out"}},
 )
 def clock_attendance(body: ClockRequest, database: Database, response: Response) -> AttendanceRead:
     with database.begin_write(ANY_ROLE) as context:
         if body.action == "out":
-            response.status_code = status.HTTP_200_OK
+            response.status_code = HTTPStatus.OK
             return AttendanceRead.model_validate(service.record_clock_out(context))
 
         if body.lat is None or body.lng is None:
@@ -74,7 +75,7 @@ def list_clocked_in_barbers(branch: UUID, database: Database) -> ClockedInBarber
         return ClockedInBarbersRead(barber_ids=barber_ids)
 
 
-@router.post("/{attendance_id}/corrections", status_code=status.HTTP_201_CREATED)
+@router.post("/{attendance_id}/corrections", status_code=HTTPStatus.CREATED)
 def correct_attendance(
     attendance_id: UUID, body: AttendanceCorrectionCreate, database: Database
 ) -> AttendanceRead:

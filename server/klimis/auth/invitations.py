@@ -58,7 +58,8 @@ def save_invitee(context: RequestContext, values: InvitationCreate) -> Staff:
     staff_fields = values.model_dump(exclude={"email", "staff_id"}, exclude_unset=True)
     invitee = find_invitee(context, values)
     if invitee is None:
-        return create_staff(context, values=StaffCreate(**staff_fields))
+        staff, _ = create_staff(context, values=StaffCreate(**staff_fields))
+        return staff
     if invitee.user_id:
         raise InvitationAcceptedError(staff_name=invitee.name)
     if not invitee.active:

@@ -1,7 +1,8 @@
+from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, BackgroundTasks, Depends, Request, status
+from fastapi import APIRouter, BackgroundTasks, Depends, Request
 
 from klimis.auth import invitations, password_changes, registration, sessions
 from klimis.auth.context import AuthContext
@@ -55,7 +56,7 @@ Auth = Annotated[AuthContext, Depends(get_auth_context)]
 AuthSessionId = Annotated[UUID, Depends(get_auth_session_id)]
 
 
-@router.post("/register", status_code=status.HTTP_201_CREATED)
+@router.post("/register", status_code=HTTPStatus.CREATED)
 def register_business(body: RegistrationCreate, auth: Auth) -> SessionRead:
     return registration.register_business(auth, values=body)
 
@@ -70,7 +71,7 @@ def refresh_session(auth: Auth, auth_session_id: AuthSessionId) -> SessionRead:
     return sessions.refresh_session(auth, auth_session_id=auth_session_id)
 
 
-@router.post("/logout", status_code=status.HTTP_204_NO_CONTENT)
+@router.post("/logout", status_code=HTTPStatus.NO_CONTENT)
 def sign_out(auth: Auth, auth_session_id: AuthSessionId) -> None:
     sessions.sign_out(auth, auth_session_id=auth_session_id)
 
@@ -85,7 +86,7 @@ def switch_business(body: SessionSwitch, auth: Auth, auth_session_id: AuthSessio
     return sessions.switch_business(auth, auth_session_id=auth_session_id, staff_id=body.staff_id)
 
 
-@router.post("/invite", status_code=status.HTTP_201_CREATED)
+@router.post("/invite", status_code=HTTPStatus.CREATED)
 def invite_staff(
     body: InvitationCreate, auth: Auth, database: Database, background_tasks: BackgroundTasks
 ) -> StaffRead:
@@ -104,7 +105,7 @@ def accept_invitation(body: InvitationAccept, auth: Auth) -> SessionRead:
     return invitations.accept_invitation(auth, values=body)
 
 
-@router.post("/forgot-password", status_code=status.HTTP_204_NO_CONTENT)
+@router.post("/forgot-password", status_code=HTTPStatus.NO_CONTENT)
 def request_password_reset(
     body: PasswordResetCreate, auth: Auth, background_tasks: BackgroundTasks
 ) -> None:

@@ -1,11 +1,13 @@
+from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import APIRouter, Response, status
+from fastapi import APIRouter, Response
 from sqlalchemy import select
 
 from klimis.branches import service
 from klimis.branches.models import Branch
 from klimis.branches.schemas import BranchCreate, BranchRead, BranchUpdate
+from klimis.http.creation import describe_repeat, get_creation_status
 from klimis.http.dependencies import ADMIN_ONLY, ANY_ROLE, Database
 from klimis.pagination import Page, PageQuery, fetch_page
 
@@ -24,13 +26,12 @@ def list_branches(page: PageQuery, database: Database) -> Page[BranchRead]:
         )
 
 
-@router.post("", status_code=status.HTTP_201_CREATED)
+@router.post("", status_code=HTTPStatus.CREATED, responses=describe_repeat(BranchRead))
 def create_branch(body: BranchCreate, response: Response, database: Database) -> BranchRead:
     with database.begin_write(ADMIN_ONLY) as context:
-        if stored_branch := context.find_record(Branch, body.id):
-            response.status_code = status.HTTP_200_OK
-            return BranchRead.model_validate(stored_branch)
-        return BranchRead.model_validate(service.create_branch(context, values=body))
+        branch, is_created = service.create_branch(context, values=body)
+        response.status_code = get_creation_status(is_created)
+        return BranchRead.model_validate(branch)
 
 
 @router.get("/{branch_id}")

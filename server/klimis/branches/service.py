@@ -58,14 +58,18 @@ def require_archivable_branch(context: RequestContext, branch: Branch) -> None:
         raise BranchHasOpenShiftError(cashier_name=cashier_name)
 
 
-def create_branch(context: RequestContext, *, values: BranchCreate) -> Branch:
+def create_branch(context: RequestContext, *, values: BranchCreate) -> tuple[Branch, bool]:
+    """Return the branch with `values.id`, and whether this call created it."""
+    if stored_branch := context.find_record(Branch, values.id):
+        return stored_branch, False
+
     code = values.code or generate_branch_code(context)
     require_unused_code(context, code)
     branch = Branch(business_id=context.business_id, **values.model_dump() | {"code": code})
     require_paired_coordinates(branch)
     context.session.add(branch)
     context.session.flush()
-    return branch
+    return branch, True
 
 
 def update_branch(context: RequestContext, *, branch_id: UUID, values: BranchUpdate) -> Branch:

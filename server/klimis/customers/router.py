@@ -1,6 +1,7 @@
+from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import APIRouter, Response, status
+from fastapi import APIRouter, Response
 
 from klimis.customers import history, service
 from klimis.customers.schemas import (
@@ -10,6 +11,7 @@ from klimis.customers.schemas import (
     PointsLedgerEntryRead,
     VisitRead,
 )
+from klimis.http.creation import describe_repeat, get_creation_status
 from klimis.http.dependencies import ADMIN_OR_CASHIER, Database
 from klimis.pagination import Page, PageQuery
 
@@ -22,16 +24,11 @@ def list_customers(page: PageQuery, database: Database) -> Page[CustomerRead]:
         return service.list_customers(context, page=page)
 
 
-@router.post(
-    "",
-    status_code=status.HTTP_201_CREATED,
-    responses={status.HTTP_200_OK: {"model": CustomerRead, "description": "Already recorded"}},
-)
+@router.post("", status_code=HTTPStatus.CREATED, responses=describe_repeat(CustomerRead))
 def create_customer(body: CustomerCreate, response: Response, database: Database) -> CustomerRead:
     with database.begin_write(ADMIN_OR_CASHIER) as context:
         customer, is_created = service.create_customer(context, values=body)
-        if not is_created:
-            response.status_code = status.HTTP_200_OK
+        response.status_code = get_creation_status(is_created)
         return CustomerRead.model_validate(customer)
 
 
@@ -44,7 +41,7 @@ def get_customer(customer_id: UUID, database: Database) -> CustomerRead:
 @router.patch("/{customer_id}")
 def update_customer(customer_id: UUID, body: CustomerUpdate, database: Database) -> CustomerRead:
     with database.begin_write(ADMIN_OR_CASHIER) as context:
-        customer = service.update_customer(context, customer_id=customer_id, changes=body)
+        customer = service.update_customer(context, customer_id=customer_id, values=body)
         return CustomerRead.model_validate(customer)
 
 

@@ -30,8 +30,7 @@ def list_customers(context: RequestContext, *, page: PageRequest) -> Page[Custom
 
 def create_customer(context: RequestContext, *, values: CustomerCreate) -> tuple[Customer, bool]:
     """Return the customer with `values.id`, and whether this call created it."""
-    stored_customer = context.find_record(Customer, values.id)
-    if stored_customer is not None:
+    if stored_customer := context.find_record(Customer, values.id):
         return stored_customer, False
 
     resolve_entry_review(context, client_id=values.id)
@@ -46,10 +45,10 @@ def create_customer(context: RequestContext, *, values: CustomerCreate) -> tuple
 
 
 def update_customer(
-    context: RequestContext, *, customer_id: UUID, changes: CustomerUpdate
+    context: RequestContext, *, customer_id: UUID, values: CustomerUpdate
 ) -> Customer:
     customer = get_customer(context, customer_id=customer_id)
-    customer.apply_changes(changes.model_dump(exclude_unset=True))
+    customer.apply_changes(values.model_dump(exclude_unset=True))
     customer.normalized_name = normalize_name(customer.name)
     context.session.flush()
     return customer

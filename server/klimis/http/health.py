@@ -1,4 +1,6 @@
-from fastapi import APIRouter, status
+from http import HTTPStatus
+
+from fastapi import APIRouter
 from sqlalchemy import select
 
 from klimis.http.dependencies import UnrestrictedSessionFactory
@@ -6,8 +8,8 @@ from klimis.http.dependencies import UnrestrictedSessionFactory
 router = APIRouter(tags=["health"])
 
 
-@router.get("/health", status_code=status.HTTP_204_NO_CONTENT)
-@router.head("/health", status_code=status.HTTP_204_NO_CONTENT, name="probe_health")
+@router.get("/health", status_code=HTTPStatus.NO_CONTENT)
+@router.head("/health", status_code=HTTPStatus.NO_CONTENT, name="probe_health")
 def check_health(session_factory: UnrestrictedSessionFactory) -> None:
     """Answer 204 when the database answers."""
     with session_factory() as session:

@@ -1,11 +1,12 @@
+from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import APIRouter, Response, status
+from fastapi import APIRouter, Response
 
+from klimis.http.creation import describe_repeat, get_creation_status
 from klimis.http.dependencies import ADMIN_OR_CASHIER, ANY_ROLE, Database
 from klimis.pagination import Page, PageQuery
 from klimis.queue import service
-from klimis.queue.models import QueueTicket
 from klimis.queue.schemas import QueueTicketCreate, QueueTicketRead, QueueTicketUpdate
 
 router = APIRouter(prefix="/queue", tags=["queue"])
@@ -17,19 +18,14 @@ def list_queue_tickets(branch: UUID, page: PageQuery, database: Database) -> Pag
         return service.list_tickets(context, branch_id=branch, page=page)
 
 
-@router.post(
-    "",
-    status_code=status.HTTP_201_CREATED,
-    responses={status.HTTP_200_OK: {"model": QueueTicketRead, "description": "A repeated id"}},
-)
+@router.post("", status_code=HTTPStatus.CREATED, responses=describe_repeat(QueueTicketRead))
 def create_queue_ticket(
     body: QueueTicketCreate, database: Database, response: Response
 ) -> QueueTicketRead:
     with database.begin_write(ADMIN_OR_CASHIER, notify=False) as context:
-        if existing_ticket := context.find_record(QueueTicket, body.id):
-            response.status_code = status.HTTP_200_OK
-            return QueueTicketRead.model_validate(existing_ticket)
-        return QueueTicketRead.model_validate(service.create_ticket(context, values=body))
+        ticket, is_created = service.create_ticket(context, values=body)
+        response.status_code = get_creation_status(is_created)
+        return QueueTicketRead.model_validate(ticket)
 
 
 @router.patch("/{ticket_id}")
@@ -37,5 +33,5 @@ def update_queue_ticket(
     ticket_id: UUID, body: QueueTicketUpdate, database: Database
 ) -> QueueTicketRead:
     with database.begin_write(ADMIN_OR_CASHIER, notify=False) as context:
-        ticket = service.update_ticket(context, ticket_id=ticket_id, changes=body)
+        ticket = service.update_ticket(context, ticket_id=ticket_id, values=body)
         return QueueTicketRead.model_validate(ticket)

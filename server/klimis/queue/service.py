@@ -48,7 +48,13 @@ def get_next_number(context: RequestContext, *, branch_id: UUID, business_date: 
     return (context.session.scalar(query) or 0) + 1
 
 
-def create_ticket(context: RequestContext, *, values: QueueTicketCreate) -> QueueTicket:
+def create_ticket(
+    context: RequestContext, *, values: QueueTicketCreate
+) -> tuple[QueueTicket, bool]:
+    """Return the ticket with `values.id`, and whether this call created it."""
+    if stored_ticket := context.find_record(QueueTicket, values.id):
+        return stored_ticket, False
+
     branch = get_active_branch(context, branch_id=values.branch_id)
     if values.customer_id:
         context.get_record(Customer, values.customer_id)
@@ -70,7 +76,7 @@ def create_ticket(context: RequestContext, *, values: QueueTicketCreate) -> Queu
     except IntegrityError as error:  # `values.id` is a ticket of a branch that the caller lacks.
         raise BranchForbiddenError from error
     notify_branch(context, branch_id=branch.id)
-    return ticket
+    return ticket, True
 
 
 def assign_barber(context: RequestContext, *, ticket: QueueTicket, barber_id: UUID | None) -> None:
@@ -82,13 +88,13 @@ def assign_barber(context: RequestContext, *, ticket: QueueTicket, barber_id: UU
 
 
 def update_ticket(
-    context: RequestContext, *, ticket_id: UUID, changes: QueueTicketUpdate
+    context: RequestContext, *, ticket_id: UUID, values: QueueTicketUpdate
 ) -> QueueTicket:
     ticket = context.get_record(QueueTicket, ticket_id)
-    if "barber_id" in changes.model_fields_set:
-        assign_barber(context, ticket=ticket, barber_id=changes.barber_id)
-    if "status" in changes.model_fields_set:
-        apply_transition(ticket, changes.status)
+    if "barber_id" in values.model_fields_set:
+        assign_barber(context, ticket=ticket, barber_id=values.barber_id)
+    if "status" in values.model_fields_set:
+        apply_transition(ticket, values.status)
     context.session.flush()
     notify_branch(context, branch_id=ticket.branch_id)
     return ticket

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response
 
+from klimis.http.creation import describe_repeat, get_creation_status
 from klimis.http.dependencies import ADMIN_ONLY, ANY_ROLE, Database
 from klimis.pagination import Page, PageQuery
 from klimis.reviews import service
@@ -12,17 +13,12 @@ from klimis.reviews.schemas import ReviewCreate, ReviewDiscard, ReviewRead
 router = APIRouter(prefix="/reviews", tags=["reviews"])
 
 
-@router.post(
-    "",
-    status_code=HTTPStatus.CREATED,
-    responses={200: {"model": ReviewRead, "description": "Already uploaded"}},
-)
+@router.post("", status_code=HTTPStatus.CREATED, responses=describe_repeat(ReviewRead))
 def create_review(body: ReviewCreate, response: Response, database: Database) -> ReviewRead:
     """Upload a refused entry. Any role may, since a change of role is one cause of a refusal."""
     with database.begin_write(ANY_ROLE) as context:
         review, is_created = service.create_review(context, values=body)
-        if not is_created:
-            response.status_code = HTTPStatus.OK
+        response.status_code = get_creation_status(is_created)
         return ReviewRead.model_validate(review)
 
 

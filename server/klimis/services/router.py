@@ -1,8 +1,10 @@
+from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import APIRouter, Response, status
+from fastapi import APIRouter, Response
 from sqlalchemy import select
 
+from klimis.http.creation import describe_repeat, get_creation_status
 from klimis.http.dependencies import ADMIN_ONLY, ANY_ROLE, Database
 from klimis.pagination import Page, PageQuery, fetch_page
 from klimis.services import service
@@ -24,13 +26,12 @@ def list_services(page: PageQuery, database: Database) -> Page[ServiceRead]:
         )
 
 
-@router.post("", status_code=status.HTTP_201_CREATED)
+@router.post("", status_code=HTTPStatus.CREATED, responses=describe_repeat(ServiceRead))
 def create_service(body: ServiceCreate, response: Response, database: Database) -> ServiceRead:
     with database.begin_write(ADMIN_ONLY) as context:
-        if stored_service := context.find_record(Service, body.id):
-            response.status_code = status.HTTP_200_OK
-            return ServiceRead.model_validate(stored_service)
-        return ServiceRead.model_validate(service.create_service(context, values=body))
+        stored_service, is_created = service.create_service(context, values=body)
+        response.status_code = get_creation_status(is_created)
+        return ServiceRead.model_validate(stored_service)
 
 
 @router.get("/{service_id}")

@@ -26,14 +26,18 @@ def save_service(context: RequestContext, service: Service) -> None:
     context.session.flush()
 
 
-def create_service(context: RequestContext, *, values: ServiceCreate) -> Service:
+def create_service(context: RequestContext, *, values: ServiceCreate) -> tuple[Service, bool]:
+    """Return the service with `values.id`, and whether this call created it."""
+    if stored_service := context.find_record(Service, values.id):
+        return stored_service, False
+
     service = Service(
         business_id=context.business_id, **values.model_dump(exclude={"branch_prices"})
     )
     save_service(context, service)
     record_base_prices(context, prices={service.id: service.price})
     replace_branch_prices(context, service=service, branch_prices=values.branch_prices)
-    return service
+    return service, True
 
 
 def update_service(context: RequestContext, *, service_id: UUID, values: ServiceUpdate) -> Service:

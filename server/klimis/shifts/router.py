@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Response
 
 from klimis.history_filter import HistoryQuery
+from klimis.http.creation import describe_repeat, get_creation_status
 from klimis.http.dependencies import ADMIN_OR_CASHIER, Database
 from klimis.pagination import Page, PageQuery
 from klimis.shifts import service
@@ -14,16 +15,11 @@ from klimis.shifts.schemas import ShiftClose, ShiftDetailRead, ShiftOpen, ShiftR
 router = APIRouter(prefix="/shifts", tags=["shifts"])
 
 
-@router.post(
-    "/open",
-    status_code=HTTPStatus.CREATED,
-    responses={200: {"model": ShiftDetailRead, "description": "Already recorded"}},
-)
+@router.post("/open", status_code=HTTPStatus.CREATED, responses=describe_repeat(ShiftDetailRead))
 def open_shift(body: ShiftOpen, response: Response, database: Database) -> ShiftDetailRead:
     with database.begin_write(ADMIN_OR_CASHIER) as context:
         shift, is_created = service.open_shift(context, values=body)
-        if not is_created:
-            response.status_code = HTTPStatus.OK
+        response.status_code = get_creation_status(is_created)
         return build_shift_detail(context, shift)
 
 

@@ -1,8 +1,10 @@
+from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import APIRouter, Response, status
+from fastapi import APIRouter, Response
 from sqlalchemy import select
 
+from klimis.http.creation import describe_repeat, get_creation_status
 from klimis.http.dependencies import ADMIN_ONLY, ANY_ROLE, Database
 from klimis.pagination import Page, PageQuery, fetch_page
 from klimis.staff import service
@@ -26,14 +28,13 @@ def list_staff(page: PageQuery, database: Database) -> Page[StaffRead]:
         return Page(items=items, next_cursor=staff_page.next_cursor)
 
 
-@router.post("", status_code=status.HTTP_201_CREATED)
+@router.post("", status_code=HTTPStatus.CREATED, responses=describe_repeat(StaffRead))
 def create_staff(body: StaffCreate, response: Response, database: Database) -> StaffRead:
     """Adds someone by name alone. `POST /auth/invite` gives them an account later."""
     with database.begin_write(ADMIN_ONLY) as context:
-        if stored_staff := context.find_record(Staff, body.id):
-            response.status_code = status.HTTP_200_OK
-            return serialize_staff(stored_staff, context.caller.role)
-        return serialize_staff(service.create_staff(context, values=body), context.caller.role)
+        staff, is_created = service.create_staff(context, values=body)
+        response.status_code = get_creation_status(is_created)
+        return serialize_staff(staff, context.caller.role)
 
 
 @router.get("/{staff_id}")

@@ -33,12 +33,16 @@ def revoke_access(context: RequestContext, staff: Staff) -> None:
         staff.invitation_status = InvitationStatus.NONE
 
 
-def create_staff(context: RequestContext, *, values: StaffCreate) -> Staff:
+def create_staff(context: RequestContext, *, values: StaffCreate) -> tuple[Staff, bool]:
+    """Return the staff member with `values.id`, and whether this call created it."""
+    if stored_staff := context.find_record(Staff, values.id):
+        return stored_staff, False
+
     staff = Staff(business_id=context.business_id, **values.model_dump())
     apply_role_rules(context, staff)
     context.session.add(staff)
     context.session.flush()
-    return staff
+    return staff, True
 
 
 def update_staff(context: RequestContext, *, staff_id: UUID, values: StaffUpdate) -> Staff:

@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Response
 
 from klimis.history_filter import HistoryQuery
+from klimis.http.creation import describe_repeat, get_creation_status
 from klimis.http.dependencies import ADMIN_ONLY, ADMIN_OR_CASHIER, Database
 from klimis.pagination import Page, PageQuery
 from klimis.schemas import ShortText
@@ -14,18 +15,13 @@ from klimis.transactions.schemas import TransactionCreate, TransactionRead, Tran
 router = APIRouter(prefix="/transactions", tags=["transactions"])
 
 
-@router.post(
-    "",
-    status_code=HTTPStatus.CREATED,
-    responses={200: {"model": TransactionRead, "description": "Already recorded"}},
-)
+@router.post("", status_code=HTTPStatus.CREATED, responses=describe_repeat(TransactionRead))
 def create_transaction(
     body: TransactionCreate, response: Response, database: Database
 ) -> TransactionRead:
     with database.begin_write(ADMIN_OR_CASHIER) as context:
         transaction, is_created = service.record_sale(context, values=body)
-        if not is_created:
-            response.status_code = HTTPStatus.OK
+        response.status_code = get_creation_status(is_created)
         return TransactionRead.model_validate(transaction)
 
 

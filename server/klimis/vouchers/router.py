@@ -1,6 +1,7 @@
+from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import APIRouter, status
+from fastapi import APIRouter
 
 from klimis.http.dependencies import ADMIN_ONLY, ADMIN_OR_CASHIER, Database
 from klimis.pagination import Page, PageQuery
@@ -16,7 +17,7 @@ def list_vouchers(page: PageQuery, database: Database) -> Page[VoucherRead]:
         return service.list_vouchers(context, page=page)
 
 
-@router.post("", status_code=status.HTTP_201_CREATED)
+@router.post("", status_code=HTTPStatus.CREATED)
 def create_voucher(body: VoucherCreate, database: Database) -> VoucherRead:
     with database.begin_write(ADMIN_ONLY) as context:
         return VoucherRead.model_validate(service.create_voucher(context, values=body))
@@ -31,7 +32,7 @@ def get_voucher(voucher_id: UUID, database: Database) -> VoucherRead:
 @router.patch("/{voucher_id}")
 def update_voucher(voucher_id: UUID, body: VoucherUpdate, database: Database) -> VoucherRead:
     with database.begin_write(ADMIN_ONLY) as context:
-        voucher = service.update_voucher(context, voucher_id=voucher_id, changes=body)
+        voucher = service.update_voucher(context, voucher_id=voucher_id, values=body)
         return VoucherRead.model_validate(voucher)
 
 

@@ -58,11 +58,11 @@ def create_voucher(context: RequestContext, *, values: VoucherCreate) -> Voucher
     return voucher
 
 
-def update_voucher(context: RequestContext, *, voucher_id: UUID, changes: VoucherUpdate) -> Voucher:
+def update_voucher(context: RequestContext, *, voucher_id: UUID, values: VoucherUpdate) -> Voucher:
     voucher = get_voucher(context, voucher_id=voucher_id)
-    if "code" in changes.model_fields_set and changes.code != voucher.code:
-        require_unused_code(context, code=changes.code)
-    voucher.apply_changes(changes.model_dump(exclude_unset=True))
+    if "code" in values.model_fields_set and values.code != voucher.code:
+        require_unused_code(context, code=values.code)
+    voucher.apply_changes(values.model_dump(exclude_unset=True))
     validate_terms(voucher)
     context.session.flush()
     return voucher
