@@ -16,6 +16,8 @@ export function createCart(clientId) {
     voucher: null,
     pointsRedeemed: 0,
     pointValue: 0,
+    /** `{amount, barberId, barberName}`. It is paid on top of the total. */
+    tip: null,
     notices: [],
   };
 }

@@ -6,14 +6,19 @@ import { findVoucherError } from './vouchers';
 // `context` is the catalog (see cart.js) plus `{customer, tickets, businessDate, isOnline}`.
 // Each step returns the same cart object when it has nothing to change.
 
-function revalidateTickets(cart, { tickets }) {
-  return cart.tickets
-    .filter(({ id }) => tickets.some((ticket) => ticket.id === id && ticket.status === 'done'))
-    .reduce(
-      (result, { id, number, name }) =>
-        addNotice(removeTicket(result, id), { code: 'ticket_removed', number, name }),
-      cart,
-    );
+/** Returns the tickets of `cart` that were paid or finished after they were added to it. */
+export function listDoneTickets(cart, { tickets }) {
+  return cart.tickets.filter(({ id }) =>
+    tickets.some((ticket) => ticket.id === id && ticket.status === 'done'),
+  );
+}
+
+function revalidateTickets(cart, context) {
+  return listDoneTickets(cart, context).reduce(
+    (result, { id, number, name }) =>
+      addNotice(removeTicket(result, id), { code: 'ticket_removed', number, name }),
+    cart,
+  );
 }
 
 function revalidateLine(line, { services, barbers, branchId }) {
@@ -50,6 +55,11 @@ function removeUnusedDiscounts(cart) {
   if (cart.lines.length > 0 || !hasDiscount) return cart;
   const cartWithoutDiscounts = { ...cart, manualDiscount: null, voucher: null, pointsRedeemed: 0 };
   return addNotice(cartWithoutDiscounts, { code: 'discounts_removed' });
+}
+
+function removeUnusedTip(cart) {
+  if (cart.lines.length > 0 || !cart.tip) return cart;
+  return addNotice({ ...cart, tip: null }, { code: 'tip_removed' });
 }
 
 function revalidateSelectedBarber(cart, { barbers }) {
@@ -89,7 +99,7 @@ function revalidatePoints(cart, { customer, pointValue, isOnline }) {
 }
 
 /**
- * Updates or removes the voucher and points. This is all that a payment in progress needs: the
+ * Updates or removes the voucher and points. A payment in progress keeps its lines, because the
  * server accepts a recent price, an archived service and a deactivated barber.
  */
 export function revalidateDiscounts(cart, context) {
@@ -100,6 +110,7 @@ const REVALIDATION_STEPS = [
   revalidateTickets,
   revalidateLines,
   removeUnusedDiscounts,
+  removeUnusedTip,
   revalidateSelectedBarber,
   revalidateCustomer,
   revalidateDiscounts,

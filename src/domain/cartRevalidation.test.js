@@ -112,3 +112,11 @@ test('applies a new point value with a notice', () => {
 
   expect(cart).toMatchObject({ pointValue: 50, notices: [{ code: 'point_value_changed' }] });
 });
+
+test('removes the tip with the last line', () => {
+  const tip = { amount: 10_000, barberId: RIZKY.id, barberName: RIZKY.name };
+
+  const cart = revalidateCart({ ...EMPTY_CART, tip }, CONTEXT);
+
+  expect(cart).toMatchObject({ tip: null, notices: [{ code: 'tip_removed' }] });
+});

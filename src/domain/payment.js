@@ -2,13 +2,12 @@ import { LIMITS } from './limits';
 
 const BANKNOTE_STEPS = [5_000, 10_000, 50_000, 100_000];
 
-/** A null `cashReceived` means the exact amount. `tip` is `{amount, barberId, barberName}`. */
+/** A null `cashReceived` means the exact amount. */
 export const DEFAULT_PAYMENT_INPUT = {
   method: 'cash',
   cashReceived: null,
   isSplit: false,
   splitCashAmount: null,
-  tip: null,
 };
 
 /** Returns the round amounts above `amountDue` that a customer is likely to hand over, ascending. */
@@ -25,7 +24,10 @@ function findPaymentError({ total, amountPaid, amountDue, isSplit, splitCashAmou
   return null;
 }
 
-/** Returns the amounts of a payment. They may be recorded only when `error` is null. */
+/**
+ * Returns the amounts of a payment, which may be recorded only when `error` is null. `input` has
+ * the fields of `DEFAULT_PAYMENT_INPUT` and the cart's `tip`.
+ */
 export function calculatePayment(total, input) {
   const isCash = input.method === 'cash';
   const isSplit = !isCash && input.isSplit;

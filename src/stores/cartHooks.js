@@ -58,6 +58,7 @@ export function useCartActions() {
       setManualDiscount: (manualDiscount) => updateCart((cart) => ({ ...cart, manualDiscount })),
       setVoucher: (voucher) => updateCart((cart) => setVoucher(cart, voucher)),
       setPoints: (pointCount) => updateCart((cart) => setPoints(cart, pointCount, catalog)),
+      setTip: (tip) => updateCart((cart) => ({ ...cart, tip })),
       dismissNotices: () => updateCart((cart) => ({ ...cart, notices: [] })),
       /** Does nothing if the cart is no longer `expectedCart`, so a newer change is never lost. */
       replaceCart: (expectedCart, nextCart) =>

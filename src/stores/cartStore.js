@@ -5,7 +5,7 @@ import { createCart } from '../domain/cart';
 
 const FORMAT_VERSION = 1;
 
-/** The sale being rung up, with its `clientId`. `persist.rehydrate()` loads the stored one. */
+/** The sale in progress, with its `clientId`. `persist.rehydrate()` loads the stored one. */
 export function createCartStore({ keyValueStorage, createId }) {
   return createStore(
     persist(

@@ -1,13 +1,21 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-/** Presses the control with `role` and the accessible `name`, and flushes the updates it causes. */
+import { waitForDelay } from '../adapters/timers';
+import { DOUBLE_TAP_INTERVAL_MS } from '../components/atoms/Button/DoubleTapSafeButton';
+
+/** Presses the control with `role` and `name` once it is enabled, and flushes the updates. */
 export async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
   await act(async () => {});
 }
 
 export function pressButton(name) {
   return pressControl('button', name);
+}
+
+/** Waits until every mounted `DoubleTapSafeButton` is enabled, or disabled for another reason. */
+export function waitForDoubleTapInterval() {
+  return act(() => waitForDelay(DOUBLE_TAP_INTERVAL_MS));
 }
 
 /** Types each value of `textsByLabel` into the input with that label. */

@@ -27,6 +27,20 @@ export function TextField({ control, name, rules, label, hint, flex, onSubmit, .
   );
 }
 
+export function NameField(fieldProps) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      label={t('name')}
+      icon="person-outline"
+      rules={RULES.name}
+      autoCapitalize="words"
+      autoCorrect={false}
+      {...fieldProps}
+    />
+  );
+}
+
 export function EmailField(fieldProps) {
   const { t } = useTranslation();
 

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components';
-import { usePullToRefresh } from '../../../sync/syncHooks';
 import { AttendanceRow } from '../shared/AttendanceRecord/AttendanceRow';
-import { useStaffName } from '../shared/AttendanceRecord/useRecordDetails';
-import { DayList } from '../shared/DayList';
+import { PagedDayList } from '../shared/PagedDayList';
+import { useStaffName } from '../shared/useStaffName';
 
 function StaffRecordRow({ record, ...rowProps }) {
   const name = useStaffName(record.staffId);
@@ -13,11 +12,10 @@ function StaffRecordRow({ record, ...rowProps }) {
 
 export function RecordList({ query, header, showBranch, onSelect }) {
   const { t } = useTranslation('attendance');
-  const refresh = usePullToRefresh(query.refetch);
 
   return (
-    <DayList
-      records={query.items}
+    <PagedDayList
+      query={query}
       renderRecord={(record) => (
         <StaffRecordRow record={record} showBranch={showBranch} onPress={() => onSelect(record)} />
       )}
@@ -29,9 +27,6 @@ export function RecordList({ query, header, showBranch, onSelect }) {
           message={t('log.emptyMessage')}
         />
       }
-      refresh={refresh}
-      onEndReached={query.loadMore}
-      isLoadingMore={query.isFetchingNextPage}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { FormCard, TextField } from '../../../components';
+import { FormCard, NameField, TextField } from '../../../components';
 import { RULES } from '../../../domain/limits';
 import { TimeZoneField } from './TimeZoneField';
 
@@ -11,14 +11,12 @@ export function DetailsCard({ control, branch }) {
 
   return (
     <FormCard>
-      <TextField
+      <NameField
         control={control}
         name="name"
-        label={t('common:name')}
+
         placeholder={t('form.namePlaceholder')}
         icon="storefront-outline"
-        autoCapitalize="words"
-        rules={RULES.name}
       />
       <TextField
         control={control}

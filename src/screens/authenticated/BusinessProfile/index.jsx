@@ -2,16 +2,17 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useUpdateBusiness } from '../../../api/business';
-import { FormCard, TextField, useToast } from '../../../components';
+import { FormCard, NameField, TextField } from '../../../components';
 import { RULES } from '../../../domain/limits';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { useBusiness } from '../../../stores/recordHooks';
 import { FormScreen } from '../shared/FormScreen';
+import { useCloseWithToast } from '../shared/useCloseWithToast';
 import { ReceiptSample } from './ReceiptSample';
 
-export function BusinessProfileScreen({ navigation }) {
+export function BusinessProfileScreen() {
   const { t } = useTranslation('account');
-  const toast = useToast();
+  const closeWithToast = useCloseWithToast();
   const business = useBusiness();
   const updateBusiness = useUpdateBusiness();
   const form = useForm({
@@ -21,20 +22,17 @@ export function BusinessProfileScreen({ navigation }) {
 
   const submit = useSubmit(form, async (values) => {
     await updateBusiness.mutateAsync(values);
-    toast.showSuccess(t('business.saved'));
-    navigation.goBack();
+    closeWithToast(t('business.saved'));
   });
 
   return (
     <FormScreen title={t('menu.BusinessProfile.title')} control={control} onSubmit={submit}>
       <FormCard>
-        <TextField
+        <NameField
           control={control}
           name="name"
           label={t('auth:businessName')}
           icon="business-outline"
-          autoCapitalize="words"
-          rules={RULES.name}
         />
         <TextField
           multiline

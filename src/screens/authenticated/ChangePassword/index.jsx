@@ -1,22 +1,22 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormCard, Notice, PasswordField, useToast } from '../../../components';
+import { FormCard, Notice, PasswordField } from '../../../components';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { useSessionActions } from '../../../stores/sessionHooks';
 import { FormScreen } from '../shared/FormScreen';
+import { useCloseWithToast } from '../shared/useCloseWithToast';
 
-export function ChangePasswordScreen({ navigation }) {
+export function ChangePasswordScreen() {
   const { t } = useTranslation('account');
-  const toast = useToast();
+  const closeWithToast = useCloseWithToast();
   const { changePassword } = useSessionActions();
   const form = useForm({ defaultValues: { currentPassword: '', newPassword: '' } });
   const { control } = form;
 
   const submit = useSubmit(form, async (values) => {
     await changePassword(values);
-    toast.showSuccess(t('password.changed'));
-    navigation.goBack();
+    closeWithToast(t('password.changed'));
   });
 
   return (

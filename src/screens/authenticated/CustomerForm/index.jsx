@@ -4,23 +4,16 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useUpdateCustomer } from '../../../api/customers';
-import {
-  Button,
-  DiscardGuard,
-  FormCard,
-  FormError,
-  TextField,
-  useToast,
-} from '../../../components';
+import { Button, FormCard, TextField, useToast } from '../../../components';
 import { createCustomerDraft, normalizeCustomerValues } from '../../../domain/customers';
 import { RULES } from '../../../domain/limits';
 import { formatPhone } from '../../../domain/phone';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { useCustomer } from '../../../stores/recordHooks';
 import { useIsOnline, useOutboxActions } from '../../../sync/syncHooks';
-import { AppScreen } from '../shared/AppScreen';
 import { CustomerFields } from '../shared/CustomerFields';
 import { FormScreen } from '../shared/FormScreen';
+import { useCloseWithToast } from '../shared/useCloseWithToast';
 import { DeleteCustomerDialog, getRemoval } from './DeleteCustomerDialog';
 
 function FieldsCard({ control, customerId }) {
@@ -70,25 +63,15 @@ function NewCustomerForm({ query }) {
   });
 
   return (
-    <AppScreen
-      title={t('newCustomer')}
-      footer={
-        <>
-          <FormError control={form.control} />
-          <Button label={t('common:save')} onPress={submit} />
-        </>
-      }
-    >
-      <DiscardGuard control={form.control} />
+    <FormScreen worksOffline title={t('newCustomer')} control={form.control} onSubmit={submit}>
       <FieldsCard control={form.control} />
-    </AppScreen>
+    </FormScreen>
   );
 }
 
 function EditCustomerForm({ customerId }) {
   const { t } = useTranslation('customers');
-  const navigation = useNavigation();
-  const toast = useToast();
+  const closeWithToast = useCloseWithToast();
   const isOnline = useIsOnline();
   const updateCustomer = useUpdateCustomer(customerId);
   // Held in state, because a deletion removes the record before this screen closes.
@@ -105,8 +88,7 @@ function EditCustomerForm({ customerId }) {
 
   const submit = useSubmit(form, async (values) => {
     const { name } = await updateCustomer.mutateAsync(normalizeCustomerValues(values));
-    toast.showSuccess(t('form.saved', { name }));
-    navigation.goBack();
+    closeWithToast(t('form.saved', { name }));
   });
 
   return (

@@ -2,24 +2,24 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useUpdateBusiness } from '../../../api/business';
-import { FormCard, MoneyField, Notice, useToast } from '../../../components';
+import { FormCard, MoneyField, Notice } from '../../../components';
 import { RULES } from '../../../domain/limits';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { useBusiness } from '../../../stores/recordHooks';
 import { FormScreen } from '../shared/FormScreen';
+import { useCloseWithToast } from '../shared/useCloseWithToast';
 import { WorkedExample } from './WorkedExample';
 
-export function LoyaltyScreen({ navigation }) {
+export function LoyaltyScreen() {
   const { t } = useTranslation('vouchers');
-  const toast = useToast();
+  const closeWithToast = useCloseWithToast();
   const { pointsPerAmount, pointValue } = useBusiness();
   const updateBusiness = useUpdateBusiness();
   const form = useForm({ defaultValues: { pointsPerAmount, pointValue } });
 
   const submit = useSubmit(form, async (rules) => {
     await updateBusiness.mutateAsync(rules);
-    toast.showSuccess(t('loyalty.saved'));
-    navigation.goBack();
+    closeWithToast(t('loyalty.saved'));
   });
 
   return (

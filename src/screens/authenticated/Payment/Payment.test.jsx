@@ -8,7 +8,13 @@ import {
   createRefusal,
 } from '../../../test/builders';
 import { buildCart, CATALOG, DIMAS, EMPTY_CART, HAIRCUT } from '../../../test/carts';
-import { fillFields, pressButton, pressControl, setSwitch } from '../../../test/interactions';
+import {
+  fillFields,
+  pressButton,
+  pressControl,
+  setSwitch,
+  waitForDoubleTapInterval,
+} from '../../../test/interactions';
 import { getEntries } from '../../../test/sales';
 import { renderSaleScreen, SHOP_RECORDS } from '../../../test/saleScreens';
 import { ReceiptScreen } from '../Receipt';
@@ -17,13 +23,15 @@ const VOUCHER = buildVoucher({ code: 'HEMAT10', kind: 'percent', value: 10 });
 const BUDI = buildCustomer({ name: 'Budi', pointsBalance: 24 });
 const POINTS = { customerId: BUDI.id, pointsRedeemed: 20, pointValue: 100 };
 
-function renderPayment(cartFields, options) {
+async function renderPayment(cartFields, options) {
   const records = { vouchers: [VOUCHER], customers: [BUDI] };
-  return renderSaleScreen('Payment', {
+  const device = await renderSaleScreen('Payment', {
     cart: buildCart([HAIRCUT], cartFields),
     records,
     ...options,
   });
+  await waitForDoubleTapInterval();
+  return device;
 }
 
 const getConfirmButton = () => screen.getByRole('button', { name: 'Confirm payment' });
@@ -105,6 +113,20 @@ describe('tip', () => {
       tipAmount: 10_000,
       tipBarberId: DIMAS.id,
     });
+  });
+
+  test('survives a return to POS to edit the cart', async () => {
+    const device = await renderSaleScreen('Pos', { cart: buildCart([HAIRCUT]) });
+    await pressButton('Pay');
+    await pressButton(/Add tip/);
+    await pressControl('radio', '10.000');
+    await pressButton('Apply');
+
+    await pressButton('Back');
+    await pressButton(/^Shave, /);
+    await pressButton('Pay');
+
+    expect(await confirmPayment(device)).toMatchObject({ total: 80_000, tipAmount: 10_000 });
   });
 
   test('"Keep the change" leaves no change', async () => {

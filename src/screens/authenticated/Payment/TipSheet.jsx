@@ -5,16 +5,17 @@ import { Button, ChipRow, ChoiceField, MoneyField } from '../../../components';
 import { getLineBarbers, resolveBarberId } from '../../../domain/cart';
 import { RULES } from '../../../domain/limits';
 import { formatNumber, formatRupiah } from '../../../domain/money';
-import { useCart } from '../../../stores/cartHooks';
+import { useCart, useCartActions } from '../../../stores/cartHooks';
 import { useBarbers, useStaffList } from '../../../stores/recordHooks';
 import { AdjustmentSheet } from '../Cart/AdjustmentSheet';
 import { listBarberOptions } from '../Cart/barberOptions';
 
 const TIP_PRESETS = [5_000, 10_000, 20_000, 50_000];
 
-export function TipSheet({ payment: { tip, surplusCash }, onChange, onClose }) {
+export function TipSheet({ payment: { tip, surplusCash }, onClose }) {
   const { t } = useTranslation('pos');
   const lines = useCart((cart) => cart.lines);
+  const { setTip } = useCartActions();
   const barbers = useBarbers();
   const staffList = useStaffList();
   const { control, handleSubmit, setValue } = useForm({
@@ -27,7 +28,7 @@ export function TipSheet({ payment: { tip, surplusCash }, onChange, onClose }) {
   const fillAmount = (amount) => setValue('amount', amount, { shouldValidate: true });
 
   function applyTip(nextTip) {
-    onChange({ tip: nextTip });
+    setTip(nextTip);
     onClose();
   }
 

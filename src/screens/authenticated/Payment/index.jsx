@@ -39,7 +39,7 @@ function PaymentForm({ shiftId }) {
   const [input, setInput] = useState(DEFAULT_PAYMENT_INPUT);
   const [isTipOpen, setIsTipOpen] = useState(false);
   const totals = calculateTotals(cart);
-  const payment = calculatePayment(totals.total, input);
+  const payment = calculatePayment(totals.total, { ...input, tip: cart.tip });
   const checkout = useCheckout({ cart, payment, shiftId });
 
   const updateInput = (changes) => setInput((previous) => ({ ...previous, ...changes }));
@@ -49,7 +49,7 @@ function PaymentForm({ shiftId }) {
     maxAmount: formatRupiah(LIMITS.maxAmount),
   };
   const tipAction = {
-    label: t(input.tip ? 'tip.edit' : 'tip.add'),
+    label: t(cart.tip ? 'tip.edit' : 'tip.add'),
     icon: 'heart-outline',
     disabled: checkout.isSaving,
     onPress: () => setIsTipOpen(true),
@@ -59,7 +59,9 @@ function PaymentForm({ shiftId }) {
     <AppScreen
       title={t('payment.title')}
       action={hasBarbers ? tipAction : undefined}
-      footer={<ConfirmFooter cart={cart} payment={payment} checkout={checkout} />}
+      footer={
+        <ConfirmFooter cart={cart} payment={payment} checkout={checkout} isCovered={isTipOpen} />
+      }
     >
       <Column style={checkout.isSaving && styles.locked}>
         <CartNotices />
@@ -72,9 +74,7 @@ function PaymentForm({ shiftId }) {
           onChange={updateInput}
         />
       </Column>
-      {isTipOpen && (
-        <TipSheet payment={payment} onChange={updateInput} onClose={() => setIsTipOpen(false)} />
-      )}
+      {isTipOpen && <TipSheet payment={payment} onClose={() => setIsTipOpen(false)} />}
     </AppScreen>
   );
 }

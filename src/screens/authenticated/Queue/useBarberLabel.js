@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { useStaffList } from '../../../stores/recordHooks';
+import { useStaffName } from '../shared/useStaffName';
 
 export function useBarberLabel({ barberId }) {
   const { t } = useTranslation('queue');
-  const staffList = useStaffList();
-  return barberId ? staffList.find((staff) => staff.id === barberId)?.name : t('anyBarber');
+  const barberName = useStaffName(barberId);
+  return barberId ? barberName : t('anyBarber');
 }

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, FormCard, IconButton, ListRow, TextField } from '../../../components';
-import { RULES } from '../../../domain/limits';
+import { Button, Card, FormCard, IconButton, ListRow, NameField } from '../../../components';
 import { formatPhone } from '../../../domain/phone';
 import { CustomerPicker } from '../shared/CustomerPicker';
 
@@ -33,14 +32,11 @@ export function TicketCustomerCard({ control, customer, onCustomerChange }) {
         </Card>
       ) : (
         <FormCard>
-          <TextField
+          <NameField
             control={control}
             name="name"
-            label={t('common:name')}
+
             placeholder={t('form.namePlaceholder')}
-            icon="person-outline"
-            autoCapitalize="words"
-            rules={RULES.name}
           />
           <Button
             variant="soft"

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 
-import { Button, EmptyState } from '../../../components';
+import { DoubleTapSafeButton, EmptyState } from '../../../components';
 import { useLocalSale } from '../../../stores/recordHooks';
 import { AppScreen } from '../shared/AppScreen';
 import { SaleReceipt } from './SaleReceipt';
@@ -24,7 +24,9 @@ export function ReceiptScreen({ navigation, route }) {
     }, [startNewSale]),
   );
 
-  const newSaleButton = <Button icon="add" label={t('newSale')} onPress={startNewSale} />;
+  const newSaleButton = (
+    <DoubleTapSafeButton icon="add" label={t('newSale')} onPress={startNewSale} />
+  );
 
   if (sale) return <SaleReceipt sale={sale} primaryAction={newSaleButton} />;
   return (

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceField, FormCard, MultiChoiceField, TextField } from '../../../components';
-import { RULES } from '../../../domain/limits';
+import { ChoiceField, FormCard, MultiChoiceField, NameField } from '../../../components';
 import { useAvailableBranches } from '../../../stores/sessionHooks';
 
 const ROLE_ICONS = {
@@ -25,14 +24,11 @@ export function RoleCard({ control, role }) {
 
   return (
     <FormCard>
-      <TextField
+      <NameField
         control={control}
         name="name"
-        label={t('common:name')}
+
         placeholder={t('form.namePlaceholder')}
-        icon="person-outline"
-        autoCapitalize="words"
-        rules={RULES.name}
       />
       <ChoiceField
         control={control}

@@ -3,18 +3,19 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useDeleteVoucher, useSaveVoucher } from '../../../api/vouchers';
-import { Button, ConfirmDialog, useToast } from '../../../components';
+import { Button, ConfirmDialog } from '../../../components';
 import { useDates } from '../../../hooks/useDates';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { useVouchers } from '../../../stores/recordHooks';
 import { useIsOnline } from '../../../sync/syncHooks';
 import { FormScreen } from '../shared/FormScreen';
+import { useCloseWithToast } from '../shared/useCloseWithToast';
 import { convertToFormValues, convertToRequestBody, createFormValues } from './formValues';
 import { DiscountFields, ValidityFields } from './VoucherFields';
 
-export function VoucherFormScreen({ navigation, route }) {
+export function VoucherFormScreen({ route }) {
   const { t } = useTranslation('vouchers');
-  const toast = useToast();
+  const closeWithToast = useCloseWithToast();
   const isOnline = useIsOnline();
   const { today } = useDates();
   const voucherId = route.params?.voucherId;
@@ -29,14 +30,12 @@ export function VoucherFormScreen({ navigation, route }) {
 
   const submit = useSubmit(form, async (values) => {
     const { code } = await saveVoucher.mutateAsync(convertToRequestBody(values));
-    toast.showSuccess(t('form.saved', { code }));
-    navigation.goBack();
+    closeWithToast(t('form.saved', { code }));
   });
 
   async function handleDelete() {
     const { code } = await deleteVoucher.mutateAsync();
-    toast.showSuccess(t('delete.done', { code }));
-    navigation.goBack();
+    closeWithToast(t('delete.done', { code }));
   }
 
   return (

@@ -1,9 +1,8 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Notice, TextField } from '../../../components';
+import { NameField, Notice, TextField } from '../../../components';
 import { findCustomerByPhone } from '../../../domain/customers';
-import { RULES } from '../../../domain/limits';
 import { normalizePhone } from '../../../domain/phone';
 import { useCustomers } from '../../../stores/recordHooks';
 
@@ -22,16 +21,13 @@ export function CustomerFields({ control, customerId, autoFocus, getMatchAction,
 
   return (
     <>
-      <TextField
+      <NameField
         control={control}
         name="name"
-        label={t('common:name')}
-        icon="person-outline"
-        rules={RULES.name}
+
         autoFocus={autoFocus}
-        autoCapitalize="words"
+
         autoComplete="off"
-        autoCorrect={false}
       />
       <TextField
         control={control}

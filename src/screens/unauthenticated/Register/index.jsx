@@ -2,9 +2,8 @@ import { getCalendars } from 'expo-localization';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DiscardGuard, EmailField, FormCard, PasswordField, TextField } from '../../../components';
+import { DiscardGuard, EmailField, FormCard, NameField, PasswordField } from '../../../components';
 import { DEFAULT_TIME_ZONE } from '../../../domain/dates';
-import { RULES } from '../../../domain/limits';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { useSessionActions } from '../../../stores/sessionHooks';
 import { AuthFormScreen } from '../shared/AuthFormScreen';
@@ -41,34 +40,28 @@ export function RegisterScreen({ route }) {
     >
       <DiscardGuard control={control} />
       <FormCard icon="business-outline" title={t('register.shopSection')}>
-        <TextField
+        <NameField
           control={control}
           name="businessName"
           label={t('businessName')}
           placeholder={t('register.businessNamePlaceholder')}
           icon="cut-outline"
-          autoCapitalize="words"
-          rules={RULES.name}
         />
-        <TextField
+        <NameField
           control={control}
           name="branchName"
           label={t('register.branchName')}
           placeholder={t('register.branchNamePlaceholder')}
           icon="location-outline"
-          autoCapitalize="words"
-          rules={RULES.name}
         />
       </FormCard>
       <FormCard icon="person-outline" title={t('register.accountSection')}>
-        <TextField
+        <NameField
           control={control}
           name="name"
           label={t('register.name')}
-          icon="person-outline"
-          autoCapitalize="words"
+
           autoComplete="name"
-          rules={RULES.name}
         />
         <EmailField control={control} name="email" />
         <PasswordField

@@ -5,7 +5,8 @@ import { formatClockTimes, getClockTimes } from '../../../../domain/attendance';
 import { formatDistance } from '../../../../domain/distance';
 import { joinDetails } from '../../../../domain/text';
 import { useDates } from '../../../../hooks/useDates';
-import { useRecordDetails, useStaffName } from './useRecordDetails';
+import { useStaffName } from '../useStaffName';
+import { useRecordDetails } from './useRecordDetails';
 
 function CorrectionCard({ correction, timeZone }) {
   const { t } = useTranslation('attendance');

@@ -1,10 +1,7 @@
 import { getClockTimes } from '../../../../domain/attendance';
 import { useDates } from '../../../../hooks/useDates';
-import { useBranches, useStaffList } from '../../../../stores/recordHooks';
-
-export function useStaffName(staffId) {
-  return useStaffList().find((staff) => staff.id === staffId)?.name;
-}
+import { useBranches } from '../../../../stores/recordHooks';
+import { useStaffName } from '../useStaffName';
 
 /** Returns the names of an attendance record, and its times in the zone of its own branch. */
 export function useRecordDetails(record) {
