@@ -8,6 +8,7 @@ from klimis.cash_movements.schemas import CashMovementCreate
 from klimis.clock import get_business_date, resolve_device_time
 from klimis.database.context import RequestContext
 from klimis.reviews.entries import insert_entry_record, resolve_entry_review
+from klimis.reviews.models import EntryType
 from klimis.shifts.models import Shift
 from klimis.shifts.service import get_shift, require_writable_shift
 from klimis.staff.models import Staff
@@ -30,7 +31,7 @@ def record_cash_movement(
     if stored_movement := context.find_record(CashMovement, values.id):
         return stored_movement, False
 
-    resolve_entry_review(context, client_id=values.id)
+    resolve_entry_review(context, client_id=values.id, entry_type=EntryType.CASH_MOVEMENT)
     shift = get_shift(context, shift_id=shift_id)
     require_writable_shift(context, shift)
     created_at = resolve_device_time(values.created_at)

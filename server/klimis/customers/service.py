@@ -8,6 +8,7 @@ from klimis.database.context import RequestContext
 from klimis.errors import NotFoundError
 from klimis.pagination import Page, PageRequest, fetch_page
 from klimis.reviews.entries import resolve_entry_review
+from klimis.reviews.models import EntryType
 from klimis.text import normalize_name
 
 
@@ -33,7 +34,7 @@ def create_customer(context: RequestContext, *, values: CustomerCreate) -> tuple
     if stored_customer := context.find_record(Customer, values.id):
         return stored_customer, False
 
-    resolve_entry_review(context, client_id=values.id)
+    resolve_entry_review(context, client_id=values.id, entry_type=EntryType.CREATE_CUSTOMER)
     customer = Customer(
         business_id=context.business_id,
         normalized_name=normalize_name(values.name),

@@ -29,10 +29,22 @@ def mark_review_recorded(review: Review, *, transaction_id: UUID | None = None) 
     review.transaction_id = transaction_id
 
 
-def resolve_entry_review(context: RequestContext, *, client_id: UUID) -> None:
-    """Resolve the review of an entry that is being stored, or raise if an Admin discarded it."""
-    review = find_review(context, client_id=client_id)
+def require_storable_entry(review: Review | None, entry_type: EntryType) -> None:
+    """Raise if the entry's id has a discarded review, or the review of another type of entry.
+
+    Storing the entry would resolve that review, although its own entry was never stored.
+    """
+    if review and review.entry_type is not entry_type:
+        raise EntryIdTakenError
     reject_discarded_entry(review)
+
+
+def resolve_entry_review(
+    context: RequestContext, *, client_id: UUID, entry_type: EntryType
+) -> None:
+    """Resolve the review of an entry that is being stored, or raise if it may not be stored."""
+    review = find_review(context, client_id=client_id)
+    require_storable_entry(review, entry_type)
     if review:
         mark_review_recorded(review)
 

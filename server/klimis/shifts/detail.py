@@ -1,4 +1,4 @@
-from sqlalchemy import func, select
+from sqlalchemy import exists, func, select
 
 from klimis.cash_movements.models import CashMovement
 from klimis.cash_movements.schemas import CashMovementRead
@@ -8,6 +8,7 @@ from klimis.shifts.adjustments import list_adjustments
 from klimis.shifts.models import Shift
 from klimis.shifts.schemas import ShiftDetailRead, ShiftRead
 from klimis.shifts.summary import calculate_summary
+from klimis.transactions.models import Transaction
 
 
 def build_shift_detail(context: RequestContext, shift: Shift) -> ShiftDetailRead:
@@ -37,5 +38,7 @@ def sum_pending_sales(context: RequestContext, shift: Shift) -> int:
         Review.staff_id == shift.cashier_id,
         Review.entry_type == EntryType.SALE,
         Review.status == ReviewStatus.PENDING,
+        # A stored sale's review stays pending if a policy hid the sale from its uploader.
+        ~exists().where(Transaction.client_id == Review.client_id),
     )
     return int(context.session.scalar(query) or 0)

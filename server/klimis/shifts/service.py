@@ -9,6 +9,7 @@ from klimis.database.context import RequestContext
 from klimis.history_filter import HistoryFilter, apply_history_filter
 from klimis.pagination import Page, PageRequest, fetch_page
 from klimis.reviews.entries import insert_entry_record, resolve_close_reviews, resolve_entry_review
+from klimis.reviews.models import EntryType
 from klimis.shifts import errors
 from klimis.shifts.models import Shift, ShiftStatus
 from klimis.shifts.schemas import ShiftClose, ShiftOpen, ShiftRead
@@ -47,7 +48,7 @@ def open_shift(context: RequestContext, *, values: ShiftOpen) -> tuple[Shift, bo
     if stored_shift := context.find_record(Shift, values.id):
         return stored_shift, False
 
-    resolve_entry_review(context, client_id=values.id)
+    resolve_entry_review(context, client_id=values.id, entry_type=EntryType.OPEN_SHIFT)
     branch = context.get_record(Branch, values.branch_id)
     context.caller.require_branch(branch.id)
     if branch.archived:

@@ -5,7 +5,8 @@ from sqlalchemy import select
 
 from klimis.clock import get_business_date, resolve_device_time
 from klimis.database.context import RequestContext
-from klimis.reviews.entries import reject_discarded_entry
+from klimis.reviews.entries import require_storable_entry
+from klimis.reviews.models import EntryType
 from klimis.shifts.service import require_writable_shift
 from klimis.transactions import pricing
 from klimis.transactions.errors import TotalMismatchError
@@ -26,7 +27,7 @@ def record_sale(context: RequestContext, *, values: TransactionCreate) -> tuple[
         return stored_sale, False
 
     references = load_references(context, values)
-    reject_discarded_entry(references.review)
+    require_storable_entry(references.review, EntryType.SALE)
     require_writable_shift(context, references.shift)
     validate_integrity(values, references)
     validate_references(values, references)

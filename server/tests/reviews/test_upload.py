@@ -85,6 +85,17 @@ def test_shift_shows_the_total_of_its_pending_sales(admin, cashier, shift, uploa
     assert get_shift(cashier, shift)["pendingReviewAmount"] == 95_000
 
 
+def test_stored_sale_is_not_also_counted_as_pending(
+    shop, admin, cashier, shift, create_sale, upload_sale
+):
+    sale = create_sale()
+    shop.update_record(Staff, cashier.id, role=Role.BARBER, performs_services=True)
+
+    upload_sale(clientId=sale["clientId"])
+
+    assert get_shift(admin, shift)["pendingReviewAmount"] == 0
+
+
 def test_review_of_a_stored_entry_resolves_at_upload(cashier, upload_entry, valid_entry):
     entry_type, path, body = valid_entry
     cashier.post(path, json=body).raise_for_status()
@@ -106,6 +117,13 @@ def test_discarded_entry_is_refused_afterwards(admin, cashier, upload_entry, val
     post_discard(admin, upload_entry(entry_type, body))
 
     assert get_error(cashier.post(path, json=body)) == (409, "entry_discarded")
+
+
+def test_entry_cannot_resolve_the_review_of_another_entry_type(cashier, upload_entry, valid_entry):
+    entry_type, path, body = valid_entry
+    upload_entry("cash_movement" if entry_type == "sale" else "sale", body)
+
+    assert get_error(cashier.post(path, json=body)) == (409, "entry_id_taken")
 
 
 def test_review_stays_pending_when_its_entry_is_refused_again(cashier, upload_sale, post_sale):
