@@ -19,6 +19,8 @@ from klimis.clock import get_business_date, get_current_time
 from klimis.database.context import RequestContext
 
 MAX_CORRECTED_HOURS = 24
+# Records whose business dates are further apart cannot overlap, whatever their time zones.
+OVERLAP_SEARCH_RANGE = timedelta(days=3)
 
 
 def validate_clock_in(record: Attendance, *, clock_in: datetime, time_zone: str) -> None:
@@ -40,6 +42,9 @@ def reject_overlap(
 ) -> None:
     overlaps_other_record = exists().where(
         Attendance.staff_id == record.staff_id,
+        Attendance.business_date.between(
+            record.business_date - OVERLAP_SEARCH_RANGE, record.business_date + OVERLAP_SEARCH_RANGE
+        ),
         Attendance.id != record.id,
         Attendance.clock_in < (values.clock_out or get_current_time()),
         func.coalesce(Attendance.clock_out, Attendance.clock_in) > values.clock_in,

@@ -1,6 +1,7 @@
+from datetime import date
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import func, select
 
 from klimis.database.context import RequestContext
 from klimis.errors import NotFoundError
@@ -52,11 +53,18 @@ def update_service(context: RequestContext, *, service_id: UUID, values: Service
     return service
 
 
+def find_last_sale_date(context: RequestContext, service: Service) -> date | None:
+    """Read one index entry. For EXISTS, the planner can choose to scan the table instead."""
+    query = select(func.max(TransactionLine.business_date)).where(
+        TransactionLine.service_id == service.id
+    )
+    return context.session.scalar(query)
+
+
 def delete_service(context: RequestContext, *, service_id: UUID) -> Service:
     """Archive the service if it appears in a sale. Otherwise, leave a tombstone."""
     service = get_service(context, service_id=service_id)
-    has_sales = exists().where(TransactionLine.service_id == service.id)
-    service.archived = context.session.scalars(select(has_sales)).one()
+    service.archived = find_last_sale_date(context, service) is not None
     service.deleted = not service.archived
     context.session.flush()
     return service

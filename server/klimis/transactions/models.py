@@ -42,6 +42,7 @@ class TransactionLine(EarningMixin, TenantModel):
         build_foreign_key("payslip_id", "payslips"),
         build_foreign_key("reversal_payslip_id", "payslips"),
         UniqueConstraint("business_id", "transaction_id", "line_index"),
+        Index(None, "business_id", "service_id", "business_date"),
         *build_earning_indexes("transaction_lines"),
         CheckConstraint("qty > 0", name="qty_is_positive"),
         CheckConstraint(

@@ -1327,6 +1327,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_transaction_lines_business_id_service_id_business_date"),
+        "transaction_lines",
+        ["business_id", "service_id", "business_date"],
+        unique=False,
+    )
+    op.create_index(
         "ix_transaction_lines_unpaid",
         "transaction_lines",
         ["business_id", "barber_id", "business_date"],

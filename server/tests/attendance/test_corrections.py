@@ -88,3 +88,13 @@ def test_correction_cannot_overlap_another_record(admin, barber, branch, clock):
     response = post_correction(admin, morning_record, clockOut=OPENING_TIME + 4 * HOUR)
 
     assert (response.status_code, response.json()["code"]) == (409, "attendance_overlap")
+
+
+def test_correction_cannot_overlap_a_record_of_the_next_day(admin, barber, branch, clock):
+    first_record = record_work_period(barber, branch, clock, hours=3)
+    clock.shift(19 * HOUR)
+    record_work_period(barber, branch, clock, hours=3)
+
+    response = post_correction(admin, first_record, clockOut=OPENING_TIME + 23 * HOUR)
+
+    assert (response.status_code, response.json()["code"]) == (409, "attendance_overlap")

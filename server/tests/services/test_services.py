@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.auth import list_error_fields
 from tests.support.sales import build_line, open_shift, record_sale
+from tests.support.statements import record_read_row_counts
 
 
 def create_service(member, **fields):
@@ -99,6 +100,18 @@ def test_service_with_a_sale_is_archived_instead_of_deleted(shop, admin, barber,
     admin.delete(f"/services/{haircut.id}")
 
     assert admin.get(f"/services/{haircut.id}").json()["archived"] is True
+
+
+def test_deletion_does_not_read_the_sales_of_other_services(
+    app, shop, admin, barber, haircut, create_sale
+):
+    create_sale(lines=[build_line(haircut, barber)] * 100)
+    unsold_service = shop.add_service(name="Shave")
+
+    with record_read_row_counts(app, "transaction_lines") as row_counts:
+        admin.delete(f"/services/{unsold_service.id}")
+
+    assert row_counts == [0]
 
 
 def test_cashier_cannot_create_a_service(cashier):
