@@ -1,5 +1,5 @@
 import { getBranchPrice } from './pricing';
-import { matchesSearch } from './text';
+import { compareNames, matchesSearch } from './text';
 
 // Categories are free text, so a service's kind is inferred from English and Indonesian keywords.
 const KIND_PATTERNS = [
@@ -22,7 +22,7 @@ export function getServiceKind(service) {
 
 function compareItems(first, second) {
   const kindDifference = KIND_ORDER.indexOf(first.kind) - KIND_ORDER.indexOf(second.kind);
-  return kindDifference || first.name.localeCompare(second.name);
+  return kindDifference || compareNames(first, second);
 }
 
 /** Returns what the branch sells, with its own price and stock. Untracked `stockCount` is null. */

@@ -2,6 +2,17 @@ const COMBINING_MARKS = /[\u0300-\u036f]/g;
 // ASCII punctuation, then the typographic dashes and quotes that phone keyboards substitute.
 const PUNCTUATION = /[!-/:-@[-`{-~\u2010-\u2027]/g;
 
+// Hermes creates a native collator for every call of `localeCompare`, so sorting shares this one.
+const COLLATOR = new Intl.Collator();
+
+export function compareTexts(first, second) {
+  return COLLATOR.compare(first, second);
+}
+
+export function compareNames(first, second) {
+  return compareTexts(first.name, second.name);
+}
+
 /** Lowercases `text` and removes accents, punctuation and repeated spaces. */
 export function normalizeSearchText(text) {
   return text

@@ -9,6 +9,7 @@ import { ResetPasswordScreen } from '../screens/unauthenticated/ResetPassword';
 import { SignInScreen } from '../screens/unauthenticated/SignIn';
 import { useHasRecords } from '../stores/recordHooks';
 import { useActiveBranch, useCurrentStaff } from '../stores/sessionHooks';
+import { useTheme } from '../theme';
 import { HomeTabs } from './HomeTabs';
 import { STACK_SCREENS } from './routes';
 
@@ -39,13 +40,16 @@ function getStage({ staff, branch, hasRecords }) {
 }
 
 export function RootNavigator() {
+  const { isTablet } = useTheme();
   const staff = useCurrentStaff();
   const branch = useActiveBranch();
   const hasRecords = useHasRecords();
   const screens = SCREENS_BY_STAGE[getStage({ staff, branch, hasRecords })];
+  // On a phone in landscape, the header, footer and tab bar would leave no room for the content.
+  const orientation = isTablet ? 'default' : 'portrait_up';
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, orientation }}>
       {Object.entries(screens).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { useTheme } from '../../../theme';
@@ -18,6 +19,7 @@ export function BaseInput({
   style,
   ...inputProps
 }) {
+  const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -53,6 +55,8 @@ export function BaseInput({
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.placeholder}
         cursorColor={colors.primary}
+        // iOS number pads have no Return key. React Native adds a button, by default in English.
+        inputAccessoryViewButtonLabel={t(inputProps.enterKeyHint === 'next' ? 'next' : 'done')}
         onFocus={handleFocus}
         onBlur={handleBlur}
         style={[styles.input, large && styles.large, inputProps.multiline && styles.multiline]}

@@ -11,12 +11,12 @@ const VARIANT_PROPS = { display: SHRINK_TO_FIT, amount: SHRINK_TO_FIT };
 export function Text({ variant = 'body', color, weight, align, flex, style, ...textProps }) {
   const { colors, fonts } = useTheme();
   const styles = useStyles();
+  const nativeProps = { ...VARIANT_PROPS[variant], ...textProps };
 
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      {...VARIANT_PROPS[variant]}
-      {...textProps}
+      {...nativeProps}
       style={[
         styles[variant],
         color && { color: colors[color] },
@@ -24,6 +24,7 @@ export function Text({ variant = 'body', color, weight, align, flex, style, ...t
         align && { textAlign: align },
         flex && styles.flex,
         style,
+        nativeProps.adjustsFontSizeToFit && styles.shrinkToFit,
       ]}
     />
   );

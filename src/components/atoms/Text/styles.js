@@ -4,7 +4,6 @@ export const useStyles = createStyles(({ colors, fonts }) => ({
   display: {
     fontFamily: fonts.extraBold,
     fontSize: 48,
-    lineHeight: 58,
     letterSpacing: -1,
     fontVariant: ['tabular-nums'],
     color: colors.title,
@@ -12,7 +11,6 @@ export const useStyles = createStyles(({ colors, fonts }) => ({
   amount: {
     fontFamily: fonts.extraBold,
     fontSize: 32,
-    lineHeight: 41,
     letterSpacing: -1,
     fontVariant: ['tabular-nums'],
     color: colors.title,
@@ -30,4 +28,7 @@ export const useStyles = createStyles(({ colors, fonts }) => ({
   },
   mono: { fontFamily: fonts.mono, fontSize: 13, lineHeight: 19, color: colors.ink },
   flex: { flex: 1 },
+  // iOS shrinks the font but not `lineHeight`. A line that is a rounding error taller than its view
+  // would never fit, and would be drawn at the minimum size of 4 points.
+  shrinkToFit: { lineHeight: null, includeFontPadding: false },
 }));

@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { RULES } from '../../../domain/limits';
 import { useSubmit } from '../../../hooks/useSubmit';
@@ -13,6 +13,7 @@ import { FormError } from '../../forms/FormError';
 import { TextField } from '../../forms/textFields';
 import { TONE_ICONS } from '../Notice/Notice';
 import { Overlay } from '../Overlay/Overlay';
+import { OverlayScrollView } from '../Overlay/OverlayScrollView';
 import { useStyles } from './styles';
 
 function OpenDialog({
@@ -46,11 +47,7 @@ function OpenDialog({
   return (
     <Overlay position="center" onClose={handleCancel}>
       <View role="alertdialog" aria-label={title} style={styles.dialog}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
-        >
+        <OverlayScrollView contentStyle={styles.content}>
           <Column gap="sm" align="center">
             <IconTile round icon={icon} tone={tone} size={60} />
             <Text role="heading" variant="title" style={styles.text}>
@@ -74,7 +71,7 @@ function OpenDialog({
             />
           )}
           <FormError control={form.control} />
-        </ScrollView>
+        </OverlayScrollView>
         <Row align="stretch" style={styles.buttons}>
           <Button
             flex

@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
-import { createContext, useContext, useLayoutEffect, useRef } from 'react';
+import { createContext, useContext, useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { RefreshControl } from '../../atoms/RefreshControl/RefreshControl';
+import { useStyles } from './styles';
 
 // By default FlashList anchors the visible rows, which leaves a prepended row off screen.
 const NO_SCROLL_ANCHORING = { disabled: true };
@@ -22,8 +23,13 @@ function Cell({ index, onLayout, ...viewProps }) {
   return <View {...viewProps} onLayout={handleLayout} />;
 }
 
-/** A FlashList with the app's refresh and keyboard behavior, and no styles. */
+/**
+ * A FlashList with the app's refresh and keyboard behavior. It is unmounted while a hidden screen
+ * gives it no size: FlashList would measure every row as 0 high, and then render all or none.
+ */
 export function BaseList({ data, refresh, ...listProps }) {
+  const styles = useStyles();
+  const [isHidden, setIsHidden] = useState(false);
   const itemCountRef = useRef(data.length);
 
   useLayoutEffect(() => {
@@ -31,16 +37,23 @@ export function BaseList({ data, refresh, ...listProps }) {
   }, [data.length]);
 
   return (
-    <ItemCountContext value={itemCountRef}>
-      <FlashList
-        data={data}
-        CellRendererComponent={Cell}
-        refreshControl={refresh && <RefreshControl {...refresh} />}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        {...listProps}
-      />
-    </ItemCountContext>
+    <View
+      style={styles.frame}
+      onLayout={(event) => setIsHidden(event.nativeEvent.layout.width === 0)}
+    >
+      {!isHidden && (
+        <ItemCountContext value={itemCountRef}>
+          <FlashList
+            data={data}
+            CellRendererComponent={Cell}
+            refreshControl={refresh && <RefreshControl {...refresh} />}
+            maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            {...listProps}
+          />
+        </ItemCountContext>
+      )}
+    </View>
   );
 }

@@ -35,6 +35,8 @@ function Backdrop({ position, onClose, children }) {
     >
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard may cover the padding that a sheet keeps for the home indicator.
+        keyboardVerticalOffset={position === 'bottom' ? -insets.bottom : 0}
         style={[styles.content, styles[position], { paddingTop: insets.top + spacing.lg }]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.layer} />

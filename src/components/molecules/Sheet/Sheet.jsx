@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { IconButton } from '../../atoms/IconButton/IconButton';
 import { Row } from '../../atoms/Row/Row';
 import { Text } from '../../atoms/Text/Text';
 import { Overlay } from '../Overlay/Overlay';
+import { OverlayScrollView } from '../Overlay/OverlayScrollView';
 import { useStyles } from './styles';
 import { useSheetMotion } from './useSheetMotion';
 
@@ -45,13 +46,7 @@ function SheetPanel({ title, subtitle, onClose, toolbar, footer, scroll = true, 
       </GestureDetector>
       {toolbar && <Column style={styles.toolbar}>{toolbar}</Column>}
       {scroll ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
+        <OverlayScrollView contentStyle={styles.content}>{children}</OverlayScrollView>
       ) : (
         <View style={styles.body}>{children}</View>
       )}

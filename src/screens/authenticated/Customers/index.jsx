@@ -81,8 +81,6 @@ export function CustomersScreen({ navigation }) {
     >
       <List
         grouped
-        // FlashList can stay blank when rows return to a list that it measured while hidden.
-        key={count > 0 ? 'rows' : 'empty'}
         ref={listRef}
         data={customers}
         renderItem={renderCustomer}

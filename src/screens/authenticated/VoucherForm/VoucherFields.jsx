@@ -80,14 +80,12 @@ export function ValidityFields({ control, usedCount, onSubmit }) {
   return (
     <FormCard title={t('form.validitySection')} icon="calendar-outline">
       <DateField
-        flex
         control={control}
         name="validFrom"
         label={t('form.validFrom')}
         rules={{ deps: ['validTo'] }}
       />
       <DateField
-        flex
         control={control}
         name="validTo"
         label={t('form.validTo')}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, List, NoResults, SearchField } from '../../../components';
-import { matchesSearch } from '../../../domain/text';
+import { compareTexts, matchesSearch } from '../../../domain/text';
 import { getVoucherStatus } from '../../../domain/vouchers';
 import { useDates } from '../../../hooks/useDates';
 import { useVouchers } from '../../../stores/recordHooks';
@@ -15,7 +15,7 @@ const STATUS_ORDER = ['active', 'not_started', 'used_up', 'inactive', 'expired']
 function sortVouchers(vouchers, today) {
   const getRank = (voucher) => STATUS_ORDER.indexOf(getVoucherStatus(voucher, today));
   return [...vouchers].sort(
-    (first, second) => getRank(first) - getRank(second) || first.code.localeCompare(second.code),
+    (first, second) => getRank(first) - getRank(second) || compareTexts(first.code, second.code),
   );
 }
 

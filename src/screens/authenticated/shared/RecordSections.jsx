@@ -1,10 +1,9 @@
 import { List, SectionLabel } from '../../../components';
 import { formatNumber } from '../../../domain/money';
-import { joinDetails } from '../../../domain/text';
+import { compareNames, joinDetails } from '../../../domain/text';
 import { usePullToRefresh } from '../../../sync/syncHooks';
 
 const isSectionLabel = (item) => 'sectionLabel' in item;
-const compareNames = (first, second) => first.name.localeCompare(second.name);
 
 function listSectionItems({ title, records }, compareRecords) {
   if (records.length === 0) return [];
