@@ -38,15 +38,20 @@ def connect_to_server() -> psycopg.Connection:
         ) from None
 
 
-def prepare_database(database_name: str) -> str:
-    """Create `database_name` if it is missing, migrate it, and return its address."""
+def has_database(database_name: str) -> bool:
     with connect_to_server() as connection:
         query = "SELECT 1 FROM pg_database WHERE datname = %s"
-        if connection.execute(query, [database_name]).fetchone() is None:
+        return connection.execute(query, [database_name]).fetchone() is not None
+
+
+def prepare_database(database_name: str) -> str:
+    """Create `database_name` if it is missing, migrate it, and return its address."""
+    if not has_database(database_name):
+        with connect_to_server() as connection:
             connection.execute(SQL("CREATE DATABASE {}").format(Identifier(database_name)))
 
     database_url = build_database_url(database_name)
-    command.upgrade(build_alembic_config(database_url), "head")
+    migrate_database(database_url)
     return database_url
 
 
@@ -67,6 +72,7 @@ def create_temporary_database(name_prefix: str) -> Iterator[str]:
         drop_database(database_name)
 
 
-def build_alembic_config(database_url: str) -> Config:
+def migrate_database(database_url: str) -> None:
     settings = DatabaseSettings(database_url=database_url)
-    return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"settings": settings})
+    config = Config(SERVER_DIRECTORY / "alembic.ini", attributes={"settings": settings})
+    command.upgrade(config, "head")

@@ -7,6 +7,16 @@ from klimis.settings import DatabaseSettings
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 14
 
+SESSION_SETTINGS = {
+    "timezone": "UTC",
+    # JIT compilation of the row-level policies takes longer than the queries do.
+    "jit": "off",
+    # Writes that wait for one business's lock would otherwise hold the whole pool indefinitely.
+    "lock_timeout": "14s",
+    # Frees the write lock of a server host that has vanished. An export idles for at most 30 s.
+    "idle_in_transaction_session_timeout": "60s",
+}
+
 
 def create_database_engine(settings: DatabaseSettings) -> Engine:
     return create_engine(
@@ -18,8 +28,7 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
         hide_parameters=True,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            # JIT compilation of the row-level policies takes longer than the queries do.
-            "options": "-c timezone=UTC -c jit=off",
+            "options": " ".join(f"-c {name}={value}" for name, value in SESSION_SETTINGS.items()),
         },
     )
 

@@ -1,11 +1,9 @@
 import json
 from contextlib import ExitStack
-from threading import Thread
 from unittest.mock import Mock
 
 import pytest
 import time_machine
-import uvicorn
 from sqlalchemy import text
 from sqlalchemy.exc import OperationalError
 
@@ -17,28 +15,20 @@ from klimis.main import create_app
 from klimis.staff.models import Staff
 from tests.support.live import (
     CHANGED_MESSAGE,
-    bind_loopback_socket,
     connect_member,
     drain_notifications,
-    get_address,
     open_websocket,
     receive_close_code,
     receive_message,
 )
 from tests.support.queue import add_ticket
+from tests.support.server_thread import run_server_thread
 
 
 @pytest.fixture(scope="module")
 def address(database_url):
-    """The address of a server in a thread of this process, where tests can patch it."""
-    app = create_app(build_dev_settings(database_url))
-    server = uvicorn.Server(uvicorn.Config(app, log_config=None))
-    with bind_loopback_socket() as server_socket:
-        thread = Thread(target=server.run, kwargs={"sockets": [server_socket]})
-        thread.start()
-        yield get_address(server_socket)
-        server.should_exit = True
-        thread.join()
+    with run_server_thread(create_app(build_dev_settings(database_url))) as server_address:
+        yield server_address
 
 
 @pytest.fixture

@@ -1,27 +1,15 @@
 import json
-import socket
 from contextlib import contextmanager
 
 import pytest
 from websockets.exceptions import ConnectionClosed
 from websockets.sync.client import connect
 
+from tests.support.loopback import TIMEOUT_SECONDS
 from tests.support.queue import add_ticket
 from tests.support.shop import Shop
 
-# Only a failing test waits this long.
-TIMEOUT_SECONDS = 45
 CHANGED_MESSAGE = {"type": "changed"}
-
-
-def bind_loopback_socket():
-    """Return a listening socket, which queues connections until its server has started."""
-    return socket.create_server(("127.0.0.1", 0))
-
-
-def get_address(server_socket):
-    host, port = server_socket.getsockname()
-    return f"{host}:{port}"
 
 
 def open_websocket(address):

@@ -3,7 +3,7 @@ from threading import Thread
 
 import uvicorn
 
-from tests.support.live import bind_loopback_socket, get_address
+from tests.support.loopback import bind_loopback_socket, get_address
 
 
 @contextmanager

@@ -7,8 +7,14 @@ BEGIN
     IF NOT pg_has_role('klimis_request', 'USAGE') THEN
         GRANT klimis_request TO CURRENT_USER;
     END IF;
-EXCEPTION WHEN duplicate_object OR unique_violation THEN
-    NULL; -- A concurrent migration of another database created it.
+EXCEPTION
+    WHEN duplicate_object OR unique_violation THEN
+        NULL; -- A concurrent migration of another database created it.
+    WHEN insufficient_privilege THEN
+        RAISE insufficient_privilege USING
+            MESSAGE = current_user || ' must be a member of the role klimis_request',
+            HINT = 'As a superuser, run: CREATE ROLE klimis_request; GRANT klimis_request TO '
+                || quote_ident(current_user) || ';';
 END
 $$;
 

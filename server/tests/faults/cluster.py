@@ -1,0 +1,82 @@
+"""A private PostgreSQL cluster, which a test may crash."""
+
+import os
+import secrets
+import shutil
+import subprocess
+from contextlib import contextmanager
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+import psycopg
+
+from tests.support.loopback import bind_loopback_socket
+
+SUPERUSER = "postgres"
+# PostgreSQL refuses to run as root.
+SYSTEM_USER = "postgres" if os.geteuid() == 0 else None
+
+
+def find_free_port():
+    with bind_loopback_socket() as probe_socket:
+        return probe_socket.getsockname()[1]
+
+
+class Cluster:
+    def __init__(self, directory):
+        self.directory = directory
+        self._port = find_free_port()
+        self._password = secrets.token_hex()
+        self._program_directory = Path(
+            subprocess.check_output(["pg_config", "--bindir"], text=True).strip()
+        )
+
+    def build_url(self, database_name, role_name=SUPERUSER):
+        return f"postgresql://{role_name}:{self._password}@127.0.0.1:{self._port}/{database_name}"
+
+    def run_program(self, program_name, *arguments):
+        """The environment is replaced, so that no PG* variable can name another cluster."""
+        subprocess.run(
+            [self._program_directory / program_name, *arguments],
+            check=True,
+            cwd=self.directory,
+            env={"PGDATA": "data", "PGPORT": str(self._port), "LC_ALL": "C"},
+            user=SYSTEM_USER,
+        )
+
+    def initialize(self):
+        (self.directory / "password").write_text(self._password)
+        options = ["--pwfile=password", "--auth=scram-sha-256", "--encoding=UTF8", "--no-sync"]
+        self.run_program("initdb", "--username", SUPERUSER, *options)
+
+    def start(self):
+        options = "-c listen_addresses=127.0.0.1 -c unix_socket_directories="
+        self.run_program("pg_ctl", "start", "--log=postgresql.log", "--options", options)
+
+    def crash(self):
+        """End every process without a checkpoint, so that the next start runs crash recovery."""
+        self.run_program("pg_ctl", "stop", "--mode=immediate")
+
+    def execute_sql(self, statement):
+        with psycopg.connect(self.build_url("postgres"), autocommit=True) as connection:
+            connection.execute(statement)
+
+    def create_database(self, name, *, owner_attributes=""):
+        """Create a database and its owner, who is not a superuser. Return the owner's address."""
+        self.execute_sql(f"CREATE USER {name} PASSWORD '{self._password}' {owner_attributes}")
+        self.execute_sql(f"CREATE DATABASE {name} OWNER {name}")
+        return self.build_url(name, name)
+
+
+@contextmanager
+def run_cluster():
+    with TemporaryDirectory(prefix="klimis_cluster_") as directory:
+        if SYSTEM_USER:
+            shutil.chown(directory, SYSTEM_USER)
+        cluster = Cluster(Path(directory))
+        cluster.initialize()
+        cluster.start()
+        try:
+            yield cluster
+        finally:
+            cluster.crash()
