@@ -3,9 +3,9 @@
 from datetime import date, timedelta
 
 from klimis.database.context import RequestContext
-from klimis.reports.aggregates import select_sums
-from klimis.reports.models import HourlySales
-from klimis.reports.schemas import BucketSize, HourSalesRead, TimeBucketRead
+from klimis.reports.aggregates import ReportRow, fetch_rows
+from klimis.reports.queries import select_sales_by
+from klimis.reports.schemas import BucketSize, HourSalesRead, SalesRead, TimeBucketRead
 from klimis.reports.scope import ReportScope
 
 HOURS_PER_DAY = 24
@@ -18,20 +18,18 @@ def choose_bucket_size(scope: ReportScope) -> BucketSize:
     return BucketSize.DAY if scope.day_count <= MAX_DAY_BUCKET_COUNT else BucketSize.MONTH
 
 
+def add_sales(bucket: SalesRead, row: ReportRow) -> None:
+    bucket.sales_total += row["sales_total"]
+    bucket.transaction_count += row["transaction_count"]
+
+
 def list_sales_by_hour(context: RequestContext, scope: ReportScope) -> list[HourSalesRead]:
     hours = [
         HourSalesRead(hour=hour, sales_total=0, transaction_count=0)
         for hour in range(HOURS_PER_DAY)
     ]
-    query = select_sums(
-        HourlySales,
-        scope,
-        "sales_total",
-        "transaction_count",
-        group_by=HourlySales.business_hour.label("hour"),
-    )
-    for row in context.session.execute(query):
-        hours[row.hour] = HourSalesRead.model_validate(row)
+    for row in fetch_rows(context, select_sales_by("business_hour"), scope):
+        add_sales(hours[row["business_hour"]], row)
     return hours
 
 
@@ -60,11 +58,6 @@ def list_sales_over_time(
         )
         for start_date in sorted(start_dates)
     }
-    query = select_sums(
-        HourlySales, scope, "sales_total", "transaction_count", group_by=HourlySales.business_date
-    )
-    for row in context.session.execute(query):
-        bucket = buckets[get_bucket_start(row.business_date, scope)]
-        bucket.sales_total += row.sales_total
-        bucket.transaction_count += row.transaction_count
+    for row in fetch_rows(context, select_sales_by("business_date"), scope):
+        add_sales(buckets[get_bucket_start(row["business_date"], scope)], row)
     return list(buckets.values())
