@@ -7,15 +7,16 @@ import { useStore } from 'zustand';
 
 import { AppProviders } from './AppProviders';
 import { RootNavigator } from './navigation/RootNavigator';
+import { OutboxUnreadableScreen } from './screens/OutboxUnreadable';
 import { FONT_FILES } from './theme';
 
 SplashScreen.preventAutoHideAsync();
 
 export function App({ runtime, navigationRef }) {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...Ionicons.font });
-  const isSessionLoaded = useStore(runtime.sessionStore, ({ status }) => status !== 'loading');
+  const status = useStore(runtime.sessionStore, (session) => session.status);
   // After a font error the app starts with the system font.
-  const isReady = isSessionLoaded && (areFontsLoaded || Boolean(fontError));
+  const isReady = status !== 'loading' && (areFontsLoaded || Boolean(fontError));
 
   useEffect(() => {
     if (isReady) {
@@ -26,7 +27,12 @@ export function App({ runtime, navigationRef }) {
   return (
     <AppProviders runtime={runtime} navigationRef={navigationRef}>
       <StatusBar style="light" />
-      {isReady && <RootNavigator />}
+      {isReady &&
+        (status === 'outboxUnreadable' ? (
+          <OutboxUnreadableScreen onRetry={runtime.start} />
+        ) : (
+          <RootNavigator />
+        ))}
     </AppProviders>
   );
 }

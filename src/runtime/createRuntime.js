@@ -29,15 +29,10 @@ function createState(adapters) {
   };
 }
 
-/** Restores the stored state. It makes no request, so the app also starts offline. */
+/** Restores the stored state once the outbox is loaded. It needs no connection. */
 async function loadState(state) {
-  const { cartStore, clock, outboxStore, preferencesStore, recordsStore, sessionStore } = state;
-  await Promise.all([
-    clock.load(),
-    outboxStore.getState().load(),
-    cartStore.persist.rehydrate(),
-    preferencesStore.persist.rehydrate(),
-  ]);
+  const { cartStore, clock, outboxStore, recordsStore, sessionStore } = state;
+  await Promise.all([clock.load(), cartStore.persist.rehydrate()]);
   const session = await sessionStore.getState().readSession();
   await recordsStore.getState().load(session);
 
@@ -52,7 +47,7 @@ async function loadState(state) {
 /** Creates the state and services of one device from its `adapters`. */
 export function createRuntime(adapters) {
   const state = createState(adapters);
-  const { cartStore, preferencesStore, sessionStore } = state;
+  const { cartStore, outboxStore, preferencesStore, sessionStore } = state;
   const { captureError } = adapters.crashReporter;
   const getLanguage = () => resolveLanguage(preferencesStore.getState().language);
   const i18n = createI18n('en');
@@ -76,12 +71,30 @@ export function createRuntime(adapters) {
     if (hasLeftBranch) cartStore.getState().clearCart();
   });
 
+  /**
+   * No session opens without the outbox: its sales would be missing from the shift's totals, and
+   * new entries would be sent ahead of them. The next `start` tries again.
+   */
+  async function loadDevice() {
+    await preferencesStore.persist.rehydrate();
+    try {
+      await outboxStore.getState().load();
+    } catch (error) {
+      captureError(error);
+      loading = null;
+      sessionStore.setState({ status: 'outboxUnreadable' });
+      return;
+    }
+    await loadState(state).catch(captureError);
+    if (sessionStore.getState().status !== 'signedIn') {
+      sessionStore.setState({ status: 'signedOut' });
+    }
+  }
+
   async function start() {
     isStarted = true;
-    loading ??= loadState(state).catch(captureError);
+    loading ??= loadDevice();
     await loading;
-    if (sessionStore.getState().status === 'loading')
-      sessionStore.setState({ status: 'signedOut' });
     if (isStarted) syncEngine.start();
   }
 

@@ -1,16 +1,12 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import { compareNames } from '../domain/text';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { listAvailableBranches } from './sessionStore';
 
 function useSessionField(name) {
   return useStore(useRuntime().sessionStore, (state) => state[name]);
-}
-
-/** @returns {'loading' | 'signedOut' | 'signedIn'} */
-export function useSessionStatus() {
-  return useSessionField('status');
 }
 
 /** Returns true when a 401 ended the last session. */
@@ -41,6 +37,6 @@ export function useAvailableBranches() {
   const branches = useStore(useRuntime().recordsStore, (state) => state.branches);
   return useMemo(() => {
     const available = staff ? listAvailableBranches(staff, branches) : [];
-    return available.sort((first, second) => first.name.localeCompare(second.name));
+    return available.sort(compareNames);
   }, [staff, branches]);
 }

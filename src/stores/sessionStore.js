@@ -19,7 +19,10 @@ function chooseBranchId(staff, branches, preferredId) {
   return branchIds.length === 1 ? branchIds[0] : null;
 }
 
-/** Who is signed in, and in which branch. `status` is `loading`, `signedOut` or `signedIn`. */
+/**
+ * Who is signed in, and in which branch. `status` is `loading`, `outboxUnreadable`, `signedOut` or
+ * `signedIn`.
+ */
 export function createSessionStore({ storage, secureStorage }) {
   /** `{staff, business, branches, tokenIssuedAt}`: enough to open the app without a snapshot. */
   let storedAccount = null;
