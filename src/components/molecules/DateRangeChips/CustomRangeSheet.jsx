@@ -1,12 +1,16 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { countDays } from '../../../domain/dates';
+import { countDays, getPresetRange } from '../../../domain/dates';
 import { LIMITS } from '../../../domain/limits';
 import { formatNumber } from '../../../domain/money';
 import { Button } from '../../atoms/Button/Button';
+import { Chip } from '../../atoms/Chip/Chip';
+import { Row } from '../../atoms/Row/Row';
 import { DateField } from '../../forms/DateField';
 import { Sheet } from '../Sheet/Sheet';
+
+const SHORTCUT_PRESETS = ['yesterday', 'lastMonth', 'thisYear'];
 
 export function CustomRangeSheet({ initialRange, today, onApply, onClose }) {
   const { t } = useTranslation();
@@ -30,6 +34,15 @@ export function CustomRangeSheet({ initialRange, today, onApply, onClose }) {
       onClose={onClose}
       footer={<Button label={t('apply')} onPress={handleSubmit(onApply)} />}
     >
+      <Row wrap>
+        {SHORTCUT_PRESETS.map((preset) => (
+          <Chip
+            key={preset}
+            label={t(`dateRange.presets.${preset}`)}
+            onPress={() => onApply(getPresetRange(preset, today))}
+          />
+        ))}
+      </Row>
       <DateField
         control={control}
         name="from"

@@ -39,6 +39,15 @@ test('reports a custom range', async () => {
   expect(onChange).toHaveBeenCalledWith({ preset: 'custom', from: '2026-12-20', to: TODAY });
 });
 
+test('reports the range of a shortcut in the sheet', async () => {
+  const onChange = await renderChips();
+
+  await pressControl('radio', 'Custom');
+  await pressButton('Last month');
+
+  expect(onChange).toHaveBeenCalledWith({ preset: 'custom', from: '2026-12-01', to: '2026-12-31' });
+});
+
 test('refuses a range that ends before it starts', async () => {
   await renderChips();
 

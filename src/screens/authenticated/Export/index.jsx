@@ -9,7 +9,6 @@ import { useDates } from '../../../hooks/useDates';
 import { useBranches } from '../../../stores/recordHooks';
 import { useIsOnline } from '../../../sync/syncHooks';
 import { BranchFilterScreen } from '../shared/BranchFilterScreen';
-import { REPORT_PRESETS } from '../shared/reportPresets';
 import { ExportTypeGroup } from './ExportTypeGroup';
 import { buildExportFileName, BUSINESS_EXPORT_ICONS, PERIOD_EXPORT_ICONS } from './exportTypes';
 
@@ -40,9 +39,7 @@ export function ExportScreen({ route }) {
       title={t('export.title')}
       branchId={branchId}
       onBranchChange={setBranchId}
-      toolbar={
-        <DateRangeChips value={range} onChange={setRange} today={today} presets={REPORT_PRESETS} />
-      }
+      toolbar={<DateRangeChips value={range} onChange={setRange} today={today} />}
       footer={
         <>
           {!isOnline && <OfflineNotice />}

@@ -8,7 +8,6 @@ import { useDateRange } from '../../../hooks/useDateRange';
 import { useDates } from '../../../hooks/useDates';
 import { useRefresh } from '../../../hooks/useRefresh';
 import { BranchFilterScreen } from '../shared/BranchFilterScreen';
-import { REPORT_PRESETS } from '../shared/reportPresets';
 import { ReportCards } from './ReportCards';
 import { useStyles } from './styles';
 
@@ -33,9 +32,7 @@ export function ReportsScreen({ navigation }) {
       branchId={branchId}
       onBranchChange={setBranchId}
       refresh={refresh}
-      toolbar={
-        <DateRangeChips value={range} onChange={setRange} today={today} presets={REPORT_PRESETS} />
-      }
+      toolbar={<DateRangeChips value={range} onChange={setRange} today={today} />}
     >
       <QueryState query={query} skeleton={<SummarySkeleton />}>
         {(report) => (

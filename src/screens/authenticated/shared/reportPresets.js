@@ -1,1 +1,0 @@
-export const REPORT_PRESETS = ['today', 'last7Days', 'thisMonth', 'lastMonth', 'thisYear'];
