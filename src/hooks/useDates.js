@@ -22,9 +22,7 @@ export function useDates() {
   const { language } = i18n;
   const clock = useClock();
   const timeZone = useActiveBranch()?.timeZone ?? DEFAULT_TIME_ZONE;
-  const today = useSyncExternalStore(subscribeToClock, () =>
-    getBusinessDate(clock.getNow(), timeZone),
-  );
+  const today = useSyncExternalStore(subscribeToClock, () => clock.getToday(timeZone));
 
   return useMemo(() => {
     const dayNames = { [today]: t('today'), [addDaysToDate(today, -1)]: t('yesterday') };

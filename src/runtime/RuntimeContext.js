@@ -13,7 +13,7 @@ export function RuntimeProvider({ runtime, children }) {
     runtime.start();
     const subscription = AppState.addEventListener('change', (appState) => {
       focusManager.setFocused(appState === 'active');
-      if (appState === 'active') runtime.syncEngine.syncNow();
+      if (appState === 'active') runtime.syncEngine.handleAppResume();
     });
     return () => {
       subscription.remove();

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { getBusinessDate } from '../domain/dates';
+import { compareNames } from '../domain/text';
 import { useRuntime } from '../runtime/RuntimeContext';
 import {
   applySalesToStockLevel,
@@ -69,7 +69,7 @@ export function useBarbers() {
       staffList
         .filter((staff) => staff.active && staff.performsServices)
         .filter((staff) => staff.role === 'admin' || staff.branchIds.includes(branchId))
-        .sort((first, second) => first.name.localeCompare(second.name)),
+        .sort(compareNames),
     [staffList, branchId],
   );
 }
@@ -115,10 +115,7 @@ export function useQueueTickets() {
   const branch = useActiveBranch();
   const sales = useUncountedSales();
   // Every sync attempt updates `syncStore`, so the date also rolls over on an idle screen.
-  const today = useStore(
-    syncStore,
-    () => branch && getBusinessDate(clock.getNow(), branch.timeZone),
-  );
+  const today = useStore(syncStore, () => branch && clock.getToday(branch.timeZone));
   return useMemo(
     () =>
       applySales(queue, sales, applySalesToTicket)

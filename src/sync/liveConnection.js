@@ -36,5 +36,11 @@ export function createLiveConnection({ adapters, getAccessToken, onChange, onSta
     socket = null;
   }
 
-  return { connect, disconnect };
+  /** Replaces a socket that an outage or a suspension of the app may have left half-open. */
+  function reconnect() {
+    disconnect();
+    connect();
+  }
+
+  return { connect, disconnect, reconnect };
 }

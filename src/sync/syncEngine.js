@@ -128,11 +128,13 @@ export function createSyncEngine({ adapters, syncStore, renewToken, ...dependenc
     const wasOnline = syncStore.getState().isOnline;
     syncStore.setState({ isOnline: isConnected });
     if (!isConnected || !isActive()) return;
-    if (!wasOnline) {
-      // A socket from before the outage can be dead without having reported it.
-      liveConnection.disconnect();
-      liveConnection.connect();
-    }
+    if (!wasOnline) liveConnection.reconnect();
+    syncNow();
+  }
+
+  function handleAppResume() {
+    if (!isActive()) return;
+    liveConnection.reconnect();
     syncNow();
   }
 
@@ -154,5 +156,5 @@ export function createSyncEngine({ adapters, syncStore, renewToken, ...dependenc
     restartSync();
   }
 
-  return { start, stop, syncNow, refusalHandlers };
+  return { start, stop, syncNow, handleAppResume, refusalHandlers };
 }

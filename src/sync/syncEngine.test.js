@@ -175,6 +175,15 @@ describe('live connection', () => {
     expect(device.adapters.webSockets).toHaveLength(2);
   });
 
+  test('replaces the socket when the app resumes', async () => {
+    const device = await startCashierDevice();
+    await connectSocket(device);
+
+    device.runtime.syncEngine.handleAppResume();
+
+    expect(device.adapters.webSockets).toHaveLength(2);
+  });
+
   test('polls while disconnected', async () => {
     const device = await startCashierDevice();
     const pullCount = countPulls(device);
