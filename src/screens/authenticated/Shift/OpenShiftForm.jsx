@@ -20,6 +20,7 @@ import { useSubmit } from '../../../hooks/useSubmit';
 import { useOutboxActions } from '../../../sync/syncHooks';
 import { AppScreen } from '../shared/AppScreen';
 import { LastShift } from './LastShift';
+import { OtherOpenShifts } from './OtherOpenShifts';
 
 const SUGGESTIONS = [0, 100_000, 200_000, 500_000].map((value) => ({
   value,
@@ -81,6 +82,7 @@ export function OpenShiftForm(screenProps) {
           />
         </Column>
       </Card>
+      <OtherOpenShifts />
       <LastShift />
     </AppScreen>
   );

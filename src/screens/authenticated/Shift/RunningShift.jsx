@@ -8,6 +8,7 @@ import { MovementsCard } from '../shared/ShiftCards/MovementsCard';
 import { ReviewNotice } from '../shared/ShiftCards/ReviewNotice';
 import { SalesCard } from '../shared/ShiftCards/SalesCard';
 import { CommissionRow } from './CommissionRow';
+import { OtherOpenShifts } from './OtherOpenShifts';
 
 const DIRECTION_ICONS = { in: 'arrow-down', out: 'arrow-up' };
 
@@ -60,6 +61,7 @@ export function RunningShift({ shift, ...screenProps }) {
         />
       </Card>
       <MovementsCard cashMovements={shift.cashMovements} />
+      <OtherOpenShifts />
     </AppScreen>
   );
 }

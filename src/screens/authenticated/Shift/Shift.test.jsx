@@ -74,6 +74,18 @@ describe('without an open shift', () => {
   });
 });
 
+test("shows an Admin a cashier's shift that was left open, with its date", async () => {
+  const shift = { ...OPEN_SHIFT, businessDate: '2025-03-01', openedAt: '2025-03-01T02:00:00Z' };
+  const listShifts = ({ query }) => ({
+    items: query.status === 'open' ? [shift] : [],
+    nextCursor: null,
+  });
+
+  await renderShiftScreen(ShiftScreen, { role: 'admin', stubs: { 'GET /shifts': listShifts } });
+
+  expect(await screen.findByText('since 1 Mar, 09:00')).toBeOnTheScreen();
+});
+
 describe('with an open shift', () => {
   test('adds an offline sale to the running totals', async () => {
     await renderShiftScreen(ShiftScreen, { prepare: recordPendingSale });

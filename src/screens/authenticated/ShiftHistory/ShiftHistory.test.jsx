@@ -42,6 +42,7 @@ test('filters by date', async () => {
 
   await pressControl('radio', 'Today');
 
+  await screen.findByText('No shifts on these dates');
   expect(getLastQuery(server)).toMatchObject({
     from: OPEN_SHIFT.businessDate,
     to: OPEN_SHIFT.businessDate,
@@ -58,6 +59,7 @@ test('filters by branch', async () => {
   await pressButton(/All branches/);
   await pressControl('radio', /Denpasar/);
 
+  await screen.findByText('No shifts on these dates');
   expect(getLastQuery(server)).toMatchObject({ branch: denpasar.id });
 });
 

@@ -5,6 +5,7 @@ import { ListRow } from '../../../components';
 import { describeVisitItems } from '../../../domain/customers';
 import { formatRupiah } from '../../../domain/money';
 import { joinDetails } from '../../../domain/text';
+import { formatTimeZone } from '../../../domain/timeZones';
 import { formatShortReceiptNumber } from '../../../domain/transactions';
 import { useDates } from '../../../hooks/useDates';
 import { PAYMENT_METHOD_STYLES } from '../shared/paymentMethods';
@@ -14,9 +15,10 @@ import { useRecordBranch } from '../shared/useRecordBranch';
 export function SaleRow({ sale, showBranch }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatTime } = useDates();
+  const dates = useDates();
   const branch = useRecordBranch(sale.branchId);
   const { icon, tone } = PAYMENT_METHOD_STYLES[sale.method];
+  const time = dates.formatTime(sale.createdAt, branch.timeZone);
   const isVoid = sale.status === 'void';
   const params = { transactionId: sale.id, clientId: sale.clientId };
 
@@ -26,9 +28,9 @@ export function SaleRow({ sale, showBranch }) {
       tone={isVoid ? 'neutral' : tone}
       title={describeVisitItems(sale)}
       subtitle={joinDetails([
-        formatTime(sale.createdAt, branch.timeZone),
+        branch.timeZone === dates.timeZone ? time : `${time} ${formatTimeZone(branch.timeZone)}`,
         formatShortReceiptNumber(sale),
-        showBranch ? branch.name : (sale.customerName ?? t('walkIn')),
+        showBranch ? branch.name : sale.customerName,
       ])}
       value={formatRupiah(sale.total)}
       valueColor={isVoid ? 'textSecondary' : 'title'}

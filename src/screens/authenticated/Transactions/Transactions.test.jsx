@@ -70,6 +70,7 @@ test('filters by date', async () => {
 
   await pressControl('radio', 'Today');
 
+  await screen.findByText('No sales yet');
   expect(getLastQuery(server)).toMatchObject({ from: TODAY, to: TODAY });
 });
 
@@ -81,7 +82,9 @@ test.each([
 
   await pressButton('Filter');
   await pressControl('radio', label);
+  await pressButton('Done');
 
+  await screen.findByText('No matching sales');
   expect(getLastQuery(server)).toMatchObject(expectedQuery);
 });
 

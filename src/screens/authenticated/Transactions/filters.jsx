@@ -8,7 +8,7 @@ export const NO_FILTERS = { method: null, status: null };
 function useFilterOptions() {
   const { t } = useTranslation('transactions');
   return {
-    method: listPaymentMethodOptions(t),
+    method: listPaymentMethodOptions(t).map(({ value, label }) => ({ value, label })),
     status: ['paid', 'void'].map((value) => ({ value, label: t(`statuses.${value}`) })),
   };
 }
@@ -28,6 +28,7 @@ export function FilterSheet({ visible, filters, onChange, onClose }) {
         <FieldFrame key={name} label={t(`filter.${name}`)}>
           <ChipRow
             wrap
+            fill
             options={[{ value: null, label: t('common:all') }, ...options]}
             value={filters[name]}
             onChange={(value) => onChange({ ...filters, [name]: value })}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DateRangeChips, SearchField, Text } from '../../../components';
+import { Column, DateRangeChips, IconButton, Row, SearchField, Text } from '../../../components';
 import { LIMITS } from '../../../domain/limits';
 import { useDateRange } from '../../../hooks/useDateRange';
 import { useDates } from '../../../hooks/useDates';
@@ -35,12 +35,21 @@ export function TransactionsScreen() {
 
   const toolbar = (
     <>
-      <SearchField
-        value={searchText}
-        onChange={setSearchText}
-        placeholder={t('search')}
-        maxLength={LIMITS.maxNameLength}
-      />
+      <Row>
+        <Column flex>
+          <SearchField
+            value={searchText}
+            onChange={setSearchText}
+            placeholder={t('search')}
+            maxLength={LIMITS.maxNameLength}
+          />
+        </Column>
+        <IconButton
+          icon="funnel-outline"
+          accessibilityLabel={t('filter.title')}
+          onPress={() => setIsFilterOpen(true)}
+        />
+      </Row>
       {hasDateFilter && <DateRangeChips value={range} onChange={setRange} today={today} />}
       {isAdmin && !hasDateFilter && <Text variant="meta">{t('searchScope')}</Text>}
       <ActiveFilters filters={filters} onChange={setFilters} />
@@ -48,16 +57,7 @@ export function TransactionsScreen() {
   );
 
   return (
-    <HistoryScreen
-      title={t('title')}
-      branchFilter={branchFilter}
-      action={{
-        label: t('filter.title'),
-        icon: 'funnel-outline',
-        onPress: () => setIsFilterOpen(true),
-      }}
-      toolbar={toolbar}
-    >
+    <HistoryScreen title={t('title')} branchFilter={branchFilter} toolbar={toolbar}>
       <HistoryList
         {...saleList}
         ref={listRef}

@@ -5,22 +5,13 @@ import { formatRupiah } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
 import { useDates } from '../../../../hooks/useDates';
 import { PAYMENT_METHOD_STYLES } from '../paymentMethods';
-import { useRecordBranch } from '../useRecordBranch';
 import { ShiftStatusPill } from './ShiftStatusPill';
-
-function usePeriodLabel({ status, branchId, businessDate, openedAt }) {
-  const { t } = useTranslation('shifts');
-  const dates = useDates();
-  const time = dates.formatTime(openedAt, useRecordBranch(branchId).timeZone);
-
-  if (status === 'closed') return dates.formatDay(businessDate);
-  if (businessDate === dates.today) return t('since', { time });
-  return t('since', { time: `${dates.formatDate(businessDate, 'short')}, ${time}` });
-}
+import { useOpeningLabel } from './useOpeningLabel';
 
 export function SalesCard({ shift }) {
   const { t } = useTranslation('shifts');
-  const periodLabel = usePeriodLabel(shift);
+  const { formatDay } = useDates();
+  const openingLabel = useOpeningLabel(shift);
   const { summary } = shift;
   const salesTotal = formatRupiah(summary.salesTotal);
   const totalsByMethod = {
@@ -41,7 +32,7 @@ export function SalesCard({ shift }) {
         <Text flex variant="meta">
           {joinDetails([
             shift.cashierName,
-            periodLabel,
+            shift.status === 'open' ? openingLabel : formatDay(shift.businessDate),
             t('saleCount', { count: summary.transactionCount }),
           ])}
         </Text>

@@ -9,6 +9,7 @@ import { useDates } from '../../../../hooks/useDates';
 import { useRecordBranch } from '../useRecordBranch';
 import { ShiftStatusPill } from './ShiftStatusPill';
 import { DIFFERENCE_TONES } from './shiftStyles';
+import { useOpeningLabel } from './useOpeningLabel';
 
 function DifferencePill({ cashDifference }) {
   const { t } = useTranslation('shifts');
@@ -20,22 +21,21 @@ function DifferencePill({ cashDifference }) {
 }
 
 export function ShiftRow({ shift, showBranch }) {
-  const { t } = useTranslation('shifts');
   const navigation = useNavigation();
   const { formatTime } = useDates();
   const branch = useRecordBranch(shift.branchId);
+  const openingLabel = useOpeningLabel(shift);
   const isClosed = shift.status === 'closed';
   const closingSummary = isClosed ? shift.summary : null;
-  const openingTime = formatTime(shift.openedAt, branch.timeZone);
   const period = isClosed
-    ? `${openingTime} – ${formatTime(shift.closedAt, branch.timeZone)}`
-    : t('since', { time: openingTime });
+    ? `${formatTime(shift.openedAt, branch.timeZone)} – ${formatTime(shift.closedAt, branch.timeZone)}`
+    : openingLabel;
 
   return (
     <ListRow
       name={shift.cashierName}
-      title={shift.cashierName}
-      subtitle={joinDetails([period, showBranch && branch.name])}
+      title={joinDetails([shift.cashierName, showBranch && branch.name])}
+      subtitle={period}
       value={closingSummary && formatRupiah(closingSummary.salesTotal)}
       trailing={
         closingSummary ? (
