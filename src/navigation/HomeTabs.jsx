@@ -25,16 +25,14 @@ export function HomeTabs() {
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
       screenOptions={{ headerShown: false }}
     >
-      {TABS_BY_ROLE[role]
-        .filter((name) => TAB_SCREENS[name])
-        .map((name) => (
-          <Tabs.Screen
-            key={name}
-            name={name}
-            component={TAB_SCREENS[name]}
-            options={{ tabBarBadge: badgeCounts[name] }}
-          />
-        ))}
+      {TABS_BY_ROLE[role].map((name) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={TAB_SCREENS[name]}
+          options={{ tabBarBadge: badgeCounts[name] }}
+        />
+      ))}
     </Tabs.Navigator>
   );
 }
