@@ -31,7 +31,7 @@ test('refuses a period that ends before it starts', async () => {
   await renderForm();
   await pressButton(/^To/);
   await fillFields({ 'Picker value': '2025-02-01' });
-  await pressButton('Confirm picker');
+  await pressButton(/confirm picker/i);
 
   await pressButton('Create draft');
 
