@@ -4,12 +4,27 @@ from collections.abc import Mapping, Sequence
 from dataclasses import asdict, dataclass, field
 from uuid import UUID, uuid4
 
-from sqlalchemy.dialects.postgresql import insert
+from pydantic_core import to_json
+from sqlalchemy import text
 
 from klimis.clock import get_current_time
 from klimis.database.base import CURRENT_SYNC_VERSION
 from klimis.database.context import RequestContext
-from klimis.stock.models import StockLevel, StockMovement, StockReason
+from klimis.stock.models import StockReason
+
+# The rows travel as one JSON parameter, so the statement is compiled and planned only once.
+APPLY_MOVEMENTS_STATEMENT = text(f"""
+    WITH movements AS (
+        SELECT * FROM json_populate_recordset(NULL::stock_movements, :movements)
+    ), stored_movements AS (
+        INSERT INTO stock_movements SELECT * FROM movements
+    )
+    INSERT INTO stock_levels (business_id, id, branch_id, service_id, quantity, sync_version)
+    SELECT business_id, gen_random_uuid(), branch_id, service_id, delta, {CURRENT_SYNC_VERSION}
+    FROM movements
+    ON CONFLICT (business_id, branch_id, service_id) DO UPDATE
+    SET quantity = stock_levels.quantity + excluded.quantity, sync_version = excluded.sync_version
+""")
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -34,24 +49,14 @@ def apply_stock_changes(
     """
     if not changes:
         return
-    # Every value is explicit: SQLAlchemy skips Python-side defaults in an insert with a CTE.
-    branch_key = {"business_id": context.business_id, "branch_id": branch_id}
-    authorship = {"staff_id": context.caller.staff_id, "created_at": get_current_time()}
-    movement_rows = [{**branch_key, **authorship, **asdict(change)} for change in changes]
-    level_rows = [
-        {**branch_key, "id": uuid4(), "service_id": change.service_id, "quantity": change.delta}
-        for change in changes
-    ]
-
-    level_insert = insert(StockLevel).values(level_rows)
-    level_upsert = level_insert.on_conflict_do_update(
-        index_elements=[StockLevel.business_id, StockLevel.branch_id, StockLevel.service_id],
-        set_={
-            "quantity": StockLevel.quantity + level_insert.excluded.quantity,
-            "sync_version": CURRENT_SYNC_VERSION,
-        },
-    )
-    context.session.execute(level_upsert.add_cte(insert(StockMovement).values(movement_rows).cte()))
+    shared_values = {
+        "business_id": context.business_id,
+        "branch_id": branch_id,
+        "staff_id": context.caller.staff_id,
+        "created_at": get_current_time(),
+    }
+    movements = [shared_values | asdict(change) for change in changes]
+    context.session.execute(APPLY_MOVEMENTS_STATEMENT, {"movements": to_json(movements).decode()})
 
 
 def apply_stock_deltas(

@@ -9,6 +9,10 @@ from klimis.customers.models import Customer, PointsLedgerEntry, PointsReason
 from klimis.database.context import RequestContext
 from klimis.transactions.models import Transaction, TransactionStatus
 
+# With RETURNING, SQLAlchemy sends all the rows in one statement. `values(rows)` would too, but is
+# compiled again for every call.
+INSERT_ENTRIES_STATEMENT = insert(PointsLedgerEntry).returning(PointsLedgerEntry.id)
+
 
 def insert_ledger_entries(
     context: RequestContext,
@@ -30,7 +34,7 @@ def insert_ledger_entries(
         if delta
     ]
     if rows:
-        context.session.execute(insert(PointsLedgerEntry).values(rows))
+        context.session.execute(INSERT_ENTRIES_STATEMENT, rows)
 
 
 def apply_visit(context: RequestContext, *, customer: Customer, transaction: Transaction) -> None:

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from klimis.clock import get_business_date, resolve_device_time
 from klimis.database.context import RequestContext
@@ -16,9 +16,11 @@ from klimis.transactions.schemas import TransactionCreate
 from klimis.transactions.storage import store_sale
 from klimis.transactions.validation import validate_integrity, validate_references
 
+SALE_QUERY = select(Transaction).where(Transaction.client_id == bindparam("client_id"))
+
 
 def find_sale(context: RequestContext, *, client_id: UUID) -> Transaction | None:
-    return context.session.scalar(select(Transaction).where(Transaction.client_id == client_id))
+    return context.session.scalar(SALE_QUERY, {"client_id": client_id})
 
 
 def record_sale(context: RequestContext, *, values: TransactionCreate) -> tuple[Transaction, bool]:

@@ -17,19 +17,27 @@ from klimis.transactions.models import ReceiptCounter, Transaction, TransactionL
 from klimis.transactions.references import SaleReferences
 from klimis.transactions.schemas import TransactionCreate, TransactionLineCreate
 
+INCREMENT_COUNTER_STATEMENT = (
+    insert(ReceiptCounter)
+    .on_conflict_do_update(
+        index_elements=[ReceiptCounter.business_id, ReceiptCounter.branch_id],
+        set_={"last_number": ReceiptCounter.last_number + 1},
+    )
+    .returning(ReceiptCounter.last_number)
+)
+
+# With RETURNING and `render_nulls`, SQLAlchemy sends all the rows in one statement.
+INSERT_LINES_STATEMENT = (
+    insert(TransactionLine)
+    .returning(TransactionLine, sort_by_parameter_order=True)
+    .execution_options(render_nulls=True)
+)
+
 
 def increment_receipt_counter(context: RequestContext, branch: Branch) -> int:
     """Return the branch's next number. A rollback returns it, so the sequence has no gaps."""
-    statement = (
-        insert(ReceiptCounter)
-        .values(business_id=context.business_id, branch_id=branch.id, last_number=1)
-        .on_conflict_do_update(
-            index_elements=[ReceiptCounter.business_id, ReceiptCounter.branch_id],
-            set_={"last_number": ReceiptCounter.last_number + 1},
-        )
-        .returning(ReceiptCounter.last_number)
-    )
-    return context.session.scalars(statement).one()
+    first_counter = {"business_id": context.business_id, "branch_id": branch.id, "last_number": 1}
+    return context.session.scalars(INCREMENT_COUNTER_STATEMENT, first_counter).one()
 
 
 def build_transaction(
@@ -126,13 +134,8 @@ def insert_lines(
         }
         for index, line in enumerate(lines)
     ]
-    # With RETURNING and `render_nulls`, SQLAlchemy sends all the rows in one statement.
-    statement = (
-        insert(TransactionLine)
-        .returning(TransactionLine, sort_by_parameter_order=True)
-        .execution_options(render_nulls=True)
-    )
-    set_committed_value(transaction, "lines", context.session.scalars(statement, rows).all())
+    stored_lines = context.session.scalars(INSERT_LINES_STATEMENT, rows).all()
+    set_committed_value(transaction, "lines", stored_lines)
 
 
 def store_sale(
