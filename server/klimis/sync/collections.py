@@ -64,6 +64,10 @@ class SyncedCollection:
     # Saves a query that row-level security would answer with no rows, after scanning them all.
     is_hidden_from_barbers: bool = False
 
+    @property
+    def has_condition(self) -> bool:
+        return self.build_condition is not match_any_row
+
 
 COLLECTIONS = (
     SyncedCollection("branches", Branch),

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field
 from typing import Any
 
-from sqlalchemy import literal, select, tuple_
+from sqlalchemy import Select, bindparam, func, literal, select, tuple_, union_all
 
 from klimis.staff.models import Role
 from klimis.sync.collections import COLLECTIONS, Pull, SyncedCollection
@@ -31,6 +31,37 @@ class ChangePage:
                 self.rows[collection.name].append(row)
 
 
+def select_name_if_unchanged(collection: SyncedCollection) -> Select[str]:
+    """PostgreSQL reads `min` from the index, whereas it may scan the table for EXISTS."""
+    version = collection.model.sync_version
+    return (
+        select(literal(collection.name))
+        .where(version > bindparam("since_version"))
+        .having(func.min(version).is_(None))
+    )
+
+
+# A collection with a condition is left out, since its history has no index on the version alone.
+UNCHANGED_NAMES_QUERY = union_all(
+    *(
+        select_name_if_unchanged(collection)
+        for collection in COLLECTIONS
+        if not collection.has_condition
+    )
+)
+
+
+def find_skippable_names(pull: Pull) -> set[str]:
+    """Return collections that have nothing to send. This one query saves a query for each."""
+    names = set()
+    if pull.context.caller.role is Role.BARBER:
+        names = {collection.name for collection in COLLECTIONS if collection.is_hidden_from_barbers}
+    if pull.since_version is not None:
+        parameters = {"since_version": pull.since_version}
+        names.update(pull.context.session.scalars(UNCHANGED_NAMES_QUERY, parameters))
+    return names
+
+
 def fetch_changed_rows(
     pull: Pull, collection: SyncedCollection, *, after: PagePosition | None, limit: int
 ) -> Sequence[Any]:
@@ -52,8 +83,9 @@ def fetch_change_page(pull: Pull, position: PagePosition | None) -> ChangePage:
     page = ChangePage()
     remaining_count = PAGE_ROW_COUNT
     first_index = position.collection_index if position else 0
+    skippable_names = find_skippable_names(pull)
     for index, collection in enumerate(COLLECTIONS[first_index:], first_index):
-        if collection.is_hidden_from_barbers and pull.context.caller.role is Role.BARBER:
+        if collection.name in skippable_names:
             continue
         after = position if index == first_index else None
         rows = fetch_changed_rows(pull, collection, after=after, limit=remaining_count)
