@@ -72,9 +72,10 @@ def build_customers(random: Random) -> list[CustomerCreate]:
 
 
 def build_vouchers(today: date) -> list[VoucherCreate]:
-    """Return a current, an expired and a future voucher, in that order."""
+    """Return a current, a single-use, an expired and a future voucher, in that order."""
     terms = (
         ("HEMAT10", VoucherKind.PERCENT, 10, -90, 60, None),
+        ("GIVEAWAY", VoucherKind.AMOUNT, 25_000, -7, 7, 1),
         ("GAJIAN", VoucherKind.AMOUNT, 15_000, -45, -15, 50),
         ("KANGEN20", VoucherKind.PERCENT, 20, 7, 37, 100),
     )

@@ -1,11 +1,14 @@
 """Replays a branch's working day: attendance, the shift, its sales and its cash movements."""
 
+from calendar import SATURDAY
 from datetime import date, datetime, time, timedelta
 from uuid import uuid4
 from zoneinfo import ZoneInfo
 
 from dev.demo.impersonation import impersonate_staff
+from dev.demo.queue import add_sale_ticket
 from dev.demo.sales import build_sale
+from dev.demo.scripted_sales import record_regular_visit, record_voucher_conflict
 from dev.demo.shop import BranchTeam, DemoShop
 from klimis.attendance.distance import Position
 from klimis.attendance.service import record_clock_in, record_clock_out
@@ -18,6 +21,8 @@ from klimis.shifts.service import close_shift, open_shift
 from klimis.shifts.summary import calculate_summary
 from klimis.stock.ledger import apply_stock_deltas
 from klimis.stock.models import StockReason
+from klimis.stock.schemas import StockMovementCreate
+from klimis.stock.service import record_movement
 from klimis.transactions.service import record_sale
 from klimis.transactions.voids import void_sale
 
@@ -44,14 +49,19 @@ def start_day(shop: DemoShop, team: BranchTeam, opened_at: datetime) -> Shift:
     return shift
 
 
-def record_sales(shop: DemoShop, team: BranchTeam, shift: Shift, duration: timedelta) -> None:
+def record_sales(
+    shop: DemoShop, team: BranchTeam, shift: Shift, duration: timedelta, *, with_tickets: bool
+) -> None:
     random = shop.random
     mean_count = SALES_PER_BARBER[shift.business_date.weekday()] * len(team.barbers)
     sale_count = round(mean_count * random.uniform(0.8, 1.2))
     for day_fraction in sorted(random.triangular(0, 1, 0.75) for _ in range(sale_count)):
         sold_at = shift.opened_at + duration * day_fraction
+        values = build_sale(shop, team, shift)
+        if with_tickets:
+            add_sale_ticket(shop, team, values, sold_at)
         with impersonate_staff(shop.session, team.cashier, sold_at) as context:
-            sale, _ = record_sale(context, values=build_sale(shop, team, shift))
+            sale, _ = record_sale(context, values=values)
         if random.random() < 0.012:
             with impersonate_staff(shop.session, shop.admin, sold_at) as context:
                 void_sale(context, transaction_id=sale.id, reason="Wrong barber")
@@ -96,12 +106,27 @@ def receive_stock(shop: DemoShop, team: BranchTeam, received_at: datetime) -> No
         )
 
 
+def record_low_stock(shop: DemoShop, team: BranchTeam, counted_at: datetime) -> None:
+    values = StockMovementCreate(
+        id=uuid4(),
+        service_id=shop.products[-1].id,
+        branch_id=team.branch.id,
+        reason="count",
+        quantity=2,
+        note="Expired batch returned",
+    )
+    with impersonate_staff(shop.session, shop.admin, counted_at) as context:
+        record_movement(context, values=values)
+
+
 def replay_past_day(shop: DemoShop, team: BranchTeam, day: date) -> None:
     opened_at = datetime.combine(day, OPENING_TIME, ZoneInfo(team.branch.time_zone))
     if day.toordinal() % RESTOCK_INTERVAL_DAYS == 0:
         receive_stock(shop, team, opened_at)
     shift = start_day(shop, team, opened_at)
-    record_sales(shop, team, shift, OPEN_DURATION)
+    record_sales(shop, team, shift, OPEN_DURATION, with_tickets=False)
+    if team is shop.teams[0] and day.weekday() == SATURDAY:
+        record_regular_visit(shop, team, shift)
     record_cash_out(shop, team, shift, opened_at + OPEN_DURATION / 2)
     end_day(shop, team, shift)
 
@@ -112,5 +137,7 @@ def replay_current_day(shop: DemoShop, team: BranchTeam, now: datetime) -> None:
     usual_opening = datetime.combine(local_now.date(), OPENING_TIME, local_now.tzinfo)
     opened_at = min(usual_opening, now - timedelta(hours=3))
     shift = start_day(shop, team, opened_at)
-    record_sales(shop, team, shift, now - opened_at)
+    record_sales(shop, team, shift, now - opened_at, with_tickets=True)
+    if team is shop.teams[-1]:
+        record_voucher_conflict(shop, team, shift, now)
     record_cash_out(shop, team, shift, now - timedelta(hours=1))

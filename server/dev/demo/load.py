@@ -4,8 +4,8 @@ from datetime import timedelta
 
 from sqlalchemy.orm import Session
 
-from dev.demo.days import receive_stock, replay_current_day, replay_past_day
-from dev.demo.payroll import pay_past_months
+from dev.demo.days import receive_stock, record_low_stock, replay_current_day, replay_past_day
+from dev.demo.payroll import create_current_draft, pay_past_months
 from dev.demo.queue import fill_queue
 from dev.demo.shop import ACCOUNTS, create_shop
 from dev.main import build_dev_settings
@@ -34,6 +34,10 @@ def create_demo_history(session: Session, settings: Settings) -> None:
         pay_past_months(shop, team, created_at, now)
         replay_current_day(shop, team, now)
         fill_queue(shop, team, now)
+
+    first_team = shop.teams[0]
+    record_low_stock(shop, first_team, now)
+    create_current_draft(shop, first_team, now)
 
 
 def load_demo_data(database_url: str) -> None:

@@ -49,3 +49,12 @@ def pay_past_months(shop: DemoShop, team: BranchTeam, opened_at: datetime, now: 
         paid_at = datetime.combine(period.last_date, PAYMENT_TIME, ZoneInfo(time_zone))
         for staff in (team.cashier, *team.barbers):
             pay_staff(shop, staff, period, paid_at)
+
+
+def create_current_draft(shop: DemoShop, team: BranchTeam, now: datetime) -> None:
+    today = get_business_date(now, team.branch.time_zone)
+    values = PayslipCreate(
+        staff_id=team.barbers[-1].id, period_from=today.replace(day=1), period_to=today
+    )
+    with impersonate_staff(shop.session, shop.admin, now) as context:
+        create_draft(context, values=values)

@@ -1,11 +1,14 @@
 from datetime import datetime, timedelta
 
+from dev.demo.catalog import FIRST_NAMES
 from dev.demo.impersonation import impersonate_staff
 from dev.demo.shop import BranchTeam, DemoShop
 from klimis.queue.models import TicketStatus
 from klimis.queue.schemas import QueueTicketCreate, QueueTicketUpdate
 from klimis.queue.service import create_ticket, update_ticket
+from klimis.transactions.schemas import TransactionCreate
 
+VISIT_DURATION = timedelta(minutes=35)
 # The minutes since each ticket's last change, and the statuses that it has moved through.
 TICKETS = (
     (24, (TicketStatus.CALLED, TicketStatus.IN_SERVICE)),
@@ -14,6 +17,24 @@ TICKETS = (
     (2, ()),
     (1, ()),
 )
+
+
+def add_sale_ticket(
+    shop: DemoShop, team: BranchTeam, sale: TransactionCreate, sold_at: datetime
+) -> None:
+    """Create a ticket that recording `sale` marks as done."""
+    customer_names = {customer.id: customer.name for customer in shop.customers}
+    walk_in_name = shop.random.choice(FIRST_NAMES.split())
+    values = QueueTicketCreate(
+        branch_id=team.branch.id,
+        name=customer_names[sale.customer_id] if sale.customer_id else walk_in_name,
+        customer_id=sale.customer_id,
+        barber_id=sale.lines[0].barber_id,
+        service_ids=[sale.lines[0].service_id],
+    )
+    with impersonate_staff(shop.session, team.cashier, sold_at - VISIT_DURATION) as context:
+        ticket, _ = create_ticket(context, values=values)
+    sale.queue_ticket_ids = [ticket.id]
 
 
 def fill_queue(shop: DemoShop, team: BranchTeam, now: datetime) -> None:

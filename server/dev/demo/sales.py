@@ -65,11 +65,12 @@ def add_payment(shop: DemoShop, sale: TransactionCreate) -> None:
 
 def build_sale(shop: DemoShop, team: BranchTeam, shift: Shift) -> TransactionCreate:
     random = shop.random
+    _regular_customer, *other_customers = shop.customers
     lines = build_lines(shop, team)
     sale = TransactionCreate(
         client_id=uuid4(),
         shift_id=shift.id,
-        customer_id=random.choice(shop.customers).id if random.random() < 0.3 else None,
+        customer_id=random.choice(other_customers).id if random.random() < 0.3 else None,
         lines=lines,
         total=sum(line.amount for line in lines),
         method=random.choices(list(METHOD_WEIGHTS), list(METHOD_WEIGHTS.values()))[0],

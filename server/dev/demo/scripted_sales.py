@@ -1,0 +1,78 @@
+"""Sales that random data does not produce: a regular customer's visits, and a refused sale."""
+
+from datetime import datetime, timedelta
+from uuid import uuid4
+
+from dev.demo.impersonation import impersonate_staff
+from dev.demo.sales import add_payment
+from dev.demo.shop import BranchTeam, DemoShop
+from klimis.business.models import Business
+from klimis.reviews.models import EntryType
+from klimis.reviews.schemas import ReviewCreate
+from klimis.reviews.service import create_review
+from klimis.shifts.models import Shift
+from klimis.transactions.errors import VoucherUsedUpError
+from klimis.transactions.models import PaymentMethod
+from klimis.transactions.pricing import calculate_voucher_discount
+from klimis.transactions.schemas import TransactionCreate, TransactionLineCreate
+from klimis.transactions.service import record_sale
+
+REDEEMED_POINT_COUNT = 30
+
+
+def build_haircut_sale(shop: DemoShop, team: BranchTeam, shift: Shift) -> TransactionCreate:
+    haircut, skin_fade, beard_trim, *_ = shop.services
+    lines = [
+        TransactionLineCreate(
+            service_id=service.id, unit_price=service.price, qty=1, barber_id=team.barbers[0].id
+        )
+        for service in shop.random.choice([[haircut], [skin_fade], [haircut, beard_trim]])
+    ]
+    return TransactionCreate(
+        client_id=uuid4(),
+        shift_id=shift.id,
+        lines=lines,
+        total=sum(line.amount for line in lines),
+        method=PaymentMethod.CASH,
+        amount_paid=0,
+    )
+
+
+def record_regular_visit(shop: DemoShop, team: BranchTeam, shift: Shift) -> None:
+    """Record a visit of the first customer, who redeems points whenever the balance allows."""
+    customer = shop.customers[0]
+    sale = build_haircut_sale(shop, team, shift)
+    sale.customer_id = customer.id
+    sold_at = shift.opened_at + timedelta(hours=9, minutes=50)
+    with impersonate_staff(shop.session, team.cashier, sold_at) as context:
+        shop.session.refresh(customer)
+        if customer.points_balance >= REDEEMED_POINT_COUNT:
+            business = shop.session.get_one(Business, context.business_id)
+            sale.points_redeemed = REDEEMED_POINT_COUNT
+            sale.total -= REDEEMED_POINT_COUNT * business.point_value
+        add_payment(shop, sale)
+        record_sale(context, values=sale)
+
+
+def record_voucher_conflict(shop: DemoShop, team: BranchTeam, shift: Shift, now: datetime) -> None:
+    """Use the single-use voucher twice, as offline phones can. The second sale awaits review."""
+    voucher = shop.vouchers[1]
+    sale = build_haircut_sale(shop, team, shift)
+    sale.voucher_id = voucher.id
+    sale.total -= calculate_voucher_discount(voucher, sale.total)
+    add_payment(shop, sale)
+    with impersonate_staff(shop.session, team.cashier, now - timedelta(hours=1)) as context:
+        record_sale(context, values=sale)
+
+    refused_sale = sale.model_copy(update={"client_id": uuid4()})
+    review = ReviewCreate(
+        client_id=refused_sale.client_id,
+        entry_type=EntryType.SALE,
+        staff_id=team.cashier.id,
+        branch_id=team.branch.id,
+        payload=refused_sale.model_dump(mode="json", by_alias=True),
+        error_code=VoucherUsedUpError.code,
+        error_message="This voucher has been used up.",
+    )
+    with impersonate_staff(shop.session, team.cashier, now - timedelta(minutes=20)) as context:
+        create_review(context, values=review)
