@@ -66,6 +66,12 @@ test('no entry fails because of an outage, a raised price or a deactivated barbe
   expect(stored.reviews.filter((review) => !CONFLICT_CODES.includes(review.errorCode))).toEqual([]);
 });
 
+test('a cashier with one device never sends an entry to a closed shift', () => {
+  const { failedRequests } = devices[2].crashReporter;
+
+  expect(failedRequests.filter((request) => request.code === 'shift_closed')).toEqual([]);
+});
+
 test("each shift's summary and adjustments add up to its sales", () => {
   const reportedTotals = mapBy(
     stored.shifts,
