@@ -8,6 +8,7 @@ import { useCurrentStaff } from '../../../stores/sessionHooks';
 import { usePullToRefresh } from '../../../sync/syncHooks';
 import { useTheme } from '../../../theme';
 import { AppScreen } from '../shared/AppScreen';
+import { SetupCard } from '../shared/SetupCard';
 import { NoShiftState } from './NoShiftState';
 import { PhonePos } from './PhonePos';
 import { TabletPos } from './TabletPos';
@@ -42,6 +43,7 @@ export function PosScreen({ navigation }) {
   if (!hasShift || !hasServices) {
     return (
       <AppScreen title={t('title')} refresh={refresh}>
+        {!hasShift && <SetupCard />}
         {hasShift ? (
           <NoServicesState onAddService={() => navigation.navigate('ServiceForm')} />
         ) : (

@@ -4,6 +4,7 @@ import { SectionCard } from '../../../components';
 import { usePreferences } from '../../../stores/preferencesStore';
 import { AppScreen } from '../shared/AppScreen';
 import { MenuRow } from '../shared/MenuRow';
+import { SetupCard } from '../shared/SetupCard';
 import { SignOutButton } from '../shared/SignOutButton';
 
 export function SettingsScreen() {
@@ -12,6 +13,7 @@ export function SettingsScreen() {
 
   return (
     <AppScreen title={t('common:tabs.Settings')}>
+      <SetupCard />
       <SectionCard rows icon="business-outline" title={t('sections.business')}>
         <MenuRow routeName="BusinessProfile" />
         <MenuRow routeName="Branches" />
