@@ -52,7 +52,7 @@ test('clearing a search without results also clears the category', async () => {
 test('offers an import to a business without services', async () => {
   const { getCurrentRoute } = await renderScreen(ServicesScreen);
 
-  await pressButton('Import from a spreadsheet');
+  await pressButton('Import from a file');
 
   expect(getCurrentRoute()).toMatchObject({ name: 'Import', params: { importType: 'services' } });
 });
