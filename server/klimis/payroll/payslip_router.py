@@ -3,6 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response
 
+from klimis.http.creation import describe_repeat, get_creation_status
 from klimis.http.dependencies import ADMIN_ONLY, ANY_ROLE, Database
 from klimis.pagination import Page, PageQuery
 from klimis.payroll import service
@@ -31,18 +32,13 @@ def list_payslips(
         return service.list_payslips(context, staff_id=staff, status=status, page=page)
 
 
-@router.post(
-    "",
-    status_code=HTTPStatus.CREATED,
-    responses={200: {"model": PayslipDetailRead, "description": "Already created"}},
-)
+@router.post("", status_code=HTTPStatus.CREATED, responses=describe_repeat(PayslipDetailRead))
 def create_payslip(
     body: PayslipCreate, response: Response, database: Database
 ) -> PayslipDetailRead:
     with database.begin_write(ADMIN_ONLY) as context:
         payslip, is_created = service.create_draft(context, values=body)
-        if not is_created:
-            response.status_code = HTTPStatus.OK
+        response.status_code = get_creation_status(is_created)
         return build_payslip_detail(context, payslip)
 
 
@@ -70,15 +66,14 @@ def pay_payslip(payslip_id: UUID, body: PayslipPayment, database: Database) -> P
 @router.post(
     "/{payslip_id}/adjustments",
     status_code=HTTPStatus.CREATED,
-    responses={200: {"model": PayslipAdjustmentRead, "description": "Already added"}},
+    responses=describe_repeat(PayslipAdjustmentRead),
 )
 def add_payslip_adjustment(
     payslip_id: UUID, body: PayslipAdjustmentCreate, response: Response, database: Database
 ) -> PayslipAdjustmentRead:
     with database.begin_write(ADMIN_ONLY) as context:
         adjustment, is_created = service.add_adjustment(context, payslip_id=payslip_id, values=body)
-        if not is_created:
-            response.status_code = HTTPStatus.OK
+        response.status_code = get_creation_status(is_created)
         return PayslipAdjustmentRead.model_validate(adjustment)
 
 

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
 
+from klimis.http.creation import describe_repeat, get_creation_status
 from klimis.http.dependencies import ADMIN_ONLY, Database
 from klimis.pagination import Page, PageQuery
 from klimis.stock import service
@@ -25,16 +26,11 @@ def list_stock_movements(
         )
 
 
-@router.post(
-    "",
-    status_code=HTTPStatus.CREATED,
-    responses={200: {"model": StockMovementRead, "description": "Already recorded"}},
-)
+@router.post("", status_code=HTTPStatus.CREATED, responses=describe_repeat(StockMovementRead))
 def create_stock_movement(
     body: StockMovementCreate, response: Response, database: Database
 ) -> StockMovementRead:
     with database.begin_write(ADMIN_ONLY) as context:
         movement, is_created = service.record_movement(context, values=body)
-        if not is_created:
-            response.status_code = HTTPStatus.OK
+        response.status_code = get_creation_status(is_created)
         return StockMovementRead.model_validate(movement)
