@@ -15,6 +15,12 @@ from tests.support.loopback import bind_loopback_socket
 SUPERUSER = "postgres"
 # PostgreSQL refuses to run as root.
 SYSTEM_USER = "postgres" if os.geteuid() == 0 else None
+SETTINGS = (
+    "listen_addresses=127.0.0.1",
+    "unix_socket_directories=",
+    # Otherwise a commit that did not wait for the disk would soon be written anyway.
+    "wal_writer_delay=10s",
+)
 
 
 def find_free_port():
@@ -50,7 +56,7 @@ class Cluster:
         self.run_program("initdb", "--username", SUPERUSER, *options)
 
     def start(self):
-        options = "-c listen_addresses=127.0.0.1 -c unix_socket_directories="
+        options = " ".join(f"-c {setting}" for setting in SETTINGS)
         self.run_program("pg_ctl", "start", "--log=postgresql.log", "--options", options)
 
     def crash(self):
