@@ -8,7 +8,8 @@ from dev.main import build_dev_settings
 from klimis.main import create_app
 from klimis.staff.models import Role
 from tests.support.mailer import RecordingMailer
-from tests.support.sales import build_line, build_sale, get_success_body, open_shift
+from tests.support.responses import get_success_body
+from tests.support.sales import build_line, build_sale, open_shift
 from tests.support.shop import Shop
 
 hypothesis_settings.register_profile(
@@ -91,12 +92,12 @@ def shift(shop, cashier):
 def build_haircut_sale(shift, haircut, barber):
     """Return a builder of a sale in `shift`: by default, one 50,000 haircut paid in cash."""
 
-    def build(lines=None, **fields):
+    def build_body(lines=None, **fields):
         return build_sale(
             shift, [build_line(haircut, barber)] if lines is None else lines, **fields
         )
 
-    return build
+    return build_body
 
 
 @pytest.fixture

@@ -3,6 +3,7 @@ from functools import partial
 
 from tests.support.attendance import list_records, post_clock, record_work_period
 from tests.support.concurrency import run_concurrently
+from tests.support.responses import get_error
 
 
 def test_clock_in_opens_a_record_with_the_distance(barber, branch):
@@ -36,7 +37,7 @@ def test_branch_without_coordinates_refuses_clock_in(shop, barber):
 def test_clock_in_needs_a_position(barber, branch):
     response = barber.post("/attendance/clock", json={"action": "in", "branchId": branch.id})
 
-    assert (response.status_code, response.json()["code"]) == (422, "position_required")
+    assert get_error(response) == (422, "position_required")
 
 
 def test_record_has_the_business_date_of_its_branch(barber, branch, clock):
@@ -89,7 +90,7 @@ def test_clock_out_needs_no_position(barber, branch):
 def test_clock_out_without_an_open_record_answers_409(barber, branch):
     response = post_clock(barber, "out", branch)
 
-    assert (response.status_code, response.json()["code"]) == (409, "not_clocked_in")
+    assert get_error(response) == (409, "not_clocked_in")
 
 
 def test_record_is_still_open_after_exactly_16_hours(barber, branch, clock):

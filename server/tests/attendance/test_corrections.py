@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.support.attendance import OPENING_TIME, list_records, post_clock, record_work_period
+from tests.support.responses import get_error
 
 HOUR = timedelta(hours=1)
 
@@ -87,7 +88,7 @@ def test_correction_cannot_overlap_another_record(admin, barber, branch, clock):
 
     response = post_correction(admin, morning_record, clockOut=OPENING_TIME + 4 * HOUR)
 
-    assert (response.status_code, response.json()["code"]) == (409, "attendance_overlap")
+    assert get_error(response) == (409, "attendance_overlap")
 
 
 def test_correction_cannot_overlap_a_record_of_the_next_day(admin, barber, branch, clock):
@@ -97,4 +98,4 @@ def test_correction_cannot_overlap_a_record_of_the_next_day(admin, barber, branc
 
     response = post_correction(admin, first_record, clockOut=OPENING_TIME + 23 * HOUR)
 
-    assert (response.status_code, response.json()["code"]) == (409, "attendance_overlap")
+    assert get_error(response) == (409, "attendance_overlap")

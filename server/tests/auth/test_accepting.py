@@ -10,11 +10,11 @@ from tests.support.auth import (
     accept_invitation,
     generate_email,
     invite_staff,
-    list_error_fields,
     read_last_code,
     sign_in,
 )
 from tests.support.concurrency import run_concurrently
+from tests.support.responses import list_error_fields
 
 
 @pytest.fixture

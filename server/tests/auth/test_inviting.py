@@ -5,13 +5,8 @@ from sqlalchemy import select
 
 from klimis.auth.models import Invitation
 from klimis.staff.models import Staff
-from tests.support.auth import (
-    accept_invitation,
-    generate_email,
-    invite_staff,
-    list_error_fields,
-    read_last_code,
-)
+from tests.support.auth import accept_invitation, generate_email, invite_staff, read_last_code
+from tests.support.responses import get_error, get_field_errors, list_error_fields
 
 pytestmark = pytest.mark.usefixtures("mailer")
 
@@ -130,13 +125,13 @@ def test_address_of_a_colleague_is_refused(shop, barber):
     response = invite_staff(shop, barber.email)
 
     assert response.status_code == 409
-    assert response.json()["details"]["fields"] == {"email": "Dimas already uses this e-mail."}
+    assert get_field_errors(response) == {"email": "Dimas already uses this e-mail."}
 
 
 def test_staff_with_an_account_cannot_be_invited_at_another_address(shop, barber, email):
     response = invite_staff(shop, email, staffId=barber.id)
 
-    assert (response.status_code, response.json()["code"]) == (409, "invitation_accepted")
+    assert get_error(response) == (409, "invitation_accepted")
 
 
 def test_deactivated_staff_cannot_be_invited(shop, email):
@@ -145,7 +140,7 @@ def test_deactivated_staff_cannot_be_invited(shop, email):
 
     response = invite_staff(shop, email, staffId=staff_id)
 
-    assert (response.status_code, response.json()["code"]) == (409, "invitee_deactivated")
+    assert get_error(response) == (409, "invitee_deactivated")
 
 
 def test_invited_cashier_needs_a_branch(shop, email):

@@ -10,13 +10,13 @@ from tests.support.auth import (
     build_auth_headers,
     change_password,
     invite_staff,
-    list_error_fields,
     read_last_code,
     request_password_reset,
     reset_password,
     sign_in,
 )
 from tests.support.concurrency import run_concurrently
+from tests.support.responses import list_error_fields
 
 
 @pytest.fixture

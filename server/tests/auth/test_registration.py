@@ -3,8 +3,9 @@ from functools import partial
 import pytest
 
 from klimis.auth.credentials import find_user
-from tests.support.auth import WRONG_PASSWORD, build_auth_headers, list_error_fields, sign_in
+from tests.support.auth import WRONG_PASSWORD, build_auth_headers, sign_in
 from tests.support.concurrency import run_concurrently
+from tests.support.responses import get_error, list_error_fields
 from tests.support.shop import PASSWORD
 
 
@@ -80,7 +81,7 @@ def test_invalid_input_is_refused_at_its_field(client, email, field, value):
 def test_email_of_another_account_is_refused_in_any_case(client, barber):
     response = register_business(client, f" {barber.email.upper()} ", password=WRONG_PASSWORD)
 
-    assert (response.status_code, response.json()["code"]) == (409, "email_taken")
+    assert get_error(response) == (409, "email_taken")
 
 
 def test_barber_registers_their_own_business_with_their_password(client, barber):
@@ -95,7 +96,7 @@ def test_repeated_registration_creates_no_second_business(client, email):
 
     response = register_business(client, email)
 
-    assert (response.status_code, response.json()["code"]) == (409, "already_registered")
+    assert get_error(response) == (409, "already_registered")
 
 
 def test_concurrent_registrations_create_one_business(client, email):

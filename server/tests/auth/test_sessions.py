@@ -6,6 +6,7 @@ import pytest
 
 from klimis.auth import credentials
 from tests.support.auth import WRONG_PASSWORD, build_auth_headers, change_password, sign_in
+from tests.support.responses import get_error
 
 
 def test_sign_in_returns_a_working_token(client, cashier):
@@ -38,7 +39,7 @@ def test_admin_receives_every_branch_that_is_not_archived(client, shop, admin):
 def test_wrong_password_is_refused(client, cashier):
     response = sign_in(client, cashier.email, WRONG_PASSWORD)
 
-    assert (response.status_code, response.json()["code"]) == (401, "invalid_credentials")
+    assert get_error(response) == (401, "invalid_credentials")
 
 
 def test_unknown_email_answers_like_a_wrong_password(client, cashier, email):
@@ -54,7 +55,7 @@ def test_deactivated_staff_cannot_sign_in(client, admin, cashier):
 
     response = sign_in(client, cashier.email)
 
-    assert (response.status_code, response.json()["code"]) == (401, "account_deactivated")
+    assert get_error(response) == (401, "account_deactivated")
 
 
 def test_no_connection_is_held_while_bcrypt_runs(app, client, cashier, monkeypatch):
@@ -79,7 +80,7 @@ def test_password_changed_during_a_sign_in_issues_no_token(client, cashier, monk
 
     response = sign_in(client, cashier.email)
 
-    assert (response.status_code, response.json()["code"]) == (409, "account_changed")
+    assert get_error(response) == (409, "account_changed")
 
 
 def test_token_signed_with_another_secret_is_refused(cashier):

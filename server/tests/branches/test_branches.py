@@ -3,12 +3,12 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.auth import list_error_fields
 from tests.support.concurrency import run_concurrently
-from tests.support.sales import build_line, close_shift, get_error, open_shift, record_sale
+from tests.support.responses import get_error, list_error_fields
+from tests.support.sales import build_line, close_shift, open_shift, record_sale
 
 
-def create_branch(admin, **fields):
+def post_branch(admin, **fields):
     return admin.post("/branches", json={"name": "Denpasar"} | fields)
 
 
@@ -22,35 +22,35 @@ def first_sale(shop, cashier, barber, haircut):
 
 
 def test_new_branch_gets_the_next_code_and_the_defaults(admin):
-    branch = create_branch(admin).json()
+    branch = post_branch(admin).json()
 
     assert branch["code"] == "B2"
     assert (branch["timeZone"], branch["attendanceRadiusM"]) == ("Asia/Jakarta", 150)
 
 
 def test_generated_code_skips_one_in_use(admin):
-    create_branch(admin, code="B3")
+    post_branch(admin, code="B3")
 
-    assert create_branch(admin).json()["code"] == "B4"
+    assert post_branch(admin).json()["code"] == "B4"
 
 
 def test_concurrent_branches_get_distinct_codes(admin):
-    responses = run_concurrently([partial(create_branch, admin)] * 3)
+    responses = run_concurrently([partial(post_branch, admin)] * 3)
 
     assert sorted(response.json()["code"] for response in responses) == ["B2", "B3", "B4"]
 
 
 def test_repeated_id_answers_the_stored_branch(admin):
     branch_id = uuid4()
-    expected = create_branch(admin, id=branch_id).json()
+    expected = post_branch(admin, id=branch_id).json()
 
-    response = create_branch(admin, id=branch_id)
+    response = post_branch(admin, id=branch_id)
 
     assert (response.status_code, response.json()) == (200, expected)
 
 
 def test_code_in_use_is_refused_in_any_case(admin):
-    assert get_error(create_branch(admin, code=" b1 ")) == (409, "branch_code_taken")
+    assert get_error(post_branch(admin, code=" b1 ")) == (409, "branch_code_taken")
 
 
 def test_code_cannot_change_to_one_in_use(shop):
@@ -86,17 +86,17 @@ def test_unchanged_code_does_not_block_an_update_after_a_sale(shop):
     ],
 )
 def test_invalid_input_is_refused_at_its_field(admin, field, value):
-    assert list_error_fields(create_branch(admin, **{field: value})) == [field]
+    assert list_error_fields(post_branch(admin, **{field: value})) == [field]
 
 
 def test_coordinates_of_zero_are_kept(admin):
-    branch = create_branch(admin, lat=0, lng=109.3222).json()
+    branch = post_branch(admin, lat=0, lng=109.3222).json()
 
     assert (branch["lat"], branch["lng"]) == (0, 109.3222)
 
 
 def test_latitude_without_longitude_is_refused(admin):
-    assert get_error(create_branch(admin, lat=-8.65)) == (422, "unpaired_coordinates")
+    assert get_error(post_branch(admin, lat=-8.65)) == (422, "unpaired_coordinates")
 
 
 def test_clearing_only_one_coordinate_is_refused(shop):

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.auth import list_error_fields
+from tests.support.responses import list_error_fields
 
 
 def test_new_business_has_the_default_loyalty_rules(admin):

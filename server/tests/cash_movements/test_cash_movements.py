@@ -1,12 +1,7 @@
 import pytest
 
-from tests.support.sales import (
-    close_shift,
-    get_error,
-    get_shift,
-    post_cash_movement,
-    record_cash_movement,
-)
+from tests.support.responses import get_error, get_field_errors
+from tests.support.sales import close_shift, get_shift, post_cash_movement, record_cash_movement
 
 
 def test_movement_is_listed_in_its_shift(cashier, shift):
@@ -47,7 +42,7 @@ def test_admin_cannot_move_cash_in_a_cashiers_shift(admin, shift):
 def test_payout_needs_a_recipient(cashier, shift, category):
     response = post_cash_movement(cashier, shift, category=category)
 
-    assert response.json()["details"]["fields"] == {"staffId": "Choose who receives this cash."}
+    assert get_field_errors(response) == {"staffId": "Choose who receives this cash."}
 
 
 def test_payout_stores_its_recipient(cashier, shift, barber):
@@ -77,4 +72,4 @@ def test_direction_must_fit_the_category(cashier, shift, direction, category):
 def test_input_past_a_limit_is_refused_at_its_field(cashier, shift, fields):
     response = post_cash_movement(cashier, shift, **fields)
 
-    assert response.json()["details"]["fields"].keys() == fields.keys()
+    assert get_field_errors(response).keys() == fields.keys()

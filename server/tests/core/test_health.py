@@ -4,6 +4,7 @@ from fastapi.testclient import TestClient
 from dev.databases import build_database_url
 from dev.main import build_dev_settings
 from klimis.main import create_app
+from tests.support.responses import get_error
 
 
 @pytest.mark.parametrize("method", ["GET", "HEAD"])
@@ -16,4 +17,4 @@ def test_health_answers_503_without_a_database():
 
     response = TestClient(app).get("/health")
 
-    assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")
+    assert get_error(response) == (503, "database_unavailable")

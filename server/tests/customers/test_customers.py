@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 
 from tests.support.concurrency import run_concurrently
+from tests.support.responses import get_field_errors
 
 
 def list_names(member, **params):
@@ -29,7 +30,7 @@ def test_invalid_phone_is_refused_at_its_field(cashier):
     response = cashier.post("/customers", json={"name": "Budi", "phone": "0812"})
 
     assert response.status_code == 422
-    assert response.json()["details"]["fields"]["phone"].startswith("Enter a number such as")
+    assert get_field_errors(response)["phone"].startswith("Enter a number such as")
 
 
 def test_two_customers_can_share_a_phone(shop, cashier):

@@ -7,13 +7,8 @@ import pytest
 from klimis.attendance.models import Attendance
 from klimis.exports.service import ExportType
 from tests.support.imports import import_file
-from tests.support.reports import (
-    EXPORT_PATH,
-    build_range,
-    download_export,
-    list_export_rows,
-    pick_fields,
-)
+from tests.support.reports import EXPORT_PATH, build_range, download_export, list_export_rows
+from tests.support.responses import pick_fields
 from tests.support.sales import build_line, open_shift, record_cash_movement, record_sale, void_sale
 
 for_each_language = pytest.mark.parametrize("language", ["en", "id"])
@@ -82,14 +77,21 @@ def test_times_are_in_the_time_zone_of_the_branch(shop, admin):
 @pytest.mark.parametrize(
     "export_type", sorted(set(ExportType) - {ExportType.CUSTOMERS, ExportType.SERVICES})
 )
-def test_export_keeps_to_its_dates_and_branch(shop, cashier, shift, create_sale, export_type):
-    create_sale()
-    record_cash_movement(cashier, shift)
-    add_attendance(shop, cashier, business_date=shop.today)
+class TestScope:
+    @pytest.fixture(autouse=True)
+    def _add_one_record_of_each_type(self, shop, cashier, shift, create_sale):
+        create_sale()
+        record_cash_movement(cashier, shift)
+        add_attendance(shop, cashier, business_date=shop.today)
 
-    assert len(list_export_rows(shop, export_type, branch=shop.branch.id)) == 1
-    assert list_export_rows(shop, export_type, branch=shop.add_branch().id) == []
-    assert list_export_rows(shop, export_type, **build_range("2025-03-01")) == []
+    def test_export_includes_its_branch(self, shop, export_type):
+        assert len(list_export_rows(shop, export_type, branch=shop.branch.id)) == 1
+
+    def test_export_excludes_other_branches(self, shop, export_type):
+        assert list_export_rows(shop, export_type, branch=shop.add_branch().id) == []
+
+    def test_export_excludes_other_dates(self, shop, export_type):
+        assert list_export_rows(shop, export_type, **build_range("2025-03-01")) == []
 
 
 def test_phone_keeps_its_leading_zero(shop):

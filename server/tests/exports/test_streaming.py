@@ -15,8 +15,9 @@ from klimis.customers.models import Customer
 from klimis.exports import service, streaming
 from klimis.exports.csv_writer import generate_csv
 from klimis.main import create_app
-from tests.support.live import TIMEOUT_SECONDS
+from tests.support.loopback import TIMEOUT_SECONDS, create_http_client
 from tests.support.reports import EXPORT_PATH, build_range
+from tests.support.responses import get_error
 from tests.support.server_thread import run_server_thread
 
 EXPORT_PARAMS = build_range("2025-03-01") | {"exportType": "customers"}
@@ -31,10 +32,8 @@ def address(database_url):
 
 @pytest.fixture
 def http_client(address, admin):
-    headers = {"Authorization": f"Bearer {admin.access_token}", "Accept-Encoding": "identity"}
-    with httpx2.Client(
-        base_url=f"http://{address}", headers=headers, timeout=TIMEOUT_SECONDS, trust_env=False
-    ) as client:
+    with create_http_client(address, admin) as client:
+        client.headers["Accept-Encoding"] = "identity"
         yield client
 
 
@@ -105,7 +104,7 @@ def test_export_beyond_the_pool_is_refused(http_client, fill_export_pool, monkey
 
     response = http_client.get(EXPORT_PATH, params=EXPORT_PARAMS)
 
-    assert (response.status_code, response.json()["code"]) == (429, "too_many_exports")
+    assert get_error(response) == (429, "too_many_exports")
 
 
 def test_disconnect_releases_the_connection(http_client, fill_export_pool):

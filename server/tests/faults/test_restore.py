@@ -8,7 +8,7 @@ from tests.support.sales import list_sales
 from tests.support.sync import pull_page
 
 
-def get_sync_version(client, shop):
+def get_counter_version(client, shop):
     with client.app.state.session_factory() as session:
         return session.get_one(SyncCounter, shop.id).version
 
@@ -30,10 +30,10 @@ def test_restore_resets_a_device_after_the_counter_passed_its_cursor(
     create_backup()
     shop.add_customer(name="Budi")
     page_before_restore = pull_page(cashier)
-    cursor_version = get_sync_version(client, shop)
+    cursor_version = get_counter_version(client, shop)
 
     restore_backup()
-    while get_sync_version(client, shop) <= cursor_version:
+    while get_counter_version(client, shop) <= cursor_version:
         shop.add_customer(name="Yoga")
 
     assert pull_page(cashier, page_before_restore)["reset"]

@@ -5,7 +5,7 @@ from klimis.errors import DatabaseUnavailableError
 from klimis.imports import router, targets
 from klimis.imports.parsing import parse_file
 from klimis.limits import MAX_IMPORT_FILE_BYTES, MAX_IMPORT_ROW_COUNT, MEGABYTE
-from tests.support.imports import import_file, list_values, preview_file, upload_file
+from tests.support.imports import import_file, list_stored_fields, preview_file, upload_file
 from tests.support.sales import build_line
 
 
@@ -17,7 +17,7 @@ def get_counts(response):
 def test_preview_writes_nothing(admin):
     preview_file(admin, "name\nBudi")
 
-    assert list_values(admin, "/customers", "name") == []
+    assert list_stored_fields(admin, "/customers", "name") == []
 
 
 def test_preview_lists_the_columns_with_an_example(admin):
@@ -55,13 +55,13 @@ def test_skipped_row_is_explained_in_the_request_language(admin):
 def test_chosen_columns_replace_the_detected_ones(admin):
     import_file(admin, "name,nickname,points\nBudi Santoso,Budi,24", columns={"name": 1})
 
-    assert list_values(admin, "/customers", "name", "pointsBalance") == [("Budi", 0)]
+    assert list_stored_fields(admin, "/customers", "name", "pointsBalance") == [("Budi", 0)]
 
 
 def test_file_without_a_header_keeps_its_first_row(admin):
     import_file(admin, "Budi,24\nYoga,5", columns={"name": 0}, hasHeader="false")
 
-    assert list_values(admin, "/customers", "name") == [("Budi",), ("Yoga",)]
+    assert list_stored_fields(admin, "/customers", "name") == [("Budi",), ("Yoga",)]
 
 
 @pytest.mark.parametrize("columns", [{"name": 1}, {"name": -1}, {"name": 0, "price": 0}, [0]])
@@ -79,9 +79,9 @@ def test_import_without_a_required_column_is_refused(admin):
 def test_points_become_an_opening_balance(admin):
     import_file(admin, "name,points\nBudi,24")
 
-    [(customer_id,)] = list_values(admin, "/customers", "id")
+    [(customer_id,)] = list_stored_fields(admin, "/customers", "id")
     ledger_path = f"/customers/{customer_id}/points-ledger"
-    assert list_values(admin, ledger_path, "reason", "delta") == [("opening_balance", 24)]
+    assert list_stored_fields(admin, ledger_path, "reason", "delta") == [("opening_balance", 24)]
 
 
 def test_matched_customer_takes_the_notes_but_not_the_points(shop, admin):
@@ -89,7 +89,7 @@ def test_matched_customer_takes_the_notes_but_not_the_points(shop, admin):
 
     import_file(admin, "name,phone,points,notes\nANDRE,0812-0000-0002,24,Low fade")
 
-    customers = list_values(admin, "/customers", "name", "pointsBalance", "notes")
+    customers = list_stored_fields(admin, "/customers", "name", "pointsBalance", "notes")
     assert customers == [("André", 3, "Low fade")]
 
 
@@ -114,7 +114,7 @@ def test_customer_of_another_business_is_not_matched(admin, other_shop):
 def test_matched_service_keeps_the_values_of_blank_cells(admin, haircut):
     import_file(admin, "name,price,commission\nhaircut,60000,", "services")
 
-    services = list_values(admin, "/services", "name", "price", "commissionPct")
+    services = list_stored_fields(admin, "/services", "name", "price", "commissionPct")
     assert services == [("Haircut", 60_000, 40)]
 
 
@@ -147,7 +147,7 @@ def test_failure_after_the_first_statement_writes_nothing(admin, monkeypatch):
 
     import_file(admin, "name,price\nHaircut,50000", "services")
 
-    assert list_values(admin, "/services", "name") == []
+    assert list_stored_fields(admin, "/services", "name") == []
 
 
 def test_write_lock_is_free_while_the_file_is_parsed(app, shop, admin, monkeypatch):

@@ -2,7 +2,7 @@ from pathlib import Path
 
 import pytest
 
-from tests.support.imports import import_file, list_values
+from tests.support.imports import import_file, list_stored_fields
 
 SAMPLES_DIRECTORY = Path(__file__).parent / "samples"
 
@@ -13,7 +13,7 @@ def import_sample(admin, file_name):
 
 
 def list_customers(admin):
-    return list_values(admin, "/customers", "name", "phone", "pointsBalance")
+    return list_stored_fields(admin, "/customers", "name", "phone", "pointsBalance")
 
 
 @pytest.mark.parametrize("file_name", ["customers-clean.csv", "customers-excel-id.csv"])
@@ -54,7 +54,9 @@ def test_file_with_errors_reports_each_bad_row(admin):
 def test_indonesian_price_list(admin):
     import_sample(admin, "services-excel-id.csv")
 
-    assert list_values(admin, "/services", "name", "price", "durationMin", "commissionPct") == [
+    assert list_stored_fields(
+        admin, "/services", "name", "price", "durationMin", "commissionPct"
+    ) == [
         ('Cukur, cuci; "Premium"', 75_000, 45, 12.5),
         ("Potong Rambut", 50_000, 30, 40),
     ]
@@ -63,7 +65,7 @@ def test_indonesian_price_list(admin):
 def test_pos_export_takes_the_price_and_not_the_cost(admin):
     import_sample(admin, "services-pos-export.csv")
 
-    assert list_values(admin, "/services", "name", "price") == [("Potong Rambut", 50_000)]
+    assert list_stored_fields(admin, "/services", "name", "price") == [("Potong Rambut", 50_000)]
 
 
 @pytest.mark.parametrize("file_name", sorted(path.name for path in SAMPLES_DIRECTORY.glob("*.csv")))

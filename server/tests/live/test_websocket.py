@@ -35,11 +35,11 @@ def address(database_url):
 def connect_device(address, client):
     with ExitStack() as exit_stack:
 
-        def connect(member):
+        def open_connection(member):
             drain_notifications(address, client)
             return exit_stack.enter_context(connect_member(address, member))
 
-        yield connect
+        yield open_connection
 
 
 def terminate_listener_connections(app):

@@ -11,7 +11,7 @@ from tests.support.payroll import (
     post_payment,
     set_pay_rates,
 )
-from tests.support.sales import get_success_body
+from tests.support.responses import get_success_body
 
 PAY_RESOURCES = ["commission", "commission-lines", "tips", "payouts", "pay"]
 PAY_TABLES = ["pay_settings", "payslips", "payslip_adjustments", "paid_days", "tips"]

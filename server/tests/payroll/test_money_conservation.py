@@ -19,6 +19,7 @@ from hypothesis.stateful import (
 from klimis.clock import get_current_time
 from klimis.staff.models import Role
 from tests.support import payroll, sales
+from tests.support.responses import get_success_body
 from tests.support.shop import Shop
 
 PRICE = 47_500
@@ -160,7 +161,7 @@ class ShopMachine(RuleBasedStateMachine):
         if bonus:
             payroll.post_adjustment(self.admin, draft, amount=bonus).raise_for_status()
         response = payroll.post_payment(self.admin, payroll.get_payslip(self.admin, draft))
-        net_pay = sales.get_success_body(response)["netPay"]
+        net_pay = get_success_body(response)["netPay"]
         assert net_pay >= 0
         self.earned[barber_index] += bonus
         self.paid[barber_index] += net_pay

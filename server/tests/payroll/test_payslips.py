@@ -17,7 +17,8 @@ from tests.support.payroll import (
     post_payment,
     set_pay_rates,
 )
-from tests.support.sales import get_error, void_sale
+from tests.support.responses import get_error, get_field_errors
+from tests.support.sales import void_sale
 
 
 @pytest.fixture
@@ -97,7 +98,7 @@ def test_removing_an_adjustment_is_safe_to_repeat(admin, draft):
 def test_invalid_adjustment_is_refused_at_its_field(admin, draft, fields):
     response = post_adjustment(admin, draft, **fields)
 
-    assert response.json()["details"]["fields"].keys() == fields.keys()
+    assert get_field_errors(response).keys() == fields.keys()
 
 
 def test_adjustment_count_is_limited(admin, draft):

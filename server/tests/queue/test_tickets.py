@@ -8,6 +8,7 @@ import time_machine
 from klimis.staff.models import Role
 from tests.support.concurrency import run_concurrently
 from tests.support.queue import add_ticket, post_ticket
+from tests.support.responses import get_error, get_field_errors
 
 
 def test_new_ticket_waits_with_number_1(shop, cashier):
@@ -91,7 +92,7 @@ def test_unavailable_barber_is_refused(shop, admin, role, values):
 
     response = post_ticket(admin, shop.branch, barberId=staff.id)
 
-    assert (response.status_code, response.json()["code"]) == (422, "ticket_barber_unavailable")
+    assert get_error(response) == (422, "ticket_barber_unavailable")
 
 
 def test_admin_who_performs_services_is_available_in_every_branch(shop):
@@ -103,4 +104,4 @@ def test_admin_who_performs_services_is_available_in_every_branch(shop):
 def test_more_than_20_services_are_refused(shop, cashier, haircut):
     response = post_ticket(cashier, shop.branch, serviceIds=[haircut.id] * 21)
 
-    assert response.json()["details"]["fields"] == {"serviceIds": "The limit is 20 items."}
+    assert get_field_errors(response) == {"serviceIds": "The limit is 20 items."}

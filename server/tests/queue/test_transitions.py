@@ -6,6 +6,7 @@ import pytest
 from klimis.queue.models import QueueTicket
 from tests.support.concurrency import run_concurrently
 from tests.support.queue import add_ticket
+from tests.support.responses import get_error
 
 STATUSES = ["waiting", "called", "in_service", "done", "cancelled"]
 LEGAL_TRANSITIONS = [
@@ -42,7 +43,7 @@ def test_legal_transition_changes_the_status(cashier, create_ticket_path, status
 def test_illegal_transition_answers_409(cashier, create_ticket_path, status, next_status):
     response = cashier.patch(create_ticket_path(status), json={"status": next_status})
 
-    assert (response.status_code, response.json()["code"]) == (409, "invalid_ticket_transition")
+    assert get_error(response) == (409, "invalid_ticket_transition")
 
 
 @pytest.mark.parametrize(
@@ -95,4 +96,4 @@ def test_status_change_keeps_the_barber(cashier, barber, create_ticket_path):
 def test_finished_ticket_refuses_a_barber_change(cashier, barber, create_ticket_path, status):
     response = cashier.patch(create_ticket_path(status), json={"barberId": barber.id})
 
-    assert (response.status_code, response.json()["code"]) == (409, "ticket_finished")
+    assert get_error(response) == (409, "ticket_finished")

@@ -5,7 +5,7 @@ from sqlalchemy.exc import ProgrammingError
 from klimis.reports.models import DailyBarberSales, DailyServiceSales, HourlySales
 from klimis.transactions.models import Transaction
 from tests.support.reports import EXPORT_PATH, build_range, get_report
-from tests.support.sales import get_error
+from tests.support.responses import get_error
 
 SUMMARY_MODELS = [HourlySales, DailyBarberSales, DailyServiceSales]
 

@@ -9,6 +9,7 @@ from klimis.business.models import Business
 from klimis.clock import get_current_time
 from klimis.staff.models import Role, Staff
 from tests.support.concurrency import run_concurrently
+from tests.support.responses import get_error
 from tests.support.reviews import (
     build_review,
     list_reviews,
@@ -23,7 +24,6 @@ from tests.support.sales import (
     build_shift_opening,
     close_shift,
     get_customer,
-    get_error,
     get_shift,
     get_voucher_use_count,
     list_sales,

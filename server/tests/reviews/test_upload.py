@@ -1,41 +1,21 @@
 import json
-from uuid import uuid4
 
 import pytest
 from pydantic_core import to_jsonable_python
 
 from klimis.reviews.models import EntryType
 from klimis.staff.models import Role, Staff
+from tests.support.responses import get_error
 from tests.support.reviews import (
     build_review,
     list_reviews,
     post_discard,
     post_record,
-    record_review,
     upload_review,
 )
 from tests.support.sales import (
-    build_cash_movement,
-    build_shift_opening,
-    close_shift,
-    get_error,
     get_shift,
-    list_sales,
 )
-
-
-@pytest.fixture(params=["open_shift", "create_customer", "sale", "cash_movement"])
-def valid_entry(request, shop, cashier, shift, build_haircut_sale):
-    """`(entry type, path, body)` of each entry type whose body has its id."""
-    other_branch = shop.add_branch()
-    shop.update_record(Staff, cashier.id, branch_ids=[shop.branch.id, other_branch.id])
-    requests = {
-        "open_shift": ("/shifts/open", build_shift_opening(other_branch)),
-        "create_customer": ("/customers", {"id": uuid4(), "name": "Yoga"}),
-        "sale": ("/transactions", build_haircut_sale()),
-        "cash_movement": (f"/shifts/{shift['id']}/cash-movements", build_cash_movement()),
-    }
-    return request.param, *requests[request.param]
 
 
 def test_admin_sees_an_uploaded_sale_with_its_reason(admin, shift, upload_sale):
@@ -94,101 +74,6 @@ def test_stored_sale_is_not_also_counted_as_pending(
     upload_sale(clientId=sale["clientId"])
 
     assert get_shift(admin, shift)["pendingReviewAmount"] == 0
-
-
-def test_review_of_a_stored_entry_resolves_at_upload(cashier, upload_entry, valid_entry):
-    entry_type, path, body = valid_entry
-    cashier.post(path, json=body).raise_for_status()
-
-    assert upload_entry(entry_type, body)["status"] == "recorded"
-
-
-def test_review_resolves_when_its_entry_arrives_later(cashier, upload_entry, valid_entry):
-    entry_type, path, body = valid_entry
-    upload_entry(entry_type, body)
-
-    cashier.post(path, json=body).raise_for_status()
-
-    assert list_reviews(cashier)[0]["status"] == "recorded"
-
-
-def test_discarded_entry_is_refused_afterwards(admin, cashier, upload_entry, valid_entry):
-    entry_type, path, body = valid_entry
-    post_discard(admin, upload_entry(entry_type, body))
-
-    assert get_error(cashier.post(path, json=body)) == (409, "entry_discarded")
-
-
-def test_entry_cannot_resolve_the_review_of_another_entry_type(cashier, upload_entry, valid_entry):
-    entry_type, path, body = valid_entry
-    upload_entry("cash_movement" if entry_type == "sale" else "sale", body)
-
-    assert get_error(cashier.post(path, json=body)) == (409, "entry_id_taken")
-
-
-def test_review_stays_pending_when_its_entry_is_refused_again(cashier, upload_sale, post_sale):
-    review = upload_sale(total=1)
-
-    post_sale(clientId=review["clientId"], total=1)
-
-    assert list_reviews(cashier) == [review]
-
-
-def test_review_of_a_stored_close_resolves_at_upload(cashier, shift, upload_entry):
-    close_shift(cashier, shift, counted_cash=90_000)
-
-    review = upload_entry("close_shift", {"shiftId": shift["id"], "countedCash": 90_000})
-
-    assert review["status"] == "recorded"
-
-
-def test_review_of_a_close_resolves_when_the_close_arrives_later(cashier, shift, upload_entry):
-    upload_entry("close_shift", {"shiftId": shift["id"], "countedCash": 90_000})
-
-    close_shift(cashier, shift, counted_cash=90_000)
-
-    assert list_reviews(cashier)[0]["status"] == "recorded"
-
-
-@pytest.mark.parametrize("post_decision", [post_record, post_discard])
-def test_decision_finds_a_sale_that_was_hidden_from_the_uploader(
-    shop, admin, cashier, create_sale, upload_sale, post_decision
-):
-    sale = create_sale()
-    shop.update_record(Staff, cashier.id, role=Role.BARBER, performs_services=True)
-
-    review = post_decision(admin, upload_sale(clientId=sale["clientId"])).json()
-
-    assert (review["status"], review["transactionId"]) == ("recorded", sale["id"])
-
-
-def test_discard_stores_the_reason_and_no_sale(admin, upload_sale):
-    review = post_discard(admin, upload_sale(), reason="Entered twice").json()
-
-    assert (review["status"], review["resolutionReason"]) == ("discarded", "Entered twice")
-    assert list_sales(admin) == []
-
-
-def test_discard_needs_a_reason(admin, upload_sale):
-    assert post_discard(admin, upload_sale(), reason=" ").status_code == 422
-
-
-def test_repeated_discard_keeps_the_first_reason(admin, upload_sale):
-    review = post_discard(admin, upload_sale()).json()
-
-    assert post_discard(admin, review, reason="Sent again").json() == review
-
-
-def test_discarded_review_cannot_be_recorded(admin, upload_sale):
-    review = post_discard(admin, upload_sale()).json()
-
-    assert get_error(post_record(admin, review)) == (409, "entry_discarded")
-
-
-def test_recorded_review_cannot_be_discarded(admin, upload_sale):
-    review = record_review(admin, upload_sale())
-
-    assert get_error(post_discard(admin, review)) == (409, "review_already_recorded")
 
 
 @pytest.mark.parametrize(

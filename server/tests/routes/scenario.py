@@ -3,6 +3,7 @@ from uuid import uuid4
 from klimis.branches.models import Branch
 from klimis.staff.models import Role
 from tests.support import attendance, auth, payroll, queue, reviews, sales
+from tests.support.responses import get_success_body
 from tests.support.shop import Shop
 
 
@@ -32,9 +33,7 @@ class Scenario:
 
     def _add_sales(self):
         self.shift = sales.open_shift(self.cashier, self.branch)
-        self.sale = sales.get_success_body(
-            self.cashier.post("/transactions", json=self.build_sale())
-        )
+        self.sale = get_success_body(self.cashier.post("/transactions", json=self.build_sale()))
         self.review = reviews.upload_review(self.cashier, self.branch, "sale", self.build_sale())
         sales.record_cash_movement(self.cashier, self.shift)
 

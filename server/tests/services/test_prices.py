@@ -4,7 +4,7 @@ from klimis.database.context import enter_request_context
 from klimis.services.models import Service, ServicePrice
 from klimis.services.prices import record_base_prices
 from klimis.staff.models import Staff
-from tests.support.auth import list_error_fields
+from tests.support.responses import list_error_fields
 
 
 def list_price_history(admin):

@@ -2,12 +2,12 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.auth import list_error_fields
+from tests.support.responses import list_error_fields
 from tests.support.sales import build_line, open_shift, record_sale
 from tests.support.statements import record_read_row_counts
 
 
-def create_service(member, **fields):
+def post_service(member, **fields):
     return member.post("/services", json={"name": "Shave", "price": 30_000} | fields)
 
 
@@ -27,7 +27,7 @@ def test_product_is_stored_with_every_field(shop, admin):
         "lowStockThreshold": 5,
     }
 
-    service_id = create_service(admin, **fields).json()["id"]
+    service_id = post_service(admin, **fields).json()["id"]
 
     service = admin.get(f"/services/{service_id}").json()
     assert {name: service[name] for name in fields} == fields
@@ -35,15 +35,15 @@ def test_product_is_stored_with_every_field(shop, admin):
 
 def test_repeated_id_answers_the_stored_service(admin):
     service_id = uuid4()
-    expected = create_service(admin, id=service_id).json()
+    expected = post_service(admin, id=service_id).json()
 
-    response = create_service(admin, id=service_id)
+    response = post_service(admin, id=service_id)
 
     assert (response.status_code, response.json()) == (200, expected)
 
 
 def test_stock_tracking_is_off_by_default(admin):
-    assert create_service(admin, type="product").json()["trackStock"] is False
+    assert post_service(admin, type="product").json()["trackStock"] is False
 
 
 def test_product_that_becomes_a_service_stops_tracking_stock(shop, admin):
@@ -67,11 +67,11 @@ def test_product_that_becomes_a_service_stops_tracking_stock(shop, admin):
     ],
 )
 def test_invalid_input_is_refused_at_its_field(admin, field, value):
-    assert list_error_fields(create_service(admin, **{field: value})) == [field]
+    assert list_error_fields(post_service(admin, **{field: value})) == [field]
 
 
 def test_list_is_sorted_by_current_name_ignoring_case(admin, haircut):
-    create_service(admin, name="shave")
+    post_service(admin, name="shave")
 
     admin.patch(f"/services/{haircut.id}", json={"name": "Trim"})
 
@@ -115,4 +115,4 @@ def test_deletion_does_not_read_the_sales_of_other_services(
 
 
 def test_cashier_cannot_create_a_service(cashier):
-    assert create_service(cashier).status_code == 403
+    assert post_service(cashier).status_code == 403

@@ -8,7 +8,8 @@ from klimis.clock import get_current_time
 from klimis.shifts.models import Shift
 from klimis.staff.models import Role, Staff
 from tests.support.concurrency import run_concurrently
-from tests.support.sales import build_shift_opening, close_shift, get_error
+from tests.support.responses import get_error, get_field_errors
+from tests.support.sales import build_shift_opening, close_shift
 
 
 def post_opening(member, branch, **fields):
@@ -29,7 +30,7 @@ def test_opening_creates_a_shift_for_the_caller(shop, cashier):
 def test_opening_cash_cannot_be_negative(shop, cashier):
     response = post_opening(cashier, shop.branch, opening_cash=-1)
 
-    assert response.json()["details"]["fields"] == {"openingCash": "The minimum is 0."}
+    assert get_field_errors(response) == {"openingCash": "The minimum is 0."}
 
 
 def test_repeated_opening_returns_the_shift_even_after_it_closed(shop, cashier, shift):
@@ -104,9 +105,7 @@ def test_closing_time_is_never_before_the_opening_time(cashier, shift):
 def test_admin_needs_a_reason_to_close_a_cashiers_shift(admin, shift):
     response = post_close(admin, shift)
 
-    assert response.json()["details"]["fields"] == {
-        "reason": "Give a reason for closing Sari's shift."
-    }
+    assert get_field_errors(response) == {"reason": "Give a reason for closing Sari's shift."}
 
 
 def test_admin_closes_a_cashiers_shift_with_a_reason(admin, shift):

@@ -4,14 +4,14 @@ from uuid import uuid4
 import pytest
 
 from klimis.staff.models import Role
-from tests.support.auth import generate_email, invite_staff, list_error_fields, sign_in
+from tests.support.auth import generate_email, invite_staff, sign_in
 from tests.support.concurrency import run_concurrently
-from tests.support.sales import get_error
+from tests.support.responses import get_error, list_error_fields
 
 HIDDEN_FIELDS = {"email": None, "userId": None, "commissionPct": None, "invitationStatus": None}
 
 
-def create_staff(shop, **fields):
+def post_staff(shop, **fields):
     return shop.admin.post("/staff", json={"name": "Agus", "branchIds": [shop.branch.id]} | fields)
 
 
@@ -20,7 +20,7 @@ def update_staff(caller, member, **changes):
 
 
 def test_barber_is_added_by_name_alone(shop):
-    response = create_staff(shop)
+    response = post_staff(shop)
 
     staff = response.json()
     assert response.status_code == 201
@@ -29,9 +29,9 @@ def test_barber_is_added_by_name_alone(shop):
 
 def test_repeated_id_answers_the_stored_staff(shop):
     staff_id = uuid4()
-    expected = create_staff(shop, id=staff_id).json()
+    expected = post_staff(shop, id=staff_id).json()
 
-    response = create_staff(shop, id=staff_id)
+    response = post_staff(shop, id=staff_id)
 
     assert (response.status_code, response.json()) == (200, expected)
 
@@ -58,17 +58,17 @@ def test_cashier_needs_a_branch(admin, cashier):
 
 
 def test_admin_needs_no_branch(shop):
-    assert create_staff(shop, role="admin", branchIds=[]).status_code == 201
+    assert post_staff(shop, role="admin", branchIds=[]).status_code == 201
 
 
 def test_repeated_branch_is_stored_once(shop):
-    staff = create_staff(shop, branchIds=[shop.branch.id] * 2).json()
+    staff = post_staff(shop, branchIds=[shop.branch.id] * 2).json()
 
     assert staff["branchIds"] == [str(shop.branch.id)]
 
 
 def test_branch_of_another_business_is_not_found(shop, other_shop):
-    assert create_staff(shop, branchIds=[other_shop.branch.id]).status_code == 404
+    assert post_staff(shop, branchIds=[other_shop.branch.id]).status_code == 404
 
 
 def test_role_change_applies_to_an_existing_token(admin, cashier):

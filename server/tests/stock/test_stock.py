@@ -3,7 +3,8 @@ from uuid import uuid4
 import pytest
 
 from klimis.stock.schemas import MAX_STOCK_QUANTITY
-from tests.support.sales import build_line, get_error, get_success_body, void_sale
+from tests.support.responses import get_error, get_success_body, list_error_fields
+from tests.support.sales import build_line, void_sale
 
 
 @pytest.fixture
@@ -106,7 +107,7 @@ def test_untracked_product_is_refused(shop, post_movement):
     ("reason", "quantity"), [("receive", 0), ("count", -1), ("count", MAX_STOCK_QUANTITY + 1)]
 )
 def test_invalid_quantity_is_refused_at_its_field(post_movement, reason, quantity):
-    assert list(post_movement(reason, quantity).json()["details"]["fields"]) == ["quantity"]
+    assert list_error_fields(post_movement(reason, quantity)) == ["quantity"]
 
 
 def test_product_of_another_business_is_not_found(other_shop, post_movement):

@@ -1,6 +1,8 @@
 from datetime import datetime, timedelta
 from zoneinfo import ZoneInfo
 
+from tests.support.responses import get_success_body
+
 BRANCH_COORDINATES = {"lat": -6.2607, "lng": 106.8137}
 METERS_PER_DEGREE_OF_LATITUDE = 111_195
 OPENING_TIME = datetime(2025, 3, 3, 9, tzinfo=ZoneInfo("Asia/Jakarta"))
@@ -21,8 +23,8 @@ def record_work_period(member, branch, clock, *, hours):
     """Clock in, advance `clock` by `hours`, clock out, and return the record."""
     post_clock(member, "in", branch).raise_for_status()
     clock.shift(timedelta(hours=hours))
-    return post_clock(member, "out", branch).raise_for_status().json()
+    return get_success_body(post_clock(member, "out", branch))
 
 
 def list_records(member, **filters):
-    return member.get("/attendance", params=filters).raise_for_status().json()["items"]
+    return get_success_body(member.get("/attendance", params=filters))["items"]

@@ -25,10 +25,6 @@ def build_auth_headers(sign_in_response):
     return {"Authorization": f"Bearer {sign_in_response.json()['accessToken']}"}
 
 
-def list_error_fields(response):
-    return list(response.json()["details"]["fields"])
-
-
 def sign_in(client, email, password=PASSWORD):
     return client.post("/auth/login", json={"email": email, "password": password})
 

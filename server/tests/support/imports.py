@@ -3,6 +3,8 @@ from io import BytesIO
 
 from openpyxl import Workbook
 
+from tests.support.responses import get_success_body, pick_fields
+
 
 def upload_file(member, path, content, import_type="customers", *, columns=None, **form_fields):
     """Post `content`, which is bytes or text, as a multipart form."""
@@ -22,9 +24,9 @@ def import_file(member, content, import_type="customers", **options):
     return upload_file(member, "/imports", content, import_type, **options)
 
 
-def list_values(member, path, *field_names):
+def list_stored_fields(member, path, *field_names):
     """Return a tuple of the named fields for each record on the first page of `path`."""
-    return [tuple(item[name] for name in field_names) for item in member.get(path).json()["items"]]
+    return pick_fields(get_success_body(member.get(path))["items"], *field_names)
 
 
 def build_workbook(**rows_by_sheet_name):

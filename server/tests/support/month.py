@@ -1,4 +1,4 @@
-"""Generates a month of trade in two time zones through the API, from a fixed seed."""
+"""Generates a month of sales in two time zones through the API, from a fixed seed."""
 
 from dataclasses import dataclass, field
 from datetime import UTC, datetime, timedelta
@@ -6,6 +6,7 @@ from random import Random
 
 from klimis.staff.models import Role
 from tests.support import sales
+from tests.support.responses import get_success_body
 from tests.support.reviews import record_review, record_sale_review, upload_review
 from tests.support.shop import Shop
 
@@ -97,7 +98,7 @@ class MonthGenerator:
         for _ in range(SHIFT_SALE_COUNT):
             clock.shift(timedelta(minutes=40))
             response = cashier.post("/transactions", json=self.build_random_sale(shift))
-            sale = sales.get_success_body(response)
+            sale = get_success_body(response)
             is_voided = self.random.random() < 0.1
             self.store_sale(sales.void_sale(self.admin, sale) if is_voided else sale)
         movement = self.random.choice([{}, {"direction": "in", "category": "cash_replenishment"}])

@@ -1,6 +1,6 @@
 from uuid import uuid4
 
-from tests.support.sales import get_success_body
+from tests.support.responses import get_success_body
 
 FEBRUARY = ("2025-02-01", "2025-02-28")
 MARCH = ("2025-03-01", "2025-03-31")

@@ -1,5 +1,7 @@
 from uuid import uuid4
 
+from tests.support.responses import get_success_body
+
 
 def post_ticket(member, branch, **fields):
     body = {"id": uuid4(), "branchId": branch.id, "name": "Yoga"}
@@ -7,4 +9,4 @@ def post_ticket(member, branch, **fields):
 
 
 def add_ticket(member, branch, **fields):
-    return post_ticket(member, branch, **fields).raise_for_status().json()
+    return get_success_body(post_ticket(member, branch, **fields))

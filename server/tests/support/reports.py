@@ -2,7 +2,7 @@ import csv
 from io import StringIO
 
 from klimis.exports.csv_writer import DELIMITERS
-from tests.support.sales import get_success_body
+from tests.support.responses import get_success_body
 
 EXPORT_PATH = "/reports/export.csv"
 
@@ -33,7 +33,3 @@ def list_export_rows(shop, export_type, *, language="en", **params):
 
 def sum_field(rows, field_name):
     return sum(int(row[field_name]) for row in rows)
-
-
-def pick_fields(rows, *field_names):
-    return [tuple(row[field_name] for field_name in field_names) for row in rows]

@@ -1,6 +1,6 @@
 from uuid import uuid4
 
-from tests.support.sales import get_success_body
+from tests.support.responses import get_success_body
 
 
 def build_review(member, branch, entry_type, payload, **fields):

@@ -1,14 +1,6 @@
 from uuid import uuid4
 
-
-def get_success_body(response):
-    assert response.is_success, response.text
-    return response.json()
-
-
-def get_error(response):
-    """Return `(status code, error code)`."""
-    return response.status_code, response.json().get("code")
+from tests.support.responses import get_success_body
 
 
 def build_shift_opening(branch, *, opening_cash=100_000, **fields):

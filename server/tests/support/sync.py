@@ -1,4 +1,4 @@
-from tests.support.sales import get_success_body
+from tests.support.responses import get_success_body
 
 
 def pull_page(member, previous_page=None):
@@ -11,7 +11,3 @@ def pull_all_pages(member, previous_page=None):
     while pages[-1]["hasMore"]:
         pages.append(pull_page(member, pages[-1]))
     return pages
-
-
-def list_values(records, field):
-    return [record[field] for record in records]

@@ -8,8 +8,9 @@ from klimis.customers.models import Customer
 from klimis.services.models import Service
 from klimis.staff.models import Role, Staff
 from klimis.vouchers.models import Voucher
+from tests.support.responses import list_values
 from tests.support.statements import record_statements
-from tests.support.sync import list_values, pull_page
+from tests.support.sync import pull_page
 
 
 def test_first_pull_is_a_reset_with_every_record(cashier, haircut, customer):

@@ -1,8 +1,9 @@
 import pytest
 
 from klimis.customers.models import Customer
+from tests.support.responses import list_values
 from tests.support.sales import close_shift
-from tests.support.sync import list_values, pull_all_pages, pull_page
+from tests.support.sync import pull_all_pages, pull_page
 
 PAGE_ROW_COUNT = 10
 

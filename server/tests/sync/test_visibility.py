@@ -6,9 +6,10 @@ from klimis.queue.models import QueueTicket
 from klimis.staff.models import Staff
 from klimis.stock.models import StockLevel
 from tests.support.queue import add_ticket
+from tests.support.responses import list_values
 from tests.support.reviews import record_review, upload_review
 from tests.support.sales import build_line, close_shift, record_cash_movement, void_sale
-from tests.support.sync import list_values, pull_page
+from tests.support.sync import pull_page
 
 
 def test_cashier_receives_their_open_shift_with_its_records(cashier, shift, create_sale):

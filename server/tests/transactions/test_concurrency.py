@@ -3,10 +3,10 @@ from functools import partial
 from uuid import uuid4
 
 from tests.support.concurrency import run_concurrently
+from tests.support.responses import get_error
 from tests.support.sales import (
     close_shift,
     get_customer,
-    get_error,
     get_voucher_use_count,
     list_sales,
     void_sale,

@@ -4,10 +4,10 @@ import pytest
 
 from klimis.clock import get_current_time
 from klimis.staff.models import Role
+from tests.support.responses import get_error
 from tests.support.sales import (
     build_line,
     close_shift,
-    get_error,
     list_sales,
     open_shift,
     record_sale,

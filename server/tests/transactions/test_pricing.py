@@ -13,7 +13,7 @@ BUSINESS_DATE = date(2027, 1, 9)
 PRICING_CASES = load_cases("pricing-cases.json")
 
 
-def build_voucher(fields):
+def parse_case_voucher(fields):
     return Voucher(
         kind=VoucherKind(fields.get("kind", "amount")),
         value=Decimal(str(fields.get("value", 0))),
@@ -50,7 +50,7 @@ def calculate_case_totals(case_input):
         pricing.PricingInput(
             subtotal=subtotal,
             manual_discount=resolve_manual_discount(case_input.get("manualDiscount"), subtotal),
-            voucher=build_voucher(case_input["voucher"]) if "voucher" in case_input else None,
+            voucher=parse_case_voucher(case_input["voucher"]) if "voucher" in case_input else None,
             redemption=redemption,
             business_date=BUSINESS_DATE,
         )
@@ -102,7 +102,7 @@ def test_refused_pricing_case(case):
 @parametrize_cases(load_cases("voucher-cases.json"))
 def test_voucher_case(case):
     error = pricing.find_voucher_error(
-        build_voucher(case["input"]["voucher"]),
+        parse_case_voucher(case["input"]["voucher"]),
         subtotal=case["input"]["subtotal"],
         business_date=date.fromisoformat(case["input"]["businessDate"]),
     )

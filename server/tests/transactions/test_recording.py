@@ -9,12 +9,12 @@ from klimis.services.models import Service
 from klimis.staff.models import Role, Staff
 from klimis.transactions.models import ReceiptCounter
 from tests.support.queue import add_ticket
+from tests.support.responses import get_error
 from tests.support.reviews import upload_review
 from tests.support.sales import (
     build_line,
     build_sale,
     close_shift,
-    get_error,
     list_sales,
     open_shift,
     record_sale,

@@ -7,7 +7,8 @@ from klimis.customers.models import Customer
 from klimis.limits import MAX_AMOUNT
 from klimis.services.models import Service, ServicePrice
 from klimis.staff.models import Role, Staff
-from tests.support.sales import build_line, get_error
+from tests.support.responses import get_error, get_field_errors, list_error_fields
+from tests.support.sales import build_line
 
 
 def test_total_that_differs_from_the_recomputed_one_is_refused(post_sale):
@@ -147,7 +148,7 @@ def test_line_count_outside_the_limits_is_refused(
 ):
     response = post_sale(lines=[build_line(haircut, barber)] * line_count)
 
-    assert response.json()["details"]["fields"] == {"lines": expected_message}
+    assert get_field_errors(response) == {"lines": expected_message}
 
 
 @pytest.mark.parametrize(("qty", "expected_status"), [(0, 422), (999, 201), (1_000, 422)])
@@ -157,7 +158,7 @@ def test_quantity_is_limited(haircut, barber, post_sale, qty, expected_status):
 
 @pytest.mark.parametrize("amount_paid", [MAX_AMOUNT + 1, 50_000.5, "50000", -1])
 def test_amount_must_be_an_integer_within_the_limit(post_sale, amount_paid):
-    assert list(post_sale(amountPaid=amount_paid).json()["details"]["fields"]) == ["amountPaid"]
+    assert list_error_fields(post_sale(amountPaid=amount_paid)) == ["amountPaid"]
 
 
 def test_subtotal_past_the_limit_is_refused(shop, post_sale):

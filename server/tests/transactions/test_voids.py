@@ -4,7 +4,8 @@ from sqlalchemy import select
 
 from klimis.clock import get_current_time
 from klimis.transactions.models import TransactionLine
-from tests.support.sales import get_customer, get_error, get_shift, get_voucher_use_count, void_sale
+from tests.support.responses import get_error, get_field_errors
+from tests.support.sales import get_customer, get_shift, get_voucher_use_count, void_sale
 
 
 def test_acceptance_check_9_void_reverses_earned_points(shop, admin, create_sale):
@@ -95,7 +96,7 @@ def test_repeated_void_keeps_the_first_reason_and_time(admin, create_sale):
 def test_void_needs_a_reason(admin, create_sale):
     response = admin.post(f"/transactions/{create_sale()['id']}/void", json={"reason": " "})
 
-    assert response.json()["details"]["fields"] == {"reason": "This cannot be empty."}
+    assert get_field_errors(response) == {"reason": "This cannot be empty."}
 
 
 def test_cashier_cannot_void(cashier, create_sale):

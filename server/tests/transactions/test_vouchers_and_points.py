@@ -4,13 +4,8 @@ import pytest
 
 from klimis.business.models import Business
 from klimis.clock import get_current_time
-from tests.support.sales import (
-    build_line,
-    get_customer,
-    get_error,
-    get_voucher_use_count,
-    list_ledger_entries,
-)
+from tests.support.responses import get_error
+from tests.support.sales import build_line, get_customer, get_voucher_use_count, list_ledger_entries
 
 ONE_DAY = timedelta(days=1)
 

@@ -4,6 +4,7 @@ import pytest
 
 from klimis.vouchers.models import VoucherKind
 from tests.support.concurrency import run_concurrently
+from tests.support.responses import get_field_errors, list_error_fields
 
 VOUCHER = {
     "code": "HEMAT10",
@@ -14,12 +15,12 @@ VOUCHER = {
 }
 
 
-def create_voucher(member, **values):
+def post_voucher(member, **values):
     return member.post("/vouchers", json=VOUCHER | values)
 
 
 def test_new_voucher_is_active_and_unlimited(admin):
-    response = create_voucher(admin)
+    response = post_voucher(admin)
 
     assert response.status_code == 201
     expected = VOUCHER | {"minSpend": 0, "maxUses": None, "usedCount": 0, "active": True}
@@ -29,16 +30,14 @@ def test_new_voucher_is_active_and_unlimited(admin):
 def test_code_is_unique_regardless_of_case_and_outer_spaces(shop, admin):
     shop.add_voucher(code="HEMAT10")
 
-    response = create_voucher(admin, code=" hemat10 ")
+    response = post_voucher(admin, code=" hemat10 ")
 
     assert response.status_code == 409
-    assert response.json()["details"]["fields"] == {
-        "code": "Another voucher already has the code HEMAT10."
-    }
+    assert get_field_errors(response) == {"code": "Another voucher already has the code HEMAT10."}
 
 
 def test_concurrent_creates_take_a_code_once(admin):
-    responses = run_concurrently([partial(create_voucher, admin)] * 3)
+    responses = run_concurrently([partial(post_voucher, admin)] * 3)
 
     assert sorted(response.status_code for response in responses) == [201, 409, 409]
 
@@ -46,7 +45,7 @@ def test_concurrent_creates_take_a_code_once(admin):
 def test_another_business_can_use_the_same_code(admin, other_shop):
     other_shop.add_voucher(code="HEMAT10")
 
-    assert create_voucher(admin).status_code == 201
+    assert post_voucher(admin).status_code == 201
 
 
 @pytest.mark.parametrize(
@@ -63,10 +62,10 @@ def test_another_business_can_use_the_same_code(admin, other_shop):
     ],
 )
 def test_invalid_value_is_refused_at_its_field(admin, values, field_name):
-    response = create_voucher(admin, **values)
+    response = post_voucher(admin, **values)
 
     assert response.status_code == 422
-    assert list(response.json()["details"]["fields"]) == [field_name]
+    assert list_error_fields(response) == [field_name]
 
 
 def test_update_can_repeat_the_own_code(shop, admin):
@@ -112,7 +111,7 @@ def test_deleted_voucher_leaves_the_list(shop, admin):
 def test_deleting_a_voucher_frees_its_code(shop, admin):
     admin.delete(f"/vouchers/{shop.add_voucher(code='HEMAT10').id}")
 
-    assert create_voucher(admin).status_code == 201
+    assert post_voucher(admin).status_code == 201
 
 
 def test_cashier_reads_vouchers(shop, cashier):
