@@ -1,5 +1,6 @@
 """The production entry point: `uvicorn --factory klimis.main:create_app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -36,6 +37,9 @@ from klimis.stock.router import router as stock_router
 from klimis.sync.router import router as sync_router
 from klimis.transactions.router import router as transactions_router
 from klimis.vouchers.router import router as vouchers_router
+
+# At Python's default of 700, a large import spends a fifth of its time in the garbage collector.
+GC_ALLOCATION_THRESHOLD = 10_000
 
 ROUTERS = (
     attendance_router,
@@ -74,6 +78,7 @@ def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -
     """Build the API. By default, settings come from the environment and mail goes over SMTP."""
     settings = settings or Settings()
     configure_logging(settings.log_level)
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
 
     app = FastAPI(
         title="Klimis API",

@@ -1,5 +1,6 @@
 from collections import Counter
-from collections.abc import Sequence
+from collections.abc import Iterator
+from itertools import chain, islice
 
 from klimis.imports.fields import REQUIRED_FIELDS
 from klimis.imports.parsing import ParsedFile, SkippedRow, create_excerpt
@@ -32,9 +33,8 @@ def serialize_column(table: Table, index: int) -> ImportColumnRead:
 
 
 def build_result(
-    parsed_file: ParsedFile, changes: Sequence[Change], language: Language
+    parsed_file: ParsedFile, action_counts: Counter[ImportAction], language: Language
 ) -> ImportResultRead:
-    action_counts = Counter(change.action for change in changes)
     return ImportResultRead(
         created_count=action_counts[ImportAction.CREATE],
         updated_count=action_counts[ImportAction.UPDATE],
@@ -44,11 +44,13 @@ def build_result(
 
 
 def build_preview(
-    parsed_file: ParsedFile, changes: Sequence[Change], language: Language
+    parsed_file: ParsedFile, changes: Iterator[Change], language: Language
 ) -> ImportPreviewRead:
+    first_changes = list(islice(changes, PREVIEW_ROW_COUNT))
+    action_counts = Counter(change.action for change in chain(first_changes, changes))
     table = parsed_file.table
     return ImportPreviewRead(
-        **dict(build_result(parsed_file, changes, language)),
+        **dict(build_result(parsed_file, action_counts, language)),
         sheet_name=table.sheet_name,
         row_count=len(table.rows),
         columns=[serialize_column(table, index) for index in range(len(table.headers))],
@@ -62,6 +64,6 @@ def build_preview(
         ],
         rows=[
             ImportRowRead(row_number=change.row_number, action=change.action, **change.values)
-            for change in changes[:PREVIEW_ROW_COUNT]
+            for change in first_changes
         ],
     )

@@ -44,5 +44,5 @@ def import_file(
     """Write every valid row in one transaction. A repeat changes nothing."""
     parsed_file = parse_upload(upload, database)
     with database.begin_write(ADMIN_ONLY) as context:
-        changes = service.apply_import(context, parsed_file=parsed_file)
-    return build_result(parsed_file, changes, language)
+        action_counts = service.apply_import(context, parsed_file=parsed_file)
+    return build_result(parsed_file, action_counts, language)
