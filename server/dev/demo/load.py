@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 
+from sqlalchemy import text
 from sqlalchemy.orm import Session
 
 from dev.demo.days import receive_stock, record_low_stock, replay_current_day, replay_past_day
@@ -16,6 +17,7 @@ from klimis.settings import Settings
 from klimis.staff.models import Role
 
 PAST_DAY_COUNT = 60
+ANALYZE_INTERVAL_DAYS = 10
 
 
 def create_demo_history(session: Session, settings: Settings) -> None:
@@ -29,6 +31,9 @@ def create_demo_history(session: Session, settings: Settings) -> None:
         for team in shop.teams:
             today = get_business_date(now, team.branch.time_zone)
             replay_past_day(shop, team, today + timedelta(days=day_offset))
+        # Autovacuum cannot see uncommitted rows, so the planner would keep assuming empty tables.
+        if day_offset % ANALYZE_INTERVAL_DAYS == 0:
+            session.execute(text("ANALYZE shifts, transactions, transaction_lines"))
 
     for team in shop.teams:
         pay_past_months(shop, team, created_at, now)

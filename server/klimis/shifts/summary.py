@@ -77,13 +77,14 @@ def sum_cash_movements(context: RequestContext, shift: Shift) -> Counter[CashDir
 def sum_commissions(context: RequestContext, shift: Shift) -> list[CommissionTotalRead]:
     """Return each barber's commission, highest first."""
     amount = func.sum(TransactionLine.commission_amount).label("amount")
+    # With a join to `staff`, the planner may start from each barber's whole history of lines.
+    name = select(Staff.name).where(Staff.id == TransactionLine.barber_id).label("name")
     query = (
-        select(TransactionLine.barber_id, Staff.name, amount)
+        select(TransactionLine.barber_id, name, amount)
         .select_from(Transaction)
         .join(Transaction.lines)
-        .join(Staff, Staff.id == TransactionLine.barber_id)
-        .where(Transaction.shift_id == shift.id, IS_PAID)
-        .group_by(TransactionLine.barber_id, Staff.name)
-        .order_by(amount.desc(), Staff.name)
+        .where(Transaction.shift_id == shift.id, IS_PAID, TransactionLine.barber_id.is_not(None))
+        .group_by(TransactionLine.barber_id)
+        .order_by(amount.desc(), name)
     )
     return [CommissionTotalRead.model_validate(row) for row in context.session.execute(query)]
