@@ -1,5 +1,11 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { cleanup } from '@testing-library/react-native/pure';
+
+// The library's own cleanup first yields to the event loop, where the pending timers of FlashList
+// and TanStack Query would update the tree outside `act`.
+afterEach(() => cleanup());
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );

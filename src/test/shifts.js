@@ -4,7 +4,7 @@ import { renderScreen } from './renderScreen';
 import { HAIRCUT, OPEN_SHIFT, recordSale } from './sales';
 
 export const CASH_SALE = buildTransaction({ shiftId: OPEN_SHIFT.id, total: 50_000 });
-export const QRIS_SALE = buildTransaction({
+const QRIS_SALE = buildTransaction({
   shiftId: OPEN_SHIFT.id,
   total: 30_000,
   method: 'qris',

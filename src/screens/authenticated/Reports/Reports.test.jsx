@@ -170,14 +170,21 @@ describe('polling', () => {
   });
 
   test('pauses while another screen has focus', async () => {
-    const { navigate, navigationRef, listQueries } = await renderReports();
+    const { navigate, listQueries } = await renderReports();
 
     await navigate('Export');
     await advanceTime(60_000);
+
     expect(listQueries()).toHaveLength(1);
+  });
+
+  test('refetches when its screen regains focus', async () => {
+    const { navigate, navigationRef, listQueries } = await renderReports();
+    await navigate('Export');
 
     await act(async () => navigationRef.goBack());
     await advanceTime(100);
+
     expect(listQueries()).toHaveLength(2);
   });
 
@@ -186,10 +193,17 @@ describe('polling', () => {
 
     await setAppState('background');
     await advanceTime(60_000);
+
     expect(listQueries()).toHaveLength(1);
+  });
+
+  test('refetches when the app resumes', async () => {
+    const { listQueries } = await renderReports();
+    await setAppState('background');
 
     await setAppState('active');
     await advanceTime(100);
+
     expect(listQueries()).toHaveLength(2);
   });
 });
