@@ -169,6 +169,12 @@ export function removeTicket(cart, ticketId) {
   };
 }
 
+function getSaleTip({ tipAmount, tipBarberId, tipBarberName }) {
+  return tipAmount > 0
+    ? { amount: tipAmount, barberId: tipBarberId, barberName: tipBarberName }
+    : null;
+}
+
 /** Replaces the cart's contents with those of an earlier sale, at today's prices. */
 export function refillCart(cart, sale, catalog) {
   const { customerId = null, lines, manualDiscount, voucherId, pointsRedeemed = 0 } = sale;
@@ -181,6 +187,7 @@ export function refillCart(cart, sale, catalog) {
     voucher,
     pointsRedeemed,
     pointValue: catalog.pointValue,
+    tip: getSaleTip(sale),
   });
   return voucherId && !voucher
     ? addNotice(refilledCart, { code: 'voucher_skipped' })

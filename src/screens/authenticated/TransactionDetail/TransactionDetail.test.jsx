@@ -216,12 +216,16 @@ describe('Sell again', () => {
     expect(screen.getByText('Replace the current cart?')).toBeOnTheScreen();
   });
 
-  test('reminds the cashier of the tip', async () => {
-    await renderSale({ ...VOIDED_SALE, tipAmount: 10_000 }, { role: 'cashier' });
+  test('keeps the tip', async () => {
+    const sale = { ...VOIDED_SALE, tipAmount: 10_000, tipBarberId: BARBER.id };
+    const { runtime } = await renderSale(sale, { role: 'cashier' });
 
     await pressButton('Sell again');
 
-    expect(screen.getByText('Add the tip of Rp10.000 again at Payment.')).toBeOnTheScreen();
+    expect(runtime.cartStore.getState().cart.tip).toMatchObject({
+      amount: 10_000,
+      barberId: BARBER.id,
+    });
   });
 
   test.each([

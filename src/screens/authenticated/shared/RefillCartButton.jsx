@@ -7,7 +7,7 @@ import { isCartEmpty } from '../../../domain/cart';
 import { useCart, useCartActions } from '../../../stores/cartHooks';
 
 /** Fills the cart from `sale` and opens POS. It asks before it replaces a sale in progress. */
-export function RefillCartButton({ sale, customerName, onRefilled, ...buttonProps }) {
+export function RefillCartButton({ sale, customerName, ...buttonProps }) {
   const { t } = useTranslation('customers');
   const navigation = useNavigation();
   const { refillCart } = useCartActions();
@@ -16,7 +16,6 @@ export function RefillCartButton({ sale, customerName, onRefilled, ...buttonProp
 
   function startSale() {
     refillCart(sale);
-    onRefilled?.();
     navigation.popTo('Home', { screen: 'Pos' });
   }
 
