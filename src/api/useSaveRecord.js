@@ -1,6 +1,4 @@
-import { useState } from 'react';
-
-import { useAdapters } from '../runtime/RuntimeContext';
+import { useNewRecordId } from '../hooks/useNewRecordId';
 import { useApiMutation } from './queryHooks';
 
 /**
@@ -8,8 +6,7 @@ import { useApiMutation } from './queryHooks';
  * Every creation attempt sends the same id, so a retry after a lost response adds no duplicate.
  */
 export function useSaveRecord(path, recordId) {
-  const adapters = useAdapters();
-  const [newRecordId] = useState(() => adapters.createId());
+  const newRecordId = useNewRecordId();
 
   return useApiMutation({
     request: (apiClient, values) =>

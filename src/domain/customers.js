@@ -25,7 +25,3 @@ export function findCustomerByPhone(customers, phoneText, excludedCustomerId) {
 export function listVisitBarberNames(visit) {
   return [...new Set(visit.lines.map((line) => line.barberName).filter(Boolean))];
 }
-
-export function describeVisitItems(visit) {
-  return visit.lines.map(({ name, qty }) => (qty > 1 ? `${qty}× ${name}` : name)).join(', ');
-}

@@ -63,3 +63,7 @@ export function getVoidCashRule(sale, shift) {
   if (shift.status === 'closed') return 'shiftClosed';
   return calculateDrawerCash(sale) > 0 ? 'automatic' : 'noCash';
 }
+
+export function describeLines(lines) {
+  return lines.map(({ name, qty }) => (qty > 1 ? `${qty}× ${name}` : name)).join(', ');
+}

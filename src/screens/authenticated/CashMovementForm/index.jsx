@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -6,8 +5,8 @@ import { EmptyState, FormCard, MoneyField, Notice, TextField } from '../../../co
 import { CASH_CATEGORIES, requiresRecipient } from '../../../domain/cashMovements';
 import { RULES } from '../../../domain/limits';
 import { formatRupiah } from '../../../domain/money';
+import { useNewRecordId } from '../../../hooks/useNewRecordId';
 import { useSubmit } from '../../../hooks/useSubmit';
-import { useAdapters } from '../../../runtime/RuntimeContext';
 import { useOpenShift } from '../../../stores/recordHooks';
 import { useLocalShiftDetail } from '../../../stores/shiftHooks';
 import { useOutboxActions } from '../../../sync/syncHooks';
@@ -19,10 +18,8 @@ import { CategoryFields } from './CategoryFields';
 function CashMovementForm({ shift, direction }) {
   const { t } = useTranslation('shifts');
   const closeWithToast = useCloseWithToast();
-  const { createId } = useAdapters();
   const { addCashMovement } = useOutboxActions();
-  // One id per form, so that a second tap while the screen closes records nothing new.
-  const [id] = useState(createId);
+  const id = useNewRecordId();
   const form = useForm({
     defaultValues: {
       amount: null,

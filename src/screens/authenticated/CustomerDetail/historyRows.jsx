@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../components';
-import { describeVisitItems, listVisitBarberNames } from '../../../domain/customers';
+import { listVisitBarberNames } from '../../../domain/customers';
 import { formatRupiah } from '../../../domain/money';
 import { joinDetails } from '../../../domain/text';
+import { describeLines } from '../../../domain/transactions';
 import { useDates } from '../../../hooks/useDates';
 import { useActiveBranch } from '../../../stores/sessionHooks';
 import { PointsPill } from '../shared/PointsPill';
@@ -21,7 +22,7 @@ export function VisitRow({ item: visit }) {
 
   return (
     <ListRow
-      title={describeVisitItems(visit)}
+      title={describeLines(visit.lines)}
       subtitle={joinDetails([
         dates.formatDay(visit.businessDate),
         listVisitBarberNames(visit).join(', '),

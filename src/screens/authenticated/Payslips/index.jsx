@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OptionSheet, SegmentedControl } from '../../../components';
-import { joinDetails } from '../../../domain/text';
+import { compareNames, joinDetails } from '../../../domain/text';
 import { useBusiness, useStaffList } from '../../../stores/recordHooks';
 import { AppScreen } from '../shared/AppScreen';
 import { PayslipList } from './PayslipList';
@@ -12,7 +12,7 @@ const VIEWS = ['payslips', 'team'];
 
 function listPayeeOptions(staffList, t) {
   return [...staffList]
-    .sort((first, second) => second.active - first.active || first.name.localeCompare(second.name))
+    .sort((first, second) => second.active - first.active || compareNames(first, second))
     .map(({ id, name, role, active }) => ({
       value: id,
       label: name,

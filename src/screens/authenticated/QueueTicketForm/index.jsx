@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useCreateTicket } from '../../../api/queue';
 import { useToast } from '../../../components';
+import { useNewRecordId } from '../../../hooks/useNewRecordId';
 import { useSubmit } from '../../../hooks/useSubmit';
-import { useAdapters } from '../../../runtime/RuntimeContext';
 import { useCustomer } from '../../../stores/recordHooks';
 import { useActiveBranch } from '../../../stores/sessionHooks';
 import { FormScreen } from '../shared/FormScreen';
@@ -15,11 +14,9 @@ import { TicketCustomerCard } from './TicketCustomerCard';
 export function QueueTicketFormScreen({ navigation, route }) {
   const { t } = useTranslation('queue');
   const toast = useToast();
-  const { createId } = useAdapters();
   const branchId = useActiveBranch().id;
   const createTicket = useCreateTicket();
-  // One id per form, so that saving again after a timeout adds no second ticket.
-  const [id] = useState(() => createId());
+  const id = useNewRecordId();
   const form = useForm({
     defaultValues: {
       id,

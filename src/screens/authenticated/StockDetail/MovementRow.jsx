@@ -5,7 +5,7 @@ import { ListRow } from '../../../components';
 import { formatTime } from '../../../domain/dates';
 import { formatNumber, formatSignedNumber } from '../../../domain/money';
 import { joinDetails } from '../../../domain/text';
-import { useStaffList } from '../../../stores/recordHooks';
+import { useStaffName } from '../shared/useStaffName';
 
 const REASON_TILES = {
   receive: { icon: 'download-outline', tone: 'success' },
@@ -18,7 +18,7 @@ export function MovementRow({ movement, timeZone }) {
   const { t } = useTranslation('stock');
   const navigation = useNavigation();
   const { reason, delta, countedQuantity, note, transactionId, staffId, createdAt } = movement;
-  const staff = useStaffList().find(({ id }) => id === staffId);
+  const staffName = useStaffName(staffId);
   const openSale = () => navigation.navigate('TransactionDetail', { transactionId });
 
   return (
@@ -28,7 +28,7 @@ export function MovementRow({ movement, timeZone }) {
         t(`reasons.${reason}`),
         countedQuantity !== null && t('quantity', { quantity: formatNumber(countedQuantity) }),
       ])}
-      subtitle={joinDetails([formatTime(createdAt, timeZone), staff?.name, note])}
+      subtitle={joinDetails([formatTime(createdAt, timeZone), staffName, note])}
       value={formatSignedNumber(delta)}
       valueColor={delta > 0 ? 'success' : 'title'}
       onPress={transactionId ? openSale : undefined}

@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../components';
-import { describeVisitItems } from '../../../domain/customers';
 import { formatRupiah } from '../../../domain/money';
 import { joinDetails } from '../../../domain/text';
 import { formatTimeZone } from '../../../domain/timeZones';
-import { formatShortReceiptNumber } from '../../../domain/transactions';
+import { describeLines, formatShortReceiptNumber } from '../../../domain/transactions';
 import { useDates } from '../../../hooks/useDates';
 import { PAYMENT_METHOD_STYLES } from '../shared/paymentMethods';
 import { SaleStatusPill } from '../shared/SaleStatusPill';
@@ -26,7 +25,7 @@ export function SaleRow({ sale, showBranch }) {
     <ListRow
       icon={icon}
       tone={isVoid ? 'neutral' : tone}
-      title={describeVisitItems(sale)}
+      title={describeLines(sale.lines)}
       subtitle={joinDetails([
         branch.timeZone === dates.timeZone ? time : `${time} ${formatTimeZone(branch.timeZone)}`,
         formatShortReceiptNumber(sale),

@@ -5,25 +5,25 @@ import { getSignedAmount } from '../../../../domain/cashMovements';
 import { formatSignedRupiah } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
 import { useDates } from '../../../../hooks/useDates';
-import { useStaffList } from '../../../../stores/recordHooks';
 import { sortNewestFirst } from '../../../../sync/localRecords';
 import { CASH_CATEGORY_STYLES } from '../cashCategories';
 import { ExcerptCard } from '../ExcerptCard';
 import { SyncPill } from '../SyncPill';
 import { useRecordBranch } from '../useRecordBranch';
+import { useStaffName } from '../useStaffName';
 
 function MovementRow({ item: movement }) {
   const { t } = useTranslation('shifts');
   const { formatTime } = useDates();
   const { timeZone } = useRecordBranch(movement.branchId);
-  const recipient = useStaffList().find(({ id }) => id === movement.staffId);
+  const recipientName = useStaffName(movement.staffId);
   const { category, createdAt, note, syncStatus = 'synced' } = movement;
 
   return (
     <ListRow
       {...CASH_CATEGORY_STYLES[category]}
       title={t(`categories.${category}`)}
-      subtitle={joinDetails([formatTime(createdAt, timeZone), recipient?.name, note])}
+      subtitle={joinDetails([formatTime(createdAt, timeZone), recipientName, note])}
       value={formatSignedRupiah(getSignedAmount(movement))}
       valueColor={movement.direction === 'in' ? 'success' : 'danger'}
       trailing={syncStatus !== 'synced' && <SyncPill status={syncStatus} />}
