@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { compareNames } from '../domain/text';
 import { useRuntime } from '../runtime/RuntimeContext';
@@ -29,14 +30,21 @@ function useOwnEntries(...types) {
   );
 }
 
-/** Includes the pending sales that other users left on this device. */
-function useUncountedSales() {
-  const transactions = useSnapshotField('transactions');
+/**
+ * Returns the unsynced sales whose payload `isRelevant`, so that no other sale re-renders the
+ * caller. Includes the pending sales that other users left on this device.
+ */
+function useUncountedSales(isRelevant) {
   const entries = useFilteredEntries(
     (entry, staff) =>
-      entry.type === 'sale' && (entry.staffId === staff.id || entry.status === 'pending'),
+      entry.type === 'sale' &&
+      (entry.staffId === staff.id || entry.status === 'pending') &&
+      isRelevant(entry.payload),
   );
-  return useMemo(() => listUncountedSales(entries, transactions), [entries, transactions]);
+  return useStore(
+    useRuntime().recordsStore,
+    useShallow(({ transactions }) => listUncountedSales(entries, transactions)),
+  );
 }
 
 function applySales(records, sales, applySalesToRecord) {
@@ -91,7 +99,7 @@ export function useCustomer(customerId) {
 /** `usedCount` includes this device's unsynced sales, except `excludedClientId`. */
 export function useVouchers({ excludedClientId } = {}) {
   const vouchers = useSnapshotField('vouchers');
-  const uncountedSales = useUncountedSales();
+  const uncountedSales = useUncountedSales(({ voucherId }) => Boolean(voucherId));
   return useMemo(() => {
     const sales = uncountedSales.filter((sale) => sale.id !== excludedClientId);
     return applySales(vouchers, sales, applySalesToVoucher);
@@ -101,7 +109,10 @@ export function useVouchers({ excludedClientId } = {}) {
 /** `quantity` is net of this device's unsynced sales. */
 export function useStockLevels() {
   const stockLevels = useSnapshotField('stockLevels');
-  const sales = useUncountedSales();
+  const stockedIds = new Set(stockLevels.map((level) => level.serviceId));
+  const sales = useUncountedSales(({ lines }) =>
+    lines.some((line) => stockedIds.has(line.serviceId)),
+  );
   return useMemo(
     () => applySales(stockLevels, sales, applySalesToStockLevel),
     [stockLevels, sales],
@@ -113,7 +124,7 @@ export function useQueueTickets() {
   const { clock, syncStore } = useRuntime();
   const queue = useSnapshotField('queue');
   const branch = useActiveBranch();
-  const sales = useUncountedSales();
+  const sales = useUncountedSales(({ queueTicketIds }) => queueTicketIds?.length > 0);
   // Every sync attempt updates `syncStore`, so the date also rolls over on an idle screen.
   const today = useStore(syncStore, () => branch && clock.getToday(branch.timeZone));
   return useMemo(

@@ -31,23 +31,14 @@ function MethodCard({ method, onChange }) {
   );
 }
 
-function PaymentForm({ shiftId }) {
+/** Holds the saving state. The cards are `children`, so Confirm does not render them again. */
+function CheckoutLayout({ cart, payment, shiftId, children }) {
   const { t } = useTranslation('pos');
   const styles = useStyles();
-  const cart = useCart();
   const hasBarbers = useBarbers().length > 0;
-  const [input, setInput] = useState(DEFAULT_PAYMENT_INPUT);
   const [isTipOpen, setIsTipOpen] = useState(false);
-  const totals = calculateTotals(cart);
-  const payment = calculatePayment(totals.total, { ...input, tip: cart.tip });
   const checkout = useCheckout({ cart, payment, shiftId });
 
-  const updateInput = (changes) => setInput((previous) => ({ ...previous, ...changes }));
-  const AmountCard = input.method === 'cash' ? CashCard : NonCashCard;
-  const errorValues = {
-    total: formatRupiah(totals.total),
-    maxAmount: formatRupiah(LIMITS.maxAmount),
-  };
   const tipAction = {
     label: t(cart.tip ? 'tip.edit' : 'tip.add'),
     icon: 'heart-outline',
@@ -63,19 +54,38 @@ function PaymentForm({ shiftId }) {
         <ConfirmFooter cart={cart} payment={payment} checkout={checkout} isCovered={isTipOpen} />
       }
     >
-      <Column style={checkout.isSaving && styles.locked}>
-        <CartNotices />
-        <TotalsCard cart={cart} totals={totals} payment={payment} />
-        <MethodCard method={input.method} onChange={(method) => updateInput({ method })} />
-        <AmountCard
-          input={input}
-          payment={payment}
-          errorMessage={payment.error && t(`payment.errors.${payment.error}`, errorValues)}
-          onChange={updateInput}
-        />
-      </Column>
+      <Column style={checkout.isSaving && styles.locked}>{children}</Column>
       {isTipOpen && <TipSheet payment={payment} onClose={() => setIsTipOpen(false)} />}
     </AppScreen>
+  );
+}
+
+function PaymentForm({ shiftId }) {
+  const { t } = useTranslation('pos');
+  const cart = useCart();
+  const [input, setInput] = useState(DEFAULT_PAYMENT_INPUT);
+  const totals = calculateTotals(cart);
+  const payment = calculatePayment(totals.total, { ...input, tip: cart.tip });
+
+  const updateInput = (changes) => setInput((previous) => ({ ...previous, ...changes }));
+  const AmountCard = input.method === 'cash' ? CashCard : NonCashCard;
+  const errorValues = {
+    total: formatRupiah(totals.total),
+    maxAmount: formatRupiah(LIMITS.maxAmount),
+  };
+
+  return (
+    <CheckoutLayout cart={cart} payment={payment} shiftId={shiftId}>
+      <CartNotices />
+      <TotalsCard cart={cart} totals={totals} payment={payment} />
+      <MethodCard method={input.method} onChange={(method) => updateInput({ method })} />
+      <AmountCard
+        input={input}
+        payment={payment}
+        errorMessage={payment.error && t(`payment.errors.${payment.error}`, errorValues)}
+        onChange={updateInput}
+      />
+    </CheckoutLayout>
   );
 }
 

@@ -18,6 +18,11 @@ function KeepAwake() {
   return null;
 }
 
+/** A component of its own, so that a change of focus does not re-render the screen. */
+function KeepAwakeWhileFocused() {
+  return useIsFocused() && <KeepAwake />;
+}
+
 function NoServicesState({ onAddService }) {
   const { t } = useTranslation('pos');
   const isAdmin = useCurrentStaff().role === 'admin';
@@ -35,7 +40,6 @@ function NoServicesState({ onAddService }) {
 export function PosScreen({ navigation }) {
   const { t } = useTranslation('pos');
   const { isTablet } = useTheme();
-  const isFocused = useIsFocused();
   const refresh = usePullToRefresh();
   const hasShift = useOpenShift() !== null;
   const hasServices = useServices().some((service) => !service.archived);
@@ -54,7 +58,7 @@ export function PosScreen({ navigation }) {
   }
   return (
     <>
-      {isFocused && <KeepAwake />}
+      <KeepAwakeWhileFocused />
       {isTablet ? <TabletPos /> : <PhonePos />}
     </>
   );
