@@ -10,23 +10,29 @@ function createEntry(customer) {
   const phones = customer.phone ? [customer.phone, getNationalPhone(customer.phone)] : [];
   return {
     customer,
-    // The id gives customers with the same name a fixed order.
-    sortKey: `${name}\0${customer.id}`,
+    name,
     searchText: [name, ...phones].join(' '),
+    isArchived: customer.archived,
     lastSeenTime: Date.parse(customer.lastVisitAt ?? customer.createdAt),
   };
 }
 
 // The keys have no case or accents, so they sort without the much slower `localeCompare`.
+function compareKeys(first, second) {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
+
+// The id gives customers with the same name a fixed order.
 function compareEntries(first, second) {
-  return Number(first.sortKey > second.sortKey) - Number(first.sortKey < second.sortKey);
+  return compareKeys(first.name, second.name) || compareKeys(first.customer.id, second.customer.id);
 }
 
 function mergeSortedEntries(entries, addedEntries) {
   const mergedEntries = [];
   let nextIndex = 0;
   for (const addedEntry of addedEntries) {
-    while (nextIndex < entries.length && entries[nextIndex].sortKey < addedEntry.sortKey) {
+    while (nextIndex < entries.length && compareEntries(entries[nextIndex], addedEntry) < 0) {
       mergedEntries.push(entries[nextIndex]);
       nextIndex += 1;
     }
@@ -65,8 +71,8 @@ export function searchCustomers(index, { query = '', archived = false, lastSeenB
   const prefix = words.join(' ');
   const prefixMatches = [];
   const otherMatches = [];
-  for (const { customer, searchText, lastSeenTime } of index) {
-    if (customer.archived !== archived || lastSeenTime > lastSeenBy) continue;
+  for (const { customer, searchText, isArchived, lastSeenTime } of index) {
+    if (isArchived !== archived || lastSeenTime > lastSeenBy) continue;
     if (!words.every((word) => searchText.includes(word))) continue;
     (searchText.startsWith(prefix) ? prefixMatches : otherMatches).push(customer);
   }

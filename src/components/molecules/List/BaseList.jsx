@@ -7,6 +7,8 @@ import { useStyles } from './styles';
 
 // By default FlashList anchors the visible rows, which leaves a prepended row off screen.
 const NO_SCROLL_ANCHORING = { disabled: true };
+// The dp rendered beyond the viewport. It is FlashList's default on a phone; a browser's is 500.
+const DRAW_DISTANCE = 250;
 
 const ItemCountContext = createContext(null);
 
@@ -46,6 +48,7 @@ export function BaseList({ data, refresh, ...listProps }) {
           <FlashList
             data={data}
             CellRendererComponent={Cell}
+            drawDistance={DRAW_DISTANCE}
             refreshControl={refresh && <RefreshControl {...refresh} />}
             maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
             keyboardDismissMode="on-drag"
