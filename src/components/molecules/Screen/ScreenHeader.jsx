@@ -20,6 +20,8 @@ function Subtitle({ text, onPress }) {
       weight="medium"
       color="onGradient"
       numberOfLines={1}
+      // Keeps the branch visible after a long business name.
+      ellipsizeMode="middle"
       style={styles.subtitle}
     >
       {text}

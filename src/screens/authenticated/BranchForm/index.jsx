@@ -33,6 +33,7 @@ export function BranchFormScreen({ route }) {
 
   return (
     <FormScreen
+      businessWide
       title={t(branch ? 'form.editTitle' : 'form.newTitle')}
       control={form.control}
       onSubmit={submit}

@@ -12,6 +12,7 @@ export function BranchesScreen({ navigation }) {
 
   return (
     <AppScreen
+      businessWide
       title={t('title')}
       scroll={false}
       action={{ label: t('common:add'), icon: 'add', onPress: () => openForm() }}

@@ -26,7 +26,12 @@ export function BusinessProfileScreen() {
   });
 
   return (
-    <FormScreen title={t('menu.BusinessProfile.title')} control={control} onSubmit={submit}>
+    <FormScreen
+      businessWide
+      title={t('menu.BusinessProfile.title')}
+      control={control}
+      onSubmit={submit}
+    >
       <FormCard>
         <NameField
           control={control}

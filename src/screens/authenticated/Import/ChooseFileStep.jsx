@@ -21,6 +21,7 @@ export function ChooseFileStep({ flow, initialType = 'customers' }) {
 
   return (
     <AppScreen
+      businessWide
       title={t('title')}
       footer={
         <>

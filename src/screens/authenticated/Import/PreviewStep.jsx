@@ -20,6 +20,7 @@ export function PreviewStep({ flow }) {
 
   return (
     <AppScreen
+      businessWide
       title={t(`${upload.importType}.previewTitle`)}
       footer={<ConfirmFooter flow={flow} />}
     >

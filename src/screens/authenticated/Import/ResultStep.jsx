@@ -16,6 +16,7 @@ export function ResultStep({ importType, result, onRestart }) {
 
   return (
     <AppScreen
+      businessWide
       title={t(`${importType}.previewTitle`)}
       footer={
         <>

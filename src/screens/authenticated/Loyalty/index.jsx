@@ -23,7 +23,7 @@ export function LoyaltyScreen() {
   });
 
   return (
-    <FormScreen title={t('loyalty.title')} control={form.control} onSubmit={submit}>
+    <FormScreen businessWide title={t('loyalty.title')} control={form.control} onSubmit={submit}>
       <FormCard>
         <MoneyField
           control={form.control}

@@ -23,6 +23,7 @@ export function MyPayScreen({ navigation, route }) {
 
   return (
     <AppScreen
+      businessWide
       title={t(isSelf ? 'pay.ownTitle' : 'pay.title')}
       subtitle={isSelf ? undefined : payee.name}
       refresh={refresh}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { PAYROLL_KEY, usePayslip } from '../../../api/payroll';
 import { EmptyState, QueryState, SummarySkeleton } from '../../../components';
 import { useRefetchAfterSync } from '../../../hooks/useRefetchAfterSync';
-import { useBusiness } from '../../../stores/recordHooks';
 import { usePullToRefresh } from '../../../sync/syncHooks';
 import { AppScreen } from '../shared/AppScreen';
 import { PaymentFooter } from './PaymentFooter';
@@ -14,7 +13,6 @@ const FOOTERS = { draft: PaymentFooter, paid: ShareFooter };
 
 export function PayslipDetailScreen({ navigation, route }) {
   const { t } = useTranslation('payroll');
-  const business = useBusiness();
   const query = usePayslip(route.params.payslipId);
   const refresh = usePullToRefresh(query.refetch);
   useRefetchAfterSync(PAYROLL_KEY);
@@ -23,8 +21,8 @@ export function PayslipDetailScreen({ navigation, route }) {
 
   return (
     <AppScreen
+      businessWide
       title={t('payslip.title')}
-      subtitle={business.name}
       refresh={refresh}
       footer={Footer && !isDeleted && <Footer payslip={query.data} onOutdated={query.refetch} />}
     >

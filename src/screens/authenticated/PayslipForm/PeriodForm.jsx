@@ -25,6 +25,7 @@ export function PeriodForm({ payee, summary: { paidThrough, draftId }, onOpenDra
 
   return (
     <FormScreen
+      businessWide
       title={t('form.title')}
       control={form.control}
       submitLabel={t(hasOtherDraft ? 'form.openDraft' : 'form.submit')}

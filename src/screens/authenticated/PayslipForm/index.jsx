@@ -13,7 +13,7 @@ export function PayslipFormScreen({ navigation, route }) {
 
   // A cached summary could suggest a period that has been paid since.
   if (!summary || !isFetchedAfterMount) {
-    return <LoadingScreen title={t('form.title')} query={query} />;
+    return <LoadingScreen businessWide title={t('form.title')} query={query} />;
   }
   return (
     <PeriodForm

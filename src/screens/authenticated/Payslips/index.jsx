@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { OptionSheet, SegmentedControl } from '../../../components';
 import { compareNames, joinDetails } from '../../../domain/text';
-import { useBusiness, useStaffList } from '../../../stores/recordHooks';
+import { useStaffList } from '../../../stores/recordHooks';
 import { AppScreen } from '../shared/AppScreen';
 import { PayslipList } from './PayslipList';
 import { TeamList } from './TeamList';
@@ -23,7 +23,6 @@ function listPayeeOptions(staffList, t) {
 
 export function PayslipsScreen({ navigation }) {
   const { t } = useTranslation('payroll');
-  const business = useBusiness();
   const staffList = useStaffList();
   const [view, setView] = useState('payslips');
   const [isChoosingPayee, setIsChoosingPayee] = useState(false);
@@ -31,8 +30,8 @@ export function PayslipsScreen({ navigation }) {
 
   return (
     <AppScreen
+      businessWide
       title={t('list.title')}
-      subtitle={business.name}
       scroll={false}
       action={{ label: t('list.new'), icon: 'add', onPress: choosePayee }}
       toolbar={

@@ -49,7 +49,7 @@ function ReviewDetail({ review, navigation }) {
   };
 
   return (
-    <AppScreen title={t('detail.title')} refresh={refresh} footer={footers[status]}>
+    <AppScreen businessWide title={t('detail.title')} refresh={refresh} footer={footers[status]}>
       <ReviewSummary review={review} />
       {status === 'pending' && !isOnline && <OfflineNotice />}
       {status !== 'pending' && (
@@ -73,7 +73,7 @@ export function ReviewDetailScreen({ navigation, route }) {
 
   if (review) return <ReviewDetail review={review} navigation={navigation} />;
   return (
-    <AppScreen title={t('detail.title')}>
+    <AppScreen businessWide title={t('detail.title')}>
       <EmptyState
         icon="search-outline"
         title={t('detail.notFound')}

@@ -64,6 +64,7 @@ export function ReviewsScreen({ navigation }) {
 
   return (
     <AppScreen
+      businessWide
       title={t('reviews.title')}
       scroll={false}
       toolbar={<SegmentedControl options={filterOptions} value={filter} onChange={setFilter} />}

@@ -38,6 +38,7 @@ export function ServiceFormScreen({ route }) {
 
   return (
     <FormScreen
+      businessWide
       title={t(serviceId ? `form.${type}.editTitle` : `form.${type}.newTitle`)}
       control={control}
       allowDiscard={deleteService.isPending || deleteService.isSuccess}

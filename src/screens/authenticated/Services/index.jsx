@@ -60,6 +60,7 @@ export function ServicesScreen({ navigation }) {
 
   return (
     <AppScreen
+      businessWide
       title={t('title')}
       scroll={false}
       action={{ ...addAction, label: t('common:add') }}

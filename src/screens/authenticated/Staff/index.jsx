@@ -30,6 +30,7 @@ export function StaffScreen({ navigation }) {
 
   return (
     <AppScreen
+      businessWide
       title={t('title')}
       scroll={false}
       action={{ ...addAction, label: t('common:add') }}

@@ -50,6 +50,7 @@ export function StaffFormScreen({ route }) {
 
   return (
     <FormScreen
+      businessWide
       title={t(staff ? 'form.editTitle' : 'form.newTitle')}
       control={control}
       submitLabel={t(sendsInvitation ? 'form.sendInvitation' : 'common:save')}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipRow, EmptyState, NoResults, SearchField } from '../../../components';
 import { filterCatalogItems, isLowOnStock } from '../../../domain/catalog';
-import { useBusiness } from '../../../stores/recordHooks';
 import { useActiveBranch, useAvailableBranches } from '../../../stores/sessionHooks';
 import { AppScreen } from '../shared/AppScreen';
 import { RecordSections } from '../shared/RecordSections';
@@ -12,7 +11,6 @@ import { StockRow } from './StockRow';
 
 export function StockScreen({ navigation }) {
   const { t } = useTranslation('stock');
-  const business = useBusiness();
   const branches = useAvailableBranches();
   const activeBranch = useActiveBranch();
   const [branchId, setBranchId] = useState(activeBranch.id);
@@ -43,12 +41,7 @@ export function StockScreen({ navigation }) {
   );
 
   return (
-    <AppScreen
-      title={t('title')}
-      subtitle={business.name}
-      scroll={false}
-      toolbar={items.length > 0 && toolbar}
-    >
+    <AppScreen businessWide title={t('title')} scroll={false} toolbar={items.length > 0 && toolbar}>
       <RecordSections
         grouped
         sections={[

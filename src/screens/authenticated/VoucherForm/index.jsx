@@ -40,6 +40,7 @@ export function VoucherFormScreen({ route }) {
 
   return (
     <FormScreen
+      businessWide
       title={t(voucherId ? 'form.editTitle' : 'form.newTitle')}
       control={form.control}
       allowDiscard={isDeleting}

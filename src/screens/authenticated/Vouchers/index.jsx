@@ -30,6 +30,7 @@ export function VouchersScreen({ navigation }) {
 
   return (
     <AppScreen
+      businessWide
       title={t('title')}
       scroll={false}
       action={{ label: t('common:add'), icon: 'add', onPress: () => openForm() }}

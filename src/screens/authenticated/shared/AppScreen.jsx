@@ -11,8 +11,11 @@ import {
 import { AccountButton } from './AccountButton';
 import { SyncBanner } from './SyncBanner';
 
-/** The Screen of a signed-in user: back arrow, business and branch, and the sync banner. */
-export function AppScreen({ subtitle, onSubtitlePress, hideBack, ...screenProps }) {
+/**
+ * The Screen of a signed-in user: back arrow, business and branch, and the sync banner.
+ * `businessWide` omits the branch, for content that applies to all branches.
+ */
+export function AppScreen({ subtitle, onSubtitlePress, hideBack, businessWide, ...screenProps }) {
   const navigation = useNavigation();
   const staff = useCurrentStaff();
   const business = useBusiness();
@@ -24,7 +27,7 @@ export function AppScreen({ subtitle, onSubtitlePress, hideBack, ...screenProps 
 
   return (
     <Screen
-      subtitle={subtitle ?? joinDetails([business?.name, branch?.name])}
+      subtitle={subtitle ?? joinDetails([business?.name, !businessWide && branch?.name])}
       onSubtitlePress={
         canSwitchBranch ? () => navigation.navigate('BranchPicker') : onSubtitlePress
       }

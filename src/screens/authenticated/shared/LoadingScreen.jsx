@@ -2,9 +2,9 @@ import { ErrorState, SummarySkeleton } from '../../../components';
 import { AppScreen } from './AppScreen';
 
 /** A detail screen whose `query` has no data yet: a skeleton, or the error with Retry. */
-export function LoadingScreen({ title, query: { error, refetch } }) {
+export function LoadingScreen({ query: { error, refetch }, ...screenProps }) {
   return (
-    <AppScreen title={title}>
+    <AppScreen {...screenProps}>
       {error ? <ErrorState error={error} onRetry={refetch} /> : <SummarySkeleton />}
     </AppScreen>
   );
