@@ -114,7 +114,7 @@ test('a day with tips, cash movements, stock and a payslip closes with a differe
   await test.step('pay 56,000 commission and the 5,000 tip, minus the advance', async () => {
     await openTab(page, 'More');
     await getText(page, 'Payslips').tap();
-    await getButton(page, 'New').tap();
+    await getButton(page, 'Add').tap();
     await page.getByRole('dialog').getByText('Dimas').tap();
     await getButton(page, 'Create draft').tap();
     await expect(getText(page, 'Rp31.000')).toBeVisible();

@@ -58,7 +58,7 @@ test('the server records a discount, a voucher and points as Payment showed them
   await applyInSheet(page, { row: 'Discount', label: 'Discount amount', text: '10000' });
   await applyVoucher(page);
   await getText(page, 'Redeem points').tap();
-  await getButton(page, 'Use the most I can').tap();
+  await getButton(page, 'Use the maximum').tap();
   await getButton(page, 'Apply').tap();
   await getButton(page, 'Pay Rp62.500').tap();
 

@@ -16,5 +16,12 @@ export const useStyles = createStyles(({ centeredColumn, colors, radius, spacing
   equalWidth: { flex: 1, paddingHorizontal: TAB_PADDING },
   contentWidth: { minWidth: 72, paddingHorizontal: spacing.sm },
   activeTab: { backgroundColor: colors.primarySoft },
-  badge: { position: 'absolute', top: -7, left: 12 },
+  badge: {
+    position: 'absolute',
+    top: -6,
+    left: 14,
+    minWidth: 16,
+    height: 16,
+    paddingHorizontal: 4,
+  },
 }));

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -23,6 +24,8 @@ export function BranchFormScreen({ route }) {
   const activeBranch = useActiveBranch();
   const saveBranch = useSaveBranch(branchId);
 
+  // Fixed at mount, so that saving the location does not reorder the cards.
+  const [isLocationFirst] = useState(branch?.lat === null);
   const form = useForm({
     defaultValues: branch ? convertToFormValues(branch) : createFormValues(activeBranch.timeZone),
   });
@@ -30,6 +33,7 @@ export function BranchFormScreen({ route }) {
     const { name } = await saveBranch.mutateAsync(convertToRequestBody(values));
     closeWithToast(t('form.saved', { name }));
   });
+  const locationCard = <LocationCard form={form} onSubmit={submit} />;
 
   return (
     <FormScreen
@@ -41,8 +45,9 @@ export function BranchFormScreen({ route }) {
       {branch?.archived && (
         <Notice tone="warning" icon="archive-outline" message={t('form.archivedNotice')} />
       )}
+      {isLocationFirst && locationCard}
       <DetailsCard control={form.control} branch={branch} />
-      <LocationCard form={form} onSubmit={submit} />
+      {!isLocationFirst && locationCard}
       {branch && hasOtherBranch && (
         <ArchiveAction record={branch} namespace="branches" onSave={saveBranch.mutateAsync}>
           {!branch.archived && <UnassignedStaffNotice branch={branch} />}

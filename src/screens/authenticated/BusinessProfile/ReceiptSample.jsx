@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SectionLabel } from '../../../components';
-import { formatNumber } from '../../../domain/money';
+import { formatNumber, formatRupiah } from '../../../domain/money';
 import {
   createCenteredText,
   createHeaderBlocks,
@@ -12,7 +12,7 @@ import {
 import { useActiveBranch } from '../../../stores/sessionHooks';
 import { DocumentPreview } from '../shared/DocumentPreview/DocumentPreview';
 
-const SAMPLE_PRICE = formatNumber(50_000);
+const SAMPLE_PRICE = 50_000;
 
 export function ReceiptSample({ control }) {
   const { t } = useTranslation('account');
@@ -21,8 +21,8 @@ export function ReceiptSample({ control }) {
   const blocks = joinSections([
     createHeaderBlocks(business, branch),
     [
-      createRow(t('business.sampleLine'), SAMPLE_PRICE),
-      createRow(t('common:total').toUpperCase(), SAMPLE_PRICE, { isBold: true }),
+      createRow(t('business.sampleLine'), formatNumber(SAMPLE_PRICE)),
+      createRow(t('common:total').toUpperCase(), formatRupiah(SAMPLE_PRICE), { isBold: true }),
     ],
     [business.receiptFooter && createCenteredText(business.receiptFooter)],
   ]);

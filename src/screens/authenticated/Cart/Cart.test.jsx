@@ -167,11 +167,11 @@ describe('voucher', () => {
 });
 
 describe('points', () => {
-  test('"Use the most I can" stops at the amount left', async () => {
+  test('"Use the maximum" stops at the amount left', async () => {
     await renderCart({ customerId: BUDI.id, customer: { ...BUDI, pointsBalance: 900 } });
     await pressButton(/Redeem points/);
 
-    await pressButton('Use the most I can');
+    await pressButton('Use the maximum');
     await pressButton('Apply');
 
     expect(screen.getByText('500 points')).toBeOnTheScreen();

@@ -37,6 +37,7 @@ export function NoCustomers({ filter, onShowAll }) {
       {isAdmin && (
         <Button
           variant="text"
+          icon="document-text-outline"
           label={t('importCustomers')}
           onPress={() => navigation.navigate('Import', { importType: 'customers' })}
         />

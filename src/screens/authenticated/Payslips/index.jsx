@@ -33,7 +33,7 @@ export function PayslipsScreen({ navigation }) {
       businessWide
       title={t('list.title')}
       scroll={false}
-      action={{ label: t('list.new'), icon: 'add', onPress: choosePayee }}
+      action={{ label: t('common:add'), icon: 'add', onPress: choosePayee }}
       toolbar={
         <SegmentedControl
           options={VIEWS.map((value) => ({ value, label: t(`list.views.${value}`) }))}

@@ -43,7 +43,7 @@ export function TicketSheet({ ticket, actions, onClose }) {
           <Pill key={index} tone="neutral" icon="cut-outline" label={service.name} />
         ))}
       </Row>
-      {Boolean(notes) && <Notice tone="primary" icon="reader-outline" message={notes} />}
+      {Boolean(notes) && <Notice tone="primary" icon="cut-outline" message={notes} />}
       <Card>
         {TIME_FIELDS.filter((field) => ticket[field]).map((field) => (
           <AmountRow key={field} label={t(`times.${field}`)} value={formatTime(ticket[field])} />

@@ -36,7 +36,7 @@ export function ReportsScreen({ navigation }) {
     >
       <QueryState query={query} skeleton={<SummarySkeleton />}>
         {(report) => (
-          <Column style={query.isPlaceholderData && styles.previousReport}>
+          <Column style={[styles.report, query.isPlaceholderData && styles.previousReport]}>
             <ReportCards report={report} />
           </Column>
         )}

@@ -54,7 +54,6 @@ export function RunningShift({ shift, ...screenProps }) {
         <CommissionRow commissions={shift.summary.commissions} />
         <ListRow
           icon="receipt-outline"
-          tone="info"
           title={t('transactions:title')}
           subtitle={t('transactionsHint')}
           onPress={() => navigation.navigate('Transactions')}

@@ -42,7 +42,7 @@ test('filters by date', async () => {
 
   await pressControl('radio', 'Today');
 
-  await screen.findByText('No shifts on these dates');
+  await screen.findByText('No shifts in this period');
   expect(getLastQuery(server)).toMatchObject({
     from: OPEN_SHIFT.businessDate,
     to: OPEN_SHIFT.businessDate,
@@ -59,14 +59,14 @@ test('filters by branch', async () => {
   await pressButton(/All branches/);
   await pressControl('radio', /Denpasar/);
 
-  await screen.findByText('No shifts on these dates');
+  await screen.findByText('No shifts in this period');
   expect(getLastQuery(server)).toMatchObject({ branch: denpasar.id });
 });
 
 test('shows an empty state', async () => {
   await renderHistory([]);
 
-  expect(await screen.findByText('No shifts on these dates')).toBeOnTheScreen();
+  expect(await screen.findByText('No shifts in this period')).toBeOnTheScreen();
 });
 
 test("lists the device's shifts offline", async () => {

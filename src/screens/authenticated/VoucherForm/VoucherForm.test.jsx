@@ -40,7 +40,7 @@ test('creates a percent voucher without limits', async () => {
 test('creates an amount voucher with limits', async () => {
   const { server } = await renderForm();
 
-  await pressControl('radio', 'Amount');
+  await pressControl('radio', 'Fixed amount');
   await fillFields({ Code: 'BARU', Value: '10.000', 'Minimum spend': '60000', 'Usage limit': '5' });
 
   expect(await saveVoucher(server)).toMatchObject({
