@@ -1,0 +1,44 @@
+/** Saves every capture of every tour as `build/screenshots/<variant>/<tour>/<number>-<name>.png`. */
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
+
+import { expect, test } from '@playwright/test';
+
+import { createI18n } from '../../src/i18n/createI18n';
+import { PROJECT_DIRECTORY } from '../support/environment';
+import { listRouteNames, loadApp, saveCapture } from './capture';
+import { TOURS } from './tours';
+
+const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/screenshots');
+const CAPTURED_ROUTES = Object.values(TOURS).flatMap((tour) => tour.map(({ route }) => route));
+
+function buildFileName({ route, state }, index) {
+  const number = String(index + 1).padStart(2, '0');
+  return `${[number, route, state].filter(Boolean).join('-')}.png`;
+}
+
+async function listUncapturedRoutes(page) {
+  const routeNames = await listRouteNames(page);
+  return routeNames.filter((name) => !CAPTURED_ROUTES.includes(name));
+}
+
+for (const [tourName, captures] of Object.entries(TOURS)) {
+  test(tourName, async ({ page, locale }, { project }) => {
+    const app = { page, t: createI18n(new Intl.Locale(locale).language).t };
+    const directory = path.join(OUTPUT_DIRECTORY, project.name, tourName);
+    const pageErrors = [];
+    page.on('pageerror', (error) => pageErrors.push(error));
+    await rm(directory, { recursive: true, force: true });
+    await loadApp(page);
+
+    for (const [index, capture] of captures.entries()) {
+      const fileName = buildFileName(capture, index);
+      await test.step(fileName, async () => {
+        await saveCapture(app, capture, path.join(directory, fileName));
+
+        expect(pageErrors, 'page errors').toEqual([]);
+        expect(await listUncapturedRoutes(page), 'routes without a capture').toEqual([]);
+      });
+    }
+  });
+}

@@ -1,0 +1,102 @@
+/**
+ * The steps of a tour. Each function returns a step, which takes `{ page, t }`. A `key` is a
+ * translation key, so that one tour serves both languages.
+ */
+import { expect } from '@playwright/test';
+
+import demoAccounts from '../../dev/demo-accounts.json';
+import { fillField, getButton, getText } from '../support/app';
+
+export function signInWith({ email, password }) {
+  return ({ page }) =>
+    page.evaluate((body) => globalThis.klimisDev.runtime.sessionActions.signIn(body), {
+      email,
+      password,
+    });
+}
+
+export function signInToDemo(role) {
+  return signInWith(demoAccounts.find((account) => account.role === role));
+}
+
+/** Opens a tab or a stacked screen in its initial state, and closes every other screen. */
+export function openRoute(name, params) {
+  return ({ page }) =>
+    page.evaluate(
+      (route) => {
+        const { navigationRef } = globalThis.klimisDev;
+        const { routeNames } = navigationRef.getRootState();
+        const routes = routeNames.includes(route.name)
+          ? [{ name: routeNames[0] }, route]
+          : [{ name: 'Home', params: { screen: route.name } }];
+        navigationRef.resetRoot({ routes });
+      },
+      { name, params },
+    );
+}
+
+/** Taps the last match, since sheets and dialogs follow their screen in the document. */
+export function tapText(text) {
+  return ({ page }) => getText(page, text).last().tap();
+}
+
+export function tapLabel(key, values) {
+  return ({ page, t }) => getText(page, t(key, values)).last().tap();
+}
+
+export function tapButton(key, values) {
+  return ({ page, t }) => getButton(page, t(key, values)).last().tap();
+}
+
+export function tapFirstRow(pattern) {
+  return ({ page }) => getButton(page, pattern).first().tap();
+}
+
+export function fillInput(key, text) {
+  return ({ page, t }) => fillField(page, t(key), text);
+}
+
+export function waitForLabel(key, values) {
+  return ({ page, t }) => expect(getText(page, t(key, values)).last()).toBeVisible();
+}
+
+export function scrollToEnd() {
+  return ({ page }) =>
+    page.locator('div').evaluateAll((elements) => {
+      elements
+        .filter((element) => globalThis.getComputedStyle(element).overflowY === 'auto')
+        .forEach((element) => element.scrollBy(0, element.scrollHeight));
+    });
+}
+
+export function chooseCsvFile(name, lines) {
+  return async ({ page, t }) => {
+    const [fileChooser] = await Promise.all([
+      page.waitForEvent('filechooser'),
+      getButton(page, t('imports:chooseFile')).tap(),
+    ]);
+    const buffer = Buffer.from(lines.join('\n'));
+    await fileChooser.setFiles({ name, mimeType: 'text/csv', buffer });
+  };
+}
+
+export function setNetwork(switches) {
+  return ({ page }) =>
+    page.evaluate((values) => globalThis.klimisDev.network.setSwitches(values), switches);
+}
+
+/** Sets fields of a stand-in, such as the `errorCode` of `printer` or `location`. */
+export function configureAdapter(adapterName, fields) {
+  return ({ page }) =>
+    page.evaluate(
+      ([name, values]) => {
+        Object.assign(globalThis.klimisDev.adapters[name], values);
+      },
+      [adapterName, fields],
+    );
+}
+
+export function setSessionStatus(status) {
+  return ({ page }) =>
+    page.evaluate((state) => globalThis.klimisDev.runtime.sessionStore.setState(state), { status });
+}
