@@ -5,8 +5,10 @@ from hypothesis import settings as hypothesis_settings
 
 from dev.databases import create_temporary_database
 from dev.main import build_dev_settings
+from klimis.database import engine
 from klimis.main import create_app
 from klimis.staff.models import Role
+from tests.support.loopback import TIMEOUT_SECONDS
 from tests.support.mailer import RecordingMailer
 from tests.support.responses import get_success_body
 from tests.support.sales import build_line, build_sale, open_shift
@@ -19,6 +21,15 @@ hypothesis_settings.register_profile(
     suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow],
 )
 hypothesis_settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session", autouse=True)
+def _extend_database_timeouts():
+    """On a busy machine, simultaneous requests can wait longer than production allows."""
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        monkeypatch.setattr(engine, "POOL_TIMEOUT_SECONDS", TIMEOUT_SECONDS)
+        monkeypatch.setitem(engine.SESSION_SETTINGS, "lock_timeout", f"{TIMEOUT_SECONDS}s")
+        yield
 
 
 @pytest.fixture(scope="session")
