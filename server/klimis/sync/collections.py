@@ -6,7 +6,7 @@ from functools import cached_property
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select, true, tuple_
+from sqlalchemy import ColumnElement, and_, or_, select, true, tuple_
 
 from klimis.branches.dates import list_branch_dates
 from klimis.branches.models import Branch
@@ -51,6 +51,14 @@ def match_todays_tickets(pull: Pull) -> ColumnElement[bool]:
     return tuple_(QueueTicket.branch_id, QueueTicket.business_date).in_(branch_dates.items())
 
 
+def match_own_sales(pull: Pull) -> ColumnElement[bool]:
+    """Match the sales of the caller's shifts, and later voids, since a device keeps receipts."""
+    is_later_void = and_(
+        Transaction.voided_after_close, Transaction.cashier_id == pull.context.caller.staff_id
+    )
+    return or_(Transaction.shift_id.in_(pull.shift_ids), is_later_void)
+
+
 @dataclass(frozen=True)
 class SyncedCollection:
     # The field of `SyncRead`.
@@ -82,12 +90,7 @@ COLLECTIONS = (
     SyncedCollection(
         "shifts", Shift, lambda pull: Shift.id.in_(pull.shift_ids), is_hidden_from_barbers=True
     ),
-    SyncedCollection(
-        "transactions",
-        Transaction,
-        lambda pull: Transaction.shift_id.in_(pull.shift_ids),
-        is_hidden_from_barbers=True,
-    ),
+    SyncedCollection("transactions", Transaction, match_own_sales, is_hidden_from_barbers=True),
     SyncedCollection(
         "cash_movements",
         CashMovement,

@@ -81,6 +81,13 @@ class Transaction(SyncedMixin, TenantModel):
         UniqueConstraint("business_id", "client_id"),
         UniqueConstraint("business_id", "receipt_sequence", "branch_id"),
         Index(None, "business_id", "shift_id", "sync_version"),
+        Index(
+            "ix_transactions_voided_after_close",
+            "business_id",
+            "cashier_id",
+            "sync_version",
+            postgresql_where=text("voided_after_close"),
+        ),
         Index(None, "business_id", *LIST_ORDER),
         # Without these three, a list filter that matches few sales would scan the whole history.
         Index("ix_transactions_branch", "business_id", "branch_id", *LIST_ORDER),

@@ -945,6 +945,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("status = 'void'"),
     )
+    op.create_index(
+        "ix_transactions_voided_after_close",
+        "transactions",
+        ["business_id", "cashier_id", "sync_version"],
+        unique=False,
+        postgresql_where=sa.text("voided_after_close"),
+    )
     op.create_table(
         "points_ledger",
         sa.Column("business_id", sa.Uuid(), nullable=False),

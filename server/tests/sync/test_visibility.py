@@ -60,6 +60,16 @@ def test_void_reaches_the_cashier(admin, cashier, create_sale):
     assert pull_page(cashier, first_page)["transactions"] == [voided_sale]
 
 
+def test_void_reaches_the_cashier_after_the_shift_closed(admin, cashier, shift, create_sale):
+    sale = create_sale()
+    close_shift(cashier, shift)
+    first_page = pull_page(cashier)
+
+    voided_sale = void_sale(admin, sale)
+
+    assert pull_page(cashier, first_page)["transactions"] == [voided_sale]
+
+
 def test_sale_sends_its_customer_and_voucher_to_other_devices(shop, admin, customer, create_sale):
     voucher = shop.add_voucher()
     first_page = pull_page(admin)
