@@ -82,12 +82,18 @@ export function createOutboxStore(storage) {
       /** Maps the id of a shift opened on this device to the server's shift that replaced it. */
       mergedShiftIds: {},
       mergeNotice: null,
+      /** Stored entries that could not be parsed. They stay in storage and are never sent. */
+      damagedEntryCount: 0,
 
       async load() {
         const pairs = await storage.readValues(ENTRY_KEY_PREFIX);
         const entries = pairs.map(([, entry]) => entry).filter(Boolean);
         entries.sort((first, second) => first.sequence - second.sequence);
-        set({ entries, mergeNotice: await storage.readValue(MERGE_NOTICE_KEY) });
+        set({
+          entries,
+          damagedEntryCount: pairs.length - entries.length,
+          mergeNotice: await storage.readValue(MERGE_NOTICE_KEY),
+        });
       },
 
       addEntry: (entry) => enqueueTask(() => addEntry(entry)),
@@ -96,6 +102,8 @@ export function createOutboxStore(storage) {
         get().updateEntry(entryId, { status: 'failed', error: { code, message } }),
       removeEntries: (entryIds) => enqueueTask(() => removeEntries(entryIds)),
       mergeShift: (openEntry, openShift) => enqueueTask(() => mergeShift(openEntry, openShift)),
+
+      dismissDamageNotice: () => set({ damagedEntryCount: 0 }),
 
       async dismissMergeNotice() {
         set({ mergeNotice: null });

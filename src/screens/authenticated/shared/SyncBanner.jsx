@@ -68,6 +68,24 @@ function ShiftMergeBanner() {
   );
 }
 
+function DamagedEntriesBanner() {
+  const { t } = useTranslation('sync');
+  const { outboxStore } = useRuntime();
+  const count = useStore(outboxStore, (outbox) => outbox.damagedEntryCount);
+
+  if (count === 0) return null;
+  return (
+    <Banner
+      tone="danger"
+      icon="alert-circle-outline"
+      trailingIcon="close"
+      text={t('banner.damagedEntries', { count })}
+      accessibilityHint={t('common:close')}
+      onPress={outboxStore.getState().dismissDamageNotice}
+    />
+  );
+}
+
 function SyncStateBanner() {
   const { t } = useTranslation('sync');
   const navigation = useNavigation();
@@ -97,6 +115,7 @@ export function SyncBanner() {
     <>
       <SyncStateBanner />
       <ShiftMergeBanner />
+      <DamagedEntriesBanner />
     </>
   );
 }

@@ -47,6 +47,15 @@ test('reports a refused sale', async () => {
   expect(screen.getByText('1 sale needs an Admin’s review')).toBeOnTheScreen();
 });
 
+test('reports a stored entry that is damaged', async () => {
+  await renderBanner(async ({ adapters, runtime }) => {
+    await adapters.keyValueStorage.setItem('klimis.outbox.damaged', '{"formatV');
+    await runtime.outboxStore.getState().load();
+  });
+
+  expect(screen.getByText(/1 entry on this phone is damaged/)).toBeOnTheScreen();
+});
+
 describe('after a shift was merged', () => {
   async function openSecondShift(device) {
     device.server.saveRecord('shifts', buildShift({ openingCash: 200_000 }));
