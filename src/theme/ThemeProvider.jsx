@@ -4,16 +4,24 @@ import { useColorScheme, useWindowDimensions } from 'react-native';
 import { createTheme } from './createTheme';
 
 const TABLET_MIN_SHORT_SIDE = 600;
+/** Below this window width, divided by the font scale, texts no longer fit side by side. */
+const MIN_SCALED_WIDTH = 310;
 
-const ThemeContext = createContext(createTheme({ isDark: false, isTablet: false }));
+const ThemeContext = createContext(
+  createTheme({ isDark: false, isTablet: false, hasLargeText: false }),
+);
 
 /** `appearance` is 'light', 'dark' or 'system'. */
 export function ThemeProvider({ appearance, children }) {
   const systemScheme = useColorScheme();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
   const isTablet = Math.min(width, height) >= TABLET_MIN_SHORT_SIDE;
-  const theme = useMemo(() => createTheme({ isDark, isTablet }), [isDark, isTablet]);
+  const hasLargeText = width / fontScale < MIN_SCALED_WIDTH;
+  const theme = useMemo(
+    () => createTheme({ isDark, isTablet, hasLargeText }),
+    [isDark, isTablet, hasLargeText],
+  );
 
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

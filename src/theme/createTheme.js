@@ -12,11 +12,12 @@ function createTones(colors) {
   };
 }
 
-export function createTheme({ isDark, isTablet }) {
+export function createTheme({ isDark, isTablet, hasLargeText }) {
   const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
   return {
     isDark,
     isTablet,
+    hasLargeText,
     colors,
     tones: createTones(colors),
     fonts: FONTS,

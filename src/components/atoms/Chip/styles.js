@@ -13,7 +13,7 @@ export const useStyles = createStyles(({ colors, radius }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  fill: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 6 },
+  fill: { flexGrow: 1, justifyContent: 'center', maxWidth: '100%', paddingHorizontal: 6 },
   selected: { borderColor: colors.title, backgroundColor: colors.title },
   label: { flexShrink: 1 },
 }));

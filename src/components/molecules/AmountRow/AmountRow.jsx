@@ -31,9 +31,9 @@ export function AmountRow({
   const { labelProps, valueProps } = getTextProps({ total, large });
 
   return (
-    <Row accessible accessibilityLabel={`${label}: ${value}`}>
+    <Row accessible wrap={total} accessibilityLabel={`${label}: ${value}`}>
       {dotTone && <View style={[styles.dot, { backgroundColor: tones[dotTone].color }]} />}
-      <Text {...labelProps} style={styles.label}>
+      <Text {...labelProps} style={total ? styles.totalLabel : styles.label}>
         {label}
       </Text>
       <Text {...valueProps} color={color} style={amount == null ? styles.textValue : styles.amount}>

@@ -41,22 +41,24 @@ export function ListRow({
           size={number == null ? 40 : 46}
         />
       )}
-      <View style={styles.texts}>
-        <Text variant="label" color={destructive ? 'danger' : 'title'} numberOfLines={3}>
-          {title}
-        </Text>
-        {Boolean(subtitle) && <Text variant="meta">{subtitle}</Text>}
-      </View>
-      {hasEnd && (
-        <View style={styles.end}>
-          {value != null && (
-            <Text variant="label" color={valueColor}>
-              {value}
-            </Text>
-          )}
-          {trailing}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <Text variant="label" color={destructive ? 'danger' : 'title'} numberOfLines={3}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && <Text variant="meta">{subtitle}</Text>}
         </View>
-      )}
+        {hasEnd && (
+          <View style={styles.end}>
+            {value != null && (
+              <Text variant="label" color={valueColor}>
+                {value}
+              </Text>
+            )}
+            {trailing}
+          </View>
+        )}
+      </View>
       {onPress && !hasEnd && !action && (
         <Icon name="chevron-forward" size={18} color="textSecondary" />
       )}

@@ -1,6 +1,18 @@
 import { createStyles } from '../../../theme';
 
-export const useStyles = createStyles(({ spacing }) => ({
+const SIDE_BY_SIDE_LAYOUT = {
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  texts: { flex: 1 },
+  end: { alignItems: 'flex-end', gap: 2, maxWidth: '55%' },
+};
+
+const STACKED_LAYOUT = {
+  body: { flex: 1, gap: 4 },
+  texts: {},
+  end: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+};
+
+export const useStyles = createStyles(({ hasLargeText, spacing }) => ({
   row: {
     flex: 1,
     flexDirection: 'row',
@@ -9,6 +21,5 @@ export const useStyles = createStyles(({ spacing }) => ({
     minHeight: 56,
     paddingVertical: 11,
   },
-  texts: { flex: 1 },
-  end: { alignItems: 'flex-end', gap: 2, maxWidth: '55%' },
+  ...(hasLargeText ? STACKED_LAYOUT : SIDE_BY_SIDE_LAYOUT),
 }));

@@ -1,12 +1,17 @@
+import { useTheme } from '../../../theme';
 import { Card } from '../../atoms/Card/Card';
 import { Row } from '../../atoms/Row/Row';
 import { Text } from '../../atoms/Text/Text';
 import { useStyles } from './styles';
 
+const LARGE_TEXT_COLUMN_COUNT = 2;
+
 export function StatTiles({ items, columnCount = items.length }) {
+  const { hasLargeText } = useTheme();
   const styles = useStyles();
+  const tilesPerRow = hasLargeText ? LARGE_TEXT_COLUMN_COUNT : columnCount;
   // With the gaps, one more tile of this width does not fit, and the row's tiles grow to fill it.
-  const flexBasis = `${100 / (columnCount + 1)}%`;
+  const flexBasis = `${100 / (tilesPerRow + 1)}%`;
 
   return (
     <Row wrap align="stretch">
