@@ -6,6 +6,8 @@ export const useStyles = createStyles(({ colors, radius, spacing }) => ({
     width: '90%',
     maxWidth: 400,
     marginBottom: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },

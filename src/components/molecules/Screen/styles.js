@@ -24,7 +24,14 @@ export const useStyles = createStyles(({ centeredColumn, colors, sizes, spacing 
   },
   body: { flex: 1 },
   column: centeredColumn,
-  toolbar: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  // It overlaps the content's top padding, so that scrolled content stops short of its controls.
+  toolbar: {
+    zIndex: 1,
+    marginBottom: -spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    backgroundColor: colors.background,
+  },
   scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, padding: spacing.lg, paddingTop: spacing.md },
   footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
