@@ -119,7 +119,7 @@ test('a day with tips, cash movements, stock and a payslip closes with a differe
     await getButton(page, 'Create draft').tap();
     await expect(getText(page, 'Rp31.000')).toBeVisible();
     await getButton(page, 'Mark as paid').tap();
-    await getButton(page, 'Confirm').tap();
+    await getButton(page.getByRole('alertdialog'), 'Mark as paid').tap();
     await expect(getButton(page, 'Share PDF')).toBeVisible();
     await closeTwoScreens(page);
   });

@@ -72,8 +72,7 @@ test('offers no edits after the payment', async () => {
   const { server } = await renderPayslip();
   stubChange(server, PAY_ROUTE, buildPaidPayslip());
 
-  await pressButton('Mark as paid');
-  await pressButton('Confirm');
+  await confirmAction('Mark as paid');
 
   await screen.findByText('Paid');
   expect(screen.queryByRole('button', { name: /^(Add|Edit|Delete draft)$/ })).toBeNull();
@@ -87,7 +86,7 @@ test('confirms the amount that the dialog opened with, despite a refetch', async
   await sync();
   await screen.findByText('Tips', { includeHiddenElements: true });
 
-  await pressButton('Confirm');
+  await pressButton('Mark as paid');
 
   await screen.findByText('Paid');
   expect(server.getRequests(PAY_ROUTE)[0].body).toEqual({ expectedNetPay: 500_000 });
@@ -100,8 +99,7 @@ test('shows the new amounts when the server refuses an outdated net pay', async 
     throw createRefusal(409, 'net_pay_changed', 'Net pay changed.');
   });
 
-  await pressButton('Mark as paid');
-  await pressButton('Confirm');
+  await confirmAction('Mark as paid');
 
   expect(await screen.findByLabelText('Tips: Rp20.000')).toBeOnTheScreen();
   expect(screen.getByText('Net pay changed.')).toBeOnTheScreen();
