@@ -24,6 +24,15 @@ async function saveBranch(server) {
   return server.getRecords('branches').at(-1);
 }
 
+test('starts with the location when the branch has none', async () => {
+  const branch = { ...BOGOR, lat: null, lng: null };
+
+  await renderForm(branch, [BRANCH, branch]);
+
+  const [firstInput] = screen.getAllByLabelText(/^(Name|Coordinates)$/);
+  expect(firstInput).toHaveAccessibleName('Coordinates');
+});
+
 test('creates a branch and leaves its code to the server', async () => {
   const { server } = await renderForm();
   await fillFields({ Name: 'Denpasar', Address: 'Jl. Hayam Wuruk 8', Coordinates: '-8,65 115,22' });
