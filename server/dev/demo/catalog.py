@@ -26,7 +26,10 @@ SERVICES = (
 )
 PRODUCTS = (("Matte pomade", 85_000), ("Hair tonic", 45_000))
 
-FIRST_NAMES = "Andi Arif Eko Fajar Gilang Hendra Ilham Joko Kevin Made Putu Reza Taufik Wahyu Yoga"
+FIRST_NAMES = (
+    "Adit Aldo Andi Arif Bagas Bima Candra Dani Dedi Eko Fajar Farhan Gilang Hadi Hendra Ilham "
+    "Indra Joko Kevin Lukman Made Nanda Oki Putu Rangga Reza Satria Taufik Teguh Wahyu Yoga Yusuf"
+)
 LAST_NAMES = "Firmansyah Gunawan Hidayat Kurniawan Lubis Nugroho Saputra Setiawan Siregar Wijaya"
 HAIRCUT_NOTES = ("", "", "", "Scissors only, side part", "Taper, guard 3", "Sensitive scalp")
 CUSTOMER_COUNT = 140

@@ -15,6 +15,7 @@ from klimis.attendance.service import record_clock_in, record_clock_out
 from klimis.cash_movements.models import CashCategory, CashDirection
 from klimis.cash_movements.schemas import CashMovementCreate
 from klimis.cash_movements.service import record_cash_movement
+from klimis.clock import get_current_time
 from klimis.shifts.models import Shift
 from klimis.shifts.schemas import ShiftClose, ShiftOpen
 from klimis.shifts.service import close_shift, open_shift
@@ -29,7 +30,8 @@ from klimis.transactions.voids import void_sale
 OPENING_TIME = time(9)
 OPEN_DURATION = timedelta(hours=10)
 # Monday to Sunday.
-SALES_PER_BARBER = (2.5, 2.2, 2.4, 2.8, 3.6, 5.6, 5.0)
+SALES_PER_BARBER = (3.6, 3.2, 3.5, 4.0, 5.0, 7.0, 6.0)
+DAILY_GROWTH = 1.013
 RESTOCK_INTERVAL_DAYS = 21
 
 
@@ -54,7 +56,8 @@ def record_sales(
 ) -> None:
     random = shop.random
     mean_count = SALES_PER_BARBER[shift.business_date.weekday()] * len(team.barbers)
-    sale_count = round(mean_count * random.uniform(0.8, 1.2))
+    age_days = (get_current_time() - shift.opened_at).days
+    sale_count = round(mean_count / DAILY_GROWTH**age_days * random.uniform(0.9, 1.1))
     for day_fraction in sorted(random.triangular(0, 1, 0.75) for _ in range(sale_count)):
         sold_at = shift.opened_at + duration * day_fraction
         values = build_sale(shop, team, shift)

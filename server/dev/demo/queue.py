@@ -9,13 +9,13 @@ from klimis.queue.service import create_ticket, update_ticket
 from klimis.transactions.schemas import TransactionCreate
 
 VISIT_DURATION = timedelta(minutes=35)
-# The minutes since each ticket's last change, and the statuses that it has moved through.
-TICKETS = (
-    (24, (TicketStatus.CALLED, TicketStatus.IN_SERVICE)),
-    (8, (TicketStatus.CALLED, TicketStatus.IN_SERVICE)),
-    (3, (TicketStatus.CALLED,)),
-    (2, ()),
-    (1, ()),
+# The minutes since each ticket's arrival, and since each of its status changes.
+TICKETS: tuple[tuple[int, dict[TicketStatus, int]], ...] = (
+    (33, {TicketStatus.CALLED: 25, TicketStatus.IN_SERVICE: 24}),
+    (20, {TicketStatus.CALLED: 10, TicketStatus.IN_SERVICE: 8}),
+    (12, {TicketStatus.CALLED: 1}),
+    (5, {}),
+    (1, {}),
 )
 
 
@@ -47,8 +47,10 @@ def fill_queue(shop: DemoShop, team: BranchTeam, now: datetime) -> None:
             barber_id=team.barbers[index].id if statuses else None,
             service_ids=[shop.services[index % 2].id],
         )
-        changed_at = now - timedelta(minutes=age_minutes)
-        with impersonate_staff(shop.session, team.cashier, changed_at) as context:
+        arrived_at = now - timedelta(minutes=age_minutes)
+        with impersonate_staff(shop.session, team.cashier, arrived_at) as context:
             ticket, _ = create_ticket(context, values=values)
-            for status in statuses:
+        for status, status_age_minutes in statuses.items():
+            changed_at = now - timedelta(minutes=status_age_minutes)
+            with impersonate_staff(shop.session, team.cashier, changed_at) as context:
                 update_ticket(context, ticket_id=ticket.id, values=QueueTicketUpdate(status=status))

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
 from random import Random
+from secrets import token_urlsafe
 
 from sqlalchemy.orm import Session
 
@@ -41,6 +42,9 @@ DENPASAR = BranchCreate(
     lng=115.2086,
     time_zone="Asia/Makassar",
 )
+OTHER_KEMANG_BARBERS = ["Rizky", "Agus", "Bayu"]
+DENPASAR_CASHIER = "Ayu"
+DENPASAR_BARBERS = ["Wayan", "Komang", "Gede"]
 
 
 @dataclass(frozen=True)
@@ -62,12 +66,22 @@ class DemoShop:
     vouchers: list[Voucher]
 
 
-def create_users(session: Session, settings: Settings) -> dict[Role, User]:
+def list_accounts() -> list[dict[str, str]]:
+    """Return the test logins and the other staff's accounts, whose passwords are random."""
+    other_accounts = [
+        {"name": name, "email": f"{name.lower()}@example.com", "password": token_urlsafe()}
+        for name in (*OTHER_KEMANG_BARBERS, DENPASAR_CASHIER, *DENPASAR_BARBERS)
+    ]
+    return [*ACCOUNTS.values(), *other_accounts]
+
+
+def create_users(session: Session, settings: Settings) -> dict[str, User]:
+    """Return the new users by staff name."""
     users = {
-        role: User(
+        account["name"]: User(
             email=account["email"], password_hash=hash_password(account["password"], settings)
         )
-        for role, account in ACCOUNTS.items()
+        for account in list_accounts()
     }
     session.add_all(users.values())
     session.flush()
@@ -97,23 +111,23 @@ def link_user(staff: Staff, user: User) -> None:
 
 
 def create_teams(
-    context: RequestContext, first_branch: Branch, users: dict[Role, User]
+    context: RequestContext, first_branch: Branch, users: dict[str, User]
 ) -> list[BranchTeam]:
     kemang = create_team(
         context,
         update_branch(context, branch_id=first_branch.id, values=KEMANG),
         cashier_name=ACCOUNTS[Role.CASHIER]["name"],
-        barber_names=[ACCOUNTS[Role.BARBER]["name"], "Rizky", "Agus", "Bayu"],
+        barber_names=[ACCOUNTS[Role.BARBER]["name"], *OTHER_KEMANG_BARBERS],
     )
-    link_user(kemang.cashier, users[Role.CASHIER])
-    link_user(kemang.barbers[0], users[Role.BARBER])
     kemang.barbers[1].commission_pct = Decimal(45)
     denpasar = create_team(
         context,
         create_branch(context, values=DENPASAR)[0],
-        cashier_name="Ayu",
-        barber_names=["Wayan", "Komang", "Gede"],
+        cashier_name=DENPASAR_CASHIER,
+        barber_names=DENPASAR_BARBERS,
     )
+    for staff in (kemang.cashier, *kemang.barbers, denpasar.cashier, *denpasar.barbers):
+        link_user(staff, users[staff.name])
     return [kemang, denpasar]
 
 
@@ -121,10 +135,11 @@ def create_shop(session: Session, settings: Settings, created_at: datetime) -> D
     random = Random(1)
     today = get_business_date(get_current_time(), DEFAULT_TIME_ZONE)
     users = create_users(session, settings)
+    owner_name = ACCOUNTS[Role.ADMIN]["name"]
     new_business = create_business(
         session,
-        owner=users[Role.ADMIN],
-        owner_name=ACCOUNTS[Role.ADMIN]["name"],
+        owner=users[owner_name],
+        owner_name=owner_name,
         name="Pangkas Senja",
         branch_name="Kemang",
         time_zone=DEFAULT_TIME_ZONE,
