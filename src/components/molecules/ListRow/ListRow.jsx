@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useTheme } from '../../../theme';
 import { Icon } from '../../atoms/Icon/Icon';
 import { IconTile } from '../../atoms/IconTile/IconTile';
 import { Row } from '../../atoms/Row/Row';
@@ -26,7 +27,9 @@ export function ListRow({
   destructive,
   ...touchableProps
 }) {
+  const { hasLargeText } = useTheme();
   const styles = useStyles();
+  const isStacked = hasLargeText && value != null;
   const hasTile = Boolean(icon || name) || number != null;
   const hasEnd = value != null || Boolean(trailing);
 
@@ -41,15 +44,15 @@ export function ListRow({
           size={number == null ? 40 : 46}
         />
       )}
-      <View style={styles.body}>
-        <View style={styles.texts}>
+      <View style={isStacked ? styles.stackedBody : styles.body}>
+        <View style={!isStacked && styles.texts}>
           <Text variant="label" color={destructive ? 'danger' : 'title'} numberOfLines={3}>
             {title}
           </Text>
           {Boolean(subtitle) && <Text variant="meta">{subtitle}</Text>}
         </View>
         {hasEnd && (
-          <View style={styles.end}>
+          <View style={isStacked ? styles.stackedEnd : styles.end}>
             {value != null && (
               <Text variant="label" color={valueColor}>
                 {value}
