@@ -11,6 +11,13 @@ from klimis.database.base import Base, TenantModel, build_foreign_key
 from klimis.payroll.periods import Period
 
 
+def build_payslip_index(column_name: str) -> Index:
+    """Index a foreign key to `payslips`, without which deleting a draft scans the whole table."""
+    return Index(
+        None, "business_id", column_name, postgresql_where=text(f"{column_name} IS NOT NULL")
+    )
+
+
 class PaySettings(Base):
     """Separate from `Staff`, whose rows every colleague can read."""
 
@@ -102,6 +109,7 @@ class PaidDay(Base):
     __table_args__ = (
         build_foreign_key("staff_id", "staff"),
         build_foreign_key("payslip_id", "payslips"),
+        Index(None, "business_id", "payslip_id"),
     )
 
     business_id: Mapped[UUID] = mapped_column(primary_key=True)
@@ -143,6 +151,8 @@ def build_earning_indexes(table_name: str) -> list[Index]:
                 "voided AND payslip_id IS NOT NULL AND reversal_payslip_id IS NULL"
             ),
         ),
+        build_payslip_index("payslip_id"),
+        build_payslip_index("reversal_payslip_id"),
     ]
 
 

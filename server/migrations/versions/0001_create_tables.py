@@ -730,6 +730,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_cash_movements_business_id_payslip_id"),
+        "cash_movements",
+        ["business_id", "payslip_id"],
+        unique=False,
+        postgresql_where=sa.text("payslip_id IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_cash_movements_business_id_shift_id"),
         "cash_movements",
         ["business_id", "shift_id"],
@@ -772,6 +779,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint(
             "business_id", "staff_id", "kind", "business_date", name=op.f("pk_paid_days")
         ),
+    )
+    op.create_index(
+        op.f("ix_paid_days_business_id_payslip_id"),
+        "paid_days",
+        ["business_id", "payslip_id"],
+        unique=False,
     )
     op.create_table(
         "payslip_adjustments",
@@ -1249,6 +1262,20 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_tips_business_id_payslip_id"),
+        "tips",
+        ["business_id", "payslip_id"],
+        unique=False,
+        postgresql_where=sa.text("payslip_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_tips_business_id_reversal_payslip_id"),
+        "tips",
+        ["business_id", "reversal_payslip_id"],
+        unique=False,
+        postgresql_where=sa.text("reversal_payslip_id IS NOT NULL"),
+    )
+    op.create_index(
         "ix_tips_unpaid",
         "tips",
         ["business_id", "barber_id", "business_date"],
@@ -1332,6 +1359,20 @@ def upgrade() -> None:
         "transaction_lines",
         ["business_id", "barber_id", "business_date", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_transaction_lines_business_id_payslip_id"),
+        "transaction_lines",
+        ["business_id", "payslip_id"],
+        unique=False,
+        postgresql_where=sa.text("payslip_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_transaction_lines_business_id_reversal_payslip_id"),
+        "transaction_lines",
+        ["business_id", "reversal_payslip_id"],
+        unique=False,
+        postgresql_where=sa.text("reversal_payslip_id IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_transaction_lines_business_id_service_id_business_date"),
