@@ -24,7 +24,7 @@ export function createAuthRoutes(database, initialAccounts) {
     };
   }
 
-  function register({ body: { email, password, name, businessName, branchName } }) {
+  function registerBusiness({ body: { email, password, name, businessName, branchName } }) {
     database.saveRecord('business', buildBusiness({ name: businessName }));
     database.saveRecord('branches', { ...BRANCH, name: branchName });
     const staff = database.saveRecord('staff', buildStaff({ name, email, role: 'admin' }));
@@ -64,7 +64,7 @@ export function createAuthRoutes(database, initialAccounts) {
     isPublicRoute: (route) => PUBLIC_ROUTE_PATTERN.test(route),
     revokeTokens: () => staffIdsByToken.clear(),
     routes: {
-      'POST /auth/register': register,
+      'POST /auth/register': registerBusiness,
       'POST /auth/login': signIn,
       'POST /auth/invite': inviteStaff,
       'POST /auth/accept': acceptInvitation,

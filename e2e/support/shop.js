@@ -1,7 +1,7 @@
 /** Arranges a business through the real API, so that each test has its own. */
 import { randomUUID } from 'node:crypto';
 
-import axios from 'axios';
+import { create } from 'axios';
 
 import { API_URL } from './addresses';
 import { readMailedCode } from './mailbox';
@@ -13,7 +13,7 @@ export function buildCredentials() {
 /** Returns an axios instance whose requests resolve with the response body. */
 export function createApi(accessToken) {
   const headers = accessToken ? { Authorization: `Bearer ${accessToken}` } : {};
-  const api = axios.create({ baseURL: API_URL, headers, proxy: false });
+  const api = create({ baseURL: API_URL, headers, proxy: false });
   api.interceptors.response.use((response) => response.data);
   return api;
 }

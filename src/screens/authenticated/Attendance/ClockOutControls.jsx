@@ -6,7 +6,7 @@ import { Button, ConfirmDialog, Notice, useToast } from '../../../components';
 import { countElapsedMinutes } from '../../../domain/elapsedTime';
 import { joinDetails } from '../../../domain/text';
 import { useDates } from '../../../hooks/useDates';
-import { useRecordDetails } from '../shared/AttendanceRecord/useRecordDetails';
+import { useRecordDetails } from '../shared/team/AttendanceRecord/useRecordDetails';
 
 export function ClockOutControls({ record, now, isOnline }) {
   const { t } = useTranslation('attendance');

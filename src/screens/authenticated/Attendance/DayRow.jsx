@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { useDates } from '../../../hooks/useDates';
 import { useActiveBranch } from '../../../stores/sessionHooks';
-import { AttendanceRow } from '../shared/AttendanceRecord/AttendanceRow';
-import { AttendanceSheet } from '../shared/AttendanceRecord/AttendanceSheet';
+import { AttendanceRow } from '../shared/team/AttendanceRecord/AttendanceRow';
+import { AttendanceSheet } from '../shared/team/AttendanceRecord/AttendanceSheet';
 
 export function DayRow({ item: record }) {
   const { formatDay } = useDates();

@@ -4,7 +4,7 @@ import { DeviceError } from '../../../adapters/DeviceError';
 import { Notice } from '../../../components';
 import { formatDistance } from '../../../domain/distance';
 import { getErrorMessage } from '../../../i18n/errorMessages';
-import { useLocationSettingsAction } from '../shared/useLocationSettingsAction';
+import { useLocationSettingsAction } from '../shared/team/useLocationSettingsAction';
 
 export function RefusalNotice({ refusal: { distanceM, error }, branch }) {
   const { t } = useTranslation('attendance');

@@ -11,8 +11,8 @@ import { useDates } from '../../../hooks/useDates';
 import { useRefetchAfterSync } from '../../../hooks/useRefetchAfterSync';
 import { useCurrentStaff } from '../../../stores/sessionHooks';
 import { usePullToRefresh } from '../../../sync/syncHooks';
-import { AppScreen } from '../shared/AppScreen';
-import { HistoryCard } from '../shared/HistoryCard';
+import { AppScreen } from '../shared/layout/AppScreen';
+import { HistoryCard } from '../shared/lists/HistoryCard';
 import { ClockCard } from './ClockCard';
 import { DayRow } from './DayRow';
 

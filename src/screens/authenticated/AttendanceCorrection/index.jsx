@@ -9,10 +9,10 @@ import { RULES } from '../../../domain/limits';
 import { joinDetails } from '../../../domain/text';
 import { useDates } from '../../../hooks/useDates';
 import { useSubmit } from '../../../hooks/useSubmit';
-import { AttendanceRow } from '../shared/AttendanceRecord/AttendanceRow';
-import { useRecordDetails } from '../shared/AttendanceRecord/useRecordDetails';
-import { FormScreen } from '../shared/FormScreen';
-import { useCloseWithToast } from '../shared/useCloseWithToast';
+import { FormScreen } from '../shared/forms/FormScreen';
+import { useCloseWithToast } from '../shared/forms/useCloseWithToast';
+import { AttendanceRow } from '../shared/team/AttendanceRecord/AttendanceRow';
+import { useRecordDetails } from '../shared/team/AttendanceRecord/useRecordDetails';
 
 function HoursPreview({ control, record, timeZone }) {
   const { t } = useTranslation('attendance');

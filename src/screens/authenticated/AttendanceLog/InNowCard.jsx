@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAttendanceRecords } from '../../../api/attendance';
 import { Column, IconTile, Row, SectionCard, Skeleton, Text, Touchable } from '../../../components';
 import { joinDetails } from '../../../domain/text';
-import { useRecordDetails } from '../shared/AttendanceRecord/useRecordDetails';
+import { useRecordDetails } from '../shared/team/AttendanceRecord/useRecordDetails';
 import { useStyles } from './styles';
 
 const MAX_PAGE_SIZE = 200;

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components';
-import { AttendanceRow } from '../shared/AttendanceRecord/AttendanceRow';
-import { PagedDayList } from '../shared/PagedDayList';
-import { useStaffName } from '../shared/useStaffName';
+import { PagedDayList } from '../shared/lists/PagedDayList';
+import { AttendanceRow } from '../shared/team/AttendanceRecord/AttendanceRow';
+import { useStaffName } from '../shared/team/useStaffName';
 
 function StaffRecordRow({ record, ...rowProps }) {
   const name = useStaffName(record.staffId);

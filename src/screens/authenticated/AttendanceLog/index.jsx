@@ -7,8 +7,8 @@ import { useDateRange } from '../../../hooks/useDateRange';
 import { useDates } from '../../../hooks/useDates';
 import { useRefetchAfterSync } from '../../../hooks/useRefetchAfterSync';
 import { useBranches } from '../../../stores/recordHooks';
-import { AttendanceSheet } from '../shared/AttendanceRecord/AttendanceSheet';
-import { BranchFilterScreen } from '../shared/BranchFilterScreen';
+import { BranchFilterScreen } from '../shared/layout/BranchFilterScreen';
+import { AttendanceSheet } from '../shared/team/AttendanceRecord/AttendanceSheet';
 import { InNowCard } from './InNowCard';
 import { RecordList } from './RecordList';
 

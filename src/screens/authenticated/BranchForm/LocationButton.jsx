@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '../../../components';
 import { formatNumber } from '../../../domain/money';
 import { useAdapters } from '../../../runtime/RuntimeContext';
-import { useLocationSettingsAction } from '../shared/useLocationSettingsAction';
+import { useLocationSettingsAction } from '../shared/team/useLocationSettingsAction';
 
 const MAX_RELIABLE_ACCURACY_M = 50;
 

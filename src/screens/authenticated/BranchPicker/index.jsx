@@ -9,8 +9,8 @@ import {
   useSessionActions,
 } from '../../../stores/sessionHooks';
 import { usePullToRefresh } from '../../../sync/syncHooks';
-import { AppScreen } from '../shared/AppScreen';
-import { SignOutButton } from '../shared/SignOutButton';
+import { AppScreen } from '../shared/layout/AppScreen';
+import { SignOutButton } from '../shared/layout/SignOutButton';
 import { OtherBusinesses } from './OtherBusinesses';
 
 export function BranchPickerScreen({ navigation }) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useBranches } from '../../../stores/recordHooks';
-import { AppScreen } from '../shared/AppScreen';
-import { RecordSections } from '../shared/RecordSections';
+import { AppScreen } from '../shared/layout/AppScreen';
+import { RecordSections } from '../shared/lists/RecordSections';
 import { BranchCard } from './BranchCard';
 
 export function BranchesScreen({ navigation }) {

@@ -10,7 +10,7 @@ import {
   joinSections,
 } from '../../../domain/receiptBlocks';
 import { useActiveBranch } from '../../../stores/sessionHooks';
-import { DocumentPreview } from '../shared/DocumentPreview/DocumentPreview';
+import { DocumentPreview } from '../shared/documents/DocumentPreview/DocumentPreview';
 
 const SAMPLE_PRICE = 50_000;
 

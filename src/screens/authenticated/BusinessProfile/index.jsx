@@ -6,8 +6,8 @@ import { FormCard, NameField, TextField } from '../../../components';
 import { RULES } from '../../../domain/limits';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { useBusiness } from '../../../stores/recordHooks';
-import { FormScreen } from '../shared/FormScreen';
-import { useCloseWithToast } from '../shared/useCloseWithToast';
+import { FormScreen } from '../shared/forms/FormScreen';
+import { useCloseWithToast } from '../shared/forms/useCloseWithToast';
 import { ReceiptSample } from './ReceiptSample';
 
 export function BusinessProfileScreen() {

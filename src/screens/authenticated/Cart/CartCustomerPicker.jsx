@@ -1,5 +1,5 @@
 import { useCartActions } from '../../../stores/cartHooks';
-import { CustomerPicker } from '../shared/CustomerPicker';
+import { CustomerPicker } from '../shared/customers/CustomerPicker';
 
 export function CartCustomerPicker({ onClose }) {
   const { selectCustomer } = useCartActions();

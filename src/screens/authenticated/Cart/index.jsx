@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { isCartEmpty } from '../../../domain/cart';
 import { useCart } from '../../../stores/cartHooks';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../shared/layout/AppScreen';
 import { CartContents } from './CartContents';
 import { ClearCartAction } from './ClearCartAction';
 import { PayButton } from './PayButton';

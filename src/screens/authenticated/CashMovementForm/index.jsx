@@ -10,9 +10,9 @@ import { useSubmit } from '../../../hooks/useSubmit';
 import { useOpenShift } from '../../../stores/recordHooks';
 import { useLocalShiftDetail } from '../../../stores/shiftHooks';
 import { useOutboxActions } from '../../../sync/syncHooks';
-import { AppScreen } from '../shared/AppScreen';
-import { FormScreen } from '../shared/FormScreen';
-import { useCloseWithToast } from '../shared/useCloseWithToast';
+import { FormScreen } from '../shared/forms/FormScreen';
+import { useCloseWithToast } from '../shared/forms/useCloseWithToast';
+import { AppScreen } from '../shared/layout/AppScreen';
 import { CategoryFields } from './CategoryFields';
 
 function CashMovementForm({ shift, direction }) {

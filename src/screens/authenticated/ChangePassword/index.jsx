@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { FormCard, Notice, PasswordField } from '../../../components';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { useSessionActions } from '../../../stores/sessionHooks';
-import { FormScreen } from '../shared/FormScreen';
-import { useCloseWithToast } from '../shared/useCloseWithToast';
+import { FormScreen } from '../shared/forms/FormScreen';
+import { useCloseWithToast } from '../shared/forms/useCloseWithToast';
 
 export function ChangePasswordScreen() {
   const { t } = useTranslation('account');

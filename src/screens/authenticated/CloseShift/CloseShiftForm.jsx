@@ -6,11 +6,11 @@ import { FormCard, MoneyField, Notice, TextField } from '../../../components';
 import { RULES } from '../../../domain/limits';
 import { calculateCashDifference } from '../../../domain/shiftSummary';
 import { useSubmit } from '../../../hooks/useSubmit';
-import { FormScreen } from '../shared/FormScreen';
-import { DifferenceRow } from '../shared/ShiftCards/DifferenceRow';
-import { DrawerCard } from '../shared/ShiftCards/DrawerCard';
-import { ReviewNotice } from '../shared/ShiftCards/ReviewNotice';
-import { useBranchSubtitle } from '../shared/useBranchSubtitle';
+import { FormScreen } from '../shared/forms/FormScreen';
+import { useBranchSubtitle } from '../shared/layout/useBranchSubtitle';
+import { DifferenceRow } from '../shared/sales/ShiftCards/DifferenceRow';
+import { DrawerCard } from '../shared/sales/ShiftCards/DrawerCard';
+import { ReviewNotice } from '../shared/sales/ShiftCards/ReviewNotice';
 import { DifferenceDialog } from './DifferenceDialog';
 
 export function CloseShiftForm({ shift, isOwnShift, onSubmit }) {

@@ -7,8 +7,8 @@ import { useRefetchAfterSync } from '../../../hooks/useRefetchAfterSync';
 import { useCurrentStaff } from '../../../stores/sessionHooks';
 import { useShiftDetail } from '../../../stores/shiftHooks';
 import { useOutboxActions } from '../../../sync/syncHooks';
-import { AppScreen } from '../shared/AppScreen';
-import { LoadingScreen } from '../shared/LoadingScreen';
+import { AppScreen } from '../shared/layout/AppScreen';
+import { LoadingScreen } from '../shared/layout/LoadingScreen';
 import { CloseShiftForm } from './CloseShiftForm';
 
 export function CloseShiftScreen({ navigation, route }) {

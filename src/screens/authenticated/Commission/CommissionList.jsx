@@ -4,7 +4,7 @@ import { EmptyState, SectionLabel } from '../../../components';
 import { formatRupiah } from '../../../domain/money';
 import { joinDetails } from '../../../domain/text';
 import { useDates } from '../../../hooks/useDates';
-import { PagedDayList } from '../shared/PagedDayList';
+import { PagedDayList } from '../shared/lists/PagedDayList';
 import { CommissionCard } from './CommissionCard';
 import { CommissionRow } from './CommissionRow';
 

@@ -6,8 +6,8 @@ import { formatPercent, formatRupiah } from '../../../domain/money';
 import { joinDetails } from '../../../domain/text';
 import { useDates } from '../../../hooks/useDates';
 import { useServices } from '../../../stores/recordHooks';
-import { SERVICE_ICONS } from '../shared/serviceIcons';
-import { useRecordBranch } from '../shared/useRecordBranch';
+import { SERVICE_ICONS } from '../shared/catalog/serviceIcons';
+import { useRecordBranch } from '../shared/sales/useRecordBranch';
 
 export function CommissionRow({ line }) {
   const { t, i18n } = useTranslation('payroll');

@@ -5,8 +5,8 @@ import { DateRangeChips, QueryState, SummarySkeleton } from '../../../components
 import { useDateRange } from '../../../hooks/useDateRange';
 import { useDates } from '../../../hooks/useDates';
 import { useRefetchAfterSync } from '../../../hooks/useRefetchAfterSync';
-import { AppScreen } from '../shared/AppScreen';
-import { usePayee } from '../shared/usePayee';
+import { AppScreen } from '../shared/layout/AppScreen';
+import { usePayee } from '../shared/team/usePayee';
 import { CommissionList } from './CommissionList';
 
 /** Shows the user's commission, or to an Admin that of the `staffId` route parameter. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Column, IconButton, IconTile, Notice, Row, Text } from '../../../components';
 import { formatPhone } from '../../../domain/phone';
-import { CustomerMessageSheet } from '../shared/CustomerMessageSheet';
+import { CustomerMessageSheet } from '../shared/customers/CustomerMessageSheet';
 
 const MAX_HEADING_LENGTH = 30;
 

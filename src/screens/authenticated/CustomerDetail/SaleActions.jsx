@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Row } from '../../../components';
-import { RefillCartButton } from '../shared/RefillCartButton';
+import { RefillCartButton } from '../shared/sales/RefillCartButton';
 
 /** Without a known last visit, as when offline, the sale starts with the customer alone. */
 export function SaleActions({ customer, visits }) {

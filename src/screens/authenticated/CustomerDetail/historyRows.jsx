@@ -7,7 +7,7 @@ import { joinDetails } from '../../../domain/text';
 import { describeLines } from '../../../domain/transactions';
 import { useDates } from '../../../hooks/useDates';
 import { useActiveBranch } from '../../../stores/sessionHooks';
-import { PointsPill } from '../shared/PointsPill';
+import { PointsPill } from '../shared/customers/PointsPill';
 
 const REASON_TILES = {
   earn: { icon: 'star-outline', tone: 'warning' },

@@ -11,9 +11,9 @@ import { formatPhone } from '../../../domain/phone';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { useCustomer } from '../../../stores/recordHooks';
 import { useIsOnline, useOutboxActions } from '../../../sync/syncHooks';
-import { CustomerFields } from '../shared/CustomerFields';
-import { FormScreen } from '../shared/FormScreen';
-import { useCloseWithToast } from '../shared/useCloseWithToast';
+import { CustomerFields } from '../shared/customers/CustomerFields';
+import { FormScreen } from '../shared/forms/FormScreen';
+import { useCloseWithToast } from '../shared/forms/useCloseWithToast';
 import { DeleteCustomerDialog, getRemoval } from './DeleteCustomerDialog';
 
 function FieldsCard({ control, customerId }) {

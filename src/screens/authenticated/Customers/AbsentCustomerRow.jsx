@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../../components';
 import { useDates } from '../../../hooks/useDates';
-import { CustomerRow } from '../shared/CustomerRow';
+import { CustomerRow } from '../shared/customers/CustomerRow';
 
 export function AbsentCustomerRow({ customer, isMessaged, onMessage, onPress }) {
   const { t } = useTranslation('customers');

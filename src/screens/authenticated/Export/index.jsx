@@ -8,7 +8,7 @@ import { joinDetails } from '../../../domain/text';
 import { useDates } from '../../../hooks/useDates';
 import { useBranches } from '../../../stores/recordHooks';
 import { useIsOnline } from '../../../sync/syncHooks';
-import { BranchFilterScreen } from '../shared/BranchFilterScreen';
+import { BranchFilterScreen } from '../shared/layout/BranchFilterScreen';
 import { ExportTypeGroup } from './ExportTypeGroup';
 import { buildExportFileName, BUSINESS_EXPORT_ICONS, PERIOD_EXPORT_ICONS } from './exportTypes';
 

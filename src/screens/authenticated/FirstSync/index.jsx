@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ErrorState, SummarySkeleton } from '../../../components';
 import { usePullToRefresh, useSyncState } from '../../../sync/syncHooks';
-import { AppScreen } from '../shared/AppScreen';
-import { SignOutButton } from '../shared/SignOutButton';
+import { AppScreen } from '../shared/layout/AppScreen';
+import { SignOutButton } from '../shared/layout/SignOutButton';
 
 /** Shown after sign-in until the first pull is stored, so no screen mistakes loading for empty. */
 export function FirstSyncScreen() {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, ListRow, OptionTiles, SectionCard, Text } from '../../../components';
 import { useIsOnline } from '../../../sync/syncHooks';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../shared/layout/AppScreen';
 import { ExampleTable } from './ExampleTable';
 import { ImportNotice } from './ImportNotice';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, StatTiles } from '../../../components';
 import { formatNumber } from '../../../domain/money';
-import { ExcerptCard } from '../shared/ExcerptCard';
+import { ExcerptCard } from '../shared/lists/ExcerptCard';
 
 export const getRowKey = (row) => String(row.rowNumber);
 

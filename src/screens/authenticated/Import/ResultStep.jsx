@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, EmptyState } from '../../../components';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../shared/layout/AppScreen';
 import { ImportSummary } from './ImportSummary';
 
 export function ResultStep({ importType, result, onRestart }) {

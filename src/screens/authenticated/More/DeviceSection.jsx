@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, SectionCard } from '../../../components';
 import { usePreferences } from '../../../stores/preferencesStore';
 import { useOutboxEntries } from '../../../sync/syncHooks';
-import { MenuRow } from '../shared/MenuRow';
+import { MenuRow } from '../shared/layout/MenuRow';
 import { PreferenceRow } from './PreferenceRow';
 
 export function DeviceSection({ canSell }) {

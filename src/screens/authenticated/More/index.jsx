@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Badge, SectionCard } from '../../../components';
 import { usePendingReviewCount } from '../../../stores/recordHooks';
 import { useActiveBranch, useCurrentStaff } from '../../../stores/sessionHooks';
-import { AppScreen } from '../shared/AppScreen';
-import { MenuRow } from '../shared/MenuRow';
-import { SignOutButton } from '../shared/SignOutButton';
+import { AppScreen } from '../shared/layout/AppScreen';
+import { MenuRow } from '../shared/layout/MenuRow';
+import { SignOutButton } from '../shared/layout/SignOutButton';
 import { DeviceSection } from './DeviceSection';
 import { ProfileCard } from './ProfileCard';
 

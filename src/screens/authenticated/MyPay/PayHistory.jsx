@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { usePayouts, usePayslips, useTips } from '../../../api/payroll';
-import { HistoryCard } from '../shared/HistoryCard';
+import { HistoryCard } from '../shared/lists/HistoryCard';
 import { PayoutRow, PayslipRow, TipRow } from './historyRows';
 
 export function PayHistory({ payee }) {

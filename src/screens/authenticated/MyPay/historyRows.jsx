@@ -6,8 +6,8 @@ import { formatRupiah } from '../../../domain/money';
 import { formatPayPeriod } from '../../../domain/payslip';
 import { joinDetails } from '../../../domain/text';
 import { useDates } from '../../../hooks/useDates';
-import { PayslipStatusPill } from '../shared/PayslipStatusPill';
-import { useRecordBranch } from '../shared/useRecordBranch';
+import { useRecordBranch } from '../shared/sales/useRecordBranch';
+import { PayslipStatusPill } from '../shared/team/PayslipStatusPill';
 
 function SettledPill() {
   const { t } = useTranslation('payroll');

@@ -4,9 +4,9 @@ import { PAYROLL_KEY, usePaySummary } from '../../../api/payroll';
 import { Button, QueryState, SummarySkeleton } from '../../../components';
 import { useRefetchAfterSync } from '../../../hooks/useRefetchAfterSync';
 import { usePullToRefresh } from '../../../sync/syncHooks';
-import { AppScreen } from '../shared/AppScreen';
-import { PayRatesCard } from '../shared/PayRatesCard/PayRatesCard';
-import { usePayee } from '../shared/usePayee';
+import { AppScreen } from '../shared/layout/AppScreen';
+import { PayRatesCard } from '../shared/team/PayRatesCard/PayRatesCard';
+import { usePayee } from '../shared/team/usePayee';
 import { BalanceCard } from './BalanceCard';
 import { PayHistory } from './PayHistory';
 

@@ -5,7 +5,7 @@ import { useAddAdjustment } from '../../../api/payroll';
 import { ChoiceField, MoneyField, TextField } from '../../../components';
 import { RULES } from '../../../domain/limits';
 import { useSubmit } from '../../../hooks/useSubmit';
-import { SaveSheet } from '../shared/SaveSheet';
+import { SaveSheet } from '../shared/forms/SaveSheet';
 
 export function AdjustmentSheet({ payslip, onClose }) {
   const { t } = useTranslation('payroll');

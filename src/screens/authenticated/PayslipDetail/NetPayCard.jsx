@@ -4,7 +4,7 @@ import { Card, Column, Divider, IconTile, Notice, Row, Text } from '../../../com
 import { formatRupiah } from '../../../domain/money';
 import { formatPayPeriod } from '../../../domain/payslip';
 import { useDates } from '../../../hooks/useDates';
-import { PayslipStatusPill } from '../shared/PayslipStatusPill';
+import { PayslipStatusPill } from '../shared/team/PayslipStatusPill';
 
 export function NetPayCard({ payslip }) {
   const { t, i18n } = useTranslation('payroll');

@@ -1,6 +1,6 @@
 import { buildPayslipDocument } from '../../../domain/payslipDocument';
-import { DocumentActions } from '../shared/DocumentActions/DocumentActions';
-import { useDocumentContext } from '../shared/useDocumentContext';
+import { DocumentActions } from '../shared/documents/DocumentActions/DocumentActions';
+import { useDocumentContext } from '../shared/documents/useDocumentContext';
 
 export function ShareFooter({ payslip }) {
   const context = useDocumentContext();

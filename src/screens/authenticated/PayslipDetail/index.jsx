@@ -4,7 +4,7 @@ import { PAYROLL_KEY, usePayslip } from '../../../api/payroll';
 import { EmptyState, QueryState, SummarySkeleton } from '../../../components';
 import { useRefetchAfterSync } from '../../../hooks/useRefetchAfterSync';
 import { usePullToRefresh } from '../../../sync/syncHooks';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../shared/layout/AppScreen';
 import { PaymentFooter } from './PaymentFooter';
 import { PayslipContents } from './PayslipContents';
 import { ShareFooter } from './ShareFooter';

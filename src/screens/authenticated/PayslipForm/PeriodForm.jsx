@@ -6,7 +6,7 @@ import { Card, ListRow, Notice } from '../../../components';
 import { suggestPayPeriod } from '../../../domain/payslip';
 import { useDates } from '../../../hooks/useDates';
 import { useSubmit } from '../../../hooks/useSubmit';
-import { FormScreen } from '../shared/FormScreen';
+import { FormScreen } from '../shared/forms/FormScreen';
 import { PeriodFields } from './PeriodFields';
 
 export function PeriodForm({ payee, summary: { paidThrough, draftId }, onOpenDraft }) {

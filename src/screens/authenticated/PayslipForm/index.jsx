@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { usePaySummary } from '../../../api/payroll';
-import { LoadingScreen } from '../shared/LoadingScreen';
-import { usePayee } from '../shared/usePayee';
+import { LoadingScreen } from '../shared/layout/LoadingScreen';
+import { usePayee } from '../shared/team/usePayee';
 import { PeriodForm } from './PeriodForm';
 
 export function PayslipFormScreen({ navigation, route }) {

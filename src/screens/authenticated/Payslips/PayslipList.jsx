@@ -7,8 +7,8 @@ import { getMonthStart } from '../../../domain/dates';
 import { formatRupiah } from '../../../domain/money';
 import { useDates } from '../../../hooks/useDates';
 import { useRefetchAfterSync } from '../../../hooks/useRefetchAfterSync';
-import { PagedDayList } from '../shared/PagedDayList';
-import { PayslipStatusPill } from '../shared/PayslipStatusPill';
+import { PagedDayList } from '../shared/lists/PagedDayList';
+import { PayslipStatusPill } from '../shared/team/PayslipStatusPill';
 
 export function PayslipList({ onCreate }) {
   const { t } = useTranslation('payroll');

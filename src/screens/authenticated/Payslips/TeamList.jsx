@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../components';
 import { useStaffList } from '../../../stores/recordHooks';
-import { RecordSections } from '../shared/RecordSections';
+import { RecordSections } from '../shared/lists/RecordSections';
 
 export function TeamList() {
   const { t } = useTranslation();

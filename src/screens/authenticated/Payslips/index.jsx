@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { OptionSheet, SegmentedControl } from '../../../components';
 import { compareNames, joinDetails } from '../../../domain/text';
 import { useStaffList } from '../../../stores/recordHooks';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../shared/layout/AppScreen';
 import { PayslipList } from './PayslipList';
 import { TeamList } from './TeamList';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCartCustomer } from '../../../stores/cartHooks';
 import { CartCustomerPicker } from '../Cart/CartCustomerPicker';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../shared/layout/AppScreen';
 import { CartBar } from './CartBar';
 import { Catalog } from './Catalog';
 

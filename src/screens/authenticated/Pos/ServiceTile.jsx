@@ -7,7 +7,7 @@ import { countServiceItems } from '../../../domain/cart';
 import { isLowOnStock } from '../../../domain/catalog';
 import { formatNumber, formatRupiah } from '../../../domain/money';
 import { useCart } from '../../../stores/cartHooks';
-import { SERVICE_ICONS } from '../shared/serviceIcons';
+import { SERVICE_ICONS } from '../shared/catalog/serviceIcons';
 import { useStyles } from './styles';
 
 function describeItem(item, t) {

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { CartContents } from '../Cart/CartContents';
 import { ClearCartAction } from '../Cart/ClearCartAction';
 import { PayButton } from '../Cart/PayButton';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../shared/layout/AppScreen';
 import { Catalog } from './Catalog';
 import { useStyles } from './styles';
 

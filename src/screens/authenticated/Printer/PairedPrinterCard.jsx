@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmDialog, ListRow, Pill, Row, SectionCard } from '../../../components';
 import { buildTestPageDocument } from '../../../domain/testPageDocument';
-import { PrinterErrorNotice } from '../shared/PrinterErrorNotice';
-import { useDocumentContext } from '../shared/useDocumentContext';
-import { usePrintJob } from '../shared/usePrintJob';
+import { PrinterErrorNotice } from '../shared/documents/PrinterErrorNotice';
+import { useDocumentContext } from '../shared/documents/useDocumentContext';
+import { usePrintJob } from '../shared/documents/usePrintJob';
 
 export function PairedPrinterCard({ printer, onForget }) {
   const { t } = useTranslation('printer');

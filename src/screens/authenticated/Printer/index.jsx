@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, useToast } from '../../../components';
 import { usePreferences } from '../../../stores/preferencesStore';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../shared/layout/AppScreen';
 import { PairedPrinterCard } from './PairedPrinterCard';
 import { PrintOptionsCard } from './PrintOptionsCard';
 import { ScanSheet } from './ScanSheet';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components';
 import { useCurrentStaff } from '../../../stores/sessionHooks';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../shared/layout/AppScreen';
 import { BarberSummary } from './QueueSummary';
 import { TicketCard } from './TicketCard';
 import { TicketList } from './TicketList';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components';
 import { useIsOnline } from '../../../sync/syncHooks';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../shared/layout/AppScreen';
 import { CashierSummary } from './QueueSummary';
 import { TicketCard } from './TicketCard';
 import { TicketList } from './TicketList';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components';
 import { filterByStatus } from '../../../domain/queue';
-import { RecordSections } from '../shared/RecordSections';
+import { RecordSections } from '../shared/lists/RecordSections';
 
 const ACTIVE_STATUSES = ['in_service', 'called', 'waiting'];
 const FINISHED_STATUSES = ['done', 'cancelled'];

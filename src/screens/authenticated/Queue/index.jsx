@@ -1,7 +1,7 @@
 import { useNow } from '../../../hooks/useNow';
 import { useQueueTickets } from '../../../stores/recordHooks';
 import { useCurrentStaff } from '../../../stores/sessionHooks';
-import { useWaitEstimates } from '../shared/useWaitEstimates';
+import { useWaitEstimates } from '../shared/team/useWaitEstimates';
 import { BarberQueue } from './BarberQueue';
 import { CashierQueue } from './CashierQueue';
 

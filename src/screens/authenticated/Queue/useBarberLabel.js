@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useStaffName } from '../shared/useStaffName';
+import { useStaffName } from '../shared/team/useStaffName';
 
 export function useBarberLabel({ barberId }) {
   const { t } = useTranslation('queue');

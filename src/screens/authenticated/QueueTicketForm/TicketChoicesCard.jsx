@@ -5,7 +5,7 @@ import { ChoiceField, FormCard, MultiChoiceField, Notice } from '../../../compon
 import { listCatalogItems } from '../../../domain/catalog';
 import { useBarbers, useQueueTickets, useServices } from '../../../stores/recordHooks';
 import { useActiveBranch } from '../../../stores/sessionHooks';
-import { useWaitEstimates } from '../shared/useWaitEstimates';
+import { useWaitEstimates } from '../shared/team/useWaitEstimates';
 
 const createOption = ({ id, name }) => ({ value: id, label: name });
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, FormCard, IconButton, ListRow, NameField } from '../../../components';
 import { formatPhone } from '../../../domain/phone';
-import { CustomerPicker } from '../shared/CustomerPicker';
+import { CustomerPicker } from '../shared/customers/CustomerPicker';
 
 /** Takes either a registered `customer` or the form's `name`. */
 export function TicketCustomerCard({ control, customer, onCustomerChange }) {

@@ -7,7 +7,7 @@ import { useNewRecordId } from '../../../hooks/useNewRecordId';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { useCustomer } from '../../../stores/recordHooks';
 import { useActiveBranch } from '../../../stores/sessionHooks';
-import { FormScreen } from '../shared/FormScreen';
+import { FormScreen } from '../shared/forms/FormScreen';
 import { TicketChoicesCard } from './TicketChoicesCard';
 import { TicketCustomerCard } from './TicketCustomerCard';
 

@@ -4,12 +4,12 @@ import { Notice } from '../../../components';
 import { buildSaleReceipt } from '../../../domain/receipt';
 import { usePreferences } from '../../../stores/preferencesStore';
 import { useOutboxActions } from '../../../sync/syncHooks';
-import { AppScreen } from '../shared/AppScreen';
-import { DocumentActions } from '../shared/DocumentActions/DocumentActions';
-import { DocumentPreview } from '../shared/DocumentPreview/DocumentPreview';
-import { SYNC_STATUS_STYLES } from '../shared/SyncPill';
-import { useDocumentContext } from '../shared/useDocumentContext';
-import { useSaleReceipt } from '../shared/useSaleReceipt';
+import { DocumentActions } from '../shared/documents/DocumentActions/DocumentActions';
+import { DocumentPreview } from '../shared/documents/DocumentPreview/DocumentPreview';
+import { useDocumentContext } from '../shared/documents/useDocumentContext';
+import { useSaleReceipt } from '../shared/documents/useSaleReceipt';
+import { AppScreen } from '../shared/layout/AppScreen';
+import { SYNC_STATUS_STYLES } from '../shared/sync/SyncPill';
 import { PaymentOutcome } from './PaymentOutcome';
 
 export function SaleReceipt({ sale, primaryAction }) {

@@ -5,7 +5,7 @@ import { BackHandler } from 'react-native';
 
 import { DoubleTapSafeButton, EmptyState } from '../../../components';
 import { useLocalSale } from '../../../stores/recordHooks';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../shared/layout/AppScreen';
 import { SaleReceipt } from './SaleReceipt';
 
 export function ReceiptScreen({ navigation, route }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AmountRow, Divider, SectionCard, ShareBar } from '../../../components';
-import { PAYMENT_METHOD_STYLES } from '../shared/paymentMethods';
+import { PAYMENT_METHOD_STYLES } from '../shared/sales/paymentMethods';
 
 export function PaymentMethodsCard({ methods, tipTotal }) {
   const { t } = useTranslation('reports');

@@ -7,7 +7,7 @@ import { Column, DateRangeChips, QueryState, SummarySkeleton } from '../../../co
 import { useDateRange } from '../../../hooks/useDateRange';
 import { useDates } from '../../../hooks/useDates';
 import { useRefresh } from '../../../hooks/useRefresh';
-import { BranchFilterScreen } from '../shared/BranchFilterScreen';
+import { BranchFilterScreen } from '../shared/layout/BranchFilterScreen';
 import { ReportCards } from './ReportCards';
 import { useStyles } from './styles';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDiscardReview, useRecordReview } from '../../../api/reviews';
 import { ConfirmDialog, useToast } from '../../../components';
-import { describeReview } from '../shared/entryTypes';
+import { describeReview } from '../shared/sync/entryTypes';
 
 export function RecordDialog({ review, onResolved, onClose }) {
   const { t } = useTranslation('sync');

@@ -4,8 +4,8 @@ import { AmountRow, Card, Divider, Notice, Row, Text } from '../../../components
 import { formatRupiah } from '../../../domain/money';
 import { useDates } from '../../../hooks/useDates';
 import { useBranches } from '../../../stores/recordHooks';
-import { describeReview } from '../shared/entryTypes';
-import { ReviewPill } from '../shared/ReviewRow';
+import { describeReview } from '../shared/sync/entryTypes';
+import { ReviewPill } from '../shared/sync/ReviewRow';
 
 export function ReviewSummary({ review }) {
   const { t } = useTranslation('sync');

@@ -4,7 +4,7 @@ import { AmountRow, Divider, SectionCard } from '../../../components';
 import { formatNumber } from '../../../domain/money';
 import { calculateSubtotal } from '../../../domain/pricing';
 import { useCustomer, useServices, useStaffList, useVouchers } from '../../../stores/recordHooks';
-import { SaleLinesCard } from '../shared/SaleLinesCard';
+import { SaleLinesCard } from '../shared/sales/SaleLinesCard';
 
 const findById = (records, id) => records.find((record) => record.id === id);
 

@@ -7,8 +7,8 @@ import { joinDetails } from '../../../domain/text';
 import { useDates } from '../../../hooks/useDates';
 import { useBranches, useReviews } from '../../../stores/recordHooks';
 import { usePullToRefresh } from '../../../sync/syncHooks';
-import { AppScreen } from '../shared/AppScreen';
-import { ReviewRow } from '../shared/ReviewRow';
+import { AppScreen } from '../shared/layout/AppScreen';
+import { ReviewRow } from '../shared/sync/ReviewRow';
 
 const EMPTY_STYLES = {
   pending: { icon: 'shield-checkmark-outline', tone: 'success' },

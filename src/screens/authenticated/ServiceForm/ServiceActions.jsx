@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '../../../components';
-import { ArchiveAction } from '../shared/ArchiveAction';
-import { ConfirmedAction } from '../shared/ConfirmedAction';
-import { useCloseWithToast } from '../shared/useCloseWithToast';
+import { ArchiveAction } from '../shared/forms/ArchiveAction';
+import { ConfirmedAction } from '../shared/forms/ConfirmedAction';
+import { useCloseWithToast } from '../shared/forms/useCloseWithToast';
 
 export function ServiceActions({ service, onSave, onDelete }) {
   const { t } = useTranslation('services');

@@ -5,7 +5,7 @@ import { getServiceKind } from '../../../domain/catalog';
 import { formatDuration } from '../../../domain/dates';
 import { formatPercent, formatRupiah } from '../../../domain/money';
 import { joinDetails } from '../../../domain/text';
-import { SERVICE_ICONS } from '../shared/serviceIcons';
+import { SERVICE_ICONS } from '../shared/catalog/serviceIcons';
 
 export function ServiceRow({ service, onPress }) {
   const { t, i18n } = useTranslation('services');

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, ChipRow, EmptyState, NoResults, SearchField } from '../../../components';
 import { filterCatalogItems, listCategories } from '../../../domain/catalog';
 import { useServices } from '../../../stores/recordHooks';
-import { AppScreen } from '../shared/AppScreen';
-import { RecordSections } from '../shared/RecordSections';
+import { AppScreen } from '../shared/layout/AppScreen';
+import { RecordSections } from '../shared/lists/RecordSections';
 import { ServiceRow } from './ServiceRow';
 
 const SECTION_NAMES = ['service', 'product', 'archived'];

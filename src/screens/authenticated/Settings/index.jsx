@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { SectionCard } from '../../../components';
 import { usePreferences } from '../../../stores/preferencesStore';
-import { AppScreen } from '../shared/AppScreen';
-import { MenuRow } from '../shared/MenuRow';
-import { SetupCard } from '../shared/SetupCard';
-import { SignOutButton } from '../shared/SignOutButton';
+import { AppScreen } from '../shared/layout/AppScreen';
+import { MenuRow } from '../shared/layout/MenuRow';
+import { SetupCard } from '../shared/layout/SetupCard';
+import { SignOutButton } from '../shared/layout/SignOutButton';
 
 export function SettingsScreen() {
   const { t } = useTranslation('account');

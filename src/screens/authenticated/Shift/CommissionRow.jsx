@@ -5,7 +5,7 @@ import { ListRow, Sheet } from '../../../components';
 import { formatRupiah } from '../../../domain/money';
 import { sumAmounts } from '../../../domain/shiftSummary';
 import { joinDetails } from '../../../domain/text';
-import { CommissionRows } from '../shared/ShiftCards/CommissionRows';
+import { CommissionRows } from '../shared/sales/ShiftCards/CommissionRows';
 
 export function CommissionRow({ commissions }) {
   const { t } = useTranslation('shifts');

@@ -8,7 +8,7 @@ import { useLocalShifts } from '../../../stores/recordHooks';
 import { useActiveBranch } from '../../../stores/sessionHooks';
 import { sortNewestFirst } from '../../../sync/localRecords';
 import { useIsOnline } from '../../../sync/syncHooks';
-import { ShiftRow } from '../shared/ShiftCards/ShiftRow';
+import { ShiftRow } from '../shared/sales/ShiftCards/ShiftRow';
 
 /** Shows nothing while loading or after an error, because opening a shift does not depend on it. */
 export function LastShift() {

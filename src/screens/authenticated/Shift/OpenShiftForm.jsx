@@ -18,7 +18,7 @@ import { RULES } from '../../../domain/limits';
 import { formatNumber } from '../../../domain/money';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { useOutboxActions } from '../../../sync/syncHooks';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../shared/layout/AppScreen';
 import { LastShift } from './LastShift';
 import { OtherOpenShifts } from './OtherOpenShifts';
 

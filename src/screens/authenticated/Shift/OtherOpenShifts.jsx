@@ -5,7 +5,7 @@ import { Card, Column, SectionLabel } from '../../../components';
 import { useRefetchAfterSync } from '../../../hooks/useRefetchAfterSync';
 import { useActiveBranch, useCurrentStaff } from '../../../stores/sessionHooks';
 import { useIsOnline } from '../../../sync/syncHooks';
-import { ShiftRow } from '../shared/ShiftCards/ShiftRow';
+import { ShiftRow } from '../shared/sales/ShiftCards/ShiftRow';
 
 /** Shows an Admin the branch's open shifts of any date, so that a forgotten one can be closed. */
 export function OtherOpenShifts() {

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, ListRow, Row } from '../../../components';
-import { AppScreen } from '../shared/AppScreen';
-import { DrawerCard } from '../shared/ShiftCards/DrawerCard';
-import { MovementsCard } from '../shared/ShiftCards/MovementsCard';
-import { ReviewNotice } from '../shared/ShiftCards/ReviewNotice';
-import { SalesCard } from '../shared/ShiftCards/SalesCard';
+import { AppScreen } from '../shared/layout/AppScreen';
+import { DrawerCard } from '../shared/sales/ShiftCards/DrawerCard';
+import { MovementsCard } from '../shared/sales/ShiftCards/MovementsCard';
+import { ReviewNotice } from '../shared/sales/ShiftCards/ReviewNotice';
+import { SalesCard } from '../shared/sales/ShiftCards/SalesCard';
 import { CommissionRow } from './CommissionRow';
 import { OtherOpenShifts } from './OtherOpenShifts';
 

@@ -8,9 +8,9 @@ import { useDates } from '../../../hooks/useDates';
 import { useRefetchAfterSync } from '../../../hooks/useRefetchAfterSync';
 import { useLocalShifts } from '../../../stores/recordHooks';
 import { useIsOnline } from '../../../sync/syncHooks';
-import { HistoryList } from '../shared/HistoryList';
-import { HistoryScreen, useBranchFilter } from '../shared/HistoryScreen';
-import { ShiftRow } from '../shared/ShiftCards/ShiftRow';
+import { HistoryList } from '../shared/lists/HistoryList';
+import { HistoryScreen, useBranchFilter } from '../shared/lists/HistoryScreen';
+import { ShiftRow } from '../shared/sales/ShiftCards/ShiftRow';
 
 const PRESETS = ['today', 'last7Days', 'last30Days'];
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, ListRow, Text } from '../../../components';
 import { describeAdjustment } from '../../../domain/shiftAdjustments';
 import { joinDetails } from '../../../domain/text';
-import { ExcerptCard } from '../shared/ExcerptCard';
+import { ExcerptCard } from '../shared/lists/ExcerptCard';
 
 const KIND_STYLES = {
   sale: { icon: 'receipt-outline', tone: 'success' },

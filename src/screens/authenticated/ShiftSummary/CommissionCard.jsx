@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { SectionCard, Text } from '../../../components';
-import { CommissionRows } from '../shared/ShiftCards/CommissionRows';
+import { CommissionRows } from '../shared/sales/ShiftCards/CommissionRows';
 
 export function CommissionCard({ commissions }) {
   const { t } = useTranslation('shifts');

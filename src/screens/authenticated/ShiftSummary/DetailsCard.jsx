@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AmountRow, Notice, SectionCard } from '../../../components';
 import { useDates } from '../../../hooks/useDates';
-import { useRecordBranch } from '../shared/useRecordBranch';
+import { useRecordBranch } from '../shared/sales/useRecordBranch';
 
 export function DetailsCard({ shift }) {
   const { t } = useTranslation('shifts');

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, NoResults, SearchField } from '../../../components';
 import { matchesSearch } from '../../../domain/text';
 import { useStaffList } from '../../../stores/recordHooks';
-import { AppScreen } from '../shared/AppScreen';
-import { InvitationNotice } from '../shared/InvitationNotice';
-import { RecordSections } from '../shared/RecordSections';
+import { AppScreen } from '../shared/layout/AppScreen';
+import { RecordSections } from '../shared/lists/RecordSections';
+import { InvitationNotice } from '../shared/team/InvitationNotice';
 import { StaffRow } from './StaffRow';
 
 const SECTION_NAMES = ['barber', 'cashier', 'admin', 'inactive'];

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmailField, FormCard, ListRow, SectionCard } from '../../../components';
 import { RULES } from '../../../domain/limits';
-import { InvitationNotice } from '../shared/InvitationNotice';
+import { InvitationNotice } from '../shared/team/InvitationNotice';
 
 export function AccountCard({ control, staff, role, sendsInvitation }) {
   const { t } = useTranslation('staff');

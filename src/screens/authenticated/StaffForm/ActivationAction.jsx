@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSaveStaff } from '../../../api/staff';
-import { ConfirmedAction } from '../shared/ConfirmedAction';
-import { useCloseWithToast } from '../shared/useCloseWithToast';
+import { ConfirmedAction } from '../shared/forms/ConfirmedAction';
+import { useCloseWithToast } from '../shared/forms/useCloseWithToast';
 
 const ACTION_STYLES = {
   deactivate: { icon: 'person-remove-outline', tone: 'danger' },

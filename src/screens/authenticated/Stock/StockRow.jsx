@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components';
 import { isLowOnStock } from '../../../domain/catalog';
 import { formatNumber, formatRupiah } from '../../../domain/money';
-import { SERVICE_ICONS } from '../shared/serviceIcons';
-import { StockPill } from '../shared/StockPill';
+import { SERVICE_ICONS } from '../shared/catalog/serviceIcons';
+import { StockPill } from '../shared/catalog/StockPill';
 
 export function StockRow({ item, onPress }) {
   const { t } = useTranslation('stock');

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ChipRow, EmptyState, NoResults, SearchField } from '../../../components';
 import { filterCatalogItems, isLowOnStock } from '../../../domain/catalog';
 import { useActiveBranch, useAvailableBranches } from '../../../stores/sessionHooks';
-import { AppScreen } from '../shared/AppScreen';
-import { RecordSections } from '../shared/RecordSections';
-import { useStockItems } from '../shared/useStockItems';
+import { useStockItems } from '../shared/catalog/useStockItems';
+import { AppScreen } from '../shared/layout/AppScreen';
+import { RecordSections } from '../shared/lists/RecordSections';
 import { StockRow } from './StockRow';
 
 export function StockScreen({ navigation }) {

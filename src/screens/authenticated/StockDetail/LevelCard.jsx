@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Card, Column, Divider, IconTile, Notice, Row, Text } from '../../../components';
 import { isLowOnStock } from '../../../domain/catalog';
 import { formatNumber } from '../../../domain/money';
-import { SERVICE_ICONS } from '../shared/serviceIcons';
-import { StockPill } from '../shared/StockPill';
+import { SERVICE_ICONS } from '../shared/catalog/serviceIcons';
+import { StockPill } from '../shared/catalog/StockPill';
 
 export function LevelCard({ item }) {
   const { t } = useTranslation('stock');

@@ -4,7 +4,7 @@ import { STOCK_MOVEMENTS_KEY, useStockMovements } from '../../../api/stock';
 import { EmptyState, QueryState, SectionLabel } from '../../../components';
 import { useDates } from '../../../hooks/useDates';
 import { useRefetchAfterSync } from '../../../hooks/useRefetchAfterSync';
-import { PagedDayList } from '../shared/PagedDayList';
+import { PagedDayList } from '../shared/lists/PagedDayList';
 import { MovementRow } from './MovementRow';
 
 /** The query's state is drawn beneath `header`, which is synced and so stays visible offline. */

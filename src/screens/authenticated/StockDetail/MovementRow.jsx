@@ -5,7 +5,7 @@ import { ListRow } from '../../../components';
 import { formatTime } from '../../../domain/dates';
 import { formatNumber, formatSignedNumber } from '../../../domain/money';
 import { joinDetails } from '../../../domain/text';
-import { useStaffName } from '../shared/useStaffName';
+import { useStaffName } from '../shared/team/useStaffName';
 
 const REASON_TILES = {
   receive: { icon: 'download-outline', tone: 'success' },

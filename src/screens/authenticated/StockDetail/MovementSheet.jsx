@@ -7,7 +7,7 @@ import { LIMITS, RULES } from '../../../domain/limits';
 import { formatNumber, formatSignedNumber } from '../../../domain/money';
 import { joinDetails } from '../../../domain/text';
 import { useSubmit } from '../../../hooks/useSubmit';
-import { SaveSheet } from '../shared/SaveSheet';
+import { SaveSheet } from '../shared/forms/SaveSheet';
 
 const REASON_RULES = {
   receive: { minQuantity: 1, getNextCount: (stockCount, quantity) => stockCount + quantity },

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, OfflineNotice, Row } from '../../../components';
 import { useIsOnline } from '../../../sync/syncHooks';
-import { AppScreen } from '../shared/AppScreen';
-import { useBranchSubtitle } from '../shared/useBranchSubtitle';
-import { useRecordBranch } from '../shared/useRecordBranch';
-import { useStockItems } from '../shared/useStockItems';
+import { useStockItems } from '../shared/catalog/useStockItems';
+import { AppScreen } from '../shared/layout/AppScreen';
+import { useBranchSubtitle } from '../shared/layout/useBranchSubtitle';
+import { useRecordBranch } from '../shared/sales/useRecordBranch';
 import { LevelCard } from './LevelCard';
 import { MovementList } from './MovementList';
 import { MovementSheet } from './MovementSheet';

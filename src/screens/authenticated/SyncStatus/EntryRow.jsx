@@ -7,8 +7,8 @@ import { formatRupiah } from '../../../domain/money';
 import { useDates } from '../../../hooks/useDates';
 import { useReviews } from '../../../stores/recordHooks';
 import { useCurrentStaff } from '../../../stores/sessionHooks';
-import { describeEntry } from '../shared/entryTypes';
-import { SyncPill } from '../shared/SyncPill';
+import { describeEntry } from '../shared/sync/entryTypes';
+import { SyncPill } from '../shared/sync/SyncPill';
 import { useStyles } from './styles';
 
 function FailureNotice({ entry }) {

@@ -4,8 +4,8 @@ import { AmountRow, Card, Divider, Notice, Row, Text } from '../../../components
 import { formatRupiah } from '../../../domain/money';
 import { getReceiptNumber, getSaleReference } from '../../../domain/receiptNumber';
 import { useDates } from '../../../hooks/useDates';
-import { SaleStatusPill } from '../shared/SaleStatusPill';
-import { useRecordBranch } from '../shared/useRecordBranch';
+import { SaleStatusPill } from '../shared/sales/SaleStatusPill';
+import { useRecordBranch } from '../shared/sales/useRecordBranch';
 
 export function OverviewCard({ sale }) {
   const { t } = useTranslation('transactions');

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { RefillCartButton } from '../shared/RefillCartButton';
+import { RefillCartButton } from '../shared/sales/RefillCartButton';
 
 export function SellAgainButton({ sale }) {
   const { t } = useTranslation('transactions');

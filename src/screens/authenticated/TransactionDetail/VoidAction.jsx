@@ -8,7 +8,7 @@ import { calculateDrawerCash } from '../../../domain/shiftSummary';
 import { getVoidCashRule } from '../../../domain/transactions';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { useIsOnline } from '../../../sync/syncHooks';
-import { ConfirmedAction } from '../shared/ConfirmedAction';
+import { ConfirmedAction } from '../shared/forms/ConfirmedAction';
 
 function CashRuleNotice({ sale }) {
   const { t } = useTranslation('transactions');

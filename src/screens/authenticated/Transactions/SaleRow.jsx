@@ -7,9 +7,9 @@ import { joinDetails } from '../../../domain/text';
 import { formatTimeZone } from '../../../domain/timeZones';
 import { describeLines, formatShortReceiptNumber } from '../../../domain/transactions';
 import { useDates } from '../../../hooks/useDates';
-import { PAYMENT_METHOD_STYLES } from '../shared/paymentMethods';
-import { SaleStatusPill } from '../shared/SaleStatusPill';
-import { useRecordBranch } from '../shared/useRecordBranch';
+import { PAYMENT_METHOD_STYLES } from '../shared/sales/paymentMethods';
+import { SaleStatusPill } from '../shared/sales/SaleStatusPill';
+import { useRecordBranch } from '../shared/sales/useRecordBranch';
 
 export function SaleRow({ sale, showBranch }) {
   const { t } = useTranslation();

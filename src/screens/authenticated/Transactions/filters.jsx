@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, Chip, ChipRow, FieldFrame, Row, Sheet } from '../../../components';
-import { listPaymentMethodOptions } from '../shared/paymentMethods';
+import { listPaymentMethodOptions } from '../shared/sales/paymentMethods';
 
 export const NO_FILTERS = { method: null, status: null };
 

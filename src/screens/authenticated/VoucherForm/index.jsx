@@ -8,8 +8,8 @@ import { useDates } from '../../../hooks/useDates';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { useVouchers } from '../../../stores/recordHooks';
 import { useIsOnline } from '../../../sync/syncHooks';
-import { FormScreen } from '../shared/FormScreen';
-import { useCloseWithToast } from '../shared/useCloseWithToast';
+import { FormScreen } from '../shared/forms/FormScreen';
+import { useCloseWithToast } from '../shared/forms/useCloseWithToast';
 import { convertToFormValues, convertToRequestBody, createFormValues } from './formValues';
 import { DiscountFields, ValidityFields } from './VoucherFields';
 

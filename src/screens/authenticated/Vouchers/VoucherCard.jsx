@@ -15,7 +15,7 @@ import { formatNumber, formatRupiah } from '../../../domain/money';
 import { joinDetails } from '../../../domain/text';
 import { getVoucherStatus } from '../../../domain/vouchers';
 import { useDates } from '../../../hooks/useDates';
-import { formatVoucherValue } from '../shared/formatVoucherValue';
+import { formatVoucherValue } from '../shared/customers/formatVoucherValue';
 
 const STATUS_TONES = {
   active: 'success',

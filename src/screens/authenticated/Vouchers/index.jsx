@@ -7,7 +7,7 @@ import { getVoucherStatus } from '../../../domain/vouchers';
 import { useDates } from '../../../hooks/useDates';
 import { useVouchers } from '../../../stores/recordHooks';
 import { usePullToRefresh } from '../../../sync/syncHooks';
-import { AppScreen } from '../shared/AppScreen';
+import { AppScreen } from '../shared/layout/AppScreen';
 import { VoucherCard } from './VoucherCard';
 
 const STATUS_ORDER = ['active', 'not_started', 'used_up', 'inactive', 'expired'];

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '../../../../components';
+
+const DESTINATIONS = {
+  AttendanceLog: { icon: 'calendar-outline', tone: 'info' },
+  Branches: { icon: 'storefront-outline', tone: 'info' },
+  BranchPicker: { icon: 'storefront-outline', tone: 'info' },
+  BusinessProfile: { icon: 'business-outline', tone: 'primary' },
+  ChangePassword: { icon: 'key-outline', tone: 'warning' },
+  Commission: { icon: 'cut-outline', tone: 'success' },
+  Export: { icon: 'download-outline', tone: 'success' },
+  Import: { icon: 'document-attach-outline', tone: 'success' },
+  Loyalty: { icon: 'star-outline', tone: 'warning' },
+  MyAttendance: { icon: 'time-outline', tone: 'primary' },
+  MyPay: { icon: 'cash-outline', tone: 'success' },
+  Payslips: { icon: 'document-text-outline', tone: 'warning' },
+  Printer: { icon: 'print-outline', tone: 'primary' },
+  Reviews: { icon: 'alert-circle-outline', tone: 'warning' },
+  Services: { icon: 'cut-outline', tone: 'primary' },
+  ShiftHistory: { icon: 'wallet-outline', tone: 'info' },
+  Staff: { icon: 'people-outline', tone: 'success' },
+  Stock: { icon: 'cube-outline', tone: 'info' },
+  SyncStatus: { icon: 'cloud-upload-outline', tone: 'info' },
+  Transactions: { icon: 'receipt-outline', tone: 'primary' },
+  Vouchers: { icon: 'ticket-outline', tone: 'success' },
+};
+
+/** A row of Settings or More that opens the screen `routeName`. */
+export function MenuRow({ routeName, subtitle, trailing }) {
+  const { t } = useTranslation('account');
+  const navigation = useNavigation();
+
+  return (
+    <ListRow
+      {...DESTINATIONS[routeName]}
+      title={t(`menu.${routeName}.title`)}
+      subtitle={subtitle || t(`menu.${routeName}.subtitle`)}
+      trailing={trailing}
+      onPress={() => navigation.navigate(routeName)}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import { getSaleReference } from '../../../../domain/receiptNumber';
+
+const DESCRIPTIONS = {
+  open_shift: (payload, t) => ({
+    icon: 'lock-open-outline',
+    title: t('sync:entryTypes.open_shift'),
+    amount: payload.openingCash,
+  }),
+  create_customer: (payload, t) => ({
+    icon: 'person-add-outline',
+    title: t('sync:entryTypes.create_customer', { name: payload.name }),
+    amount: null,
+  }),
+  sale: (payload, t) => ({
+    icon: 'receipt-outline',
+    title: t('sync:entryTypes.sale', { reference: getSaleReference(payload) }),
+    amount: payload.total,
+  }),
+  cash_movement: (payload, t) => ({
+    icon: payload.direction === 'in' ? 'arrow-down' : 'arrow-up',
+    title: t(`sync:entryTypes.cash_${payload.direction}`),
+    amount: payload.amount,
+  }),
+  close_shift: (payload, t) => ({
+    icon: 'lock-closed-outline',
+    title: t('sync:entryTypes.close_shift'),
+    amount: payload.countedCash,
+  }),
+};
+
+/** Returns `{icon, title, amount}` for an outbox entry. */
+export function describeEntry({ type, payload }, t) {
+  return DESCRIPTIONS[type](payload, t);
+}
+
+/** Takes the amount from the server, because a refused `payload` may be malformed. */
+export function describeReview({ entryType, clientId, payload, amount }, t) {
+  const description = describeEntry({ type: entryType, payload: { ...payload, clientId } }, t);
+  return { ...description, amount: entryType === 'create_customer' ? null : amount };
+}

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { useInviteStaff } from '../../../../api/staff';
+import { Notice, useToast } from '../../../../components';
+import { usePendingAction } from '../../../../hooks/usePendingAction';
+import { useIsOnline } from '../../../../sync/syncHooks';
+
+const STATUS_STYLES = {
+  none: { tone: 'warning', icon: 'mail-outline' },
+  sending: { tone: 'info', icon: 'time-outline' },
+  sent: { tone: 'info', icon: 'mail-unread-outline' },
+  failed: { tone: 'danger', icon: 'alert-circle-outline' },
+};
+
+/** The delivery status of an invitation that `staff` has not accepted, with Resend. */
+export function InvitationNotice({ staff }) {
+  const { t } = useTranslation('staff');
+  const toast = useToast();
+  const isOnline = useIsOnline();
+  const inviteStaff = useInviteStaff(staff.id);
+  const { email, name, role, branchIds, invitationStatus } = staff;
+
+  const [resendInvitation, isResending] = usePendingAction(async () => {
+    try {
+      await inviteStaff.mutateAsync({ email, name, role, branchIds });
+      toast.showSuccess(t('invitation.queued', { email }));
+    } catch (error) {
+      toast.showError(error);
+    }
+  });
+
+  return (
+    <Notice
+      {...STATUS_STYLES[invitationStatus]}
+      title={t(`invitation.${invitationStatus}.title`, { name })}
+      message={t(`invitation.${invitationStatus}.message`, { email })}
+      action={{
+        label: t('invitation.resend'),
+        disabled: !isOnline || isResending,
+        onPress: resendInvitation,
+      }}
+    />
+  );
+}

@@ -1,0 +1,10 @@
+import { useTranslation } from 'react-i18next';
+
+import { Pill } from '../../../../components';
+
+const STATUS_TONES = { draft: 'warning', paid: 'success' };
+
+export function PayslipStatusPill({ status }) {
+  const { t } = useTranslation('payroll');
+  return <Pill label={t(`statuses.${status}`)} tone={STATUS_TONES[status]} />;
+}
