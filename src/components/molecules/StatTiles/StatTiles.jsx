@@ -20,13 +20,7 @@ export function StatTiles({ items, columnCount = items.length }) {
           <Text variant="meta" style={styles.label}>
             {label}
           </Text>
-          <Text
-            variant="label"
-            color={color}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            style={styles.value}
-          >
+          <Text variant="label" color={color} numberOfLines={1} adjustsFontSizeToFit>
             {value}
           </Text>
           {detail && <Row>{detail}</Row>}

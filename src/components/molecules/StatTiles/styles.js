@@ -3,5 +3,4 @@ import { createStyles } from '../../../theme';
 export const useStyles = createStyles(({ spacing }) => ({
   tile: { flexGrow: 1, gap: 2, paddingHorizontal: spacing.md, paddingVertical: 10 },
   label: { flexGrow: 1 },
-  value: { fontSize: 16 },
 }));
