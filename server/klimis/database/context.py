@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, bindparam, cast, func, select, text
+from sqlalchemy import ColumnElement, Executable, Text, bindparam, cast, func, select, text
 from sqlalchemy.orm import Session
 
 from klimis.clock import get_current_time
@@ -76,9 +76,13 @@ CALLER_QUERY = select(
 
 def enter_request_context(session: Session, staff_condition: ColumnElement[bool]) -> RequestContext:
     """Continue the transaction as the active staff member that `staff_condition` identifies."""
-    row = session.execute(
-        CALLER_QUERY.where(staff_condition), {"request_time": get_current_time().isoformat()}
-    ).one_or_none()
+    return run_caller_query(session, CALLER_QUERY.where(staff_condition))
+
+
+def run_caller_query(session: Session, query: Executable, **parameters: object) -> RequestContext:
+    """Run a `CALLER_QUERY` whose conditions match at most one staff member."""
+    parameters["request_time"] = get_current_time().isoformat()
+    row = session.execute(query, parameters).one_or_none()
     if row is None:
         raise UnauthenticatedError
     caller = Caller(

@@ -13,13 +13,13 @@ from uuid import UUID
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import and_
+from sqlalchemy import bindparam
 from sqlalchemy.orm import Session, sessionmaker
 
 from klimis.auth.models import AuthSession
 from klimis.auth.tokens import decode_access_token
 from klimis.clock import get_current_time
-from klimis.database.context import RequestContext, enter_request_context, lock_business
+from klimis.database.context import CALLER_QUERY, RequestContext, lock_business, run_caller_query
 from klimis.errors import ForbiddenError, UnauthenticatedError
 from klimis.localization import Language, parse_language
 from klimis.settings import Settings
@@ -28,6 +28,13 @@ from klimis.staff.models import Role, Staff
 ANY_ROLE = frozenset(Role)
 ADMIN_OR_CASHIER = frozenset({Role.ADMIN, Role.CASHIER})
 ADMIN_ONLY = frozenset({Role.ADMIN})
+
+TOKEN_HOLDER_QUERY = CALLER_QUERY.where(
+    AuthSession.id == bindparam("auth_session_id"),
+    AuthSession.expires_at > bindparam("now"),
+    AuthSession.business_id == Staff.business_id,
+    AuthSession.staff_id == Staff.id,
+)
 
 
 @dataclass(frozen=True)
@@ -62,13 +69,12 @@ class CallerDatabase:
     def _authorize_caller(
         self, session: Session, allowed_roles: Collection[Role]
     ) -> RequestContext:
-        holds_token = and_(
-            AuthSession.id == self.auth_session_id,
-            AuthSession.expires_at > get_current_time(),
-            AuthSession.business_id == Staff.business_id,
-            AuthSession.staff_id == Staff.id,
+        context = run_caller_query(
+            session,
+            TOKEN_HOLDER_QUERY,
+            auth_session_id=self.auth_session_id,
+            now=get_current_time(),
         )
-        context = enter_request_context(session, holds_token)
         if context.caller.role not in allowed_roles:
             raise ForbiddenError
         return context

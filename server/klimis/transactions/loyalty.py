@@ -11,7 +11,9 @@ from klimis.transactions.models import Transaction, TransactionStatus
 
 # With RETURNING, SQLAlchemy sends all the rows in one statement. `values(rows)` would too, but is
 # compiled again for every call.
-INSERT_ENTRIES_STATEMENT = insert(PointsLedgerEntry).returning(PointsLedgerEntry.id)
+INSERT_ENTRIES_STATEMENT = (
+    insert(PointsLedgerEntry).returning(PointsLedgerEntry.id).execution_options(dml_strategy="raw")
+)
 
 
 def insert_ledger_entries(

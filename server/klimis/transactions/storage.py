@@ -24,6 +24,7 @@ INCREMENT_COUNTER_STATEMENT = (
         set_={"last_number": ReceiptCounter.last_number + 1},
     )
     .returning(ReceiptCounter.last_number)
+    .execution_options(dml_strategy="raw")
 )
 
 # With RETURNING and `render_nulls`, SQLAlchemy sends all the rows in one statement.
