@@ -1,6 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { AmountRow, Card, Column, Notice, SectionLabel, Sheet, Text } from '../../../../../components';
+import {
+  AmountRow,
+  Card,
+  Column,
+  Notice,
+  SectionLabel,
+  Sheet,
+  Text,
+} from '../../../../../components';
 import { formatClockTimes, getClockTimes } from '../../../../../domain/attendance';
 import { formatDistance } from '../../../../../domain/distance';
 import { joinDetails } from '../../../../../domain/text';
