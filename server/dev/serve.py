@@ -38,6 +38,7 @@ def serve_api(arguments: Namespace) -> None:
         factory=True,
         host=arguments.host,
         port=arguments.port,
+        log_level=os.environ.get("LOG_LEVEL", "INFO").lower(),
         reload=arguments.reload,
         reload_dirs=["klimis", "dev"] if arguments.reload else None,
     )
