@@ -15,11 +15,12 @@ import {
   settleResponse,
 } from '../dev/network/httpResponses';
 import { createRuntime } from '../src/runtime/createRuntime';
+import { CONNECTION_OPTIONS } from './connectionOptions';
 
 const REQUEST_FAULT_PROBABILITY = 0.06;
 const STORAGE_METHODS = ['getItem', 'setItem', 'removeItem', 'getAllKeys', 'multiGet'];
 
-const sendRequest = (config) => getAdapter('http')({ ...config, proxy: false });
+const sendRequest = (config) => getAdapter('http')({ ...config, ...CONNECTION_OPTIONS });
 
 const REQUEST_FAULTS = {
   async loseResponse(config) {

@@ -1,5 +1,7 @@
 import { create } from 'axios';
 
+import { CONNECTION_OPTIONS } from './connectionOptions';
+
 const PASSWORD = 'gunting-dan-sisir';
 
 const SERVICES = [
@@ -22,7 +24,7 @@ export async function fetchAllItems(api, path) {
 
 /** Creates a business with two branches and a cashier in each. `api` acts as its Admin. */
 export async function createShop(server) {
-  const api = create({ baseURL: server.url, proxy: false, headers: { Connection: 'close' } });
+  const api = create({ baseURL: server.url, ...CONNECTION_OPTIONS });
   api.interceptors.response.use((response) => response.data);
   const session = await api.post('/auth/register', {
     email: 'raka@example.com',

@@ -1,10 +1,14 @@
 /** Arranges a business through the real API, so that each test has its own. */
 import { randomUUID } from 'node:crypto';
+import { Agent } from 'node:http';
 
 import { create } from 'axios';
 
 import { API_URL } from './addresses';
 import { readMailedCode } from './mailbox';
+
+// A request on a reused socket fails if the server closes that idle socket at the same moment.
+const httpAgent = new Agent({ keepAlive: false });
 
 export function buildCredentials() {
   return { email: `${randomUUID()}@example.com`, password: 'gunting-dan-sisir' };
@@ -13,7 +17,7 @@ export function buildCredentials() {
 /** Returns an axios instance whose requests resolve with the response body. */
 export function createApi(accessToken) {
   const headers = accessToken ? { Authorization: `Bearer ${accessToken}` } : {};
-  const api = create({ baseURL: API_URL, headers, proxy: false });
+  const api = create({ baseURL: API_URL, headers, httpAgent, proxy: false });
   api.interceptors.response.use((response) => response.data);
   return api;
 }
