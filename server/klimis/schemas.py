@@ -16,7 +16,7 @@ from pydantic import (
 from pydantic.alias_generators import to_camel
 from pydantic_core import PydanticCustomError
 
-from klimis.limits import MAX_AMOUNT, MAX_NAME_LENGTH, MAX_NOTE_LENGTH
+from klimis.limits import MAX_AMOUNT, MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_PERCENT
 
 # The default of a PATCH field that may be absent but not null. Pydantic does not validate
 # defaults, and `model_dump(exclude_unset=True)` leaves them out.
@@ -75,7 +75,7 @@ JsonDecimal = Annotated[
     PlainSerializer(float, return_type=float, when_used="json"),
     WithJsonSchema({"type": "number"}),
 ]
-Percent = Annotated[JsonDecimal, Field(ge=0, le=100)]
+Percent = Annotated[JsonDecimal, Field(ge=0, le=MAX_PERCENT)]
 
 # Bounded, so that date arithmetic on it cannot overflow.
 BusinessDate = Annotated[date, Field(ge=date(1970, 1, 1), le=date(2999, 12, 31))]

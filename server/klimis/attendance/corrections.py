@@ -17,8 +17,8 @@ from klimis.attendance.schemas import AttendanceCorrectionCreate
 from klimis.branches.models import Branch
 from klimis.clock import get_business_date, get_current_time
 from klimis.database.context import RequestContext
+from klimis.limits import MAX_CORRECTED_HOURS
 
-MAX_CORRECTED_HOURS = 24
 # Records whose business dates are further apart cannot overlap, whatever their time zones.
 OVERLAP_SEARCH_RANGE = timedelta(days=3)
 

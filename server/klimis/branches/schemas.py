@@ -8,11 +8,8 @@ from pydantic import AfterValidator, Field
 from pydantic_core import PydanticCustomError
 
 from klimis.branches.models import DEFAULT_ATTENDANCE_RADIUS_M, DEFAULT_TIME_ZONE
+from klimis.limits import MAX_ATTENDANCE_RADIUS_M, MAX_BRANCH_CODE_LENGTH, MIN_ATTENDANCE_RADIUS_M
 from klimis.schemas import OMITTED, ApiModel, LongText, Name
-
-MAX_BRANCH_CODE_LENGTH = 6
-MIN_ATTENDANCE_RADIUS_M = 10
-MAX_ATTENDANCE_RADIUS_M = 10_000
 
 
 def normalize_branch_code(text: str) -> str:

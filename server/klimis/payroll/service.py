@@ -6,6 +6,7 @@ from sqlalchemy import select
 
 from klimis.clock import get_current_time
 from klimis.database.context import RequestContext
+from klimis.limits import MAX_PAYSLIP_ADJUSTMENT_COUNT, MAX_PAYSLIP_DAY_COUNT
 from klimis.pagination import Page, PageRequest, fetch_page
 from klimis.payroll.breakdown import get_breakdown
 from klimis.payroll.daily_pay import mark_dates_paid
@@ -19,9 +20,6 @@ from klimis.payroll.models import Payslip, PayslipAdjustment, PayslipStatus
 from klimis.payroll.schemas import PayslipAdjustmentCreate, PayslipCreate, PayslipRead
 from klimis.payroll.settlement import settle_amounts
 from klimis.staff.models import Staff
-
-MAX_PERIOD_DAY_COUNT = 366
-MAX_ADJUSTMENT_COUNT = 20
 
 
 def list_payslips(
@@ -66,7 +64,7 @@ def create_draft(context: RequestContext, *, values: PayslipCreate) -> tuple[Pay
 
     staff = context.get_record(Staff, values.staff_id)
     draft = Payslip(business_id=context.business_id, staff_name=staff.name, **values.model_dump())
-    draft.period.validate_length(MAX_PERIOD_DAY_COUNT)
+    draft.period.validate_length(MAX_PAYSLIP_DAY_COUNT)
     if other_draft_id := find_draft_id(context, staff_id=staff.id):
         raise PayslipDraftExistsError(payslip_id=other_draft_id, staff_name=staff.name)
     context.session.add(draft)
@@ -89,8 +87,8 @@ def add_adjustment(
         return stored_adjustment, False
 
     draft = get_draft(context, payslip_id=payslip_id)
-    if len(draft.adjustments) >= MAX_ADJUSTMENT_COUNT:
-        raise TooManyAdjustmentsError(max_count=MAX_ADJUSTMENT_COUNT)
+    if len(draft.adjustments) >= MAX_PAYSLIP_ADJUSTMENT_COUNT:
+        raise TooManyAdjustmentsError(max_count=MAX_PAYSLIP_ADJUSTMENT_COUNT)
     adjustment = PayslipAdjustment(**values.model_dump())
     draft.adjustments.append(adjustment)
     context.session.flush()

@@ -3,10 +3,9 @@ from uuid import UUID, uuid4
 
 from pydantic import Field
 
+from klimis.limits import MAX_TICKET_SERVICE_COUNT
 from klimis.queue.models import TicketStatus
 from klimis.schemas import OMITTED, ApiModel, Name
-
-MAX_TICKET_SERVICE_COUNT = 20
 
 
 class QueueTicketCreate(ApiModel):

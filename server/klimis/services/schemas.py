@@ -6,11 +6,9 @@ from pydantic import AfterValidator, Field
 from pydantic_core import PydanticCustomError
 
 from klimis.branches.models import MAX_BRANCH_COUNT
+from klimis.limits import MAX_DURATION_MIN, MAX_LOW_STOCK_THRESHOLD
 from klimis.schemas import OMITTED, Amount, ApiModel, Name, Percent, ShortText
 from klimis.services.models import DEFAULT_LOW_STOCK_THRESHOLD, ServiceType
-
-MAX_DURATION_MIN = 24 * 60
-MAX_LOW_STOCK_THRESHOLD = 9_999
 
 Duration = Annotated[int, Field(strict=True, ge=0, le=MAX_DURATION_MIN)]
 LowStockThreshold = Annotated[int, Field(strict=True, ge=0, le=MAX_LOW_STOCK_THRESHOLD)]

@@ -4,10 +4,9 @@ from uuid import UUID
 
 from pydantic import Field
 
+from klimis.limits import MAX_STOCK_QUANTITY
 from klimis.schemas import ApiModel, LongText
 from klimis.stock.models import StockReason
-
-MAX_STOCK_QUANTITY = 100_000
 
 
 class StockLevelRead(ApiModel):

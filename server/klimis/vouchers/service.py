@@ -4,6 +4,7 @@ from sqlalchemy import exists, select
 
 from klimis.database.context import RequestContext
 from klimis.errors import NotFoundError
+from klimis.limits import MAX_PERCENT
 from klimis.pagination import Page, PageRequest, fetch_page
 from klimis.vouchers.errors import (
     VoucherAmountFractionalError,
@@ -13,8 +14,6 @@ from klimis.vouchers.errors import (
 )
 from klimis.vouchers.models import Voucher, VoucherKind
 from klimis.vouchers.schemas import VoucherCreate, VoucherRead, VoucherUpdate
-
-MAX_PERCENT = 100
 
 
 def require_unused_code(context: RequestContext, *, code: str) -> None:

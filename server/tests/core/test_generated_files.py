@@ -3,7 +3,7 @@ import json
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 
-from dev.write_openapi import OPENAPI_PATH
+from dev.write_openapi import OPENAPI_PATH, build_openapi_document
 from klimis.database.metadata import metadata
 
 
@@ -15,4 +15,6 @@ def test_migrations_match_the_models(app):
 
 
 def test_openapi_file_matches_the_routes(app):
-    assert json.loads(OPENAPI_PATH.read_bytes()) == app.openapi(), "run `npm run generate:api`"
+    expected = build_openapi_document(app)
+
+    assert json.loads(OPENAPI_PATH.read_bytes()) == expected, "run `npm run generate:api`"

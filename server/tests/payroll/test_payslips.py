@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from klimis.payroll.service import MAX_ADJUSTMENT_COUNT
+from klimis.limits import MAX_PAYSLIP_ADJUSTMENT_COUNT
 from klimis.staff.models import Staff
 from tests.support.concurrency import run_concurrently
 from tests.support.payroll import (
@@ -102,7 +102,7 @@ def test_invalid_adjustment_is_refused_at_its_field(admin, draft, fields):
 
 
 def test_adjustment_count_is_limited(admin, draft):
-    for _ in range(MAX_ADJUSTMENT_COUNT):
+    for _ in range(MAX_PAYSLIP_ADJUSTMENT_COUNT):
         post_adjustment(admin, draft).raise_for_status()
 
     assert get_error(post_adjustment(admin, draft)) == (422, "too_many_adjustments")

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from klimis.stock.schemas import MAX_STOCK_QUANTITY
+from klimis.limits import MAX_STOCK_QUANTITY
 from tests.support.responses import get_error, get_success_body, list_error_fields
 from tests.support.sales import build_line, void_sale
 
