@@ -11,12 +11,15 @@ const TRANSPILED_PACKAGE_PREFIXES = [
   '@point-of-sale',
 ];
 
-function createProject(platform) {
+/** The tests of the source files that branch on `Platform.OS`. They run under both presets. */
+const PLATFORM_TESTS = ['**/src/adapters/{DateTimePicker,printer}/*.test.{js,jsx}'];
+
+function createProject(platform, testMatch) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/plugins'],
-    testMatch: ['**/*.test.{js,jsx}'],
+    testMatch,
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/src/test/setup.js'],
     transformIgnorePatterns: [
@@ -28,6 +31,9 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [
+    createProject('ios', ['**/*.test.{js,jsx}']),
+    createProject('android', PLATFORM_TESTS),
+  ],
   testTimeout: 120_000,
 };
