@@ -44,14 +44,14 @@ def has_database(database_name: str) -> bool:
         return connection.execute(query, [database_name]).fetchone() is not None
 
 
-def prepare_database(database_name: str) -> str:
+def prepare_database(database_name: str, *, revision: str = "head") -> str:
     """Create `database_name` if it is missing, migrate it, and return its address."""
     if not has_database(database_name):
         with connect_to_server() as connection:
             connection.execute(SQL("CREATE DATABASE {}").format(Identifier(database_name)))
 
     database_url = build_database_url(database_name)
-    migrate_database(database_url)
+    migrate_database(database_url, revision=revision)
     return database_url
 
 
@@ -62,17 +62,17 @@ def drop_database(database_name: str) -> None:
 
 
 @contextmanager
-def create_temporary_database(name_prefix: str) -> Iterator[str]:
+def create_temporary_database(name_prefix: str, *, revision: str = "head") -> Iterator[str]:
     """Yield the address of an empty, migrated database, and drop it afterwards."""
     database_name = f"{name_prefix}_{os.getpid()}"
     drop_database(database_name)
     try:
-        yield prepare_database(database_name)
+        yield prepare_database(database_name, revision=revision)
     finally:
         drop_database(database_name)
 
 
-def migrate_database(database_url: str) -> None:
+def migrate_database(database_url: str, *, revision: str = "head") -> None:
     settings = DatabaseSettings(database_url=database_url)
     config = Config(SERVER_DIRECTORY / "alembic.ini", attributes={"settings": settings})
-    command.upgrade(config, "head")
+    command.upgrade(config, revision)

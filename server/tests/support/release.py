@@ -1,0 +1,65 @@
+"""Opens the database that release 1.0 wrote. The files in `RELEASE_DIRECTORY` never change."""
+
+import json
+from contextlib import contextmanager
+from datetime import datetime
+from pathlib import Path
+
+import psycopg
+import time_machine
+from fastapi.testclient import TestClient
+
+from dev.databases import create_temporary_database, migrate_database
+from dev.main import build_dev_settings
+from klimis.main import create_app
+from tests.support.mailer import RecordingMailer
+
+RELEASE_DIRECTORY = Path(__file__).parents[1] / "upgrade" / "release_1_0"
+RELEASE_REVISION = "0002"
+TABLES_WITH_SUMMARY_TRIGGERS = ("transactions", "transaction_lines")
+
+
+def load_release_file(file_name):
+    return json.loads((RELEASE_DIRECTORY / file_name).read_bytes())
+
+
+DEVICES = load_release_file("devices.json")
+ADMIN_HEADERS = {"Authorization": f"Bearer {DEVICES['adminAccessToken']}"}
+CASHIER_HEADERS = {"Authorization": f"Bearer {DEVICES['cashierAccessToken']}"}
+
+
+def insert_release_rows(database_url):
+    """The dump already holds the summary rows, so the triggers must not add them again."""
+    with psycopg.connect(database_url) as connection:
+        for table_name in TABLES_WITH_SUMMARY_TRIGGERS:
+            connection.execute(f"ALTER TABLE {table_name} DISABLE TRIGGER USER")
+        connection.execute((RELEASE_DIRECTORY / "rows.sql").read_text())
+        for table_name in TABLES_WITH_SUMMARY_TRIGGERS:
+            connection.execute(f"ALTER TABLE {table_name} ENABLE TRIGGER USER")
+
+
+@contextmanager
+def serve_upgraded_database():
+    """Yield a client of the upgraded database, with the clock at the time of the dump."""
+    captured_at = datetime.fromisoformat(DEVICES["capturedAt"])
+    with (
+        time_machine.travel(captured_at.timestamp()),
+        create_temporary_database("klimis_upgrade", revision=RELEASE_REVISION) as database_url,
+    ):
+        insert_release_rows(database_url)
+        migrate_database(database_url)
+        with TestClient(create_app(build_dev_settings(database_url), RecordingMailer())) as client:
+            yield client
+
+
+def remove_added_fields(actual, expected):
+    """Return the JSON value `actual` without the object fields that `expected` lacks."""
+    if isinstance(actual, dict) and isinstance(expected, dict):
+        return {
+            name: remove_added_fields(value, expected[name])
+            for name, value in actual.items()
+            if name in expected
+        }
+    if isinstance(actual, list) and isinstance(expected, list) and len(actual) == len(expected):
+        return list(map(remove_added_fields, actual, expected))
+    return actual
