@@ -1,4 +1,4 @@
-"""Errors that the API answers as `{code, message, details}`."""
+"""Errors that the API returns as `{code, message, details}`."""
 
 from dataclasses import asdict, dataclass
 from http import HTTPStatus
@@ -7,7 +7,7 @@ from typing import ClassVar
 
 @dataclass
 class ApiError(Exception):
-    """A refusal. A subclass declares its values as dataclass fields.
+    """A rejected request. A subclass declares its values as dataclass fields.
 
     The fields become the response's `details`, and fill the placeholders of the user's message,
     which the catalogs in `locales/` hold under `code`.

@@ -1,19 +1,21 @@
 """The production entry point: `uvicorn --factory klimis.main:create_app`."""
 
-import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
+from klimis.accounts.router import router as accounts_router
+from klimis.administration.router import router as administration_router
 from klimis.attendance.router import router as attendance_router
-from klimis.auth.router import router as auth_router
 from klimis.branches.router import router as branches_router
 from klimis.business.router import router as business_router
-from klimis.cash_movements.router import router as cash_movements_router
+from klimis.catalog.router import router as catalog_router
+from klimis.checkout.router import router as checkout_router
 from klimis.customers.router import router as customers_router
 from klimis.database.engine import create_database_engine, create_session_factory
+from klimis.entries.router import router as entries_router
 from klimis.exports.router import router as exports_router
 from klimis.http.body_limit import BodyLimitMiddleware
 from klimis.http.error_handlers import register_error_handlers
@@ -27,27 +29,25 @@ from klimis.mail import Mailer, SmtpMailer
 from klimis.payroll.router import router as payroll_router
 from klimis.queue.router import router as queue_router
 from klimis.reports.router import router as reports_router
-from klimis.reviews.router import router as reviews_router
 from klimis.schemas import ErrorRead
-from klimis.services.router import router as services_router
 from klimis.settings import Settings
-from klimis.shifts.router import router as shifts_router
+from klimis.shift_details.router import router as shift_details_router
 from klimis.staff.router import router as staff_router
 from klimis.stock.router import router as stock_router
 from klimis.sync.router import router as sync_router
 from klimis.transactions.router import router as transactions_router
 from klimis.vouchers.router import router as vouchers_router
 
-# At Python's default of 700, a large import spends a fifth of its time in the garbage collector.
-GC_ALLOCATION_THRESHOLD = 10_000
-
 ROUTERS = (
+    accounts_router,
+    administration_router,
     attendance_router,
-    auth_router,
     branches_router,
     business_router,
-    cash_movements_router,
+    catalog_router,
+    checkout_router,
     customers_router,
+    entries_router,
     exports_router,
     health_router,
     imports_router,
@@ -55,9 +55,7 @@ ROUTERS = (
     payroll_router,
     queue_router,
     reports_router,
-    reviews_router,
-    services_router,
-    shifts_router,
+    shift_details_router,
     staff_router,
     stock_router,
     sync_router,
@@ -78,7 +76,6 @@ def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -
     """Build the API. By default, settings come from the environment and mail goes over SMTP."""
     settings = settings or Settings()
     configure_logging(settings.log_level)
-    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
 
     app = FastAPI(
         title="Klimis API",

@@ -1,7 +1,7 @@
 from alembic import context
 
 from klimis.database.engine import create_database_engine
-from klimis.database.metadata import metadata
+from klimis.metadata import metadata
 from klimis.settings import DatabaseSettings
 
 # A caller of Alembic's Python API passes the settings; the command line reads DATABASE_URL.

@@ -1,13 +1,13 @@
 import pytest
 from fastapi.testclient import TestClient
-from hypothesis import HealthCheck
+from hypothesis import HealthCheck, Phase
 from hypothesis import settings as hypothesis_settings
 
 from dev.databases import create_temporary_database
 from dev.main import build_dev_settings
 from klimis.database import engine
 from klimis.main import create_app
-from klimis.staff.models import Role
+from klimis.roles import Role
 from tests.support.loopback import TIMEOUT_SECONDS
 from tests.support.mailer import RecordingMailer
 from tests.support.responses import get_success_body
@@ -18,6 +18,8 @@ hypothesis_settings.register_profile(
     "seeded",
     derandomize=True,
     deadline=None,
+    # Shrinking a failure through the API takes many minutes.
+    phases=[Phase.explicit, Phase.generate],
     suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow],
 )
 hypothesis_settings.load_profile("seeded")

@@ -5,9 +5,9 @@ from decimal import Decimal
 from itertools import product
 from random import Random
 
+from klimis.catalog.models import ServiceType
+from klimis.catalog.schemas import ServiceCreate
 from klimis.customers.schemas import CustomerCreate
-from klimis.services.models import ServiceType
-from klimis.services.schemas import ServiceCreate
 from klimis.vouchers.models import VoucherKind
 from klimis.vouchers.schemas import VoucherCreate
 

@@ -15,17 +15,18 @@ from klimis.attendance.service import record_clock_in, record_clock_out
 from klimis.cash_movements.models import CashCategory, CashDirection
 from klimis.cash_movements.schemas import CashMovementCreate
 from klimis.cash_movements.service import record_cash_movement
+from klimis.checkout.recording import record_sale
+from klimis.checkout.voids import void_sale
 from klimis.clock import get_current_time
+from klimis.shift_closing.service import close_shift
+from klimis.shift_closing.summary import calculate_summary
 from klimis.shifts.models import Shift
 from klimis.shifts.schemas import ShiftClose, ShiftOpen
-from klimis.shifts.service import close_shift, open_shift
-from klimis.shifts.summary import calculate_summary
+from klimis.shifts.service import open_shift
 from klimis.stock.ledger import apply_stock_deltas
 from klimis.stock.models import StockReason
 from klimis.stock.schemas import StockMovementCreate
 from klimis.stock.service import record_movement
-from klimis.transactions.service import record_sale
-from klimis.transactions.voids import void_sale
 
 OPENING_TIME = time(9)
 OPEN_DURATION = timedelta(hours=10)
@@ -47,8 +48,7 @@ def start_day(shop: DemoShop, team: BranchTeam, opened_at: datetime) -> Shift:
 
     with impersonate_staff(shop.session, team.cashier, opened_at) as context:
         values = ShiftOpen(id=uuid4(), branch_id=branch.id, opening_cash=200_000)
-        shift, _ = open_shift(context, values=values)
-    return shift
+        return open_shift(context, values=values)
 
 
 def record_sales(
@@ -64,7 +64,7 @@ def record_sales(
         if with_tickets:
             add_sale_ticket(shop, team, values, sold_at)
         with impersonate_staff(shop.session, team.cashier, sold_at) as context:
-            sale, _ = record_sale(context, values=values)
+            sale = record_sale(context, values=values)
         if random.random() < 0.012:
             with impersonate_staff(shop.session, shop.admin, sold_at) as context:
                 void_sale(context, transaction_id=sale.id, reason="Wrong barber")

@@ -6,7 +6,7 @@ import time_machine
 from sqlalchemy import text
 from sqlalchemy.orm import Session
 
-from klimis.database.context import RequestContext, enter_request_context
+from klimis.database.context import RequestContext, enter_staff_context
 from klimis.staff.models import Staff
 
 
@@ -16,6 +16,6 @@ def impersonate_staff(
 ) -> Iterator[RequestContext]:
     """Run the block under the row-level security of `staff`, with the clock set to `instant`."""
     with time_machine.travel(instant.timestamp()):
-        yield enter_request_context(session, Staff.id == staff.id)
+        yield enter_staff_context(session, business_id=staff.business_id, staff_id=staff.id)
         session.flush()
     session.execute(text("RESET ROLE"))

@@ -10,11 +10,11 @@ from dev.demo.payroll import create_current_draft, pay_past_months
 from dev.demo.queue import fill_queue
 from dev.demo.shop import ACCOUNTS, create_shop
 from dev.main import build_dev_settings
-from klimis.auth.credentials import find_user
+from klimis.accounts.credentials import find_user
 from klimis.clock import get_business_date, get_current_time
 from klimis.database.engine import create_database_engine, create_session_factory
+from klimis.roles import Role
 from klimis.settings import Settings
-from klimis.staff.models import Role
 
 PAST_DAY_COUNT = 60
 ANALYZE_INTERVAL_DAYS = 10

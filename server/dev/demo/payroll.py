@@ -11,7 +11,8 @@ from klimis.payroll.periods import Period
 from klimis.payroll.rates import set_pay_rates
 from klimis.payroll.schemas import PayRates, PayslipAdjustmentCreate, PayslipCreate
 from klimis.payroll.service import add_adjustment, create_draft, pay_payslip
-from klimis.staff.models import Role, Staff
+from klimis.roles import Role
+from klimis.staff.models import Staff
 
 PAYMENT_TIME = time(20)
 PAY_RATES = {

@@ -3,10 +3,10 @@ from datetime import datetime, timedelta
 from dev.demo.catalog import FIRST_NAMES
 from dev.demo.impersonation import impersonate_staff
 from dev.demo.shop import BranchTeam, DemoShop
+from klimis.checkout.schemas import TransactionCreate
 from klimis.queue.models import TicketStatus
 from klimis.queue.schemas import QueueTicketCreate, QueueTicketUpdate
 from klimis.queue.service import create_ticket, update_ticket
-from klimis.transactions.schemas import TransactionCreate
 
 VISIT_DURATION = timedelta(minutes=35)
 # The minutes since each ticket's arrival, and since each of its status changes.

@@ -7,10 +7,10 @@ from typing import TypeVar
 from uuid import uuid4
 
 from dev.demo.shop import BranchTeam, DemoShop
+from klimis.checkout.pricing import calculate_voucher_discount
+from klimis.checkout.schemas import TransactionCreate, TransactionLineCreate
 from klimis.shifts.models import Shift
-from klimis.transactions.models import PaymentMethod
-from klimis.transactions.pricing import calculate_voucher_discount
-from klimis.transactions.schemas import TransactionCreate, TransactionLineCreate
+from klimis.transactions.payments import PaymentMethod
 
 METHOD_WEIGHTS = {PaymentMethod.CASH: 5, PaymentMethod.QRIS: 4, PaymentMethod.TRANSFER: 1}
 BANKNOTE_VALUE = 50_000

@@ -1,4 +1,4 @@
-"""Sales that random data does not produce: a regular customer's visits, and a refused sale."""
+"""Sales that random data does not produce: a regular customer's visits, and a rejected sale."""
 
 from datetime import datetime, timedelta
 from uuid import uuid4
@@ -7,15 +7,15 @@ from dev.demo.impersonation import impersonate_staff
 from dev.demo.sales import add_payment
 from dev.demo.shop import BranchTeam, DemoShop
 from klimis.business.models import Business
+from klimis.checkout.errors import VoucherUsedUpError
+from klimis.checkout.pricing import calculate_voucher_discount
+from klimis.checkout.recording import record_sale
+from klimis.checkout.schemas import TransactionCreate, TransactionLineCreate
+from klimis.entries.review_service import create_review
 from klimis.reviews.models import EntryType
 from klimis.reviews.schemas import ReviewCreate
-from klimis.reviews.service import create_review
 from klimis.shifts.models import Shift
-from klimis.transactions.errors import VoucherUsedUpError
-from klimis.transactions.models import PaymentMethod
-from klimis.transactions.pricing import calculate_voucher_discount
-from klimis.transactions.schemas import TransactionCreate, TransactionLineCreate
-from klimis.transactions.service import record_sale
+from klimis.transactions.payments import PaymentMethod
 
 REDEEMED_POINT_COUNT = 30
 
@@ -64,13 +64,13 @@ def record_voucher_conflict(shop: DemoShop, team: BranchTeam, shift: Shift, now:
     with impersonate_staff(shop.session, team.cashier, now - timedelta(hours=1)) as context:
         record_sale(context, values=sale)
 
-    refused_sale = sale.model_copy(update={"client_id": uuid4()})
+    rejected_sale = sale.model_copy(update={"client_id": uuid4()})
     review = ReviewCreate(
-        client_id=refused_sale.client_id,
+        client_id=rejected_sale.client_id,
         entry_type=EntryType.SALE,
         staff_id=team.cashier.id,
         branch_id=team.branch.id,
-        payload=refused_sale.model_dump(mode="json", by_alias=True),
+        payload=rejected_sale.model_dump(mode="json", by_alias=True),
         error_code=VoucherUsedUpError.code,
         error_message="This voucher has been used up.",
     )

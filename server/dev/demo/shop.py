@@ -12,20 +12,22 @@ from sqlalchemy.orm import Session
 from dev.databases import SERVER_DIRECTORY
 from dev.demo import catalog
 from dev.demo.impersonation import impersonate_staff
-from klimis.auth.credentials import hash_password
-from klimis.auth.models import User
+from klimis.accounts.business_creation import create_business
+from klimis.accounts.credentials import hash_password
+from klimis.accounts.models import User
+from klimis.administration.branches import update_branch
 from klimis.branches.models import DEFAULT_TIME_ZONE, Branch
 from klimis.branches.schemas import BranchCreate, BranchUpdate
-from klimis.branches.service import create_branch, update_branch
-from klimis.business.registration import create_business
+from klimis.branches.service import create_branch
+from klimis.catalog.models import Service
+from klimis.catalog.service import create_service
 from klimis.clock import get_business_date, get_current_time
 from klimis.customers.models import Customer
 from klimis.customers.service import create_customer
 from klimis.database.context import RequestContext
-from klimis.services.models import Service
-from klimis.services.service import create_service
+from klimis.roles import Role
 from klimis.settings import Settings
-from klimis.staff.models import InvitationStatus, Role, Staff
+from klimis.staff.models import InvitationStatus, Staff
 from klimis.staff.schemas import StaffCreate
 from klimis.staff.service import create_staff
 from klimis.vouchers.models import Voucher
@@ -159,7 +161,7 @@ def create_shop(session: Session, settings: Settings, created_at: datetime) -> D
                 create_service(context, values=values)[0] for values in catalog.build_products()
             ],
             customers=[
-                create_customer(context, values=values)[0]
+                create_customer(context, values=values)
                 for values in catalog.build_customers(random)
             ],
             vouchers=[

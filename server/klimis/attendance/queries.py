@@ -7,10 +7,10 @@ from sqlalchemy.orm import selectinload
 from klimis.attendance.models import MAX_OPEN_DURATION, Attendance
 from klimis.attendance.schemas import AttendanceRead, AttendanceSummaryRead
 from klimis.attendance.service import find_open_record
+from klimis.branches.history_filter import HistoryFilter, apply_history_filter
 from klimis.branches.lookup import get_active_branch
 from klimis.clock import get_current_time
 from klimis.database.context import RequestContext
-from klimis.history_filter import HistoryFilter, apply_history_filter
 from klimis.pagination import Page, PageRequest, fetch_page
 
 

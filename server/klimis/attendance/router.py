@@ -14,9 +14,10 @@ from klimis.attendance.schemas import (
     ClockedInBarbersRead,
     ClockRequest,
 )
-from klimis.history_filter import HistoryQuery
-from klimis.http.dependencies import ADMIN_ONLY, ANY_ROLE, Database
+from klimis.branches.history_filter import HistoryQuery
+from klimis.http.dependencies import Database
 from klimis.pagination import Page, PageQuery
+from klimis.roles import ADMIN_ONLY, ANY_ROLE
 from klimis.schemas import BusinessDate
 
 router = APIRouter(prefix="/attendance", tags=["attendance"])

@@ -6,10 +6,11 @@ from sqlalchemy import select
 
 from klimis.branches import service
 from klimis.branches.models import Branch
-from klimis.branches.schemas import BranchCreate, BranchRead, BranchUpdate
-from klimis.http.creation import describe_repeat, get_creation_status
-from klimis.http.dependencies import ADMIN_ONLY, ANY_ROLE, Database
+from klimis.branches.schemas import BranchCreate, BranchRead
+from klimis.http.creation import build_duplicate_response_spec, get_creation_status
+from klimis.http.dependencies import Database
 from klimis.pagination import Page, PageQuery, fetch_page
+from klimis.roles import ADMIN_ONLY, ANY_ROLE
 
 router = APIRouter(prefix="/branches", tags=["branches"])
 
@@ -26,7 +27,9 @@ def list_branches(page: PageQuery, database: Database) -> Page[BranchRead]:
         )
 
 
-@router.post("", status_code=HTTPStatus.CREATED, responses=describe_repeat(BranchRead))
+@router.post(
+    "", status_code=HTTPStatus.CREATED, responses=build_duplicate_response_spec(BranchRead)
+)
 def create_branch(body: BranchCreate, response: Response, database: Database) -> BranchRead:
     with database.begin_write(ADMIN_ONLY) as context:
         branch, is_created = service.create_branch(context, values=body)
@@ -38,10 +41,3 @@ def create_branch(body: BranchCreate, response: Response, database: Database) ->
 def get_branch(branch_id: UUID, database: Database) -> BranchRead:
     with database.begin_read(ANY_ROLE) as context:
         return BranchRead.model_validate(context.get_record(Branch, branch_id))
-
-
-@router.patch("/{branch_id}")
-def update_branch(branch_id: UUID, body: BranchUpdate, database: Database) -> BranchRead:
-    with database.begin_write(ADMIN_ONLY) as context:
-        branch = service.update_branch(context, branch_id=branch_id, values=body)
-        return BranchRead.model_validate(branch)

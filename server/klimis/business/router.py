@@ -2,7 +2,8 @@ from fastapi import APIRouter
 
 from klimis.business.models import Business
 from klimis.business.schemas import BusinessRead, BusinessUpdate
-from klimis.http.dependencies import ADMIN_ONLY, ANY_ROLE, Database
+from klimis.http.dependencies import Database
+from klimis.roles import ADMIN_ONLY, ANY_ROLE
 
 router = APIRouter(prefix="/business", tags=["business"])
 

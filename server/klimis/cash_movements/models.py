@@ -5,8 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from klimis.database.base import SyncedMixin, TenantModel, build_foreign_key
-from klimis.payroll.models import build_payslip_index
+from klimis.database.base import SyncedMixin, TenantModel, build_foreign_key, build_sparse_index
 
 
 class CashDirection(StrEnum):
@@ -31,7 +30,7 @@ class CashMovement(SyncedMixin, TenantModel):
         build_foreign_key("cashier_id", "staff"),
         build_foreign_key("staff_id", "staff"),
         build_foreign_key("payslip_id", "payslips"),
-        build_payslip_index("payslip_id"),
+        build_sparse_index("payslip_id"),
         Index(None, "business_id", "shift_id"),
         Index(None, "business_id", "business_date"),
         Index(

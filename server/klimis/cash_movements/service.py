@@ -7,8 +7,6 @@ from klimis.cash_movements.models import CashCategory, CashDirection, CashMoveme
 from klimis.cash_movements.schemas import CashMovementCreate
 from klimis.clock import get_business_date, resolve_device_time
 from klimis.database.context import RequestContext
-from klimis.reviews.entries import insert_entry_record, resolve_entry_review
-from klimis.reviews.models import EntryType
 from klimis.shifts.models import Shift
 from klimis.shifts.service import get_shift, require_writable_shift
 from klimis.staff.models import Staff
@@ -26,16 +24,11 @@ PAYOUT_CATEGORIES = {CashCategory.TIP_PAYOUT, CashCategory.SALARY_ADVANCE}
 
 def record_cash_movement(
     context: RequestContext, *, shift_id: UUID, values: CashMovementCreate
-) -> tuple[CashMovement, bool]:
-    """Return the movement with `values.id`, and whether this call created it."""
-    if stored_movement := context.find_record(CashMovement, values.id):
-        return stored_movement, False
-
-    resolve_entry_review(context, client_id=values.id, entry_type=EntryType.CASH_MOVEMENT)
+) -> CashMovement:
     shift = get_shift(context, shift_id=shift_id)
     require_writable_shift(context, shift)
     created_at = resolve_device_time(values.created_at)
-    return store_cash_movement(context, shift=shift, values=values, created_at=created_at), True
+    return store_cash_movement(context, shift=shift, values=values, created_at=created_at)
 
 
 def store_cash_movement(
@@ -63,5 +56,6 @@ def store_cash_movement(
         business_date=get_business_date(created_at, branch.time_zone),
         created_at=created_at,
     )
-    insert_entry_record(context, movement)
+    context.session.add(movement)
+    context.session.flush()
     return movement

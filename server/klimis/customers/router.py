@@ -1,19 +1,16 @@
-from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import APIRouter, Response
+from fastapi import APIRouter
 
-from klimis.customers import history, service
+from klimis.customers import service
 from klimis.customers.schemas import (
-    CustomerCreate,
     CustomerRead,
     CustomerUpdate,
     PointsLedgerEntryRead,
-    VisitRead,
 )
-from klimis.http.creation import describe_repeat, get_creation_status
-from klimis.http.dependencies import ADMIN_OR_CASHIER, Database
+from klimis.http.dependencies import Database
 from klimis.pagination import Page, PageQuery
+from klimis.roles import ADMIN_OR_CASHIER
 
 router = APIRouter(prefix="/customers", tags=["customers"])
 
@@ -22,14 +19,6 @@ router = APIRouter(prefix="/customers", tags=["customers"])
 def list_customers(page: PageQuery, database: Database) -> Page[CustomerRead]:
     with database.begin_read(ADMIN_OR_CASHIER) as context:
         return service.list_customers(context, page=page)
-
-
-@router.post("", status_code=HTTPStatus.CREATED, responses=describe_repeat(CustomerRead))
-def create_customer(body: CustomerCreate, response: Response, database: Database) -> CustomerRead:
-    with database.begin_write(ADMIN_OR_CASHIER) as context:
-        customer, is_created = service.create_customer(context, values=body)
-        response.status_code = get_creation_status(is_created)
-        return CustomerRead.model_validate(customer)
 
 
 @router.get("/{customer_id}")
@@ -53,15 +42,9 @@ def delete_customer(customer_id: UUID, database: Database) -> CustomerRead:
         return CustomerRead.model_validate(customer)
 
 
-@router.get("/{customer_id}/visits")
-def list_visits(customer_id: UUID, page: PageQuery, database: Database) -> Page[VisitRead]:
-    with database.begin_read(ADMIN_OR_CASHIER) as context:
-        return history.list_visits(context, customer_id=customer_id, page=page)
-
-
 @router.get("/{customer_id}/points-ledger")
 def list_points_ledger_entries(
     customer_id: UUID, page: PageQuery, database: Database
 ) -> Page[PointsLedgerEntryRead]:
     with database.begin_read(ADMIN_OR_CASHIER) as context:
-        return history.list_ledger_entries(context, customer_id=customer_id, page=page)
+        return service.list_ledger_entries(context, customer_id=customer_id, page=page)

@@ -1,4 +1,4 @@
-from datetime import date, datetime
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID, uuid4
 
@@ -23,7 +23,7 @@ OptionalPhone = Annotated[ShortText | None, AfterValidator(validate_phone)]
 
 
 class CustomerCreate(ApiModel):
-    id: UUID = Field(default_factory=uuid4, description="A repeat returns the stored customer.")
+    id: UUID = Field(default_factory=uuid4, description="A duplicate returns the stored customer.")
     name: Name
     phone: OptionalPhone = None
     notes: LongText = ""
@@ -56,24 +56,3 @@ class PointsLedgerEntryRead(ApiModel):
     delta: int
     reason: PointsReason
     created_at: datetime
-
-
-class VisitLineRead(ApiModel):
-    service_id: UUID
-    name: str
-    qty: int
-    barber_id: UUID | None
-    barber_name: str | None
-
-
-class VisitRead(ApiModel):
-    """The part of a paid sale that a cashier of any branch may see."""
-
-    id: UUID
-    created_at: datetime
-    business_date: date
-    branch_name: str
-    lines: list[VisitLineRead]
-    total: int
-    points_earned: int
-    points_redeemed: int

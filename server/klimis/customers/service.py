@@ -2,13 +2,16 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from klimis.customers.models import Customer
-from klimis.customers.schemas import CustomerCreate, CustomerRead, CustomerUpdate
+from klimis.customers.models import Customer, PointsLedgerEntry
+from klimis.customers.schemas import (
+    CustomerCreate,
+    CustomerRead,
+    CustomerUpdate,
+    PointsLedgerEntryRead,
+)
 from klimis.database.context import RequestContext
 from klimis.errors import NotFoundError
 from klimis.pagination import Page, PageRequest, fetch_page
-from klimis.reviews.entries import resolve_entry_review
-from klimis.reviews.models import EntryType
 from klimis.text import normalize_name
 
 
@@ -29,12 +32,7 @@ def list_customers(context: RequestContext, *, page: PageRequest) -> Page[Custom
     )
 
 
-def create_customer(context: RequestContext, *, values: CustomerCreate) -> tuple[Customer, bool]:
-    """Return the customer with `values.id`, and whether this call created it."""
-    if stored_customer := context.find_record(Customer, values.id):
-        return stored_customer, False
-
-    resolve_entry_review(context, client_id=values.id, entry_type=EntryType.CREATE_CUSTOMER)
+def create_customer(context: RequestContext, *, values: CustomerCreate) -> Customer:
     customer = Customer(
         business_id=context.business_id,
         normalized_name=normalize_name(values.name),
@@ -42,7 +40,7 @@ def create_customer(context: RequestContext, *, values: CustomerCreate) -> tuple
     )
     context.session.add(customer)
     context.session.flush()
-    return customer, True
+    return customer
 
 
 def update_customer(
@@ -64,3 +62,17 @@ def delete_customer(context: RequestContext, *, customer_id: UUID) -> Customer:
         customer.deleted = True
     context.session.flush()
     return customer
+
+
+def list_ledger_entries(
+    context: RequestContext, *, customer_id: UUID, page: PageRequest
+) -> Page[PointsLedgerEntryRead]:
+    customer = get_customer(context, customer_id=customer_id)
+    return fetch_page(
+        context.session,
+        select(PointsLedgerEntry).where(PointsLedgerEntry.customer_id == customer.id),
+        page=page,
+        schema=PointsLedgerEntryRead,
+        sort_columns=[PointsLedgerEntry.created_at, PointsLedgerEntry.id],
+        descending=True,
+    )

@@ -13,6 +13,7 @@ from sqlalchemy import (
     Enum,
     ForeignKey,
     ForeignKeyConstraint,
+    Index,
     MetaData,
     Numeric,
     Text,
@@ -82,4 +83,11 @@ def build_foreign_key(column_name: str, table_name: str) -> ForeignKeyConstraint
     """Return a foreign key from `column_name` to a row of `table_name` in the same business."""
     return ForeignKeyConstraint(
         ["business_id", column_name], [f"{table_name}.business_id", f"{table_name}.id"]
+    )
+
+
+def build_sparse_index(column_name: str) -> Index:
+    """Index a nullable foreign key, without which deleting its target scans the whole table."""
+    return Index(
+        None, "business_id", column_name, postgresql_where=text(f"{column_name} IS NOT NULL")
     )

@@ -16,7 +16,7 @@ def build_bulk_insert(
 ) -> Insert:
     """Return one INSERT for `rows`, which must all have the same keys, `id` among them.
 
-    The rows travel as one JSON parameter: row-level security forbids COPY, and a statement per
+    The rows are sent as one JSON parameter: row-level security forbids COPY, and a statement per
     row would hold the business's lock several times longer.
     """
     columns = [column(name, model.__table__.c[name].type) for name in rows[0]]

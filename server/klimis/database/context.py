@@ -1,19 +1,19 @@
 """Runs a database transaction as one staff member, under row-level security."""
 
+from collections.abc import Collection
 from dataclasses import dataclass
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Executable, Text, bindparam, cast, func, select, text
+from sqlalchemy import Executable, select, text
 from sqlalchemy.orm import Session
 
 from klimis.clock import get_current_time
 from klimis.database.base import TenantModel
 from klimis.errors import BranchForbiddenError, NotFoundError, UnauthenticatedError
-from klimis.staff.models import Role, Staff
+from klimis.roles import Role
 
 REQUEST_ROLE = "klimis_request"
-CHANGE_CHANNEL = "klimis_changes"
 
 RecordT = TypeVar("RecordT", bound=TenantModel)
 
@@ -56,31 +56,50 @@ class RequestContext:
             raise NotFoundError
         return record
 
+    def find_records(
+        self, model: type[RecordT], record_ids: Collection[UUID]
+    ) -> dict[UUID, RecordT]:
+        """Return the rows that `find_record` would, by id, in one query."""
+        records = self.session.scalars(select(model).where(model.id.in_(record_ids)))
+        return {record.id: record for record in records}
+
 
 # One round trip reads the caller, switches role, and sets what the policies read. The third
 # argument of set_config makes each setting local to the transaction.
-CALLER_QUERY = select(
-    Staff.business_id,
-    Staff.id,
-    Staff.name,
-    Staff.role,
-    Staff.branch_ids,
-    func.set_config("role", REQUEST_ROLE, True),
-    func.set_config("klimis.business_id", cast(Staff.business_id, Text), True),
-    func.set_config("klimis.staff_id", cast(Staff.id, Text), True),
-    func.set_config("klimis.role", Staff.role, True),
-    func.set_config("klimis.branch_ids", cast(Staff.branch_ids, Text), True),
-    func.set_config("klimis.request_time", bindparam("request_time"), True),
-).where(Staff.active)
+CALLER_QUERY = f"""
+    SELECT
+        business_id, id, name, role, branch_ids,
+        set_config('role', '{REQUEST_ROLE}', true),
+        set_config('klimis.business_id', business_id::text, true),
+        set_config('klimis.staff_id', id::text, true),
+        set_config('klimis.role', role, true),
+        set_config('klimis.branch_ids', branch_ids::text, true),
+        set_config('klimis.request_time', :request_time, true)
+    FROM staff
+    WHERE active
+"""
+STAFF_MEMBER_QUERY = text(f"{CALLER_QUERY} AND (business_id, id) = (:business_id, :staff_id)")
+TOKEN_HOLDER_QUERY = text(f"""
+    {CALLER_QUERY} AND (business_id, id) = (
+        SELECT business_id, staff_id FROM auth_sessions
+        WHERE auth_sessions.id = :auth_session_id AND expires_at > :now
+    )
+""")
 
 
-def enter_request_context(session: Session, staff_condition: ColumnElement[bool]) -> RequestContext:
-    """Continue the transaction as the active staff member that `staff_condition` identifies."""
-    return run_caller_query(session, CALLER_QUERY.where(staff_condition))
+def enter_staff_context(session: Session, *, business_id: UUID, staff_id: UUID) -> RequestContext:
+    """Continue the transaction as the active staff member `staff_id`."""
+    return run_caller_query(session, STAFF_MEMBER_QUERY, business_id=business_id, staff_id=staff_id)
+
+
+def enter_token_context(session: Session, *, auth_session_id: UUID) -> RequestContext:
+    """Continue the transaction as the active staff member who holds an unexpired token."""
+    return run_caller_query(
+        session, TOKEN_HOLDER_QUERY, auth_session_id=auth_session_id, now=get_current_time()
+    )
 
 
 def run_caller_query(session: Session, query: Executable, **parameters: object) -> RequestContext:
-    """Run a `CALLER_QUERY` whose conditions match at most one staff member."""
     parameters["request_time"] = get_current_time().isoformat()
     row = session.execute(query, parameters).one_or_none()
     if row is None:
@@ -89,26 +108,7 @@ def run_caller_query(session: Session, query: Executable, **parameters: object) 
         business_id=row.business_id,
         staff_id=row.id,
         name=row.name,
-        role=row.role,
+        role=Role(row.role),
         branch_ids=row.branch_ids,
     )
     return RequestContext(session=session, caller=caller)
-
-
-LOCK_STATEMENT = text("""
-    UPDATE sync_counters SET version = version + 1 WHERE business_id = :business_id
-    RETURNING
-        set_config('klimis.sync_version', version::text, true),
-        CASE WHEN :notify THEN pg_notify(:channel, business_id::text) END
-""")
-
-
-def lock_business(session: Session, business_id: UUID, *, notify: bool = True) -> None:
-    """Serialize this transaction with the business's other writes, and take the next version.
-
-    Versions therefore commit in order, which makes the sync cursor exact. The notification is
-    delivered on commit, and wakes the business's WebSockets in every server process. A write
-    that concerns only one branch passes `notify=False` and calls `notify_branch` instead.
-    """
-    parameters = {"business_id": business_id, "channel": CHANGE_CHANNEL, "notify": notify}
-    session.execute(LOCK_STATEMENT, parameters).one()

@@ -13,7 +13,7 @@ SESSION_SETTINGS = {
     "jit": "off",
     # Writes that wait for one business's lock would otherwise hold the whole pool indefinitely.
     "lock_timeout": "14s",
-    # Frees the write lock of a server host that has vanished. An export idles for at most 30 s.
+    # Frees the write lock of a server host that is unreachable. An export idles for at most 30 s.
     "idle_in_transaction_session_timeout": "60s",
 }
 

@@ -4,8 +4,9 @@ from fastapi import APIRouter, Query, Response
 
 from klimis.exports.service import ExportType, open_export
 from klimis.exports.streaming import CsvResponse, ExportDatabase, ResponseStack, manage_export_pool
-from klimis.http.dependencies import ADMIN_ONLY, RequestLanguage
+from klimis.http.dependencies import RequestLanguage
 from klimis.reports.scope import ScopeQuery
+from klimis.roles import ADMIN_ONLY
 
 router = APIRouter(tags=["exports"], lifespan=manage_export_pool)
 

@@ -14,9 +14,9 @@ def get_body_limit(path: str) -> int:
 
 
 class BodyLimitMiddleware:
-    """Refuses an oversized body from its declared length, or as soon as it passes the limit.
+    """Rejects an oversized body from its declared length, or as soon as it passes the limit.
 
-    Starlette's own limit answers in plain text, which the app would take for a network error.
+    Starlette's own limit responds in plain text, which the app would take for a network error.
     """
 
     def __init__(self, app: ASGIApp) -> None:

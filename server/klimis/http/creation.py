@@ -1,4 +1,4 @@
-"""A POST with a client-generated id answers 201, and a repeat 200 with the stored record."""
+"""A POST with a client-generated id returns 201, and a duplicate 200 with the stored record."""
 
 from http import HTTPStatus
 from typing import Any
@@ -10,6 +10,6 @@ def get_creation_status(is_created: bool) -> HTTPStatus:
     return HTTPStatus.CREATED if is_created else HTTPStatus.OK
 
 
-def describe_repeat(schema: type[ApiModel]) -> dict[int | str, dict[str, Any]]:
-    """Return the OpenAPI `responses` entry of a repeat."""
+def build_duplicate_response_spec(schema: type[ApiModel]) -> dict[int | str, dict[str, Any]]:
+    """Return the OpenAPI `responses` entry of a duplicate request."""
     return {HTTPStatus.OK.value: {"model": schema, "description": "Already recorded"}}

@@ -13,28 +13,19 @@ from uuid import UUID
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import bindparam
 from sqlalchemy.orm import Session, sessionmaker
 
-from klimis.auth.models import AuthSession
-from klimis.auth.tokens import decode_access_token
-from klimis.clock import get_current_time
-from klimis.database.context import CALLER_QUERY, RequestContext, lock_business, run_caller_query
-from klimis.errors import ForbiddenError, UnauthenticatedError
-from klimis.localization import Language, parse_language
-from klimis.settings import Settings
-from klimis.staff.models import Role, Staff
-
-ANY_ROLE = frozenset(Role)
-ADMIN_OR_CASHIER = frozenset({Role.ADMIN, Role.CASHIER})
-ADMIN_ONLY = frozenset({Role.ADMIN})
-
-TOKEN_HOLDER_QUERY = CALLER_QUERY.where(
-    AuthSession.id == bindparam("auth_session_id"),
-    AuthSession.expires_at > bindparam("now"),
-    AuthSession.business_id == Staff.business_id,
-    AuthSession.staff_id == Staff.id,
+from klimis.database.changes import lock_business
+from klimis.database.context import (
+    Caller,
+    RequestContext,
+    enter_token_context,
 )
+from klimis.errors import ForbiddenError, UnauthenticatedError
+from klimis.http.tokens import decode_access_token
+from klimis.localization import Language, parse_language
+from klimis.roles import Role
+from klimis.settings import Settings
 
 
 @dataclass(frozen=True)
@@ -54,7 +45,7 @@ class CallerDatabase:
                     "postgresql_readonly": True,
                 }
             )
-            yield self._authorize_caller(session, allowed_roles)
+            yield self._enter_context(session, allowed_roles)
 
     @contextmanager
     def begin_write(
@@ -62,19 +53,17 @@ class CallerDatabase:
     ) -> Iterator[RequestContext]:
         """Open a transaction that holds the business's write lock, and commit it on exit."""
         with self.session_factory.begin() as session:
-            context = self._authorize_caller(session, allowed_roles)
+            context = self._enter_context(session, allowed_roles)
             lock_business(session, context.business_id, notify=notify)
             yield context
 
-    def _authorize_caller(
-        self, session: Session, allowed_roles: Collection[Role]
-    ) -> RequestContext:
-        context = run_caller_query(
-            session,
-            TOKEN_HOLDER_QUERY,
-            auth_session_id=self.auth_session_id,
-            now=get_current_time(),
-        )
+    def authorize_caller(self, allowed_roles: Collection[Role]) -> Caller:
+        """Check the token and the role before work that must not hold a connection."""
+        with self.begin_read(allowed_roles) as context:
+            return context.caller
+
+    def _enter_context(self, session: Session, allowed_roles: Collection[Role]) -> RequestContext:
+        context = enter_token_context(session, auth_session_id=self.auth_session_id)
         if context.caller.role not in allowed_roles:
             raise ForbiddenError
         return context

@@ -11,7 +11,7 @@ from klimis.logs import current_request_id, log_exception, logger
 
 
 class RequestLogMiddleware:
-    """Gives each request an id, logs its outcome, and answers 500 for an unhandled exception."""
+    """Gives each request an id, logs its outcome, and returns 500 for an unhandled exception."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app

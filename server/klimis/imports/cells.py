@@ -6,12 +6,11 @@ import unicodedata
 from collections.abc import Callable
 from decimal import Decimal
 
+from klimis.catalog.models import ServiceType
 from klimis.customers.phone import normalize_phone
 from klimis.imports.errors import RowError
 from klimis.imports.fields import ImportField
-from klimis.limits import MAX_AMOUNT, MAX_NAME_LENGTH, MAX_NOTE_LENGTH
-from klimis.services.models import ServiceType
-from klimis.services.schemas import MAX_DURATION_MIN
+from klimis.limits import MAX_AMOUNT, MAX_DURATION_MIN, MAX_NAME_LENGTH, MAX_NOTE_LENGTH
 
 # Exports put an apostrophe before text that a spreadsheet would run as a formula.
 FORMULA_ESCAPE = re.compile(r"^'(?='*[=+\-@\t\r])")
@@ -61,7 +60,7 @@ def collapse_whitespace(text: str) -> str:
 
 
 def parse_name(text: str) -> str:
-    """Refuse the label of a totals row and a separator line, which would become records."""
+    """Reject the label of a totals row and a separator line, which would become records."""
     if SUMMARY_LABEL.fullmatch(text) or not text.strip(string.punctuation):
         raise RowError("invalid_name")
     return collapse_whitespace(text)

@@ -1,10 +1,10 @@
 from fastapi import UploadFile
 from pydantic import Field, Json
 
+from klimis.catalog.models import ServiceType
 from klimis.imports.fields import ColumnIndexes, ImportField
 from klimis.imports.targets import ImportAction, ImportType
 from klimis.schemas import ApiModel, Percent
-from klimis.services.models import ServiceType
 
 
 class ImportUpload(ApiModel):

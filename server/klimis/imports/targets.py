@@ -6,12 +6,12 @@ from enum import StrEnum, auto
 from typing import NamedTuple
 from uuid import uuid4
 
+from klimis.catalog.models import Service, ServiceType
+from klimis.catalog.prices import record_base_prices
 from klimis.customers.models import Customer, PointsLedgerEntry, PointsReason
 from klimis.database.bulk import ColumnValues, build_bulk_insert
 from klimis.database.context import RequestContext
 from klimis.imports.fields import ImportField
-from klimis.services.models import Service, ServiceType
-from klimis.services.prices import record_base_prices
 
 
 class ImportType(StrEnum):

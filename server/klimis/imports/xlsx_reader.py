@@ -31,7 +31,7 @@ ReadOnlyCell = Any
 
 
 def unpack_workbook(content: bytes) -> BytesIO:
-    """Return an uncompressed copy of the archive, or refuse it before any XML is parsed.
+    """Return an uncompressed copy of the archive, or reject it before any XML is parsed.
 
     Each member is inflated only up to its declared size, which a crafted archive can understate.
     """
@@ -89,5 +89,5 @@ def read_xlsx_rows(content: bytes, fields: Collection[ImportField]) -> tuple[str
             return best_sheet.title, collect_filled_rows(iterate_sheet(best_sheet))
     except ApiError:
         raise
-    except Exception as error:  # zipfile and openpyxl have no common type for a damaged file.
+    except Exception as error:  # zipfile and openpyxl have no common type for a corrupt file.
         raise UnreadableFileError from error

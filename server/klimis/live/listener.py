@@ -8,16 +8,15 @@ import psycopg
 from psycopg.sql import SQL, Identifier
 from sqlalchemy import make_url
 
-from klimis.database.context import CHANGE_CHANNEL
+from klimis.database.changes import CHANGE_CHANNEL, parse_change
 from klimis.database.engine import CONNECT_TIMEOUT_SECONDS
-from klimis.live.changes import parse_change
 from klimis.live.subscriptions import SubscriptionRegistry
 from klimis.logs import logger
 
 APPLICATION_NAME = "klimis_listener"
 RECONNECT_DELAY_SECONDS = 2
 
-# The connection never sends, so only TCP keepalives detect a database host that has vanished.
+# The connection never sends, so only TCP keepalives detect a database host that is unreachable.
 KEEPALIVE_SECONDS = 10
 KEEPALIVE_COUNT = 3
 
@@ -35,7 +34,7 @@ async def forward_notifications(database_url: str, registry: SubscriptionRegistr
     ) as connection:
         await connection.execute(SQL("LISTEN {}").format(Identifier(CHANGE_CHANNEL)))
         # PostgreSQL does not replay the notifications that were sent before LISTEN.
-        registry.wake_all_subscriptions()
+        registry.notify_all_subscribers()
         async for notification in connection.notifies():
             registry.publish_change(parse_change(notification.payload))
 

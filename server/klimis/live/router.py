@@ -9,17 +9,13 @@ from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
-from klimis.auth.tokens import decode_access_token
 from klimis.database.context import Caller
 from klimis.errors import UnauthenticatedError
-from klimis.http.dependencies import (
-    ANY_ROLE,
-    AppSettings,
-    CallerDatabase,
-    UnrestrictedSessionFactory,
-)
+from klimis.http.dependencies import AppSettings, CallerDatabase, UnrestrictedSessionFactory
+from klimis.http.tokens import decode_access_token
 from klimis.live.schemas import AuthenticationMessage
 from klimis.live.subscriptions import SubscriptionRegistry
+from klimis.roles import ANY_ROLE
 
 UNAUTHENTICATED_CLOSE_CODE = 4401
 AUTHENTICATION_TIMEOUT_SECONDS = 10

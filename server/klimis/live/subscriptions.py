@@ -6,8 +6,8 @@ from contextlib import contextmanager
 from dataclasses import dataclass, field
 from uuid import UUID
 
+from klimis.database.changes import Change
 from klimis.database.context import Caller
-from klimis.live.changes import Change
 
 
 @dataclass(eq=False)
@@ -54,6 +54,6 @@ class SubscriptionRegistry:
             if subscription.is_affected_by(change):
                 subscription.has_change.set()
 
-    def wake_all_subscriptions(self) -> None:
+    def notify_all_subscribers(self) -> None:
         for business_id in self._subscriptions_by_business:
             self.publish_change(Change(business_id))

@@ -3,8 +3,8 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response
 
-from klimis.http.creation import describe_repeat, get_creation_status
-from klimis.http.dependencies import ADMIN_ONLY, ANY_ROLE, Database
+from klimis.http.creation import build_duplicate_response_spec, get_creation_status
+from klimis.http.dependencies import Database
 from klimis.pagination import Page, PageQuery
 from klimis.payroll import service
 from klimis.payroll.breakdown import build_payslip_detail
@@ -17,6 +17,7 @@ from klimis.payroll.schemas import (
     PayslipPayment,
     PayslipRead,
 )
+from klimis.roles import ADMIN_ONLY, ANY_ROLE
 
 router = APIRouter(prefix="/payslips")
 
@@ -32,7 +33,9 @@ def list_payslips(
         return service.list_payslips(context, staff_id=staff, status=status, page=page)
 
 
-@router.post("", status_code=HTTPStatus.CREATED, responses=describe_repeat(PayslipDetailRead))
+@router.post(
+    "", status_code=HTTPStatus.CREATED, responses=build_duplicate_response_spec(PayslipDetailRead)
+)
 def create_payslip(
     body: PayslipCreate, response: Response, database: Database
 ) -> PayslipDetailRead:
@@ -66,7 +69,7 @@ def pay_payslip(payslip_id: UUID, body: PayslipPayment, database: Database) -> P
 @router.post(
     "/{payslip_id}/adjustments",
     status_code=HTTPStatus.CREATED,
-    responses=describe_repeat(PayslipAdjustmentRead),
+    responses=build_duplicate_response_spec(PayslipAdjustmentRead),
 )
 def add_payslip_adjustment(
     payslip_id: UUID, body: PayslipAdjustmentCreate, response: Response, database: Database

@@ -9,7 +9,7 @@ from klimis.cash_movements.service import PAYOUT_CATEGORIES
 from klimis.database.context import RequestContext
 from klimis.errors import ForbiddenError
 from klimis.pagination import ItemT, Page, PageRequest, fetch_page
-from klimis.payroll.models import Payslip, PayslipStatus, Tip
+from klimis.payroll.models import Payslip, PayslipStatus
 from klimis.payroll.periods import ALL_TIME, Period
 from klimis.payroll.rates import get_pay_rates
 from klimis.payroll.schemas import (
@@ -23,6 +23,7 @@ from klimis.payroll.schemas import (
 from klimis.payroll.service import find_draft_id
 from klimis.payroll.settlement import sum_unsettled_amounts
 from klimis.staff.models import Staff
+from klimis.transactions.earnings import Tip
 from klimis.transactions.models import TransactionLine
 
 

@@ -14,9 +14,10 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from klimis.cash_movements.models import CashCategory, CashMovement
 from klimis.database.context import RequestContext
-from klimis.payroll.models import Payslip, Tip
+from klimis.payroll.models import Payslip
 from klimis.payroll.periods import Period
 from klimis.payroll.schemas import UnsettledAmounts
+from klimis.transactions.earnings import Tip
 from klimis.transactions.models import TransactionLine
 
 EarningModel = type[TransactionLine] | type[Tip]

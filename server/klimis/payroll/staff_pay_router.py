@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query
 
-from klimis.http.dependencies import ADMIN_ONLY, ANY_ROLE, Database
+from klimis.http.dependencies import Database
 from klimis.limits import MAX_REPORT_DAY_COUNT
 from klimis.pagination import Page, PageQuery
 from klimis.payroll import queries, rates
@@ -16,6 +16,7 @@ from klimis.payroll.schemas import (
     PaySummaryRead,
     TipRead,
 )
+from klimis.roles import ADMIN_ONLY, ANY_ROLE
 from klimis.schemas import BusinessDate
 
 router = APIRouter(prefix="/staff/{staff_id}")

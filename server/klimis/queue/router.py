@@ -3,11 +3,12 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response
 
-from klimis.http.creation import describe_repeat, get_creation_status
-from klimis.http.dependencies import ADMIN_OR_CASHIER, ANY_ROLE, Database
+from klimis.http.creation import build_duplicate_response_spec, get_creation_status
+from klimis.http.dependencies import Database
 from klimis.pagination import Page, PageQuery
 from klimis.queue import service
 from klimis.queue.schemas import QueueTicketCreate, QueueTicketRead, QueueTicketUpdate
+from klimis.roles import ADMIN_OR_CASHIER, ANY_ROLE
 
 router = APIRouter(prefix="/queue", tags=["queue"])
 
@@ -18,7 +19,9 @@ def list_queue_tickets(branch: UUID, page: PageQuery, database: Database) -> Pag
         return service.list_tickets(context, branch_id=branch, page=page)
 
 
-@router.post("", status_code=HTTPStatus.CREATED, responses=describe_repeat(QueueTicketRead))
+@router.post(
+    "", status_code=HTTPStatus.CREATED, responses=build_duplicate_response_spec(QueueTicketRead)
+)
 def create_queue_ticket(
     body: QueueTicketCreate, database: Database, response: Response
 ) -> QueueTicketRead:

@@ -6,18 +6,19 @@ from sqlalchemy import func, select, update
 from sqlalchemy.exc import IntegrityError
 
 from klimis.branches.lookup import get_active_branch
+from klimis.catalog.models import Service
 from klimis.clock import get_business_date, get_current_time
 from klimis.customers.models import Customer
+from klimis.database.changes import notify_branch
 from klimis.database.context import RequestContext
 from klimis.errors import BranchForbiddenError
-from klimis.live.changes import notify_branch
 from klimis.pagination import Page, PageRequest, fetch_page
 from klimis.queue.errors import TicketBarberUnavailableError, TicketFinishedError
 from klimis.queue.models import QueueTicket, TicketStatus
 from klimis.queue.schemas import QueueTicketCreate, QueueTicketRead, QueueTicketUpdate
 from klimis.queue.transitions import ACTIVE_STATUSES, apply_transition
-from klimis.services.models import Service
-from klimis.staff.models import Role, Staff
+from klimis.roles import Role
+from klimis.staff.models import Staff
 
 
 def list_tickets(

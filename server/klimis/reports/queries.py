@@ -1,26 +1,22 @@
-"""A report's queries. Each sums before it joins, so it looks up a name once per result row.
-
-They are cached, because for a short range building one takes longer than running it.
-"""
-
-from functools import cache
+"""A report's queries. Each sums before it joins, so it looks up a name once per result row."""
 
 from sqlalchemy import func, or_, select
 
 from klimis.branches.models import Branch
 from klimis.cash_movements.models import CashMovement
-from klimis.reports.aggregates import ReportQuery, match_scope_branch, select_sums
-from klimis.reports.models import DailyBarberSales, DailyServiceSales, HourlySales
-from klimis.services.models import Service
+from klimis.catalog.models import Service
+from klimis.reports.aggregates import ReportQuery, select_sums
+from klimis.reports.scope import ReportScope
+from klimis.sales_summaries.models import DailyBarberSales, DailyServiceSales, HourlySales
 from klimis.staff.models import Staff
 
 TOP_SERVICE_COUNT = 20
 
 
-@cache
-def select_totals() -> ReportQuery:
-    commission_total = select_sums(DailyBarberSales, "commission_total")
+def select_totals(scope: ReportScope) -> ReportQuery:
+    commission_total = select_sums(scope, DailyBarberSales, "commission_total")
     return select_sums(
+        scope,
         HourlySales,
         "sales_total",
         "transaction_count",
@@ -33,14 +29,16 @@ def select_totals() -> ReportQuery:
     ).add_columns(commission_total.label("commission_total"))
 
 
-@cache
-def select_sales_by(column_name: str) -> ReportQuery:
-    return select_sums(HourlySales, "sales_total", "transaction_count", group_by=[column_name])
+def select_sales_by(scope: ReportScope, column_name: str) -> ReportQuery:
+    return select_sums(
+        scope, HourlySales, "sales_total", "transaction_count", group_by=[column_name]
+    )
 
 
-@cache
-def select_top_services() -> ReportQuery:
-    sums = select_sums(DailyServiceSales, "qty", "sales_total", group_by=["service_id"]).subquery()
+def select_top_services(scope: ReportScope) -> ReportQuery:
+    sums = select_sums(
+        scope, DailyServiceSales, "qty", "sales_total", group_by=["service_id"]
+    ).subquery()
     return (
         select(sums, Service.name)
         .join(Service, Service.id == sums.c.service_id)
@@ -50,9 +48,9 @@ def select_top_services() -> ReportQuery:
     )
 
 
-@cache
-def select_barbers() -> ReportQuery:
+def select_barbers(scope: ReportScope) -> ReportQuery:
     sums = select_sums(
+        scope,
         DailyBarberSales,
         "qty",
         "sales_total",
@@ -68,24 +66,24 @@ def select_barbers() -> ReportQuery:
     )
 
 
-@cache
-def select_branches() -> ReportQuery:
+def select_branches(scope: ReportScope) -> ReportQuery:
     """Include a branch without sales, unless it is archived."""
-    sums = select_sales_by("branch_id").subquery()
+    sums = select_sales_by(scope, "branch_id").subquery()
     sales_total = func.coalesce(sums.c.sales_total, 0).label("sales_total")
     transaction_count = func.coalesce(sums.c.transaction_count, 0).label("transaction_count")
-    return (
+    query = (
         select(Branch.id.label("branch_id"), Branch.name, sales_total, transaction_count)
         .outerjoin(sums, sums.c.branch_id == Branch.id)
-        .where(match_scope_branch(Branch.id), or_(~Branch.archived, transaction_count > 0))
+        .where(or_(~Branch.archived, transaction_count > 0))
         .order_by(sales_total.desc(), Branch.code)
     )
+    return query.where(Branch.id == scope.branch_id) if scope.branch_id else query
 
 
-@cache
-def select_cashiers() -> ReportQuery:
+def select_cashiers(scope: ReportScope) -> ReportQuery:
     """Rank the cashiers by their manual discounts plus voids."""
     sums = select_sums(
+        scope,
         HourlySales,
         "sales_total",
         "transaction_count",
@@ -102,9 +100,8 @@ def select_cashiers() -> ReportQuery:
     )
 
 
-@cache
-def select_cash_movements() -> ReportQuery:
-    sums = select_sums(CashMovement, "amount", group_by=["category", "direction"])
+def select_cash_movements(scope: ReportScope) -> ReportQuery:
+    sums = select_sums(scope, CashMovement, "amount", group_by=["category", "direction"])
     return sums.add_columns(func.count().label("movement_count")).order_by(
         sums.selected_columns.amount.desc(), CashMovement.category
     )

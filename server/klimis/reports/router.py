@@ -1,9 +1,10 @@
 from fastapi import APIRouter
 
-from klimis.http.dependencies import ADMIN_ONLY, Database
+from klimis.http.dependencies import Database
 from klimis.reports.schemas import ReportRead
 from klimis.reports.scope import ScopeQuery
 from klimis.reports.service import build_report
+from klimis.roles import ADMIN_ONLY
 
 router = APIRouter(tags=["reports"])
 

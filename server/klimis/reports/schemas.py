@@ -6,7 +6,7 @@ from pydantic import Field
 
 from klimis.cash_movements.models import CashCategory, CashDirection
 from klimis.schemas import ApiModel
-from klimis.transactions.models import PaymentMethod
+from klimis.transactions.payments import PaymentMethod
 
 
 class BucketSize(StrEnum):

@@ -28,7 +28,7 @@ def list_sales_by_hour(context: RequestContext, scope: ReportScope) -> list[Hour
         HourSalesRead(hour=hour, sales_total=0, transaction_count=0)
         for hour in range(HOURS_PER_DAY)
     ]
-    for row in fetch_rows(context, select_sales_by("business_hour"), scope):
+    for row in fetch_rows(context, select_sales_by(scope, "business_hour")):
         add_sales(hours[row["business_hour"]], row)
     return hours
 
@@ -58,6 +58,6 @@ def list_sales_over_time(
         )
         for start_date in sorted(start_dates)
     }
-    for row in fetch_rows(context, select_sales_by("business_date"), scope):
+    for row in fetch_rows(context, select_sales_by(scope, "business_date")):
         add_sales(buckets[get_bucket_start(row["business_date"], scope)], row)
     return list(buckets.values())

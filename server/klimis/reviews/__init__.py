@@ -1,0 +1,1 @@
+"""Rejected outbox entries as rows. `klimis.entries` uploads, records and discards them."""

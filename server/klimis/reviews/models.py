@@ -24,7 +24,7 @@ class ReviewStatus(StrEnum):
 
 
 class Review(SyncedMixin, TenantModel):
-    """An outbox entry that the API refused, kept until an Admin records or discards it."""
+    """An outbox entry that the API rejected, kept until an Admin records or discards it."""
 
     __tablename__ = "reviews"
     __table_args__ = (

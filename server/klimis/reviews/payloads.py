@@ -1,4 +1,4 @@
-"""Reads and cleans an entry's payload, which may be the very input that the API refused."""
+"""Reads and cleans an entry's payload, which may be the very input that the API rejected."""
 
 import math
 import re
@@ -6,6 +6,10 @@ from typing import Any, TypeVar
 
 from pydantic import TypeAdapter, ValidationError
 from pydantic_core import PydanticCustomError, to_json
+
+from klimis.reviews.errors import ReviewPayloadInvalidError
+from klimis.reviews.models import Review
+from klimis.schemas import ApiModel
 
 # Four times a sale with the maximum line count.
 MAX_PAYLOAD_KILOBYTES = 64
@@ -15,6 +19,7 @@ MAX_PAYLOAD_DEPTH = 8
 UNSTORABLE_CHARACTER = re.compile(r"[\x00\ud800-\udfff]")
 
 ValueT = TypeVar("ValueT")
+SchemaT = TypeVar("SchemaT", bound=ApiModel)
 
 
 def sanitize_text(text: str) -> str:
@@ -62,3 +67,10 @@ def parse_field(
         return adapter.validate_python(payload.get(field_name))
     except ValidationError:
         return None
+
+
+def parse_payload(review: Review, schema: type[SchemaT], overrides: dict[str, object]) -> SchemaT:
+    try:
+        return schema.model_validate(review.payload | overrides)
+    except ValidationError as error:
+        raise ReviewPayloadInvalidError from error

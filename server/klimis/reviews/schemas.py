@@ -14,7 +14,7 @@ def truncate_text(value: object) -> object:
     return sanitize_text(value[:MAX_NOTE_LENGTH]) if isinstance(value, str) else value
 
 
-# The user cannot edit an entry's error, so a refusal would block its upload permanently.
+# The user cannot edit an entry's error, so a rejection would block its upload permanently.
 ErrorText = Annotated[str, BeforeValidator(truncate_text)]
 
 

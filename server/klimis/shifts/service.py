@@ -3,17 +3,14 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from klimis.branches.history_filter import HistoryFilter, apply_history_filter
 from klimis.branches.models import Branch
 from klimis.clock import get_business_date, resolve_device_time
 from klimis.database.context import RequestContext
-from klimis.history_filter import HistoryFilter, apply_history_filter
 from klimis.pagination import Page, PageRequest, fetch_page
-from klimis.reviews.entries import insert_entry_record, resolve_close_reviews, resolve_entry_review
-from klimis.reviews.models import EntryType
 from klimis.shifts import errors
 from klimis.shifts.models import Shift, ShiftStatus
-from klimis.shifts.schemas import ShiftClose, ShiftOpen, ShiftRead
-from klimis.shifts.summary import calculate_summary
+from klimis.shifts.schemas import ShiftOpen, ShiftRead
 from klimis.staff.models import Staff
 
 
@@ -43,12 +40,7 @@ def require_writable_shift(context: RequestContext, shift: Shift) -> None:
         raise errors.ShiftClosedError
 
 
-def open_shift(context: RequestContext, *, values: ShiftOpen) -> tuple[Shift, bool]:
-    """Return the shift with `values.id`, and whether this call created it."""
-    if stored_shift := context.find_record(Shift, values.id):
-        return stored_shift, False
-
-    resolve_entry_review(context, client_id=values.id, entry_type=EntryType.OPEN_SHIFT)
+def open_shift(context: RequestContext, *, values: ShiftOpen) -> Shift:
     branch = context.get_record(Branch, values.branch_id)
     context.caller.require_branch(branch.id)
     if branch.archived:
@@ -59,8 +51,9 @@ def open_shift(context: RequestContext, *, values: ShiftOpen) -> tuple[Shift, bo
 
     opened_at = resolve_device_time(values.opened_at)
     shift = build_shift(context, values=values, cashier_id=cashier_id, opened_at=opened_at)
-    insert_entry_record(context, shift)
-    return shift, True
+    context.session.add(shift)
+    context.session.flush()
+    return shift
 
 
 def build_shift(
@@ -77,46 +70,6 @@ def build_shift(
         opened_at=opened_at,
         opening_cash=values.opening_cash,
     )
-
-
-def close_shift(context: RequestContext, *, values: ShiftClose) -> Shift:
-    """Close the shift. Repeating a close with the same count returns the stored shift."""
-    shift = get_shift(context, shift_id=values.shift_id)
-    if shift.is_closed:
-        if shift.counted_cash != values.counted_cash:
-            raise errors.ShiftClosedError
-        return shift
-
-    if shift.cashier_id != context.caller.staff_id and not values.reason:
-        raise errors.CloseReasonRequiredError(cashier_name=shift.cashier_name)
-    mark_shift_closed(
-        context,
-        shift=shift,
-        counted_cash=values.counted_cash,
-        closed_at=resolve_device_time(values.closed_at),
-        reason=values.reason or None,
-    )
-    resolve_close_reviews(context, shift=shift)
-    context.session.flush()
-    return shift
-
-
-def mark_shift_closed(
-    context: RequestContext,
-    *,
-    shift: Shift,
-    counted_cash: int,
-    closed_at: datetime,
-    reason: str | None = None,
-) -> None:
-    # The summary's queries come first: they flush, and a closed row accepts no second update.
-    summary = calculate_summary(context, shift=shift, counted_cash=counted_cash)
-    shift.closing_summary = summary.model_dump(mode="json")
-    shift.status = ShiftStatus.CLOSED
-    shift.counted_cash = counted_cash
-    shift.closed_at = max(closed_at, shift.opened_at)
-    shift.closed_by_id = context.caller.staff_id
-    shift.close_reason = reason
 
 
 def list_shifts(

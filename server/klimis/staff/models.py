@@ -8,12 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from klimis.clock import get_current_time
 from klimis.database.base import SyncedMixin, TenantModel
-
-
-class Role(StrEnum):
-    ADMIN = auto()
-    CASHIER = auto()
-    BARBER = auto()
+from klimis.roles import Role
 
 
 class InvitationStatus(StrEnum):

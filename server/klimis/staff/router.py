@@ -4,12 +4,13 @@ from uuid import UUID
 from fastapi import APIRouter, Response
 from sqlalchemy import select
 
-from klimis.http.creation import describe_repeat, get_creation_status
-from klimis.http.dependencies import ADMIN_ONLY, ANY_ROLE, Database
+from klimis.http.creation import build_duplicate_response_spec, get_creation_status
+from klimis.http.dependencies import Database
 from klimis.pagination import Page, PageQuery, fetch_page
+from klimis.roles import ADMIN_ONLY, ANY_ROLE
 from klimis.staff import service
 from klimis.staff.models import Staff
-from klimis.staff.schemas import StaffCreate, StaffRead, StaffUpdate, serialize_staff
+from klimis.staff.schemas import StaffCreate, StaffRead, serialize_staff
 
 router = APIRouter(prefix="/staff", tags=["staff"])
 
@@ -28,7 +29,7 @@ def list_staff(page: PageQuery, database: Database) -> Page[StaffRead]:
         return Page(items=items, next_cursor=staff_page.next_cursor)
 
 
-@router.post("", status_code=HTTPStatus.CREATED, responses=describe_repeat(StaffRead))
+@router.post("", status_code=HTTPStatus.CREATED, responses=build_duplicate_response_spec(StaffRead))
 def create_staff(body: StaffCreate, response: Response, database: Database) -> StaffRead:
     """Adds someone by name alone. `POST /auth/invite` gives them an account later."""
     with database.begin_write(ADMIN_ONLY) as context:
@@ -41,10 +42,3 @@ def create_staff(body: StaffCreate, response: Response, database: Database) -> S
 def get_staff(staff_id: UUID, database: Database) -> StaffRead:
     with database.begin_read(ANY_ROLE) as context:
         return serialize_staff(context.get_record(Staff, staff_id), context.caller.role)
-
-
-@router.patch("/{staff_id}")
-def update_staff(staff_id: UUID, body: StaffUpdate, database: Database) -> StaffRead:
-    with database.begin_write(ADMIN_ONLY) as context:
-        staff = service.update_staff(context, staff_id=staff_id, values=body)
-        return serialize_staff(staff, context.caller.role)

@@ -4,8 +4,9 @@ from uuid import UUID, uuid4
 from pydantic import AfterValidator, Field
 
 from klimis.branches.models import MAX_BRANCH_COUNT
+from klimis.roles import Role
 from klimis.schemas import OMITTED, ApiModel, Name, Percent
-from klimis.staff.models import InvitationStatus, Role, Staff
+from klimis.staff.models import InvitationStatus, Staff
 
 ADMIN_ONLY_FIELDS = ("email", "user_id", "commission_pct", "invitation_status")
 

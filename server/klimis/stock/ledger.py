@@ -4,27 +4,11 @@ from collections.abc import Mapping, Sequence
 from dataclasses import asdict, dataclass, field
 from uuid import UUID, uuid4
 
-from pydantic_core import to_json
-from sqlalchemy import text
+from sqlalchemy.dialects.postgresql import insert
 
 from klimis.clock import get_current_time
-from klimis.database.base import CURRENT_SYNC_VERSION
 from klimis.database.context import RequestContext
-from klimis.stock.models import StockReason
-
-# The rows travel as one JSON parameter, so the statement is compiled and planned only once.
-APPLY_MOVEMENTS_STATEMENT = text(f"""
-    WITH movements AS (
-        SELECT * FROM json_populate_recordset(NULL::stock_movements, :movements)
-    ), stored_movements AS (
-        INSERT INTO stock_movements SELECT * FROM movements
-    )
-    INSERT INTO stock_levels (business_id, id, branch_id, service_id, quantity, sync_version)
-    SELECT business_id, gen_random_uuid(), branch_id, service_id, delta, {CURRENT_SYNC_VERSION}
-    FROM movements
-    ON CONFLICT (business_id, branch_id, service_id) DO UPDATE
-    SET quantity = stock_levels.quantity + excluded.quantity, sync_version = excluded.sync_version
-""")
+from klimis.stock.models import StockLevel, StockMovement, StockReason
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -43,7 +27,7 @@ class StockChange:
 def apply_stock_changes(
     context: RequestContext, *, branch_id: UUID, changes: Sequence[StockChange]
 ) -> None:
-    """Store `changes`, at most one per product, and add them to the levels, in one statement.
+    """Store `changes`, at most one per product, and add them to the levels.
 
     A `StockLevel` that the session has already loaded is stale afterwards.
     """
@@ -56,7 +40,32 @@ def apply_stock_changes(
         "created_at": get_current_time(),
     }
     movements = [shared_values | asdict(change) for change in changes]
-    context.session.execute(APPLY_MOVEMENTS_STATEMENT, {"movements": to_json(movements).decode()})
+    context.session.execute(insert(StockMovement).values(movements))
+    add_to_levels(context, branch_id=branch_id, changes=changes)
+
+
+def add_to_levels(
+    context: RequestContext, *, branch_id: UUID, changes: Sequence[StockChange]
+) -> None:
+    first_levels = [
+        {
+            "business_id": context.business_id,
+            "branch_id": branch_id,
+            "service_id": change.service_id,
+            "quantity": change.delta,
+        }
+        for change in changes
+    ]
+    statement = insert(StockLevel).values(first_levels)
+    context.session.execute(
+        statement.on_conflict_do_update(
+            index_elements=["business_id", "branch_id", "service_id"],
+            set_={
+                "quantity": StockLevel.quantity + statement.excluded.quantity,
+                "sync_version": statement.excluded.sync_version,
+            },
+        )
+    )
 
 
 def apply_stock_deltas(

@@ -4,9 +4,10 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
 
-from klimis.http.creation import describe_repeat, get_creation_status
-from klimis.http.dependencies import ADMIN_ONLY, Database
+from klimis.http.creation import build_duplicate_response_spec, get_creation_status
+from klimis.http.dependencies import Database
 from klimis.pagination import Page, PageQuery
+from klimis.roles import ADMIN_ONLY
 from klimis.stock import service
 from klimis.stock.schemas import StockMovementCreate, StockMovementRead
 
@@ -26,7 +27,9 @@ def list_stock_movements(
         )
 
 
-@router.post("", status_code=HTTPStatus.CREATED, responses=describe_repeat(StockMovementRead))
+@router.post(
+    "", status_code=HTTPStatus.CREATED, responses=build_duplicate_response_spec(StockMovementRead)
+)
 def create_stock_movement(
     body: StockMovementCreate, response: Response, database: Database
 ) -> StockMovementRead:

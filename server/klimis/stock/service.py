@@ -4,9 +4,9 @@ from sqlalchemy import select
 
 from klimis.branches.lookup import get_active_branch
 from klimis.branches.models import Branch
+from klimis.catalog.service import get_service
 from klimis.database.context import RequestContext
 from klimis.pagination import Page, PageRequest, fetch_page
-from klimis.services.service import get_service
 from klimis.stock.errors import StockNotTrackedError, StockReceiptEmptyError
 from klimis.stock.ledger import StockChange, apply_stock_changes
 from klimis.stock.models import StockLevel, StockMovement, StockReason

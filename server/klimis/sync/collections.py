@@ -11,11 +11,11 @@ from sqlalchemy import ColumnElement, and_, or_, select, true, tuple_
 from klimis.branches.dates import list_branch_dates
 from klimis.branches.models import Branch
 from klimis.cash_movements.models import CashMovement
+from klimis.catalog.models import Service
 from klimis.customers.models import Customer
 from klimis.database.context import RequestContext
 from klimis.queue.models import QueueTicket
 from klimis.reviews.models import Review
-from klimis.services.models import Service
 from klimis.shifts.models import Shift, ShiftStatus
 from klimis.staff.models import Staff
 from klimis.stock.models import StockLevel
@@ -69,7 +69,7 @@ class SyncedCollection:
     build_condition: Callable[[Pull], ColumnElement[bool]] = match_any_row
     # Whether the model has a `deleted` flag.
     has_tombstones: bool = False
-    # Saves a query that row-level security would answer with no rows, after scanning them all.
+    # Skips a query that would scan every row only for row-level security to hide them all.
     is_hidden_from_barbers: bool = False
 
     @property

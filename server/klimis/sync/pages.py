@@ -6,7 +6,7 @@ from typing import Any
 
 from sqlalchemy import Select, bindparam, func, literal, select, tuple_, union_all
 
-from klimis.staff.models import Role
+from klimis.roles import Role
 from klimis.sync.collections import COLLECTIONS, Pull, SyncedCollection
 from klimis.sync.cursor import PagePosition
 from klimis.sync.schemas import TombstoneRead

@@ -1,6 +1,7 @@
 from fastapi import APIRouter
 
-from klimis.http.dependencies import ANY_ROLE, Database
+from klimis.http.dependencies import Database
+from klimis.roles import ANY_ROLE
 from klimis.sync import service
 from klimis.sync.schemas import SyncRead
 

@@ -6,11 +6,11 @@ from pydantic import Field
 from klimis.branches.schemas import BranchRead
 from klimis.business.schemas import BusinessRead
 from klimis.cash_movements.schemas import CashMovementRead
+from klimis.catalog.schemas import ServiceRead
 from klimis.customers.schemas import CustomerRead
 from klimis.queue.schemas import QueueTicketRead
 from klimis.reviews.schemas import ReviewRead
 from klimis.schemas import ApiModel
-from klimis.services.schemas import ServiceRead
 from klimis.shifts.schemas import ShiftRead
 from klimis.staff.schemas import StaffRead
 from klimis.stock.schemas import StockLevelRead

@@ -3,20 +3,15 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, SmallInteger, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, Index, SmallInteger, UniqueConstraint, false, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from klimis.database.base import Base, SyncedMixin, TenantModel, build_foreign_key
-from klimis.payroll.models import EarningMixin, build_earning_indexes
+from klimis.transactions.earnings import EarningMixin, build_earning_indexes
+from klimis.transactions.payments import Payment, PaymentMethod, PaymentPurpose
 
 REFERENCE_LENGTH = 8
 LIST_ORDER = ("business_date", "created_at", "id")
-
-
-class PaymentMethod(StrEnum):
-    CASH = auto()
-    TRANSFER = auto()
-    QRIS = auto()
 
 
 class TransactionStatus(StrEnum):
@@ -62,6 +57,8 @@ class TransactionLine(EarningMixin, TenantModel):
     barber_name: Mapped[str | None]
     commission_pct: Mapped[Decimal]
     commission_amount: Mapped[int]
+    # With a server default to return, SQLAlchemy inserts all of a sale's lines in one statement.
+    voided: Mapped[bool] = mapped_column(server_default=false())
     # Copied from the sale for the row policy.
     cashier_id: Mapped[UUID]
 
@@ -131,11 +128,10 @@ class Transaction(SyncedMixin, TenantModel):
     points_earned: Mapped[int]
     points_balance_after: Mapped[int | None]
 
+    # What the cashier chose. `payments` holds the money that each method brought.
     method: Mapped[PaymentMethod]
     amount_paid: Mapped[int]
     change: Mapped[int]
-    # The part of a transfer or QRIS sale's total that was paid in cash.
-    split_cash_amount: Mapped[int] = mapped_column(default=0)
     tip_amount: Mapped[int] = mapped_column(default=0)
     tip_barber_id: Mapped[UUID | None]
     tip_barber_name: Mapped[str | None]
@@ -157,6 +153,7 @@ class Transaction(SyncedMixin, TenantModel):
     lines: Mapped[list[TransactionLine]] = relationship(
         order_by=TransactionLine.line_index, lazy="selectin"
     )
+    payments: Mapped[list[Payment]] = relationship(lazy="selectin")
 
     @property
     def reference(self) -> str:
@@ -170,3 +167,26 @@ class Transaction(SyncedMixin, TenantModel):
     @property
     def points_delta(self) -> int:
         return self.points_earned - self.points_redeemed
+
+    @property
+    def split_cash_amount(self) -> int:
+        """The part of a transfer or QRIS sale's total that was paid in cash."""
+        return 0 if self.method is PaymentMethod.CASH else self.sum_sales(PaymentMethod.CASH)
+
+    @property
+    def drawer_amount(self) -> int:
+        """The cash that the sale added to the drawer, a cash tip included."""
+        return sum(
+            payment.amount for payment in self.payments if payment.method is PaymentMethod.CASH
+        )
+
+    def sum_sales(self, method: PaymentMethod) -> int:
+        """Return the part of `total` that was paid by `method`."""
+        return sum(
+            payment.amount
+            for payment in self.payments
+            if payment.method is method and payment.purpose is PaymentPurpose.SALE
+        )
+
+
+IS_PAID = Transaction.status == TransactionStatus.PAID

@@ -1,13 +1,20 @@
+from uuid import UUID
+
 from sqlalchemy import ColumnElement, and_, or_, select, tuple_
 
 from klimis.branches.dates import list_branch_dates
+from klimis.branches.history_filter import HistoryFilter, apply_history_filter
 from klimis.database.context import RequestContext
-from klimis.history_filter import HistoryFilter, apply_history_filter
 from klimis.pagination import Page, PageRequest, fetch_page
 from klimis.shifts.models import Shift, ShiftStatus
-from klimis.transactions.models import PaymentMethod, Transaction, TransactionStatus
+from klimis.transactions.models import Transaction, TransactionStatus
+from klimis.transactions.payments import PaymentMethod
 from klimis.transactions.schemas import TransactionRead
 from klimis.transactions.search import build_search_condition
+
+
+def find_sale(context: RequestContext, *, client_id: UUID) -> Transaction | None:
+    return context.session.scalar(select(Transaction).where(Transaction.client_id == client_id))
 
 
 def build_cashier_condition(context: RequestContext) -> ColumnElement[bool]:

@@ -1,31 +1,21 @@
-from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import APIRouter, Response
+from fastapi import APIRouter
 
-from klimis.history_filter import HistoryQuery
-from klimis.http.creation import describe_repeat, get_creation_status
-from klimis.http.dependencies import ADMIN_ONLY, ADMIN_OR_CASHIER, Database
+from klimis.branches.history_filter import HistoryQuery
+from klimis.http.dependencies import Database
 from klimis.pagination import Page, PageQuery
+from klimis.roles import ADMIN_OR_CASHIER
 from klimis.schemas import ShortText
-from klimis.transactions import queries, service, voids
-from klimis.transactions.models import PaymentMethod, Transaction, TransactionStatus
-from klimis.transactions.schemas import TransactionCreate, TransactionRead, TransactionVoid
+from klimis.transactions import queries, visits
+from klimis.transactions.models import Transaction, TransactionStatus
+from klimis.transactions.payments import PaymentMethod
+from klimis.transactions.schemas import TransactionRead, VisitRead
 
-router = APIRouter(prefix="/transactions", tags=["transactions"])
-
-
-@router.post("", status_code=HTTPStatus.CREATED, responses=describe_repeat(TransactionRead))
-def create_transaction(
-    body: TransactionCreate, response: Response, database: Database
-) -> TransactionRead:
-    with database.begin_write(ADMIN_OR_CASHIER) as context:
-        transaction, is_created = service.record_sale(context, values=body)
-        response.status_code = get_creation_status(is_created)
-        return TransactionRead.model_validate(transaction)
+router = APIRouter(tags=["transactions"])
 
 
-@router.get("")
+@router.get("/transactions")
 def list_transactions(
     history_filter: HistoryQuery,
     page: PageQuery,
@@ -46,16 +36,13 @@ def list_transactions(
         )
 
 
-@router.get("/{transaction_id}")
+@router.get("/transactions/{transaction_id}")
 def get_transaction(transaction_id: UUID, database: Database) -> TransactionRead:
     with database.begin_read(ADMIN_OR_CASHIER) as context:
         return TransactionRead.model_validate(context.get_record(Transaction, transaction_id))
 
 
-@router.post("/{transaction_id}/void")
-def void_transaction(
-    transaction_id: UUID, body: TransactionVoid, database: Database
-) -> TransactionRead:
-    with database.begin_write(ADMIN_ONLY) as context:
-        transaction = voids.void_sale(context, transaction_id=transaction_id, reason=body.reason)
-        return TransactionRead.model_validate(transaction)
+@router.get("/customers/{customer_id}/visits")
+def list_visits(customer_id: UUID, page: PageQuery, database: Database) -> Page[VisitRead]:
+    with database.begin_read(ADMIN_OR_CASHIER) as context:
+        return visits.list_visits(context, customer_id=customer_id, page=page)

@@ -1,53 +1,9 @@
 from datetime import date, datetime
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
-
-from klimis.limits import MAX_LINE_QUANTITY, MAX_SALE_LINE_COUNT
-from klimis.schemas import Amount, ApiModel, Reason
-from klimis.transactions.models import PaymentMethod, TransactionStatus
-
-
-class TransactionLineCreate(ApiModel):
-    service_id: UUID
-    unit_price: Amount
-    qty: Annotated[int, Field(strict=True, ge=1, le=MAX_LINE_QUANTITY)]
-    barber_id: UUID | None = None
-
-    @property
-    def amount(self) -> int:
-        return self.unit_price * self.qty
-
-
-class TransactionCreate(ApiModel):
-    client_id: UUID
-    shift_id: UUID
-    lines: list[TransactionLineCreate] = Field(min_length=1, max_length=MAX_SALE_LINE_COUNT)
-    total: Amount
-    method: PaymentMethod
-    amount_paid: Amount
-    customer_id: UUID | None = None
-    manual_discount: Amount = 0
-    voucher_id: UUID | None = None
-    points_redeemed: Amount = 0
-    split_cash_amount: Amount = 0
-    tip_amount: Amount = 0
-    tip_barber_id: UUID | None = None
-    queue_ticket_ids: list[UUID] = Field(default=[], max_length=MAX_SALE_LINE_COUNT)
-    created_at: AwareDatetime | None = None
-
-    @property
-    def subtotal(self) -> int:
-        return sum(line.amount for line in self.lines)
-
-    @property
-    def amount_due(self) -> int:
-        return self.total + self.tip_amount
-
-
-class TransactionVoid(ApiModel):
-    reason: Reason
+from klimis.schemas import ApiModel
+from klimis.transactions.models import TransactionStatus
+from klimis.transactions.payments import PaymentMethod
 
 
 class TransactionLineRead(ApiModel):
@@ -103,3 +59,24 @@ class TransactionRead(ApiModel):
     is_adjustment: bool
     business_date: date
     created_at: datetime
+
+
+class VisitLineRead(ApiModel):
+    service_id: UUID
+    name: str
+    qty: int
+    barber_id: UUID | None
+    barber_name: str | None
+
+
+class VisitRead(ApiModel):
+    """The part of a paid sale that a cashier of any branch may see."""
+
+    id: UUID
+    created_at: datetime
+    business_date: date
+    branch_name: str
+    lines: list[VisitLineRead]
+    total: int
+    points_earned: int
+    points_redeemed: int

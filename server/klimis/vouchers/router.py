@@ -3,8 +3,9 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from klimis.http.dependencies import ADMIN_ONLY, ADMIN_OR_CASHIER, Database
+from klimis.http.dependencies import Database
 from klimis.pagination import Page, PageQuery
+from klimis.roles import ADMIN_ONLY, ADMIN_OR_CASHIER
 from klimis.vouchers import service
 from klimis.vouchers.schemas import VoucherCreate, VoucherRead, VoucherUpdate
 

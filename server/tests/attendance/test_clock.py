@@ -13,7 +13,7 @@ def test_clock_in_opens_a_record_with_the_distance(barber, branch):
     assert (response.status_code, record["status"], record["distanceM"]) == (201, "open", 40)
 
 
-def test_acceptance_check_10_clock_in_500_m_away_is_refused_with_the_distance(barber, branch):
+def test_acceptance_check_10_clock_in_500_m_away_is_rejected_with_the_distance(barber, branch):
     response = post_clock(barber, "in", branch, distance_m=500)
 
     assert (response.status_code, response.json()["details"]["distanceM"]) == (422, 500)
@@ -24,13 +24,13 @@ def test_clock_in_at_exactly_the_radius_passes(barber, branch):
     assert post_clock(barber, "in", branch, distance_m=150).status_code == 201
 
 
-def test_clock_in_one_meter_past_the_radius_is_refused(barber, branch):
+def test_clock_in_one_meter_past_the_radius_is_rejected(barber, branch):
     message = post_clock(barber, "in", branch, distance_m=151).json()["message"]
 
     assert message == "You are 151 m from Kemang. Move within 150 m to clock in."
 
 
-def test_branch_without_coordinates_refuses_clock_in(shop, barber):
+def test_branch_without_coordinates_rejects_clock_in(shop, barber):
     assert post_clock(barber, "in", shop.branch).json()["code"] == "branch_location_missing"
 
 
@@ -87,7 +87,7 @@ def test_clock_out_needs_no_position(barber, branch):
     assert response.status_code == 200
 
 
-def test_clock_out_without_an_open_record_answers_409(barber, branch):
+def test_clock_out_without_an_open_record_returns_409(barber, branch):
     response = post_clock(barber, "out", branch)
 
     assert get_error(response) == (409, "not_clocked_in")
@@ -97,7 +97,7 @@ def test_record_is_still_open_after_exactly_16_hours(barber, branch, clock):
     assert record_work_period(barber, branch, clock, hours=16)["workedMinutes"] == 960
 
 
-def test_clock_out_after_more_than_16_hours_is_refused(barber, branch, clock):
+def test_clock_out_after_more_than_16_hours_is_rejected(barber, branch, clock):
     post_clock(barber, "in", branch)
     clock.shift(timedelta(hours=16, seconds=1))
 

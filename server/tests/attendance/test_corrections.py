@@ -76,7 +76,7 @@ def test_corrected_clock_in_leaves_an_open_record_open(admin, barber, branch, cl
         ({"clockOut": OPENING_TIME + 13 * HOUR}, "future_clock_out"),
     ],
 )
-def test_invalid_correction_is_refused_at_its_field(admin, closed_record, fields, expected_code):
+def test_invalid_correction_is_rejected_at_its_field(admin, closed_record, fields, expected_code):
     error = post_correction(admin, closed_record, **fields).json()
 
     assert (error["code"], list(error["details"]["fields"])) == (expected_code, list(fields))

@@ -40,7 +40,7 @@ def test_concurrent_branches_get_distinct_codes(admin):
     assert sorted(response.json()["code"] for response in responses) == ["B2", "B3", "B4"]
 
 
-def test_repeated_id_answers_the_stored_branch(admin):
+def test_repeated_id_returns_the_stored_branch(admin):
     branch_id = uuid4()
     expected = post_branch(admin, id=branch_id).json()
 
@@ -49,7 +49,7 @@ def test_repeated_id_answers_the_stored_branch(admin):
     assert (response.status_code, response.json()) == (200, expected)
 
 
-def test_code_in_use_is_refused_in_any_case(admin):
+def test_code_in_use_is_rejected_in_any_case(admin):
     assert get_error(post_branch(admin, code=" b1 ")) == (409, "branch_code_taken")
 
 
@@ -85,7 +85,7 @@ def test_unchanged_code_does_not_block_an_update_after_a_sale(shop):
         ("attendanceRadiusM", 9),
     ],
 )
-def test_invalid_input_is_refused_at_its_field(admin, field, value):
+def test_invalid_input_is_rejected_at_its_field(admin, field, value):
     assert list_error_fields(post_branch(admin, **{field: value})) == [field]
 
 
@@ -95,11 +95,11 @@ def test_coordinates_of_zero_are_kept(admin):
     assert (branch["lat"], branch["lng"]) == (0, 109.3222)
 
 
-def test_latitude_without_longitude_is_refused(admin):
+def test_latitude_without_longitude_is_rejected(admin):
     assert get_error(post_branch(admin, lat=-8.65)) == (422, "unpaired_coordinates")
 
 
-def test_clearing_only_one_coordinate_is_refused(shop):
+def test_clearing_only_one_coordinate_is_rejected(shop):
     update_first_branch(shop, lat=-6.26, lng=106.81)
 
     assert get_error(update_first_branch(shop, lat=None)) == (422, "unpaired_coordinates")

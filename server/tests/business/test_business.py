@@ -22,7 +22,7 @@ def test_update_changes_only_the_given_fields(admin):
     ("field", "value"),
     [("name", None), ("name", " "), ("receiptFooter", "x" * 501), ("pointsPerAmount", -1)],
 )
-def test_invalid_input_is_refused_at_its_field(admin, field, value):
+def test_invalid_input_is_rejected_at_its_field(admin, field, value):
     assert list_error_fields(admin.patch("/business", json={field: value})) == [field]
 
 

@@ -28,7 +28,7 @@ def test_repeat_succeeds_after_the_shift_closed(cashier, shift):
     assert (response.status_code, response.json()) == (200, movement)
 
 
-def test_closed_shift_refuses_a_new_movement(cashier, shift):
+def test_closed_shift_rejects_a_new_movement(cashier, shift):
     close_shift(cashier, shift)
 
     assert get_error(post_cash_movement(cashier, shift)) == (409, "shift_closed")
@@ -69,7 +69,7 @@ def test_direction_must_fit_the_category(cashier, shift, direction, category):
 
 
 @pytest.mark.parametrize("fields", [{"amount": 0}, {"amount": 1_000_000_001}, {"note": "a" * 501}])
-def test_input_past_a_limit_is_refused_at_its_field(cashier, shift, fields):
+def test_input_past_a_limit_is_rejected_at_its_field(cashier, shift, fields):
     response = post_cash_movement(cashier, shift, **fields)
 
     assert get_field_errors(response).keys() == fields.keys()

@@ -6,25 +6,25 @@ from tests.support.sales import list_sales
 
 @pytest.fixture
 def failing_commit(app):
-    """Make PostgreSQL accept each statement of a sale, and refuse its COMMIT."""
+    """Make PostgreSQL accept each statement of a sale, and reject its COMMIT."""
     with app.state.engine.begin() as connection:
         connection.execute(
             text("""
-                CREATE FUNCTION refuse_commit() RETURNS trigger LANGUAGE plpgsql
-                AS $$ BEGIN RAISE 'refused the sale of %', NEW.customer_name; END $$;
-                CREATE CONSTRAINT TRIGGER refuse_commit AFTER INSERT ON transactions
-                INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION refuse_commit();
+                CREATE FUNCTION reject_commit() RETURNS trigger LANGUAGE plpgsql
+                AS $$ BEGIN RAISE 'rejected the sale of %', NEW.customer_name; END $$;
+                CREATE CONSTRAINT TRIGGER reject_commit AFTER INSERT ON transactions
+                INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION reject_commit();
             """)
         )
     yield
     with app.state.engine.begin() as connection:
-        connection.execute(text("DROP FUNCTION refuse_commit CASCADE"))
+        connection.execute(text("DROP FUNCTION reject_commit CASCADE"))
 
 
 pytestmark = pytest.mark.usefixtures("failing_commit")
 
 
-def test_failed_commit_answers_500(post_sale):
+def test_failed_commit_returns_500(post_sale):
     assert post_sale().status_code == 500
 
 

@@ -4,7 +4,7 @@ from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 
 from dev.write_openapi import OPENAPI_PATH, build_openapi_document
-from klimis.database.metadata import metadata
+from klimis.metadata import metadata
 
 
 def test_migrations_match_the_models(app):

@@ -8,11 +8,11 @@ from tests.support.responses import get_error
 
 
 @pytest.mark.parametrize("method", ["GET", "HEAD"])
-def test_health_answers_204(client, method):
+def test_health_returns_204(client, method):
     assert client.request(method, "/health").status_code == 204
 
 
-def test_health_answers_503_without_a_database():
+def test_health_returns_503_without_a_database():
     app = create_app(build_dev_settings(build_database_url("klimis_missing_database")))
 
     response = TestClient(app).get("/health")

@@ -24,26 +24,26 @@ def test_value_at_its_limit_is_accepted(admin, fields):
     ],
     ids=["name", "footer", "amount"],
 )
-def test_value_past_its_limit_is_refused_with_the_limit(admin, field, value, expected_message):
+def test_value_past_its_limit_is_rejected_with_the_limit(admin, field, value, expected_message):
     response = admin.patch("/business", json={field: value})
 
     assert get_field_errors(response) == {field: expected_message}
 
 
-def test_notes_past_the_limit_are_refused_with_the_limit(admin):
+def test_notes_past_the_limit_are_rejected_with_the_limit(admin):
     response = admin.post("/customers", json={"name": "Budi", "notes": "a" * 501})
 
     assert get_field_errors(response) == {"notes": "Use at most 500 characters."}
 
 
-def test_reason_past_the_limit_is_refused_with_the_limit(admin, create_sale):
+def test_reason_past_the_limit_is_rejected_with_the_limit(admin, create_sale):
     response = admin.post(f"/transactions/{create_sale()['id']}/void", json={"reason": "a" * 501})
 
     assert get_field_errors(response) == {"reason": "Use at most 500 characters."}
 
 
 @pytest.mark.parametrize(("length", "expected_limit"), [(7, "8"), (73, "72")])
-def test_password_outside_its_limits_is_refused_with_the_limit(admin, length, expected_limit):
+def test_password_outside_its_limits_is_rejected_with_the_limit(admin, length, expected_limit):
     body = {"currentPassword": PASSWORD, "newPassword": "a" * length}
 
     response = admin.post("/auth/change-password", json=body)

@@ -4,13 +4,13 @@ from fastapi.testclient import TestClient
 
 from dev.main import build_dev_settings
 from klimis.database import engine
-from klimis.database.context import lock_business
+from klimis.database.changes import lock_business
 from klimis.main import create_app
 from tests.support.responses import get_error
 from tests.support.shop import Shop
 
 
-def test_write_that_cannot_get_the_lock_answers_503(database_url, monkeypatch):
+def test_write_that_cannot_get_the_lock_returns_503(database_url, monkeypatch):
     monkeypatch.setitem(engine.SESSION_SETTINGS, "lock_timeout", "100ms")
     with TestClient(create_app(build_dev_settings(database_url))) as client:
         shop = Shop(client)

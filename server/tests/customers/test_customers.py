@@ -26,7 +26,7 @@ def test_create_normalizes_the_phone(cashier, phone, expected):
     assert response.json()["phone"] == expected
 
 
-def test_invalid_phone_is_refused_at_its_field(cashier):
+def test_invalid_phone_is_rejected_at_its_field(cashier):
     response = cashier.post("/customers", json={"name": "Budi", "phone": "0812"})
 
     assert response.status_code == 422

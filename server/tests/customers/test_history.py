@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import text
 
 from klimis.clock import get_current_time
-from klimis.staff.models import Role
+from klimis.roles import Role
 from tests.support.sales import list_ledger_entries, void_sale
 
 VISITS_QUERY = text("SELECT * FROM get_visit_history(:customer_id, NULL, NULL, 10)")

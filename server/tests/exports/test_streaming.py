@@ -98,7 +98,7 @@ def test_sale_succeeds_while_exports_hold_all_their_connections(
     assert response.status_code == 201
 
 
-def test_export_beyond_the_pool_is_refused(http_client, fill_export_pool, monkeypatch):
+def test_export_beyond_the_pool_is_rejected(http_client, fill_export_pool, monkeypatch):
     fill_export_pool()
     monkeypatch.setattr(streaming, "POOL_TIMEOUT_SECONDS", 0.01)
 

@@ -13,7 +13,7 @@ import psycopg
 from tests.support.loopback import bind_loopback_socket
 
 SUPERUSER = "postgres"
-# PostgreSQL refuses to run as root.
+# PostgreSQL rejects to run as root.
 SYSTEM_USER = "postgres" if os.geteuid() == 0 else None
 SETTINGS = (
     "listen_addresses=127.0.0.1",

@@ -5,7 +5,7 @@ from operator import itemgetter
 
 import pytest
 
-from klimis.staff.models import Role
+from klimis.roles import Role
 from tests.faults.load import CONNECTION_LOST, run_sales_load
 from tests.support.responses import list_all_items
 from tests.support.sales import build_line, build_sale, get_customer, get_shift, open_shift

@@ -97,7 +97,7 @@ def test_two_price_columns_are_left_to_the_user():
     assert parsed_file.missing_fields == ["price"]
 
 
-def test_unclosed_quote_is_refused_with_its_row_number():
+def test_unclosed_quote_is_rejected_with_its_row_number():
     with pytest.raises(MalformedCsvError, match="row_number=3"):
         parse_content(b'name\nBudi\n"Yoga\nFajar\n')
 
@@ -135,7 +135,7 @@ def test_xlsx_sheet_is_chosen_by_its_header():
 
 
 @pytest.mark.parametrize("content", [b"", b"\n;;\n;;\n"])
-def test_empty_file_is_refused(content):
+def test_empty_file_is_rejected(content):
     with pytest.raises(EmptyFileError):
         parse_content(content)
 
@@ -144,26 +144,26 @@ def test_empty_file_is_refused(content):
     "content",
     [
         pytest.param(b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1" + bytes(504), id="XLS"),
-        pytest.param(b"PK\x03\x04 truncated", id="damaged archive"),
+        pytest.param(b"PK\x03\x04 truncated", id="corrupt archive"),
         pytest.param(build_archive(b"<worksheet/>"), id="archive without a workbook"),
         pytest.param(build_archive(b"<worksheet/>", ZIP_BZIP2), id="unbounded compression"),
     ],
 )
-def test_other_format_is_refused(content):
+def test_other_format_is_rejected(content):
     with pytest.raises(UnreadableFileError):
         parse_content(content)
 
 
-def test_csv_with_one_row_too_many_is_refused():
+def test_csv_with_one_row_too_many_is_rejected():
     with pytest.raises(TooManyRowsError):
         parse_content(b"name\n" + b"Budi\n" * (MAX_IMPORT_ROW_COUNT + 1))
 
 
-def test_xlsx_with_too_many_rows_is_refused_before_it_is_parsed():
+def test_xlsx_with_too_many_rows_is_rejected_before_it_is_parsed():
     with pytest.raises(TooManyRowsError):
         parse_content(build_archive(b"<row><c><v>1</v></c></row>" * 2 * MAX_IMPORT_ROW_COUNT))
 
 
-def test_zip_bomb_is_refused():
+def test_zip_bomb_is_rejected():
     with pytest.raises(UnpackedSizeError):
         parse_content(build_archive(bytes(MAX_IMPORT_UNPACKED_BYTES + 1)))

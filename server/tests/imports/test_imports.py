@@ -65,11 +65,11 @@ def test_file_without_a_header_keeps_its_first_row(admin):
 
 
 @pytest.mark.parametrize("columns", [{"name": 1}, {"name": -1}, {"name": 0, "price": 0}, [0]])
-def test_invalid_column_choice_is_refused(admin, columns):
+def test_invalid_column_choice_is_rejected(admin, columns):
     assert import_file(admin, "name\nBudi", columns=columns).status_code == 422
 
 
-def test_import_without_a_required_column_is_refused(admin):
+def test_import_without_a_required_column_is_rejected(admin):
     response = import_file(admin, "name\nHaircut", "services")
 
     assert response.status_code == 422
@@ -169,12 +169,12 @@ def test_file_with_the_maximum_row_count_is_imported(admin):
     assert get_counts(import_file(admin, "name\n" + "".join(rows))) == (MAX_IMPORT_ROW_COUNT, 0, 0)
 
 
-def test_oversized_file_is_refused_with_the_limit(admin):
+def test_oversized_file_is_rejected_with_the_limit(admin):
     response = import_file(admin, bytes(MAX_IMPORT_FILE_BYTES + MEGABYTE))
 
     assert (response.status_code, response.json()["details"]) == (413, {"maxMegabytes": 10})
 
 
 @pytest.mark.parametrize("path", ["/imports", "/imports/preview"])
-def test_cashier_is_refused_before_the_file_is_parsed(cashier, path):
-    assert upload_file(cashier, path, b"PK\x03\x04 damaged").status_code == 403
+def test_cashier_is_rejected_before_the_file_is_parsed(cashier, path):
+    assert upload_file(cashier, path, b"PK\x03\x04 corrupt").status_code == 403

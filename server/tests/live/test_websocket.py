@@ -8,7 +8,7 @@ from sqlalchemy import text
 from sqlalchemy.exc import OperationalError
 
 from dev.main import build_dev_settings
-from klimis.auth.tokens import TOKEN_LIFETIME
+from klimis.accounts.sessions import TOKEN_LIFETIME
 from klimis.live import router
 from klimis.live.listener import APPLICATION_NAME
 from klimis.main import create_app
@@ -52,7 +52,7 @@ def terminate_listener_connections(app):
         assert any(session.scalars(statement, {"name": APPLICATION_NAME}).all())
 
 
-def test_queue_change_wakes_a_barber_of_the_branch(shop, admin, barber, connect_device):
+def test_queue_change_notifies_a_barber_of_the_branch(shop, admin, barber, connect_device):
     websocket = connect_device(barber)
 
     add_ticket(admin, shop.branch)
@@ -60,7 +60,7 @@ def test_queue_change_wakes_a_barber_of_the_branch(shop, admin, barber, connect_
     assert receive_message(websocket) == CHANGED_MESSAGE
 
 
-def test_queue_change_in_any_branch_wakes_an_admin(shop, admin, connect_device):
+def test_queue_change_in_any_branch_notifies_an_admin(shop, admin, connect_device):
     second_branch = shop.add_branch()
     websocket = connect_device(admin)
 
@@ -69,7 +69,7 @@ def test_queue_change_in_any_branch_wakes_an_admin(shop, admin, connect_device):
     assert receive_message(websocket) == CHANGED_MESSAGE
 
 
-def test_queue_change_does_not_wake_another_branch(
+def test_queue_change_does_not_notify_another_branch(
     shop, admin, barber, connect_device, address, client
 ):
     second_branch = shop.add_branch()

@@ -3,7 +3,7 @@ from sqlalchemy import text
 from sqlalchemy.exc import ProgrammingError
 
 from klimis.payroll.models import PayslipAdjustment
-from klimis.staff.models import Role
+from klimis.roles import Role
 from tests.support.payroll import (
     create_draft,
     get_payslip,
@@ -40,7 +40,7 @@ def test_admin_reads_the_pay_of_anyone(admin, barber):
 
 
 @pytest.mark.parametrize("role", [Role.CASHIER, Role.BARBER])
-def test_colleague_is_refused_the_pay_of_another(shop, barber, role):
+def test_colleague_is_rejected_the_pay_of_another(shop, barber, role):
     assert collect_status_codes(shop.add_member(role, name="Rizky"), barber) == {403}
 
 
@@ -90,7 +90,7 @@ def test_policies_freeze_a_paid_payslip_even_for_an_admin(admin, statement):
         assert session.execute(text(statement)).rowcount == 0
 
 
-def test_policies_refuse_a_new_adjustment_of_a_paid_payslip(shop, admin, payslip):
+def test_policies_reject_a_new_adjustment_of_a_paid_payslip(shop, admin, payslip):
     adjustment = PayslipAdjustment(
         business_id=shop.id, payslip_id=payslip["id"], label="Bonus", amount=1
     )

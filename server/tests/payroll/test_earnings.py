@@ -63,7 +63,7 @@ def test_lines_are_paged_newest_first(barber, haircut, create_sale):
 
 
 @pytest.mark.parametrize("to_date", ["2025-02-28", "2028-03-01"], ids=["reversed", "1097 days"])
-def test_commission_refuses_an_invalid_period(barber, to_date):
+def test_commission_rejects_an_invalid_period(barber, to_date):
     response = barber.get(f"/staff/{barber.id}/commission", params=MARCH_PARAMS | {"to": to_date})
 
     assert get_error(response) == (422, "pay_period_invalid")

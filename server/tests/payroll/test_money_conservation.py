@@ -17,7 +17,7 @@ from hypothesis.stateful import (
 )
 
 from klimis.clock import get_current_time
-from klimis.staff.models import Role
+from klimis.roles import Role
 from tests.support import payroll, sales
 from tests.support.responses import get_success_body
 from tests.support.shop import Shop

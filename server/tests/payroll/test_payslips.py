@@ -41,7 +41,7 @@ def test_repeated_creation_returns_the_same_draft(admin, barber):
     assert responses[0].json() == responses[1].json()
 
 
-def test_second_draft_of_a_person_is_refused(admin, barber, draft):
+def test_second_draft_of_a_person_is_rejected(admin, barber, draft):
     response = admin.post("/payslips", json=build_draft(barber, FEBRUARY))
 
     assert get_error(response) == (409, "payslip_draft_exists")
@@ -49,7 +49,7 @@ def test_second_draft_of_a_person_is_refused(admin, barber, draft):
 
 
 @pytest.mark.parametrize("period_to", ["2024-12-31", "2026-01-02"], ids=["reversed", "367 days"])
-def test_invalid_period_is_refused(admin, barber, period_to):
+def test_invalid_period_is_rejected(admin, barber, period_to):
     response = admin.post("/payslips", json=build_draft(barber, ("2025-01-01", period_to)))
 
     assert get_error(response) == (422, "pay_period_invalid")
@@ -95,7 +95,7 @@ def test_removing_an_adjustment_is_safe_to_repeat(admin, draft):
 
 
 @pytest.mark.parametrize("fields", [{"amount": 0}, {"amount": -1_000_000_001}, {"label": " "}])
-def test_invalid_adjustment_is_refused_at_its_field(admin, draft, fields):
+def test_invalid_adjustment_is_rejected_at_its_field(admin, draft, fields):
     response = post_adjustment(admin, draft, **fields)
 
     assert get_field_errors(response).keys() == fields.keys()
@@ -108,7 +108,7 @@ def test_adjustment_count_is_limited(admin, draft):
     assert get_error(post_adjustment(admin, draft)) == (422, "too_many_adjustments")
 
 
-def test_payment_is_refused_when_net_pay_has_changed(admin, draft, create_sale):
+def test_payment_is_rejected_when_net_pay_has_changed(admin, draft, create_sale):
     create_sale()
 
     response = post_payment(admin, draft)
@@ -152,7 +152,7 @@ def test_paid_payslip_ignores_later_changes(shop, admin, barber, create_sale):
     assert get_payslip(admin, payslip) == payslip
 
 
-def test_paid_payslip_refuses_edits(admin, barber):
+def test_paid_payslip_rejects_edits(admin, barber):
     payslip = pay_period(admin, barber)
 
     responses = [

@@ -1,4 +1,4 @@
-from klimis.staff.models import Role
+from klimis.roles import Role
 from tests.support.payroll import APRIL, FEBRUARY, create_draft, get_pay_summary, pay_period
 from tests.support.sales import void_sale
 

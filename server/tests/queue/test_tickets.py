@@ -5,7 +5,7 @@ from zoneinfo import ZoneInfo
 import pytest
 import time_machine
 
-from klimis.staff.models import Role
+from klimis.roles import Role
 from tests.support.concurrency import run_concurrently
 from tests.support.queue import add_ticket, post_ticket
 from tests.support.responses import get_error, get_field_errors
@@ -87,7 +87,7 @@ def test_list_has_only_the_tickets_of_today_by_number(shop, cashier):
     [(Role.BARBER, {"active": False}), (Role.BARBER, {"branch_ids": []}), (Role.CASHIER, {})],
     ids=["deactivated", "not in the branch", "performs no services"],
 )
-def test_unavailable_barber_is_refused(shop, admin, role, values):
+def test_unavailable_barber_is_rejected(shop, admin, role, values):
     staff = shop.add_member(role, name="Agus", **values)
 
     response = post_ticket(admin, shop.branch, barberId=staff.id)
@@ -101,7 +101,7 @@ def test_admin_who_performs_services_is_available_in_every_branch(shop):
     assert post_ticket(owner, shop.branch, barberId=owner.id).status_code == 201
 
 
-def test_more_than_20_services_are_refused(shop, cashier, haircut):
+def test_more_than_20_services_are_rejected(shop, cashier, haircut):
     response = post_ticket(cashier, shop.branch, serviceIds=[haircut.id] * 21)
 
     assert get_field_errors(response) == {"serviceIds": "The limit is 20 items."}

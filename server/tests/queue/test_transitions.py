@@ -40,7 +40,7 @@ def test_legal_transition_changes_the_status(cashier, create_ticket_path, status
 
 
 @pytest.mark.parametrize(("status", "next_status"), ILLEGAL_TRANSITIONS)
-def test_illegal_transition_answers_409(cashier, create_ticket_path, status, next_status):
+def test_illegal_transition_returns_409(cashier, create_ticket_path, status, next_status):
     response = cashier.patch(create_ticket_path(status), json={"status": next_status})
 
     assert get_error(response) == (409, "invalid_ticket_transition")
@@ -93,7 +93,7 @@ def test_status_change_keeps_the_barber(cashier, barber, create_ticket_path):
 
 
 @pytest.mark.parametrize("status", ["done", "cancelled"])
-def test_finished_ticket_refuses_a_barber_change(cashier, barber, create_ticket_path, status):
+def test_finished_ticket_rejects_a_barber_change(cashier, barber, create_ticket_path, status):
     response = cashier.patch(create_ticket_path(status), json={"barberId": barber.id})
 
     assert get_error(response) == (409, "ticket_finished")

@@ -2,12 +2,12 @@ import pytest
 from sqlalchemy import select, update
 from sqlalchemy.exc import ProgrammingError
 
-from klimis.reports.models import DailyBarberSales, DailyServiceSales, HourlySales
+from klimis.sales_summaries.models import (
+    SUMMARY_MODELS,
+)
 from klimis.transactions.models import Transaction
 from tests.support.reports import EXPORT_PATH, build_range, get_report
 from tests.support.responses import get_error
-
-SUMMARY_MODELS = [HourlySales, DailyBarberSales, DailyServiceSales]
 
 for_each_route = pytest.mark.parametrize("path", ["/reports", EXPORT_PATH])
 
@@ -62,7 +62,7 @@ def test_branch_of_another_business_is_not_found(shop, other_shop, path):
 
 
 @for_each_route
-def test_reversed_range_is_refused(admin, path):
+def test_reversed_range_is_rejected(admin, path):
     response = admin.get(path, params=build_range("2025-03-02", "2025-03-01"))
 
     assert get_error(response) == (422, "report_range_reversed")
@@ -74,7 +74,7 @@ def test_range_of_1096_days_is_accepted(admin, path):
 
 
 @for_each_route
-def test_range_of_1097_days_is_refused_with_the_limit(admin, path):
+def test_range_of_1097_days_is_rejected_with_the_limit(admin, path):
     response = admin.get(path, params=build_range("2023-01-01", "2026-01-01"))
 
     assert get_error(response) == (422, "report_range_too_long")

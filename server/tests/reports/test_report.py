@@ -2,8 +2,8 @@ from datetime import UTC, datetime, time, timedelta
 
 import pytest
 
+from klimis.catalog.models import Service
 from klimis.clock import get_current_time
-from klimis.services.models import Service
 from tests.support.reports import build_range, get_report
 from tests.support.responses import pick_fields
 from tests.support.sales import build_line, open_shift, record_cash_movement, record_sale, void_sale

@@ -9,7 +9,7 @@ from tests.support.sales import build_cash_movement, build_shift_opening
 
 @pytest.fixture
 def upload_entry(shop, cashier):
-    """Return a function that uploads one of the cashier's refused entries."""
+    """Return a function that uploads one of the cashier's rejected entries."""
     return lambda entry_type, payload: upload_review(cashier, shop.branch, entry_type, payload)
 
 

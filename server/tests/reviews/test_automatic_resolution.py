@@ -1,6 +1,7 @@
 import pytest
 
-from klimis.staff.models import Role, Staff
+from klimis.roles import Role
+from klimis.staff.models import Staff
 from tests.support.responses import get_error
 from tests.support.reviews import (
     list_reviews,
@@ -35,7 +36,7 @@ def test_entry_cannot_resolve_the_review_of_another_entry_type(cashier, upload_e
     assert get_error(cashier.post(path, json=body)) == (409, "entry_id_taken")
 
 
-def test_review_stays_pending_when_its_entry_is_refused_again(cashier, upload_sale, post_sale):
+def test_review_stays_pending_when_its_entry_is_rejected_again(cashier, upload_sale, post_sale):
     review = upload_sale(total=1)
 
     post_sale(clientId=review["clientId"], total=1)

@@ -9,7 +9,7 @@ from tests.support.sales import (
 )
 
 
-def test_discarded_entry_is_refused_afterwards(admin, cashier, upload_entry, valid_entry):
+def test_discarded_entry_is_rejected_afterwards(admin, cashier, upload_entry, valid_entry):
     entry_type, path, body = valid_entry
     post_discard(admin, upload_entry(entry_type, body))
 

@@ -7,7 +7,8 @@ import time_machine
 
 from klimis.business.models import Business
 from klimis.clock import get_current_time
-from klimis.staff.models import Role, Staff
+from klimis.roles import Role
+from klimis.staff.models import Staff
 from tests.support.concurrency import run_concurrently
 from tests.support.responses import get_error
 from tests.support.reviews import (
@@ -66,7 +67,7 @@ def test_simultaneous_records_store_one_sale(admin, upload_sale):
     assert len(list_sales(admin)) == 1
 
 
-def test_refused_voucher_becomes_a_manual_discount(shop, admin, upload_sale):
+def test_rejected_voucher_becomes_a_manual_discount(shop, admin, upload_sale):
     voucher = shop.add_voucher(value=10, max_uses=1, used_count=1)
     review = upload_sale(manualDiscount=10_000, voucherId=voucher.id, total=36_000)
 
@@ -76,7 +77,7 @@ def test_refused_voucher_becomes_a_manual_discount(shop, admin, upload_sale):
     assert (sale["voucherId"], get_voucher_use_count(admin, voucher)) == (None, 1)
 
 
-def test_refused_points_become_a_manual_discount_beside_a_valid_voucher(shop, admin, upload_sale):
+def test_rejected_points_become_a_manual_discount_beside_a_valid_voucher(shop, admin, upload_sale):
     customer = shop.add_customer(points_balance=5)
     voucher = shop.add_voucher(value=10)
     review = upload_sale(
@@ -112,7 +113,7 @@ def test_record_keeps_the_total_after_the_point_value_changed(
     assert get_discounts(record_sale_review(admin, review)) == expected
 
 
-def test_record_keeps_a_refused_price(admin, haircut, barber, upload_sale):
+def test_record_keeps_a_rejected_price(admin, haircut, barber, upload_sale):
     review = upload_sale(lines=[build_line(haircut, barber, unitPrice=70_000)])
 
     assert record_sale_review(admin, review)["total"] == 70_000

@@ -4,7 +4,8 @@ import pytest
 from pydantic_core import to_jsonable_python
 
 from klimis.reviews.models import EntryType
-from klimis.staff.models import Role, Staff
+from klimis.roles import Role
+from klimis.staff.models import Staff
 from tests.support.responses import get_error
 from tests.support.reviews import (
     build_review,
@@ -108,7 +109,7 @@ def test_malformed_payload_cannot_be_recorded(admin, upload_entry, entry_type):
     assert get_error(response) == (422, "review_payload_invalid")
 
 
-def test_oversized_payload_is_refused_with_the_limit(shop, cashier):
+def test_oversized_payload_is_rejected_with_the_limit(shop, cashier):
     body = build_review(cashier, shop.branch, "sale", {"note": "a" * 70_000})
 
     fields = cashier.post("/reviews", json=body).json()["details"]["fields"]

@@ -1,7 +1,7 @@
 from uuid import uuid4
 
 from klimis.branches.models import Branch
-from klimis.staff.models import Role
+from klimis.roles import Role
 from tests.support import attendance, auth, payroll, queue, reviews, sales
 from tests.support.responses import get_success_body
 from tests.support.shop import Shop

@@ -26,7 +26,7 @@ def test_every_route_has_an_entry(app):
 
 
 @pytest.mark.parametrize(("route", "caller_name", "expected_status"), PERMISSION_CASES)
-def test_route_answers_the_listed_status(request, route, caller_name, expected_status):
+def test_route_returns_the_listed_status(request, route, caller_name, expected_status):
     changes_data = route not in READ_ROUTES and expected_status < 400
     scenario = request.getfixturevalue("scenario" if changes_data else "shared_scenario")
     caller = getattr(scenario, caller_name)
@@ -37,7 +37,7 @@ def test_route_answers_the_listed_status(request, route, caller_name, expected_s
 
 
 @pytest.mark.parametrize("route", AUTHENTICATED_STATUSES)
-def test_route_answers_401_without_a_token(shared_scenario, send_anonymous_request, route):
+def test_route_returns_401_without_a_token(shared_scenario, send_anonymous_request, route):
     response = build_valid_request(shared_scenario, route).send_with(send_anonymous_request)
 
     assert response.status_code == 401

@@ -8,7 +8,7 @@ from sqlalchemy.exc import IntegrityError, ProgrammingError
 
 from klimis.customers.models import PointsLedgerEntry, PointsReason
 from klimis.database.context import REQUEST_ROLE
-from klimis.database.metadata import metadata
+from klimis.metadata import metadata
 
 AUTHENTICATION_TABLES = ["password_resets", "rate_limit_events", "users"]
 TENANT_TABLES = sorted(metadata.tables.keys() - AUTHENTICATION_TABLES)

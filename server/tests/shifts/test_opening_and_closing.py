@@ -5,8 +5,9 @@ from functools import partial
 from sqlalchemy import update
 
 from klimis.clock import get_current_time
+from klimis.roles import Role
 from klimis.shifts.models import Shift
-from klimis.staff.models import Role, Staff
+from klimis.staff.models import Staff
 from tests.support.concurrency import run_concurrently
 from tests.support.responses import get_error, get_field_errors
 from tests.support.sales import build_shift_opening, close_shift
@@ -64,7 +65,7 @@ def test_cashier_cannot_open_in_another_branch(shop, cashier):
     assert get_error(post_opening(cashier, shop.add_branch())) == (403, "branch_forbidden")
 
 
-def test_archived_branch_refuses_a_shift(shop, admin):
+def test_archived_branch_rejects_a_shift(shop, admin):
     response = post_opening(admin, shop.add_branch(archived=True))
 
     assert get_error(response) == (409, "shift_branch_archived")
@@ -84,7 +85,7 @@ def test_repeated_close_returns_the_stored_shift(cashier, shift):
     assert close_shift(cashier, shift, counted_cash=90_000) == first_result
 
 
-def test_closed_shift_refuses_a_different_count(cashier, shift):
+def test_closed_shift_rejects_a_different_count(cashier, shift):
     close_shift(cashier, shift, counted_cash=90_000)
 
     assert get_error(post_close(cashier, shift, 100_000)) == (409, "shift_closed")

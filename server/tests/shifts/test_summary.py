@@ -1,4 +1,5 @@
-from klimis.staff.models import Role, Staff
+from klimis.roles import Role
+from klimis.staff.models import Staff
 from tests.support.cases import load_cases, parametrize_cases
 from tests.support.sales import (
     build_line,

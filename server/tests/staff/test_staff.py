@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from klimis.staff.models import Role
+from klimis.roles import Role
 from tests.support.auth import generate_email, invite_staff, sign_in
 from tests.support.concurrency import run_concurrently
 from tests.support.responses import get_error, list_error_fields
@@ -27,7 +27,7 @@ def test_barber_is_added_by_name_alone(shop):
     assert (staff["role"], staff["userId"], staff["invitationStatus"]) == ("barber", None, "none")
 
 
-def test_repeated_id_answers_the_stored_staff(shop):
+def test_repeated_id_returns_the_stored_staff(shop):
     staff_id = uuid4()
     expected = post_staff(shop, id=staff_id).json()
 

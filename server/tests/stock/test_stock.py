@@ -97,7 +97,7 @@ def test_history_lists_the_movements_of_one_branch_newest_first(
     assert history == [("count", -1), ("void", 2), ("sale", -2), ("receive", 12)]
 
 
-def test_untracked_product_is_refused(shop, post_movement):
+def test_untracked_product_is_rejected(shop, post_movement):
     response = post_movement("receive", 1, serviceId=shop.add_product(name="Comb").id)
 
     assert get_error(response) == (409, "stock_not_tracked")
@@ -106,7 +106,7 @@ def test_untracked_product_is_refused(shop, post_movement):
 @pytest.mark.parametrize(
     ("reason", "quantity"), [("receive", 0), ("count", -1), ("count", MAX_STOCK_QUANTITY + 1)]
 )
-def test_invalid_quantity_is_refused_at_its_field(post_movement, reason, quantity):
+def test_invalid_quantity_is_rejected_at_its_field(post_movement, reason, quantity):
     assert list_error_fields(post_movement(reason, quantity)) == ["quantity"]
 
 

@@ -1,7 +1,7 @@
 import re
 from uuid import uuid4
 
-from klimis.auth.codes import CODE_ALPHABET, CODE_LENGTH
+from klimis.accounts.codes import CODE_ALPHABET, CODE_LENGTH
 from tests.support.shop import PASSWORD
 
 # Has vowels, which no generated code has.

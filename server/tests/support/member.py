@@ -4,9 +4,8 @@ from json import dumps
 
 from pydantic_core import to_jsonable_python
 
-from klimis.auth.tokens import issue_access_token
-from klimis.database.context import enter_request_context
-from klimis.staff.models import Staff
+from klimis.accounts.sessions import issue_access_token
+from klimis.database.context import enter_staff_context
 
 
 class Member:
@@ -16,6 +15,7 @@ class Member:
         self.id = staff.id
         self.name = staff.name
         self.email = staff.email
+        self._business_id = staff.business_id
         self._client = client
         self._state = client.app.state
         with self._state.session_factory.begin() as session:
@@ -42,5 +42,5 @@ class Member:
     def open_sql_session(self):
         """Yield a session under this member's row-level security, and roll it back afterwards."""
         with self._state.session_factory() as session:
-            enter_request_context(session, Staff.id == self.id)
+            enter_staff_context(session, business_id=self._business_id, staff_id=self.id)
             yield session

@@ -4,7 +4,7 @@ from dataclasses import dataclass, field
 from datetime import UTC, datetime, timedelta
 from random import Random
 
-from klimis.staff.models import Role
+from klimis.roles import Role
 from tests.support import sales
 from tests.support.responses import get_success_body
 from tests.support.reviews import record_review, record_sale_review, upload_review
@@ -18,7 +18,7 @@ SHIFT_SALE_COUNT = 3
 
 @dataclass
 class Month:
-    """Holds the API's latest answer for each sale, by id, and for each shift."""
+    """Holds the API's latest response for each sale, by id, and for each shift."""
 
     shop: Shop
     sales_by_id: dict = field(default_factory=dict)

@@ -12,7 +12,7 @@ def get_error(response):
 
 
 def get_field_errors(response):
-    """Map each refused field to its message."""
+    """Map each rejected field to its message."""
     return response.json()["details"]["fields"]
 
 

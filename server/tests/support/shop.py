@@ -5,14 +5,15 @@ from uuid import uuid4
 import bcrypt
 
 from dev.main import MIN_BCRYPT_ROUNDS
-from klimis.auth.models import User
+from klimis.accounts.business_creation import create_business
+from klimis.accounts.models import User
 from klimis.branches.models import DEFAULT_TIME_ZONE, Branch
-from klimis.business.registration import create_business
+from klimis.catalog.models import Service, ServicePrice, ServiceType
 from klimis.clock import get_business_date, get_current_time
 from klimis.customers.models import Customer, PointsLedgerEntry, PointsReason
-from klimis.database.context import lock_business
-from klimis.services.models import Service, ServicePrice, ServiceType
-from klimis.staff.models import InvitationStatus, Role, Staff
+from klimis.database.changes import lock_business
+from klimis.roles import Role
+from klimis.staff.models import InvitationStatus, Staff
 from klimis.text import normalize_name
 from klimis.vouchers.models import Voucher, VoucherKind
 from tests.support.member import Member

@@ -4,9 +4,10 @@ import pytest
 from sqlalchemy import update
 
 from klimis.business.models import Business, SyncCounter
+from klimis.catalog.models import Service
 from klimis.customers.models import Customer
-from klimis.services.models import Service
-from klimis.staff.models import Role, Staff
+from klimis.roles import Role
+from klimis.staff.models import Staff
 from klimis.vouchers.models import Voucher
 from tests.support.responses import list_values
 from tests.support.statements import record_statements
@@ -45,7 +46,7 @@ def test_changed_business_is_sent(shop, cashier):
     assert pull_page(cashier, first_page)["business"]["pointValue"] == 500
 
 
-def test_unchanged_business_answers_in_two_statements(app, cashier):
+def test_unchanged_business_responds_in_two_statements(app, cashier):
     first_page = pull_page(cashier)
 
     with record_statements(app) as statements:

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from klimis.clock import get_current_time
-from klimis.staff.models import Role
+from klimis.roles import Role
 from tests.support.responses import get_error
 from tests.support.sales import (
     build_line,

@@ -61,7 +61,7 @@ def test_another_business_can_use_the_same_code(admin, other_shop):
         ({"validTo": "2026-12-31"}, "validTo"),
     ],
 )
-def test_invalid_value_is_refused_at_its_field(admin, values, field_name):
+def test_invalid_value_is_rejected_at_its_field(admin, values, field_name):
     response = post_voucher(admin, **values)
 
     assert response.status_code == 422

@@ -2,10 +2,10 @@
 
 from sqlalchemy import select
 
+from klimis.catalog.models import Service
 from klimis.customers.models import Customer
 from klimis.customers.phone import format_phone
 from klimis.exports.source import ExportRow, ExportSource
-from klimis.services.models import Service
 
 
 def list_customer_cells(row: ExportRow) -> list[object]:

@@ -1,12 +1,13 @@
 """Exports with a row per paid sale, or per line of one."""
 
-from sqlalchemy import Label, case, literal, select
+from sqlalchemy import Label, select
 
 from klimis.branches.models import Branch
 from klimis.exports.source import BRANCH_NAME, ExportQuery, ExportSource, select_branch_time
+from klimis.reports.aggregates import sum_column
 from klimis.reports.scope import ReportScope
-from klimis.shifts.summary import IS_PAID
-from klimis.transactions.models import PaymentMethod, Transaction, TransactionLine
+from klimis.transactions.models import IS_PAID, Transaction, TransactionLine
+from klimis.transactions.payments import Payment, PaymentMethod, PaymentPurpose
 
 
 def select_paid_sales(scope: ReportScope) -> ExportQuery:
@@ -25,10 +26,12 @@ def select_paid_sales(scope: ReportScope) -> ExportQuery:
 
 def select_method_total(method: PaymentMethod) -> Label[int]:
     """Return the part of a sale's total that was paid by `method`."""
-    return case(
-        (Transaction.method == method, Transaction.total - Transaction.split_cash_amount),
-        else_=Transaction.split_cash_amount if method is PaymentMethod.CASH else literal(0),
-    ).label(f"{method}_total")
+    return (
+        select(sum_column(Payment.amount))
+        .where(Payment.transaction_id == Transaction.id)
+        .where(Payment.method == method, Payment.purpose == PaymentPurpose.SALE)
+        .label(f"{method}_total")
+    )
 
 
 def build_sales_source(scope: ReportScope) -> ExportSource:

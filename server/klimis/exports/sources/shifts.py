@@ -9,10 +9,10 @@ from klimis.cash_movements.models import CashDirection, CashMovement
 from klimis.database.context import RequestContext
 from klimis.exports.source import BRANCH_NAME, ExportRow, ExportSource, select_branch_time
 from klimis.reports.scope import ReportScope
-from klimis.shifts.adjustments import list_adjustments
+from klimis.shift_closing.summary import calculate_summary
+from klimis.shift_details.adjustments import list_adjustments
 from klimis.shifts.models import Shift
 from klimis.shifts.schemas import ShiftSummaryRead
-from klimis.shifts.summary import calculate_summary
 from klimis.staff.models import Staff
 from klimis.transactions.models import Transaction
 
@@ -40,7 +40,7 @@ SHIFT_COLUMN_NAMES = (
     "cash_adjustment",
 )
 
-# Spares the many shifts without adjustments the queries of `list_adjustments`.
+# Skips the queries of `list_adjustments` for the many shifts without adjustments.
 HAS_ADJUSTMENTS = or_(
     exists().where(
         Transaction.shift_id == Shift.id,

@@ -5,8 +5,8 @@ from sqlalchemy import or_, select
 from klimis.branches.models import Branch
 from klimis.exports.source import BRANCH_NAME, ExportSource
 from klimis.reports.aggregates import sum_column
-from klimis.reports.models import DailyBarberSales, HourlySales
 from klimis.reports.scope import ReportScope
+from klimis.sales_summaries.models import DailyBarberSales, HourlySales
 from klimis.staff.models import Staff
 
 

@@ -1,0 +1,133 @@
+"""Invites a staff member by e-mail, and links their account when they accept."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+
+from sqlalchemy import select, update
+
+from klimis.accounts.codes import consume_code, generate_code, hash_code, verify_code
+from klimis.accounts.context import AuthContext
+from klimis.accounts.credentials import lock_or_create_user, verify_or_create_credentials
+from klimis.accounts.errors import (
+    InvalidInvitationCodeError,
+    InvitationAcceptedError,
+    InviteeDeactivatedError,
+    StaffEmailTakenError,
+    WrongAccountPasswordError,
+)
+from klimis.accounts.mails import build_mail
+from klimis.accounts.models import Invitation
+from klimis.accounts.schemas import InvitationAccept, InvitationCreate, SessionRead
+from klimis.accounts.sessions import start_session
+from klimis.accounts.staff_changes import update_staff
+from klimis.business.models import Business
+from klimis.database.changes import lock_business
+from klimis.database.context import RequestContext
+from klimis.mail import Mail, try_send_mail
+from klimis.staff.models import InvitationStatus, Staff
+from klimis.staff.schemas import StaffCreate, StaffUpdate
+from klimis.staff.service import create_staff
+from klimis.text import normalize_name
+
+INVITATION_LIFETIME = timedelta(days=7)
+
+
+@dataclass(frozen=True)
+class OutgoingInvitation:
+    staff: Staff
+    code_hash: str
+    mail: Mail
+
+
+def find_invitee(context: RequestContext, values: InvitationCreate) -> Staff | None:
+    """Return the existing staff member that `values` invites, or None for a new one.
+
+    Without `staff_id`, the same e-mail address and name repeat an earlier invitation.
+    """
+    email_holder = context.session.scalar(select(Staff).where(Staff.email == values.email))
+    if values.staff_id:
+        invitee = context.get_record(Staff, values.staff_id)
+    elif email_holder and normalize_name(email_holder.name) == normalize_name(values.name):
+        invitee = email_holder
+    else:
+        invitee = None
+    if email_holder and email_holder is not invitee:
+        raise StaffEmailTakenError(staff_name=email_holder.name)
+    return invitee
+
+
+def save_invitee(context: RequestContext, values: InvitationCreate) -> Staff:
+    staff_fields = values.model_dump(exclude={"email", "staff_id"}, exclude_unset=True)
+    invitee = find_invitee(context, values)
+    if invitee is None:
+        staff, _ = create_staff(context, values=StaffCreate(**staff_fields))
+        return staff
+    if invitee.user_id:
+        raise InvitationAcceptedError(staff_name=invitee.name)
+    if not invitee.active:
+        raise InviteeDeactivatedError(staff_name=invitee.name)
+    return update_staff(context, staff_id=invitee.id, values=StaffUpdate(**staff_fields))
+
+
+def create_invitation(
+    context: RequestContext, *, auth: AuthContext, values: InvitationCreate
+) -> OutgoingInvitation:
+    """Save the invitee and replace their code. Call `deliver_invitation` after the commit."""
+    session = context.session
+    staff = save_invitee(context, values)
+    staff.email = values.email
+    staff.invitation_status = InvitationStatus.SENDING
+
+    code = generate_code()
+    invitation = session.scalar(select(Invitation).where(Invitation.staff_id == staff.id))
+    invitation = invitation or Invitation(business_id=context.business_id, staff_id=staff.id)
+    invitation.email = values.email
+    invitation.replace_code(hash_code(code, auth.settings), INVITATION_LIFETIME)
+    session.add(invitation)
+
+    mail = build_mail(
+        auth.language,
+        "invitation",
+        recipient=values.email,
+        code=code,
+        staff_name=staff.name,
+        inviter_name=context.caller.name,
+        business_name=session.get_one(Business, context.business_id).name,
+    )
+    return OutgoingInvitation(staff=staff, code_hash=invitation.code_hash, mail=mail)
+
+
+def deliver_invitation(auth: AuthContext, outgoing: OutgoingInvitation) -> None:
+    """Send the mail and store the result, unless its code was used or replaced in the meantime."""
+    is_sent = try_send_mail(auth.mailer, outgoing.mail)
+    with auth.session_factory.begin() as session:
+        lock_business(session, outgoing.staff.business_id)
+        session.execute(
+            update(Staff)
+            .filter_by(business_id=outgoing.staff.business_id, id=outgoing.staff.id)
+            .where(
+                Invitation.business_id == Staff.business_id,
+                Invitation.code_hash == outgoing.code_hash,
+            )
+            .values(invitation_status=InvitationStatus.SENT if is_sent else InvitationStatus.FAILED)
+        )
+
+
+def accept_invitation(auth: AuthContext, *, values: InvitationAccept) -> SessionRead:
+    invitation_query = select(Invitation).filter_by(email=values.email).order_by(Invitation.id)
+    invitation = verify_code(auth, invitation_query, code=values.invitation_code)
+    if invitation is None:
+        raise InvalidInvitationCodeError
+    credentials = verify_or_create_credentials(auth, email=values.email, password=values.password)
+    if credentials is None:
+        raise WrongAccountPasswordError
+
+    with auth.session_factory.begin() as session:
+        lock_business(session, invitation.business_id)
+        if not consume_code(session, invitation):
+            raise InvalidInvitationCodeError
+        user = lock_or_create_user(session, credentials)
+        staff = session.get_one(Staff, (invitation.business_id, invitation.staff_id))
+        staff.user_id = user.id
+        staff.invitation_status = InvitationStatus.ACCEPTED
+        return start_session(session, user=user, staff=staff, settings=auth.settings)

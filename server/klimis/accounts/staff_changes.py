@@ -1,0 +1,39 @@
+"""Edits a staff member, and ends the access of one who is deactivated."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, exists, select
+
+from klimis.accounts.models import AuthSession, Invitation
+from klimis.database.context import RequestContext
+from klimis.roles import Role
+from klimis.staff.errors import LastAdminError
+from klimis.staff.models import InvitationStatus, Staff
+from klimis.staff.schemas import StaffUpdate
+from klimis.staff.service import apply_role_rules
+
+
+def require_remaining_admin(context: RequestContext) -> None:
+    """Raise unless an Admin can sign in. One who has not accepted their invitation cannot."""
+    has_admin = exists().where(Staff.role == Role.ADMIN, Staff.active, Staff.user_id.is_not(None))
+    if not context.session.scalar(select(has_admin)):
+        raise LastAdminError
+
+
+def revoke_access(context: RequestContext, staff: Staff) -> None:
+    """Delete the tokens and the invitation of `staff`, so that reactivation restores neither."""
+    context.session.execute(delete(AuthSession).where(AuthSession.staff_id == staff.id))
+    context.session.execute(delete(Invitation).where(Invitation.staff_id == staff.id))
+    if staff.user_id is None:
+        staff.invitation_status = InvitationStatus.NONE
+
+
+def update_staff(context: RequestContext, *, staff_id: UUID, values: StaffUpdate) -> Staff:
+    staff = context.get_record(Staff, staff_id)
+    staff.apply_changes(values.model_dump(exclude_unset=True))
+    apply_role_rules(context, staff)
+    if not staff.active:
+        revoke_access(context, staff)
+    context.session.flush()
+    require_remaining_admin(context)
+    return staff

@@ -1,0 +1,1 @@
+"""Changes to master data whose rules depend on shifts, sales or accounts."""

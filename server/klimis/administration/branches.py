@@ -1,0 +1,41 @@
+from uuid import UUID
+
+from sqlalchemy import select
+
+from klimis.branches.errors import BranchCodeFixedError, BranchHasOpenShiftError, LastBranchError
+from klimis.branches.models import Branch
+from klimis.branches.schemas import BranchUpdate
+from klimis.branches.service import require_paired_coordinates, require_unused_code
+from klimis.database.context import RequestContext
+from klimis.shifts.models import Shift, ShiftStatus
+from klimis.transactions.models import ReceiptCounter
+
+
+def require_changeable_code(context: RequestContext, branch: Branch) -> None:
+    counter = context.session.get(ReceiptCounter, (context.business_id, branch.id))
+    if counter is not None:
+        raise BranchCodeFixedError
+
+
+def require_archivable_branch(context: RequestContext, branch: Branch) -> None:
+    other_branch_ids = select(Branch.id).where(Branch.id != branch.id, ~Branch.archived)
+    if context.session.scalar(other_branch_ids) is None:
+        raise LastBranchError
+    cashier_name = context.session.scalar(
+        select(Shift.cashier_name).filter_by(branch_id=branch.id, status=ShiftStatus.OPEN)
+    )
+    if cashier_name is not None:
+        raise BranchHasOpenShiftError(cashier_name=cashier_name)
+
+
+def update_branch(context: RequestContext, *, branch_id: UUID, values: BranchUpdate) -> Branch:
+    branch = context.get_record(Branch, branch_id)
+    if values.code and values.code != branch.code:
+        require_changeable_code(context, branch)
+        require_unused_code(context, values.code)
+    if values.archived and not branch.archived:
+        require_archivable_branch(context, branch)
+    branch.apply_changes(values.model_dump(exclude_unset=True))
+    require_paired_coordinates(branch)
+    context.session.flush()
+    return branch

@@ -1,0 +1,71 @@
+from decimal import Decimal
+from typing import Annotated
+from uuid import UUID, uuid4
+
+from pydantic import AfterValidator, Field
+from pydantic_core import PydanticCustomError
+
+from klimis.branches.models import MAX_BRANCH_COUNT
+from klimis.catalog.models import DEFAULT_LOW_STOCK_THRESHOLD, ServiceType
+from klimis.limits import MAX_DURATION_MIN, MAX_LOW_STOCK_THRESHOLD
+from klimis.schemas import OMITTED, Amount, ApiModel, Name, Percent, ShortText
+
+Duration = Annotated[int, Field(strict=True, ge=0, le=MAX_DURATION_MIN)]
+LowStockThreshold = Annotated[int, Field(strict=True, ge=0, le=MAX_LOW_STOCK_THRESHOLD)]
+
+
+class BranchPrice(ApiModel):
+    branch_id: UUID
+    price: Amount
+
+
+def reject_repeated_branch(branch_prices: list[BranchPrice]) -> list[BranchPrice]:
+    if len({branch_price.branch_id for branch_price in branch_prices}) < len(branch_prices):
+        raise PydanticCustomError("repeated_branch", "each branch_id must occur at most once")
+    return branch_prices
+
+
+BranchPrices = Annotated[
+    list[BranchPrice], Field(max_length=MAX_BRANCH_COUNT), AfterValidator(reject_repeated_branch)
+]
+
+
+class ServiceCreate(ApiModel):
+    id: UUID = Field(default_factory=uuid4, description="Makes a retry safe.")
+    name: Name
+    category: ShortText = ""
+    type: ServiceType = ServiceType.SERVICE
+    price: Amount
+    duration_min: Duration = 0
+    commission_pct: Percent = Decimal(0)
+    branch_prices: BranchPrices = Field(default_factory=list)
+    track_stock: bool = False
+    low_stock_threshold: LowStockThreshold = DEFAULT_LOW_STOCK_THRESHOLD
+
+
+class ServiceUpdate(ApiModel):
+    name: Name = OMITTED
+    category: ShortText = OMITTED
+    type: ServiceType = OMITTED
+    price: Amount = OMITTED
+    duration_min: Duration = OMITTED
+    commission_pct: Percent = OMITTED
+    branch_prices: BranchPrices = Field(default=OMITTED, description="Replaces every override.")
+    track_stock: bool = OMITTED
+    low_stock_threshold: LowStockThreshold = OMITTED
+    archived: bool = OMITTED
+
+
+class ServiceRead(ApiModel):
+    id: UUID
+    business_id: UUID
+    name: str
+    category: str
+    type: ServiceType
+    price: int
+    duration_min: int
+    commission_pct: Percent
+    branch_prices: list[BranchPrice]
+    track_stock: bool
+    low_stock_threshold: int
+    archived: bool

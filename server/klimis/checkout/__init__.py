@@ -1,0 +1,1 @@
+"""Records and voids a sale, with its effects on every other domain."""

@@ -1,0 +1,99 @@
+from datetime import datetime
+
+from klimis.checkout import pricing
+from klimis.checkout.errors import TotalMismatchError
+from klimis.checkout.loyalty import apply_visit
+from klimis.checkout.references import SaleReferences, load_references
+from klimis.checkout.sale_rows import build_sale, build_tip
+from klimis.checkout.schemas import TransactionCreate
+from klimis.checkout.stock import reduce_stock
+from klimis.checkout.validation import validate_integrity, validate_references
+from klimis.clock import get_business_date, resolve_device_time
+from klimis.database.context import RequestContext
+from klimis.queue.service import complete_tickets
+from klimis.sales_summaries.service import add_sale_to_summaries
+from klimis.shifts.service import require_writable_shift
+from klimis.transactions.models import Transaction
+from klimis.transactions.receipt_numbers import increment_receipt_counter
+
+
+def record_sale(context: RequestContext, *, values: TransactionCreate) -> Transaction:
+    references = load_references(context, values)
+    require_writable_shift(context, references.shift)
+    validate_integrity(values, references)
+    validate_references(values, references)
+
+    created_at = resolve_device_time(values.created_at)
+    totals = pricing.calculate_totals(build_pricing_input(values, references, created_at))
+    if totals.total != values.total:
+        raise TotalMismatchError(total=values.total, expected_total=totals.total)
+    return store_sale(
+        context, values=values, references=references, totals=totals, created_at=created_at
+    )
+
+
+def record_reviewed_sale(
+    context: RequestContext, *, values: TransactionCreate, created_at: datetime
+) -> Transaction:
+    """Record a rejected sale at the prices and the total that the customer paid."""
+    references = load_references(context, values)
+    validate_integrity(values, references)
+
+    totals = pricing.reconcile_totals(
+        build_pricing_input(values, references, created_at), paid_total=values.total
+    )
+    return store_sale(
+        context, values=values, references=references, totals=totals, created_at=created_at
+    )
+
+
+def build_pricing_input(
+    values: TransactionCreate, references: SaleReferences, created_at: datetime
+) -> pricing.PricingInput:
+    return pricing.PricingInput(
+        subtotal=values.subtotal,
+        manual_discount=values.manual_discount,
+        voucher=references.voucher,
+        redemption=pricing.Redemption(
+            point_count=values.points_redeemed,
+            point_value=references.business.point_value,
+            points_balance=references.customer.points_balance if references.customer else None,
+        ),
+        business_date=get_business_date(created_at, references.branch.time_zone),
+    )
+
+
+def store_sale(
+    context: RequestContext,
+    *,
+    values: TransactionCreate,
+    references: SaleReferences,
+    totals: pricing.Totals,
+    created_at: datetime,
+) -> Transaction:
+    sale = build_sale(
+        values,
+        references=references,
+        totals=totals,
+        created_at=created_at,
+        receipt_sequence=increment_receipt_counter(context, references.branch),
+    )
+    context.session.add(sale)
+    context.session.flush()
+
+    if references.customer:
+        apply_visit(context, customer=references.customer, transaction=sale)
+    if totals.voucher:
+        totals.voucher.used_count += 1
+    if sale.tip_amount:
+        context.session.add(build_tip(sale))
+    complete_tickets(
+        context,
+        ticket_ids=values.queue_ticket_ids,
+        branch_id=sale.branch_id,
+        transaction_id=sale.id,
+    )
+    reduce_stock(context, transaction=sale, services=references.services)
+    add_sale_to_summaries(context, sale)
+    context.session.flush()
+    return sale

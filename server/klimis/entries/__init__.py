@@ -1,0 +1,1 @@
+"""The writes that a device queues offline. Each type has one module in `types`."""

@@ -1,0 +1,64 @@
+"""Stores an entry at most once per client-generated id."""
+
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
+from typing import TypeVar
+from uuid import UUID
+
+from psycopg.errors import UniqueViolation
+from sqlalchemy.exc import IntegrityError
+
+from klimis.database.base import TenantModel
+from klimis.database.context import RequestContext
+from klimis.reviews.errors import EntryIdTakenError
+from klimis.reviews.models import EntryType, Review
+from klimis.reviews.resolution import find_review, mark_review_recorded, reject_discarded_entry
+
+RecordT = TypeVar("RecordT", bound=TenantModel)
+
+
+def store_entry_once(
+    context: RequestContext,
+    entry_type: EntryType,
+    entry_id: UUID,
+    *,
+    stored_record: RecordT | None,
+    create_record: Callable[[], RecordT],
+) -> tuple[RecordT, bool]:
+    """Return the entry's record, and whether this call created it.
+
+    A duplicate returns `stored_record` before any business rule applies. Otherwise the entry's
+    review, if a device has uploaded one, is resolved with it.
+    """
+    if stored_record:
+        return stored_record, False
+
+    review = find_review(context, client_id=entry_id)
+    if review:
+        require_storable_entry(review, entry_type)
+    with reject_taken_id():
+        record = create_record()
+    if review:
+        mark_review_recorded(review, record)
+    return record, True
+
+
+def require_storable_entry(review: Review, entry_type: EntryType) -> None:
+    """Raise if the entry's id has a discarded review, or the review of another type of entry.
+
+    Storing the entry would resolve that review, although its own entry was never stored.
+    """
+    if review.entry_type is not entry_type:
+        raise EntryIdTakenError
+    reject_discarded_entry(review)
+
+
+@contextmanager
+def reject_taken_id() -> Iterator[None]:
+    """Wrap the insert of a client-generated id, which a row that a policy hides may have."""
+    try:
+        yield
+    except IntegrityError as error:
+        if isinstance(error.orig, UniqueViolation):
+            raise EntryIdTakenError from error
+        raise

@@ -1,0 +1,68 @@
+"""A close has no id of its own: its shift and its count identify it."""
+
+from fastapi import APIRouter
+from sqlalchemy import select
+
+from klimis.database.context import RequestContext
+from klimis.entries.handler import EntryHandler
+from klimis.entries.types.open_shift import get_or_create_shift
+from klimis.http.dependencies import Database
+from klimis.reviews.models import EntryType, Review, ReviewStatus
+from klimis.reviews.payloads import parse_payload
+from klimis.reviews.resolution import mark_review_recorded
+from klimis.roles import ADMIN_OR_CASHIER
+from klimis.shift_closing import service
+from klimis.shift_details.schemas import ShiftDetailRead
+from klimis.shift_details.service import build_shift_detail
+from klimis.shifts.models import Shift
+from klimis.shifts.schemas import ShiftClose
+
+router = APIRouter(prefix="/shifts/close", tags=["shifts"])
+
+
+@router.post("")
+def close_shift(body: ShiftClose, database: Database) -> ShiftDetailRead:
+    with database.begin_write(ADMIN_OR_CASHIER) as context:
+        shift = service.close_shift(context, values=body)
+        resolve_close_reviews(context, shift)
+        return build_shift_detail(context, shift)
+
+
+def is_same_close(review: Review, shift: Shift) -> bool:
+    return shift.is_closed and review.payload.get("countedCash") == shift.counted_cash
+
+
+def resolve_close_reviews(context: RequestContext, shift: Shift) -> None:
+    query = select(Review).filter_by(
+        shift_id=shift.id, entry_type=EntryType.CLOSE_SHIFT, status=ReviewStatus.PENDING
+    )
+    for review in context.session.scalars(query).all():
+        if is_same_close(review, shift):
+            mark_review_recorded(review, shift)
+
+
+def find_closed_shift(context: RequestContext, review: Review) -> Shift | None:
+    shift = context.find_record(Shift, review.shift_id) if review.shift_id else None
+    return shift if shift and is_same_close(review, shift) else None
+
+
+def store_reviewed_close(context: RequestContext, review: Review) -> Shift:
+    """On a shift that is already closed, the recorded review itself is the recount adjustment."""
+    values = parse_payload(review, ShiftClose, {})
+    shift = get_or_create_shift(context, review)
+    if not shift.is_closed:
+        service.mark_shift_closed(
+            context, shift=shift, counted_cash=values.counted_cash, closed_at=review.created_at
+        )
+        resolve_close_reviews(context, shift)
+    return shift
+
+
+HANDLER = EntryHandler(
+    router=router,
+    find_stored_record=find_closed_shift,
+    store_reviewed_entry=store_reviewed_close,
+    shift_id_field="shiftId",
+    amount_field="countedCash",
+    time_field="closedAt",
+)

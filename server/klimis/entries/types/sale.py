@@ -1,0 +1,62 @@
+from http import HTTPStatus
+
+from fastapi import APIRouter, Response
+
+from klimis.checkout.recording import record_reviewed_sale, record_sale
+from klimis.checkout.schemas import TransactionCreate
+from klimis.database.context import RequestContext
+from klimis.entries.deduplication import store_entry_once
+from klimis.entries.handler import EntryHandler
+from klimis.entries.types.create_customer import store_pending_customer
+from klimis.entries.types.open_shift import get_or_create_shift
+from klimis.http.creation import build_duplicate_response_spec, get_creation_status
+from klimis.http.dependencies import Database
+from klimis.reviews.models import EntryType, Review
+from klimis.reviews.payloads import parse_payload
+from klimis.roles import ADMIN_OR_CASHIER
+from klimis.transactions.models import Transaction
+from klimis.transactions.queries import find_sale
+from klimis.transactions.schemas import TransactionRead
+
+router = APIRouter(prefix="/transactions", tags=["transactions"])
+
+
+@router.post(
+    "", status_code=HTTPStatus.CREATED, responses=build_duplicate_response_spec(TransactionRead)
+)
+def create_transaction(
+    body: TransactionCreate, response: Response, database: Database
+) -> TransactionRead:
+    with database.begin_write(ADMIN_OR_CASHIER) as context:
+        sale, is_created = store_entry_once(
+            context,
+            EntryType.SALE,
+            body.client_id,
+            stored_record=find_sale(context, client_id=body.client_id),
+            create_record=lambda: record_sale(context, values=body),
+        )
+        response.status_code = get_creation_status(is_created)
+        return TransactionRead.model_validate(sale)
+
+
+def find_stored_sale(context: RequestContext, review: Review) -> Transaction | None:
+    return find_sale(context, client_id=review.client_id)
+
+
+def store_reviewed_sale(context: RequestContext, review: Review) -> Transaction:
+    """If the sale's customer cannot be stored, the sale becomes a walk-in."""
+    values = parse_payload(review, TransactionCreate, {"clientId": review.client_id})
+    get_or_create_shift(context, review)
+    if values.customer_id:
+        store_pending_customer(context, values.customer_id)
+    return record_reviewed_sale(context, values=values, created_at=review.created_at)
+
+
+HANDLER = EntryHandler(
+    router=router,
+    find_stored_record=find_stored_sale,
+    store_reviewed_entry=store_reviewed_sale,
+    shift_id_field="shiftId",
+    amount_field="total",
+    time_field="createdAt",
+)

@@ -1,0 +1,22 @@
+"""Imports every package's models, so that `metadata` describes the whole schema."""
+
+# ruff: noqa: F401
+import klimis.accounts.models
+import klimis.attendance.models
+import klimis.branches.models
+import klimis.business.models
+import klimis.cash_movements.models
+import klimis.catalog.models
+import klimis.customers.models
+import klimis.payroll.models
+import klimis.queue.models
+import klimis.reviews.models
+import klimis.sales_summaries.models
+import klimis.shifts.models
+import klimis.staff.models
+import klimis.stock.models
+import klimis.transactions.models
+import klimis.vouchers.models
+from klimis.database.base import Base
+
+metadata = Base.metadata

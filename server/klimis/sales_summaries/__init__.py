@@ -1,0 +1,1 @@
+"""Sums of the sales per hour, barber and service, which reports read instead of the sales."""

@@ -1,0 +1,1 @@
+"""Sums a shift's sales and cash movements, and closes it with that summary."""

@@ -1,0 +1,48 @@
+from datetime import datetime
+
+from klimis.clock import resolve_device_time
+from klimis.database.context import RequestContext
+from klimis.shift_closing.summary import calculate_summary
+from klimis.shifts import errors
+from klimis.shifts.models import Shift, ShiftStatus
+from klimis.shifts.schemas import ShiftClose
+from klimis.shifts.service import get_shift
+
+
+def close_shift(context: RequestContext, *, values: ShiftClose) -> Shift:
+    """Close the shift. Repeating a close with the same count returns the stored shift."""
+    shift = get_shift(context, shift_id=values.shift_id)
+    if shift.is_closed:
+        if shift.counted_cash != values.counted_cash:
+            raise errors.ShiftClosedError
+        return shift
+
+    if shift.cashier_id != context.caller.staff_id and not values.reason:
+        raise errors.CloseReasonRequiredError(cashier_name=shift.cashier_name)
+    mark_shift_closed(
+        context,
+        shift=shift,
+        counted_cash=values.counted_cash,
+        closed_at=resolve_device_time(values.closed_at),
+        reason=values.reason or None,
+    )
+    context.session.flush()
+    return shift
+
+
+def mark_shift_closed(
+    context: RequestContext,
+    *,
+    shift: Shift,
+    counted_cash: int,
+    closed_at: datetime,
+    reason: str | None = None,
+) -> None:
+    # The summary's queries come first: they flush, and a closed row accepts no second update.
+    summary = calculate_summary(context, shift=shift, counted_cash=counted_cash)
+    shift.closing_summary = summary.model_dump(mode="json")
+    shift.status = ShiftStatus.CLOSED
+    shift.counted_cash = counted_cash
+    shift.closed_at = max(closed_at, shift.opened_at)
+    shift.closed_by_id = context.caller.staff_id
+    shift.close_reason = reason

@@ -1,0 +1,82 @@
+from collections import Counter
+
+from sqlalchemy import func, select
+
+from klimis.cash_movements.models import CashDirection, CashMovement
+from klimis.database.context import RequestContext
+from klimis.shifts.models import Shift
+from klimis.shifts.schemas import CommissionTotalRead, ShiftSummaryRead
+from klimis.staff.models import Staff
+from klimis.transactions.models import IS_PAID, Transaction, TransactionLine
+from klimis.transactions.payments import Payment, PaymentMethod, PaymentPurpose
+
+
+def calculate_summary(
+    context: RequestContext, *, shift: Shift, counted_cash: int | None
+) -> ShiftSummaryRead:
+    """Sum the paid sales and the cash movements of an open shift."""
+    count_query = select(func.count()).where(Transaction.shift_id == shift.id, IS_PAID)
+    payments = sum_payments(context, shift)
+    sales, tips = payments[PaymentPurpose.SALE], payments[PaymentPurpose.TIP]
+    movements = sum_cash_movements(context, shift)
+    expected_cash = (
+        shift.opening_cash
+        + sales[PaymentMethod.CASH]
+        + tips[PaymentMethod.CASH]
+        + movements[CashDirection.IN]
+        - movements[CashDirection.OUT]
+    )
+    return ShiftSummaryRead(
+        transaction_count=context.session.scalars(count_query).one(),
+        sales_total=sales.total(),
+        cash_total=sales[PaymentMethod.CASH],
+        transfer_total=sales[PaymentMethod.TRANSFER],
+        qris_total=sales[PaymentMethod.QRIS],
+        tip_total=tips.total(),
+        cash_tip_total=tips[PaymentMethod.CASH],
+        cash_in_total=movements[CashDirection.IN],
+        cash_out_total=movements[CashDirection.OUT],
+        expected_cash=expected_cash,
+        cash_difference=None if counted_cash is None else counted_cash - expected_cash,
+        commissions=sum_commissions(context, shift),
+    )
+
+
+def sum_payments(
+    context: RequestContext, shift: Shift
+) -> dict[PaymentPurpose, Counter[PaymentMethod]]:
+    query = (
+        select(Payment.purpose, Payment.method, func.sum(Payment.amount))
+        .join_from(Payment, Transaction)
+        .where(Payment.shift_id == shift.id, IS_PAID)
+        .group_by(Payment.purpose, Payment.method)
+    )
+    totals = {purpose: Counter[PaymentMethod]() for purpose in PaymentPurpose}
+    for purpose, method, amount in context.session.execute(query):
+        totals[purpose][method] = amount
+    return totals
+
+
+def sum_cash_movements(context: RequestContext, shift: Shift) -> Counter[CashDirection]:
+    query = (
+        select(CashMovement.direction, func.sum(CashMovement.amount).label("amount"))
+        .where(CashMovement.shift_id == shift.id)
+        .group_by(CashMovement.direction)
+    )
+    return Counter({row.direction: row.amount for row in context.session.execute(query)})
+
+
+def sum_commissions(context: RequestContext, shift: Shift) -> list[CommissionTotalRead]:
+    """Return each barber's commission, highest first."""
+    amount = func.sum(TransactionLine.commission_amount).label("amount")
+    # With a join to `staff`, the planner may start from each barber's whole history of lines.
+    name = select(Staff.name).where(Staff.id == TransactionLine.barber_id).label("name")
+    query = (
+        select(TransactionLine.barber_id, name, amount)
+        .select_from(Transaction)
+        .join(Transaction.lines)
+        .where(Transaction.shift_id == shift.id, IS_PAID, TransactionLine.barber_id.is_not(None))
+        .group_by(TransactionLine.barber_id)
+        .order_by(amount.desc(), name)
+    )
+    return [CommissionTotalRead.model_validate(row) for row in context.session.execute(query)]

@@ -1,0 +1,1 @@
+"""A shift as the API shows it: with its summary, adjustments and pending reviews."""
