@@ -4,21 +4,39 @@ const globals = require('globals');
 
 const TEST_FILES = ['**/*.test.{js,jsx}', 'src/test/**'];
 
-/** Maps each directory of `src` to the directories that it must not import. */
-const FORBIDDEN_IMPORTS = {
-  screens: ['navigation'],
-  components: ['navigation', 'screens', 'stores', 'sync', 'api'],
-  stores: ['navigation', 'screens', 'components'],
-  sync: ['navigation', 'screens', 'components', 'stores'],
-  api: ['navigation', 'screens', 'components', 'stores', 'sync'],
-  printing: ['navigation', 'screens', 'components', 'stores', 'sync', 'api'],
-  adapters: ['navigation', 'screens', 'components', 'stores', 'sync', 'api', 'printing'],
-};
+/** The directories of `src`. Each imports only from those listed after it. */
+const LAYERS = [
+  'navigation',
+  'screens',
+  'containers',
+  'components',
+  'hooks',
+  'runtime',
+  'sync',
+  'stores',
+  'api',
+  'printing',
+  'adapters',
+  'i18n',
+  'theme',
+  'domain',
+];
 
-const layerZones = Object.entries(FORBIDDEN_IMPORTS).map(([directory, forbiddenDirectories]) => ({
-  target: `./src/${directory}`,
-  from: forbiddenDirectories.map((name) => `./src/${name}`),
-}));
+/** The directories of `src/screens/authenticated`. Each imports only from those listed after it. */
+const FEATURES = ['sync', 'settings', 'reports', 'team', 'shifts', 'selling', 'queue', 'customers'];
+
+/** The modules of `src/hooks` that read no records and call no API. */
+const COMPONENT_HOOKS = [
+  './runtime.js',
+  './useDraftText.js',
+  './usePendingAction.js',
+  './useSubmit.js',
+];
+
+function buildOrderZones(parentDirectory, names) {
+  const paths = names.map((name) => `${parentDirectory}/${name}`);
+  return paths.map((target, index) => ({ target, from: paths.slice(0, index) })).slice(1);
+}
 
 module.exports = defineConfig([
   globalIgnores([
@@ -44,14 +62,34 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'no-console': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
         {
           zones: [
             { target: ['./index.js', './src'], from: ['./dev', './src/test'] },
-            { target: './src/domain', from: './src', except: ['./domain'] },
-            ...layerZones,
+            ...buildOrderZones('./src', LAYERS),
+            ...buildOrderZones('./src/screens/authenticated', FEATURES),
+            {
+              target: ['./src/navigation', './src/screens', './src/containers', './src/components'],
+              from: ['./src/runtime', './src/sync', './src/stores'],
+              message: 'Use a hook from src/hooks.',
+            },
+            { target: './src/components', from: './src/hooks', except: COMPONENT_HOOKS },
+            { target: './src/components', from: './src/api' },
           ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/{navigation,screens,containers,components}/**/*.{js,jsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [{ group: ['**/hooks/runtime'], importNames: ['useRuntime', 'useApiClient'] }],
         },
       ],
     },

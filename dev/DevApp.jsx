@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
 
-import { App } from '../src/App';
+import { AppContent } from '../src/App';
+import { AppProviders } from '../src/AppProviders';
 import { createDevEnvironment } from './createDevEnvironment';
+import { NavigationHandle } from './NavigationHandle';
 import { DevPanel } from './panel/DevPanel';
 
 export function DevApp() {
@@ -19,7 +21,10 @@ export function DevApp() {
 
   return (
     <>
-      <App key={serverType} runtime={runtime} navigationRef={navigationRef} />
+      <AppProviders key={serverType} runtime={runtime}>
+        <AppContent runtime={runtime} />
+        <NavigationHandle ref={navigationRef} />
+      </AppProviders>
       {!navigator.webdriver && <DevPanel environment={environment} onSelectServer={selectServer} />}
     </>
   );

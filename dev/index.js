@@ -1,3 +1,5 @@
+import './preview.css';
+
 import { registerRootComponent } from 'expo';
 
 import { DevApp } from './DevApp';

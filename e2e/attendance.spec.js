@@ -24,7 +24,7 @@ async function listRecords({ admin }) {
   return (await admin.api.get('/attendance')).items;
 }
 
-test('acceptance check 10: a clock-in 500 m away is refused with the distance', async ({
+test('acceptance check 10: a clock-in 500 m away is rejected with the distance', async ({
   page,
 }) => {
   const shop = await createShopWithLocation();

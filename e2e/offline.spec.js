@@ -38,7 +38,7 @@ test('acceptance check 8: an offline sale is recorded once when synced twice', a
   expect(await listSales(shop)).toMatchObject([{ total: 50_000, method: 'cash' }]);
 });
 
-test('the provisional receipt number is replaced when the server answers', async ({ page }) => {
+test('the provisional receipt number is replaced when the server responds', async ({ page }) => {
   await sellOffline(page);
   await expect(getText(page, /^B1-\d{8}-[0-9A-F]{8}$/)).toBeVisible();
 
@@ -89,7 +89,7 @@ test("a phone whose clock is a day behind records the server's time", async ({ p
   expect(Date.now() - Date.parse(sale.createdAt)).toBeLessThan(DAY_MS / 2);
 });
 
-test('an Admin records a refused sale from their own phone', async ({ page, browser }) => {
+test('an Admin records a rejected sale from their own phone', async ({ page, browser }) => {
   const { shop, shift } = await sellOffline(page);
   await shop.admin.api.post('/shifts/close', {
     shiftId: shift.id,

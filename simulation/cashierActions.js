@@ -2,19 +2,18 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
 import { ApiError } from '../src/api/errors';
-import { calculatePayment, DEFAULT_PAYMENT_INPUT } from '../src/domain/payment';
-import { calculateRedeemablePoints } from '../src/domain/points';
-import { calculateTotals } from '../src/domain/pricing';
-import { buildSale } from '../src/domain/sale';
-import { findOpenShift, listLocalCustomers, listLocalShifts } from '../src/sync/localRecords';
+import { calculateRedeemablePoints } from '../src/domain/customers/points';
+import { calculatePayment, DEFAULT_PAYMENT_INPUT } from '../src/domain/selling/payment';
+import { calculateTotals } from '../src/domain/selling/pricing';
+import { buildSale } from '../src/domain/selling/sale';
+import { findOpenShift, listLocalShifts } from '../src/sync/localRecords';
 
-const getEntries = ({ runtime }) => runtime.outboxStore.getState().entries;
 const getCart = ({ runtime }) => runtime.cartStore.getState().cart;
 const getCashierId = ({ runtime }) => runtime.sessionStore.getState().staff.id;
 
 function findDeviceShift(device) {
-  const { recordsStore, sessionStore } = device.runtime;
-  const shifts = listLocalShifts(recordsStore.getState().shifts, getEntries(device));
+  const { localRecordsStore, sessionStore } = device.runtime;
+  const shifts = listLocalShifts(localRecordsStore.getState().shifts);
   const branchId = sessionStore.getState().activeBranchId;
   return findOpenShift(shifts, { staffId: getCashierId(device), branchId });
 }
@@ -52,13 +51,11 @@ function buildRandomCart({ device, random }, { barber, customer }) {
 async function buildRandomSale(step) {
   const { device, random } = step;
   const shift = await ensureOpenShift(step);
-  const { business, customers, staff } = device.runtime.recordsStore.getState();
+  const { business, customers, staff } = device.runtime.localRecordsStore.getState();
   const barber = random.pickItem(
     staff.filter((member) => member.active && member.performsServices),
   );
-  const customer = random.getBoolean(0.6)
-    ? random.pickItem(listLocalCustomers(customers, getEntries(device)))
-    : null;
+  const customer = random.getBoolean(0.6) ? random.pickItem(customers) : null;
   const cart = buildRandomCart(step, { barber, customer });
   const { total } = calculateTotals(cart);
   const payment = calculatePayment(total, {
@@ -80,7 +77,7 @@ export async function confirmSale(step) {
     confirmed.sales.push({ ...sale.payload, cashierId: getCashierId(device) });
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
-    countEvent('refuseAtPayment');
+    countEvent('rejectAtPayment');
   }
   await device.runtime.cartStore.getState().clearCart();
 }

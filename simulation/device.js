@@ -81,7 +81,7 @@ export function createDevice({ apiUrl, credentials, random, countEvent }) {
       createWebSocket: (url) => new FakeWebSocket(url),
     }),
 
-    /** Kills the app in the middle of whatever it is doing, and starts it again. */
+    /** Kills the app during any pending operation, and starts it again. */
     async restart() {
       appProcess.isKilled = true;
       device.runtime?.stop();

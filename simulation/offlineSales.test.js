@@ -9,7 +9,7 @@ const SALE_COUNT = Number(process.env.SIMULATION_SALE_COUNT ?? 400);
 const SEED = process.env.SIMULATION_SEED ?? '1';
 const POINTS_PER_AMOUNT = 10_000;
 
-/** The only refusals that correct devices can cause, by competing with each other. */
+/** The only rejections that correct devices can cause, by competing with each other. */
 const CONFLICT_CODES = ['shift_closed', 'voucher_used_up', 'points_exceed_balance'];
 
 let server, confirmed, stored, devices;

@@ -12,7 +12,7 @@ import { FONT_FILES } from './theme';
 
 SplashScreen.preventAutoHideAsync();
 
-export function App({ runtime, navigationRef }) {
+export function AppContent({ runtime }) {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...Ionicons.font });
   const status = useStore(runtime.sessionStore, (session) => session.status);
   // After a font error the app starts with the system font.
@@ -25,7 +25,7 @@ export function App({ runtime, navigationRef }) {
   }, [isReady]);
 
   return (
-    <AppProviders runtime={runtime} navigationRef={navigationRef}>
+    <>
       <StatusBar style="light" />
       {isReady &&
         (status === 'outboxUnreadable' ? (
@@ -33,6 +33,14 @@ export function App({ runtime, navigationRef }) {
         ) : (
           <RootNavigator />
         ))}
+    </>
+  );
+}
+
+export function App({ runtime }) {
+  return (
+    <AppProviders runtime={runtime}>
+      <AppContent runtime={runtime} />
     </AppProviders>
   );
 }

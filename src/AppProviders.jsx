@@ -15,7 +15,7 @@ function getSessionKey({ staff, activeBranchId }) {
   return [staff?.id, staff?.role, activeBranchId].join('/');
 }
 
-export function AppProviders({ runtime, navigationRef, initialNavigationState, children }) {
+export function AppProviders({ runtime, children }) {
   const { appearance, language } = useStore(runtime.preferencesStore);
   const sessionKey = useStore(runtime.sessionStore, getSessionKey);
 
@@ -28,11 +28,7 @@ export function AppProviders({ runtime, navigationRef, initialNavigationState, c
               <LanguageProvider preference={language}>
                 <ToastProvider haptics={runtime.adapters.haptics}>
                   <ErrorBoundary onError={runtime.adapters.crashReporter.captureError}>
-                    <ThemedNavigationContainer
-                      key={sessionKey}
-                      ref={navigationRef}
-                      initialState={initialNavigationState}
-                    >
+                    <ThemedNavigationContainer key={sessionKey}>
                       <OverlayHost>{children}</OverlayHost>
                     </ThemedNavigationContainer>
                   </ErrorBoundary>

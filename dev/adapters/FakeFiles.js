@@ -2,7 +2,7 @@ import axios from 'axios';
 
 import { DeviceError } from '../../src/adapters/DeviceError';
 
-/** Keeps downloads in memory, and answers the document picker with `nextDocument`. */
+/** Keeps downloads in memory, and resolves the document picker with `nextDocument`. */
 export class FakeFiles {
   downloads = [];
   /** `{ name, content }`, or null for a cancelled picker. */

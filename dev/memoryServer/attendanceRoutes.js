@@ -1,9 +1,9 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { getBusinessDate } from '../../src/domain/dates';
-import { calculateDistanceM } from '../../src/domain/distance';
+import { calculateDistanceM } from '../../src/domain/team/distance';
 import { createSequentialId } from './builders';
-import { createRefusal, HttpResponse } from './http';
+import { createErrorResponse, HttpResponse } from './http';
 
 export function createAttendanceRoutes() {
   const openRecordsByStaffId = new Map();
@@ -30,7 +30,7 @@ export function createAttendanceRoutes() {
 
   function clockOut({ staff }) {
     const record = openRecordsByStaffId.get(staff.id);
-    if (!record) throw createRefusal(409, 'not_clocked_in', 'You are not clocked in.');
+    if (!record) throw createErrorResponse(409, 'not_clocked_in', 'You are not clocked in.');
     openRecordsByStaffId.delete(staff.id);
     const now = new Date();
     const workedMinutes = differenceInMinutes(now, record.clockIn);

@@ -1,5 +1,5 @@
 import { BRANCH, buildBusiness, buildStaff, createSequentialId } from './builders';
-import { createRefusal, HttpResponse } from './http';
+import { createErrorResponse, HttpResponse } from './http';
 
 /** No mail is sent, so every invitation has this code. */
 export const INVITATION_CODE = 'KLIMIS12';
@@ -36,7 +36,8 @@ export function createAuthRoutes(database, initialAccounts) {
     const account = accounts.find(
       ({ email, password }) => email === body.email && password === body.password,
     );
-    if (!account) throw createRefusal(401, 'invalid_credentials', 'Wrong e-mail or password.');
+    if (!account)
+      throw createErrorResponse(401, 'invalid_credentials', 'Wrong e-mail or password.');
     return createSession(account.staffId);
   }
 
@@ -49,7 +50,7 @@ export function createAuthRoutes(database, initialAccounts) {
   function acceptInvitation({ body: { email, password, invitationCode } }) {
     const staff = database.getRecords('staff').find((member) => member.email === email);
     if (!staff || invitationCode !== INVITATION_CODE) {
-      throw createRefusal(422, 'invalid_code', 'This code is wrong or has expired.');
+      throw createErrorResponse(422, 'invalid_code', 'This code is wrong or has expired.');
     }
     accounts.push({ email, password, staffId: staff.id });
     return createSession(staff.id);

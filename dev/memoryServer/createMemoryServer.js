@@ -4,7 +4,7 @@ import { createAttendanceRoutes } from './attendanceRoutes';
 import { createAuthRoutes } from './authRoutes';
 import { ADMIN, BARBER, BRANCH, BUSINESS, CASHIER } from './builders';
 import { createDatabase } from './database';
-import { createRefusal, HttpResponse, matchRoute, parseRequest } from './http';
+import { createErrorResponse, HttpResponse, matchRoute, parseRequest } from './http';
 import { reportRoutes } from './reportRoutes';
 import { syncRoutes } from './syncRoutes';
 
@@ -34,9 +34,9 @@ export function createMemoryServer({ records = {}, accounts = [] } = {}) {
     const staff = auth.findStaff(request);
     const requestLine = `${request.method} ${request.path}`;
     const [route, handler] = routes.find(([candidate]) => matchRoute(candidate, request)) ?? [];
-    if (!route) throw createRefusal(404, 'not_found', `No route for ${requestLine}`);
+    if (!route) throw createErrorResponse(404, 'not_found', `No route for ${requestLine}`);
     if (!staff && !auth.isPublicRoute(route)) {
-      throw createRefusal(401, 'not_authenticated', 'Sign in again.');
+      throw createErrorResponse(401, 'not_authenticated', 'Sign in again.');
     }
     return handler({ ...request, params: matchRoute(route, request), staff, server });
   }
@@ -62,7 +62,7 @@ export function createMemoryServer({ records = {}, accounts = [] } = {}) {
       return settleResponse(config, await createResponse({ ...request, config }));
     },
 
-    /** Answers `route` with `response`, a body or a handler. Returns a function that undoes it. */
+    /** Responds to `route` with `response`, a body or a handler. Returns a function that undoes it. */
     stubRoute(route, response) {
       const stub = [route, typeof response === 'function' ? response : () => response];
       routes.unshift(stub);

@@ -54,7 +54,7 @@ test.each([
     { clientId: createSequentialId(), staffId: CASHIER.id, payload: buildSale().payload },
   ],
   ['/attendance/clock', { action: 'in', branchId: BRANCH.id, lat: BRANCH.lat, lng: BRANCH.lng }],
-])('POST %s answers as openapi.json describes', async (path, body) => {
+])('POST %s responds as openapi.json describes', async (path, body) => {
   const apiClient = await startClient();
 
   const response = await apiClient.post(path.replace('{shift_id}', OPEN_SHIFT.id), body);
@@ -65,7 +65,7 @@ test.each([
 test.each([
   ['/sync', {}],
   ['/reports', MARCH],
-])('GET %s answers as openapi.json describes', async (path, params) => {
+])('GET %s responds as openapi.json describes', async (path, params) => {
   const apiClient = await startClient();
 
   const response = await apiClient.get(path, { params });
@@ -73,7 +73,7 @@ test.each([
   expect(listSchemaErrors('get', path, response)).toEqual([]);
 });
 
-test('answers 200 with the stored sale for a clientId that it has seen', async () => {
+test('responds 200 with the stored sale for a clientId that it has seen', async () => {
   const apiClient = await startClient();
   const { payload } = buildSale({ clientId: RECORDED_SALE.clientId });
 

@@ -1,11 +1,11 @@
-/** A route handler returns or throws this to answer with a status other than 200. */
+/** A route handler returns or throws this to respond with a status other than 200. */
 export class HttpResponse {
   constructor(status, body, contentType) {
     Object.assign(this, { status, body, contentType });
   }
 }
 
-export function createRefusal(status, code, message, details = {}) {
+export function createErrorResponse(status, code, message, details = {}) {
   return new HttpResponse(status, { code, message, details });
 }
 

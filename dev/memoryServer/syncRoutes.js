@@ -1,6 +1,6 @@
-import { calculatePointsEarned } from '../../src/domain/points';
-import { calculateTotals } from '../../src/domain/pricing';
-import { calculateShiftSummary } from '../../src/domain/shiftSummary';
+import { calculatePointsEarned } from '../../src/domain/customers/points';
+import { calculateTotals } from '../../src/domain/selling/pricing';
+import { calculateShiftSummary } from '../../src/domain/shifts/shiftSummary';
 import {
   buildCashMovement,
   buildCustomer,
@@ -9,9 +9,9 @@ import {
   buildTransaction,
   buildTransactionLine,
 } from './builders';
-import { createRefusal, HttpResponse } from './http';
+import { createErrorResponse, HttpResponse } from './http';
 
-/** Answers 200 with the record whose `key` matches the request's, or else 201 with a new one. */
+/** Responds 200 with the record whose `key` matches the request's, or else 201 with a new one. */
 function defineCreation(collection, key, buildRecord) {
   return (request) => {
     const { server, body } = request;
@@ -53,7 +53,12 @@ function openShift({ server, body, staff }) {
     .find(({ status }) => status === 'open');
   if (shift) {
     const details = { shiftId: shift.id, openingCash: shift.openingCash };
-    throw createRefusal(409, 'shift_already_open', 'You already have an open shift.', details);
+    throw createErrorResponse(
+      409,
+      'shift_already_open',
+      'You already have an open shift.',
+      details,
+    );
   }
   return addShiftDetails(
     server,

@@ -4,12 +4,12 @@ import { waitForDelay } from '../../src/adapters/timers';
 import { FakeWebSocket } from '../adapters/FakeWebSocket';
 import { createNetworkError, createTimeoutError, settleResponse } from './httpResponses';
 
-const REFUSAL = {
+const ERROR_RESPONSE = {
   status: 422,
-  body: { code: 'simulated_refusal', message: 'Refused by the network switch.', details: {} },
+  body: { code: 'simulated_rejection', message: 'Rejected by the network switch.', details: {} },
 };
 
-/** Sign-in and reviews are exempt, so that the outcome of a refusal can be followed. */
+/** Sign-in and reviews are exempt, so that the outcome of a rejection can be followed. */
 function isRecordWrite({ method, url }) {
   return method !== 'get' && !/^\/(auth|reviews)\b/.test(url);
 }
@@ -18,14 +18,14 @@ function isRecordWrite({ method, url }) {
  * Wraps the three network adapters with switches:
  * - `delayMs` delays each request, and times it out once the delay reaches the request's timeout.
  * - `isOffline` acts like airplane mode.
- * - `isRefusing` answers writes with 422 before they reach the server.
+ * - `isRejectingWrites` rejects writes with 422 before they reach the server.
  * - `isLosingResponses` lets the server commit a write, then drops its response.
  */
 export function createNetwork({ httpAdapter, connectivity, createWebSocket }) {
   const store = createStore(() => ({
     delayMs: 0,
     isOffline: false,
-    isRefusing: false,
+    isRejectingWrites: false,
     isLosingResponses: false,
   }));
   let socket = null;
@@ -35,14 +35,14 @@ export function createNetwork({ httpAdapter, connectivity, createWebSocket }) {
   });
 
   async function sendRequest(config) {
-    const { delayMs, isOffline, isRefusing, isLosingResponses } = store.getState();
+    const { delayMs, isOffline, isRejectingWrites, isLosingResponses } = store.getState();
     if (isOffline) throw createNetworkError(config);
     if (config.timeout > 0 && delayMs >= config.timeout) {
       await waitForDelay(config.timeout);
       throw createTimeoutError(config);
     }
     if (delayMs > 0) await waitForDelay(delayMs);
-    if (isRefusing && isRecordWrite(config)) return settleResponse(config, REFUSAL);
+    if (isRejectingWrites && isRecordWrite(config)) return settleResponse(config, ERROR_RESPONSE);
     const response = await httpAdapter(config);
     if (isLosingResponses && isRecordWrite(config)) throw createNetworkError(config);
     return response;

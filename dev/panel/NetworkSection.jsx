@@ -16,7 +16,7 @@ const DELAY_OPTIONS = [
 
 const SWITCH_TITLES = {
   isOffline: 'Offline',
-  isRefusing: 'Refuse writes with 422',
+  isRejectingWrites: 'Reject writes with 422',
   isLosingResponses: 'Lose responses after commit',
 };
 

@@ -1,4 +1,4 @@
-/** Saves every capture of every tour as `build/screenshots/<variant>/<tour>/<number>-<name>.png`. */
+/** Saves every capture of every scenario as `build/screenshots/<variant>/<scenario>/<number>-<name>.png`. */
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -7,10 +7,12 @@ import { expect, test } from '@playwright/test';
 import { createI18n } from '../../src/i18n/createI18n';
 import { PROJECT_DIRECTORY } from '../support/environment';
 import { listRouteNames, loadApp, saveCapture } from './capture';
-import { TOURS } from './tours';
+import { SCENARIOS } from './scenarios';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'build/screenshots');
-const CAPTURED_ROUTES = Object.values(TOURS).flatMap((tour) => tour.map(({ route }) => route));
+const CAPTURED_ROUTES = Object.values(SCENARIOS).flatMap((scenario) =>
+  scenario.map(({ route }) => route),
+);
 
 function buildFileName({ route, state }, index) {
   const number = String(index + 1).padStart(2, '0');
@@ -22,10 +24,10 @@ async function listUncapturedRoutes(page) {
   return routeNames.filter((name) => !CAPTURED_ROUTES.includes(name));
 }
 
-for (const [tourName, captures] of Object.entries(TOURS)) {
-  test(tourName, async ({ page, locale }, { project }) => {
+for (const [scenarioName, captures] of Object.entries(SCENARIOS)) {
+  test(scenarioName, async ({ page, locale }, { project }) => {
     const app = { page, t: createI18n(new Intl.Locale(locale).language).t };
-    const directory = path.join(OUTPUT_DIRECTORY, project.name, tourName);
+    const directory = path.join(OUTPUT_DIRECTORY, project.name, scenarioName);
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error));
     await rm(directory, { recursive: true, force: true });

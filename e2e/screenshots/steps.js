@@ -1,6 +1,6 @@
 /**
- * The steps of a tour. Each function returns a step, which takes `{ page, t }`. A `key` is a
- * translation key, so that one tour serves both languages.
+ * The steps of a scenario. Each function returns a step, which takes `{ page, t }`. A `key` is a
+ * translation key, so that one scenario serves both languages.
  */
 import { expect } from '@playwright/test';
 

@@ -10,7 +10,7 @@ export function createConnectivity(apiUrl) {
 
   return {
     subscribe(listener) {
-      // Both fields are null until the first probe answers, which must not count as offline.
+      // Both fields are null until the first probe completes, which must not count as offline.
       return NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
         listener(isConnected !== false && isInternetReachable !== false),
       );

@@ -23,7 +23,7 @@ async function pickDocument({ mimeTypes }) {
   if (canceled) return null;
 
   const { uri, name, size, mimeType } = assets[0];
-  // Android refuses to send a multipart part that has no content type.
+  // Android does not send a multipart part that has no content type.
   return { name, size, formDataPart: { uri, name, type: mimeType ?? 'application/octet-stream' } };
 }
 

@@ -23,7 +23,7 @@ function convertToApiError({ code, response }) {
 
 /**
  * Creates the axios instance for the API. Its requests reject with `ApiError`.
- * `onUnauthorized` receives the access token that the server answered 401 to.
+ * `onUnauthorized` receives the access token that the server rejected with 401.
  */
 export function createApiClient({ adapters, getAccessToken, getLanguage, onUnauthorized }) {
   const apiClient = create({

@@ -1,4 +1,4 @@
-import { createRefusal, HttpResponse } from '../test/builders';
+import { createErrorResponse, HttpResponse } from '../test/builders';
 import { startDevice } from '../test/startDevice';
 import { REQUEST_TIMEOUT_MS } from './client';
 
@@ -14,11 +14,13 @@ test("sends the user's language", async () => {
 });
 
 test("rejects with the server's status, code, message and details", async () => {
-  const refusal = createRefusal(422, 'invalid', 'Check the name.', { fields: { name: 'Taken' } });
-  const { runtime } = await startDevice({ stubs: { 'POST /services': refusal } });
+  const errorResponse = createErrorResponse(422, 'invalid', 'Check the name.', {
+    fields: { name: 'Taken' },
+  });
+  const { runtime } = await startDevice({ stubs: { 'POST /services': errorResponse } });
 
   await expect(runtime.apiClient.post('/services')).rejects.toMatchObject({
-    ...refusal.body,
+    ...errorResponse.body,
     status: 422,
   });
 });
@@ -44,8 +46,8 @@ test("keeps the session after a captive portal's 401", async () => {
 });
 
 test('leaves a breadcrumb of a failed call, without its body or message', async () => {
-  const refusal = createRefusal(422, 'invalid', 'Budi already exists.');
-  const { runtime, adapters } = await startDevice({ stubs: { 'POST /customers': refusal } });
+  const errorResponse = createErrorResponse(422, 'invalid', 'Budi already exists.');
+  const { runtime, adapters } = await startDevice({ stubs: { 'POST /customers': errorResponse } });
 
   await expect(runtime.apiClient.post('/customers', { name: 'Budi' })).rejects.toThrow();
 

@@ -1,7 +1,7 @@
 const RETRYABLE_STATUSES = [401, 408, 429];
 
 /**
- * A failed request. When the API answered, `message` is its text for the user. Otherwise `status`
+ * A failed request. When the API responded, `message` is its text for the user. Otherwise `status`
  * is null and `code` is `network_error` or `timeout`.
  */
 export class ApiError extends Error {
@@ -25,14 +25,14 @@ export class StorageError extends Error {
 
 /** @param {'network_error' | 'timeout'} code */
 export function createTransportError(code) {
-  return new ApiError({ code, message: `No answer from the API: code=${code}` });
+  return new ApiError({ code, message: `No response from the API: code=${code}` });
 }
 
 export function isTransportError(error) {
   return error instanceof ApiError && error.status === null;
 }
 
-/** A refusal proves that the server stored nothing and would answer a retry the same way. */
-export function isRefusal(error) {
+/** A permanent client error proves that the server stored nothing and would reject a retry too. */
+export function isPermanentClientError(error) {
   return error.status >= 400 && error.status < 500 && !RETRYABLE_STATUSES.includes(error.status);
 }

@@ -1,4 +1,4 @@
-import { createTransportError, isRefusal } from './errors';
+import { createTransportError, isPermanentClientError } from './errors';
 
 /** Rejects JSON that lacks `field`: it came from a proxy or a captive portal, not from the API. */
 function requireField(body, field) {
@@ -12,9 +12,9 @@ export async function fetchSyncPage(apiClient, cursor) {
   return requireField(response.data, 'cursor');
 }
 
-/** Sends an idempotent POST and returns the record that the server stored. */
-export async function postRecord(apiClient, path, body) {
-  const response = await apiClient.post(path, body);
+/** Sends an idempotent write and returns the record that the server stored. */
+export async function sendRecord(apiClient, { method = 'post', path, body }) {
+  const response = await apiClient.request({ method, url: path, data: body });
   return requireField(response.data, 'id');
 }
 
@@ -23,7 +23,7 @@ export async function fetchTransaction(apiClient, transactionId) {
   try {
     return requireField((await apiClient.get(`/transactions/${transactionId}`)).data, 'id');
   } catch (error) {
-    if (isRefusal(error)) return null;
+    if (isPermanentClientError(error)) return null;
     throw error;
   }
 }

@@ -19,3 +19,7 @@ export function mergeHistory(records, { keyField, timeField }) {
       Date.parse(second[timeField]) - Date.parse(first[timeField]),
   );
 }
+
+export function sortNewestFirst(records, field = 'createdAt') {
+  return [...records].sort((first, second) => Date.parse(second[field]) - Date.parse(first[field]));
+}

@@ -1,15 +1,7 @@
-export const LIMITS = {
-  maxAmount: 1_000_000_000,
-  maxLineCount: 100,
-  maxQuantity: 999,
-  maxStockQuantity: 100_000,
-  maxNameLength: 100,
-  maxNoteLength: 500,
-  minPasswordLength: 8,
-  maxPasswordBytes: 72,
-  maxReportDays: 1_096,
-  maxImportBytes: 10 * 1024 * 1024,
-};
+import apiConstants from './apiConstants.json';
+
+/** The constants of the server's `limits.py`, by camelCase name. */
+export const LIMITS = apiConstants.limits;
 
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 
@@ -33,6 +25,6 @@ export const RULES = {
   amount: { required: true, max: LIMITS.maxAmount },
   positiveAmount: { required: true, min: 1, max: LIMITS.maxAmount },
   optionalAmount: { max: LIMITS.maxAmount },
-  percent: { required: true, max: 100 },
-  optionalPercent: { max: 100 },
+  percent: { required: true, max: LIMITS.maxPercent },
+  optionalPercent: { max: LIMITS.maxPercent },
 };

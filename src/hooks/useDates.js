@@ -12,8 +12,8 @@ import {
   getBusinessDate,
   isSameYear,
 } from '../domain/dates';
-import { useClock } from '../runtime/RuntimeContext';
-import { useActiveBranch } from '../stores/sessionHooks';
+import { useActiveBranch } from './branches';
+import { useClock } from './runtime';
 import { subscribeToClock } from './useNow';
 
 /** Returns `today` and the date formatters, bound to the language and the active branch's zone. */

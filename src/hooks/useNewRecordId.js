@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useAdapters } from '../runtime/RuntimeContext';
+import { useAdapters } from './runtime';
 
 /** Returns one id per mount, so that a retry or a second tap on Save creates no duplicate. */
 export function useNewRecordId() {

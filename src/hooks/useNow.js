@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { useClock } from '../runtime/RuntimeContext';
+import { useClock } from './runtime';
 
 const MINUTE_MS = 60_000;
 

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { useRuntime } from '../runtime/RuntimeContext';
+import { useRuntime } from './runtime';
 
 /**
  * Refetches the queries under a constant `queryKey` when the screen gains focus, and after each

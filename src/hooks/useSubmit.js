@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../i18n/errorMessages';
-import { useAdapters } from '../runtime/RuntimeContext';
+import { useAdapters } from './runtime';
 import { usePendingAction } from './usePendingAction';
 
 /** Puts `error.details.fields` on the form's fields, and any other error on the form itself. */

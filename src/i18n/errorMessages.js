@@ -4,7 +4,7 @@ const MESSAGE_KEYS = {
   storage_error: 'sync:errors.storage',
 };
 
-/** Returns the text to show for `error`. Only an answer of the API has a message for users. */
+/** Returns the text to show for `error`. Only a response of the API has a message for users. */
 export function getErrorMessage(error, t) {
   return error.status ? error.message : t(MESSAGE_KEYS[error.code] ?? 'common:errors.unexpected');
 }

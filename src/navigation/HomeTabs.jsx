@@ -1,23 +1,31 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
-import { useQueueCallNotice } from '../screens/authenticated/Queue/useQueueCallNotice';
-import { usePendingReviewCount } from '../stores/recordHooks';
-import { useCurrentStaff } from '../stores/sessionHooks';
+import { hasPermission } from '../domain/permissions';
+import { usePendingReviewCount } from '../hooks/reviews';
+import { useCurrentStaff } from '../hooks/session';
+import { useQueueCallNotice } from '../screens/authenticated/queue/Queue/useQueueCallNotice';
 import { TAB_SCREENS } from './routes';
 import { TabBar } from './TabBar/TabBar';
 
 const Tabs = createBottomTabNavigator();
 
-const TABS_BY_ROLE = {
-  admin: ['Pos', 'Queue', 'Customers', 'Shift', 'Reports', 'Settings', 'More'],
-  cashier: ['Pos', 'Queue', 'Customers', 'Shift', 'More'],
-  barber: ['Queue', 'Attendance', 'MyCommission'],
-};
+function listTabNames(staff) {
+  if (!hasPermission(staff, 'sell')) return ['Queue', 'Attendance', 'MyCommission'];
+  return [
+    'Pos',
+    'Queue',
+    'Customers',
+    'Shift',
+    hasPermission(staff, 'viewReports') && 'Reports',
+    hasPermission(staff, 'manageSettings') && 'Settings',
+    'More',
+  ].filter(Boolean);
+}
 
 export function HomeTabs() {
-  const { role } = useCurrentStaff();
+  const staff = useCurrentStaff();
   const reviewCount = usePendingReviewCount();
-  const badgeCounts = role === 'admin' ? { More: reviewCount } : {};
+  const badgeCounts = hasPermission(staff, 'resolveReviews') ? { More: reviewCount } : {};
   useQueueCallNotice();
 
   return (
@@ -25,7 +33,7 @@ export function HomeTabs() {
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
       screenOptions={{ headerShown: false }}
     >
-      {TABS_BY_ROLE[role].map((name) => (
+      {listTabNames(staff).map((name) => (
         <Tabs.Screen
           key={name}
           name={name}

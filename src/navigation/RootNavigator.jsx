@@ -1,14 +1,15 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { BranchPickerScreen } from '../screens/authenticated/BranchPicker';
-import { FirstSyncScreen } from '../screens/authenticated/FirstSync';
+import { useActiveBranch } from '../hooks/branches';
+import { useHasRecords } from '../hooks/records';
+import { useCurrentStaff } from '../hooks/session';
+import { BranchPickerScreen } from '../screens/authenticated/settings/BranchPicker';
+import { FirstSyncScreen } from '../screens/authenticated/sync/FirstSync';
 import { AcceptInvitationScreen } from '../screens/unauthenticated/AcceptInvitation';
 import { ForgotPasswordScreen } from '../screens/unauthenticated/ForgotPassword';
 import { RegisterScreen } from '../screens/unauthenticated/Register';
 import { ResetPasswordScreen } from '../screens/unauthenticated/ResetPassword';
 import { SignInScreen } from '../screens/unauthenticated/SignIn';
-import { useHasRecords } from '../stores/recordHooks';
-import { useActiveBranch, useCurrentStaff } from '../stores/sessionHooks';
 import { useTheme } from '../theme';
 import { HomeTabs } from './HomeTabs';
 import { STACK_SCREENS } from './routes';

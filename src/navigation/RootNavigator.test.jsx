@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { BRANCH, buildBranch, buildReview, createRefusal } from '../test/builders';
+import { BRANCH, buildBranch, buildReview, createErrorResponse } from '../test/builders';
 import { pressButton, pressControl } from '../test/interactions';
 import { renderApp } from '../test/renderApp';
 import { getCredentials } from '../test/startDevice';
@@ -78,7 +78,7 @@ test('returns to the tabs after switching branch from the header', async () => {
 test('opens the tabs when a failed first sync is retried', async () => {
   const { runtime, server } = await renderApp({ role: null });
   const restoreSync = server.stubRoute('GET /sync', () => {
-    throw createRefusal(503, 'unavailable', 'The server is restarting.');
+    throw createErrorResponse(503, 'unavailable', 'The server is restarting.');
   });
   await act(() => runtime.sessionActions.signIn(getCredentials('cashier')));
   await screen.findByText('The server is restarting.');

@@ -1,9 +1,9 @@
 import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
-import { createContext, useContext, useEffect } from 'react';
+import { createContext, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
-const RuntimeContext = createContext(null);
+export const RuntimeContext = createContext(null);
 
 /** Runs `runtime` while mounted, and reports foreground and online state to TanStack Query. */
 export function RuntimeProvider({ runtime, children }) {
@@ -28,21 +28,4 @@ export function RuntimeProvider({ runtime, children }) {
       <QueryClientProvider client={runtime.queryClient}>{children}</QueryClientProvider>
     </RuntimeContext>
   );
-}
-
-/** @returns {ReturnType<typeof import('./createRuntime').createRuntime>} */
-export function useRuntime() {
-  return useContext(RuntimeContext);
-}
-
-export function useAdapters() {
-  return useRuntime().adapters;
-}
-
-export function useApiClient() {
-  return useRuntime().apiClient;
-}
-
-export function useClock() {
-  return useRuntime().clock;
 }

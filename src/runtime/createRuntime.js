@@ -3,43 +3,51 @@ import { createQueryClient } from '../api/queryClient';
 import { createI18n } from '../i18n/createI18n';
 import { resolveLanguage } from '../i18n/languages';
 import { createCartStore } from '../stores/cartStore';
+import { createDeviceStorage } from '../stores/deviceStorage';
 import { createOutboxStore } from '../stores/outboxStore';
 import { createPreferencesStore } from '../stores/preferencesStore';
 import { createRecordsStore } from '../stores/recordsStore';
+import { createResponsesStore } from '../stores/responsesStore';
 import { createSessionStore } from '../stores/sessionStore';
 import { createClock } from '../sync/clock';
 import { findLocalSale } from '../sync/localRecords';
+import { createLocalRecordsStore } from '../sync/localRecordsStore';
 import { createOutboxActions } from '../sync/outboxActions';
 import { createSyncEngine, createSyncStore } from '../sync/syncEngine';
-import { createDeviceStorage } from './deviceStorage';
 import { createSessionActions } from './sessionActions';
 
 function createState(adapters) {
-  const { keyValueStorage, secureStorage, createId } = adapters;
+  const { secureStorage, createId } = adapters;
   const storage = createDeviceStorage(adapters);
-  return {
-    clock: createClock(storage),
-    queryClient: createQueryClient(),
+  const sourceStores = {
     sessionStore: createSessionStore({ storage, secureStorage }),
     recordsStore: createRecordsStore(storage),
+    responsesStore: createResponsesStore(),
     outboxStore: createOutboxStore(storage),
+  };
+  return {
+    ...sourceStores,
+    localRecordsStore: createLocalRecordsStore(sourceStores),
+    clock: createClock(storage),
+    queryClient: createQueryClient(),
     syncStore: createSyncStore(),
-    cartStore: createCartStore({ keyValueStorage, createId }),
-    preferencesStore: createPreferencesStore(keyValueStorage),
+    cartStore: createCartStore({ storage, createId }),
+    preferencesStore: createPreferencesStore(storage),
   };
 }
 
 /** Restores the stored state once the outbox is loaded. It needs no connection. */
 async function loadState(state) {
-  const { cartStore, clock, outboxStore, recordsStore, sessionStore } = state;
-  await Promise.all([clock.load(), cartStore.persist.rehydrate()]);
+  const { cartStore, clock, localRecordsStore, recordsStore, sessionStore } = state;
+  await Promise.all([clock.load(), cartStore.getState().load()]);
   const session = await sessionStore.getState().readSession();
   await recordsStore.getState().load(session);
 
-  const records = recordsStore.getState();
+  const records = localRecordsStore.getState();
   const { cart, clearCart } = cartStore.getState();
   // The app may have been killed between storing a sale and clearing its cart.
-  if (findLocalSale(records, outboxStore.getState().entries, cart.clientId)) await clearCart();
+  const isQueued = state.outboxStore.getState().entries.some(({ id }) => id === cart.clientId);
+  if (isQueued || findLocalSale(records, cart.clientId)) clearCart();
   if (session)
     await sessionStore.getState().activateSession({ ...session, branches: records.branches });
 }
@@ -76,7 +84,7 @@ export function createRuntime(adapters) {
    * new entries would be sent ahead of them. The next `start` tries again.
    */
   async function loadDevice() {
-    await preferencesStore.persist.rehydrate();
+    await preferencesStore.getState().load();
     try {
       await outboxStore.getState().load();
     } catch (error) {

@@ -1,5 +1,5 @@
 import { createTransportError } from '../api/errors';
-import { createTaskQueue } from '../sync/taskQueue';
+import { createTaskQueue } from '../stores/taskQueue';
 
 export const TOKEN_RENEWAL_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
@@ -9,6 +9,7 @@ export function createSessionActions({
   cartStore,
   queryClient,
   recordsStore,
+  responsesStore,
   sessionStore,
 }) {
   const enqueueTask = createTaskQueue();
@@ -16,6 +17,7 @@ export function createSessionActions({
 
   async function endSession(nextState) {
     queryClient.clear();
+    responsesStore.getState().clearResponses();
     await Promise.all([
       sessionStore.getState().endSession(nextState),
       cartStore.getState().clearCart(),

@@ -5,7 +5,7 @@ import {
   buildCustomer,
   BUSINESS,
   CASHIER,
-  createRefusal,
+  createErrorResponse,
 } from '../test/builders';
 import { holdRoute } from '../test/holdRoute';
 import { getEntries, recordSale, startCashierDevice, startOfflineDevice } from '../test/sales';
@@ -86,7 +86,7 @@ describe('a 401', () => {
     const session = { accessToken: 'new', staff: ADMIN, business: BUSINESS, branches: [BRANCH] };
     const response = holdRoute(device.server, 'POST /auth/change-password', () => session);
     const change = device.runtime.sessionActions.changePassword({});
-    device.server.stubRoute('GET /sync', createRefusal(401, 'not_authenticated', 'Sign in.'));
+    device.server.stubRoute('GET /sync', createErrorResponse(401, 'not_authenticated', 'Sign in.'));
 
     await device.sync();
     response.release();

@@ -1,30 +1,29 @@
-import { createStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createStore } from 'zustand/vanilla';
 
-import { createCart } from '../domain/cart';
+import { createCart } from '../domain/selling/cart';
 
-const FORMAT_VERSION = 1;
+const CART_KEY = 'cart';
 
-/** The sale in progress, with its `clientId`. `persist.rehydrate()` loads the stored one. */
-export function createCartStore({ keyValueStorage, createId }) {
-  return createStore(
-    persist(
-      (set, get) => ({
-        cart: createCart(createId()),
-        updateCart: (getNextCart) => {
-          const cart = getNextCart(get().cart);
-          if (cart === get().cart) return;
-          // A failed write leaves the cart usable in memory. Confirm reports a failing storage.
-          set({ cart }).catch(() => {});
-        },
-        clearCart: () => get().updateCart(() => createCart(createId())),
-      }),
-      {
-        name: 'cart',
-        version: FORMAT_VERSION,
-        storage: createJSONStorage(() => keyValueStorage),
-        skipHydration: true,
-      },
-    ),
-  );
+/**
+ * The sale in progress, with its `clientId`. A failed read or write leaves the cart usable in
+ * memory. Confirm reports a failing storage.
+ */
+export function createCartStore({ storage, createId }) {
+  return createStore((set, get) => ({
+    cart: createCart(createId()),
+
+    async load() {
+      const cart = await storage.readValue(CART_KEY).catch(() => null);
+      if (cart) set({ cart });
+    },
+
+    updateCart(getNextCart) {
+      const cart = getNextCart(get().cart);
+      if (cart === get().cart) return;
+      storage.writeValue(CART_KEY, cart).catch(() => {});
+      set({ cart });
+    },
+
+    clearCart: () => get().updateCart(() => createCart(createId())),
+  }));
 }

@@ -1,15 +1,19 @@
 import { createStore } from 'zustand/vanilla';
 
-import { findCloseEntry } from '../sync/localRecords';
-import { moveEntryToShift } from '../sync/outboxEntries';
-import { createTaskQueue } from '../sync/taskQueue';
+import { createTaskQueue } from './taskQueue';
 
 const ENTRY_KEY_PREFIX = 'klimis.outbox.';
 const MERGE_NOTICE_KEY = 'klimis.mergeNotice';
 
-function findDuplicateEntry(entries, entry) {
-  if (entry.type === 'close_shift') return findCloseEntry(entries, entry.shiftId);
-  return entries.find(({ id }) => id === entry.id);
+/** Returns `entry` with every reference to its shift replaced by `shiftId`. */
+function moveEntryToShift(entry, shiftId) {
+  const replaceShiftId = (fields) => ('shiftId' in fields ? { ...fields, shiftId } : fields);
+  return {
+    ...entry,
+    shiftId,
+    payload: replaceShiftId(entry.payload),
+    record: replaceShiftId(entry.record),
+  };
 }
 
 /**
@@ -20,7 +24,7 @@ export function createOutboxStore(storage) {
   const enqueueTask = createTaskQueue();
 
   return createStore((set, get) => {
-    async function addEntry(newEntry) {
+    async function addEntry(newEntry, isDuplicate) {
       const { entries, mergedShiftIds } = get();
       // A screen can still hold the id of a shift that was merged a moment ago.
       const mergedShiftId = mergedShiftIds[newEntry.shiftId];
@@ -28,7 +32,10 @@ export function createOutboxStore(storage) {
         ...(mergedShiftId ? moveEntryToShift(newEntry, mergedShiftId) : newEntry),
         sequence: (entries[entries.length - 1]?.sequence ?? 0) + 1,
       };
-      const duplicate = findDuplicateEntry(entries, entry);
+      const duplicate = entries.find(
+        (other) =>
+          other.id === entry.id || (other.type === entry.type && isDuplicate?.(entry, other)),
+      );
       if (duplicate) return duplicate;
       await storage.writeValue(ENTRY_KEY_PREFIX + entry.id, entry);
       set({ entries: [...entries, entry] });
@@ -83,7 +90,7 @@ export function createOutboxStore(storage) {
       mergedShiftIds: {},
       mergeNotice: null,
       /** Stored entries that could not be parsed. They stay in storage and are never sent. */
-      damagedEntryCount: 0,
+      corruptEntryCount: 0,
 
       async load() {
         const pairs = await storage.readValues(ENTRY_KEY_PREFIX);
@@ -91,19 +98,20 @@ export function createOutboxStore(storage) {
         entries.sort((first, second) => first.sequence - second.sequence);
         set({
           entries,
-          damagedEntryCount: pairs.length - entries.length,
+          corruptEntryCount: pairs.length - entries.length,
           mergeNotice: await storage.readValue(MERGE_NOTICE_KEY),
         });
       },
 
-      addEntry: (entry) => enqueueTask(() => addEntry(entry)),
+      /** Resolves with the stored entry, which is an earlier one if `entry` repeats it. */
+      addEntry: (entry, isDuplicate) => enqueueTask(() => addEntry(entry, isDuplicate)),
       updateEntry: (entryId, changes) => enqueueTask(() => updateEntry(entryId, changes)),
       failEntry: (entryId, { code, message }) =>
         get().updateEntry(entryId, { status: 'failed', error: { code, message } }),
       removeEntries: (entryIds) => enqueueTask(() => removeEntries(entryIds)),
       mergeShift: (openEntry, openShift) => enqueueTask(() => mergeShift(openEntry, openShift)),
 
-      dismissDamageNotice: () => set({ damagedEntryCount: 0 }),
+      dismissCorruptionNotice: () => set({ corruptEntryCount: 0 }),
 
       async dismissMergeNotice() {
         set({ mergeNotice: null });

@@ -1,34 +1,37 @@
-import { createStore, useStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createStore } from 'zustand/vanilla';
 
-import { useRuntime } from '../runtime/RuntimeContext';
+const PREFERENCES_KEY = 'preferences';
 
-const FORMAT_VERSION = 1;
+const DEFAULT_PREFERENCES = {
+  language: 'system',
+  appearance: 'system',
+  printer: null,
+  printAfterSale: false,
+};
 
-/** Settings of this device, which outlive a session. `persist.rehydrate()` loads them. */
-export function createPreferencesStore(keyValueStorage) {
-  return createStore(
-    persist(
-      (set) => ({
-        language: 'system',
-        appearance: 'system',
-        printer: null,
-        printAfterSale: false,
-        setLanguage: (language) => set({ language }),
-        setAppearance: (appearance) => set({ appearance }),
-        setPrinter: (printer) => set({ printer }),
-        setPrintAfterSale: (printAfterSale) => set({ printAfterSale }),
-      }),
-      {
-        name: 'preferences',
-        version: FORMAT_VERSION,
-        storage: createJSONStorage(() => keyValueStorage),
-        skipHydration: true,
-      },
-    ),
-  );
-}
+/** Settings of this device, which outlive a session. A new one needs a default, but no migration. */
+export function createPreferencesStore(storage) {
+  let preferences = DEFAULT_PREFERENCES;
 
-export function usePreferences(selector) {
-  return useStore(useRuntime().preferencesStore, selector);
+  return createStore((set) => {
+    function applyChanges(changes) {
+      preferences = { ...preferences, ...changes };
+      set(preferences);
+    }
+
+    function saveChanges(changes) {
+      applyChanges(changes);
+      return storage.writeValue(PREFERENCES_KEY, preferences);
+    }
+
+    return {
+      ...preferences,
+      /** A failed read leaves the defaults. */
+      load: async () => applyChanges(await storage.readValue(PREFERENCES_KEY).catch(() => null)),
+      setLanguage: (language) => saveChanges({ language }),
+      setAppearance: (appearance) => saveChanges({ appearance }),
+      setPrinter: (printer) => saveChanges({ printer }),
+      setPrintAfterSale: (printAfterSale) => saveChanges({ printAfterSale }),
+    };
+  });
 }

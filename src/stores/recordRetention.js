@@ -1,4 +1,4 @@
-import { sortNewestFirst } from '../sync/localRecords';
+import { sortNewestFirst } from '../domain/history';
 
 export const MAX_RECEIPT_COUNT = 500;
 export const MAX_CLOSED_SHIFT_COUNT = 3;

@@ -1,31 +1,15 @@
 import { createStore } from 'zustand/vanilla';
 
-import { createTaskQueue } from '../sync/taskQueue';
 import { createChunkedCollection } from './chunkedCollection';
+import { COLLECTIONS } from './collections';
 import { findExpiredRecords } from './recordRetention';
+import { createTaskQueue } from './taskQueue';
 
 const HEADER_KEY = 'klimis.snapshot';
 const CHUNK_KEY_PREFIX = 'klimis.records.';
 const EMPTY_HEADER = { staffId: null, cursor: null, business: null, hasRecords: false };
 
-/** Records per storage value: under 1 MB even when each record is as large as the API allows. */
-const CHUNK_SIZES = {
-  branches: 200,
-  staff: 100,
-  services: 100,
-  customers: 200,
-  vouchers: 200,
-  queue: 100,
-  shifts: 1,
-  transactions: 8,
-  cashMovements: 200,
-  stockLevels: 200,
-  reviews: 10,
-  receipts: 8,
-};
-
-/** `receipts` holds the recorded sales of this device. The others come from `GET /sync`. */
-const PULLED_COLLECTIONS = Object.keys(CHUNK_SIZES).filter((name) => name !== 'receipts');
+const PULLED_COLLECTIONS = Object.keys(COLLECTIONS).filter((name) => name !== 'receipts');
 
 function mapValues(object, mapValue) {
   return Object.fromEntries(
@@ -36,7 +20,7 @@ function mapValues(object, mapValue) {
 /** The pulled snapshot: `business`, `hasRecords`, and one array per collection. */
 export function createRecordsStore(storage) {
   const enqueueTask = createTaskQueue();
-  const collections = mapValues(CHUNK_SIZES, (chunkSize, name) =>
+  const collections = mapValues(COLLECTIONS, ({ chunkSize }, name) =>
     createChunkedCollection({ storage, keyPrefix: `${CHUNK_KEY_PREFIX}${name}.`, chunkSize }),
   );
   const getRecords = () => mapValues(collections, (collection) => collection.getRecords());
@@ -86,8 +70,8 @@ export function createRecordsStore(storage) {
       await saveSnapshot();
     }
 
-    async function saveReceipts(sales) {
-      sales.forEach(collections.receipts.putRecord);
+    async function saveRecords(collection, records) {
+      records.forEach(collections[collection].putRecord);
       publishSnapshot();
       await saveSnapshot();
     }
@@ -129,7 +113,7 @@ export function createRecordsStore(storage) {
       load: (account) => enqueueTask(() => loadSnapshot(account)),
       reset: (account) => enqueueTask(() => resetSnapshot(account)),
       applyPage: (page) => enqueueTask(() => applyPage(page)),
-      saveReceipts: (sales) => enqueueTask(() => saveReceipts(sales)),
+      saveRecords: (collection, records) => enqueueTask(() => saveRecords(collection, records)),
     };
   });
 }

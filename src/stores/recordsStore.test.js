@@ -12,7 +12,7 @@ import { MAX_CLOSED_SHIFT_COUNT, MAX_RECEIPT_COUNT } from './recordRetention';
 const getRecords = ({ runtime }) => runtime.recordsStore.getState();
 const buildMany = (length, buildRecord) => Array.from({ length }, (_, index) => buildRecord(index));
 
-/** Answers the next pulls with `pages`, each merged over the server's own answer. */
+/** Responds to the next pulls with `pages`, each merged over the server's own response. */
 function stubPages(server, pages) {
   server.stubRoute('GET /sync', (request) => ({
     ...syncRoutes['GET /sync'](request),
@@ -93,7 +93,7 @@ test('pulls a change again when the app was killed before storing it', async () 
   expect(getRecords(device).customers).toEqual([customer]);
 });
 
-test('pulls everything again when a stored chunk is damaged', async () => {
+test('pulls everything again when a stored chunk is corrupt', async () => {
   const customer = buildCustomer();
   const device = await startCashierDevice({ customers: [customer] });
   await device.adapters.keyValueStorage.setItem('klimis.records.customers.0', '{"formatV');
@@ -156,7 +156,7 @@ describe('retention', () => {
     const device = await startCashierDevice();
     const oldest = buildTransaction({ createdAt: '2025-03-01T12:00:00Z' });
     const newer = buildMany(MAX_RECEIPT_COUNT, () => buildTransaction());
-    await getRecords(device).saveReceipts([oldest, ...newer]);
+    await getRecords(device).saveRecords('receipts', [oldest, ...newer]);
 
     await device.sync();
 

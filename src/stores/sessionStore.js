@@ -1,16 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
+import { listAvailableBranches } from '../domain/team/staffBranches';
+
 const TOKEN_KEY = 'klimis.accessToken';
 const SESSION_KEY = 'klimis.session';
 const BRANCH_KEY_PREFIX = 'klimis.activeBranch.';
 
 const NO_SESSION = { accessToken: null, tokenIssuedAt: null, staff: null, activeBranchId: null };
-
-export function listAvailableBranches(staff, branches) {
-  return branches
-    .filter((branch) => !branch.archived)
-    .filter((branch) => staff.role === 'admin' || staff.branchIds.includes(branch.id));
-}
 
 /** Returns `preferredId` if it is available, else the only branch, else null: the user must pick. */
 function chooseBranchId(staff, branches, preferredId) {

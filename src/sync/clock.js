@@ -21,7 +21,7 @@ export function createClock(storage) {
 
     getNow,
 
-    /** Cached by the minute: every list row asks, and on Hermes each conversion calls native code. */
+    /** Cached by the minute: every list row calls it, and on Hermes each conversion calls native code. */
     getToday(timeZone) {
       const now = getNow();
       const minute = Math.floor(now.getTime() / millisecondsInMinute);

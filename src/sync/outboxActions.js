@@ -1,13 +1,7 @@
 import { REQUEST_TIMEOUT_MS } from '../api/client';
 import { getBusinessDate } from '../domain/dates';
+import { ENTRY_TYPES } from './entryTypes';
 import { findLocalSale } from './localRecords';
-import {
-  buildCashMovementEntry,
-  buildCloseShiftEntry,
-  buildCustomerEntry,
-  buildOpenShiftEntry,
-  buildSaleEntry,
-} from './outboxEntries';
 
 export const RECEIPT_NUMBER_TIMEOUT_MS = 2_000;
 
@@ -20,6 +14,23 @@ function waitWithTimeout(promise, timeoutMs) {
   return Promise.race([promise, timeout]).finally(() => clearTimeout(timer));
 }
 
+function buildPendingEntry(type, origin, fields) {
+  const { staff, branchId, createdAt } = origin;
+  return {
+    type,
+    status: 'pending',
+    businessId: staff.businessId,
+    staffId: staff.id,
+    staffName: staff.name,
+    branchId,
+    shiftId: null,
+    createdAt,
+    serverErrorCount: 0,
+    error: null,
+    ...ENTRY_TYPES[type].buildEntry(origin, fields),
+  };
+}
+
 /**
  * The writes that work offline. Each resolves with the local record once its entry is stored, and
  * rejects with `StorageError` if it could not be.
@@ -27,8 +38,8 @@ function waitWithTimeout(promise, timeoutMs) {
 export function createOutboxActions({
   adapters,
   clock,
+  localRecordsStore,
   outboxStore,
-  recordsStore,
   sessionStore,
   syncEngine,
   syncStore,
@@ -38,36 +49,36 @@ export function createOutboxActions({
 
   function getOrigin() {
     const { staff, activeBranchId } = sessionStore.getState();
-    const branch = recordsStore.getState().branches.find(({ id }) => id === activeBranchId);
+    const branch = localRecordsStore.getState().branches.find(({ id }) => id === activeBranchId);
     const now = clock.getNow();
     const businessDate = getBusinessDate(now, branch.timeZone);
     return { staff, branchId: branch.id, businessDate, createdAt: now.toISOString() };
   }
 
   function getLocalSale(clientId) {
-    return findLocalSale(recordsStore.getState(), outboxStore.getState().entries, clientId);
+    return findLocalSale(localRecordsStore.getState(), clientId);
   }
 
-  async function enqueueEntry(buildEntry, fields) {
-    const newEntry = buildEntry(getOrigin(), { id: adapters.createId(), ...fields });
-    const entry = await outboxStore.getState().addEntry(newEntry);
+  async function enqueueEntry(type, fields) {
+    const newEntry = buildPendingEntry(type, getOrigin(), { id: adapters.createId(), ...fields });
+    const entry = await outboxStore.getState().addEntry(newEntry, ENTRY_TYPES[type].isDuplicate);
     syncEngine.syncNow();
     return entry.record;
   }
 
-  /** Rejects if the server refuses the sale in time. Any other outcome leaves it in the outbox. */
+  /** Rejects if the server rejects the sale in time. Any other outcome leaves it in the outbox. */
   async function waitForAcceptance(clientId) {
-    let refusal = null;
-    syncEngine.refusalHandlers.set(clientId, (error) => {
-      refusal = { error, removal: outboxStore.getState().removeEntries([clientId]) };
-      return refusal.removal;
+    let rejection = null;
+    syncEngine.rejectionHandlers.set(clientId, (error) => {
+      rejection = { error, removal: outboxStore.getState().removeEntries([clientId]) };
+      return rejection.removal;
     });
     await waitForPush(clientId, REQUEST_TIMEOUT_MS);
-    syncEngine.refusalHandlers.delete(clientId);
-    if (!refusal) return;
+    syncEngine.rejectionHandlers.delete(clientId);
+    if (!rejection) return;
     // An entry that could not be deleted will be sent again, so its sale must count as saved.
-    const [removal] = await Promise.allSettled([refusal.removal]);
-    if (removal.status === 'fulfilled') throw refusal.error;
+    const [removal] = await Promise.allSettled([rejection.removal]);
+    if (removal.status === 'fulfilled') throw rejection.error;
   }
 
   /** Waits until the entry is no longer pending, a sync run has ended, or `timeoutMs` has passed. */
@@ -88,21 +99,23 @@ export function createOutboxActions({
   async function saveSale(sale) {
     const { clientId, voucherId, pointsRedeemed } = sale.payload;
     if (!getLocalSale(clientId)) {
-      await enqueueEntry(buildSaleEntry, sale);
+      await enqueueEntry('sale', sale);
       if (voucherId || pointsRedeemed > 0) await waitForAcceptance(clientId);
     }
     return getLocalSale(clientId);
   }
 
   return {
-    openShift: (fields) => enqueueEntry(buildOpenShiftEntry, fields),
-    createCustomer: (fields) => enqueueEntry(buildCustomerEntry, fields),
-    addCashMovement: (fields) => enqueueEntry(buildCashMovementEntry, fields),
-    closeShift: (fields) => enqueueEntry(buildCloseShiftEntry, fields),
+    /** Adds an entry of any type in `ENTRY_TYPES`. `fields` go to its `buildEntry`. */
+    enqueueEntry,
+    openShift: (fields) => enqueueEntry('open_shift', fields),
+    createCustomer: (fields) => enqueueEntry('create_customer', fields),
+    addCashMovement: (fields) => enqueueEntry('cash_movement', fields),
+    closeShift: (fields) => enqueueEntry('close_shift', fields),
 
     /**
      * Saves `{payload, record}` once per `payload.clientId`. Online, a sale with a voucher or points
-     * waits for the server, and rejects with the `ApiError` of a refusal.
+     * waits for the server, and rejects with the `ApiError` of a rejection.
      */
     recordSale(sale) {
       const { clientId } = sale.payload;
@@ -113,11 +126,14 @@ export function createOutboxActions({
       return salesInProgress.get(clientId);
     },
 
-    /** Resolves with the local sale, which has `receiptNo` if the server answered in time. */
+    /** Resolves with the local sale, which has `receiptNo` if the server responded in time. */
     async waitForReceiptNumber(clientId) {
       await waitForPush(clientId, RECEIPT_NUMBER_TIMEOUT_MS);
       return getLocalSale(clientId);
     },
+
+    /** Precedes an online request that names a record which may still be in the outbox. */
+    waitForEntry: (entryId) => waitForPush(entryId, REQUEST_TIMEOUT_MS),
 
     /** Marks the pending entries of `staffId` failed, so that the signed-in Admin uploads them. */
     async sendEntriesToReview(staffId) {

@@ -1,6 +1,6 @@
 import { REQUEST_TIMEOUT_MS } from '../api/client';
 import { StorageError } from '../api/errors';
-import { buildVoucher, CASHIER, createRefusal } from '../test/builders';
+import { buildVoucher, CASHIER, createErrorResponse } from '../test/builders';
 import {
   buildSale,
   getEntries,
@@ -12,7 +12,7 @@ import {
 import { RECEIPT_NUMBER_TIMEOUT_MS } from './outboxActions';
 
 const VOUCHER = buildVoucher();
-const REFUSAL = createRefusal(422, 'voucher_used_up', 'This voucher is used up.');
+const ERROR_RESPONSE = createErrorResponse(422, 'voucher_used_up', 'This voucher is used up.');
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -69,12 +69,12 @@ describe('a sale with a voucher or points', () => {
   });
 
   test.each([{ voucherId: VOUCHER.id }, { pointsRedeemed: 10 }])(
-    'is deleted when the server refuses %j',
+    'is deleted when the server rejects %j',
     async (fields) => {
       const device = await startCashierDevice();
-      device.server.stubRoute('POST /transactions', REFUSAL);
+      device.server.stubRoute('POST /transactions', ERROR_RESPONSE);
 
-      await expect(recordSale(device, fields)).rejects.toMatchObject(REFUSAL.body);
+      await expect(recordSale(device, fields)).rejects.toMatchObject(ERROR_RESPONSE.body);
 
       expect(getEntries(device)).toEqual([]);
     },
@@ -90,10 +90,10 @@ describe('a sale with a voucher or points', () => {
     expect(await result).toMatchObject({ syncStatus: 'pending' });
   });
 
-  test('goes to review when it is refused after its receipt was shown', async () => {
+  test('goes to review when it is rejected after its receipt was shown', async () => {
     const device = await startOfflineDevice();
     await recordSale(device, { voucherId: VOUCHER.id });
-    device.server.stubRoute('POST /transactions', REFUSAL);
+    device.server.stubRoute('POST /transactions', ERROR_RESPONSE);
 
     await device.goOnline();
 
@@ -111,7 +111,7 @@ describe('waitForReceiptNumber', () => {
     return result;
   }
 
-  test('returns the final number when the server answers in time', async () => {
+  test('returns the final number when the server responds in time', async () => {
     expect((await waitWithDelay(1_500)).receiptNo).toMatch(/-0001$/);
   });
 

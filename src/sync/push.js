@@ -1,49 +1,49 @@
-import { ApiError, isRefusal } from '../api/errors';
-import { postRecord } from '../api/sync';
+import { ApiError, isPermanentClientError } from '../api/errors';
+import { sendRecord } from '../api/sync';
+import { hasPermission } from '../domain/permissions';
+import { ENTRY_TYPES } from './entryTypes';
 
 const MAX_SERVER_ERROR_COUNT = 5;
 
-const REQUEST_PATHS = {
-  open_shift: () => '/shifts/open',
-  create_customer: () => '/customers',
-  sale: () => '/transactions',
-  cash_movement: (entry) => `/shifts/${entry.shiftId}/cash-movements`,
-  close_shift: () => '/shifts/close',
-};
-
-/** The entry that opens a shift or creates a customer has that record's id. */
 function findFailedDependency(entry, entries) {
-  const dependencyIds = [entry.shiftId, entry.payload.customerId];
+  const dependencyIds = ENTRY_TYPES[entry.type].listDependencyIds(entry);
   return entries.find(({ id, status }) => status === 'failed' && dependencyIds.includes(id));
 }
 
-function buildReviewRequest({ id, type, staffId, branchId, shiftId, payload, error, createdAt }) {
-  return {
+function buildReviewRequest(entry) {
+  const { id, type, staffId, branchId, payload, error, createdAt } = entry;
+  const body = {
     clientId: id,
     entryType: type,
     staffId,
     branchId,
-    payload: type === 'cash_movement' ? { ...payload, shiftId } : payload,
+    payload: ENTRY_TYPES[type]?.buildReviewPayload?.(entry) ?? payload,
     errorCode: error.code,
     errorMessage: error.message,
     createdAt,
   };
+  return { path: '/reviews', body };
 }
 
 /**
  * An entry that depends on a failed one is still sent, because an Admin may have recorded the
- * dependency since the last pull. If it is refused, the dependency is reported as the cause.
+ * dependency since the last pull. If it is rejected, the dependency is reported as the cause.
  */
-async function handleRefusal({ outboxStore, refusalHandlers, translate }, entry, error) {
+async function handleRejection(context, entry, error) {
+  const { outboxStore, rejectionHandlers, translate } = context;
+  const handleError = ENTRY_TYPES[entry.type].errorHandlers?.[error.code];
   const outbox = outboxStore.getState();
   const dependency = findFailedDependency(entry, outbox.entries);
   if (dependency) {
-    const message = translate(`sync:errors.blockedBy.${dependency.type}`);
+    const message = translate([
+      `sync:errors.blockedBy.${dependency.type}`,
+      'sync:errors.blockedBy.unknown',
+    ]);
     await outbox.failEntry(entry.id, { code: 'dependency_failed', message });
-  } else if (error.code === 'shift_already_open') {
-    await outbox.mergeShift(entry, error.details);
-  } else if (refusalHandlers.has(entry.id)) {
-    await refusalHandlers.get(entry.id)(error);
+  } else if (handleError) {
+    await handleError(context, entry, error);
+  } else if (rejectionHandlers.has(entry.id)) {
+    await rejectionHandlers.get(entry.id)(error);
   } else {
     await outbox.failEntry(entry.id, error);
   }
@@ -66,23 +66,26 @@ async function handleRetryableError({ outboxStore }, entry, error) {
 async function pushEntry(context, entry) {
   const outbox = context.outboxStore.getState();
   try {
-    const path = REQUEST_PATHS[entry.type](entry);
-    const record = await postRecord(context.apiClient, path, entry.payload);
+    const request = ENTRY_TYPES[entry.type].buildRequest(entry);
+    const record = await sendRecord(context.apiClient, request);
     await outbox.updateEntry(entry.id, { status: 'synced', record });
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
-    const handleError = isRefusal(error) ? handleRefusal : handleRetryableError;
+    const handleError = isPermanentClientError(error) ? handleRejection : handleRetryableError;
     await handleError(context, entry, error);
   }
 }
 
-/** Sends the user's pending entries in order. Throws at the first one that must be retried. */
+/**
+ * Sends the user's pending entries in order. Throws at the first one that must be retried. An entry
+ * of a type that only a newer version of the app knows stays pending.
+ */
 export async function pushPendingEntries(context) {
   const { outboxStore, staff, isCurrent } = context;
+  const canSend = ({ type, status, staffId }) =>
+    status === 'pending' && staffId === staff.id && type in ENTRY_TYPES;
   while (isCurrent()) {
-    const entry = outboxStore
-      .getState()
-      .entries.find(({ status, staffId }) => status === 'pending' && staffId === staff.id);
+    const entry = outboxStore.getState().entries.find(canSend);
     if (!entry) return;
     await pushEntry(context, entry);
   }
@@ -93,7 +96,9 @@ export async function uploadFailedEntries(context) {
   const { apiClient, outboxStore, recordsStore, staff, isCurrent } = context;
   const reviewedIds = new Set(recordsStore.getState().reviews.map((review) => review.clientId));
   const canUpload = (entry) =>
-    staff.role === 'admin' ? entry.businessId === staff.businessId : entry.staffId === staff.id;
+    hasPermission(staff, 'resolveReviews')
+      ? entry.businessId === staff.businessId
+      : entry.staffId === staff.id;
   const entries = outboxStore
     .getState()
     .entries.filter((entry) => entry.status === 'failed' && !reviewedIds.has(entry.id))
@@ -102,10 +107,10 @@ export async function uploadFailedEntries(context) {
   for (const entry of entries) {
     if (!isCurrent()) return;
     try {
-      await postRecord(apiClient, '/reviews', buildReviewRequest(entry));
+      await sendRecord(apiClient, buildReviewRequest(entry));
     } catch (error) {
-      // A refused upload stays failed on the device, and must not hold back the others.
-      if (!isRefusal(error)) throw error;
+      // A rejected upload stays failed on the device, and must not block the others.
+      if (!isPermanentClientError(error)) throw error;
     }
   }
 }

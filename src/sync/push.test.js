@@ -1,5 +1,5 @@
 import { syncRoutes } from '../../dev/memoryServer/syncRoutes';
-import { buildTransaction, CASHIER, createRefusal, HttpResponse } from '../test/builders';
+import { buildTransaction, CASHIER, createErrorResponse, HttpResponse } from '../test/builders';
 import {
   getEntries,
   HAIRCUT,
@@ -9,17 +9,17 @@ import {
   startOfflineDevice,
 } from '../test/sales';
 
-const REFUSAL = createRefusal(422, 'total_mismatch', 'The total is wrong.');
-const SERVER_ERROR = createRefusal(500, 'internal_error', 'Something went wrong.');
+const ERROR_RESPONSE = createErrorResponse(422, 'total_mismatch', 'The total is wrong.');
+const SERVER_ERROR = createErrorResponse(500, 'internal_error', 'Something went wrong.');
 
 const getStatuses = (device) => getEntries(device).map((entry) => entry.status);
 const getRecordedIds = ({ server }) =>
   server.getRecords('transactions').map((sale) => sale.clientId);
 
-/** Refuses the sale with `clientId`, and passes the others to the server's own handler. */
-function refuseSale(server, clientId) {
+/** Rejects the sale with `clientId`, and passes the others to the server's own handler. */
+function rejectSale(server, clientId) {
   server.stubRoute('POST /transactions', (request) =>
-    request.body.clientId === clientId ? REFUSAL : syncRoutes['POST /transactions'](request),
+    request.body.clientId === clientId ? ERROR_RESPONSE : syncRoutes['POST /transactions'](request),
   );
 }
 
@@ -103,8 +103,8 @@ describe('sending', () => {
 
 describe('retryable errors', () => {
   test.each([
-    ['429', createRefusal(429, 'rate_limited', 'Slow down.')],
-    ['503', createRefusal(503, 'unavailable', 'Try again.')],
+    ['429', createErrorResponse(429, 'rate_limited', 'Slow down.')],
+    ['503', createErrorResponse(503, 'unavailable', 'Try again.')],
     ["a proxy's 502", new HttpResponse(502, '<h1>Bad Gateway</h1>', 'text/html')],
     ["a captive portal's 200", new HttpResponse(200, '<h1>Wi-Fi login</h1>', 'text/html')],
     ["a captive portal's 200 with JSON", new HttpResponse(200, { isCaptive: true })],
@@ -153,11 +153,11 @@ describe('retryable errors', () => {
   });
 });
 
-describe('refusals', () => {
-  test('records the first and third of three entries when the second is refused', async () => {
+describe('rejections', () => {
+  test('records the first and third of three entries when the second is rejected', async () => {
     const device = await startOfflineDevice();
     const sales = [await recordSale(device), await recordSale(device), await recordSale(device)];
-    refuseSale(device.server, sales[1].clientId);
+    rejectSale(device.server, sales[1].clientId);
 
     await device.goOnline();
 
@@ -167,9 +167,9 @@ describe('refusals', () => {
     ]);
   });
 
-  test('uploads a refused sale for review once', async () => {
+  test('uploads a rejected sale for review once', async () => {
     const device = await startCashierDevice();
-    device.server.stubRoute('POST /transactions', REFUSAL);
+    device.server.stubRoute('POST /transactions', ERROR_RESPONSE);
 
     const { clientId } = await recordSale(device);
     await syncRepeatedly(device, 3);
@@ -194,12 +194,15 @@ describe('refusals', () => {
       'customerId',
       (actions) => actions.createCustomer({ name: 'Rudi' }),
     ],
-  ])('sends a sale to review when its %s was refused', async (_, route, field, createRecord) => {
+  ])('sends a sale to review when its %s was rejected', async (_, route, field, createRecord) => {
     const device = await startOfflineDevice();
     const record = await createRecord(device.runtime.outboxActions);
     await recordSale(device, { [field]: record.id });
-    device.server.stubRoute(route, REFUSAL);
-    device.server.stubRoute('POST /transactions', createRefusal(404, 'not_found', 'Not found.'));
+    device.server.stubRoute(route, ERROR_RESPONSE);
+    device.server.stubRoute(
+      'POST /transactions',
+      createErrorResponse(404, 'not_found', 'Not found.'),
+    );
 
     await device.goOnline();
 
@@ -208,9 +211,9 @@ describe('refusals', () => {
     });
   });
 
-  test('keeps a failed entry whose upload is refused too', async () => {
+  test('keeps a failed entry whose upload is rejected too', async () => {
     const device = await startCashierDevice();
-    device.server.stubRoute('POST /(transactions|reviews)', REFUSAL);
+    device.server.stubRoute('POST /(transactions|reviews)', ERROR_RESPONSE);
 
     await recordSale(device);
     await device.sync();
@@ -220,7 +223,7 @@ describe('refusals', () => {
 
   test.each(['recorded', 'discarded'])('deletes a failed entry once it is %s', async (status) => {
     const device = await startCashierDevice();
-    device.server.stubRoute('POST /transactions', REFUSAL);
+    device.server.stubRoute('POST /transactions', ERROR_RESPONSE);
     await recordSale(device);
     await device.sync();
 
@@ -232,7 +235,7 @@ describe('refusals', () => {
 
   test('stores the receipt of a sale that an Admin recorded on a closed shift', async () => {
     const device = await startCashierDevice();
-    device.server.stubRoute('POST /transactions', REFUSAL);
+    device.server.stubRoute('POST /transactions', ERROR_RESPONSE);
     const { clientId } = await recordSale(device);
     await device.sync();
     const transaction = buildTransaction({ clientId, isAdjustment: true });

@@ -39,8 +39,8 @@ async function pushThenPull(context) {
 /** Decides when to sync. `push.js` and `pull.js` hold what a run does. */
 export function createSyncEngine({ adapters, syncStore, renewToken, ...dependencies }) {
   const { clock, sessionStore } = dependencies;
-  /** By entry id: functions that take over a refusal, which otherwise marks the entry failed. */
-  const refusalHandlers = new Map();
+  /** By entry id: functions that take over a rejection, which otherwise marks the entry failed. */
+  const rejectionHandlers = new Map();
   let subscriptions = null;
   let lastRun = Promise.resolve();
   let queuedRun = null;
@@ -89,7 +89,7 @@ export function createSyncEngine({ adapters, syncStore, renewToken, ...dependenc
     clearTimeout(timer);
     syncStore.setState({ isSyncing: true });
     try {
-      await pushThenPull({ ...dependencies, refusalHandlers, staff, isCurrent });
+      await pushThenPull({ ...dependencies, rejectionHandlers, staff, isCurrent });
       if (isCurrent()) await renewToken();
     } catch (error) {
       runError = error;
@@ -156,5 +156,5 @@ export function createSyncEngine({ adapters, syncStore, renewToken, ...dependenc
     restartSync();
   }
 
-  return { start, stop, syncNow, handleAppResume, refusalHandlers };
+  return { start, stop, syncNow, handleAppResume, rejectionHandlers };
 }

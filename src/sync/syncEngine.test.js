@@ -1,12 +1,12 @@
 import { syncRoutes } from '../../dev/memoryServer/syncRoutes';
-import { buildCustomer, createRefusal, HttpResponse } from '../test/builders';
+import { buildCustomer, createErrorResponse, HttpResponse } from '../test/builders';
 import { holdRoute } from '../test/holdRoute';
 import { getEntries, recordSale, startCashierDevice, startOfflineDevice } from '../test/sales';
 import { calculateBackoffMs, MAX_BACKOFF_MS } from './backoff';
 import { POLL_INTERVAL_MS } from './syncEngine';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-const UNAVAILABLE = createRefusal(503, 'unavailable', 'Try again.');
+const UNAVAILABLE = createErrorResponse(503, 'unavailable', 'Try again.');
 
 const countPulls = ({ server }) => server.getRequests('GET /sync').length;
 const getSyncState = ({ runtime }) => runtime.syncStore.getState();
@@ -86,7 +86,7 @@ describe('runs', () => {
     expect(getCustomers(device)).toEqual([customer]);
   });
 
-  test('goes offline when a captive portal answers 200', async () => {
+  test('goes offline when a captive portal responds 200', async () => {
     const device = await startCashierDevice();
     device.server.stubRoute('GET /sync', new HttpResponse(200, '<h1>Login</h1>', 'text/html'));
 

@@ -1,2 +1,2 @@
 export * from '../../dev/memoryServer/builders';
-export { createRefusal, HttpResponse } from '../../dev/memoryServer/http';
+export { createErrorResponse, HttpResponse } from '../../dev/memoryServer/http';

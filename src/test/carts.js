@@ -1,4 +1,4 @@
-import { addService, createCart, selectBarber } from '../domain/cart';
+import { addService, createCart, selectBarber } from '../domain/selling/cart';
 import { BRANCH, buildService, buildStaff } from './builders';
 
 export const DIMAS = buildStaff({ name: 'Dimas' });

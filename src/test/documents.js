@@ -1,4 +1,4 @@
-import { buildSaleReceipt } from '../domain/receipt';
+import { buildSaleReceipt } from '../domain/selling/receipt';
 import { createI18n } from '../i18n/createI18n';
 import { BRANCH, buildTransaction, BUSINESS } from './builders';
 

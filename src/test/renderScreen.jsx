@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act } from '@testing-library/react-native';
 
-import { AppProviders } from '../AppProviders';
 import { renderDevice } from './renderDevice';
 
 const Stack = createNativeStackNavigator();
@@ -22,7 +22,10 @@ function BlankScreen() {
  * Renders `component` as the route `name`, above a blank `Home`. Every route that `screens` does
  * not map to a component is blank too, so the test loads no other screen. See `startDevice`.
  */
-export function renderScreen(component, { name = 'Subject', params, screens, ...options } = {}) {
+export async function renderScreen(
+  component,
+  { name = 'Subject', params, screens, ...options } = {},
+) {
   const components = {
     ...Object.fromEntries(ROUTE_NAMES.map((routeName) => [routeName, BlankScreen])),
     ...screens,
@@ -30,16 +33,16 @@ export function renderScreen(component, { name = 'Subject', params, screens, ...
   };
   const navigationState = { routes: [{ name: 'Home' }, { name, params }] };
 
-  return renderDevice(
-    (props) => (
-      <AppProviders {...props} initialNavigationState={navigationState}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {Object.keys(components).map((routeName) => (
-            <Stack.Screen key={routeName} name={routeName} component={components[routeName]} />
-          ))}
-        </Stack.Navigator>
-      </AppProviders>
+  const device = await renderDevice(
+    () => (
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {Object.keys(components).map((routeName) => (
+          <Stack.Screen key={routeName} name={routeName} component={components[routeName]} />
+        ))}
+      </Stack.Navigator>
     ),
     options,
   );
+  await act(async () => device.navigationRef.resetRoot(navigationState));
+  return device;
 }

@@ -1,6 +1,6 @@
-import { CartScreen } from '../screens/authenticated/Cart';
-import { PaymentScreen } from '../screens/authenticated/Payment';
-import { PosScreen } from '../screens/authenticated/Pos';
+import { CartScreen } from '../screens/authenticated/selling/Cart';
+import { PaymentScreen } from '../screens/authenticated/selling/Payment';
+import { PosScreen } from '../screens/authenticated/selling/Pos';
 import { ADMIN, buildShift, CASHIER } from './builders';
 import { CATALOG, DIMAS, RIZKY } from './carts';
 import { renderScreen } from './renderScreen';

@@ -1,5 +1,5 @@
-import { calculateShiftSummary } from '../domain/shiftSummary';
-import { buildTransaction, createRefusal } from './builders';
+import { calculateShiftSummary } from '../domain/shifts/shiftSummary';
+import { buildTransaction, createErrorResponse } from './builders';
 import { renderScreen } from './renderScreen';
 import { HAIRCUT, OPEN_SHIFT, recordSale } from './sales';
 
@@ -10,7 +10,7 @@ const QRIS_SALE = buildTransaction({
   method: 'qris',
 });
 
-/** Returns `OPEN_SHIFT` as `GET /shifts/{id}` answers it. A `countedCash` makes it closed. */
+/** Returns `OPEN_SHIFT` as `GET /shifts/{id}` returns it. A `countedCash` makes it closed. */
 export function buildShiftDetail({ countedCash = null, commissions = [], ...fields } = {}) {
   const isClosed = countedCash !== null;
   const shift = {
@@ -48,11 +48,11 @@ export async function recordPendingSale(device, fields) {
   await recordSale(device, fields);
 }
 
-/** Sells a haircut for 50,000 in cash, which the server refuses. */
+/** Sells a haircut for 50,000 in cash, which the server rejects. */
 export async function recordFailedSale(device, fields) {
   device.server.stubRoute(
     'POST /transactions',
-    createRefusal(422, 'price_mismatch', 'Wrong price.'),
+    createErrorResponse(422, 'price_mismatch', 'Wrong price.'),
   );
   await recordSale(device, fields);
   await device.sync();

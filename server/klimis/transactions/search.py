@@ -1,4 +1,6 @@
-"""Turns a search text into a condition that an index answers.
+"""Turns a search text into a condition that can use an index.
+
+The app's `saleSearch.js` has the same rules, and both run `test-cases/search-cases.json`.
 
 Under row-level security, PostgreSQL applies only leakproof operators through an index. LIKE is
 not leakproof, so a reference becomes a range of `client_id` and a number a `receipt_sequence`.

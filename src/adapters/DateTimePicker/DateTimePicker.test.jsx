@@ -55,7 +55,7 @@ describe('on iOS', () => {
         <IosDateTimePicker {...props} />
       </I18nextProvider>,
     );
-    fireEvent(screen.getByTestId('date-time-picker'), 'valueChange', {}, SELECTED_DATE);
+    fireEvent(screen.UNSAFE_getByType('NativeDateTimePicker'), 'valueChange', {}, SELECTED_DATE);
   }
 
   test('Done confirms the selected date', () => {

@@ -38,7 +38,6 @@ export function IosDateTimePicker({ mode, value, minimumDate, maximumDate, onCon
             />
           </View>
           <NativeDateTimePicker
-            testID="date-time-picker"
             mode={mode}
             display={DISPLAYS_BY_MODE[mode]}
             value={selectedDate}

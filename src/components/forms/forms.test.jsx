@@ -93,7 +93,7 @@ test("shows the server's message at its field", async () => {
   expect(screen.getByText('This name is taken.')).toBeOnTheScreen();
 });
 
-test('shows the general message when the refused field is not in the form', async () => {
+test('shows the general message when the rejected field is not in the form', async () => {
   await renderForm(() => rejectWithFields({ branchId: 'Unknown branch.' }));
 
   await pressButton('Save');

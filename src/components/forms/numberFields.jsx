@@ -4,7 +4,7 @@ import { FieldFrame } from './FieldFrame';
 import { getReturnKeyProps } from './getReturnKeyProps';
 import { useField } from './useField';
 
-/** Adds a rule named after `format` that refuses text which is not a number. */
+/** Adds a rule named after `format` that rejects text which is not a number. */
 function addFormatRule(format, { validate, ...rules } = {}) {
   const validators = typeof validate === 'function' ? { invalid: validate } : validate;
   return { ...rules, validate: { [format]: (value) => !Number.isNaN(value), ...validators } };

@@ -15,7 +15,9 @@ function CrashingScreen() {
 }
 
 async function openCrashingScreen() {
-  const device = await renderScreen(WorkingScreen, { screens: { Cart: CrashingScreen } });
+  const device = await renderScreen(WorkingScreen, {
+    screens: { Home: WorkingScreen, Cart: CrashingScreen },
+  });
   await device.navigate('Cart');
   return device;
 }

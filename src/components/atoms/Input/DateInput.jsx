@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { formatDate, ISO_DATE_PATTERN, TIME_PATTERN } from '../../../domain/dates';
-import { useAdapters } from '../../../runtime/RuntimeContext';
+import { useAdapters } from '../../../hooks/runtime';
 import { Icon } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';

@@ -18,11 +18,8 @@ export const useStyles = createStyles(({ colors, fonts, radius, sizes, spacing }
   input: {
     flex: 1,
     alignSelf: 'stretch',
-    minWidth: 0,
     paddingHorizontal: 0,
     paddingVertical: spacing.sm,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
     fontFamily: fonts.medium,
     fontSize: 15,
     color: colors.title,

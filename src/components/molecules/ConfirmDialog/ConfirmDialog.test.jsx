@@ -21,9 +21,9 @@ test('closes after the action succeeds', async () => {
   expect(onClose).toHaveBeenCalled();
 });
 
-test('stays open with the message of a refusal', async () => {
-  const refusal = new ApiError({ status: 403, code: 'forbidden', message: 'Admins only.' });
-  const { onClose } = await renderDialog({ onConfirm: () => Promise.reject(refusal) });
+test('stays open with the message of a rejection', async () => {
+  const rejection = new ApiError({ status: 403, code: 'forbidden', message: 'Admins only.' });
+  const { onClose } = await renderDialog({ onConfirm: () => Promise.reject(rejection) });
 
   await pressButton('Void');
 
@@ -31,7 +31,7 @@ test('stays open with the message of a refusal', async () => {
   expect(onClose).not.toHaveBeenCalled();
 });
 
-test('refuses a blank reason', async () => {
+test('rejects a blank reason', async () => {
   const { onConfirm } = await renderDialog({ reasonLabel: 'Reason' });
 
   await fillFields({ Reason: '  ' });

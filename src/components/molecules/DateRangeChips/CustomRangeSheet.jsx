@@ -22,8 +22,8 @@ export function CustomRangeSheet({ initialRange, today, onApply, onClose }) {
     if (to < from) {
       return t('dateRange.endsBeforeStart');
     }
-    if (countDays(from, to) > LIMITS.maxReportDays) {
-      return t('dateRange.tooLong', { limit: formatNumber(LIMITS.maxReportDays) });
+    if (countDays(from, to) > LIMITS.maxReportDayCount) {
+      return t('dateRange.tooLong', { limit: formatNumber(LIMITS.maxReportDayCount) });
     }
     return true;
   }

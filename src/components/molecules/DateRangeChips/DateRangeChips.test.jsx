@@ -48,7 +48,7 @@ test('reports the range of a shortcut in the sheet', async () => {
   expect(onChange).toHaveBeenCalledWith({ preset: 'custom', from: '2026-12-01', to: '2026-12-31' });
 });
 
-test('refuses a range that ends before it starts', async () => {
+test('rejects a range that ends before it starts', async () => {
   await renderChips();
 
   await applyCustomDate('To', '2027-01-08');
@@ -56,7 +56,7 @@ test('refuses a range that ends before it starts', async () => {
   expect(screen.getByText('Choose a date on or after the start date.')).toBeOnTheScreen();
 });
 
-test('refuses a range of more than 1,096 days', async () => {
+test('rejects a range of more than 1,096 days', async () => {
   await renderChips();
 
   await applyCustomDate('From', '2024-01-09');

@@ -1,14 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { createContext, useContext, useLayoutEffect, useRef, useState } from 'react';
+import { createContext, useContext, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { RefreshControl } from '../../atoms/RefreshControl/RefreshControl';
-import { useStyles } from './styles';
 
 // By default FlashList anchors the visible rows, which leaves a prepended row off screen.
 const NO_SCROLL_ANCHORING = { disabled: true };
-// The dp rendered beyond the viewport. It is FlashList's default on a phone; a browser's is 500.
-const DRAW_DISTANCE = 250;
 
 const ItemCountContext = createContext(null);
 
@@ -25,13 +22,8 @@ function Cell({ index, onLayout, ...viewProps }) {
   return <View {...viewProps} onLayout={handleLayout} />;
 }
 
-/**
- * A FlashList with the app's refresh and keyboard behavior. It is unmounted while a hidden screen
- * gives it no size: FlashList would measure every row as 0 high, and then render all or none.
- */
+/** A FlashList with the app's refresh and keyboard behavior. */
 export function BaseList({ data, refresh, ...listProps }) {
-  const styles = useStyles();
-  const [isHidden, setIsHidden] = useState(false);
   const itemCountRef = useRef(data.length);
 
   useLayoutEffect(() => {
@@ -39,24 +31,16 @@ export function BaseList({ data, refresh, ...listProps }) {
   }, [data.length]);
 
   return (
-    <View
-      style={styles.frame}
-      onLayout={(event) => setIsHidden(event.nativeEvent.layout.width === 0)}
-    >
-      {!isHidden && (
-        <ItemCountContext value={itemCountRef}>
-          <FlashList
-            data={data}
-            CellRendererComponent={Cell}
-            drawDistance={DRAW_DISTANCE}
-            refreshControl={refresh && <RefreshControl {...refresh} />}
-            maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-            keyboardDismissMode="on-drag"
-            keyboardShouldPersistTaps="handled"
-            {...listProps}
-          />
-        </ItemCountContext>
-      )}
-    </View>
+    <ItemCountContext value={itemCountRef}>
+      <FlashList
+        data={data}
+        CellRendererComponent={Cell}
+        refreshControl={refresh && <RefreshControl {...refresh} />}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        {...listProps}
+      />
+    </ItemCountContext>
   );
 }

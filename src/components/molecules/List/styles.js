@@ -1,7 +1,6 @@
 import { createStyles } from '../../../theme';
 
 export const useStyles = createStyles(({ colors, radius, spacing }) => ({
-  frame: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   header: { paddingBottom: spacing.md },
   footer: { paddingTop: spacing.xs },

@@ -7,7 +7,7 @@ const SetOverlaysContext = createContext(null);
 
 /**
  * Draws sheets and dialogs above `children`, in the order in which they opened. They are plain
- * views because iOS refuses to present a native modal while another one is being dismissed.
+ * views because iOS does not present a native modal while another one is being dismissed.
  */
 export function OverlayHost({ children }) {
   const styles = useStyles();

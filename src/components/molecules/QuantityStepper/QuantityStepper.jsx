@@ -6,7 +6,7 @@ import { Row } from '../../atoms/Row/Row';
 import { Text } from '../../atoms/Text/Text';
 import { useStyles } from './styles';
 
-export function QuantityStepper({ value, onChange, itemName, max = LIMITS.maxQuantity }) {
+export function QuantityStepper({ value, onChange, itemName, max = LIMITS.maxLineQuantity }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const decrementProps =

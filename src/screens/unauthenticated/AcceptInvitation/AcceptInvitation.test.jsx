@@ -25,7 +25,7 @@ test('signs in the invited person', async () => {
   await waitFor(() => expect(runtime.sessionStore.getState().staff?.id).toBe(INVITED_STAFF.id));
 });
 
-test('shows why a code was refused', async () => {
+test('shows why a code was rejected', async () => {
   await submitCode('WRONG123');
 
   expect(await screen.findByText('This code is wrong or has expired.')).toBeOnTheScreen();

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { DiscardGuard, EmailField, FormCard, PasswordField } from '../../../components';
 import { LIMITS } from '../../../domain/limits';
+import { useSessionActions } from '../../../hooks/session';
 import { useSubmit } from '../../../hooks/useSubmit';
-import { useSessionActions } from '../../../stores/sessionHooks';
 import { AuthFormScreen } from '../shared/AuthFormScreen';
 import { CodeField } from '../shared/CodeField';
 

@@ -1,8 +1,8 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useRequestPasswordReset } from '../../../api/auth';
 import { Button, EmailField, FormCard } from '../../../components';
+import { useRequestPasswordReset } from '../../../hooks/session';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { AuthFormScreen } from '../shared/AuthFormScreen';
 

@@ -31,7 +31,7 @@ test("registers a business in the phone's time zone", async () => {
 test.each([
   ['under 8 characters', '1234567', 'Use at least 8 characters.'],
   ['over 72 bytes', 'é'.repeat(37), /too long/],
-])('refuses a password %s', async (_, password, expectedMessage) => {
+])('rejects a password %s', async (_, password, expectedMessage) => {
   await renderScreen(RegisterScreen, { role: null });
 
   await fillFields({ ...VALID_TEXTS, Password: password });

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { DiscardGuard, EmailField, FormCard, NameField, PasswordField } from '../../../components';
 import { DEFAULT_TIME_ZONE } from '../../../domain/dates';
+import { useSessionActions } from '../../../hooks/session';
 import { useSubmit } from '../../../hooks/useSubmit';
-import { useSessionActions } from '../../../stores/sessionHooks';
 import { AuthFormScreen } from '../shared/AuthFormScreen';
 
 function getDeviceTimeZone() {

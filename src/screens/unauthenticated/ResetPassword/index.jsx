@@ -1,10 +1,9 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useRequestPasswordReset } from '../../../api/auth';
 import { Button, DiscardGuard, FormCard, PasswordField, useToast } from '../../../components';
+import { useRequestPasswordReset, useSessionActions } from '../../../hooks/session';
 import { useSubmit } from '../../../hooks/useSubmit';
-import { useSessionActions } from '../../../stores/sessionHooks';
 import { AuthFormScreen } from '../shared/AuthFormScreen';
 import { CodeField } from '../shared/CodeField';
 

@@ -27,7 +27,7 @@ test('keeps the typed address after a wrong password', async () => {
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(email);
 });
 
-test('refuses a malformed address', async () => {
+test('rejects a malformed address', async () => {
   await renderScreen(SignInScreen, { role: null });
 
   await fillFields({ 'E-mail': 'sari', Password: password });

@@ -13,8 +13,8 @@ import {
   Row,
   Text,
 } from '../../../components';
+import { useIsSessionExpired, useSessionActions } from '../../../hooks/session';
 import { useSubmit } from '../../../hooks/useSubmit';
-import { useIsSessionExpired, useSessionActions } from '../../../stores/sessionHooks';
 import { BrandHeader } from './BrandHeader';
 import { useStyles } from './styles';
 

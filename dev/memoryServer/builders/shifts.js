@@ -1,0 +1,27 @@
+import { BRANCH_ID, createSequentialId, defineBuilder, getTimestamp, getToday } from './defaults';
+import { CASHIER } from './team';
+
+export const buildShift = defineBuilder(() => ({
+  branchId: BRANCH_ID,
+  cashierId: CASHIER.id,
+  cashierName: CASHIER.name,
+  businessDate: getToday(),
+  openedAt: getTimestamp(),
+  openingCash: 100_000,
+  status: 'open',
+  closedAt: null,
+  countedCash: null,
+  closeReason: null,
+  summary: null,
+}));
+
+export const buildCashMovement = defineBuilder(() => ({
+  shiftId: createSequentialId(),
+  branchId: BRANCH_ID,
+  direction: 'out',
+  amount: 20_000,
+  category: 'expense',
+  note: '',
+  staffId: null,
+  createdAt: getTimestamp(),
+}));

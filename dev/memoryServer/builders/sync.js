@@ -1,0 +1,20 @@
+import { BRANCH_ID, createSequentialId, defineBuilder, getTimestamp } from './defaults';
+import { CASHIER } from './team';
+
+export const buildReview = defineBuilder(() => ({
+  clientId: createSequentialId(),
+  entryType: 'sale',
+  staffId: CASHIER.id,
+  staffName: CASHIER.name,
+  branchId: BRANCH_ID,
+  shiftId: null,
+  payload: { lines: [], total: 50_000, method: 'cash', amountPaid: 50_000 },
+  amount: 50_000,
+  errorCode: 'shift_closed',
+  errorMessage: 'This shift is already closed.',
+  status: 'pending',
+  resolutionReason: null,
+  transactionId: null,
+  createdAt: getTimestamp(),
+  resolvedAt: null,
+}));

@@ -1,0 +1,20 @@
+import { BRANCH_ID, BUSINESS_ID, defineBuilder } from './defaults';
+
+export const buildStaff = defineBuilder(({ role = 'barber' }) => ({
+  businessId: BUSINESS_ID,
+  branchIds: [BRANCH_ID],
+  name: 'Dimas',
+  role,
+  active: true,
+  performsServices: role === 'barber',
+  email: null,
+  userId: null,
+  commissionPct: null,
+  invitationStatus: 'none',
+}));
+
+export const ADMIN = buildStaff({ name: 'Hendra', role: 'admin' });
+
+export const CASHIER = buildStaff({ name: 'Sari', role: 'cashier' });
+
+export const BARBER = buildStaff({ name: 'Agus', role: 'barber' });

@@ -1,0 +1,13 @@
+/* Makes the browser preview behave like a phone. A phone's bundle ignores this file. */
+
+input,
+textarea {
+  min-width: 0;
+  outline: none;
+}
+
+/* A covered screen keeps its size, or else FlashList would measure each of its rows as 0 high. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

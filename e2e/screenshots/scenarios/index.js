@@ -1,0 +1,21 @@
+import { ADMIN_SCENARIO } from './admin';
+import { BARBER_SCENARIO } from './barber';
+import { CASHIER_SCENARIO } from './cashier';
+import { EXTREME_CONTENT_SCENARIO } from './extremeContent';
+import { FAULT_SCENARIO } from './faults';
+import { GUEST_SCENARIO } from './guest';
+import { NEW_BUSINESS_SCENARIO } from './newBusiness';
+
+/**
+ * A scenario loads the page once, and takes its captures in order.
+ * @type {Record<string, import('../capture').Capture[]>}
+ */
+export const SCENARIOS = {
+  guest: GUEST_SCENARIO,
+  cashier: CASHIER_SCENARIO,
+  barber: BARBER_SCENARIO,
+  admin: ADMIN_SCENARIO,
+  'new-business': NEW_BUSINESS_SCENARIO,
+  faults: FAULT_SCENARIO,
+  'extreme-content': EXTREME_CONTENT_SCENARIO,
+};

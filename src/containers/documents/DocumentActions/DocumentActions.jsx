@@ -1,0 +1,86 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Column, Row, useToast } from '../../../components';
+import { markAsCopy } from '../../../domain/receiptBlocks';
+import { useAdapters } from '../../../hooks/runtime';
+import { usePermission } from '../../../hooks/session';
+import { formatMessageText } from '../../../printing/messageText';
+import { buildPdfPage } from '../../../printing/pdfPage';
+import { PrinterErrorNotice } from '../PrinterErrorNotice';
+import { usePrintJob } from '../usePrintJob';
+import { PrinterHint } from './PrinterHint';
+import { useStyles } from './styles';
+import { usePrinterStatus } from './usePrinterStatus';
+
+/**
+ * Print, Share PDF and WhatsApp for `document`. If `loadAutoPrintDocument` is given on mount, the
+ * document that it resolves with prints without a tap.
+ */
+export function DocumentActions({ document, whatsAppPhone, loadAutoPrintDocument }) {
+  const { t } = useTranslation('receipt');
+  const styles = useStyles();
+  const toast = useToast();
+  const { crashReporter, pdf, sharing } = useAdapters();
+  const printerStatus = usePrinterStatus();
+  const { printDocument, isPrinting, hasPrinted, errorCode } = usePrintJob();
+  const canPairPrinter = usePermission('sell');
+  const isPrinterReady = printerStatus === 'ready';
+  // The hint covers a denied permission, and unlike `errorCode` it clears once that is granted.
+  const hasPrintError = isPrinterReady && errorCode && errorCode !== 'permission_denied';
+
+  const startAutoPrint = useEffectEvent(() => {
+    if (loadAutoPrintDocument && isPrinterReady) printDocument(loadAutoPrintDocument());
+  });
+  useEffect(() => startAutoPrint(), []);
+
+  function printOriginalOrCopy() {
+    printDocument(hasPrinted ? markAsCopy(document, t) : document);
+  }
+
+  async function sharePdf() {
+    const uri = await pdf.createFile(buildPdfPage(document));
+    await sharing.shareFile({ uri, mimeType: 'application/pdf', title: document.title });
+  }
+
+  function openWhatsAppDraft() {
+    return sharing.openWhatsAppDraft({ phone: whatsAppPhone, text: formatMessageText(document) });
+  }
+
+  function reportShareFailure(error) {
+    crashReporter.captureError(error);
+    toast.showError(t('actions.shareFailed'));
+  }
+
+  const buttonProps = { variant: 'soft', size: 'small', style: styles.button };
+  return (
+    <Column gap="sm">
+      {hasPrintError && <PrinterErrorNotice errorCode={errorCode} onRetry={printOriginalOrCopy} />}
+      {!isPrinterReady && canPairPrinter && <PrinterHint status={printerStatus} />}
+      <Row wrap>
+        {(isPrinterReady || canPairPrinter) && (
+          <Button
+            {...buttonProps}
+            icon="print-outline"
+            label={t('actions.print')}
+            disabled={!isPrinterReady}
+            loading={isPrinting}
+            onPress={printOriginalOrCopy}
+          />
+        )}
+        <Button
+          {...buttonProps}
+          icon="share-outline"
+          label={t('common:sharePdf')}
+          onPress={() => sharePdf().catch(reportShareFailure)}
+        />
+        <Button
+          {...buttonProps}
+          icon="logo-whatsapp"
+          label={t('actions.whatsApp')}
+          onPress={() => openWhatsAppDraft().catch(reportShareFailure)}
+        />
+      </Row>
+    </Column>
+  );
+}

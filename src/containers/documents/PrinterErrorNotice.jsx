@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../components';
+import { useAdapters } from '../../hooks/runtime';
+
+/** Explains the printer adapter's `errorCode`, with the action that resolves it. */
+export function PrinterErrorNotice({ errorCode, onRetry }) {
+  const { t } = useTranslation('printer');
+  const { systemSettings } = useAdapters();
+  const action =
+    errorCode === 'permission_denied'
+      ? { label: t('common:openSettings'), onPress: systemSettings.openAppSettings }
+      : { label: t('common:retry'), onPress: onRetry };
+
+  return (
+    <Notice
+      tone="danger"
+      title={t(`errors.${errorCode}.title`)}
+      message={t(`errors.${errorCode}.message`)}
+      action={action}
+    />
+  );
+}

@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+
+import { useRecordBranch } from '../../hooks/branches';
+import { useBusiness } from '../../hooks/business';
+
+/** Returns the arguments that every document builder takes. */
+export function useDocumentContext(branchId) {
+  const { t, i18n } = useTranslation();
+  const business = useBusiness();
+  const branch = useRecordBranch(branchId);
+  return { business, branch, t, language: i18n.language };
+}

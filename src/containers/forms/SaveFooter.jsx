@@ -1,0 +1,24 @@
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, FormError, OfflineNotice } from '../../components';
+import { useIsOnline } from '../../hooks/sync';
+
+/** A form's submit button, beneath the reason why saving is disabled or has failed. */
+export function SaveFooter({ control, onSubmit, submitLabel, worksOffline }) {
+  const { t } = useTranslation();
+  const canSubmit = useIsOnline() || worksOffline;
+  const { isSubmitting } = useFormState({ control });
+
+  return (
+    <>
+      {canSubmit ? <FormError control={control} /> : <OfflineNotice />}
+      <Button
+        label={submitLabel ?? t('save')}
+        loading={isSubmitting}
+        disabled={!canSubmit}
+        onPress={onSubmit}
+      />
+    </>
+  );
+}

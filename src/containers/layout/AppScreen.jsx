@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Screen } from '../../components';
+import { hasPermission } from '../../domain/permissions';
+import { joinDetails } from '../../domain/text';
+import { useActiveBranch, useAvailableBranches } from '../../hooks/branches';
+import { useBusiness } from '../../hooks/business';
+import { useCurrentStaff } from '../../hooks/session';
+import { SyncBanner } from '../sync/SyncBanner';
+import { AccountButton } from './AccountButton';
+
+/**
+ * The Screen of a signed-in user: back arrow, business and branch, and the sync banner.
+ * `businessWide` omits the branch, for content that applies to all branches.
+ */
+export function AppScreen({ subtitle, onSubtitlePress, hideBack, businessWide, ...screenProps }) {
+  const navigation = useNavigation();
+  const staff = useCurrentStaff();
+  const business = useBusiness();
+  const branch = useActiveBranch();
+  const branches = useAvailableBranches();
+  const isTab = navigation.getState().type === 'tab';
+  // Switching closes every stacked screen, so only a tab offers it.
+  const canSwitchBranch = isTab && subtitle === undefined && branches.length > 1;
+
+  return (
+    <Screen
+      subtitle={subtitle ?? joinDetails([business?.name, !businessWide && branch?.name])}
+      onSubtitlePress={
+        canSwitchBranch ? () => navigation.navigate('BranchPicker') : onSubtitlePress
+      }
+      onBack={isTab || hideBack ? undefined : () => navigation.goBack()}
+      headerEnd={isTab && staff && !hasPermission(staff, 'sell') && <AccountButton />}
+      banner={<SyncBanner />}
+      {...screenProps}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OptionSheet } from '../../components';
+import { joinDetails } from '../../domain/text';
+import { useBranches } from '../../hooks/branches';
+import { useBusiness } from '../../hooks/business';
+import { AppScreen } from './AppScreen';
+
+/** An Admin's AppScreen whose subtitle chooses a branch. A null `branchId` means all branches. */
+export function BranchFilterScreen({ branchId, onBranchChange, children, ...screenProps }) {
+  const { t } = useTranslation();
+  const business = useBusiness();
+  const branches = useBranches();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const options = [
+    { value: null, label: t('allBranches'), icon: 'business-outline' },
+    ...branches.map(({ id, name, archived }) => ({
+      value: id,
+      label: name,
+      subtitle: archived && t('archived'),
+      icon: 'storefront-outline',
+    })),
+  ];
+  const filterProps = branches.length > 1 && {
+    subtitle: joinDetails([business.name, options.find(({ value }) => value === branchId)?.label]),
+    onSubtitlePress: () => setIsSheetOpen(true),
+  };
+
+  return (
+    <AppScreen {...screenProps} {...filterProps}>
+      {children}
+      <OptionSheet
+        visible={isSheetOpen}
+        title={t('branch')}
+        options={options}
+        value={branchId}
+        onSelect={onBranchChange}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </AppScreen>
+  );
+}

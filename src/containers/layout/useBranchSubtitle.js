@@ -1,0 +1,10 @@
+import { joinDetails } from '../../domain/text';
+import { useRecordBranch } from '../../hooks/branches';
+import { useBusiness } from '../../hooks/business';
+
+/** Returns the header subtitle for a record, whose branch may differ from the active one. */
+export function useBranchSubtitle(branchId) {
+  const business = useBusiness();
+  const branch = useRecordBranch(branchId);
+  return joinDetails([business.name, branch.name]);
+}

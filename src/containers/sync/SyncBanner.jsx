@@ -1,0 +1,120 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Icon, Text, Touchable } from '../../components';
+import { formatRupiah } from '../../domain/money';
+import { useActiveBranch } from '../../hooks/branches';
+import { useHasRecords } from '../../hooks/records';
+import {
+  useCorruptionNotice,
+  useHasSyncError,
+  useIsOnline,
+  useMergeNotice,
+  useOtherStaffEntries,
+  useOutboxEntries,
+} from '../../hooks/sync';
+import { createStyles, useTheme } from '../../theme';
+import { describeSyncState } from './describeSyncState';
+
+const useStyles = createStyles(({ spacing }) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 40,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+}));
+
+function Banner({ text, tone, icon, trailingIcon, ...touchableProps }) {
+  const { tones } = useTheme();
+  const styles = useStyles();
+
+  return (
+    <Touchable
+      accessibilityLabel={text}
+      aria-live="polite"
+      hitSlop={4}
+      style={[styles.banner, { backgroundColor: tones[tone].background }]}
+      {...touchableProps}
+    >
+      <Icon name={icon} size={18} color={tone} />
+      <Text flex variant="meta" weight="semiBold" color={tone}>
+        {text}
+      </Text>
+      <Icon name={trailingIcon} size={16} color={tone} />
+    </Touchable>
+  );
+}
+
+function ShiftMergeBanner() {
+  const { t } = useTranslation('sync');
+  const { notice, dismissNotice } = useMergeNotice();
+
+  if (!notice) return null;
+  return (
+    <Banner
+      tone="info"
+      icon="git-merge-outline"
+      trailingIcon="close"
+      text={t('banner.shiftMerged', {
+        openingCash: formatRupiah(notice.openingCash),
+        enteredOpeningCash: formatRupiah(notice.enteredOpeningCash),
+      })}
+      accessibilityHint={t('common:close')}
+      onPress={dismissNotice}
+    />
+  );
+}
+
+function CorruptEntriesBanner() {
+  const { t } = useTranslation('sync');
+  const { count, dismissNotice } = useCorruptionNotice();
+
+  if (count === 0) return null;
+  return (
+    <Banner
+      tone="danger"
+      icon="alert-circle-outline"
+      trailingIcon="close"
+      text={t('banner.corruptEntries', { count })}
+      accessibilityHint={t('common:close')}
+      onPress={dismissNotice}
+    />
+  );
+}
+
+function SyncStateBanner() {
+  const { t } = useTranslation('sync');
+  const navigation = useNavigation();
+  const route = useRoute();
+  const branch = useActiveBranch();
+  const hasRecords = useHasRecords();
+  const description = describeSyncState(t, {
+    isOnline: useIsOnline(),
+    hasError: useHasSyncError(),
+    entries: useOutboxEntries(),
+    otherStaffEntries: useOtherStaffEntries(),
+  });
+
+  // The SyncStatus route exists only once a branch is active and the first pull has finished.
+  if (!description || !branch || !hasRecords || route.name === 'SyncStatus') return null;
+  return (
+    <Banner
+      {...description}
+      trailingIcon="chevron-forward"
+      onPress={() => navigation.navigate('SyncStatus')}
+    />
+  );
+}
+
+export function SyncBanner() {
+  return (
+    <>
+      <SyncStateBanner />
+      <ShiftMergeBanner />
+      <CorruptEntriesBanner />
+    </>
+  );
+}

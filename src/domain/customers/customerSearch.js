@@ -1,0 +1,80 @@
+// An index is an array of entries sorted by name. Each entry holds the precomputed keys of one
+// customer, so a search is one pass of substring checks.
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { getNationalPhone } from '../phone';
+import { normalizeSearchText } from '../text';
+
+function createEntry(customer) {
+  const name = normalizeSearchText(customer.name);
+  const phones = customer.phone ? [customer.phone, getNationalPhone(customer.phone)] : [];
+  return {
+    customer,
+    name,
+    searchText: [name, ...phones].join(' '),
+    isArchived: customer.archived,
+    lastSeenTime: Date.parse(customer.lastVisitAt ?? customer.createdAt),
+  };
+}
+
+// The keys have no case or accents, so they sort without the much slower `localeCompare`.
+function compareKeys(first, second) {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
+
+// The id gives customers with the same name a fixed order.
+function compareEntries(first, second) {
+  return compareKeys(first.name, second.name) || compareKeys(first.customer.id, second.customer.id);
+}
+
+function mergeSortedEntries(entries, addedEntries) {
+  const mergedEntries = [];
+  let nextIndex = 0;
+  for (const addedEntry of addedEntries) {
+    while (nextIndex < entries.length && compareEntries(entries[nextIndex], addedEntry) < 0) {
+      mergedEntries.push(entries[nextIndex]);
+      nextIndex += 1;
+    }
+    mergedEntries.push(addedEntry);
+  }
+  return mergedEntries.concat(entries.slice(nextIndex));
+}
+
+/** Returns the index of `customers`. Only records that `previousIndex` lacks are keyed and sorted. */
+export function buildCustomerIndex(customers, previousIndex = []) {
+  const unindexedCustomers = new Set(customers);
+  const keptEntries = previousIndex.filter((entry) => unindexedCustomers.has(entry.customer));
+  keptEntries.forEach((entry) => unindexedCustomers.delete(entry.customer));
+  const addedEntries = Array.from(unindexedCustomers, createEntry).sort(compareEntries);
+  return mergeSortedEntries(keptEntries, addedEntries);
+}
+
+/** Punctuation separates words, except that the digit groups of a phone number are one word. */
+function splitQuery(query) {
+  return normalizeSearchText(query.replace(/[-.,/\u202a-\u202e]/g, ' '))
+    .replace(/(\d) (?=\d)/g, '$1')
+    .split(' ');
+}
+
+/** A customer without a visit counts as seen on the day of their creation. */
+export function getAbsenceCutoff(now, dayCount) {
+  return now.getTime() - dayCount * millisecondsInDay;
+}
+
+/**
+ * Returns the customers whose name or phone contains every word of `query`, by name. Names that
+ * start with the query come first.
+ */
+export function searchCustomers(index, { query = '', archived = false, lastSeenBy = Infinity }) {
+  const words = splitQuery(query);
+  const prefix = words.join(' ');
+  const prefixMatches = [];
+  const otherMatches = [];
+  for (const { customer, searchText, isArchived, lastSeenTime } of index) {
+    if (isArchived !== archived || lastSeenTime > lastSeenBy) continue;
+    if (!words.every((word) => searchText.includes(word))) continue;
+    (searchText.startsWith(prefix) ? prefixMatches : otherMatches).push(customer);
+  }
+  return prefixMatches.concat(otherMatches);
+}

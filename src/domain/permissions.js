@@ -1,0 +1,23 @@
+/** What the app offers to each role. The server enforces its own rules on every request. */
+const ROLES_BY_PERMISSION = {
+  accessAllBranches: ['admin'],
+  closeOtherShifts: ['admin'],
+  manageQueue: ['admin', 'cashier'],
+  manageSettings: ['admin'],
+  manageTeam: ['admin'],
+  resolveReviews: ['admin'],
+  sell: ['admin', 'cashier'],
+  viewAllSales: ['admin'],
+  viewReports: ['admin'],
+  voidSales: ['admin'],
+};
+
+/** A null `staff`, or a role that only a newer server knows, has no permission. */
+export function hasPermission(staff, permission) {
+  return ROLES_BY_PERMISSION[permission].includes(staff?.role);
+}
+
+/** Other roles perform services only when `performsServices` is set. */
+export function alwaysPerformsServices({ role }) {
+  return role === 'barber';
+}

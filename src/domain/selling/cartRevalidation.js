@@ -1,0 +1,122 @@
+import { findPointsError } from '../customers/points';
+import { findVoucherError } from '../customers/vouchers';
+import { addNotice, findSellableService, removeTicket } from './cart';
+import { calculateSubtotal, calculateTotals, getBranchPrice } from './pricing';
+
+// `context` is the catalog (see cart.js) plus `{customer, tickets, businessDate, isOnline}`.
+// Each step returns the same cart object when it has nothing to change.
+
+/** Returns the tickets of `cart` that were paid or finished after they were added to it. */
+export function listDoneTickets(cart, { tickets }) {
+  return cart.tickets.filter(({ id }) =>
+    tickets.some((ticket) => ticket.id === id && ticket.status === 'done'),
+  );
+}
+
+function revalidateTickets(cart, context) {
+  return listDoneTickets(cart, context).reduce(
+    (result, { id, number, name }) =>
+      addNotice(removeTicket(result, id), { code: 'ticket_removed', number, name }),
+    cart,
+  );
+}
+
+function revalidateLine(line, { services, barbers, branchId }) {
+  const { name } = line;
+  const service = findSellableService(services, line.serviceId);
+  if (!service) return { line: null, notices: [{ code: 'service_removed', name }] };
+
+  const changes = {};
+  const notices = [];
+  const unitPrice = getBranchPrice(service, branchId);
+  if (unitPrice !== line.unitPrice) {
+    changes.unitPrice = unitPrice;
+    notices.push({ code: 'price_changed', name, amount: unitPrice });
+  }
+  if (line.barberId && !barbers.some((barber) => barber.id === line.barberId)) {
+    changes.barberId = null;
+    notices.push({ code: 'barber_removed', name });
+  }
+  if (service.name !== name) changes.name = service.name;
+  if (service.type !== line.type) changes.type = service.type;
+  return { line: Object.keys(changes).length > 0 ? { ...line, ...changes } : line, notices };
+}
+
+function revalidateLines(cart, context) {
+  const results = cart.lines.map((line) => revalidateLine(line, context));
+  if (results.every(({ line }, index) => line === cart.lines[index])) return cart;
+  const lines = results.map(({ line }) => line).filter(Boolean);
+  return results.flatMap(({ notices }) => notices).reduce(addNotice, { ...cart, lines });
+}
+
+/** An empty cart shows no discounts, so one that stayed would reach the next customer unseen. */
+function removeUnusedDiscounts(cart) {
+  const hasDiscount = cart.manualDiscount || cart.voucher || cart.pointsRedeemed > 0;
+  if (cart.lines.length > 0 || !hasDiscount) return cart;
+  const cartWithoutDiscounts = { ...cart, manualDiscount: null, voucher: null, pointsRedeemed: 0 };
+  return addNotice(cartWithoutDiscounts, { code: 'discounts_removed' });
+}
+
+function removeUnusedTip(cart) {
+  if (cart.lines.length > 0 || !cart.tip) return cart;
+  return addNotice({ ...cart, tip: null }, { code: 'tip_removed' });
+}
+
+function revalidateSelectedBarber(cart, { barbers }) {
+  const isValid = cart.barberId === null || barbers.some(({ id }) => id === cart.barberId);
+  return isValid ? cart : { ...cart, barberId: null };
+}
+
+function revalidateCustomer(cart, { customer }) {
+  if (cart.customerId === null || customer) return cart;
+  return addNotice({ ...cart, customerId: null }, { code: 'customer_removed' });
+}
+
+function revalidateVoucher(cart, { vouchers, businessDate }) {
+  if (!cart.voucher) return cart;
+  const name = cart.voucher.code;
+  const voucher = vouchers.find(({ id }) => id === cart.voucher.id);
+  const subtotal = calculateSubtotal(cart.lines);
+  const reason = findVoucherError(voucher, { subtotal, businessDate });
+  if (reason) {
+    const notice = { code: 'voucher_removed', name, reason, voucher };
+    return addNotice({ ...cart, voucher: null }, notice);
+  }
+  if (voucher.kind === cart.voucher.kind && voucher.value === cart.voucher.value) return cart;
+  return addNotice({ ...cart, voucher }, { code: 'voucher_changed', name });
+}
+
+function revalidatePoints(cart, { customer, pointValue, isOnline }) {
+  if (cart.pointsRedeemed === 0) return cart;
+  const { totalBeforePoints } = calculateTotals(cart);
+  const rules = { customer, pointValue, totalBeforePoints, isOnline };
+  const reason = findPointsError(cart.pointsRedeemed, rules);
+  if (reason) {
+    return addNotice({ ...cart, pointsRedeemed: 0 }, { code: 'points_removed', reason, customer });
+  }
+  if (pointValue === cart.pointValue) return cart;
+  return addNotice({ ...cart, pointValue }, { code: 'point_value_changed', amount: pointValue });
+}
+
+/**
+ * Updates or removes the voucher and points. A payment in progress keeps its lines, because the
+ * server accepts a recent price, an archived service and a deactivated barber.
+ */
+export function revalidateDiscounts(cart, context) {
+  return revalidatePoints(revalidateVoucher(cart, context), context);
+}
+
+const REVALIDATION_STEPS = [
+  revalidateTickets,
+  revalidateLines,
+  removeUnusedDiscounts,
+  removeUnusedTip,
+  revalidateSelectedBarber,
+  revalidateCustomer,
+  revalidateDiscounts,
+];
+
+/** Brings the cart in line with the current records, adding a notice for each change. */
+export function revalidateCart(cart, context) {
+  return REVALIDATION_STEPS.reduce((result, revalidate) => revalidate(result, context), cart);
+}

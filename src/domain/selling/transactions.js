@@ -1,0 +1,54 @@
+import { matchesHistoryFilter, mergeHistory } from '../history';
+import { calculateDrawerCash } from '../shifts/shiftSummary';
+import { getSaleReference } from './receiptNumber';
+import { matchesSaleSearch } from './saleSearch';
+
+const getLastSegment = (text) => text.slice(text.lastIndexOf('-') + 1);
+
+/** Returns the counter of the receipt number, such as `#0007`, or the reference until it exists. */
+export function formatShortReceiptNumber(sale) {
+  return sale.receiptNo ? `#${getLastSegment(sale.receiptNo)}` : getSaleReference(sale);
+}
+
+/** Applies the parameters of `GET /transactions` to a sale on the device. */
+export function matchesSaleFilter(sale, { method, status, search, ...historyFilter }) {
+  return (
+    matchesHistoryFilter(sale, historyFilter) &&
+    (!method || sale.method === method) &&
+    (!status || sale.status === status) &&
+    (!search || matchesSaleSearch(sale, search))
+  );
+}
+
+export function mergeSales(sales) {
+  return mergeHistory(sales, { keyField: 'clientId', timeField: 'createdAt' });
+}
+
+/**
+ * Adds the `deviceSales` that the loaded pages of `serverSales` lack: the unsynced ones, and those
+ * that synced after the pages loaded. A pull updates only the open shift, so other copies may be stale.
+ */
+export function addDeviceSales({ serverSales, hasNextPage, deviceSales, openShiftId }) {
+  const oldestSale = hasNextPage ? serverSales[serverSales.length - 1] : null;
+  const isInLoadedRange = (sale) =>
+    !oldestSale || Date.parse(sale.createdAt) >= Date.parse(oldestSale.createdAt);
+  const currentSales = deviceSales.filter(
+    (sale) =>
+      sale.syncStatus !== 'synced' || (sale.shiftId === openShiftId && isInLoadedRange(sale)),
+  );
+  return mergeSales([...currentSales, ...serverSales]);
+}
+
+/**
+ * Returns what voiding `sale` does to the drawer. Only `automatic` lowers expected cash. Otherwise
+ * any cash that is returned needs a `refund` movement.
+ * @returns {'automatic' | 'noCash' | 'shiftClosed'}
+ */
+export function getVoidCashRule(sale, shift) {
+  if (shift.status === 'closed') return 'shiftClosed';
+  return calculateDrawerCash(sale) > 0 ? 'automatic' : 'noCash';
+}
+
+export function describeLines(lines) {
+  return lines.map(({ name, qty }) => (qty > 1 ? `${qty}× ${name}` : name)).join(', ');
+}

@@ -1,0 +1,37 @@
+import { isSameMinute } from 'date-fns/isSameMinute';
+
+import { addDaysToDate, createInstant, formatTime } from '../dates';
+
+/** Keeps the seconds of `storedInstant` when `instant` is the start of the same minute. */
+function keepStoredSeconds(instant, storedInstant) {
+  return storedInstant && isSameMinute(instant, storedInstant)
+    ? storedInstant
+    : instant.toISOString();
+}
+
+/** Returns the times of `record` as 'HH:mm' in `timeZone`. */
+export function getClockTimes(record, timeZone) {
+  return {
+    clockIn: formatTime(record.clockIn, timeZone),
+    clockOut: record.clockOut && formatTime(record.clockOut, timeZone),
+  };
+}
+
+export function isOvernight(times) {
+  return times.clockOut !== null && times.clockOut < times.clockIn;
+}
+
+/** Turns 'HH:mm' `times` into timestamps that start on the business date of `record`. */
+export function resolveClockTimes(record, times, timeZone) {
+  const clockOutDate = addDaysToDate(record.businessDate, isOvernight(times) ? 1 : 0);
+  const clockIn = createInstant(record.businessDate, times.clockIn, timeZone);
+  const clockOut = times.clockOut && createInstant(clockOutDate, times.clockOut, timeZone);
+  return {
+    clockIn: keepStoredSeconds(clockIn, record.clockIn),
+    clockOut: clockOut && keepStoredSeconds(clockOut, record.clockOut),
+  };
+}
+
+export function formatClockTimes({ clockIn, clockOut }, t) {
+  return clockOut ? `${clockIn} – ${clockOut}` : t('attendance:record.inAt', { time: clockIn });
+}

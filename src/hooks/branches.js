@@ -1,0 +1,44 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { listAvailableBranches } from '../domain/team/staffBranches';
+import { compareNames } from '../domain/text';
+import { useLocalRecords } from './records';
+import { useRuntime } from './runtime';
+import { useCurrentStaff, useSessionField } from './session';
+import { useSaveRecord } from './useSaveRecord';
+
+/** @typedef {import('../api/schema').components['schemas']['BranchRead']} Branch */
+/** @typedef {import('../api/schema').components['schemas']['BranchUpdate']} BranchValues */
+
+/** @returns {import('@tanstack/react-query').UseMutationResult<Branch, Error, BranchValues>} */
+export function useSaveBranch(branchId) {
+  return useSaveRecord('branches', branchId);
+}
+
+export const useBranches = () => useLocalRecords('branches');
+
+/** Returns null while the user has yet to pick a branch. */
+export function useActiveBranch() {
+  const activeBranchId = useSessionField('activeBranchId');
+  return useStore(
+    useRuntime().localRecordsStore,
+    ({ branches }) => branches.find((branch) => branch.id === activeBranchId) ?? null,
+  );
+}
+
+/** Returns the branches that the user can work in, by name. */
+export function useAvailableBranches() {
+  const staff = useCurrentStaff();
+  const branches = useBranches();
+  return useMemo(() => {
+    const available = staff ? listAvailableBranches(staff, branches) : [];
+    return available.sort(compareNames);
+  }, [staff, branches]);
+}
+
+/** The active branch substitutes for a `branchId` that is not on the device. */
+export function useRecordBranch(branchId) {
+  const activeBranch = useActiveBranch();
+  return useBranches().find(({ id }) => id === branchId) ?? activeBranch;
+}

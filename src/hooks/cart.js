@@ -1,0 +1,79 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import {
+  addService,
+  addTicket,
+  refillCart,
+  removeTicket,
+  selectBarber,
+  selectCustomer,
+  setLineBarber,
+  setLineQuantity,
+  setPoints,
+  setVoucher,
+} from '../domain/selling/cart';
+import { useActiveBranch } from './branches';
+import { useBusiness } from './business';
+import { useCustomer } from './customers';
+import { useRuntime } from './runtime';
+import { useServices } from './services';
+import { useBarbers } from './staff';
+import { useVouchers } from './vouchers';
+
+/** Returns `selector(cart)`, and re-renders only when that value changes. */
+export function useCart(selector = (cart) => cart) {
+  return useStore(useRuntime().cartStore, (state) => selector(state.cart));
+}
+
+/** Returns a function that reads the current cart, without subscribing the caller to it. */
+export function useCartGetter() {
+  const { cartStore } = useRuntime();
+  return () => cartStore.getState().cart;
+}
+
+export function useCartCustomer() {
+  return useCustomer(useCart((cart) => cart.customerId));
+}
+
+/** Returns the `catalog` argument of the functions in `domain/selling/cart`. */
+export function useCatalog() {
+  const branchId = useActiveBranch()?.id;
+  const services = useServices();
+  const barbers = useBarbers();
+  const vouchers = useVouchers({ excludedClientId: useCart((cart) => cart.clientId) });
+  const pointValue = useBusiness()?.pointValue;
+  return useMemo(
+    () => ({ branchId, services, barbers, vouchers, pointValue }),
+    [branchId, services, barbers, vouchers, pointValue],
+  );
+}
+
+/** The actions keep their identity while the cart changes, so memoized tiles can receive them. */
+export function useCartActions() {
+  const { cartStore } = useRuntime();
+  const catalog = useCatalog();
+  return useMemo(() => {
+    const { updateCart, clearCart } = cartStore.getState();
+    return {
+      addService: (serviceId) => updateCart((cart) => addService(cart, serviceId, catalog)),
+      addTicket: (ticket) => updateCart((cart) => addTicket(cart, ticket, catalog)),
+      removeTicket: (ticketId) => updateCart((cart) => removeTicket(cart, ticketId)),
+      refillCart: (sale) => updateCart((cart) => refillCart(cart, sale, catalog)),
+      selectBarber: (barberId) => updateCart((cart) => selectBarber(cart, barberId)),
+      selectCustomer: (customerId) => updateCart((cart) => selectCustomer(cart, customerId)),
+      setLineBarber: (index, barberId) =>
+        updateCart((cart) => setLineBarber(cart, index, barberId)),
+      setLineQuantity: (index, qty) => updateCart((cart) => setLineQuantity(cart, index, qty)),
+      setManualDiscount: (manualDiscount) => updateCart((cart) => ({ ...cart, manualDiscount })),
+      setVoucher: (voucher) => updateCart((cart) => setVoucher(cart, voucher)),
+      setPoints: (pointCount) => updateCart((cart) => setPoints(cart, pointCount, catalog)),
+      setTip: (tip) => updateCart((cart) => ({ ...cart, tip })),
+      dismissNotices: () => updateCart((cart) => ({ ...cart, notices: [] })),
+      /** Does nothing if the cart is no longer `expectedCart`, so a newer change is never lost. */
+      replaceCart: (expectedCart, nextCart) =>
+        updateCart((cart) => (cart === expectedCart ? nextCart : cart)),
+      clearCart,
+    };
+  }, [cartStore, catalog]);
+}

@@ -1,0 +1,37 @@
+import { useMemo, useState } from 'react';
+
+import {
+  buildCustomerIndex,
+  getAbsenceCutoff,
+  searchCustomers,
+} from '../domain/customers/customerSearch';
+import { useCustomers } from './customers';
+import { useRuntime } from './runtime';
+
+// One index per records store outlives the screens, so opening a picker does not rebuild it.
+const cachedIndexes = new WeakMap();
+
+function getCustomerIndex(recordsStore, customers) {
+  const cached = cachedIndexes.get(recordsStore);
+  if (cached?.customers === customers) return cached.index;
+  const index = buildCustomerIndex(customers, cached?.index);
+  cachedIndexes.set(recordsStore, { customers, index });
+  return index;
+}
+
+/**
+ * Searches the customers on this device. `absentDayCount` keeps those not seen for that long.
+ * While `isPaused`, pulled changes are ignored, so a hidden screen adds no work to a sale.
+ */
+export function useCustomerSearch({ query, archived, absentDayCount, isPaused = false }) {
+  const { clock, recordsStore } = useRuntime();
+  const latestCustomers = useCustomers();
+  const [customers, setCustomers] = useState(latestCustomers);
+  if (!isPaused && customers !== latestCustomers) setCustomers(latestCustomers);
+
+  return useMemo(() => {
+    const lastSeenBy = absentDayCount && getAbsenceCutoff(clock.getNow(), absentDayCount);
+    const index = getCustomerIndex(recordsStore, customers);
+    return searchCustomers(index, { query, archived, lastSeenBy });
+  }, [clock, recordsStore, customers, query, archived, absentDayCount]);
+}

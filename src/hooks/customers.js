@@ -1,0 +1,49 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useLocalRecords } from './records';
+import { useApiMutation, usePagedQuery } from './requests';
+import { useDeleteRecord } from './useDeleteRecord';
+
+/** @typedef {import('../api/schema').components['schemas']['CustomerRead']} Customer */
+
+/** The key holds the counters that a sale or a void changes, so a pull of either refetches. */
+function useCustomerHistory({ id, visitCount, pointsBalance }, resource, options) {
+  return usePagedQuery({
+    queryKey: ['customers', id, resource, { visitCount, pointsBalance }],
+    path: `/customers/${id}/${resource}`,
+    placeholderData: keepPreviousData,
+    ...options,
+  });
+}
+
+/** @param {Customer} customer */
+export function useVisits(customer, options) {
+  return useCustomerHistory(customer, 'visits', options);
+}
+
+/** @param {Customer} customer */
+export function usePointsLedger(customer, options) {
+  return useCustomerHistory(customer, 'points-ledger', options);
+}
+
+export function useUpdateCustomer(customerId) {
+  return useApiMutation({
+    request: (apiClient, changes) => apiClient.patch(`/customers/${customerId}`, changes),
+    applyResponse: (records, customer) => records.putRecord('customers', customer),
+  });
+}
+
+export function useDeleteCustomer(customerId) {
+  return useDeleteRecord('customers', customerId);
+}
+
+export const useCustomers = () => useLocalRecords('customers');
+
+export function useCustomer(customerId) {
+  const customers = useCustomers();
+  return useMemo(() => {
+    if (!customerId) return null;
+    return customers.find((customer) => customer.id === customerId) ?? null;
+  }, [customers, customerId]);
+}

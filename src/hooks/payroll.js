@@ -1,0 +1,76 @@
+import { useApiMutation, useApiQuery, usePagedQuery } from './requests';
+import { useCreateRecord } from './useCreateRecord';
+
+/** @typedef {import('../api/schema').components['schemas']['PayRates']} PayRates */
+/** @typedef {import('../api/schema').components['schemas']['PayslipPayment']} PayslipPayment */
+
+export const PAYROLL_KEY = ['payroll'];
+
+function buildQueryOptions(path, params) {
+  return { queryKey: [...PAYROLL_KEY, path], path, params };
+}
+
+function usePayrollMutation(request) {
+  return useApiMutation({ request, invalidates: [PAYROLL_KEY] });
+}
+
+export function useCommissionSummary(staffId, { from, to }) {
+  return useApiQuery(buildQueryOptions(`/staff/${staffId}/commission`, { from, to }));
+}
+
+export function useCommissionLines(staffId, { from, to }) {
+  return usePagedQuery(buildQueryOptions(`/staff/${staffId}/commission-lines`, { from, to }));
+}
+
+export function usePaySummary(staffId) {
+  return useApiQuery(buildQueryOptions(`/staff/${staffId}/pay`));
+}
+
+export function useTips(staffId) {
+  return usePagedQuery(buildQueryOptions(`/staff/${staffId}/tips`));
+}
+
+export function usePayouts(staffId) {
+  return usePagedQuery(buildQueryOptions(`/staff/${staffId}/payouts`));
+}
+
+/** @param {import('../api/schema').operations['list_payslips']['parameters']['query']} [params] */
+export function usePayslips(params) {
+  return usePagedQuery(buildQueryOptions('/payslips', params));
+}
+
+export function usePayslip(payslipId) {
+  return useApiQuery(buildQueryOptions(`/payslips/${payslipId}`));
+}
+
+export function useSetPayRates(staffId) {
+  return usePayrollMutation(
+    /** @param {PayRates} rates */
+    (apiClient, rates) => apiClient.put(`/staff/${staffId}/pay-rates`, rates),
+  );
+}
+
+export function useCreatePayslip() {
+  return useCreateRecord('/payslips', { invalidates: [PAYROLL_KEY] });
+}
+
+export function useDeletePayslip(payslipId) {
+  return usePayrollMutation((apiClient) => apiClient.delete(`/payslips/${payslipId}`));
+}
+
+export function usePayPayslip(payslipId) {
+  return usePayrollMutation(
+    /** @param {PayslipPayment} payment */
+    (apiClient, payment) => apiClient.post(`/payslips/${payslipId}/pay`, payment),
+  );
+}
+
+export function useAddAdjustment(payslipId) {
+  return useCreateRecord(`/payslips/${payslipId}/adjustments`, { invalidates: [PAYROLL_KEY] });
+}
+
+export function useRemoveAdjustment(payslipId) {
+  return usePayrollMutation((apiClient, adjustmentId) =>
+    apiClient.delete(`/payslips/${payslipId}/adjustments/${adjustmentId}`),
+  );
+}

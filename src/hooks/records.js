@@ -1,0 +1,11 @@
+import { useStore } from 'zustand';
+
+import { useRuntime } from './runtime';
+
+/** Returns a collection, or `business`, with the device's unsynced changes applied. */
+export function useLocalRecords(name) {
+  return useStore(useRuntime().localRecordsStore, (state) => state[name]);
+}
+
+/** Returns false until the first pull after sign-in has finished. */
+export const useHasRecords = () => useLocalRecords('hasRecords');

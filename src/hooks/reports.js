@@ -1,0 +1,44 @@
+import { keepPreviousData, useMutation } from '@tanstack/react-query';
+
+import { useApiQuery } from './requests';
+import { useRuntime } from './runtime';
+
+/** @typedef {import('../api/schema').components['schemas']['ReportRead']} Report */
+
+const REPORT_POLL_INTERVAL_MS = 15_000;
+
+/**
+ * Polls while `isScreenFocused`. TanStack Query pauses the interval in the background.
+ * @returns {import('@tanstack/react-query').UseQueryResult<Report>}
+ */
+export function useReport({ from, to, branch }, { isScreenFocused }) {
+  return useApiQuery({
+    queryKey: ['reports'],
+    path: '/reports',
+    params: { from, to, branch },
+    subscribed: isScreenFocused,
+    refetchInterval: REPORT_POLL_INTERVAL_MS,
+    placeholderData: keepPreviousData,
+  });
+}
+
+/**
+ * Downloads an export and opens the share sheet. The download bypasses axios, which would hold
+ * the whole file in memory and time out on a long one.
+ */
+export function useShareExport() {
+  const { adapters, apiClient, sessionStore, getLanguage } = useRuntime();
+  return useMutation({
+    mutationFn: async ({ params, fileName, title }) => {
+      const uri = await adapters.files.downloadToCache({
+        url: apiClient.getUri({ url: '/reports/export.csv', params }),
+        headers: {
+          Authorization: `Bearer ${sessionStore.getState().accessToken}`,
+          'Accept-Language': getLanguage(),
+        },
+        fileName,
+      });
+      await adapters.sharing.shareFile({ uri, mimeType: 'text/csv', title });
+    },
+  });
+}

@@ -1,0 +1,61 @@
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useApiClient, useRuntime } from './runtime';
+
+/** Runs `GET path` as a query. `params` is appended to `queryKey`. */
+export function useApiQuery({ queryKey, path, params, ...options }) {
+  const apiClient = useApiClient();
+  return useQuery({
+    queryKey: params ? [...queryKey, params] : queryKey,
+    queryFn: async () => (await apiClient.get(path, { params })).data,
+    ...options,
+  });
+}
+
+/** Reads a list whose response is `{items, nextCursor}`. Adds `items` and `loadMore` to the result. */
+export function usePagedQuery({ queryKey, path, params, ...options }) {
+  const apiClient = useApiClient();
+  const query = useInfiniteQuery({
+    queryKey: params ? [...queryKey, params] : queryKey,
+    queryFn: async ({ pageParam }) =>
+      (await apiClient.get(path, { params: { ...params, cursor: pageParam } })).data,
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    ...options,
+  });
+  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+
+  function loadMore() {
+    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
+  }
+
+  return { ...query, items, loadMore };
+}
+
+/**
+ * Runs `request(apiClient, variables)` as a mutation that resolves with the response body, once
+ * every list shows the change. It starts a sync for the side effects, but does not wait for it.
+ *
+ * @param {Function} [options.applyResponse] `(records, body)` makes the change in the local records,
+ *   until a pull includes it. See `createRecordEditor`.
+ * @param {Array[]} [options.invalidates] The query keys to refetch.
+ */
+export function useApiMutation({ request, applyResponse, invalidates = [], ...options }) {
+  const { apiClient, queryClient, responsesStore, sessionStore, syncEngine } = useRuntime();
+  const getStaffId = () => sessionStore.getState().staff?.id;
+
+  return useMutation({
+    mutationFn: async (variables) => {
+      const staffId = getStaffId();
+      const { data: body } = await request(apiClient, variables);
+      if (applyResponse && getStaffId() === staffId) {
+        responsesStore.getState().addResponse({ body, applyResponse });
+      }
+      syncEngine.syncNow();
+      await Promise.all(invalidates.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+      return body;
+    },
+    ...options,
+  });
+}

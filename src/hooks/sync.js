@@ -1,0 +1,83 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useRuntime } from './runtime';
+import { useRefresh } from './useRefresh';
+
+export function useIsOnline() {
+  return useStore(useRuntime().syncStore, (state) => state.isOnline);
+}
+
+export function useHasSyncError() {
+  return useStore(useRuntime().syncStore, (state) => state.error !== null);
+}
+
+/** Returns a function that runs a sync, and resolves with that run's error or null. */
+export function useRunSync() {
+  const { syncEngine, syncStore } = useRuntime();
+  return async () => {
+    await syncEngine.syncNow();
+    return syncStore.getState().error;
+  };
+}
+
+export function useSyncState() {
+  return useStore(useRuntime().syncStore);
+}
+
+export function useOutboxActions() {
+  return useRuntime().outboxActions;
+}
+
+/** Returns the entries that match `predicate(entry, currentStaff)`, oldest first. */
+function useFilteredEntries(predicate) {
+  const { outboxStore, sessionStore } = useRuntime();
+  const staff = useStore(sessionStore, (state) => state.staff);
+  return useStore(
+    outboxStore,
+    useShallow(({ entries }) => entries.filter((entry) => staff && predicate(entry, staff))),
+  );
+}
+
+/** Returns the current user's pending and failed entries, oldest first. */
+export function useOutboxEntries() {
+  return useFilteredEntries(
+    (entry, staff) => entry.staffId === staff.id && entry.status !== 'synced',
+  );
+}
+
+/** Returns a list's `refreshing` and `onRefresh` props. They sync, and call `refetch` if given. */
+export function usePullToRefresh(refetch) {
+  const { syncEngine } = useRuntime();
+  return useRefresh(() => Promise.all([syncEngine.syncNow(), refetch?.()]));
+}
+
+/** Returns the pending entries that other staff of this business left on the device. */
+export function useOtherStaffEntries() {
+  return useFilteredEntries(
+    (entry, staff) =>
+      entry.businessId === staff.businessId &&
+      entry.staffId !== staff.id &&
+      entry.status === 'pending',
+  );
+}
+
+/** `notice` is set after the user's offline shift was merged into one that was already open. */
+export function useMergeNotice() {
+  const { outboxStore, sessionStore } = useRuntime();
+  const staffId = useStore(sessionStore, (state) => state.staff?.id);
+  const notice = useStore(outboxStore, (state) => state.mergeNotice);
+  return {
+    notice: notice?.staffId === staffId ? notice : null,
+    dismissNotice: outboxStore.getState().dismissMergeNotice,
+  };
+}
+
+/** `count` is the number of stored entries that could not be read. */
+export function useCorruptionNotice() {
+  const { outboxStore } = useRuntime();
+  return {
+    count: useStore(outboxStore, (state) => state.corruptEntryCount),
+    dismissNotice: outboxStore.getState().dismissCorruptionNotice,
+  };
+}

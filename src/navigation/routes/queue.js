@@ -1,0 +1,5 @@
+import { QueueTicketFormScreen } from '../../screens/authenticated/queue/QueueTicketForm';
+
+export const QUEUE_SCREENS = {
+  QueueTicketForm: QueueTicketFormScreen,
+};

@@ -1,0 +1,27 @@
+import { BranchesScreen } from '../../screens/authenticated/settings/Branches';
+import { BranchFormScreen } from '../../screens/authenticated/settings/BranchForm';
+import { BranchPickerScreen } from '../../screens/authenticated/settings/BranchPicker';
+import { BusinessProfileScreen } from '../../screens/authenticated/settings/BusinessProfile';
+import { ChangePasswordScreen } from '../../screens/authenticated/settings/ChangePassword';
+import { ImportScreen } from '../../screens/authenticated/settings/Import';
+import { MoreScreen } from '../../screens/authenticated/settings/More';
+import { PrinterScreen } from '../../screens/authenticated/settings/Printer';
+import { ServiceFormScreen } from '../../screens/authenticated/settings/ServiceForm';
+import { ServicesScreen } from '../../screens/authenticated/settings/Services';
+import { StockScreen } from '../../screens/authenticated/settings/Stock';
+import { StockDetailScreen } from '../../screens/authenticated/settings/StockDetail';
+
+export const SETTINGS_SCREENS = {
+  Account: MoreScreen,
+  Branches: BranchesScreen,
+  BranchForm: BranchFormScreen,
+  BranchPicker: BranchPickerScreen,
+  BusinessProfile: BusinessProfileScreen,
+  ChangePassword: ChangePasswordScreen,
+  Import: ImportScreen,
+  Printer: PrinterScreen,
+  ServiceForm: ServiceFormScreen,
+  Services: ServicesScreen,
+  Stock: StockScreen,
+  StockDetail: StockDetailScreen,
+};

@@ -1,0 +1,11 @@
+import { CashMovementFormScreen } from '../../screens/authenticated/shifts/CashMovementForm';
+import { CloseShiftScreen } from '../../screens/authenticated/shifts/CloseShift';
+import { ShiftHistoryScreen } from '../../screens/authenticated/shifts/ShiftHistory';
+import { ShiftSummaryScreen } from '../../screens/authenticated/shifts/ShiftSummary';
+
+export const SHIFTS_SCREENS = {
+  CashMovementForm: CashMovementFormScreen,
+  CloseShift: CloseShiftScreen,
+  ShiftHistory: ShiftHistoryScreen,
+  ShiftSummary: ShiftSummaryScreen,
+};

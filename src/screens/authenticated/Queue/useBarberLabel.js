@@ -1,9 +1,0 @@
-import { useTranslation } from 'react-i18next';
-
-import { useStaffName } from '../shared/team/useStaffName';
-
-export function useBarberLabel({ barberId }) {
-  const { t } = useTranslation('queue');
-  const barberName = useStaffName(barberId);
-  return barberId ? barberName : t('anyBarber');
-}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '../../../../components';
+import { listVisitBarberNames } from '../../../../domain/customers/customers';
+import { getEnumStyle, translateEnum } from '../../../../domain/enums';
+import { formatRupiah } from '../../../../domain/money';
+import { describeLines } from '../../../../domain/selling/transactions';
+import { joinDetails } from '../../../../domain/text';
+import { useActiveBranch } from '../../../../hooks/branches';
+import { useDates } from '../../../../hooks/useDates';
+import { PointsPill } from '../shared/PointsPill';
+
+const REASON_TILES = {
+  earn: { icon: 'star-outline', tone: 'warning' },
+  redeem: { icon: 'gift-outline', tone: 'primary' },
+  void_reversal: { icon: 'arrow-undo-outline', tone: 'danger' },
+  opening_balance: { icon: 'flag-outline', tone: 'info' },
+};
+
+export function VisitRow({ item: visit }) {
+  const dates = useDates();
+  const activeBranch = useActiveBranch();
+
+  return (
+    <ListRow
+      title={describeLines(visit.lines)}
+      subtitle={joinDetails([
+        dates.formatDay(visit.businessDate),
+        listVisitBarberNames(visit).join(', '),
+        visit.branchName !== activeBranch.name && visit.branchName,
+      ])}
+      value={formatRupiah(visit.total)}
+      trailing={visit.pointsEarned > 0 && <PointsPill signed pointCount={visit.pointsEarned} />}
+    />
+  );
+}
+
+export function LedgerRow({ item: entry }) {
+  const { t } = useTranslation('customers');
+  const dates = useDates();
+
+  return (
+    <ListRow
+      {...getEnumStyle(REASON_TILES, entry.reason)}
+      title={translateEnum(t, 'ledger.reasons', entry.reason)}
+      subtitle={dates.formatDateTime(entry.createdAt)}
+      trailing={<PointsPill signed pointCount={entry.delta} />}
+    />
+  );
+}

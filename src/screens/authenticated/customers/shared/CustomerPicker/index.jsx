@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Card,
+  EmptyState,
+  List,
+  ListRow,
+  NoResults,
+  SearchField,
+  Sheet,
+} from '../../../../../components';
+import { useCustomerSearch } from '../../../../../hooks/customerSearch';
+import { useScrollReset } from '../../../../../hooks/useScrollReset';
+import { CustomerRow } from '../CustomerRow';
+import { QuickAddSheet } from './QuickAddSheet';
+
+function NoCustomers({ query, onClear }) {
+  const { t } = useTranslation('customers');
+
+  if (query) return <NoResults query={query} onClear={onClear} />;
+  return (
+    <EmptyState
+      compact
+      icon="people-outline"
+      title={t('empty.all.title')}
+      message={t('empty.all.message')}
+    />
+  );
+}
+
+function PickerSheet({ onSelect, onClose }) {
+  const { t } = useTranslation('customers');
+  const [searchText, setSearchText] = useState('');
+  const [isAdding, setIsAdding] = useState(false);
+  const query = searchText.trim();
+  const customers = useCustomerSearch({ query });
+  const listRef = useScrollReset(query);
+
+  if (isAdding) {
+    return <QuickAddSheet query={query} onSelect={onSelect} onClose={() => setIsAdding(false)} />;
+  }
+  return (
+    <Sheet
+      title={t('picker.title')}
+      scroll={false}
+      onClose={onClose}
+      toolbar={
+        <SearchField value={searchText} onChange={setSearchText} placeholder={t('search')} />
+      }
+    >
+      <List
+        grouped
+        ref={listRef}
+        data={customers}
+        header={
+          <Card rows>
+            {/* During a search, the keyboard leaves room for only a few rows. */}
+            {!query && (
+              <ListRow
+                icon="walk-outline"
+                tone="neutral"
+                title={t('common:walkIn')}
+                subtitle={t('picker.walkInHint')}
+                onPress={() => onSelect(null)}
+              />
+            )}
+            <ListRow
+              icon="person-add-outline"
+              title={t('newCustomer')}
+              subtitle={query ? t('picker.addQuery', { query }) : t('picker.addHint')}
+              onPress={() => setIsAdding(true)}
+            />
+          </Card>
+        }
+        empty={<NoCustomers query={query} onClear={() => setSearchText('')} />}
+        renderItem={({ item }) => <CustomerRow customer={item} onPress={() => onSelect(item)} />}
+      />
+    </Sheet>
+  );
+}
+
+/** A choice calls `onClose`, then `onSelect` with the customer, or with null for a walk-in. */
+export function CustomerPicker({ visible = true, onSelect, onClose }) {
+  function handleSelect(customer) {
+    onClose();
+    onSelect(customer);
+  }
+
+  return visible ? <PickerSheet onSelect={handleSelect} onClose={onClose} /> : null;
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../../../components';
+import { AppScreen } from '../../../../containers/layout/AppScreen';
+import { useIsOnline } from '../../../../hooks/sync';
+import { CashierSummary } from './QueueSummary';
+import { TicketCard } from './TicketCard';
+import { TicketList } from './TicketList';
+import { TicketOverlay } from './TicketOverlay';
+import { useTicketActions } from './useTicketActions';
+
+export function CashierQueue({ tickets, estimates, now }) {
+  const { t } = useTranslation('queue');
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const [overlay, setOverlay] = useState(null);
+  const openOverlay = (name, ticket) => setOverlay({ name, ticketId: ticket.id });
+  const { listActions, isInReview, saveChanges } = useTicketActions(openOverlay);
+  const overlayTicket = tickets.find((ticket) => ticket.id === overlay?.ticketId);
+  const addAction = {
+    label: t('common:add'),
+    icon: 'add',
+    disabled: !isOnline,
+    onPress: () => navigation.navigate('QueueTicketForm'),
+  };
+
+  return (
+    <AppScreen title={t('title')} scroll={false} action={addAction}>
+      <TicketList
+        tickets={tickets}
+        header={<CashierSummary tickets={tickets} estimates={estimates} />}
+        empty={
+          <EmptyState
+            icon="ticket-outline"
+            title={t('empty.title')}
+            message={t('empty.cashierMessage')}
+            action={{ ...addAction, label: t('form.title') }}
+          />
+        }
+        renderTicket={(ticket) => (
+          <TicketCard
+            ticket={ticket}
+            wait={estimates.getWait(ticket)}
+            now={now}
+            action={listActions(ticket)[0]}
+            pill={isInReview(ticket) && { label: t('inReview'), tone: 'warning' }}
+            onPress={() => openOverlay('details', ticket)}
+          />
+        )}
+      />
+      {overlayTicket && (
+        <TicketOverlay
+          name={overlay.name}
+          ticket={overlayTicket}
+          actions={listActions(overlayTicket)}
+          onSave={(changes) => saveChanges(overlayTicket, changes)}
+          onClose={() => setOverlay(null)}
+        />
+      )}
+    </AppScreen>
+  );
+}

@@ -1,0 +1,247 @@
+import { screen } from '@testing-library/react-native';
+
+import { BARBER, createErrorResponse } from '../../../../test/builders';
+import { pressButton, pressControl } from '../../../../test/interactions';
+import {
+  buildTicket,
+  QUEUE_STUBS,
+  SECOND_BARBER,
+  STAFF_WITH_TWO_BARBERS,
+} from '../../../../test/queue';
+import { renderScreen } from '../../../../test/renderScreen';
+import { HAIRCUT, OPEN_SHIFT, recordSale } from '../../../../test/sales';
+import { QueueScreen } from '.';
+
+function renderQueue(queue, { records, stubs, ...options } = {}) {
+  return renderScreen(QueueScreen, {
+    name: 'Queue',
+    role: 'cashier',
+    records: { queue, services: [HAIRCUT], shifts: [OPEN_SHIFT], ...records },
+    stubs: { ...QUEUE_STUBS, ...stubs },
+    ...options,
+  });
+}
+
+function getSentChanges(server) {
+  return server.getRequests('PATCH /queue/:id').map((request) => request.body);
+}
+
+function buildServedTicket(fields) {
+  return buildTicket({
+    status: 'in_service',
+    barberId: BARBER.id,
+    serviceIds: [HAIRCUT.id],
+    ...fields,
+  });
+}
+
+describe('the list', () => {
+  test('offers to add a ticket when it is empty', async () => {
+    const { getCurrentRoute } = await renderQueue([]);
+
+    await pressButton('Add to queue');
+
+    expect(getCurrentRoute().name).toBe('QueueTicketForm');
+  });
+
+  test('has a section per status, the most advanced first', async () => {
+    await renderQueue(
+      ['waiting', 'waiting', 'called', 'in_service'].map((status) => buildTicket({ status })),
+    );
+
+    const labels = screen
+      .getAllByRole('heading', { name: / · / })
+      .map((label) => label.props.children);
+    expect(labels).toEqual(['In service · 1', 'Called · 1', 'Waiting · 2']);
+  });
+
+  test('estimates waits from the barbers who are clocked in', async () => {
+    await renderQueue([buildTicket(), buildTicket({ number: 2 })], {
+      records: { staff: STAFF_WITH_TWO_BARBERS },
+      stubs: { 'GET /attendance/clocked-in-barbers': { barberIds: [BARBER.id] } },
+    });
+
+    expect(await screen.findByText('Any barber · ~30 min')).toBeOnTheScreen();
+  });
+
+  test('shows finished tickets only on request', async () => {
+    await renderQueue([buildTicket({ name: 'Yoga', status: 'done' })]);
+    expect(screen.queryByText('Yoga')).toBeNull();
+
+    await pressButton('Show done and cancelled (1)');
+
+    expect(screen.getByText('Yoga')).toBeOnTheScreen();
+  });
+});
+
+describe('a ticket', () => {
+  test('moves to Called after Call', async () => {
+    await renderQueue([buildTicket()]);
+
+    await pressButton('Call, ticket 1');
+
+    expect(await screen.findByText('Called · 1')).toBeOnTheScreen();
+  });
+
+  test('for any barber asks who takes it at Start', async () => {
+    const { server } = await renderQueue([buildTicket({ status: 'called' })], {
+      records: { staff: STAFF_WITH_TWO_BARBERS },
+    });
+
+    await pressButton('Start, ticket 1');
+    await pressButton(/Rizky/);
+
+    expect(getSentChanges(server)).toEqual([{ status: 'in_service', barberId: SECOND_BARBER.id }]);
+  });
+
+  test('for any barber starts with the only barber', async () => {
+    const { server } = await renderQueue([buildTicket({ status: 'called' })]);
+
+    await pressButton('Start, ticket 1');
+
+    expect(getSentChanges(server)).toEqual([{ status: 'in_service', barberId: BARBER.id }]);
+  });
+
+  test('shows its new barber after a change', async () => {
+    await renderQueue([buildTicket({ name: 'Yoga' })]);
+
+    await pressButton(/Yoga/);
+    await pressButton(/Change barber/);
+    await pressControl('radio', /Agus/);
+
+    expect(await screen.findByText('Agus · No wait')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [/Cancel ticket/, 'Cancel ticket', 'cancelled'],
+    [/Finish without a sale/, 'Finish', 'done'],
+  ])('ends through %s and its confirmation', async (actionName, confirmLabel, status) => {
+    const { server } = await renderQueue([buildServedTicket({ name: 'Yoga' })]);
+
+    await pressButton(/Yoga/);
+    await pressButton(actionName);
+    await pressButton(confirmLabel);
+
+    expect(getSentChanges(server)).toEqual([{ status }]);
+  });
+
+  test("shows the server's message when its change is rejected", async () => {
+    const { server } = await renderQueue([buildTicket()]);
+    server.stubRoute('PATCH /queue/:id', () => {
+      throw createErrorResponse(
+        409,
+        'invalid_ticket_transition',
+        'Ticket 1 cannot take this step.',
+      );
+    });
+
+    await pressButton('Call, ticket 1');
+
+    expect(await screen.findByText('Ticket 1 cannot take this step.')).toBeOnTheScreen();
+  });
+
+  test('cannot be called offline', async () => {
+    const { goOffline } = await renderQueue([buildTicket()]);
+
+    await goOffline();
+
+    expect(screen.getByRole('button', { name: 'Call, ticket 1' })).toBeDisabled();
+    expect(screen.getByText(/Other changes need a connection/)).toBeOnTheScreen();
+  });
+});
+
+describe('Send to POS', () => {
+  test('opens POS with the services and the barber in the cart, also offline', async () => {
+    const { runtime, goOffline, getCurrentRoute } = await renderQueue([buildServedTicket()]);
+    await goOffline();
+
+    await pressButton('Send to POS, ticket 1');
+
+    expect(getCurrentRoute().name).toBe('Pos');
+    expect(runtime.cartStore.getState().cart.lines).toMatchObject([
+      { serviceId: HAIRCUT.id, barberId: BARBER.id },
+    ]);
+  });
+
+  test('puts several tickets into one cart', async () => {
+    const { runtime, navigate } = await renderQueue([
+      buildServedTicket(),
+      buildServedTicket({ number: 2 }),
+    ]);
+    await pressButton('Send to POS, ticket 1');
+    await navigate('Queue');
+
+    await pressButton('Send to POS, ticket 2');
+
+    expect(runtime.cartStore.getState().cart.tickets).toMatchObject([{ number: 1 }, { number: 2 }]);
+  });
+
+  test('marks the ticket as in the cart', async () => {
+    const { navigate } = await renderQueue([buildServedTicket()]);
+
+    await pressButton('Send to POS, ticket 1');
+    await navigate('Queue');
+
+    expect(screen.getByRole('button', { name: 'In cart, ticket 1' })).toBeOnTheScreen();
+  });
+
+  describe('after an offline sale of the ticket', () => {
+    function renderSoldTicket() {
+      const ticket = buildServedTicket();
+      return renderQueue([ticket], {
+        async prepare(device) {
+          await device.goOffline();
+          await recordSale(device, { queueTicketIds: [ticket.id] });
+        },
+      });
+    }
+
+    test('is not offered while the sale waits in the outbox', async () => {
+      await renderSoldTicket();
+
+      await pressButton('Show done and cancelled (1)');
+
+      expect(screen.getByText('Done · 1')).toBeOnTheScreen();
+      expect(screen.queryByText('Send to POS')).toBeNull();
+    });
+
+    test('is not offered while the rejected sale awaits review', async () => {
+      const { server, goOnline } = await renderSoldTicket();
+      server.stubRoute('POST /transactions', () => {
+        throw createErrorResponse(409, 'shift_closed', 'This shift is already closed.');
+      });
+
+      await goOnline();
+
+      expect(screen.getByText('Sale in review')).toBeOnTheScreen();
+      expect(screen.queryByText('Send to POS')).toBeNull();
+    });
+  });
+});
+
+describe('a barber', () => {
+  function renderBarberQueue() {
+    const ownTicket = buildTicket({ number: 2, name: 'Yoga', barberId: BARBER.id });
+    return renderQueue([buildTicket(), ownTicket], { role: 'barber' });
+  }
+
+  test('has no actions', async () => {
+    await renderBarberQueue();
+
+    await pressButton(/Yoga/);
+
+    expect(screen.queryByRole('button', { name: /Add|Call|Cancel/, hidden: true })).toBeNull();
+  });
+
+  test('sees their own ticket marked', async () => {
+    await renderBarberQueue();
+
+    expect(screen.getByRole('button', { name: /Yours/ })).toHaveTextContent(/Yoga/);
+  });
+
+  test('sees the position of their next customer', async () => {
+    await renderBarberQueue();
+
+    expect(screen.getByText('Position 2 in the queue · ~30 min')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice, OfflineNotice, StatTiles } from '../../../../components';
+import { filterByStatus, findNextTicket } from '../../../../domain/queue/queue';
+import { joinDetails } from '../../../../domain/text';
+import { useCurrentStaff } from '../../../../hooks/session';
+import { useIsOnline } from '../../../../hooks/sync';
+
+export function CashierSummary({ tickets, estimates }) {
+  const { t } = useTranslation('queue');
+  const isOnline = useIsOnline();
+
+  return (
+    <>
+      <StatTiles
+        items={[
+          { label: t('statuses.waiting'), value: filterByStatus(tickets, 'waiting').length },
+          { label: t('stats.nextWait'), value: estimates.nextWait ?? '–' },
+          { label: t('statuses.done'), value: filterByStatus(tickets, 'done').length },
+        ]}
+      />
+      {!isOnline && <OfflineNotice message={t('offline')} />}
+    </>
+  );
+}
+
+export function BarberSummary({ tickets, estimates }) {
+  const { t } = useTranslation('queue');
+  const barberId = useCurrentStaff().id;
+  const ownTickets = tickets.filter((ticket) => ticket.barberId === barberId);
+  const next = findNextTicket(tickets, barberId);
+
+  return (
+    <>
+      <StatTiles
+        items={[
+          { label: t('statuses.waiting'), value: filterByStatus(tickets, 'waiting').length },
+          { label: t('stats.ownWaiting'), value: filterByStatus(ownTickets, 'waiting').length },
+          { label: t('stats.ownDone'), value: filterByStatus(ownTickets, 'done').length },
+        ]}
+      />
+      {next && (
+        <Notice
+          tone="info"
+          icon="person-outline"
+          title={t('next.title', { name: next.ticket.name, number: next.ticket.number })}
+          message={joinDetails([
+            t('next.position', { position: next.position }),
+            estimates.getWait(next.ticket),
+          ])}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog, OptionSheet } from '../../../../components';
+import { filterByStatus } from '../../../../domain/queue/queue';
+import { useQueueTickets, useUpdateTicket } from '../../../../hooks/queue';
+import { useBarbers } from '../../../../hooks/staff';
+import { TicketSheet } from './TicketSheet';
+import { ACTIONS } from './ticketStatuses';
+
+function useBarberOptions() {
+  const { t } = useTranslation('queue');
+  const ticketsInService = filterByStatus(useQueueTickets(), 'in_service');
+
+  return useBarbers().map(({ id, name }) => {
+    const ticket = ticketsInService.find(({ barberId }) => barberId === id);
+    const subtitle = ticket ? t('barberBusy', { number: ticket.number }) : t('barberFree');
+    return { value: id, label: name, name, subtitle };
+  });
+}
+
+function StartSheet({ ticket, onSave, onClose }) {
+  const { t } = useTranslation('queue');
+  const options = useBarberOptions();
+
+  return (
+    <OptionSheet
+      title={t('chooseBarber', { name: ticket.name })}
+      options={options}
+      onSelect={(barberId) => onSave({ status: 'in_service', barberId })}
+      onClose={onClose}
+    />
+  );
+}
+
+function ChangeBarberSheet({ ticket, onSave, onClose }) {
+  const { t } = useTranslation('queue');
+  const options = useBarberOptions();
+  const anyBarberOption = { value: null, label: t('anyBarber'), icon: 'people-outline' };
+
+  return (
+    <OptionSheet
+      title={t('chooseBarber', { name: ticket.name })}
+      options={ticket.status === 'in_service' ? options : [anyBarberOption, ...options]}
+      value={ticket.barberId}
+      onSelect={(barberId) => onSave({ barberId })}
+      onClose={onClose}
+    />
+  );
+}
+
+const END_DIALOGS = {
+  finish: { status: 'done', tone: 'warning' },
+  cancel: { status: 'cancelled', tone: 'danger' },
+};
+
+function EndTicketDialog({ name, ticket, onClose }) {
+  const { t } = useTranslation('queue');
+  const updateTicket = useUpdateTicket();
+  const { status, tone } = END_DIALOGS[name];
+
+  return (
+    <ConfirmDialog
+      tone={tone}
+      icon={ACTIONS[name].icon}
+      title={t(`dialogs.${name}.title`, { number: ticket.number })}
+      message={t(`dialogs.${name}.message`, { name: ticket.name })}
+      confirmLabel={t(`dialogs.${name}.confirm`)}
+      cancelLabel={t('dialogs.keep')}
+      onConfirm={() => updateTicket.mutateAsync({ id: ticket.id, status })}
+      onClose={onClose}
+    />
+  );
+}
+
+const OVERLAYS = {
+  details: TicketSheet,
+  start: StartSheet,
+  changeBarber: ChangeBarberSheet,
+  finish: EndTicketDialog,
+  cancel: EndTicketDialog,
+};
+
+export function TicketOverlay(props) {
+  const Overlay = OVERLAYS[props.name];
+  return <Overlay {...props} />;
+}

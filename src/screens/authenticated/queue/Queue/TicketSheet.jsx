@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  AmountRow,
+  Card,
+  ListRow,
+  Notice,
+  OfflineNotice,
+  Pill,
+  Row,
+  Sheet,
+} from '../../../../components';
+import { translateEnum } from '../../../../domain/enums';
+import { listTicketServices } from '../../../../domain/queue/queue';
+import { joinDetails } from '../../../../domain/text';
+import { useCustomer } from '../../../../hooks/customers';
+import { useServices } from '../../../../hooks/services';
+import { useDates } from '../../../../hooks/useDates';
+import { STATUS_TONES } from './ticketStatuses';
+import { useBarberLabel } from './useBarberLabel';
+
+const TIME_FIELDS = ['createdAt', 'calledAt', 'startedAt', 'finishedAt'];
+
+export function TicketSheet({ ticket, actions, onClose }) {
+  const { t } = useTranslation('queue');
+  const { formatTime } = useDates();
+  const barberLabel = useBarberLabel(ticket);
+  const services = listTicketServices(ticket, useServices());
+  const notes = useCustomer(ticket.customerId)?.notes;
+
+  function runAction(action) {
+    onClose();
+    action.onPress();
+  }
+
+  return (
+    <Sheet
+      title={ticket.name}
+      subtitle={joinDetails([t('ticketNumber', { number: ticket.number }), barberLabel])}
+      onClose={onClose}
+    >
+      <Row wrap>
+        <Pill
+          tone={STATUS_TONES[ticket.status]}
+          label={translateEnum(t, 'statuses', ticket.status)}
+        />
+        {services.map((service, index) => (
+          <Pill key={index} tone="neutral" icon="cut-outline" label={service.name} />
+        ))}
+      </Row>
+      {Boolean(notes) && <Notice tone="primary" icon="cut-outline" message={notes} />}
+      <Card>
+        {TIME_FIELDS.filter((field) => ticket[field]).map((field) => (
+          <AmountRow key={field} label={t(`times.${field}`)} value={formatTime(ticket[field])} />
+        ))}
+      </Card>
+      {actions.some((action) => action.disabled) && <OfflineNotice message={t('offline')} />}
+      {actions.length > 0 && (
+        <Card rows>
+          {actions.map((action) => (
+            <ListRow
+              key={action.label}
+              icon={action.icon}
+              title={action.label}
+              destructive={action.destructive}
+              disabled={action.disabled}
+              onPress={() => runAction(action)}
+            />
+          ))}
+        </Card>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '../../../../components';
+import { isCartEmpty } from '../../../../domain/selling/cart';
+import { useCart, useCartActions } from '../../../../hooks/cart';
+import { useUpdateTicket } from '../../../../hooks/queue';
+import { useReviews } from '../../../../hooks/reviews';
+import { useBarbers } from '../../../../hooks/staff';
+import { useIsOnline, useOutboxEntries } from '../../../../hooks/sync';
+import { ACTIONS, STATUS_ACTIONS } from './ticketStatuses';
+
+/** A rejected sale leaves its tickets in service, although the customer has paid. */
+function useTicketIdsInReview() {
+  const failedEntries = useOutboxEntries().filter((entry) => entry.status === 'failed');
+  const pendingReviews = useReviews().filter((review) => review.status === 'pending');
+  return [...failedEntries, ...pendingReviews].flatMap(
+    ({ payload }) => payload.queueTicketIds ?? [],
+  );
+}
+
+/** `openOverlay(name, ticket)` shows one of the sheets and dialogs of `TicketOverlay`. */
+export function useTicketActions(openOverlay) {
+  const { t } = useTranslation('queue');
+  const navigation = useNavigation();
+  const toast = useToast();
+  const isOnline = useIsOnline();
+  const barbers = useBarbers();
+  const cartTickets = useCart((cart) => cart.tickets);
+  const hasSaleInProgress = !useCart(isCartEmpty);
+  const ticketIdsInReview = useTicketIdsInReview();
+  const { addTicket } = useCartActions();
+  const updateTicket = useUpdateTicket();
+
+  function saveChanges(ticket, changes) {
+    return updateTicket.mutateAsync({ id: ticket.id, ...changes }).catch(toast.showError);
+  }
+
+  /** Resolves the barber now, so that the ticket's services reach the cart ready to pay. */
+  function startTicket(ticket) {
+    if (!ticket.barberId && barbers.length > 1) return openOverlay('start', ticket);
+    return saveChanges(ticket, {
+      status: 'in_service',
+      ...(!ticket.barberId && { barberId: barbers[0]?.id }),
+    });
+  }
+
+  function sendToPos(ticket) {
+    if (hasSaleInProgress) toast.showInfo(t('addedToSale', { number: ticket.number }));
+    addTicket(ticket);
+    navigation.navigate('Pos');
+  }
+
+  const handlers = {
+    call: (ticket) => saveChanges(ticket, { status: 'called' }),
+    start: startTicket,
+    sendToPos,
+    openCart: () => navigation.navigate('Pos'),
+    changeBarber: (ticket) => openOverlay('changeBarber', ticket),
+    finish: (ticket) => openOverlay('finish', ticket),
+    cancel: (ticket) => openOverlay('cancel', ticket),
+  };
+
+  function isInReview(ticket) {
+    return ticket.status === 'in_service' && ticketIdsInReview.includes(ticket.id);
+  }
+
+  function listActionNames(ticket) {
+    if (isInReview(ticket)) return [];
+    const isInCart =
+      ticket.status === 'in_service' && cartTickets.some(({ id }) => id === ticket.id);
+    return isInCart ? ['openCart'] : (STATUS_ACTIONS[ticket.status] ?? []);
+  }
+
+  function listActions(ticket) {
+    return listActionNames(ticket).map((name) => ({
+      ...ACTIONS[name],
+      label: t(`actions.${name}`),
+      disabled: !isOnline && !ACTIONS[name].worksOffline,
+      onPress: () => handlers[name](ticket),
+    }));
+  }
+
+  return { listActions, isInReview, saveChanges };
+}

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, FormCard, IconButton, ListRow, NameField } from '../../../../components';
+import { formatPhone } from '../../../../domain/phone';
+import { CustomerPicker } from '../../customers/shared/CustomerPicker';
+
+/** Takes either a registered `customer` or the form's `name`. */
+export function TicketCustomerCard({ control, customer, onCustomerChange }) {
+  const { t } = useTranslation('queue');
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const openPicker = () => setIsPickerOpen(true);
+
+  return (
+    <>
+      {customer ? (
+        <Card rows>
+          <ListRow
+            name={customer.name}
+            title={customer.name}
+            subtitle={customer.phone && formatPhone(customer.phone)}
+            onPress={openPicker}
+            action={
+              <IconButton
+                icon="close"
+                tone="neutral"
+                accessibilityLabel={t('form.removeCustomer')}
+                onPress={() => onCustomerChange(null)}
+              />
+            }
+          />
+        </Card>
+      ) : (
+        <FormCard>
+          <NameField
+            control={control}
+            name="name"
+
+            placeholder={t('form.namePlaceholder')}
+          />
+          <Button
+            variant="soft"
+            size="small"
+            icon="search-outline"
+            label={t('form.chooseCustomer')}
+            onPress={openPicker}
+          />
+        </FormCard>
+      )}
+      <CustomerPicker
+        visible={isPickerOpen}
+        onSelect={onCustomerChange}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, DateRangeChips, Notice, OfflineNotice } from '../../../../components';
+import { BranchFilterScreen } from '../../../../containers/layout/BranchFilterScreen';
+import { getPresetRange } from '../../../../domain/dates';
+import { joinDetails } from '../../../../domain/text';
+import { useBranches } from '../../../../hooks/branches';
+import { useShareExport } from '../../../../hooks/reports';
+import { useIsOnline } from '../../../../hooks/sync';
+import { useDates } from '../../../../hooks/useDates';
+import { ExportTypeGroup } from './ExportTypeGroup';
+import { buildExportFileName, BUSINESS_EXPORT_ICONS, PERIOD_EXPORT_ICONS } from './exportTypes';
+
+export function ExportScreen({ route }) {
+  const { t } = useTranslation('reports');
+  const { today, formatDateRange } = useDates();
+  const branches = useBranches();
+  const isOnline = useIsOnline();
+  const shareExport = useShareExport();
+  const [exportType, setExportType] = useState('sales');
+  const [branchId, setBranchId] = useState(route.params?.branchId ?? null);
+  const [range, setRange] = useState(
+    route.params?.range ?? { preset: 'thisMonth', ...getPresetRange('thisMonth', today) },
+  );
+
+  function startExport() {
+    const title = t(`export.types.${exportType}.title`);
+    const branch = branches.find(({ id }) => id === branchId);
+    shareExport.mutate({
+      params: { from: range.from, to: range.to, branch: branchId, exportType },
+      fileName: buildExportFileName({ exportType, title, range, branch }),
+      title,
+    });
+  }
+
+  return (
+    <BranchFilterScreen
+      title={t('export.title')}
+      branchId={branchId}
+      onBranchChange={setBranchId}
+      toolbar={<DateRangeChips value={range} onChange={setRange} today={today} />}
+      footer={
+        <>
+          {!isOnline && <OfflineNotice />}
+          {isOnline && shareExport.isError && <Notice tone="danger" message={t('export.failed')} />}
+          <Button
+            icon="share-outline"
+            label={t('export.submit')}
+            loading={shareExport.isPending}
+            disabled={!isOnline}
+            onPress={startExport}
+          />
+        </>
+      }
+    >
+      <ExportTypeGroup
+        label={joinDetails([t('export.periodFiles'), formatDateRange(range.from, range.to)])}
+        iconsByType={PERIOD_EXPORT_ICONS}
+        value={exportType}
+        onChange={setExportType}
+      />
+      <ExportTypeGroup
+        label={t('export.businessFiles')}
+        iconsByType={BUSINESS_EXPORT_ICONS}
+        value={exportType}
+        onChange={setExportType}
+      />
+    </BranchFilterScreen>
+  );
+}

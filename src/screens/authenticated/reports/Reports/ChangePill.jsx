@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Pill } from '../../../../components';
+import { formatNumber } from '../../../../domain/money';
+import { calculateChangePercent } from '../../../../domain/reports/reports';
+
+const TRENDS_BY_SIGN = {
+  1: { name: 'up', icon: 'trending-up', tone: 'success' },
+  0: { name: 'flat', icon: 'remove', tone: 'neutral' },
+  [-1]: { name: 'down', icon: 'trending-down', tone: 'danger' },
+};
+
+/** `neutral` is for a figure whose rise is neither good nor bad. */
+export function ChangePill({ value, previousValue, neutral }) {
+  const { t } = useTranslation('reports');
+  const changePercent = calculateChangePercent(value, previousValue);
+  if (changePercent === null) return null;
+
+  const trend = TRENDS_BY_SIGN[Math.sign(changePercent)];
+  const percent = `${formatNumber(Math.abs(changePercent))}%`;
+  return (
+    <View accessible accessibilityLabel={t(`change.${trend.name}`, { percent })}>
+      <Pill label={percent} icon={trend.icon} tone={neutral ? 'neutral' : trend.tone} />
+    </View>
+  );
+}

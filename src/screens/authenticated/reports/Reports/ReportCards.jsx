@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Column, EmptyState } from '../../../../components';
+import { BusiestHoursCard } from './BusiestHoursCard';
+import { CashierLossesCard } from './CashierLossesCard';
+import { CashMovementTotalsCard } from './CashMovementTotalsCard';
+import { PaymentMethodsCard } from './PaymentMethodsCard';
+import { BarbersCard, BranchesCard, TopServicesCard } from './RankingCards';
+import { SalesCard } from './SalesCard';
+import { useStyles } from './styles';
+import { TotalTiles } from './TotalTiles';
+
+export function ReportCards({ report }) {
+  const { t } = useTranslation('reports');
+  const navigation = useNavigation();
+  const styles = useStyles();
+  // A period without paid sales can still have voids and cash movements.
+  const outflowCards = (
+    <>
+      {report.salesByCashier.length > 0 && <CashierLossesCard cashiers={report.salesByCashier} />}
+      {report.cashMovements.length > 0 && <CashMovementTotalsCard totals={report.cashMovements} />}
+    </>
+  );
+
+  if (report.transactionCount === 0) {
+    return (
+      <>
+        <EmptyState
+          icon="bar-chart-outline"
+          title={t('empty.title')}
+          message={t('empty.message')}
+          action={{ label: t('empty.action'), onPress: () => navigation.navigate('Pos') }}
+        />
+        {outflowCards}
+      </>
+    );
+  }
+  return (
+    <>
+      <SalesCard report={report} />
+      <TotalTiles report={report} />
+      <View style={styles.columns}>
+        <Column style={styles.column}>
+          <TopServicesCard services={report.topServices} />
+          {report.salesByBranch.length > 1 && <BranchesCard branches={report.salesByBranch} />}
+          <BarbersCard barbers={report.salesByBarber} />
+        </Column>
+        <Column style={styles.column}>
+          <PaymentMethodsCard methods={report.salesByMethod} tipTotal={report.tipTotal} />
+          <BusiestHoursCard hours={report.salesByHour} />
+          {outflowCards}
+        </Column>
+      </View>
+    </>
+  );
+}

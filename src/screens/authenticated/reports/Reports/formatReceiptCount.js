@@ -1,0 +1,5 @@
+import { formatNumber } from '../../../../domain/money';
+
+export function formatReceiptCount(count, t) {
+  return t('reports:receiptCount', { count, formattedCount: formatNumber(count) });
+}

@@ -1,0 +1,52 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Card,
+  ChipRow,
+  Column,
+  FieldFrame,
+  QuantityStepper,
+  Row,
+  Text,
+} from '../../../../components';
+import { formatRupiah } from '../../../../domain/money';
+import { needsBarber } from '../../../../domain/selling/cart';
+import { useCartActions } from '../../../../hooks/cart';
+import { useBarbers } from '../../../../hooks/staff';
+import { listBarberOptions } from './barberOptions';
+import { useStyles } from './styles';
+
+export const CartLine = memo(function CartLine({ line, index }) {
+  const { t } = useTranslation('pos');
+  const styles = useStyles();
+  const { setLineBarber, setLineQuantity } = useCartActions();
+  const barberOptions = listBarberOptions(useBarbers());
+  const noBarberOption = { value: null, label: t('cart.noBarber') };
+
+  return (
+    <Card role="group" aria-label={line.name} style={styles.line}>
+      <Row>
+        <Column flex gap="none">
+          <Text variant="label">{line.name}</Text>
+          <Text variant="meta">
+            {line.qty > 1 && `${line.qty} × `}
+            {formatRupiah(line.unitPrice)}
+          </Text>
+        </Column>
+        <QuantityStepper
+          value={line.qty}
+          itemName={line.name}
+          onChange={(qty) => setLineQuantity(index, qty)}
+        />
+      </Row>
+      <FieldFrame error={needsBarber(line) && t('cart.chooseBarber')}>
+        <ChipRow
+          options={line.type === 'product' ? [noBarberOption, ...barberOptions] : barberOptions}
+          value={line.barberId}
+          onChange={(barberId) => setLineBarber(index, barberId)}
+        />
+      </FieldFrame>
+    </Card>
+  );
+});

@@ -1,0 +1,119 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, ListRow } from '../../../../components';
+import { findPointsError } from '../../../../domain/customers/points';
+import { formatPercent, formatRupiah } from '../../../../domain/money';
+import { calculateTotals } from '../../../../domain/selling/pricing';
+import { joinDetails } from '../../../../domain/text';
+import { useCart } from '../../../../hooks/cart';
+import { DiscountSheet } from './DiscountSheet';
+import { PointsSheet } from './PointsSheet';
+import { useCartMessages } from './useCartMessages';
+import { useRevalidationContext } from './useCartRevalidation';
+import { VoucherSheet } from './VoucherSheet';
+
+function DeductionRow({ amount, ...rowProps }) {
+  return (
+    <ListRow {...rowProps} value={amount > 0 ? formatRupiah(-amount) : null} valueColor="danger" />
+  );
+}
+
+function ManualDiscountRow({ discount, ...rowProps }) {
+  const { t, i18n } = useTranslation('pos');
+
+  function getSubtitle() {
+    if (!discount) return t('discount.hint');
+    if (discount.kind === 'amount') return t('discount.amount');
+    return t('discount.percentOfSubtotal', {
+      percent: formatPercent(discount.value, i18n.language),
+    });
+  }
+
+  return (
+    <DeductionRow
+      {...rowProps}
+      icon="pricetag-outline"
+      title={t('discount.title')}
+      subtitle={getSubtitle()}
+    />
+  );
+}
+
+function VoucherRow({ voucher, ...rowProps }) {
+  const { t, i18n } = useTranslation('pos');
+  const percent = voucher?.kind === 'percent' && formatPercent(voucher.value, i18n.language);
+
+  return (
+    <DeductionRow
+      {...rowProps}
+      icon="ticket-outline"
+      tone="success"
+      title={t('voucher.title')}
+      subtitle={voucher ? joinDetails([voucher.code, percent]) : t('voucher.hint')}
+    />
+  );
+}
+
+function PointsRow({ pointsRedeemed, amount, onPress }) {
+  const { t } = useTranslation('pos');
+  const { customer, pointValue, isOnline } = useRevalidationContext();
+  const { describeReason, formatPoints } = useCartMessages();
+  // The row opens only if one point could be redeemed on a large enough sale.
+  const reason = findPointsError(1, {
+    customer,
+    pointValue,
+    isOnline,
+    totalBeforePoints: Infinity,
+  });
+
+  function getSubtitle() {
+    if (reason === 'points_exceed_balance') return t('points.none');
+    if (reason) return describeReason(reason, { customer });
+    if (pointsRedeemed > 0) return formatPoints(pointsRedeemed);
+    return `${formatPoints(customer.pointsBalance)} = ${formatRupiah(customer.pointsBalance * pointValue)}`;
+  }
+
+  return (
+    <DeductionRow
+      icon="star-outline"
+      tone={reason ? 'neutral' : 'warning'}
+      title={t('points.title')}
+      subtitle={getSubtitle()}
+      amount={amount}
+      onPress={reason ? undefined : onPress}
+    />
+  );
+}
+
+export function DiscountsCard() {
+  const cart = useCart();
+  const [openSheet, setOpenSheet] = useState(null);
+  const totals = calculateTotals(cart);
+  const closeSheet = () => setOpenSheet(null);
+
+  return (
+    <>
+      <Card rows>
+        <ManualDiscountRow
+          discount={cart.manualDiscount}
+          amount={totals.manualDiscount}
+          onPress={() => setOpenSheet('discount')}
+        />
+        <VoucherRow
+          voucher={cart.voucher}
+          amount={totals.voucherDiscount}
+          onPress={() => setOpenSheet('voucher')}
+        />
+        <PointsRow
+          pointsRedeemed={cart.pointsRedeemed}
+          amount={totals.pointsDiscount}
+          onPress={() => setOpenSheet('points')}
+        />
+      </Card>
+      {openSheet === 'discount' && <DiscountSheet onClose={closeSheet} />}
+      {openSheet === 'voucher' && <VoucherSheet onClose={closeSheet} />}
+      {openSheet === 'points' && <PointsSheet onClose={closeSheet} />}
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
+import { AmountHighlight } from '../../../../components';
+
+export function ChangeRow({ payment: { method, change, error } }) {
+  const { t } = useTranslation('pos');
+
+  if (error === 'cash_insufficient') {
+    return <AmountHighlight tone="danger" label={t('payment.shortBy')} amount={-change} />;
+  }
+  if (error || method !== 'cash') return null;
+  return <AmountHighlight tone="success" label={t('payment.change')} amount={change} />;
+}

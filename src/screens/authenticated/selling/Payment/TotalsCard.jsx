@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+
+import { AmountRow, Card, Divider, Icon, Row, Text } from '../../../../components';
+import { calculatePointsEarned } from '../../../../domain/customers/points';
+import { useBusiness } from '../../../../hooks/business';
+import { useCartCustomer } from '../../../../hooks/cart';
+import { useIsOnline } from '../../../../hooks/sync';
+import { useCartMessages } from '../Cart/useCartMessages';
+
+function PointsEarnedRow({ total }) {
+  const { t } = useTranslation('pos');
+  const customer = useCartCustomer();
+  const isOnline = useIsOnline();
+  const { pointsPerAmount } = useBusiness();
+  const { formatPoints } = useCartMessages();
+  const pointCount = calculatePointsEarned({ total, customer, pointsPerAmount });
+
+  if (pointCount === 0) return null;
+  const values = { name: customer.name, points: formatPoints(pointCount) };
+  return (
+    <Row>
+      <Icon name="star" size={14} color="warning" />
+      <Text flex variant="meta" weight="semiBold" color="warning">
+        {t(isOnline ? 'points.earned' : 'points.earnedOffline', values)}
+      </Text>
+    </Row>
+  );
+}
+
+export function TotalsCard({ cart, totals, payment }) {
+  const { t } = useTranslation('pos');
+  const { formatPoints } = useCartMessages();
+  const { tip } = payment;
+
+  return (
+    <Card>
+      <AmountRow label={t('payment.subtotal')} amount={totals.subtotal} />
+      {totals.manualDiscount > 0 && (
+        <AmountRow label={t('discount.title')} amount={-totals.manualDiscount} />
+      )}
+      {cart.voucher && (
+        <AmountRow
+          label={t('voucher.named', { code: cart.voucher.code })}
+          amount={-totals.voucherDiscount}
+        />
+      )}
+      {cart.pointsRedeemed > 0 && (
+        <AmountRow label={formatPoints(cart.pointsRedeemed)} amount={-totals.pointsDiscount} />
+      )}
+      <Divider />
+      <AmountRow large={!tip} label={t('common:total')} amount={totals.total} />
+      {tip && (
+        <>
+          <AmountRow label={t('tip.named', { name: tip.barberName })} amount={tip.amount} />
+          <AmountRow large label={t('payment.amountDue')} amount={payment.amountDue} />
+        </>
+      )}
+      <PointsEarnedRow total={totals.total} />
+    </Card>
+  );
+}

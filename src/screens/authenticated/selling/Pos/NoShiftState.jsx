@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../../../components';
+
+export function NoShiftState({ onGoToShift }) {
+  const { t } = useTranslation('pos');
+
+  return (
+    <EmptyState
+      icon="lock-closed-outline"
+      title={t('noShift.title')}
+      message={t('noShift.message')}
+      action={{ label: t('noShift.action'), icon: 'wallet-outline', onPress: onGoToShift }}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler } from 'react-native';
+
+import { DoubleTapSafeButton, EmptyState } from '../../../../components';
+import { AppScreen } from '../../../../containers/layout/AppScreen';
+import { useLocalSale } from '../../../../hooks/transactions';
+import { SaleReceipt } from './SaleReceipt';
+
+export function ReceiptScreen({ navigation, route }) {
+  const { t } = useTranslation('receipt');
+  const sale = useLocalSale(route.params.clientId);
+  const startNewSale = useCallback(() => navigation.popTo('Home', { screen: 'Pos' }), [navigation]);
+
+  // Android Back starts a new sale, so it can never reopen the checkout of this one.
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        startNewSale();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [startNewSale]),
+  );
+
+  const newSaleButton = (
+    <DoubleTapSafeButton icon="add" label={t('newSale')} onPress={startNewSale} />
+  );
+
+  if (sale) return <SaleReceipt sale={sale} primaryAction={newSaleButton} />;
+  return (
+    <AppScreen hideBack title={t('title')} footer={newSaleButton}>
+      <EmptyState
+        icon="receipt-outline"
+        title={t('missing.title')}
+        message={t('missing.message')}
+        action={{
+          label: t('missing.action'),
+          variant: 'soft',
+          onPress: () => navigation.replace('Transactions'),
+        }}
+      />
+    </AppScreen>
+  );
+}

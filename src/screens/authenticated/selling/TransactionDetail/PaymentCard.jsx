@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { AmountRow, Divider, SectionCard } from '../../../../components';
+import { formatNumber } from '../../../../domain/money';
+import { listSaleDiscounts, listSalePayments } from '../../../../domain/selling/receipt';
+
+const renderAmountRow = (row) => <AmountRow key={row.label} {...row} />;
+
+export function PaymentCard({ sale }) {
+  const { t } = useTranslation('transactions');
+
+  return (
+    <SectionCard title={t('detail.payment')} icon="card-outline">
+      <AmountRow label={t('receipt:subtotal')} amount={sale.subtotal} />
+      {listSaleDiscounts(sale, t).map(renderAmountRow)}
+      <AmountRow total label={t('common:total')} amount={sale.total} />
+      {sale.tipAmount > 0 && (
+        <AmountRow
+          label={t('pos:tip.named', { name: sale.tipBarberName })}
+          amount={sale.tipAmount}
+        />
+      )}
+      <Divider />
+      {listSalePayments(sale, t).map(renderAmountRow)}
+      {sale.pointsEarned > 0 && sale.status === 'paid' && (
+        <AmountRow
+          label={t('receipt:pointsEarned')}
+          value={`+${formatNumber(sale.pointsEarned)}`}
+          color="warning"
+        />
+      )}
+    </SectionCard>
+  );
+}

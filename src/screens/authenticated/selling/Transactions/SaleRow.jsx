@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '../../../../components';
+import { getEnumStyle, translateEnum } from '../../../../domain/enums';
+import { formatRupiah } from '../../../../domain/money';
+import { describeLines, formatShortReceiptNumber } from '../../../../domain/selling/transactions';
+import { joinDetails } from '../../../../domain/text';
+import { formatTimeZone } from '../../../../domain/timeZones';
+import { useRecordBranch } from '../../../../hooks/branches';
+import { useDates } from '../../../../hooks/useDates';
+import { PAYMENT_METHOD_STYLES } from '../shared/paymentMethods';
+import { SaleStatusPill } from '../shared/SaleStatusPill';
+
+export function SaleRow({ sale, showBranch }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dates = useDates();
+  const branch = useRecordBranch(sale.branchId);
+  const { icon, tone } = getEnumStyle(PAYMENT_METHOD_STYLES, sale.method);
+  const time = dates.formatTime(sale.createdAt, branch.timeZone);
+  const isVoid = sale.status === 'void';
+  const params = { transactionId: sale.id, clientId: sale.clientId };
+
+  return (
+    <ListRow
+      icon={icon}
+      tone={isVoid ? 'neutral' : tone}
+      title={describeLines(sale.lines)}
+      subtitle={joinDetails([
+        branch.timeZone === dates.timeZone ? time : `${time} ${formatTimeZone(branch.timeZone)}`,
+        formatShortReceiptNumber(sale),
+        showBranch ? branch.name : sale.customerName,
+      ])}
+      value={formatRupiah(sale.total)}
+      valueColor={isVoid ? 'textSecondary' : 'title'}
+      trailing={<SaleStatusPill hidePaid sale={sale} />}
+      accessibilityHint={translateEnum(t, 'methods', sale.method)}
+      onPress={() => navigation.navigate('TransactionDetail', params)}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Column, DateRangeChips, IconButton, Row, SearchField, Text } from '../../../../components';
+import { HistoryList } from '../../../../containers/lists/HistoryList';
+import { HistoryScreen, useBranchFilter } from '../../../../containers/lists/HistoryScreen';
+import { LIMITS } from '../../../../domain/limits';
+import { usePermission } from '../../../../hooks/session';
+import { useDateRange } from '../../../../hooks/useDateRange';
+import { useDates } from '../../../../hooks/useDates';
+import { useDebouncedValue } from '../../../../hooks/useDebouncedValue';
+import { useScrollReset } from '../../../../hooks/useScrollReset';
+import { ActiveFilters, FilterSheet, NO_FILTERS } from './filters';
+import { NoSales } from './NoSales';
+import { SaleRow } from './SaleRow';
+import { useSaleList } from './useSaleList';
+
+export function TransactionsScreen() {
+  const { t } = useTranslation('transactions');
+  const { today } = useDates();
+  const canViewAllSales = usePermission('viewAllSales');
+  const branchFilter = useBranchFilter();
+  const [range, setRange] = useDateRange('last7Days');
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim());
+
+  // The server sets a cashier's dates, and a search covers all of them.
+  const hasDateFilter = canViewAllSales && search === '';
+  const dateParams = hasDateFilter ? { from: range.from, to: range.to } : {};
+  const params = { ...dateParams, ...filters, branch: branchFilter.branchId, search };
+  const saleList = useSaleList(params);
+  const listRef = useScrollReset(JSON.stringify(params));
+
+  const toolbar = (
+    <>
+      <Row>
+        <Column flex>
+          <SearchField
+            value={searchText}
+            onChange={setSearchText}
+            placeholder={t('search')}
+            maxLength={LIMITS.maxNameLength}
+          />
+        </Column>
+        <IconButton
+          icon="funnel-outline"
+          accessibilityLabel={t('filter.title')}
+          onPress={() => setIsFilterOpen(true)}
+        />
+      </Row>
+      {hasDateFilter && <DateRangeChips value={range} onChange={setRange} today={today} />}
+      {canViewAllSales && !hasDateFilter && <Text variant="meta">{t('searchScope')}</Text>}
+      <ActiveFilters filters={filters} onChange={setFilters} />
+    </>
+  );
+
+  return (
+    <HistoryScreen title={t('title')} branchFilter={branchFilter} toolbar={toolbar}>
+      <HistoryList
+        {...saleList}
+        ref={listRef}
+        deviceOnlyText={t('deviceOnly')}
+        getRecordKey={(sale) => sale.clientId}
+        renderRecord={(sale) => <SaleRow sale={sale} showBranch={branchFilter.spansBranches} />}
+        empty={
+          <NoSales
+            search={search}
+            filters={filters}
+            onClearSearch={() => setSearchText('')}
+            onClearFilters={() => setFilters(NO_FILTERS)}
+          />
+        }
+      />
+      <FilterSheet
+        visible={isFilterOpen}
+        filters={filters}
+        onChange={setFilters}
+        onClose={() => setIsFilterOpen(false)}
+      />
+    </HistoryScreen>
+  );
+}

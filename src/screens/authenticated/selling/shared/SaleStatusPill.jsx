@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import { Pill } from '../../../../components';
+import { SyncPill } from '../../../../containers/sync/SyncPill';
+import { getEnumStyle, translateEnum } from '../../../../domain/enums';
+
+const STATUS_STYLES = {
+  paid: { icon: 'checkmark', tone: 'success' },
+  void: { icon: 'ban-outline', tone: 'danger' },
+};
+
+/** Shows the sync status until the server has the sale. A server response has no `syncStatus`. */
+export function SaleStatusPill({ sale: { status, syncStatus = 'synced' }, hidePaid }) {
+  const { t } = useTranslation('transactions');
+
+  if (syncStatus !== 'synced') return <SyncPill status={syncStatus} />;
+  if (hidePaid && status === 'paid') return null;
+  return (
+    <Pill label={translateEnum(t, 'statuses', status)} {...getEnumStyle(STATUS_STYLES, status)} />
+  );
+}

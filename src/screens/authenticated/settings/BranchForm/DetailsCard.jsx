@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { FormCard, NameField, TextField } from '../../../../components';
+import { RULES } from '../../../../domain/limits';
+import { TimeZoneField } from './TimeZoneField';
+
+const CODE_PATTERN = /^\s*[a-z0-9]{0,6}\s*$/i;
+
+export function DetailsCard({ control, branch }) {
+  const { t } = useTranslation('branches');
+
+  return (
+    <FormCard>
+      <NameField
+        control={control}
+        name="name"
+
+        placeholder={t('form.namePlaceholder')}
+        icon="storefront-outline"
+      />
+      <TextField
+        control={control}
+        name="code"
+        label={t('form.code')}
+        placeholder={branch?.code ?? t('form.automaticCode')}
+        hint={t('form.codeHint')}
+        icon="receipt-outline"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        rules={{ pattern: { value: CODE_PATTERN, message: t('form.invalidCode') } }}
+      />
+      <TextField
+        multiline
+        control={control}
+        name="address"
+        label={t('form.address')}
+        placeholder={t('form.addressPlaceholder')}
+        icon="map-outline"
+        autoCapitalize="words"
+        rules={RULES.note}
+      />
+      <TimeZoneField control={control} />
+    </FormCard>
+  );
+}

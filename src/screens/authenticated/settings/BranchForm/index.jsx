@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../../../components';
+import { ArchiveAction } from '../../../../containers/forms/ArchiveAction';
+import { FormScreen } from '../../../../containers/forms/FormScreen';
+import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToast';
+import {
+  useActiveBranch,
+  useAvailableBranches,
+  useBranches,
+  useSaveBranch,
+} from '../../../../hooks/branches';
+import { useSubmit } from '../../../../hooks/useSubmit';
+import { DetailsCard } from './DetailsCard';
+import { convertToFormValues, convertToRequestBody, createFormValues } from './formValues';
+import { LocationCard } from './LocationCard';
+import { UnassignedStaffNotice } from './UnassignedStaffNotice';
+
+export function BranchFormScreen({ route }) {
+  const { t } = useTranslation('branches');
+  const closeWithToast = useCloseWithToast();
+  const branchId = route.params?.branchId;
+  const branch = useBranches().find(({ id }) => id === branchId);
+  const hasOtherBranch = useAvailableBranches().some(({ id }) => id !== branchId);
+  const activeBranch = useActiveBranch();
+  const saveBranch = useSaveBranch(branchId);
+
+  // Fixed at mount, so that saving the location does not reorder the cards.
+  const [isLocationFirst] = useState(branch?.lat === null);
+  const form = useForm({
+    defaultValues: branch ? convertToFormValues(branch) : createFormValues(activeBranch.timeZone),
+  });
+  const submit = useSubmit(form, async (values) => {
+    const { name } = await saveBranch.mutateAsync(convertToRequestBody(values));
+    closeWithToast(t('form.saved', { name }));
+  });
+  const locationCard = <LocationCard form={form} onSubmit={submit} />;
+
+  return (
+    <FormScreen
+      businessWide
+      title={t(branch ? 'form.editTitle' : 'form.newTitle')}
+      control={form.control}
+      onSubmit={submit}
+    >
+      {branch?.archived && (
+        <Notice tone="warning" icon="archive-outline" message={t('form.archivedNotice')} />
+      )}
+      {isLocationFirst && locationCard}
+      <DetailsCard control={form.control} branch={branch} />
+      {!isLocationFirst && locationCard}
+      {branch && hasOtherBranch && (
+        <ArchiveAction record={branch} namespace="branches" onSave={saveBranch.mutateAsync}>
+          {!branch.archived && <UnassignedStaffNotice branch={branch} />}
+        </ArchiveAction>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,55 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormCard, NameField, TextField } from '../../../../components';
+import { FormScreen } from '../../../../containers/forms/FormScreen';
+import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToast';
+import { RULES } from '../../../../domain/limits';
+import { useBusiness, useUpdateBusiness } from '../../../../hooks/business';
+import { useSubmit } from '../../../../hooks/useSubmit';
+import { ReceiptSample } from './ReceiptSample';
+
+export function BusinessProfileScreen() {
+  const { t } = useTranslation('account');
+  const closeWithToast = useCloseWithToast();
+  const business = useBusiness();
+  const updateBusiness = useUpdateBusiness();
+  const form = useForm({
+    defaultValues: { name: business.name, receiptFooter: business.receiptFooter },
+  });
+  const { control } = form;
+
+  const submit = useSubmit(form, async (values) => {
+    await updateBusiness.mutateAsync(values);
+    closeWithToast(t('business.saved'));
+  });
+
+  return (
+    <FormScreen
+      businessWide
+      title={t('menu.BusinessProfile.title')}
+      control={control}
+      onSubmit={submit}
+    >
+      <FormCard>
+        <NameField
+          control={control}
+          name="name"
+          label={t('auth:businessName')}
+          icon="business-outline"
+        />
+        <TextField
+          multiline
+          control={control}
+          name="receiptFooter"
+          label={t('business.receiptFooter')}
+          placeholder={t('business.receiptFooterPlaceholder')}
+          hint={t('business.receiptFooterHint')}
+          icon="receipt-outline"
+          rules={RULES.note}
+        />
+      </FormCard>
+      <ReceiptSample control={control} />
+    </FormScreen>
+  );
+}

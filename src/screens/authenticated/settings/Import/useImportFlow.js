@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '../../../../components';
+import { LIMITS } from '../../../../domain/limits';
+import { useImportFile, usePreviewImport } from '../../../../hooks/imports';
+import { useAdapters } from '../../../../hooks/runtime';
+
+// Android apps report a CSV file under any of these types.
+const MIME_TYPES = [
+  'text/*',
+  'application/csv',
+  'application/octet-stream',
+  'application/vnd.ms-excel',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+];
+
+/** Returns the columns of `fields` after `changedField` has taken `chosenIndex`, which may be null. */
+function assignColumn(fields, changedField, chosenIndex) {
+  const entries = fields
+    .filter(({ field, columnIndex }) => field !== changedField && columnIndex !== chosenIndex)
+    .map(({ field, columnIndex }) => [field, columnIndex]);
+  entries.push([changedField, chosenIndex]);
+  return Object.fromEntries(entries.filter(([, columnIndex]) => columnIndex !== null));
+}
+
+export function useImportFlow() {
+  const { t } = useTranslation('imports');
+  const toast = useToast();
+  const { files, haptics } = useAdapters();
+  // An upload and its preview change together, so confirming imports exactly what is shown.
+  const [draft, setDraft] = useState(null);
+  const [uploadedFraction, setUploadedFraction] = useState(0);
+  const previewMutation = usePreviewImport();
+  const importMutation = useImportFile({
+    onUploadProgress: ({ progress }) => setUploadedFraction(progress ?? 0),
+  });
+
+  function requestPreview(upload) {
+    importMutation.reset();
+    previewMutation.mutate(upload, { onSuccess: (preview) => setDraft({ upload, preview }) });
+  }
+
+  async function chooseFile(importType) {
+    const document = await files.pickDocument({ mimeTypes: MIME_TYPES }).catch(toast.showError);
+    if (!document) return;
+    if (document.size > LIMITS.maxImportFileBytes) {
+      toast.showError(t('fileTooLarge'));
+      return;
+    }
+    requestPreview({ document, importType, hasHeader: true });
+  }
+
+  function chooseColumn(field, columnIndex) {
+    const columnIndexes = assignColumn(draft.preview.fields, field, columnIndex);
+    requestPreview({ ...draft.upload, columnIndexes });
+  }
+
+  function confirmImport() {
+    previewMutation.reset();
+    setUploadedFraction(0);
+    importMutation.mutate(draft.upload, { onSuccess: () => haptics.signalSuccess() });
+  }
+
+  function restartFlow() {
+    importMutation.reset();
+    setDraft(null);
+  }
+
+  return {
+    draft,
+    result: importMutation.data,
+    error: previewMutation.error ?? importMutation.error,
+    isPreviewing: previewMutation.isPending,
+    isImporting: importMutation.isPending,
+    uploadedFraction,
+    chooseFile,
+    chooseColumn,
+    setHasHeader: (hasHeader) => requestPreview({ ...draft.upload, hasHeader }),
+    confirmImport,
+    retryRequest: importMutation.isError
+      ? confirmImport
+      : () => requestPreview(previewMutation.variables),
+    restartFlow,
+  };
+}

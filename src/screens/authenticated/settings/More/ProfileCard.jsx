@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card, Column, IconTile, Pill, Row, Text } from '../../../../components';
+import { translateEnum } from '../../../../domain/enums';
+
+export function ProfileCard({ staff }) {
+  const { t } = useTranslation();
+
+  return (
+    <Card>
+      <Row gap="md">
+        <IconTile name={staff.name} size={56} />
+        <Column flex gap="xs">
+          <Text variant="title">{staff.name}</Text>
+          <Row>
+            <Pill label={translateEnum(t, 'roles', staff.role)} />
+          </Row>
+        </Column>
+      </Row>
+    </Card>
+  );
+}

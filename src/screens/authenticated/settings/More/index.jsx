@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import { Badge, SectionCard } from '../../../../components';
+import { AppScreen } from '../../../../containers/layout/AppScreen';
+import { hasPermission } from '../../../../domain/permissions';
+import { useActiveBranch } from '../../../../hooks/branches';
+import { usePendingReviewCount } from '../../../../hooks/reviews';
+import { useCurrentStaff } from '../../../../hooks/session';
+import { MenuRow } from '../shared/MenuRow';
+import { SignOutButton } from '../shared/SignOutButton';
+import { DeviceSection } from './DeviceSection';
+import { ProfileCard } from './ProfileCard';
+
+/** The More tab. Barbers have no such tab, and open it from the header as the Account route. */
+export function MoreScreen() {
+  const { t } = useTranslation('account');
+  const staff = useCurrentStaff();
+  const branch = useActiveBranch();
+  const reviewCount = usePendingReviewCount();
+  const canSell = hasPermission(staff, 'sell');
+  const canManageTeam = hasPermission(staff, 'manageTeam');
+
+  return (
+    <AppScreen title={canSell ? t('common:tabs.More') : t('account')}>
+      <ProfileCard staff={staff} />
+      {canSell && (
+        <SectionCard rows icon="receipt-outline" title={t('sections.sales')}>
+          <MenuRow routeName="Transactions" />
+          {hasPermission(staff, 'resolveReviews') && (
+            <MenuRow
+              routeName="Reviews"
+              trailing={reviewCount > 0 && <Badge count={reviewCount} />}
+            />
+          )}
+          {hasPermission(staff, 'viewAllSales') && <MenuRow routeName="ShiftHistory" />}
+          {hasPermission(staff, 'viewReports') && <MenuRow routeName="Export" />}
+        </SectionCard>
+      )}
+      <SectionCard rows icon="people-outline" title={t('sections.work')}>
+        {canSell && <MenuRow routeName="MyAttendance" />}
+        {canManageTeam && <MenuRow routeName="AttendanceLog" />}
+        {canManageTeam && <MenuRow routeName="Payslips" />}
+        {canSell && staff.performsServices && <MenuRow routeName="Commission" />}
+        <MenuRow routeName="MyPay" />
+      </SectionCard>
+      <DeviceSection canSell={canSell} />
+      <SectionCard rows icon="person-outline" title={t('sections.access')}>
+        <MenuRow routeName="BranchPicker" subtitle={branch.name} />
+        <MenuRow routeName="ChangePassword" />
+      </SectionCard>
+      <SignOutButton />
+    </AppScreen>
+  );
+}

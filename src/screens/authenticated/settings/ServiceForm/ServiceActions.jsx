@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '../../../../components';
+import { ArchiveAction } from '../../../../containers/forms/ArchiveAction';
+import { ConfirmedAction } from '../../../../containers/forms/ConfirmedAction';
+import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToast';
+
+export function ServiceActions({ service, onSave, onDelete }) {
+  const { t } = useTranslation('services');
+  const closeWithToast = useCloseWithToast();
+
+  async function handleDelete() {
+    const { archived, name } = await onDelete();
+    closeWithToast(t(archived ? 'delete.archivedInstead' : 'delete.done', { name }));
+  }
+
+  return (
+    <Row gap="md" align="stretch">
+      <ArchiveAction flex record={service} namespace="services" onSave={onSave} />
+      <ConfirmedAction
+        flex
+        tone="danger"
+        icon="trash-outline"
+        label={t('common:delete')}
+        title={t('delete.title', { name: service.name })}
+        message={t('delete.message')}
+        onConfirm={handleDelete}
+      />
+    </Row>
+  );
+}

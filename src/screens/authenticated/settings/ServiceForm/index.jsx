@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../../../components';
+import { FormScreen } from '../../../../containers/forms/FormScreen';
+import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToast';
+import { listCategories } from '../../../../domain/selling/catalog';
+import { useAvailableBranches } from '../../../../hooks/branches';
+import { useDeleteService, useSaveService, useServices } from '../../../../hooks/services';
+import { useSubmit } from '../../../../hooks/useSubmit';
+import { BranchPricesCard } from './BranchPricesCard';
+import { DetailsCard } from './DetailsCard';
+import { convertToFormValues, convertToRequestBody } from './formValues';
+import { PriceCard } from './PriceCard';
+import { ServiceActions } from './ServiceActions';
+import { StockCard } from './StockCard';
+
+export function ServiceFormScreen({ route }) {
+  const { t } = useTranslation('services');
+  const closeWithToast = useCloseWithToast();
+  const serviceId = route.params?.serviceId;
+  const services = useServices();
+  const branches = useAvailableBranches();
+  const saveService = useSaveService(serviceId);
+  const deleteService = useDeleteService(serviceId);
+  const [isDeleting, setIsDeleting] = useState(false);
+  const service = services.find(({ id }) => id === serviceId);
+  const categories = listCategories(services.filter((other) => other !== service)).sort();
+  const offersBranchPrices = branches.length > 1 || service?.branchPrices.length > 0;
+
+  const form = useForm({ defaultValues: convertToFormValues({ service, branches }) });
+  const { control } = form;
+  const type = useWatch({ control, name: 'type' });
+  const submit = useSubmit(form, async (values) => {
+    const { name } = await saveService.mutateAsync(convertToRequestBody(values, categories));
+    closeWithToast(t('form.saved', { name }));
+  });
+
+  function handleDelete() {
+    setIsDeleting(true);
+    return deleteService.mutateAsync(undefined, { onError: () => setIsDeleting(false) });
+  }
+
+  return (
+    <FormScreen
+      businessWide
+      title={t(serviceId ? `form.${type}.editTitle` : `form.${type}.newTitle`)}
+      control={control}
+      allowDiscard={isDeleting}
+      onSubmit={submit}
+    >
+      {service?.archived && (
+        <Notice tone="warning" icon="archive-outline" message={t('form.archivedNotice')} />
+      )}
+      <DetailsCard form={form} type={type} categories={categories} />
+      <PriceCard control={control} type={type} onSubmit={submit} />
+      {type === 'product' && <StockCard control={control} onSubmit={submit} />}
+      {offersBranchPrices && <BranchPricesCard control={control} branches={branches} />}
+      {service && (
+        <ServiceActions
+          service={service}
+          onSave={saveService.mutateAsync}
+          onDelete={handleDelete}
+        />
+      )}
+    </FormScreen>
+  );
+}

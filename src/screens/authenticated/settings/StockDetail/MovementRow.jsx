@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '../../../../components';
+import { formatTime } from '../../../../domain/dates';
+import { getEnumStyle, translateEnum } from '../../../../domain/enums';
+import { formatNumber, formatSignedNumber } from '../../../../domain/money';
+import { joinDetails } from '../../../../domain/text';
+import { useStaffName } from '../../../../hooks/staff';
+
+const REASON_TILES = {
+  receive: { icon: 'download-outline', tone: 'success' },
+  count: { icon: 'clipboard-outline', tone: 'info' },
+  sale: { icon: 'receipt-outline', tone: 'primary' },
+  void: { icon: 'arrow-undo-outline', tone: 'warning' },
+};
+
+export function MovementRow({ movement, timeZone }) {
+  const { t } = useTranslation('stock');
+  const navigation = useNavigation();
+  const { reason, delta, countedQuantity, note, transactionId, staffId, createdAt } = movement;
+  const staffName = useStaffName(staffId);
+  const openSale = () => navigation.navigate('TransactionDetail', { transactionId });
+
+  return (
+    <ListRow
+      {...getEnumStyle(REASON_TILES, reason)}
+      title={joinDetails([
+        translateEnum(t, 'reasons', reason),
+        countedQuantity !== null && t('quantity', { quantity: formatNumber(countedQuantity) }),
+      ])}
+      subtitle={joinDetails([formatTime(createdAt, timeZone), staffName, note])}
+      value={formatSignedNumber(delta)}
+      valueColor={delta > 0 ? 'success' : 'title'}
+      onPress={transactionId ? openSale : undefined}
+    />
+  );
+}

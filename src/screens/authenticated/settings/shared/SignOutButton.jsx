@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ConfirmDialog, Notice, OfflineNotice } from '../../../../components';
+import { useSessionActions } from '../../../../hooks/session';
+import { useIsOnline, useOutboxEntries } from '../../../../hooks/sync';
+
+function describeEntries(entries, t) {
+  const types = [...new Set(entries.map((entry) => entry.type))];
+  const countEntries = (type) => entries.filter((entry) => entry.type === type).length;
+  return types
+    .map((type) =>
+      t([`signOut.entries.${type}`, 'signOut.entries.unknown'], { count: countEntries(type) }),
+    )
+    .join(', ');
+}
+
+export function SignOutButton({ variant = 'dangerSoft' }) {
+  const { t } = useTranslation('account');
+  const { signOut } = useSessionActions();
+  const isOnline = useIsOnline();
+  const unsentEntries = useOutboxEntries();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  return (
+    <>
+      <Button
+        variant={variant}
+        icon="log-out-outline"
+        label={t('signOut.action')}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        visible={isConfirming}
+        icon="log-out-outline"
+        title={t('signOut.title')}
+        message={t('signOut.message')}
+        confirmLabel={t('signOut.action')}
+        onConfirm={signOut}
+        onClose={() => setIsConfirming(false)}
+      >
+        {unsentEntries.length > 0 && (
+          <Notice
+            tone="warning"
+            icon="cloud-upload-outline"
+            title={t('signOut.unsentTitle', { entries: describeEntries(unsentEntries, t) })}
+            message={t('signOut.unsentMessage')}
+          />
+        )}
+        {!isOnline && <OfflineNotice message={t('signOut.offline')} />}
+      </ConfirmDialog>
+    </>
+  );
+}

@@ -1,5 +1,0 @@
-import { useStaffList } from '../../../../stores/recordHooks';
-
-export function useStaffName(staffId) {
-  return useStaffList().find((staff) => staff.id === staffId)?.name;
-}

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormCard, MoneyField, Notice, TextField } from '../../../../components';
+import { FormScreen } from '../../../../containers/forms/FormScreen';
+import { useBranchSubtitle } from '../../../../containers/layout/useBranchSubtitle';
+import { RULES } from '../../../../domain/limits';
+import { calculateCashDifference } from '../../../../domain/shifts/shiftSummary';
+import { useSubmit } from '../../../../hooks/useSubmit';
+import { DifferenceRow } from '../shared/DifferenceRow';
+import { DrawerCard } from '../shared/DrawerCard';
+import { ReviewNotice } from '../shared/ReviewNotice';
+import { DifferenceDialog } from './DifferenceDialog';
+
+export function CloseShiftForm({ shift, isOwnShift, onSubmit }) {
+  const { t } = useTranslation('shifts');
+  const subtitle = useBranchSubtitle(shift.branchId);
+  const [differenceToConfirm, setDifferenceToConfirm] = useState(null);
+  const form = useForm({ defaultValues: { countedCash: null, reason: '' } });
+  const { control } = form;
+  const countedCash = useWatch({ control, name: 'countedCash' });
+  const cashDifference = calculateCashDifference(countedCash, shift.summary.expectedCash);
+  const isConfirming = differenceToConfirm !== null;
+
+  const submit = useSubmit(form, async (values) => {
+    if (cashDifference === 0) await onSubmit(values);
+    else setDifferenceToConfirm(cashDifference);
+  });
+
+  return (
+    <FormScreen
+      title={t('close.title')}
+      subtitle={subtitle}
+      submitLabel={t('close.title')}
+      control={control}
+      worksOffline={isOwnShift}
+      allowDiscard={isConfirming}
+      onSubmit={submit}
+    >
+      {!isOwnShift && (
+        <Notice
+          title={t('close.otherTitle', { name: shift.cashierName })}
+          message={t('close.otherMessage')}
+        />
+      )}
+      <FormCard>
+        <MoneyField
+          large
+          control={control}
+          name="countedCash"
+          label={t('drawer.countedCash')}
+          hint={t('close.countHint')}
+          rules={RULES.amount}
+          onSubmit={isOwnShift ? submit : undefined}
+        />
+        {cashDifference !== null && <DifferenceRow cashDifference={cashDifference} />}
+        {!isOwnShift && (
+          <TextField
+            control={control}
+            name="reason"
+            label={t('common:reason')}
+            icon="create-outline"
+            rules={RULES.reason}
+            onSubmit={submit}
+          />
+        )}
+      </FormCard>
+      <ReviewNotice amount={shift.pendingReviewAmount} />
+      <DrawerCard shift={shift} />
+      {isConfirming && (
+        <DifferenceDialog
+          cashDifference={differenceToConfirm}
+          onConfirm={() => onSubmit(form.getValues())}
+          onClose={() => setDifferenceToConfirm(null)}
+        />
+      )}
+    </FormScreen>
+  );
+}

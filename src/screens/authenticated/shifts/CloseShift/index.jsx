@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, useToast } from '../../../../components';
+import { AppScreen } from '../../../../containers/layout/AppScreen';
+import { LoadingScreen } from '../../../../containers/layout/LoadingScreen';
+import { useCurrentStaff } from '../../../../hooks/session';
+import { SHIFTS_KEY, useCloseOtherShift, useShiftDetail } from '../../../../hooks/shifts';
+import { useOutboxActions } from '../../../../hooks/sync';
+import { useRefetchAfterSync } from '../../../../hooks/useRefetchAfterSync';
+import { CloseShiftForm } from './CloseShiftForm';
+
+export function CloseShiftScreen({ navigation, route }) {
+  const { t } = useTranslation('shifts');
+  const toast = useToast();
+  const staff = useCurrentStaff();
+  const outboxActions = useOutboxActions();
+  const closeOtherShift = useCloseOtherShift();
+  const [isClosing, setIsClosing] = useState(false);
+  const query = useShiftDetail(route.params.shiftId);
+  useRefetchAfterSync(SHIFTS_KEY);
+  const shift = query.data;
+
+  if (!shift) return <LoadingScreen title={t('close.title')} query={query} />;
+
+  const shiftId = shift.id;
+  const isOwnShift = shift.cashierId === staff.id;
+  // Returns to the summary if it opened this screen, and otherwise replaces this screen with it.
+  const openSummary = () => navigation.popTo('ShiftSummary', { shiftId });
+
+  async function closeShift({ countedCash, reason }) {
+    setIsClosing(true);
+    try {
+      if (isOwnShift) await outboxActions.closeShift({ shiftId, countedCash });
+      else await closeOtherShift.mutateAsync({ shiftId, countedCash, reason: reason.trim() });
+    } catch (error) {
+      setIsClosing(false);
+      throw error;
+    }
+    toast.showSuccess(t('close.done'));
+    if (navigation.isFocused()) openSummary();
+  }
+
+  if (shift.status === 'open' || isClosing) {
+    return <CloseShiftForm shift={shift} isOwnShift={isOwnShift} onSubmit={closeShift} />;
+  }
+  return (
+    <AppScreen title={t('close.title')}>
+      <EmptyState
+        icon="lock-closed-outline"
+        title={t('close.alreadyClosedTitle')}
+        message={t('close.alreadyClosedMessage')}
+        action={{ label: t('close.viewSummary'), onPress: openSummary }}
+      />
+    </AppScreen>
+  );
+}

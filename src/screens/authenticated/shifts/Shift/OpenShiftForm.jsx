@@ -1,0 +1,89 @@
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import {
+  Button,
+  Card,
+  ChipRow,
+  Column,
+  FormError,
+  IconTile,
+  MoneyField,
+  Row,
+  Text,
+  useToast,
+} from '../../../../components';
+import { AppScreen } from '../../../../containers/layout/AppScreen';
+import { RULES } from '../../../../domain/limits';
+import { formatNumber } from '../../../../domain/money';
+import { useOutboxActions } from '../../../../hooks/sync';
+import { useSubmit } from '../../../../hooks/useSubmit';
+import { LastShift } from './LastShift';
+import { OtherOpenShifts } from './OtherOpenShifts';
+
+const SUGGESTIONS = [0, 100_000, 200_000, 500_000].map((value) => ({
+  value,
+  label: formatNumber(value),
+}));
+
+export function OpenShiftForm(screenProps) {
+  const { t } = useTranslation('shifts');
+  const toast = useToast();
+  const { openShift } = useOutboxActions();
+  const form = useForm({ defaultValues: { openingCash: null } });
+  const openingCash = useWatch({ control: form.control, name: 'openingCash' });
+
+  const submit = useSubmit(form, async (values) => {
+    await openShift(values);
+    toast.showSuccess(t('open.done'));
+  });
+
+  function selectSuggestion(amount) {
+    Keyboard.dismiss();
+    form.setValue('openingCash', amount, { shouldValidate: true });
+  }
+
+  return (
+    <AppScreen
+      {...screenProps}
+      footer={
+        <>
+          <FormError control={form.control} />
+          <Button icon="lock-open-outline" label={t('open.submit')} onPress={submit} />
+        </>
+      }
+    >
+      <Card>
+        <Column>
+          <Row gap="md">
+            <IconTile icon="wallet-outline" size={56} />
+            <Column flex gap="xs">
+              <Text role="heading" variant="title">
+                {t('open.title')}
+              </Text>
+              <Text variant="meta">{t('open.message')}</Text>
+            </Column>
+          </Row>
+          <MoneyField
+            large
+            control={form.control}
+            name="openingCash"
+            label={t('drawer.openingCash')}
+            rules={RULES.amount}
+            onSubmit={submit}
+          />
+          <ChipRow
+            wrap
+            fill
+            options={SUGGESTIONS}
+            value={openingCash}
+            onChange={selectSuggestion}
+          />
+        </Column>
+      </Card>
+      <OtherOpenShifts />
+      <LastShift />
+    </AppScreen>
+  );
+}

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, ListRow, Row } from '../../../../components';
+import { AppScreen } from '../../../../containers/layout/AppScreen';
+import { DrawerCard } from '../shared/DrawerCard';
+import { MovementsCard } from '../shared/MovementsCard';
+import { ReviewNotice } from '../shared/ReviewNotice';
+import { SalesCard } from '../shared/SalesCard';
+import { CommissionRow } from './CommissionRow';
+import { OtherOpenShifts } from './OtherOpenShifts';
+
+const DIRECTION_ICONS = { in: 'arrow-down', out: 'arrow-up' };
+
+export function RunningShift({ shift, ...screenProps }) {
+  const { t } = useTranslation('shifts');
+  const navigation = useNavigation();
+
+  const footer = (
+    <Row align="stretch">
+      <Button
+        flex
+        variant="outline"
+        icon="lock-closed-outline"
+        label={t('close.title')}
+        onPress={() => navigation.navigate('CloseShift', { shiftId: shift.id })}
+      />
+      {shift.summary.transactionCount === 0 && (
+        <Button flex label={t('open.startSelling')} onPress={() => navigation.navigate('Pos')} />
+      )}
+    </Row>
+  );
+
+  return (
+    <AppScreen {...screenProps} footer={footer}>
+      <SalesCard shift={shift} />
+      <ReviewNotice amount={shift.pendingReviewAmount} />
+      <DrawerCard shift={shift}>
+        <Row align="stretch">
+          {Object.entries(DIRECTION_ICONS).map(([direction, icon]) => (
+            <Button
+              key={direction}
+              flex
+              variant="soft"
+              size="small"
+              icon={icon}
+              label={t(`directions.${direction}`)}
+              onPress={() => navigation.navigate('CashMovementForm', { direction })}
+            />
+          ))}
+        </Row>
+      </DrawerCard>
+      <Card rows>
+        <CommissionRow commissions={shift.summary.commissions} />
+        <ListRow
+          icon="receipt-outline"
+          title={t('transactions:title')}
+          subtitle={t('transactionsHint')}
+          onPress={() => navigation.navigate('Transactions')}
+        />
+      </Card>
+      <MovementsCard cashMovements={shift.cashMovements} />
+      <OtherOpenShifts />
+    </AppScreen>
+  );
+}

@@ -1,0 +1,76 @@
+import { screen } from '@testing-library/react-native';
+
+import { BRANCH, buildBranch } from '../../../../test/builders';
+import { pressButton, pressControl } from '../../../../test/interactions';
+import { OPEN_SHIFT } from '../../../../test/sales';
+import { buildShiftDetail, renderShiftScreen } from '../../../../test/shifts';
+import { ShiftHistoryScreen } from '.';
+
+function renderHistory(items, options) {
+  return renderShiftScreen(ShiftHistoryScreen, {
+    role: 'admin',
+    stubs: { 'GET /shifts': { items, nextCursor: null } },
+    ...options,
+  });
+}
+
+const getLastQuery = (server) => server.getRequests('GET /shifts').at(-1).query;
+
+test.each([
+  [150_000, 'Balanced'],
+  [140_000, 'Short Rp10.000'],
+  [151_000, 'Over Rp1.000'],
+])('marks a shift with %d counted as "%s"', async (countedCash, expectedLabel) => {
+  await renderHistory([buildShiftDetail({ countedCash })]);
+
+  expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+});
+
+test('opens the summary of a shift', async () => {
+  const { getCurrentRoute } = await renderHistory([OPEN_SHIFT]);
+
+  await pressButton(/Sari/);
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'ShiftSummary',
+    params: { shiftId: OPEN_SHIFT.id },
+  });
+});
+
+test('filters by date', async () => {
+  const { server } = await renderHistory([]);
+
+  await pressControl('radio', 'Today');
+
+  await screen.findByText('No shifts in this period');
+  expect(getLastQuery(server)).toMatchObject({
+    from: OPEN_SHIFT.businessDate,
+    to: OPEN_SHIFT.businessDate,
+  });
+});
+
+test('filters by branch', async () => {
+  const denpasar = buildBranch({ name: 'Denpasar', code: 'B2' });
+  const { server } = await renderHistory([], {
+    records: { branches: [BRANCH, denpasar] },
+    prepare: ({ runtime }) => runtime.sessionActions.selectBranch(BRANCH.id),
+  });
+
+  await pressButton(/All branches/);
+  await pressControl('radio', /Denpasar/);
+
+  await screen.findByText('No shifts in this period');
+  expect(getLastQuery(server)).toMatchObject({ branch: denpasar.id });
+});
+
+test('shows an empty state', async () => {
+  await renderHistory([]);
+
+  expect(await screen.findByText('No shifts in this period')).toBeOnTheScreen();
+});
+
+test("lists the device's shifts offline", async () => {
+  await renderHistory([], { role: 'cashier', prepare: ({ goOffline }) => goOffline() });
+
+  expect(screen.getByRole('button', { name: /Sari/ })).toBeOnTheScreen();
+});

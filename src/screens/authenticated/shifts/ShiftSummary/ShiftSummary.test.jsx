@@ -1,0 +1,111 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  BARBER,
+  buildTransaction,
+  buildTransactionLine,
+  createErrorResponse,
+} from '../../../../test/builders';
+import { pressButton } from '../../../../test/interactions';
+import { OPEN_SHIFT } from '../../../../test/sales';
+import { buildShiftDetail, renderShiftScreen } from '../../../../test/shifts';
+import { ShiftSummaryScreen } from '.';
+
+const COMMISSIONS = [{ barberId: BARBER.id, name: BARBER.name, amount: 32_000 }];
+const LATE_VOID = { id: 'void', kind: 'void', salesAmount: -30_000, receiptNo: 'B1-20270109-0002' };
+
+function renderClosedShift(fields) {
+  return renderShiftScreen(ShiftSummaryScreen, {
+    role: 'admin',
+    stubs: { 'GET /shifts/:id': buildShiftDetail({ countedCash: 150_000, ...fields }) },
+  });
+}
+
+async function closeOffline({ goOffline, runtime }) {
+  await goOffline();
+  await runtime.outboxActions.closeShift({ shiftId: OPEN_SHIFT.id, countedCash: 150_000 });
+}
+
+test("acceptance check 6: the summary shows the barber's commission", async () => {
+  const line = buildTransactionLine({ unitPrice: 60_000, commissionAmount: 24_000 });
+  const sale = buildTransaction({ shiftId: OPEN_SHIFT.id, total: 60_000, lines: [line] });
+
+  await renderShiftScreen(ShiftSummaryScreen, { records: { transactions: [sale] } });
+
+  expect(screen.getByLabelText('Agus: Rp24.000')).toBeOnTheScreen();
+});
+
+test('shows commission as pending for a shift that was closed offline', async () => {
+  await renderShiftScreen(ShiftSummaryScreen, { prepare: closeOffline });
+
+  expect(screen.getByText('Pending until this shift syncs')).toBeOnTheScreen();
+});
+
+test("replaces the provisional summary with the server's after the sync", async () => {
+  const { goOnline } = await renderShiftScreen(ShiftSummaryScreen, {
+    prepare: closeOffline,
+    stubs: {
+      'GET /shifts/:id': buildShiftDetail({ countedCash: 150_000, commissions: COMMISSIONS }),
+    },
+  });
+
+  await goOnline();
+
+  expect(await screen.findByLabelText('Agus: Rp32.000')).toBeOnTheScreen();
+  expect(screen.queryByText('Provisional')).toBeNull();
+});
+
+test('shows the amount awaiting review', async () => {
+  await renderClosedShift({ pendingReviewAmount: 65_000 });
+
+  expect(await screen.findByText('Rp65.000 awaiting review')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Voided sale', '−Rp30.000', LATE_VOID],
+  ['Late sale', '+Rp65.000', { kind: 'sale', salesAmount: 65_000 }],
+  ['Expense', '−Rp7.000', { kind: 'cash_movement', category: 'expense', cashAmount: -7_000 }],
+  ['Second cash count', 'Rp149.000', { kind: 'recount', countedCash: 149_000 }],
+])('lists the adjustment "%s" with %s', async (expectedTitle, expectedValue, adjustment) => {
+  await renderClosedShift({ adjustments: [{ id: 'adjustment', ...adjustment }] });
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  expect(screen.getByText(expectedValue)).toBeOnTheScreen();
+});
+
+test('shares a PDF that includes the adjustments', async () => {
+  const { adapters } = await renderClosedShift({ adjustments: [LATE_VOID] });
+
+  await pressButton('Share PDF');
+
+  expect(adapters.pdf.documents).toMatchObject([
+    { html: expect.stringContaining(LATE_VOID.receiptNo) },
+  ]);
+});
+
+test('offers an Admin to close a shift that is still open', async () => {
+  const { getCurrentRoute } = await renderShiftScreen(ShiftSummaryScreen, {
+    role: 'admin',
+    stubs: { 'GET /shifts/:id': buildShiftDetail() },
+  });
+
+  await pressButton('Close shift');
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'CloseShift',
+    params: { shiftId: OPEN_SHIFT.id },
+  });
+});
+
+test('loads the summary on Retry after an error', async () => {
+  const { server } = await renderShiftScreen(ShiftSummaryScreen, {
+    role: 'admin',
+    stubs: { 'GET /shifts/:id': createErrorResponse(500, 'internal_error', 'Server error.') },
+  });
+  await screen.findByText('Server error.');
+  server.stubRoute('GET /shifts/:id', buildShiftDetail());
+
+  await pressButton('Retry');
+
+  expect(await screen.findByLabelText('Sales: Rp80.000')).toBeOnTheScreen();
+});

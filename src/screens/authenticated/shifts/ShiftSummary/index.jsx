@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+
+import { AmountRow, Button, Notice, QueryState } from '../../../../components';
+import { DocumentActions } from '../../../../containers/documents/DocumentActions/DocumentActions';
+import { AppScreen } from '../../../../containers/layout/AppScreen';
+import { LoadingScreen } from '../../../../containers/layout/LoadingScreen';
+import { useBranchSubtitle } from '../../../../containers/layout/useBranchSubtitle';
+import { isSummaryProvisional } from '../../../../domain/shifts/shiftSummary';
+import { SHIFTS_KEY, useShiftDetail } from '../../../../hooks/shifts';
+import { usePullToRefresh } from '../../../../hooks/sync';
+import { useRefetchAfterSync } from '../../../../hooks/useRefetchAfterSync';
+import { DifferenceRow } from '../shared/DifferenceRow';
+import { DrawerCard } from '../shared/DrawerCard';
+import { MovementsCard } from '../shared/MovementsCard';
+import { ReviewNotice } from '../shared/ReviewNotice';
+import { SalesCard } from '../shared/SalesCard';
+import { Adjustments } from './Adjustments';
+import { CommissionCard } from './CommissionCard';
+import { DetailsCard } from './DetailsCard';
+import { useShiftSummaryDocument } from './useShiftSummaryDocument';
+
+function SummaryCards({ shift }) {
+  const { t } = useTranslation('shifts');
+
+  return (
+    <>
+      {isSummaryProvisional(shift) && <Notice message={t('summary.provisionalMessage')} />}
+      <SalesCard shift={shift} />
+      <ReviewNotice amount={shift.pendingReviewAmount} />
+      <DrawerCard shift={shift}>
+        {shift.status === 'closed' && (
+          <>
+            <AmountRow total label={t('drawer.countedCash')} amount={shift.countedCash} />
+            <DifferenceRow cashDifference={shift.summary.cashDifference} />
+          </>
+        )}
+      </DrawerCard>
+      <CommissionCard commissions={shift.summary.commissions} />
+      <MovementsCard cashMovements={shift.cashMovements} />
+      <Adjustments adjustments={shift.adjustments} />
+      <DetailsCard shift={shift} />
+    </>
+  );
+}
+
+function ShiftSummary({ query, navigation }) {
+  const { t } = useTranslation('shifts');
+  const shift = query.data;
+  const subtitle = useBranchSubtitle(shift.branchId);
+  const document = useShiftSummaryDocument(shift, shift.summary);
+  const refresh = usePullToRefresh(query.refetch);
+
+  const footer = (
+    <>
+      <DocumentActions document={document} />
+      {shift.status === 'open' && (
+        <Button
+          variant="outline"
+          icon="lock-closed-outline"
+          label={t('close.title')}
+          onPress={() => navigation.navigate('CloseShift', { shiftId: shift.id })}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <AppScreen title={t('summary.title')} subtitle={subtitle} refresh={refresh} footer={footer}>
+      <QueryState query={query}>{() => <SummaryCards shift={shift} />}</QueryState>
+    </AppScreen>
+  );
+}
+
+export function ShiftSummaryScreen({ navigation, route }) {
+  const { t } = useTranslation('shifts');
+  const query = useShiftDetail(route.params.shiftId);
+  useRefetchAfterSync(SHIFTS_KEY);
+
+  if (!query.data) return <LoadingScreen title={t('summary.title')} query={query} />;
+  return <ShiftSummary query={query} navigation={navigation} />;
+}

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { ErrorState, SummarySkeleton } from '../../../../components';
+import { AppScreen } from '../../../../containers/layout/AppScreen';
+import { usePullToRefresh, useSyncState } from '../../../../hooks/sync';
+import { SignOutButton } from '../../settings/shared/SignOutButton';
+
+/** Shown after sign-in until the first pull is stored, so no screen mistakes loading for empty. */
+export function FirstSyncScreen() {
+  const { t } = useTranslation('account');
+  const { error } = useSyncState();
+  const { onRefresh } = usePullToRefresh();
+
+  return (
+    <AppScreen
+      hideBack
+      title={t('firstSync.title')}
+      banner={null}
+      footer={error && <SignOutButton variant="soft" />}
+    >
+      {error ? <ErrorState error={error} onRetry={onRefresh} /> : <SummarySkeleton />}
+    </AppScreen>
+  );
+}

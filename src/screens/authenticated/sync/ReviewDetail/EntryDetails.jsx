@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { AmountRow, SectionCard } from '../../../../components';
+import { translateEnum } from '../../../../domain/enums';
+import { useStaffList } from '../../../../hooks/staff';
+import { SaleDetails } from './SaleDetails';
+
+/** The body may be the input that the server rejected as malformed. */
+function isReadableSale({ lines, total }) {
+  const isReadableLine = (line) => Number.isFinite(line?.unitPrice) && Number.isFinite(line.qty);
+  return Number.isFinite(total) && Array.isArray(lines) && lines.every(isReadableLine);
+}
+
+/** Shows the fields of the entry's request that `ReviewSummary` leaves out. */
+export function EntryDetails({ review: { entryType, payload } }) {
+  const { t } = useTranslation('sync');
+  const staffList = useStaffList();
+
+  if (entryType === 'sale' && isReadableSale(payload)) return <SaleDetails sale={payload} />;
+
+  const rows = [
+    [
+      t('detail.category'),
+      payload.category && translateEnum(t, 'shifts:categories', payload.category),
+    ],
+    [t('detail.recipient'), staffList.find(({ id }) => id === payload.staffId)?.name],
+    [t('detail.phone'), payload.phone],
+    [t('common:note'), payload.note ?? payload.notes],
+  ].filter(([, value]) => value && typeof value === 'string');
+
+  if (rows.length === 0) return null;
+  return (
+    <SectionCard title={t('detail.details')} icon="document-text-outline">
+      {rows.map(([label, value]) => (
+        <AmountRow key={label} label={label} value={value} />
+      ))}
+    </SectionCard>
+  );
+}

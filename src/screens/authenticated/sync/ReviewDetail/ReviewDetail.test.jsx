@@ -1,0 +1,99 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { buildReview, createErrorResponse } from '../../../../test/builders';
+import { renderScreen } from '../../../../test/renderScreen';
+import { buildSale, HAIRCUT } from '../../../../test/sales';
+import { ReviewDetailScreen } from '.';
+
+const SALE_REVIEW = buildReview({ payload: buildSale().payload });
+
+const getButton = (name) => screen.getByRole('button', { name });
+
+function confirmDialog(name) {
+  const dialog = screen.getByLabelText(new RegExp(`^${name} “`));
+  fireEvent.press(within(dialog).getByRole('button', { name }));
+}
+
+function renderReview(reviews = [SALE_REVIEW]) {
+  const resolveAs =
+    (status) =>
+    ({ server }) =>
+      server.saveRecord('reviews', { ...reviews[0], status });
+  return renderScreen(ReviewDetailScreen, {
+    params: { reviewId: reviews[0].id },
+    records: { services: [HAIRCUT], reviews },
+    stubs: {
+      'POST /reviews/:id/record': resolveAs('recorded'),
+      'POST /reviews/:id/discard': resolveAs('discarded'),
+    },
+  });
+}
+
+test('shows the cause and the lines of a rejected sale', async () => {
+  await renderReview();
+
+  expect(screen.getByText('This shift is already closed.')).toBeOnTheScreen();
+  expect(screen.getByText('1 × Rp50.000 · Agus')).toBeOnTheScreen();
+});
+
+test.each([
+  ['open_shift', { openingCash: 75_000 }, 'Shift opening'],
+  ['close_shift', { countedCash: 90_000 }, 'Shift closing'],
+  ['create_customer', { name: 'Rudi' }, 'New customer Rudi'],
+  ['cash_movement', { direction: 'out', amount: 5_000, category: 'expense' }, 'Expense'],
+])('describes an entry of type %s', async (entryType, payload, expectedText) => {
+  await renderReview([buildReview({ entryType, payload })]);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('records the sale after a confirmation', async () => {
+  const { server } = await renderReview();
+
+  fireEvent.press(getButton('Record'));
+  confirmDialog('Record');
+
+  await screen.findAllByText('Recorded in the books');
+  expect(server.getRequests(`POST /reviews/${SALE_REVIEW.id}/record`)).toHaveLength(1);
+});
+
+test('discards the sale with a reason', async () => {
+  const { server } = await renderReview();
+
+  fireEvent.press(getButton('Discard'));
+  fireEvent.changeText(screen.getByLabelText('Reason'), 'Rung up twice');
+  confirmDialog('Discard');
+
+  await screen.findAllByText('Left out of the books');
+  expect(server.getRequests('POST /reviews/:id/discard')).toMatchObject([
+    { body: { reason: 'Rung up twice' } },
+  ]);
+});
+
+test("shows the server's message when recording is rejected", async () => {
+  const { server } = await renderReview();
+  server.stubRoute(
+    'POST /reviews/:id/record',
+    createErrorResponse(409, 'conflict', 'Already discarded.'),
+  );
+
+  fireEvent.press(getButton('Record'));
+  confirmDialog('Record');
+
+  expect(await screen.findByText('Already discarded.')).toBeOnTheScreen();
+});
+
+test('disables both decisions offline', async () => {
+  const { goOffline } = await renderReview();
+
+  await goOffline();
+
+  expect(getButton('Record')).toBeDisabled();
+  expect(getButton('Discard')).toBeDisabled();
+});
+
+test('still offers Discard for a malformed request body', async () => {
+  await renderReview([buildReview({ payload: { lines: [null], total: {}, note: {} } })]);
+
+  expect(getButton('Discard')).toBeEnabled();
+});

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog, useToast } from '../../../../components';
+import { useDiscardReview, useRecordReview } from '../../../../hooks/reviews';
+import { describeReview } from '../shared/describeEntry';
+
+export function RecordDialog({ review, onResolved, onClose }) {
+  const { t } = useTranslation('sync');
+  const toast = useToast();
+  const recordReview = useRecordReview(review);
+
+  async function confirmRecording() {
+    await recordReview.mutateAsync();
+    toast.showSuccess(t('detail.results.recorded'));
+    onResolved();
+  }
+
+  return (
+    <ConfirmDialog
+      tone="success"
+      title={t('detail.recordTitle', { title: describeReview(review, t).title })}
+      message={t([`detail.recordMessages.${review.entryType}`, 'common:updateApp'])}
+      confirmLabel={t('detail.record')}
+      onConfirm={confirmRecording}
+      onClose={onClose}
+    />
+  );
+}
+
+export function DiscardDialog({ review, onResolved, onClose }) {
+  const { t } = useTranslation('sync');
+  const toast = useToast();
+  const discardReview = useDiscardReview(review);
+
+  async function confirmDiscard(reason) {
+    await discardReview.mutateAsync(reason);
+    toast.showSuccess(t('detail.results.discarded'));
+    onResolved();
+  }
+
+  return (
+    <ConfirmDialog
+      icon="trash-outline"
+      title={t('detail.discardTitle', { title: describeReview(review, t).title })}
+      message={t('detail.discardMessage')}
+      reasonLabel={t('common:reason')}
+      confirmLabel={t('detail.discard')}
+      onConfirm={confirmDiscard}
+      onClose={onClose}
+    />
+  );
+}

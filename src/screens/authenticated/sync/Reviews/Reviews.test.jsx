@@ -1,0 +1,44 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildReview } from '../../../../test/builders';
+import { renderScreen } from '../../../../test/renderScreen';
+import { ReviewsScreen } from '.';
+
+const PENDING_REVIEWS = [buildReview({ staffName: 'Sari' }), buildReview({ staffName: 'Wati' })];
+const DISCARDED_REVIEW = buildReview({ staffName: 'Tono', status: 'discarded' });
+
+function renderReviews(reviews = [...PENDING_REVIEWS, DISCARDED_REVIEW]) {
+  return renderScreen(ReviewsScreen, { records: { reviews } });
+}
+
+test('says when there is nothing to review', async () => {
+  await renderReviews([DISCARDED_REVIEW]);
+
+  expect(screen.getByText('Nothing to review')).toBeOnTheScreen();
+});
+
+test('totals only the sales that await review', async () => {
+  await renderReviews();
+
+  expect(screen.getByText('Rp100.000')).toBeOnTheScreen();
+});
+
+test('lists resolved reviews separately', async () => {
+  await renderReviews();
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Resolved' }));
+
+  expect(screen.getByText(/Tono/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Wati/)).not.toBeOnTheScreen();
+});
+
+test('opens a review', async () => {
+  const { getCurrentRoute } = await renderReviews();
+
+  fireEvent.press(screen.getByText(/Wati/));
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'ReviewDetail',
+    params: { reviewId: PENDING_REVIEWS[1].id },
+  });
+});

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ListRow, Notice } from '../../../../components';
+import { SyncPill } from '../../../../containers/sync/SyncPill';
+import { formatRupiah } from '../../../../domain/money';
+import { useReviews } from '../../../../hooks/reviews';
+import { usePermission } from '../../../../hooks/session';
+import { useDates } from '../../../../hooks/useDates';
+import { describeEntry } from '../shared/describeEntry';
+import { useStyles } from './styles';
+
+function FailureNotice({ entry }) {
+  const { t } = useTranslation('sync');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const canResolveReviews = usePermission('resolveReviews');
+  const review = useReviews().find(({ clientId }) => clientId === entry.id);
+  const openReview = () => navigation.navigate('ReviewDetail', { reviewId: review.id });
+
+  return (
+    <View style={styles.failure}>
+      <Notice
+        tone="danger"
+        title={entry.error.message}
+        message={t(review ? 'status.inReview' : 'status.notUploaded')}
+        action={
+          review && canResolveReviews
+            ? { label: t('status.openReview'), onPress: openReview }
+            : null
+        }
+      />
+    </View>
+  );
+}
+
+export function EntryRow({ entry }) {
+  const { t } = useTranslation('sync');
+  const navigation = useNavigation();
+  const dates = useDates();
+  const { icon, title, amount } = describeEntry(entry, t);
+  const day = dates.formatDay(dates.getBusinessDate(entry.createdAt));
+  const openSale = () => navigation.navigate('TransactionDetail', { clientId: entry.id });
+
+  return (
+    <>
+      <ListRow
+        icon={icon}
+        title={title}
+        subtitle={`${day} · ${dates.formatTime(entry.createdAt)}`}
+        value={amount == null ? null : formatRupiah(amount)}
+        trailing={<SyncPill status={entry.status} />}
+        onPress={entry.type === 'sale' ? openSale : undefined}
+      />
+      {entry.status === 'failed' && <FailureNotice entry={entry} />}
+    </>
+  );
+}

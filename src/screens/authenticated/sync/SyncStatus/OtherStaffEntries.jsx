@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  ConfirmDialog,
+  ListRow,
+  SectionCard,
+  Text,
+  useToast,
+} from '../../../../components';
+import { formatRupiah, sumBy } from '../../../../domain/money';
+import { useIsOnline, useOutboxActions } from '../../../../hooks/sync';
+
+function groupByStaff(entries) {
+  const staffIds = [...new Set(entries.map((entry) => entry.staffId))];
+  return staffIds.map((staffId) => {
+    const staffEntries = entries.filter((entry) => entry.staffId === staffId);
+    return {
+      staffId,
+      name: staffEntries[0].staffName,
+      count: staffEntries.length,
+      salesTotal: sumBy(staffEntries, (entry) => entry.payload.total ?? 0),
+    };
+  });
+}
+
+/** One card for each person who signed out with pending `entries`. */
+export function OtherStaffEntries({ entries, canSendToReview }) {
+  const { t } = useTranslation('sync');
+  const toast = useToast();
+  const isOnline = useIsOnline();
+  const { sendEntriesToReview } = useOutboxActions();
+  const [selectedGroup, setSelectedGroup] = useState(null);
+
+  async function sendToReview() {
+    await sendEntriesToReview(selectedGroup.staffId);
+    toast.showSuccess(t('otherStaff.sent'));
+  }
+
+  return (
+    <>
+      {groupByStaff(entries).map((group) => (
+        <SectionCard key={group.staffId} title={t('otherStaff.title')} icon="people-outline">
+          <ListRow
+            name={group.name}
+            title={group.name}
+            subtitle={t('banner.pendingEntries', group)}
+            value={formatRupiah(group.salesTotal)}
+          />
+          <Text variant="meta">{t('otherStaff.message', group)}</Text>
+          {canSendToReview && (
+            <Button
+              variant="soft"
+              size="small"
+              icon="shield-checkmark-outline"
+              label={t(isOnline ? 'otherStaff.send' : 'otherStaff.sendOffline')}
+              disabled={!isOnline}
+              onPress={() => setSelectedGroup(group)}
+            />
+          )}
+        </SectionCard>
+      ))}
+      {selectedGroup && (
+        <ConfirmDialog
+          tone="primary"
+          icon="shield-checkmark-outline"
+          title={t('otherStaff.confirmTitle', selectedGroup)}
+          message={t('otherStaff.confirmMessage', selectedGroup)}
+          confirmLabel={t('otherStaff.confirm')}
+          onConfirm={sendToReview}
+          onClose={() => setSelectedGroup(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { getSaleReference } from '../../../../domain/selling/receiptNumber';
+
+const DESCRIPTIONS = {
+  open_shift: (payload, t) => ({
+    icon: 'lock-open-outline',
+    title: t('sync:entryTypes.open_shift'),
+    amount: payload.openingCash,
+  }),
+  create_customer: (payload, t) => ({
+    icon: 'person-add-outline',
+    title: t('sync:entryTypes.create_customer', { name: payload.name }),
+    amount: null,
+  }),
+  sale: (payload, t) => ({
+    icon: 'receipt-outline',
+    title: t('sync:entryTypes.sale', { reference: getSaleReference(payload) }),
+    amount: payload.total,
+  }),
+  cash_movement: (payload, t) => ({
+    icon: payload.direction === 'in' ? 'arrow-down' : 'arrow-up',
+    title: t(`sync:entryTypes.cash_${payload.direction}`),
+    amount: payload.amount,
+  }),
+  close_shift: (payload, t) => ({
+    icon: 'lock-closed-outline',
+    title: t('sync:entryTypes.close_shift'),
+    amount: payload.countedCash,
+  }),
+};
+
+/** Returns `{icon, title, amount}` for an outbox entry, also of a type that the app does not know. */
+export function describeEntry({ type, payload }, t) {
+  if (type in DESCRIPTIONS) return DESCRIPTIONS[type](payload, t);
+  return { icon: 'document-outline', title: t('sync:entryTypes.unknown'), amount: null };
+}
+
+/** Takes the amount from the server, because a rejected `payload` may be malformed. */
+export function describeReview({ entryType, clientId, payload, amount }, t) {
+  const description = describeEntry({ type: entryType, payload: { ...payload, clientId } }, t);
+  // The server reports 0 for a type that has no amount.
+  return { ...description, amount: description.amount === null && !amount ? null : amount };
+}

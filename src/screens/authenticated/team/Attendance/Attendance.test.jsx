@@ -1,0 +1,155 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildAttendance, buildUnclosedAttendance } from '../../../../test/attendance';
+import { ADMIN, BRANCH, createErrorResponse } from '../../../../test/builders';
+import { pressButton } from '../../../../test/interactions';
+import { renderScreen } from '../../../../test/renderScreen';
+import { AttendanceScreen } from '.';
+
+const OPEN_RECORD = buildUnclosedAttendance('open');
+
+function renderAttendance({ openRecord = null, history = [], stubs, ...options } = {}) {
+  const summary = { openRecord, dayCount: 7, workedMinutes: 3_800 };
+
+  function recordClock({ body }) {
+    summary.openRecord = body.action === 'in' ? OPEN_RECORD : null;
+    return summary.openRecord ?? buildAttendance();
+  }
+
+  return renderScreen(AttendanceScreen, {
+    role: 'barber',
+    stubs: {
+      'GET /attendance': { items: history, nextCursor: null },
+      'GET /attendance/summary': () => ({ ...summary }),
+      'POST /attendance/clock': recordClock,
+      ...stubs,
+    },
+    ...options,
+  });
+}
+
+describe('clocking in', () => {
+  test('acceptance check 10: 500 m from the branch, it is rejected and shows the distance', async () => {
+    const { adapters, server } = await renderAttendance();
+    adapters.location.setDistanceFrom(BRANCH, 500);
+
+    await pressButton('Clock in');
+
+    expect(screen.getByText('You are 500 m from Kemang')).toBeOnTheScreen();
+    expect(server.getRequests('POST /attendance/clock')).toEqual([]);
+  });
+
+  test('passes at exactly the radius', async () => {
+    const { adapters } = await renderAttendance();
+    adapters.location.setDistanceFrom(BRANCH, BRANCH.attendanceRadiusM);
+
+    await pressButton('Clock in');
+
+    expect(await screen.findByText('Since 08:51 · Kemang')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['permission_denied', 'Location access is off'],
+    ['approximate_only', 'Precise location is needed'],
+    ['services_off', 'Location is turned off'],
+    ['timeout', 'Finding your location took too long'],
+    ['mocked', 'A fake location was detected'],
+    ['unavailable', 'Your location is not available'],
+  ])('explains the location error %s', async (errorCode, expectedTitle) => {
+    const { adapters } = await renderAttendance();
+    adapters.location.errorCode = errorCode;
+
+    await pressButton('Clock in');
+
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  });
+
+  test("leads to the phone's settings after a denied permission", async () => {
+    const { adapters } = await renderAttendance();
+    adapters.location.errorCode = 'permission_denied';
+    await pressButton('Clock in');
+
+    await pressButton(/settings/i);
+
+    expect(adapters.systemSettings.openCount).toBe(1);
+  });
+
+  test('is blocked at a branch without coordinates', async () => {
+    await renderAttendance({ records: { branches: [{ ...BRANCH, lat: null, lng: null }] } });
+
+    expect(await screen.findByText('Kemang has no location yet')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Clock in' })).toBeDisabled();
+  });
+
+  test('is blocked offline', async () => {
+    const { goOffline } = await renderAttendance();
+
+    await goOffline();
+
+    expect(await screen.findByText('Clocking in or out needs a connection.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Clock in' })).toBeDisabled();
+  });
+
+  test("shows the server's rejection", async () => {
+    const { adapters, server } = await renderAttendance();
+    adapters.location.setDistanceFrom(BRANCH, 0);
+    server.stubRoute('POST /attendance/clock', () => {
+      throw createErrorResponse(409, 'already_clocked_in', 'You are already clocked in.');
+    });
+
+    await pressButton('Clock in');
+
+    expect(await screen.findByText('You are already clocked in.')).toBeOnTheScreen();
+  });
+});
+
+test('clocks out without the location', async () => {
+  const { adapters } = await renderAttendance({ openRecord: OPEN_RECORD });
+  adapters.location.errorCode = 'permission_denied';
+
+  await pressButton('Clock out');
+  await pressButton('Clock out');
+
+  expect(await screen.findByText('Not clocked in')).toBeOnTheScreen();
+});
+
+test('shows the hours of this month', async () => {
+  await renderAttendance();
+
+  expect(await screen.findByText('63 h 20 min')).toBeOnTheScreen();
+});
+
+test("lists a day with its hours and its times in the branch's zone", async () => {
+  await renderAttendance({ history: [buildAttendance()] });
+
+  expect(await screen.findByRole('button', { name: /3 Mar 2025/ })).toHaveTextContent(
+    /08:51 – 18:05.*9 h 14 min/,
+  );
+});
+
+test('shows the original times and the reason of a corrected day', async () => {
+  const correction = {
+    id: 'correction',
+    previousClockIn: '2025-03-03T02:30:00Z',
+    previousClockOut: '2025-03-03T11:05:00Z',
+    reason: 'Phone died',
+    correctedById: ADMIN.id,
+    createdAt: '2025-03-04T02:00:00Z',
+  };
+  await renderAttendance({ history: [buildAttendance({ corrections: [correction] })] });
+
+  await pressButton(/Corrected/);
+
+  expect(screen.getByText('Before: 09:30 – 18:05')).toBeOnTheScreen();
+  expect(screen.getByText('Phone died')).toBeOnTheScreen();
+});
+
+test('offers Retry when loading fails', async () => {
+  function rejectRequest() {
+    throw createErrorResponse(503, 'database_unavailable', 'The server is busy.');
+  }
+
+  await renderAttendance({ stubs: { 'GET /attendance/summary': rejectRequest } });
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Notice } from '../../../../components';
+import { formatDistance } from '../../../../domain/team/distance';
+import { useActiveBranch } from '../../../../hooks/branches';
+import { usePermission } from '../../../../hooks/session';
+import { ClockInErrorNotice } from './ClockInErrorNotice';
+import { useClockIn } from './useClockIn';
+
+function MissingLocationNotice({ branch }) {
+  const { t } = useTranslation('attendance');
+  const navigation = useNavigation();
+  const canManageSettings = usePermission('manageSettings');
+  const editAction = {
+    label: t('noLocation.action'),
+    onPress: () => navigation.navigate('BranchForm', { branchId: branch.id }),
+  };
+
+  return (
+    <Notice
+      tone="warning"
+      icon="location-outline"
+      title={t('noLocation.title', { branch: branch.name })}
+      message={t('noLocation.message')}
+      action={canManageSettings && editAction}
+    />
+  );
+}
+
+function ClockInNotice({ branch, rejection }) {
+  const { t } = useTranslation('attendance');
+
+  if (branch.lat === null) return <MissingLocationNotice branch={branch} />;
+  if (rejection) return <ClockInErrorNotice rejection={rejection} branch={branch} />;
+  return (
+    <Notice
+      tone="primary"
+      icon="location-outline"
+      title={t('radius.title', {
+        radius: formatDistance(branch.attendanceRadiusM),
+        branch: branch.name,
+      })}
+      message={t('radius.message')}
+    />
+  );
+}
+
+export function ClockInControls({ isOnline }) {
+  const { t } = useTranslation('attendance');
+  const branch = useActiveBranch();
+  const { clockIn, rejection } = useClockIn(branch);
+
+  return (
+    <>
+      {isOnline && <ClockInNotice branch={branch} rejection={rejection} />}
+      <Button
+        icon="log-in-outline"
+        label={t('clockIn')}
+        disabled={!isOnline || branch.lat === null}
+        onPress={clockIn}
+      />
+    </>
+  );
+}

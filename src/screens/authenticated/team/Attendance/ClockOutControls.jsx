@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ConfirmDialog, Notice, useToast } from '../../../../components';
+import { countElapsedMinutes } from '../../../../domain/elapsedTime';
+import { joinDetails } from '../../../../domain/text';
+import { useClockAttendance } from '../../../../hooks/attendance';
+import { useDates } from '../../../../hooks/useDates';
+import { useRecordDetails } from '../shared/AttendanceRecord/useRecordDetails';
+
+export function ClockOutControls({ record, now, isOnline }) {
+  const { t } = useTranslation('attendance');
+  const toast = useToast();
+  const { formatDuration } = useDates();
+  const clockAttendance = useClockAttendance();
+  const { branchName, times } = useRecordDetails(record);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const duration = formatDuration(countElapsedMinutes(record.clockIn, now));
+
+  async function clockOut() {
+    const { workedMinutes } = await clockAttendance.mutateAsync({
+      action: 'out',
+      branchId: record.branchId,
+    });
+    toast.showSuccess(t('clockedOutAfter', { duration: formatDuration(workedMinutes) }));
+  }
+
+  return (
+    <>
+      <Notice
+        tone="success"
+        icon="stopwatch-outline"
+        title={t('working.title', { duration })}
+        message={joinDetails([t('working.since', { time: times.clockIn }), branchName])}
+      />
+      <Button
+        variant="outline"
+        icon="log-out-outline"
+        label={t('clockOut')}
+        disabled={!isOnline}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        visible={isConfirming}
+        tone="primary"
+        icon="log-out-outline"
+        title={t('clockOutDialog.title')}
+        message={t('clockOutDialog.message', { duration, time: times.clockIn })}
+        confirmLabel={t('clockOutDialog.confirm')}
+        onConfirm={clockOut}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+
+import { QueryState, StatTiles, SummarySkeleton } from '../../../../components';
+import { AppScreen } from '../../../../containers/layout/AppScreen';
+import { HistoryCard } from '../../../../containers/lists/HistoryCard';
+import { getPresetRange } from '../../../../domain/dates';
+import {
+  ATTENDANCE_KEY,
+  useAttendanceRecords,
+  useAttendanceSummary,
+} from '../../../../hooks/attendance';
+import { useCurrentStaff } from '../../../../hooks/session';
+import { usePullToRefresh } from '../../../../hooks/sync';
+import { useDates } from '../../../../hooks/useDates';
+import { useRefetchAfterSync } from '../../../../hooks/useRefetchAfterSync';
+import { ClockCard } from './ClockCard';
+import { DayRow } from './DayRow';
+
+export function AttendanceScreen() {
+  const { t } = useTranslation('attendance');
+  const { today, formatDuration } = useDates();
+  const summary = useAttendanceSummary(getPresetRange('thisMonth', today));
+  const history = useAttendanceRecords({ staff: useCurrentStaff().id });
+  const refresh = usePullToRefresh(summary.refetch);
+  useRefetchAfterSync(ATTENDANCE_KEY);
+
+  return (
+    <AppScreen title={t('title')} refresh={refresh}>
+      <QueryState query={summary} skeleton={<SummarySkeleton />}>
+        {({ openRecord, dayCount, workedMinutes }) => (
+          <>
+            <ClockCard openRecord={openRecord} />
+            <StatTiles
+              items={[
+                { label: t('daysThisMonth'), value: dayCount },
+                { label: t('hoursThisMonth'), value: formatDuration(workedMinutes) },
+              ]}
+            />
+            <HistoryCard
+              title={t('history.title')}
+              icon="calendar-outline"
+              query={history}
+              RowComponent={DayRow}
+              emptyTitle={t('history.emptyTitle')}
+              emptyMessage={t('history.emptyMessage')}
+            />
+          </>
+        )}
+      </QueryState>
+    </AppScreen>
+  );
+}

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  Column,
+  IconTile,
+  Row,
+  SectionCard,
+  Skeleton,
+  Text,
+  Touchable,
+} from '../../../../components';
+import { LIMITS } from '../../../../domain/limits';
+import { joinDetails } from '../../../../domain/text';
+import { useAttendanceRecords } from '../../../../hooks/attendance';
+import { useRecordDetails } from '../shared/AttendanceRecord/useRecordDetails';
+import { useStyles } from './styles';
+
+function Person({ record, onPress }) {
+  const { t } = useTranslation('attendance');
+  const styles = useStyles();
+  const { staffName, times } = useRecordDetails(record);
+
+  return (
+    <Touchable
+      accessibilityLabel={joinDetails([staffName, t('working.since', { time: times.clockIn })])}
+      onPress={onPress}
+      style={styles.person}
+    >
+      <Column gap="none" align="center">
+        <IconTile name={staffName} tone="success" />
+        <Text variant="meta" weight="bold" color="title" numberOfLines={1} style={styles.name}>
+          {staffName}
+        </Text>
+        <Text variant="meta">{times.clockIn}</Text>
+      </Column>
+    </Touchable>
+  );
+}
+
+export function ClockedInStaffCard({ branchId, onSelect }) {
+  const { t } = useTranslation('attendance');
+  const query = useAttendanceRecords({
+    branch: branchId,
+    openOnly: true,
+    limit: LIMITS.maxPageSize,
+  });
+  const records = query.items;
+
+  if (!query.data) return query.isPending && <Skeleton height={160} />;
+  return (
+    <SectionCard icon="people-outline" title={joinDetails([t('log.inNow'), records.length])}>
+      {records.length === 0 ? (
+        <Text color="textSecondary">{t('log.nobodyIn')}</Text>
+      ) : (
+        <Row wrap gap="none" align="flex-start">
+          {records.map((record) => (
+            <Person key={record.id} record={record} onPress={() => onSelect(record)} />
+          ))}
+        </Row>
+      )}
+    </SectionCard>
+  );
+}

@@ -1,0 +1,10 @@
+import { createStyles } from '../../../../theme';
+
+export const useStyles = createStyles(({ hasLargeText, spacing }) => ({
+  person: {
+    width: hasLargeText ? '33%' : '20%',
+    paddingHorizontal: 2,
+    paddingVertical: spacing.xs,
+  },
+  name: { maxWidth: '100%' },
+}));

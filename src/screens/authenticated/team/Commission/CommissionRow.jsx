@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '../../../../components';
+import { formatPercent, formatRupiah } from '../../../../domain/money';
+import { getServiceKind } from '../../../../domain/selling/catalog';
+import { joinDetails } from '../../../../domain/text';
+import { useRecordBranch } from '../../../../hooks/branches';
+import { useServices } from '../../../../hooks/services';
+import { useDates } from '../../../../hooks/useDates';
+import { SERVICE_ICONS } from '../../selling/shared/serviceIcons';
+
+export function CommissionRow({ line }) {
+  const { t, i18n } = useTranslation('payroll');
+  const dates = useDates();
+  const branch = useRecordBranch(line.branchId);
+  const service = useServices().find(({ id }) => id === line.serviceId);
+
+  return (
+    <ListRow
+      {...SERVICE_ICONS[service ? getServiceKind(service) : 'haircut']}
+      title={line.qty > 1 ? `${line.name} × ${line.qty}` : line.name}
+      subtitle={joinDetails([
+        dates.formatTime(line.createdAt, branch.timeZone),
+        t('commission.rate', {
+          percent: formatPercent(line.commissionPct, i18n.language),
+          amount: formatRupiah(line.netAmount),
+        }),
+      ])}
+      value={formatRupiah(line.commissionAmount)}
+      valueColor="success"
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+
+import { HistoryCard } from '../../../../containers/lists/HistoryCard';
+import { usePayouts, usePayslips, useTips } from '../../../../hooks/payroll';
+import { PayoutRow, PayslipRow, TipRow } from './historyRows';
+
+export function PayHistory({ payee }) {
+  const { t } = useTranslation('payroll');
+  const payslips = usePayslips({ staff: payee.id });
+  const tips = useTips(payee.id);
+  const payouts = usePayouts(payee.id);
+
+  return (
+    <>
+      <HistoryCard
+        title={t('list.title')}
+        icon="document-text-outline"
+        query={payslips}
+        RowComponent={PayslipRow}
+        emptyTitle={t('list.emptyTitle')}
+        emptyMessage={t('pay.noPayslipsMessage')}
+      />
+      {(payee.performsServices || tips.items.length > 0) && (
+        <HistoryCard
+          title={t('lines.tips')}
+          icon="heart-outline"
+          query={tips}
+          RowComponent={TipRow}
+          emptyTitle={t('pay.noTipsTitle')}
+          emptyMessage={t('pay.noTipsMessage')}
+        />
+      )}
+      <HistoryCard
+        title={t('pay.payouts')}
+        icon="wallet-outline"
+        query={payouts}
+        RowComponent={PayoutRow}
+        emptyTitle={t('pay.noPayoutsTitle')}
+        emptyMessage={t('pay.noPayoutsMessage')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { AmountRow, Column, Divider, SectionCard, Text } from '../../../../components';
+
+export function LinesCard({ icon, section: { title, lines, total } }) {
+  const { t } = useTranslation('payroll');
+
+  return (
+    <SectionCard title={title} icon={icon}>
+      {lines.length === 0 && <Text color="textSecondary">{t('payslip.noLines')}</Text>}
+      {lines.map(({ label, detail, amount }) => (
+        <Column key={label} gap="none">
+          <AmountRow label={label} amount={amount} />
+          {detail && (
+            <Text variant="caption" weight="medium">
+              {detail}
+            </Text>
+          )}
+        </Column>
+      ))}
+      {lines.length > 1 && (
+        <>
+          <Divider />
+          <AmountRow total label={t('common:total')} amount={total} />
+        </>
+      )}
+    </SectionCard>
+  );
+}

@@ -1,0 +1,47 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { BARBER } from '../../../../test/builders';
+import { fillFields, pressButton } from '../../../../test/interactions';
+import { buildDraft, buildPaySummary } from '../../../../test/payroll';
+import { renderScreen } from '../../../../test/renderScreen';
+import { PayslipFormScreen } from '.';
+
+function renderForm(summaryFields) {
+  return renderScreen(PayslipFormScreen, {
+    params: { staffId: BARBER.id },
+    stubs: {
+      'GET /staff/:id/pay': buildPaySummary({ paidThrough: '2025-02-28', ...summaryFields }),
+      'POST /payslips': buildDraft(),
+    },
+  });
+}
+
+test('creates a draft for the period after the last paid one', async () => {
+  const { server, getCurrentRoute } = await renderForm();
+
+  await pressButton('Create draft');
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('PayslipDetail'));
+  expect(server.getRequests('POST /payslips')).toMatchObject([
+    { body: { staffId: BARBER.id, periodFrom: '2025-03-01', periodTo: '2025-03-31' } },
+  ]);
+});
+
+test('rejects a period that ends before it starts', async () => {
+  await renderForm();
+  await pressButton(/^To/);
+  await fillFields({ 'Picker value': '2025-02-01' });
+  await pressButton(/confirm picker/i);
+
+  await pressButton('Create draft');
+
+  expect(screen.getByText('Choose a date on or after the start date.')).toBeOnTheScreen();
+});
+
+test('offers the existing draft instead of a second one', async () => {
+  const { getCurrentRoute } = await renderForm({ draftId: 'payslip-7' });
+
+  await pressButton('Open draft');
+
+  expect(getCurrentRoute().params).toEqual({ payslipId: 'payslip-7' });
+});

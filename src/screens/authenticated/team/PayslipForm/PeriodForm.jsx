@@ -1,0 +1,55 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Card, ListRow, Notice } from '../../../../components';
+import { FormScreen } from '../../../../containers/forms/FormScreen';
+import { suggestPayPeriod } from '../../../../domain/team/payslip';
+import { useCreatePayslip } from '../../../../hooks/payroll';
+import { useDates } from '../../../../hooks/useDates';
+import { useSubmit } from '../../../../hooks/useSubmit';
+import { PeriodFields } from './PeriodFields';
+
+export function PeriodForm({ payee, summary: { paidThrough, draftId }, onOpenDraft }) {
+  const { t } = useTranslation('payroll');
+  const dates = useDates();
+  const createPayslip = useCreatePayslip();
+  const { from, to } = suggestPayPeriod(paidThrough, dates.today);
+  const form = useForm({ defaultValues: { periodFrom: from, periodTo: to } });
+  const { isSubmitting } = form.formState;
+  const hasOtherDraft = draftId !== null && !isSubmitting && !createPayslip.isSuccess;
+
+  const submit = useSubmit(form, async (period) => {
+    const draft = await createPayslip.mutateAsync({ staffId: payee.id, ...period });
+    onOpenDraft(draft.id);
+  });
+
+  return (
+    <FormScreen
+      businessWide
+      title={t('form.title')}
+      control={form.control}
+      submitLabel={t(hasOtherDraft ? 'form.openDraft' : 'form.submit')}
+      onSubmit={hasOtherDraft ? () => onOpenDraft(draftId) : submit}
+    >
+      <Card rows>
+        <ListRow
+          name={payee.name}
+          title={payee.name}
+          subtitle={
+            paidThrough
+              ? t('form.paidThrough', { date: dates.formatDate(paidThrough) })
+              : t('form.firstPayslip')
+          }
+        />
+      </Card>
+      {hasOtherDraft ? (
+        <Notice tone="warning" message={t('form.draftExists', { name: payee.name })} />
+      ) : (
+        <>
+          <PeriodFields form={form} />
+          <Notice message={t('form.hint')} />
+        </>
+      )}
+    </FormScreen>
+  );
+}

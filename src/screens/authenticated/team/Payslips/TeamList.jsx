@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '../../../../components';
+import { RecordSections } from '../../../../containers/lists/RecordSections';
+import { translateEnum } from '../../../../domain/enums';
+import { useStaffList } from '../../../../hooks/staff';
+
+export function TeamList() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const staffList = useStaffList();
+
+  return (
+    <RecordSections
+      grouped
+      sections={[
+        { title: t('active'), records: staffList.filter((staff) => staff.active) },
+        { title: t('inactive'), records: staffList.filter((staff) => !staff.active) },
+      ]}
+      renderRecord={({ id, name, role }) => (
+        <ListRow
+          name={name}
+          title={name}
+          subtitle={translateEnum(t, 'roles', role)}
+          onPress={() => navigation.navigate('MyPay', { staffId: id })}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceField, FormCard, MultiChoiceField, NameField } from '../../../../components';
+import { hasPermission } from '../../../../domain/permissions';
+import { useAvailableBranches } from '../../../../hooks/branches';
+
+const ROLE_ICONS = {
+  barber: 'cut-outline',
+  cashier: 'wallet-outline',
+  admin: 'shield-checkmark-outline',
+};
+
+export function RoleCard({ control, role }) {
+  const { t } = useTranslation('staff');
+  const branches = useAvailableBranches();
+  const roleOptions = Object.entries(ROLE_ICONS).map(([value, icon]) => ({
+    value,
+    icon,
+    label: t(`common:roles.${value}`),
+  }));
+
+  function validateBranchIds(branchIds) {
+    return branches.some(({ id }) => branchIds.includes(id)) || t('form.branchRequired');
+  }
+
+  return (
+    <FormCard>
+      <NameField
+        control={control}
+        name="name"
+
+        placeholder={t('form.namePlaceholder')}
+      />
+      <ChoiceField
+        control={control}
+        name="role"
+        variant="tiles"
+        label={t('form.role')}
+        hint={t([`form.roleHints.${role}`, 'common:updateApp'])}
+        options={roleOptions}
+      />
+      {!hasPermission({ role }, 'accessAllBranches') && (
+        <MultiChoiceField
+          control={control}
+          name="branchIds"
+          label={t('form.branches')}
+          options={branches.map(({ id, name }) => ({ value: id, label: name }))}
+          rules={{ validate: validateBranchIds }}
+        />
+      )}
+    </FormCard>
+  );
+}

@@ -1,0 +1,30 @@
+import { alwaysPerformsServices } from '../../../../domain/permissions';
+
+export function createFormValues({ role = 'barber', branchId }) {
+  return {
+    name: '',
+    email: '',
+    role,
+    branchIds: [branchId],
+    performsServices: false,
+    commissionPct: null,
+  };
+}
+
+export function convertToFormValues(staff) {
+  const { name, email, role, branchIds, performsServices, commissionPct } = staff;
+  return { name, email: email ?? '', role, branchIds, performsServices, commissionPct };
+}
+
+/** Leaves out `email`, which only an invitation can change. */
+export function convertToRequestBody({ name, role, branchIds, ...values }) {
+  const performsServices = alwaysPerformsServices({ role }) || values.performsServices;
+  const commissionPct = performsServices ? values.commissionPct : undefined;
+  return { name, role, branchIds, performsServices, commissionPct };
+}
+
+/** Returns whether `email` is an address to which `staff` has not been invited. */
+export function isNewEmail(email, staff) {
+  const address = email.trim().toLowerCase();
+  return address !== '' && address !== staff?.email;
+}

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '../../../../../components';
+import { formatClockTimes } from '../../../../../domain/team/attendance';
+import { joinDetails } from '../../../../../domain/text';
+import { HoursPill } from './HoursPill';
+import { useRecordDetails } from './useRecordDetails';
+
+export function AttendanceRow({ record, showBranch, ...rowProps }) {
+  const { t } = useTranslation('attendance');
+  const { branchName, times } = useRecordDetails(record);
+  const isCorrected = record.corrections.length > 0;
+
+  return (
+    <ListRow
+      {...rowProps}
+      subtitle={joinDetails([
+        formatClockTimes(times, t),
+        showBranch && branchName,
+        isCorrected && t('corrected'),
+      ])}
+      trailing={<HoursPill record={record} />}
+    />
+  );
+}

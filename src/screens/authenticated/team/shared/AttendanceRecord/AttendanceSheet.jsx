@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  AmountRow,
+  Card,
+  Column,
+  Notice,
+  SectionLabel,
+  Sheet,
+  Text,
+} from '../../../../../components';
+import { formatClockTimes, getClockTimes } from '../../../../../domain/team/attendance';
+import { formatDistance } from '../../../../../domain/team/distance';
+import { joinDetails } from '../../../../../domain/text';
+import { useStaffName } from '../../../../../hooks/staff';
+import { useDates } from '../../../../../hooks/useDates';
+import { useRecordDetails } from './useRecordDetails';
+
+function CorrectionCard({ correction, timeZone }) {
+  const { t } = useTranslation('attendance');
+  const { formatDateTime } = useDates();
+  const authorName = useStaffName(correction.correctedById);
+  const previousTimes = getClockTimes(
+    { clockIn: correction.previousClockIn, clockOut: correction.previousClockOut },
+    timeZone,
+  );
+
+  return (
+    <Card>
+      <Column gap="xs">
+        <Text variant="label">
+          {t('record.previousTimes', { times: formatClockTimes(previousTimes, t) })}
+        </Text>
+        <Text>{correction.reason}</Text>
+        <Text variant="meta">
+          {joinDetails([authorName, formatDateTime(correction.createdAt, timeZone)])}
+        </Text>
+      </Column>
+    </Card>
+  );
+}
+
+export function AttendanceSheet({ record, ...sheetProps }) {
+  const { t } = useTranslation('attendance');
+  const { formatDate, formatDuration } = useDates();
+  const { staffName, branchName, timeZone, times } = useRecordDetails(record);
+
+  return (
+    <Sheet
+      {...sheetProps}
+      title={formatDate(record.businessDate, 'long')}
+      subtitle={joinDetails([staffName, branchName])}
+    >
+      {record.status === 'missing_clock_out' && (
+        <Notice tone="warning" title={t('missingClockOut')} message={t('record.countsNoHours')} />
+      )}
+      <Card>
+        <AmountRow label={t('record.clockIn')} value={times.clockIn} />
+        <AmountRow label={t('record.clockOut')} value={times.clockOut ?? '–'} />
+        <AmountRow label={t('record.distance')} value={formatDistance(record.distanceM)} />
+        {record.status === 'closed' && (
+          <AmountRow total label={t('record.hours')} value={formatDuration(record.workedMinutes)} />
+        )}
+      </Card>
+      {record.corrections.length > 0 && <SectionLabel>{t('record.corrections')}</SectionLabel>}
+      {record.corrections.map((correction) => (
+        <CorrectionCard key={correction.id} correction={correction} timeZone={timeZone} />
+      ))}
+    </Sheet>
+  );
+}

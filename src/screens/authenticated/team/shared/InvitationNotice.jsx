@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice, useToast } from '../../../../components';
+import { getEnumStyle } from '../../../../domain/enums';
+import { useInviteStaff } from '../../../../hooks/staff';
+import { useIsOnline } from '../../../../hooks/sync';
+import { usePendingAction } from '../../../../hooks/usePendingAction';
+
+const STATUS_STYLES = {
+  none: { tone: 'warning', icon: 'mail-outline' },
+  sending: { tone: 'info', icon: 'time-outline' },
+  sent: { tone: 'info', icon: 'mail-unread-outline' },
+  failed: { tone: 'danger', icon: 'alert-circle-outline' },
+};
+
+/** The delivery status of an invitation that `staff` has not accepted, with Resend. */
+export function InvitationNotice({ staff }) {
+  const { t } = useTranslation('staff');
+  const toast = useToast();
+  const isOnline = useIsOnline();
+  const inviteStaff = useInviteStaff(staff.id);
+  const { email, name, role, branchIds, invitationStatus } = staff;
+
+  const [resendInvitation, isResending] = usePendingAction(async () => {
+    try {
+      await inviteStaff.mutateAsync({ email, name, role, branchIds });
+      toast.showSuccess(t('invitation.queued', { email }));
+    } catch (error) {
+      toast.showError(error);
+    }
+  });
+
+  return (
+    <Notice
+      {...getEnumStyle(STATUS_STYLES, invitationStatus)}
+      title={t([`invitation.${invitationStatus}.title`, 'invitation.unknown'], { name })}
+      message={t([`invitation.${invitationStatus}.message`, 'common:updateApp'], { email })}
+      action={{
+        label: t('invitation.resend'),
+        disabled: !isOnline || isResending,
+        onPress: resendInvitation,
+      }}
+    />
+  );
+}

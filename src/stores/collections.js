@@ -1,0 +1,25 @@
+/**
+ * The collections of records on the device. All but `receipts` come from `GET /sync`.
+ *
+ * - `chunkSize`: records per storage value, under 1 MB even if each is as large as the API allows.
+ * - `getKey`: identifies a record whose `id` the device cannot know before a pull.
+ */
+export const COLLECTIONS = {
+  branches: { chunkSize: 200 },
+  staff: { chunkSize: 100 },
+  services: { chunkSize: 100 },
+  customers: { chunkSize: 200 },
+  vouchers: { chunkSize: 200 },
+  queue: { chunkSize: 100 },
+  shifts: { chunkSize: 1 },
+  transactions: { chunkSize: 8, getKey: (sale) => sale.clientId },
+  cashMovements: { chunkSize: 200 },
+  stockLevels: { chunkSize: 200, getKey: (level) => `${level.branchId}/${level.serviceId}` },
+  reviews: { chunkSize: 10 },
+  /** The recorded sales of this device. */
+  receipts: { chunkSize: 8, getKey: (sale) => sale.clientId },
+};
+
+export function getRecordKey(collection, record) {
+  return COLLECTIONS[collection].getKey?.(record) ?? record.id;
+}

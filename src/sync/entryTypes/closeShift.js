@@ -1,0 +1,25 @@
+export function buildEntry(origin, { id, shiftId, countedCash }) {
+  const closedAt = origin.createdAt;
+  const payload = { shiftId, countedCash, closedAt };
+  const record = { status: 'closed', countedCash, closedAt, summary: null };
+  return { id, shiftId, payload, record };
+}
+
+export function buildRequest({ payload }) {
+  return { path: '/shifts/close', body: payload };
+}
+
+export function listDependencyIds({ shiftId }) {
+  return [shiftId];
+}
+
+export function applyEntry(records, { shiftId, record, status }) {
+  records.updateRecord('shifts', shiftId, (shift) =>
+    shift.status === 'closed' ? shift : { ...shift, ...record, syncStatus: status },
+  );
+}
+
+/** A failed close does not count, because the shift is still open on the server. */
+export function isDuplicate(entry, storedEntry) {
+  return storedEntry.shiftId === entry.shiftId && storedEntry.status !== 'failed';
+}

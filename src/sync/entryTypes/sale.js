@@ -1,0 +1,60 @@
+import { fetchTransaction } from '../../api/sync';
+import { getSaleReference } from '../../domain/selling/receiptNumber';
+import { getRecordKey } from '../../stores/collections';
+
+export function buildEntry(origin, sale) {
+  const { clientId, shiftId } = sale.payload;
+  const payload = { ...sale.payload, createdAt: origin.createdAt };
+  const record = {
+    ...sale.payload,
+    ...sale.record,
+    id: null,
+    receiptNo: null,
+    reference: getSaleReference(payload),
+    status: 'paid',
+    branchId: origin.branchId,
+    cashierId: origin.staff.id,
+    cashierName: origin.staff.name,
+    businessDate: origin.businessDate,
+    createdAt: origin.createdAt,
+  };
+  return { id: clientId, shiftId, payload, record };
+}
+
+export function buildRequest({ payload }) {
+  return { path: '/transactions', body: payload };
+}
+
+export function listDependencyIds({ shiftId, payload }) {
+  return [shiftId, payload.customerId];
+}
+
+export function applyEntry(records, { id, branchId, payload, record }) {
+  // A snapshot that holds the sale also holds its effects.
+  if (records.findRecord('transactions', id) || records.findRecord('receipts', id)) return;
+
+  records.insertRecord('transactions', record);
+  records.updateRecord('vouchers', payload.voucherId, (voucher) => ({
+    ...voucher,
+    usedCount: voucher.usedCount + 1,
+  }));
+  for (const { serviceId, qty } of payload.lines) {
+    const key = getRecordKey('stockLevels', { branchId, serviceId });
+    records.updateRecord('stockLevels', key, (level) => ({
+      ...level,
+      quantity: level.quantity - qty,
+    }));
+  }
+  for (const ticketId of payload.queueTicketIds ?? []) {
+    records.updateRecord('queue', ticketId, (ticket) =>
+      ticket.status === 'cancelled' ? ticket : { ...ticket, status: 'done' },
+    );
+  }
+}
+
+export const retainedCollection = 'receipts';
+
+/** A sale that was recorded on a closed shift is not part of a pull. */
+export async function fetchReviewedRecord(apiClient, { transactionId }) {
+  return transactionId ? fetchTransaction(apiClient, transactionId) : null;
+}
