@@ -54,10 +54,15 @@ def test_simultaneous_voids_reverse_once(shop, admin, customer, create_sale):
     assert get_voucher_use_count(admin, voucher) == 3
 
 
-def test_close_during_sales_counts_exactly_the_accepted_ones(cashier, shift, post_sale):
+def test_close_during_sales_counts_exactly_the_accepted_ones(
+    cashier, shift, create_sale, post_sale
+):
+    create_sale()
+
     closed_shift, *responses = run_concurrently(
         [partial(close_shift, cashier, shift)] + [post_sale] * 16
     )
 
-    accepted_count = sum(response.is_success for response in responses)
-    assert closed_shift["summary"]["salesTotal"] == accepted_count * 50_000
+    outcomes = Counter(map(get_error, responses))
+    assert outcomes[201, None] + outcomes[409, "shift_closed"] == 16
+    assert closed_shift["summary"]["salesTotal"] == (1 + outcomes[201, None]) * 50_000

@@ -1,15 +1,16 @@
 import pytest
 
-from tests.routes.permission_table import AUTHENTICATED_STATUSES, CALLER_NAMES, PUBLIC_STATUSES
-from tests.routes.valid_requests import build_path_values, build_valid_request
+from tests.routes.valid_requests import ROUTE_CASES, build_path_values, build_valid_request
 
-READ_ROUTES = [route for route in AUTHENTICATED_STATUSES if route.startswith("GET")]
+READ_ROUTES = [
+    route for route, case in ROUTE_CASES.items() if route.startswith("GET") and case.statuses
+]
 # A customer, with their visits and points, belongs to the whole business.
 BRANCH_READ_ROUTES = [route for route in READ_ROUTES if not route.startswith("GET /customers")]
 PERMISSION_CASES = [
     (route, caller_name, status)
-    for route, statuses in AUTHENTICATED_STATUSES.items()
-    for caller_name, status in zip(CALLER_NAMES, statuses, strict=True)
+    for route, case in ROUTE_CASES.items()
+    for caller_name, status in case.statuses_by_caller.items()
 ]
 
 
@@ -17,12 +18,12 @@ def list_ids_in_response(response, record_ids):
     return [record_id for record_id in record_ids if str(record_id) in response.text]
 
 
-def test_every_route_has_an_entry(app):
+def test_every_route_has_a_case(app):
     paths = app.openapi()["paths"]
 
     routes = {f"{method.upper()} {path}" for path in paths for method in paths[path]}
 
-    assert routes == AUTHENTICATED_STATUSES.keys() | PUBLIC_STATUSES.keys()
+    assert routes == ROUTE_CASES.keys()
 
 
 @pytest.mark.parametrize(("route", "caller_name", "expected_status"), PERMISSION_CASES)
@@ -36,20 +37,13 @@ def test_route_returns_the_listed_status(request, route, caller_name, expected_s
     assert response.status_code == expected_status, response.text
 
 
-@pytest.mark.parametrize("route", AUTHENTICATED_STATUSES)
-def test_route_returns_401_without_a_token(shared_scenario, send_anonymous_request, route):
-    response = build_valid_request(shared_scenario, route).send_with(send_anonymous_request)
-
-    assert response.status_code == 401
-
-
-@pytest.mark.parametrize(("route", "expected_status"), PUBLIC_STATUSES.items())
-def test_public_route_needs_no_token(
-    shared_scenario, send_anonymous_request, route, expected_status
+@pytest.mark.parametrize("route", ROUTE_CASES)
+def test_route_returns_the_listed_status_without_a_token(
+    shared_scenario, send_anonymous_request, route
 ):
     response = build_valid_request(shared_scenario, route).send_with(send_anonymous_request)
 
-    assert response.status_code == expected_status
+    assert response.status_code == ROUTE_CASES[route].anonymous_status
 
 
 @pytest.mark.parametrize("route", READ_ROUTES)

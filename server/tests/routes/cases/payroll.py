@@ -1,0 +1,36 @@
+from tests.routes.route_case import ADMIN_CREATES, ADMIN_ONLY, ADMIN_OR_PAYEE, OWN_DATA, RouteCase
+from tests.support import payroll
+from tests.support.reports import build_range
+
+CASES = {
+    "GET /payslips": RouteCase(OWN_DATA),
+    "POST /payslips": RouteCase(
+        ADMIN_CREATES, build_body=lambda scenario: payroll.build_draft(scenario.cashier)
+    ),
+    "GET /payslips/{payslip_id}": RouteCase((200, 404, 200, 404, 404)),
+    "DELETE /payslips/{payslip_id}": RouteCase(ADMIN_ONLY),
+    "POST /payslips/{payslip_id}/pay": RouteCase(
+        ADMIN_ONLY,
+        build_body=lambda scenario: {
+            "expectedNetPay": scenario.draft_payslip["breakdown"]["netPay"]
+        },
+    ),
+    "POST /payslips/{payslip_id}/adjustments": RouteCase(
+        ADMIN_CREATES, build_body=lambda scenario: {"label": "Bonus", "amount": 50_000}
+    ),
+    "DELETE /payslips/{payslip_id}/adjustments/{adjustment_id}": RouteCase(
+        (204, 403, 403, 403, 404)
+    ),
+    "GET /staff/{staff_id}/commission": RouteCase(
+        ADMIN_OR_PAYEE, build_query=lambda scenario: build_range(scenario.shop.today)
+    ),
+    "GET /staff/{staff_id}/commission-lines": RouteCase(
+        ADMIN_OR_PAYEE, build_query=lambda scenario: build_range(scenario.shop.today)
+    ),
+    "GET /staff/{staff_id}/tips": RouteCase(ADMIN_OR_PAYEE),
+    "GET /staff/{staff_id}/payouts": RouteCase(ADMIN_OR_PAYEE),
+    "GET /staff/{staff_id}/pay": RouteCase(ADMIN_OR_PAYEE),
+    "PUT /staff/{staff_id}/pay-rates": RouteCase(
+        ADMIN_ONLY, build_body=lambda scenario: {"monthlyBasePay": 0, "dailyAllowance": 25_000}
+    ),
+}
