@@ -1,5 +1,6 @@
 """Loads the demo shop through the service layer, so that its data obeys the business rules."""
 
+import os
 from datetime import timedelta
 
 from sqlalchemy import text
@@ -16,7 +17,7 @@ from klimis.database.engine import create_database_engine, create_session_factor
 from klimis.roles import Role
 from klimis.settings import Settings
 
-PAST_DAY_COUNT = 60
+PAST_DAY_COUNT = int(os.environ.get("DEMO_DAY_COUNT", "60"))
 ANALYZE_INTERVAL_DAYS = 10
 
 
