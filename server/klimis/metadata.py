@@ -8,6 +8,7 @@ import klimis.business.models
 import klimis.cash_movements.models
 import klimis.catalog.models
 import klimis.customers.models
+import klimis.database.history
 import klimis.payroll.models
 import klimis.queue.models
 import klimis.reviews.models

@@ -64,5 +64,7 @@ class ServicePrice(TenantModel):
     # Null for the base price; otherwise this is the branch's override.
     branch_id: Mapped[UUID | None]
     price: Mapped[int]
+    # When an override was added. Null if the row follows its predecessor, or has always applied.
+    starts_at: Mapped[datetime | None]
     # Null while the price is current.
     replaced_at: Mapped[datetime | None]

@@ -1,17 +1,19 @@
 """Keeps the price history against which a sale's `unitPrice` is checked."""
 
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Mapping
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, Uuid, any_, literal, or_, select, update
+from sqlalchemy import ARRAY, Uuid, any_, func, literal, update
 from sqlalchemy.orm.attributes import flag_modified
 
 from klimis.branches.service import require_known_branches
 from klimis.catalog.models import Service, ServicePrice
 from klimis.catalog.schemas import BranchPrice
-from klimis.clock import MAX_OFFLINE_DURATION, get_current_time
 from klimis.database.bulk import build_bulk_insert
 from klimis.database.context import RequestContext
+
+# One instant for all changes of a request, so that no price applies between two of them.
+REQUEST_TIME = func.get_request_time()
 
 
 def record_base_prices(context: RequestContext, *, prices: Mapping[UUID, int]) -> None:
@@ -24,7 +26,7 @@ def record_base_prices(context: RequestContext, *, prices: Mapping[UUID, int]) -
         update(ServicePrice)
         .where(ServicePrice.service_id == any_(service_ids))
         .filter_by(branch_id=None, replaced_at=None)
-        .values(replaced_at=get_current_time())
+        .values(replaced_at=REQUEST_TIME)
     )
     rows = [
         {"id": uuid4(), "service_id": service_id, "price": price}
@@ -34,7 +36,11 @@ def record_base_prices(context: RequestContext, *, prices: Mapping[UUID, int]) -
 
 
 def replace_branch_prices(
-    context: RequestContext, *, service: Service, branch_prices: list[BranchPrice]
+    context: RequestContext,
+    *,
+    service: Service,
+    branch_prices: list[BranchPrice],
+    is_new_service: bool = False,
 ) -> None:
     """Make `branch_prices` the only overrides of `service`, and keep the others as history."""
     require_known_branches(context, branch_ids=[entry.branch_id for entry in branch_prices])
@@ -44,10 +50,14 @@ def replace_branch_prices(
         return
 
     for key in stored_rows.keys() - requested_keys:
-        stored_rows[key].replaced_at = get_current_time()
+        stored_rows[key].replaced_at = REQUEST_TIME
     context.session.add_all(
         ServicePrice(
-            business_id=context.business_id, service_id=service.id, branch_id=branch_id, price=price
+            business_id=context.business_id,
+            service_id=service.id,
+            branch_id=branch_id,
+            price=price,
+            starts_at=None if is_new_service else REQUEST_TIME,
         )
         for branch_id, price in requested_keys - stored_rows.keys()
     )
@@ -55,16 +65,3 @@ def replace_branch_prices(
     flag_modified(service, "price")
     context.session.flush()
     context.session.expire(service, ["branch_prices"])
-
-
-def list_recent_prices(
-    context: RequestContext, *, service_ids: Collection[UUID], branch_id: UUID
-) -> Sequence[ServicePrice]:
-    """Return the prices that an offline device in `branch_id` may still have cached."""
-    cutoff_time = get_current_time() - MAX_OFFLINE_DURATION
-    query = select(ServicePrice).where(
-        ServicePrice.service_id.in_(service_ids),
-        or_(ServicePrice.branch_id.is_(None), ServicePrice.branch_id == branch_id),
-        or_(ServicePrice.replaced_at.is_(None), ServicePrice.replaced_at >= cutoff_time),
-    )
-    return context.session.scalars(query).all()

@@ -33,7 +33,9 @@ def create_service(context: RequestContext, *, values: ServiceCreate) -> tuple[S
     )
     save_service(context, service)
     record_base_prices(context, prices={service.id: service.price})
-    replace_branch_prices(context, service=service, branch_prices=values.branch_prices)
+    replace_branch_prices(
+        context, service=service, branch_prices=values.branch_prices, is_new_service=True
+    )
     return service, True
 
 

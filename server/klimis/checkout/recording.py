@@ -7,6 +7,7 @@ from klimis.checkout.references import SaleReferences, load_references
 from klimis.checkout.sale_rows import build_sale, build_tip
 from klimis.checkout.schemas import TransactionCreate
 from klimis.checkout.stock import reduce_stock
+from klimis.checkout.terms import SaleTerms, load_sale_terms
 from klimis.checkout.validation import validate_integrity, validate_references
 from klimis.clock import get_business_date, resolve_device_time
 from klimis.database.context import RequestContext
@@ -21,14 +22,20 @@ def record_sale(context: RequestContext, *, values: TransactionCreate) -> Transa
     references = load_references(context, values)
     require_writable_shift(context, references.shift)
     validate_integrity(values, references)
-    validate_references(values, references)
 
     created_at = resolve_device_time(values.created_at)
-    totals = pricing.calculate_totals(build_pricing_input(values, references, created_at))
+    validate_references(values, references, created_at)
+    terms = load_terms(context, references, created_at)
+    totals = pricing.calculate_totals(build_pricing_input(values, references, terms, created_at))
     if totals.total != values.total:
         raise TotalMismatchError(total=values.total, expected_total=totals.total)
     return store_sale(
-        context, values=values, references=references, totals=totals, created_at=created_at
+        context,
+        values=values,
+        references=references,
+        terms=terms,
+        totals=totals,
+        created_at=created_at,
     )
 
 
@@ -39,16 +46,27 @@ def record_reviewed_sale(
     references = load_references(context, values)
     validate_integrity(values, references)
 
+    terms = load_terms(context, references, created_at)
     totals = pricing.reconcile_totals(
-        build_pricing_input(values, references, created_at), paid_total=values.total
+        build_pricing_input(values, references, terms, created_at), paid_total=values.total
     )
     return store_sale(
-        context, values=values, references=references, totals=totals, created_at=created_at
+        context,
+        values=values,
+        references=references,
+        terms=terms,
+        totals=totals,
+        created_at=created_at,
     )
+
+
+def load_terms(context: RequestContext, references: SaleReferences, sold_at: datetime) -> SaleTerms:
+    services, barbers = references.services.values(), references.barbers.values()
+    return load_sale_terms(context, services=services, barbers=barbers, sold_at=sold_at)
 
 
 def build_pricing_input(
-    values: TransactionCreate, references: SaleReferences, created_at: datetime
+    values: TransactionCreate, references: SaleReferences, terms: SaleTerms, created_at: datetime
 ) -> pricing.PricingInput:
     return pricing.PricingInput(
         subtotal=values.subtotal,
@@ -56,7 +74,7 @@ def build_pricing_input(
         voucher=references.voucher,
         redemption=pricing.Redemption(
             point_count=values.points_redeemed,
-            point_value=references.business.point_value,
+            point_value=terms.loyalty.point_value,
             points_balance=references.customer.points_balance if references.customer else None,
         ),
         business_date=get_business_date(created_at, references.branch.time_zone),
@@ -68,12 +86,14 @@ def store_sale(
     *,
     values: TransactionCreate,
     references: SaleReferences,
+    terms: SaleTerms,
     totals: pricing.Totals,
     created_at: datetime,
 ) -> Transaction:
     sale = build_sale(
         values,
         references=references,
+        terms=terms,
         totals=totals,
         created_at=created_at,
         receipt_sequence=increment_receipt_counter(context, references.branch),
@@ -93,7 +113,7 @@ def store_sale(
         branch_id=sale.branch_id,
         transaction_id=sale.id,
     )
-    reduce_stock(context, transaction=sale, services=references.services)
+    reduce_stock(context, transaction=sale, services=terms.services)
     add_sale_to_summaries(context, sale)
     context.session.flush()
     return sale

@@ -6,6 +6,7 @@ from zoneinfo import ZoneInfo
 from klimis.checkout import pricing
 from klimis.checkout.references import SaleReferences
 from klimis.checkout.schemas import TransactionCreate, TransactionLineCreate
+from klimis.checkout.terms import SaleTerms
 from klimis.money import calculate_percentage
 from klimis.transactions.earnings import Tip
 from klimis.transactions.models import Transaction, TransactionLine
@@ -17,6 +18,7 @@ def build_sale(
     values: TransactionCreate,
     *,
     references: SaleReferences,
+    terms: SaleTerms,
     totals: pricing.Totals,
     created_at: datetime,
     receipt_sequence: int,
@@ -40,7 +42,7 @@ def build_sale(
         total=totals.total,
         points_earned=pricing.calculate_points_earned(
             totals.total,
-            points_per_amount=references.business.points_per_amount,
+            points_per_amount=terms.loyalty.points_per_amount,
             has_customer=customer is not None,
         ),
         method=values.method,
@@ -61,18 +63,19 @@ def build_sale(
         sale.voucher_code = totals.voucher.code
     if values.tip_amount and values.tip_barber_id:
         sale.tip_barber_id = values.tip_barber_id
-        sale.tip_barber_name = references.barbers[values.tip_barber_id].name
-    sale.lines = build_lines(sale, lines=values.lines, references=references)
+        sale.tip_barber_name = terms.barbers[values.tip_barber_id].name
+    sale.lines = build_lines(sale, lines=values.lines, terms=terms)
+    mark_outdated_prices(sale, references)
     sale.payments = build_payments(sale, split_cash_amount=values.split_cash_amount)
     return sale
 
 
 def build_lines(
-    sale: Transaction, *, lines: list[TransactionLineCreate], references: SaleReferences
+    sale: Transaction, *, lines: list[TransactionLineCreate], terms: SaleTerms
 ) -> list[TransactionLine]:
     net_amounts = pricing.allocate_total(sale.total, [line.amount for line in lines])
     return [
-        build_line(sale, line, index=index, net_amount=net_amounts[index], references=references)
+        build_line(sale, line, index=index, net_amount=net_amounts[index], terms=terms)
         for index, line in enumerate(lines)
     ]
 
@@ -83,31 +86,32 @@ def build_line(
     *,
     index: int,
     net_amount: int,
-    references: SaleReferences,
+    terms: SaleTerms,
 ) -> TransactionLine:
-    service = references.services[line.service_id]
-    barber = references.barbers[line.barber_id] if line.barber_id else None
-    commission_pct = pricing.select_commission_pct(
-        service_pct=service.commission_pct,
-        override_pct=barber.commission_pct if barber else None,
-        has_barber=barber is not None,
-    )
+    line_terms = terms.get_line_terms(service_id=line.service_id, barber_id=line.barber_id)
     return TransactionLine(
         line_index=index,
-        service_id=service.id,
-        name=service.name,
+        service_id=line.service_id,
+        name=line_terms.name,
         unit_price=line.unit_price,
         qty=line.qty,
         net_amount=net_amount,
         barber_id=line.barber_id,
-        barber_name=barber.name if barber else None,
-        commission_pct=commission_pct,
-        commission_amount=calculate_percentage(net_amount, commission_pct),
+        barber_name=line_terms.barber_name,
+        commission_pct=line_terms.commission_pct,
+        commission_amount=calculate_percentage(net_amount, line_terms.commission_pct),
         branch_id=sale.branch_id,
         cashier_id=sale.cashier_id,
         business_date=sale.business_date,
         created_at=sale.created_at,
     )
+
+
+def mark_outdated_prices(sale: Transaction, references: SaleReferences) -> None:
+    for line in sale.lines:
+        history = references.price_histories[line.service_id]
+        line.missed_price = history.find_missed_price(line.unit_price, sold_at=sale.created_at)
+    sale.has_outdated_price = any(line.missed_price is not None for line in sale.lines)
 
 
 def build_payments(sale: Transaction, *, split_cash_amount: int) -> list[Payment]:

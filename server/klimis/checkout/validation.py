@@ -1,5 +1,7 @@
 """Checks of a sale's lines and payment. Each function raises the first error that applies."""
 
+from datetime import datetime
+
 from klimis.catalog.models import ServiceType
 from klimis.checkout import errors
 from klimis.checkout.references import SaleReferences
@@ -31,7 +33,9 @@ def validate_payment(values: TransactionCreate) -> None:
         raise errors.SplitOutOfRangeError
 
 
-def validate_references(values: TransactionCreate, references: SaleReferences) -> None:
+def validate_references(
+    values: TransactionCreate, references: SaleReferences, sold_at: datetime
+) -> None:
     """Check the rules that an Admin overrides by recording the sale from review."""
     if values.customer_id and references.customer is None:
         raise errors.SaleCustomerNotFoundError
@@ -40,10 +44,9 @@ def validate_references(values: TransactionCreate, references: SaleReferences) -
     for barber in references.barbers.values():
         if not barber.performs_services:
             raise errors.SaleBarberIneligibleError(staff_name=barber.name)
-    accepted_prices = {(row.service_id, row.price) for row in references.recent_prices}
     for line in values.lines:
         service = references.services[line.service_id]
         if service.type is ServiceType.SERVICE and line.barber_id is None:
             raise errors.BarberRequiredError(service_name=service.name)
-        if (service.id, line.unit_price) not in accepted_prices:
+        if not references.price_histories[service.id].is_accepted(line.unit_price, sold_at=sold_at):
             raise errors.PriceMismatchError(service_name=service.name, unit_price=line.unit_price)

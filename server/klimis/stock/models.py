@@ -21,6 +21,8 @@ class StockLevel(SyncedMixin, TenantModel):
     branch_id: Mapped[UUID]
     # Always the sum of the movements. It can be negative, since stock never blocks a sale.
     quantity: Mapped[int]
+    # The time of the latest count, which a sale made before it no longer changes.
+    counted_at: Mapped[datetime | None]
 
 
 class StockReason(StrEnum):
@@ -52,7 +54,8 @@ class StockMovement(TenantModel):
     branch_id: Mapped[UUID]
     delta: Mapped[int]
     reason: Mapped[StockReason]
-    # What a count found. Its `delta` is the difference from the level at that time.
+    # What a count found. Its `delta` is the difference from the level at that time, which a
+    # sale that arrives late revises.
     counted_quantity: Mapped[int | None]
     note: Mapped[str] = mapped_column(default="")
     transaction_id: Mapped[UUID | None]

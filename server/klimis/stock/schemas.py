@@ -14,6 +14,7 @@ class StockLevelRead(ApiModel):
     service_id: UUID
     branch_id: UUID
     quantity: int
+    counted_at: datetime | None
 
 
 class StockMovementCreate(ApiModel):

@@ -50,6 +50,8 @@ class TransactionLine(EarningMixin, TenantModel):
     service_id: Mapped[UUID]
     name: Mapped[str]
     unit_price: Mapped[int]
+    # The price that applied at the time of the sale, if `unit_price` did not.
+    missed_price: Mapped[int | None]
     qty: Mapped[int] = mapped_column(SmallInteger)
     # The line's share of the sale's total, after discounts.
     net_amount: Mapped[int]
@@ -95,6 +97,12 @@ class Transaction(SyncedMixin, TenantModel):
             *LIST_ORDER,
             postgresql_where=text("status = 'void'"),
         ),
+        Index(
+            "ix_transactions_outdated_price",
+            "business_id",
+            *LIST_ORDER,
+            postgresql_where=text("has_outdated_price"),
+        ),
         Index(None, "business_id", "customer_id", "created_at", "id"),
         CheckConstraint("total >= 0", name="total_is_not_negative"),
         CheckConstraint(
@@ -127,6 +135,8 @@ class Transaction(SyncedMixin, TenantModel):
     total: Mapped[int]
     points_earned: Mapped[int]
     points_balance_after: Mapped[int | None]
+    # Whether a line has a `missed_price`.
+    has_outdated_price: Mapped[bool] = mapped_column(server_default=false())
 
     # What the cashier chose. `payments` holds the money that each method brought.
     method: Mapped[PaymentMethod]

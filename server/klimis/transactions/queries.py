@@ -40,6 +40,7 @@ def list_transactions(
     history_filter: HistoryFilter,
     method: PaymentMethod | None,
     status: TransactionStatus | None,
+    outdated_price_only: bool,
     search_text: str,
     page: PageRequest,
 ) -> Page[TransactionRead]:
@@ -53,6 +54,8 @@ def list_transactions(
         query = query.where(Transaction.method == method)
     if status:
         query = query.where(Transaction.status == status)
+    if outdated_price_only:
+        query = query.where(Transaction.has_outdated_price)
     if search_text:
         query = query.where(build_search_condition(search_text))
     return fetch_page(

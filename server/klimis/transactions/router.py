@@ -1,6 +1,7 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
 from klimis.branches.history_filter import HistoryQuery
 from klimis.http.dependencies import Database
@@ -22,6 +23,7 @@ def list_transactions(
     database: Database,
     method: PaymentMethod | None = None,
     status: TransactionStatus | None = None,
+    outdated_price_only: Annotated[bool, Query(alias="outdatedPriceOnly")] = False,
     search: ShortText = "",
 ) -> Page[TransactionRead]:
     """List sales. `search` takes a receipt number, a provisional number or a reference."""
@@ -31,6 +33,7 @@ def list_transactions(
             history_filter=history_filter,
             method=method,
             status=status,
+            outdated_price_only=outdated_price_only,
             search_text=search,
             page=page,
         )

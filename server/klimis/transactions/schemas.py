@@ -12,6 +12,7 @@ class TransactionLineRead(ApiModel):
     service_id: UUID
     name: str
     unit_price: int
+    missed_price: int | None
     qty: int
     barber_id: UUID | None
     barber_name: str | None
@@ -43,6 +44,7 @@ class TransactionRead(ApiModel):
     total: int
     points_earned: int
     points_balance_after: int | None
+    has_outdated_price: bool
 
     method: PaymentMethod
     amount_paid: int

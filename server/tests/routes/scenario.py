@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 from klimis.branches.models import Branch
+from klimis.catalog.models import Service
 from klimis.roles import Role
 from tests.support import attendance, auth, payroll, queue, reviews, sales
 from tests.support.responses import get_success_body
@@ -27,7 +28,8 @@ class Scenario:
         self._add_payslips()
 
     def _add_catalog(self):
-        self.product = self.shop.add_product(price=100_000, track_stock=True)
+        self.product = self.shop.add_product(price=100_000, commission_pct=5, track_stock=True)
+        self.shop.update_record(Service, self.product.id, commission_pct=10)
         self.customer = self.shop.add_customer(points_balance=10)
         self.voucher = self.shop.add_voucher(value=10)
 

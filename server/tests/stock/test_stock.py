@@ -3,33 +3,9 @@ from uuid import uuid4
 import pytest
 
 from klimis.limits import MAX_STOCK_QUANTITY
-from tests.support.responses import get_error, get_success_body, list_error_fields
-from tests.support.sales import build_line, void_sale
-
-
-@pytest.fixture
-def pomade(shop):
-    return shop.add_product(track_stock=True)
-
-
-@pytest.fixture
-def post_movement(shop, admin, pomade):
-    def send_movement(reason, quantity, **fields):
-        body = {"id": uuid4(), "serviceId": pomade.id, "branchId": shop.branch.id}
-        body |= {"reason": reason, "quantity": quantity} | fields
-        return admin.post("/stock-movements", json=body)
-
-    return send_movement
-
-
-@pytest.fixture
-def sell_pomade(create_sale, pomade):
-    return lambda qty: create_sale(lines=[build_line(pomade, qty=qty)])
-
-
-def get_quantity(shop):
-    levels = get_success_body(shop.admin.get("/sync"))["stockLevels"]
-    return next(level["quantity"] for level in levels if level["branchId"] == str(shop.branch.id))
+from tests.support.responses import get_error, list_error_fields
+from tests.support.sales import void_sale
+from tests.support.stock import get_quantity
 
 
 def test_receipts_add_to_the_level(shop, post_movement):

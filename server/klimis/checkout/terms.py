@@ -1,0 +1,92 @@
+"""The names, rates and rules that were in force when a sale was made.
+
+Each field of the three models is a column that its table's `keep_history` trigger tracks.
+"""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from datetime import datetime
+from decimal import Decimal
+from uuid import UUID
+
+from pydantic import BaseModel
+
+from klimis.business.models import Business
+from klimis.catalog.models import Service
+from klimis.checkout.pricing import select_commission_pct
+from klimis.database.context import RequestContext
+from klimis.database.history import load_snapshot
+from klimis.staff.models import Staff
+
+
+class ServiceTerms(BaseModel):
+    name: str
+    commission_pct: Decimal
+    track_stock: bool
+
+
+class BarberTerms(BaseModel):
+    name: str
+    commission_pct: Decimal | None
+
+
+class LoyaltyTerms(BaseModel):
+    points_per_amount: int
+    point_value: int
+
+
+@dataclass(frozen=True)
+class LineTerms:
+    name: str
+    barber_name: str | None
+    commission_pct: Decimal
+
+
+@dataclass(frozen=True)
+class SaleTerms:
+    loyalty: LoyaltyTerms
+    services: dict[UUID, ServiceTerms]
+    barbers: dict[UUID, BarberTerms]
+
+    def get_line_terms(self, *, service_id: UUID, barber_id: UUID | None) -> LineTerms:
+        service = self.services[service_id]
+        barber = self.barbers[barber_id] if barber_id else None
+        return LineTerms(
+            name=service.name,
+            barber_name=barber.name if barber else None,
+            commission_pct=select_commission_pct(
+                service_pct=service.commission_pct,
+                override_pct=barber.commission_pct if barber else None,
+                has_barber=barber is not None,
+            ),
+        )
+
+
+def load_sale_terms(
+    context: RequestContext,
+    *,
+    services: Collection[Service],
+    barbers: Collection[Staff],
+    sold_at: datetime,
+) -> SaleTerms:
+    business = context.session.get_one(Business, context.business_id)
+    record_ids = [business.id, *(row.id for row in services), *(row.id for row in barbers)]
+    snapshot = load_snapshot(context, record_ids=record_ids, instant=sold_at)
+    return SaleTerms(
+        loyalty=snapshot.get_terms(business, LoyaltyTerms),
+        services={service.id: snapshot.get_terms(service, ServiceTerms) for service in services},
+        barbers={barber.id: snapshot.get_terms(barber, BarberTerms) for barber in barbers},
+    )
+
+
+def load_line_terms(
+    context: RequestContext, *, service_id: UUID, barber_id: UUID | None, sold_at: datetime
+) -> LineTerms:
+    """Return what a line of `service_id` by `barber_id` would have stored at `sold_at`."""
+    terms = load_sale_terms(
+        context,
+        services=[context.get_record(Service, service_id)],
+        barbers=[context.get_record(Staff, barber_id)] if barber_id else [],
+        sold_at=sold_at,
+    )
+    return terms.get_line_terms(service_id=service_id, barber_id=barber_id)

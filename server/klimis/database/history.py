@@ -1,0 +1,72 @@
+"""Reads the values that a row had at an earlier time.
+
+The trigger `keep_history` stores a row's tracked columns before any writer changes one of them.
+To track another column, recreate the table's trigger with that column among its arguments.
+"""
+
+from collections import defaultdict
+from collections.abc import Collection
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Any, Protocol, TypeVar
+from uuid import UUID
+
+from pydantic import BaseModel
+from sqlalchemy import ForeignKey, Identity, select
+from sqlalchemy.orm import Mapped, mapped_column
+
+from klimis.database.base import Base
+from klimis.database.context import RequestContext
+
+TermsT = TypeVar("TermsT", bound=BaseModel)
+
+
+class Record(Protocol):
+    @property
+    def id(self) -> UUID: ...
+
+
+class ReplacedVersion(Base):
+    """The tracked columns of the row `record_id`, as they were until `replaced_at`."""
+
+    __tablename__ = "replaced_versions"
+
+    business_id: Mapped[UUID] = mapped_column(ForeignKey("businesses.id"), primary_key=True)
+    record_id: Mapped[UUID] = mapped_column(primary_key=True)
+    sequence: Mapped[int] = mapped_column(Identity(), primary_key=True)
+    column_values: Mapped[dict[str, Any]]
+    replaced_at: Mapped[datetime]
+
+
+@dataclass(frozen=True)
+class Snapshot:
+    """Some rows at one instant. A row that is newer than the instant has its first values."""
+
+    replaced_values: dict[UUID, dict[str, Any]]
+
+    def get_terms(self, record: Record, schema: type[TermsT]) -> TermsT:
+        current_values = {name: getattr(record, name) for name in schema.model_fields}
+        return schema.model_validate(current_values | self.replaced_values.get(record.id, {}))
+
+
+def load_snapshot(
+    context: RequestContext, *, record_ids: Collection[UUID], instant: datetime
+) -> Snapshot:
+    newest_first = (
+        select(ReplacedVersion)
+        .where(ReplacedVersion.record_id.in_(record_ids), ReplacedVersion.replaced_at > instant)
+        .order_by(ReplacedVersion.sequence.desc())
+    )
+    replaced_values: dict[UUID, dict[str, Any]] = defaultdict(dict)
+    for version in context.session.scalars(newest_first):
+        replaced_values[version.record_id] |= version.column_values
+    return Snapshot(replaced_values)
+
+
+def list_all_terms(context: RequestContext, record: Record, schema: type[TermsT]) -> list[TermsT]:
+    """Return the current terms of `record`, followed by every earlier version of them."""
+    query = select(ReplacedVersion.column_values).filter_by(record_id=record.id)
+    return [
+        Snapshot({record.id: column_values}).get_terms(record, schema)
+        for column_values in [{}, *context.session.scalars(query)]
+    ]
