@@ -8,6 +8,7 @@ from klimis.clock import get_current_time
 from klimis.customers.models import Customer
 from klimis.database.context import RequestContext
 from klimis.sales_summaries.service import update_summaries
+from klimis.shift_closing.summary import update_adjusted_summary
 from klimis.shifts.models import Shift
 from klimis.transactions.earnings import Tip
 from klimis.transactions.models import Transaction, TransactionLine, TransactionStatus
@@ -29,6 +30,7 @@ def void_sale(context: RequestContext, *, transaction_id: UUID, reason: str) -> 
         context.get_record(Voucher, transaction.voucher_id).used_count -= 1
     void_earnings(context, transaction)
     restore_stock(context, transaction)
+    update_adjusted_summary(context, context.get_record(Shift, transaction.shift_id))
     context.session.flush()
     return transaction
 

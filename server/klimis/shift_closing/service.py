@@ -1,5 +1,8 @@
 from datetime import datetime
 
+from sqlalchemy import Select, func, select
+
+from klimis.cash_movements.models import CashMovement
 from klimis.clock import resolve_device_time
 from klimis.database.context import RequestContext
 from klimis.shift_closing.summary import calculate_summary
@@ -7,6 +10,7 @@ from klimis.shifts import errors
 from klimis.shifts.models import Shift, ShiftStatus
 from klimis.shifts.schemas import ShiftClose
 from klimis.shifts.service import get_shift
+from klimis.transactions.models import Transaction
 
 
 def close_shift(context: RequestContext, *, values: ShiftClose) -> Shift:
@@ -38,11 +42,25 @@ def mark_shift_closed(
     closed_at: datetime,
     reason: str | None = None,
 ) -> None:
-    # The summary's queries come first: they flush, and a closed row accepts no second update.
+    if closed_at < shift.opened_at:
+        # The device's clock was set back, so `closed_at` cannot tell which entries were counted.
+        closed_at = find_last_entry_time(context, shift)
+    shift.counted_at = closed_at
+    # The summary's queries come first: they flush, and a closed row accepts no second closing.
     summary = calculate_summary(context, shift=shift, counted_cash=counted_cash)
     shift.closing_summary = summary.model_dump(mode="json")
     shift.status = ShiftStatus.CLOSED
     shift.counted_cash = counted_cash
-    shift.closed_at = max(closed_at, shift.opened_at)
+    shift.closed_at = closed_at
     shift.closed_by_id = context.caller.staff_id
     shift.close_reason = reason
+
+
+def find_last_entry_time(context: RequestContext, shift: Shift) -> datetime:
+    """Return the time of the shift's last sale or cash movement, or else of its opening."""
+    last_times = [
+        select(func.max(model.created_at)).where(model.shift_id == shift.id).scalar_subquery()
+        for model in (Transaction, CashMovement)
+    ]
+    query: Select[datetime] = select(func.greatest(shift.opened_at, *last_times))
+    return context.session.scalars(query).one()

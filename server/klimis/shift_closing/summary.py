@@ -1,6 +1,7 @@
 from collections import Counter
+from datetime import datetime
 
-from sqlalchemy import func, select
+from sqlalchemy import and_, func, or_, select
 
 from klimis.cash_movements.models import CashDirection, CashMovement
 from klimis.database.context import RequestContext
@@ -10,22 +11,28 @@ from klimis.staff.models import Staff
 from klimis.transactions.models import IS_PAID, Transaction, TransactionLine
 from klimis.transactions.payments import Payment, PaymentMethod, PaymentPurpose
 
+# The payments of a sale that was voided after closing were in the drawer when it was counted.
+IS_IN_DRAWER = and_(
+    Payment.method == PaymentMethod.CASH, or_(IS_PAID, Transaction.voided_after_close)
+)
+
+
+def update_adjusted_summary(context: RequestContext, shift: Shift) -> None:
+    """Call after each change to the sales, cash movements or count of `shift`."""
+    if shift.is_closed:
+        summary = calculate_summary(context, shift=shift, counted_cash=shift.latest_counted_cash)
+        shift.adjusted_summary = summary.model_dump(mode="json")
+
 
 def calculate_summary(
     context: RequestContext, *, shift: Shift, counted_cash: int | None
 ) -> ShiftSummaryRead:
-    """Sum the paid sales and the cash movements of an open shift."""
+    """Sum the paid sales and the cash movements that `shift` has now."""
     count_query = select(func.count()).where(Transaction.shift_id == shift.id, IS_PAID)
     payments = sum_payments(context, shift)
     sales, tips = payments[PaymentPurpose.SALE], payments[PaymentPurpose.TIP]
     movements = sum_cash_movements(context, shift)
-    expected_cash = (
-        shift.opening_cash
-        + sales[PaymentMethod.CASH]
-        + tips[PaymentMethod.CASH]
-        + movements[CashDirection.IN]
-        - movements[CashDirection.OUT]
-    )
+    expected_cash = calculate_expected_cash(context, shift)
     return ShiftSummaryRead(
         transaction_count=context.session.scalars(count_query).one(),
         sales_total=sales.total(),
@@ -39,6 +46,24 @@ def calculate_summary(
         expected_cash=expected_cash,
         cash_difference=None if counted_cash is None else counted_cash - expected_cash,
         commissions=sum_commissions(context, shift),
+    )
+
+
+def calculate_expected_cash(context: RequestContext, shift: Shift) -> int:
+    """Return what the drawer should have held at its count, or should hold now if it has none."""
+    payment_query = (
+        select(func.sum(Payment.amount))
+        .join_from(Payment, Transaction)
+        .where(Payment.shift_id == shift.id, IS_IN_DRAWER)
+    )
+    if shift.counted_at:
+        payment_query = payment_query.where(Transaction.created_at <= shift.counted_at)
+    movements = sum_cash_movements(context, shift, until=shift.counted_at)
+    return (
+        shift.opening_cash
+        + (context.session.scalar(payment_query) or 0)
+        + movements[CashDirection.IN]
+        - movements[CashDirection.OUT]
     )
 
 
@@ -57,12 +82,16 @@ def sum_payments(
     return totals
 
 
-def sum_cash_movements(context: RequestContext, shift: Shift) -> Counter[CashDirection]:
+def sum_cash_movements(
+    context: RequestContext, shift: Shift, *, until: datetime | None = None
+) -> Counter[CashDirection]:
     query = (
         select(CashMovement.direction, func.sum(CashMovement.amount).label("amount"))
         .where(CashMovement.shift_id == shift.id)
         .group_by(CashMovement.direction)
     )
+    if until:
+        query = query.where(CashMovement.created_at <= until)
     return Counter({row.direction: row.amount for row in context.session.execute(query)})
 
 

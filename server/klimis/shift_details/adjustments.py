@@ -1,25 +1,36 @@
-"""What was recorded or voided after a shift closed, and is therefore not in its summary."""
+"""What was recorded or changed after a shift closed, or was made after its count."""
 
-from sqlalchemy import or_, select
-from sqlalchemy.orm import raiseload
+from sqlalchemy import and_, or_, select
 
 from klimis.cash_movements.models import CashDirection, CashMovement
+from klimis.cash_movements.schemas import CashMovementRead
 from klimis.database.context import RequestContext
 from klimis.reviews.models import EntryType, Review, ReviewStatus
 from klimis.shift_details.schemas import AdjustmentKind, ShiftAdjustmentRead
 from klimis.shifts.models import Shift
-from klimis.transactions.models import Transaction
+from klimis.transactions.models import IS_PAID, Transaction
+
+# A second device can store entries between an offline count and the arrival of its close.
+IS_LATE_SALE = or_(
+    Transaction.is_adjustment, and_(IS_PAID, Transaction.created_at > Shift.counted_at)
+)
+IS_LATE_MOVEMENT = or_(CashMovement.is_adjustment, CashMovement.created_at > Shift.counted_at)
 
 
-def build_sale_adjustment(sale: Transaction) -> ShiftAdjustmentRead:
+def build_sale_adjustment(shift: Shift, sale: Transaction) -> ShiftAdjustmentRead:
+    cash_after_count = sale.drawer_amount if shift.is_after_count(sale.created_at) else 0
     return ShiftAdjustmentRead(
         id=f"sale:{sale.id}",
         kind=AdjustmentKind.SALE,
         created_at=sale.created_at,
-        sales_amount=sale.total,
-        cash_amount=sale.drawer_amount,
+        sales_amount=sale.total if sale.is_adjustment else 0,
+        cash_amount=sale.drawer_amount - cash_after_count,
+        cash_after_count=cash_after_count,
         transaction_id=sale.id,
         receipt_no=sale.receipt_no,
+        item_names=[line.name for line in sale.lines],
+        method=sale.method,
+        tip_amount=sale.tip_amount,
     )
 
 
@@ -36,12 +47,16 @@ def build_void_adjustment(sale: Transaction) -> ShiftAdjustmentRead:
     )
 
 
-def build_movement_adjustment(movement: CashMovement) -> ShiftAdjustmentRead:
+def build_movement_adjustment(shift: Shift, movement: CashMovement) -> ShiftAdjustmentRead:
+    amount = movement.amount if movement.direction is CashDirection.IN else -movement.amount
+    cash_after_count = amount if shift.is_after_count(movement.created_at) else 0
     return ShiftAdjustmentRead(
         id=f"cash_movement:{movement.id}",
         kind=AdjustmentKind.CASH_MOVEMENT,
         created_at=movement.created_at,
-        cash_amount=movement.amount if movement.direction is CashDirection.IN else -movement.amount,
+        cash_amount=amount - cash_after_count,
+        cash_after_count=cash_after_count,
+        cash_movement=CashMovementRead.model_validate(movement),
         category=movement.category,
         note=movement.note,
     )
@@ -62,14 +77,14 @@ def list_adjustments(context: RequestContext, shift: Shift) -> list[ShiftAdjustm
         return []
     sales = context.session.scalars(
         select(Transaction)
-        .where(
-            Transaction.shift_id == shift.id,
-            or_(Transaction.is_adjustment, Transaction.voided_after_close),
-        )
-        .options(raiseload(Transaction.lines))
+        .join(Shift)
+        .where(Shift.id == shift.id, or_(IS_LATE_SALE, Transaction.voided_after_close))
     ).all()
+    late_sales = [
+        sale for sale in sales if sale.is_adjustment or shift.is_after_count(sale.created_at)
+    ]
     movements = context.session.scalars(
-        select(CashMovement).where(CashMovement.shift_id == shift.id, CashMovement.is_adjustment)
+        select(CashMovement).join(Shift).where(Shift.id == shift.id, IS_LATE_MOVEMENT)
     )
     recounts = context.session.scalars(
         select(Review).where(
@@ -80,9 +95,9 @@ def list_adjustments(context: RequestContext, shift: Shift) -> list[ShiftAdjustm
         )
     )
     adjustments = [
-        *(build_sale_adjustment(sale) for sale in sales if sale.is_adjustment),
+        *(build_sale_adjustment(shift, sale) for sale in late_sales),
         *(build_void_adjustment(sale) for sale in sales if sale.voided_after_close),
-        *(build_movement_adjustment(movement) for movement in movements),
+        *(build_movement_adjustment(shift, movement) for movement in movements),
         *(build_recount_adjustment(review) for review in recounts),
     ]
     return sorted(adjustments, key=lambda adjustment: adjustment.created_at)

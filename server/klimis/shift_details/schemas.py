@@ -8,6 +8,7 @@ from klimis.cash_movements.models import CashCategory
 from klimis.cash_movements.schemas import CashMovementRead
 from klimis.schemas import ApiModel
 from klimis.shifts.schemas import ShiftRead, ShiftSummaryRead
+from klimis.transactions.payments import PaymentMethod
 
 
 class AdjustmentKind(StrEnum):
@@ -18,22 +19,30 @@ class AdjustmentKind(StrEnum):
 
 
 class ShiftAdjustmentRead(ApiModel):
-    """A change that was recorded after the shift closed, and is not in its summary."""
+    """A change that was recorded after the shift closed, or an entry made after its count."""
 
     id: str
     kind: AdjustmentKind
     created_at: datetime
     sales_amount: int = Field(default=0, description="The signed change to salesTotal.")
     cash_amount: int = Field(default=0, description="The signed change to expectedCash.")
+    cash_after_count: int = Field(
+        default=0, description="Signed cash that moved after the count, outside expectedCash."
+    )
     transaction_id: UUID | None = None
     receipt_no: str | None = None
+    item_names: list[str] = Field(default_factory=list)
+    method: PaymentMethod | None = None
+    tip_amount: int = 0
+    cash_movement: CashMovementRead | None = None
     category: CashCategory | None = None
     counted_cash: int | None = None
     note: str | None = None
 
 
 class ShiftDetailRead(ShiftRead):
-    summary: ShiftSummaryRead
-    cash_movements: list[CashMovementRead] = Field(description="Those that the summary counts.")
+    summary: ShiftSummaryRead = Field(description="As at closing, or running totals until then.")
+    adjusted_summary: ShiftSummaryRead = Field(description="`summary` with the adjustments.")
+    cash_movements: list[CashMovementRead] = Field(description="Those that `summary` counts.")
     adjustments: list[ShiftAdjustmentRead]
     pending_review_amount: int = Field(description="The total of the sales awaiting review.")

@@ -13,11 +13,13 @@ from klimis.transactions.models import Transaction
 
 
 def build_shift_detail(context: RequestContext, shift: Shift) -> ShiftDetailRead:
-    """Return `shift` with its stored summary, or with its running totals while it is open."""
+    """Return `shift` with its stored summaries, or with its running totals until it closes."""
     stored = ShiftRead.model_validate(shift)
+    summary = stored.summary or calculate_summary(context, shift=shift, counted_cash=None)
     return ShiftDetailRead(
-        **stored.model_dump(exclude={"summary"}),
-        summary=stored.summary or calculate_summary(context, shift=shift, counted_cash=None),
+        **stored.model_dump(exclude={"summary", "adjusted_summary"}),
+        summary=summary,
+        adjusted_summary=stored.adjusted_summary or summary,
         cash_movements=list_summarized_movements(context, shift),
         adjustments=list_adjustments(context, shift),
         pending_review_amount=sum_pending_sales(context, shift),

@@ -11,6 +11,8 @@ from klimis.database.base import SyncedMixin, TenantModel, build_foreign_key
 
 class ShiftStatus(StrEnum):
     OPEN = auto()
+    # Ended on a device, but its count has not arrived. It still accepts its own entries.
+    UNCOUNTED = auto()
     CLOSED = auto()
 
 
@@ -50,6 +52,24 @@ class Shift(SyncedMixin, TenantModel):
     # Stored once, at closing.
     closing_summary: Mapped[dict[str, Any] | None]
 
+    # A trigger lets a request change only these three columns of a closed shift.
+    adjusted_summary: Mapped[dict[str, Any] | None]
+    # A later count, recorded from review.
+    recounted_cash: Mapped[int | None]
+    # The time of the latest count. Cash that moved after it is not part of the expected cash.
+    counted_at: Mapped[datetime | None]
+
     @property
     def is_closed(self) -> bool:
         return self.status is ShiftStatus.CLOSED
+
+    @property
+    def latest_summary(self) -> dict[str, Any] | None:
+        return self.adjusted_summary or self.closing_summary
+
+    @property
+    def latest_counted_cash(self) -> int | None:
+        return self.counted_cash if self.recounted_cash is None else self.recounted_cash
+
+    def is_after_count(self, entry_time: datetime) -> bool:
+        return self.counted_at is not None and entry_time > self.counted_at

@@ -37,8 +37,8 @@ class ShiftSummaryRead(ApiModel):
     cash_tip_total: int
     cash_in_total: int
     cash_out_total: int
-    expected_cash: int
-    cash_difference: int | None = Field(description="Null while the shift is open.")
+    expected_cash: int = Field(description="Excludes the cash that moved after the count.")
+    cash_difference: int | None = Field(description="Null until the drawer is counted.")
     commissions: list[CommissionTotalRead]
 
 
@@ -55,5 +55,9 @@ class ShiftRead(ApiModel):
     counted_cash: int | None
     close_reason: str | None
     summary: ShiftSummaryRead | None = Field(
-        validation_alias="closing_summary", description="Null while the shift is open."
+        validation_alias="closing_summary", description="As at closing. Null until then."
+    )
+    adjusted_summary: ShiftSummaryRead | None = Field(
+        validation_alias="latest_summary",
+        description="`summary` with every change since closing. Null until the shift is closed.",
     )

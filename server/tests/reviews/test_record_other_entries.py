@@ -41,10 +41,10 @@ def test_movement_of_an_open_shift_enters_expected_cash(admin, cashier, shift, u
 
 
 def test_movement_of_a_closed_shift_is_only_an_adjustment(admin, cashier, shift, upload_entry):
+    review = upload_entry("cash_movement", build_cash_movement(shiftId=shift["id"], amount=20_000))
     close_shift(cashier, shift)
-    payload = build_cash_movement(shiftId=shift["id"], amount=20_000)
 
-    record_review(admin, upload_entry("cash_movement", payload))
+    record_review(admin, review)
 
     stored_shift = get_shift(cashier, shift)
     [adjustment] = stored_shift["adjustments"]

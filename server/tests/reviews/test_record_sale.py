@@ -135,9 +135,10 @@ def test_admin_uploads_and_records_the_sale_of_a_departed_cashier(
 
 
 def test_sale_of_a_closed_shift_is_an_adjustment(admin, cashier, shift, barber, upload_sale):
+    review = upload_sale(tipAmount=5_000, tipBarberId=barber.id, amountPaid=100_000)
     summary = close_shift(cashier, shift)["summary"]
 
-    record_review(admin, upload_sale(tipAmount=5_000, tipBarberId=barber.id, amountPaid=100_000))
+    record_review(admin, review)
 
     stored_shift = get_shift(cashier, shift)
     [adjustment] = stored_shift["adjustments"]

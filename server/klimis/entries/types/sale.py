@@ -14,6 +14,7 @@ from klimis.http.dependencies import Database
 from klimis.reviews.models import EntryType, Review
 from klimis.reviews.payloads import parse_payload
 from klimis.roles import ADMIN_OR_CASHIER
+from klimis.shift_closing.summary import update_adjusted_summary
 from klimis.transactions.models import Transaction
 from klimis.transactions.queries import find_sale
 from klimis.transactions.schemas import TransactionRead
@@ -46,10 +47,12 @@ def find_stored_sale(context: RequestContext, review: Review) -> Transaction | N
 def store_reviewed_sale(context: RequestContext, review: Review) -> Transaction:
     """If the sale's customer cannot be stored, the sale becomes a walk-in."""
     values = parse_payload(review, TransactionCreate, {"clientId": review.client_id})
-    get_or_create_shift(context, review)
+    shift = get_or_create_shift(context, review)
     if values.customer_id:
         store_pending_customer(context, values.customer_id)
-    return record_reviewed_sale(context, values=values, created_at=review.created_at)
+    sale = record_reviewed_sale(context, values=values, created_at=review.created_at)
+    update_adjusted_summary(context, shift)
+    return sale
 
 
 HANDLER = EntryHandler(
