@@ -20,6 +20,8 @@ export function createAttendanceRoutes() {
       inLat: body.lat,
       inLng: body.lng,
       distanceM: calculateDistanceM(branch, body),
+      addedById: null,
+      reason: null,
       status: 'open',
       workedMinutes: 0,
       corrections: [],

@@ -12,6 +12,8 @@ export function buildAttendance(fields) {
     inLat: BRANCH.lat,
     inLng: BRANCH.lng,
     distanceM: 12,
+    addedById: null,
+    reason: null,
     status: 'closed',
     workedMinutes: 554,
     corrections: [],

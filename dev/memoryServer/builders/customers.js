@@ -9,6 +9,7 @@ export const buildCustomer = defineBuilder(() => ({
   visitCount: 0,
   lastVisitAt: null,
   archived: false,
+  mergedIds: [],
   createdAt: getTimestamp(),
 }));
 

@@ -3,9 +3,10 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from klimis.accounts import staff_changes
-from klimis.administration import branches, catalog
+from klimis.administration import branches, catalog, customer_merge
 from klimis.branches.schemas import BranchRead, BranchUpdate
 from klimis.catalog.schemas import ServiceRead
+from klimis.customers.schemas import CustomerMerge, CustomerRead
 from klimis.http.dependencies import Database
 from klimis.roles import ADMIN_ONLY
 from klimis.staff.schemas import StaffRead, StaffUpdate, serialize_staff
@@ -18,6 +19,16 @@ def update_branch(branch_id: UUID, body: BranchUpdate, database: Database) -> Br
     with database.begin_write(ADMIN_ONLY) as context:
         branch = branches.update_branch(context, branch_id=branch_id, values=body)
         return BranchRead.model_validate(branch)
+
+
+@router.post("/customers/{customer_id}/merge", tags=["customers"])
+def merge_customers(customer_id: UUID, body: CustomerMerge, database: Database) -> CustomerRead:
+    """Move the duplicate's points and visits to this customer, and return the survivor."""
+    with database.begin_write(ADMIN_ONLY) as context:
+        survivor = customer_merge.merge_customers(
+            context, customer_id=customer_id, duplicate_id=body.duplicate_id
+        )
+        return CustomerRead.model_validate(survivor)
 
 
 @router.delete("/services/{service_id}", tags=["services"])

@@ -1,23 +1,26 @@
-"""An Admin's corrections of attendance times."""
+"""An Admin's changes to attendance: corrected times, and days without a clock-in."""
 
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import select
 
 from klimis.attendance.errors import (
     AttendanceOverlapError,
     ClockOutRequiredError,
+    FutureClockInError,
     FutureClockOutError,
     InvalidClockInError,
     InvalidDurationError,
 )
 from klimis.attendance.models import Attendance, AttendanceCorrection, AttendanceStatus
-from klimis.attendance.schemas import AttendanceCorrectionCreate
+from klimis.attendance.schemas import AttendanceCorrectionCreate, AttendanceCreate
+from klimis.branches.lookup import get_active_branch
 from klimis.branches.models import Branch
 from klimis.clock import get_business_date, get_current_time
 from klimis.database.context import RequestContext
 from klimis.limits import MAX_CORRECTED_HOURS
+from klimis.staff.models import Staff
 
 # Records whose business dates are further apart cannot overlap, whatever their time zones.
 OVERLAP_SEARCH_RANGE = timedelta(days=3)
@@ -38,19 +41,42 @@ def validate_clock_out(*, clock_in: datetime, clock_out: datetime) -> None:
 
 
 def reject_overlap(
-    context: RequestContext, *, record: Attendance, values: AttendanceCorrectionCreate
+    context: RequestContext, *, record: Attendance, clock_in: datetime, clock_out: datetime | None
 ) -> None:
-    overlaps_other_record = exists().where(
+    """Raise if `record`, with these times, would overlap another record of its person."""
+    query = select(Attendance).where(
         Attendance.staff_id == record.staff_id,
         Attendance.business_date.between(
             record.business_date - OVERLAP_SEARCH_RANGE, record.business_date + OVERLAP_SEARCH_RANGE
         ),
         Attendance.id != record.id,
-        Attendance.clock_in < (values.clock_out or get_current_time()),
-        func.coalesce(Attendance.clock_out, Attendance.clock_in) > values.clock_in,
     )
-    if context.session.scalar(select(overlaps_other_record)):
-        raise AttendanceOverlapError
+    end_time = clock_out or get_current_time()
+    for other_record in context.session.scalars(query):
+        if other_record.clock_in < end_time and other_record.end_time > clock_in:
+            raise AttendanceOverlapError
+
+
+def add_missed_day(context: RequestContext, *, values: AttendanceCreate) -> tuple[Attendance, bool]:
+    """Return the record with `values.id`, and whether this call created it."""
+    if stored_record := context.find_record(Attendance, values.id):
+        return stored_record, False
+
+    context.get_record(Staff, values.staff_id)
+    branch = get_active_branch(context, branch_id=values.branch_id)
+    if values.clock_in > get_current_time():
+        raise FutureClockInError
+    validate_clock_out(clock_in=values.clock_in, clock_out=values.clock_out)
+    record = Attendance(
+        business_id=context.business_id,
+        business_date=get_business_date(values.clock_in, branch.time_zone),
+        added_by_id=context.caller.staff_id,
+        **values.model_dump(),
+    )
+    reject_overlap(context, record=record, clock_in=values.clock_in, clock_out=values.clock_out)
+    context.session.add(record)
+    context.session.flush()
+    return record, True
 
 
 def correct_attendance(
@@ -63,7 +89,7 @@ def correct_attendance(
         validate_clock_out(clock_in=values.clock_in, clock_out=values.clock_out)
     elif record.status is not AttendanceStatus.OPEN:
         raise ClockOutRequiredError
-    reject_overlap(context, record=record, values=values)
+    reject_overlap(context, record=record, clock_in=values.clock_in, clock_out=values.clock_out)
 
     correction = AttendanceCorrection(
         previous_clock_in=record.clock_in,

@@ -36,6 +36,11 @@ class InvalidClockInError(InvalidInputError):
     input_field = "clockIn"
 
 
+class FutureClockInError(InvalidInputError):
+    code = "future_clock_in"
+    input_field = "clockIn"
+
+
 class ClockOutRequiredError(InvalidInputError):
     code = "clock_out_required"
     input_field = "clockOut"

@@ -23,6 +23,7 @@ class Attendance(TenantModel):
     __table_args__ = (
         build_foreign_key("staff_id", "staff"),
         build_foreign_key("branch_id", "branches"),
+        build_foreign_key("added_by_id", "staff"),
         Index(
             "uq_attendance_one_open",
             "business_id",
@@ -42,9 +43,12 @@ class Attendance(TenantModel):
     clock_out: Mapped[datetime | None]
     # Set by the next clock-in, which releases this record from `uq_attendance_one_open`.
     missing_clock_out: Mapped[bool] = mapped_column(default=False)
-    in_lat: Mapped[float]
-    in_lng: Mapped[float]
-    distance_m: Mapped[int]
+    # A clock-in has a position. A day that an Admin added has its author and reason instead.
+    in_lat: Mapped[float | None]
+    in_lng: Mapped[float | None]
+    distance_m: Mapped[int | None]
+    added_by_id: Mapped[UUID | None]
+    reason: Mapped[str | None]
 
     corrections: Mapped[list["AttendanceCorrection"]] = relationship(
         order_by="AttendanceCorrection.created_at"
@@ -57,6 +61,13 @@ class Attendance(TenantModel):
         if self.missing_clock_out or get_current_time() - self.clock_in > MAX_OPEN_DURATION:
             return AttendanceStatus.MISSING_CLOCK_OUT
         return AttendanceStatus.OPEN
+
+    @property
+    def end_time(self) -> datetime:
+        """The last instant at which the person is known to have been at work."""
+        if self.status is AttendanceStatus.OPEN:
+            return get_current_time()
+        return self.clock_out or self.clock_in
 
     @property
     def worked_minutes(self) -> int:

@@ -9,12 +9,14 @@ from klimis.attendance.distance import Position
 from klimis.attendance.errors import PositionRequiredError
 from klimis.attendance.schemas import (
     AttendanceCorrectionCreate,
+    AttendanceCreate,
     AttendanceRead,
     AttendanceSummaryRead,
     ClockedInBarbersRead,
     ClockRequest,
 )
 from klimis.branches.history_filter import HistoryQuery
+from klimis.http.creation import build_duplicate_response_spec, get_creation_status
 from klimis.http.dependencies import Database
 from klimis.pagination import Page, PageQuery
 from klimis.roles import ADMIN_ONLY, ANY_ROLE
@@ -38,6 +40,18 @@ def clock_attendance(body: ClockRequest, database: Database, response: Response)
             raise PositionRequiredError
         position = Position(body.lat, body.lng)
         record = service.record_clock_in(context, branch_id=body.branch_id, position=position)
+        return AttendanceRead.model_validate(record)
+
+
+@router.post(
+    "", status_code=HTTPStatus.CREATED, responses=build_duplicate_response_spec(AttendanceRead)
+)
+def add_missed_day(
+    body: AttendanceCreate, database: Database, response: Response
+) -> AttendanceRead:
+    with database.begin_write(ADMIN_ONLY) as context:
+        record, is_created = corrections.add_missed_day(context, values=body)
+        response.status_code = get_creation_status(is_created)
         return AttendanceRead.model_validate(record)
 
 

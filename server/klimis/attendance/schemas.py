@@ -1,6 +1,6 @@
 from datetime import UTC, date, datetime
 from typing import Annotated, Literal
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import AfterValidator, AwareDatetime, Field
 
@@ -21,6 +21,15 @@ class ClockRequest(ApiModel):
     branch_id: UUID
     lat: Latitude | None = Field(default=None, description="Required to clock in.")
     lng: Longitude | None = Field(default=None, description="Required to clock in.")
+
+
+class AttendanceCreate(ApiModel):
+    id: UUID = Field(default_factory=uuid4, description="Repeating an id returns its record.")
+    staff_id: UUID
+    branch_id: UUID
+    clock_in: UtcTime
+    clock_out: UtcTime
+    reason: Reason
 
 
 class AttendanceCorrectionCreate(ApiModel):
@@ -45,9 +54,11 @@ class AttendanceRead(ApiModel):
     business_date: date
     clock_in: datetime
     clock_out: datetime | None
-    in_lat: float
-    in_lng: float
-    distance_m: int
+    in_lat: float | None
+    in_lng: float | None
+    distance_m: int | None
+    added_by_id: UUID | None = Field(description="The Admin who added it, without a position.")
+    reason: str | None = Field(description="Why the Admin added it.")
     status: AttendanceStatus
     worked_minutes: int = Field(description="0 until the record has a clock-out.")
     corrections: list[AttendanceCorrectionRead] = Field(description="Oldest first.")

@@ -1,5 +1,6 @@
 """Clocking in and out."""
 
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select
@@ -16,6 +17,9 @@ from klimis.branches.lookup import get_active_branch
 from klimis.branches.models import Branch
 from klimis.clock import get_business_date, get_current_time
 from klimis.database.context import RequestContext
+
+# A second clock-in this soon repeats the first one, even if midnight lies between them.
+CLOCK_IN_RETRY_WINDOW = timedelta(minutes=10)
 
 
 def find_unclosed_record(context: RequestContext) -> Attendance | None:
@@ -38,6 +42,15 @@ def measure_branch_distance(branch: Branch, position: Position) -> int:
     return calculate_distance_m(Position(branch.lat, branch.lng), position)
 
 
+def is_clock_out_forgotten(context: RequestContext, record: Attendance) -> bool:
+    """Return whether a clock-in now starts a new day after the unclosed `record`."""
+    if record.status is AttendanceStatus.MISSING_CLOCK_OUT:
+        return True
+    now = get_current_time()
+    today = get_business_date(now, context.get_record(Branch, record.branch_id).time_zone)
+    return record.business_date < today and now - record.clock_in > CLOCK_IN_RETRY_WINDOW
+
+
 def record_clock_in(context: RequestContext, *, branch_id: UUID, position: Position) -> Attendance:
     branch = get_active_branch(context, branch_id=branch_id)
     distance_m = measure_branch_distance(branch, position)
@@ -47,7 +60,7 @@ def record_clock_in(context: RequestContext, *, branch_id: UUID, position: Posit
         )
 
     if previous_record := find_unclosed_record(context):
-        if previous_record.status is AttendanceStatus.OPEN:
+        if not is_clock_out_forgotten(context, previous_record):
             raise AlreadyClockedInError
         previous_record.missing_clock_out = True
         context.session.flush()

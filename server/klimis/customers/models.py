@@ -6,12 +6,14 @@ from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from klimis.clock import get_current_time
-from klimis.database.base import SyncedMixin, TenantModel, build_foreign_key
+from klimis.database.base import SyncedMixin, TenantModel, build_foreign_key, build_sparse_index
 
 
 class Customer(SyncedMixin, TenantModel):
     __tablename__ = "customers"
     __table_args__ = (
+        build_foreign_key("merged_into_id", "customers"),
+        build_sparse_index("merged_into_id"),
         Index(None, "business_id", "sync_version", "id"),
         Index(None, "business_id", "normalized_name", "id"),
     )
@@ -29,6 +31,10 @@ class Customer(SyncedMixin, TenantModel):
     archived: Mapped[bool] = mapped_column(default=False)
     # A tombstone: a sale that was made offline before the deletion can still reference the row.
     deleted: Mapped[bool] = mapped_column(default=False)
+    # On the tombstone of a merged duplicate: the customer who took over its sales and points.
+    merged_into_id: Mapped[UUID | None]
+    # Every duplicate that led to this customer. Devices keep no tombstones, so they read this.
+    merged_ids: Mapped[list[UUID]] = mapped_column(server_default="{}")
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
 

@@ -36,6 +36,10 @@ class CustomerUpdate(ApiModel):
     archived: bool = OMITTED
 
 
+class CustomerMerge(ApiModel):
+    duplicate_id: UUID
+
+
 class CustomerRead(ApiModel):
     id: UUID
     business_id: UUID
@@ -46,6 +50,7 @@ class CustomerRead(ApiModel):
     visit_count: int
     last_visit_at: datetime | None
     archived: bool
+    merged_ids: list[UUID] = Field(description="The duplicates that this customer replaces.")
     created_at: datetime
 
 

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import UniqueConstraint
+from sqlalchemy import Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from klimis.clock import get_current_time
@@ -25,6 +25,13 @@ class QueueTicket(SyncedMixin, TenantModel):
         build_foreign_key("barber_id", "staff"),
         build_foreign_key("transaction_id", "transactions"),
         UniqueConstraint("business_id", "branch_id", "business_date", "number"),
+        Index(None, "business_id", "sync_version", "id"),
+        Index(
+            "ix_queue_tickets_active",
+            "business_id",
+            "branch_id",
+            postgresql_where=text("finished_at IS NULL"),
+        ),
     )
 
     branch_id: Mapped[UUID]
@@ -40,3 +47,7 @@ class QueueTicket(SyncedMixin, TenantModel):
     called_at: Mapped[datetime | None]
     started_at: Mapped[datetime | None]
     finished_at: Mapped[datetime | None]
+
+
+# Neither done nor cancelled, as the condition of `ix_queue_tickets_active`.
+IS_ACTIVE = QueueTicket.finished_at.is_(None)

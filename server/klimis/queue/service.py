@@ -2,19 +2,20 @@ from collections.abc import Collection
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import func, or_, select, update
 from sqlalchemy.exc import IntegrityError
 
 from klimis.branches.lookup import get_active_branch
 from klimis.catalog.models import Service
 from klimis.clock import get_business_date, get_current_time
+from klimis.customers.lookup import follow_merges
 from klimis.customers.models import Customer
 from klimis.database.changes import notify_branch
 from klimis.database.context import RequestContext
 from klimis.errors import BranchForbiddenError
 from klimis.pagination import Page, PageRequest, fetch_page
 from klimis.queue.errors import TicketBarberUnavailableError, TicketFinishedError
-from klimis.queue.models import QueueTicket, TicketStatus
+from klimis.queue.models import IS_ACTIVE, QueueTicket, TicketStatus
 from klimis.queue.schemas import QueueTicketCreate, QueueTicketRead, QueueTicketUpdate
 from klimis.queue.transitions import ACTIVE_STATUSES, apply_transition
 from klimis.roles import Role
@@ -24,13 +25,18 @@ from klimis.staff.models import Staff
 def list_tickets(
     context: RequestContext, *, branch_id: UUID, page: PageRequest
 ) -> Page[QueueTicketRead]:
-    """Return the tickets of the branch's current business date, by number."""
+    """Return today's tickets and the active ones of earlier dates, in order of arrival."""
     branch = get_active_branch(context, branch_id=branch_id)
-    query = select(QueueTicket).filter_by(
-        branch_id=branch.id, business_date=get_business_date(get_current_time(), branch.time_zone)
+    today = get_business_date(get_current_time(), branch.time_zone)
+    query = select(QueueTicket).where(
+        QueueTicket.branch_id == branch.id, or_(QueueTicket.business_date == today, IS_ACTIVE)
     )
     return fetch_page(
-        context.session, query, page=page, schema=QueueTicketRead, sort_columns=[QueueTicket.number]
+        context.session,
+        query,
+        page=page,
+        schema=QueueTicketRead,
+        sort_columns=[QueueTicket.business_date, QueueTicket.number],
     )
 
 
@@ -57,8 +63,6 @@ def create_ticket(
         return stored_ticket, False
 
     branch = get_active_branch(context, branch_id=values.branch_id)
-    if values.customer_id:
-        context.get_record(Customer, values.customer_id)
     if values.barber_id:
         require_available_barber(context, barber_id=values.barber_id, branch_id=branch.id)
     for service_id in values.service_ids:
@@ -71,6 +75,9 @@ def create_ticket(
         number=get_next_number(context, branch_id=branch.id, business_date=business_date),
         **values.model_dump(),
     )
+    if values.customer_id:
+        customer = context.get_record(Customer, values.customer_id)
+        ticket.customer_id = follow_merges(context, customer).id
     context.session.add(ticket)
     try:
         context.session.flush()

@@ -14,7 +14,7 @@ from klimis.cash_movements.models import CashMovement
 from klimis.catalog.models import Service
 from klimis.customers.models import Customer
 from klimis.database.context import RequestContext
-from klimis.queue.models import QueueTicket
+from klimis.queue.models import IS_ACTIVE, QueueTicket
 from klimis.reviews.models import Review
 from klimis.shifts.models import Shift, ShiftStatus
 from klimis.staff.models import Staff
@@ -46,9 +46,13 @@ def match_any_row(_pull: Pull) -> ColumnElement[bool]:
     return true()
 
 
-def match_todays_tickets(pull: Pull) -> ColumnElement[bool]:
+def match_current_tickets(pull: Pull) -> ColumnElement[bool]:
+    """A device shows an active ticket until it learns of its end, so it gets every change."""
+    if pull.since_version is not None:
+        return true()
     branch_dates = list_branch_dates(pull.context)
-    return tuple_(QueueTicket.branch_id, QueueTicket.business_date).in_(branch_dates.items())
+    is_today = tuple_(QueueTicket.branch_id, QueueTicket.business_date).in_(branch_dates.items())
+    return or_(is_today, IS_ACTIVE)
 
 
 def match_own_sales(pull: Pull) -> ColumnElement[bool]:
@@ -84,7 +88,7 @@ COLLECTIONS = (
     SyncedCollection("customers", Customer, has_tombstones=True, is_hidden_from_barbers=True),
     SyncedCollection("vouchers", Voucher, has_tombstones=True, is_hidden_from_barbers=True),
     SyncedCollection("stock_levels", StockLevel, is_hidden_from_barbers=True),
-    SyncedCollection("queue", QueueTicket, match_todays_tickets),
+    SyncedCollection("queue", QueueTicket, match_current_tickets),
     # A device deletes its entry once it has the resolved review, so the entry's record follows.
     SyncedCollection("reviews", Review),
     SyncedCollection(

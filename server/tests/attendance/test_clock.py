@@ -112,3 +112,30 @@ def test_next_clock_in_closes_a_forgotten_record_without_hours(barber, branch, c
 
     records = [(record["status"], record["workedMinutes"]) for record in list_records(barber)]
     assert records == [("open", 0), ("missing_clock_out", 0)]
+
+
+def test_clock_in_the_next_morning_marks_the_evening_record_missing(barber, branch, clock):
+    clock.move_to("2025-03-03T17:00:00+07:00")
+    post_clock(barber, "in", branch)
+    clock.move_to("2025-03-04T08:30:00+07:00")
+
+    post_clock(barber, "in", branch)
+
+    records = [(record["status"], record["workedMinutes"]) for record in list_records(barber)]
+    assert records == [("open", 0), ("missing_clock_out", 0)]
+
+
+def test_night_shift_clocks_out_after_midnight(barber, branch, clock):
+    clock.move_to("2025-03-03T20:00:00+07:00")
+
+    record = record_work_period(barber, branch, clock, hours=6)
+
+    assert (record["businessDate"], record["workedMinutes"]) == ("2025-03-03", 360)
+
+
+def test_clock_in_retried_across_midnight_adds_no_second_day(barber, branch, clock):
+    clock.move_to("2025-03-03T23:59:50+07:00")
+    post_clock(barber, "in", branch)
+    clock.shift(timedelta(seconds=30))
+
+    assert get_error(post_clock(barber, "in", branch)) == (409, "already_clocked_in")

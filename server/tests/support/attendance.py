@@ -1,4 +1,5 @@
 from datetime import datetime, timedelta
+from uuid import uuid4
 from zoneinfo import ZoneInfo
 
 from tests.support.responses import get_success_body
@@ -28,3 +29,15 @@ def record_work_period(member, branch, clock, *, hours):
 
 def list_records(member, **filters):
     return get_success_body(member.get("/attendance", params=filters))["items"]
+
+
+def build_missed_day(member, branch, **fields):
+    """Return the body of an 8-hour record on the day before `OPENING_TIME`."""
+    return {
+        "id": uuid4(),
+        "staffId": member.id,
+        "branchId": branch.id,
+        "clockIn": "2025-03-02T09:00:00+07:00",
+        "clockOut": "2025-03-02T17:00:00+07:00",
+        "reason": "Phone was broken",
+    } | fields

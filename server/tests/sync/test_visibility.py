@@ -1,8 +1,5 @@
-from datetime import timedelta
-
 import pytest
 
-from klimis.queue.models import QueueTicket
 from klimis.staff.models import Staff
 from klimis.stock.models import StockLevel
 from tests.support.queue import add_ticket
@@ -132,13 +129,6 @@ def test_queue_is_limited_to_the_callers_branches(shop, admin, barber):
     add_ticket(admin, shop.add_branch())
 
     assert pull_page(barber)["queue"] == [ticket]
-
-
-def test_queue_is_limited_to_today(shop, admin):
-    ticket = add_ticket(admin, shop.branch)
-    shop.update_record(QueueTicket, ticket["id"], business_date=shop.today - timedelta(days=1))
-
-    assert pull_page(admin)["queue"] == []
 
 
 def test_cashier_without_a_branch_can_pull(shop, cashier):

@@ -1,4 +1,4 @@
-from tests.routes.route_case import ADMIN_OR_CASHIER, RouteCase
+from tests.routes.route_case import ADMIN_ONLY, ADMIN_OR_CASHIER, RouteCase
 
 CASES = {
     "GET /customers": RouteCase((200, 200, 403, 200, 200)),
@@ -10,6 +10,9 @@ CASES = {
         ADMIN_OR_CASHIER, build_body=lambda scenario: {"name": "Budi"}
     ),
     "DELETE /customers/{customer_id}": RouteCase(ADMIN_OR_CASHIER),
+    "POST /customers/{customer_id}/merge": RouteCase(
+        ADMIN_ONLY, build_body=lambda scenario: {"duplicateId": scenario.shop.add_customer().id}
+    ),
     "GET /customers/{customer_id}/visits": RouteCase(ADMIN_OR_CASHIER),
     "GET /customers/{customer_id}/points-ledger": RouteCase(ADMIN_OR_CASHIER),
 }

@@ -9,6 +9,10 @@ CASES = {
             {"branchId": scenario.branch.id} | attendance.BRANCH_COORDINATES | {"action": "in"}
         ),
     ),
+    "POST /attendance": RouteCase(
+        ADMIN_CREATES,
+        build_body=lambda scenario: attendance.build_missed_day(scenario.barber, scenario.branch),
+    ),
     "GET /attendance": RouteCase(OWN_DATA),
     "GET /attendance/summary": RouteCase(
         OWN_DATA, build_query=lambda scenario: build_range(scenario.shop.today)
