@@ -13,6 +13,11 @@ function isApiResponse({ status, data, headers, config }) {
   return typeof data === 'object';
 }
 
+/** A creation responds with 201, or with 200 and the stored record if it already has the id. */
+export function isDuplicateResponse({ status }) {
+  return status === 200;
+}
+
 function convertToApiError({ code, response }) {
   const body = response?.data;
   if (typeof body?.code === 'string' && typeof body.message === 'string') {

@@ -23,6 +23,16 @@ export class StorageError extends Error {
   }
 }
 
+/** A retry had other values than the attempt that the server stored as `storedRecord`. */
+export class AlreadySavedError extends Error {
+  constructor(storedRecord) {
+    super(`id=${storedRecord.id} is already stored with other values`);
+    this.name = 'AlreadySavedError';
+    this.code = 'already_saved';
+    this.storedRecord = storedRecord;
+  }
+}
+
 /** @param {'network_error' | 'timeout'} code */
 export function createTransportError(code) {
   return new ApiError({ code, message: `No response from the API: code=${code}` });

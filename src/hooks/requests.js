@@ -36,6 +36,7 @@ export function usePagedQuery({ queryKey, path, params, ...options }) {
 /**
  * Runs `request(apiClient, variables)` as a mutation that resolves with the response body, once
  * every list shows the change. It starts a sync for the side effects, but does not wait for it.
+ * If `request` resolves with an `error` beside `data`, the mutation applies `data` and then rejects.
  *
  * @param {Function} [options.applyResponse] `(records, body)` makes the change in the local records,
  *   until a pull includes it. See `createRecordEditor`.
@@ -48,12 +49,13 @@ export function useApiMutation({ request, applyResponse, invalidates = [], ...op
   return useMutation({
     mutationFn: async (variables) => {
       const staffId = getStaffId();
-      const { data: body } = await request(apiClient, variables);
+      const { data: body, error } = await request(apiClient, variables);
       if (applyResponse && getStaffId() === staffId) {
         responsesStore.getState().addResponse({ body, applyResponse });
       }
       syncEngine.syncNow();
       await Promise.all(invalidates.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+      if (error) throw error;
       return body;
     },
     ...options,

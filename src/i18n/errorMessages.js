@@ -1,4 +1,5 @@
 const MESSAGE_KEYS = {
+  already_saved: 'common:errors.alreadySaved',
   network_error: 'common:errors.network',
   timeout: 'common:errors.timeout',
   storage_error: 'sync:errors.storage',
