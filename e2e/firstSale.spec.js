@@ -1,13 +1,13 @@
 import { expect, test } from '@playwright/test';
 
 import { getAmount } from './support/amounts';
-import { fillField, getButton, getText, openTab, signIn } from './support/app';
+import { fillField, getButton, getText, openApp, openTab, signIn } from './support/app';
 import { readMailedCode } from './support/mailbox';
 import { addService, buildCredentials, createShop, openShift, recordSale } from './support/shop';
 
 async function registerOwner(page) {
   const { email, password } = buildCredentials();
-  await page.goto('/');
+  await openApp(page);
   await getButton(page, 'New business').tap();
   await fillField(page, 'Business name', 'Pangkas Senja');
   await fillField(page, 'First branch', 'Kemang');
@@ -43,7 +43,7 @@ async function addBarberAndInviteCashier(page, cashierEmail) {
 }
 
 async function acceptInvitation(page, { email, password }) {
-  await page.goto('/');
+  await openApp(page);
   await getButton(page, 'I have an invite').tap();
   await fillField(page, 'Invitation code', await readMailedCode(email));
   await fillField(page, 'E-mail', email);

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { openApp } from '../support/app';
 import { openRoute } from './steps';
 
 /** Covers a sheet's entrance, a search's debounce and a list's layout pass. */
@@ -31,7 +32,7 @@ async function waitUntilIdle(page) {
 }
 
 export async function loadApp(page) {
-  await page.goto('/');
+  await openApp(page);
   await page.waitForFunction(() => globalThis.klimisDev?.navigationRef.isReady());
 }
 

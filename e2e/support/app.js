@@ -1,6 +1,27 @@
 /** Drives the app. Locators keep to visible elements, since covered screens stay mounted. */
 import { expect } from '@playwright/test';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/components/atoms/Touchable/tapFilter';
+
+/** Runs in the page. Adds `intervalMs` between the timestamps of any two taps. */
+function spaceTapTimestamps(intervalMs) {
+  let offsetMs = 0;
+  const shiftTimestamp = (event) =>
+    Object.defineProperty(event, 'timeStamp', {
+      value: event.timeStamp + offsetMs,
+      configurable: true,
+    });
+  globalThis.addEventListener('pointerdown', () => (offsetMs += intervalMs), { capture: true });
+  globalThis.addEventListener('touchstart', shiftTimestamp, { capture: true });
+  globalThis.addEventListener('click', shiftTimestamp, { capture: true });
+}
+
+/** Playwright taps faster than a finger, so the app would take two of its steps for a double tap. */
+export async function openApp(page) {
+  await page.addInitScript(spaceTapTimestamps, DOUBLE_TAP_INTERVAL_MS);
+  await page.goto('/');
+}
+
 export function getText(page, text) {
   return page.getByText(text, { exact: true }).filter({ visible: true });
 }
@@ -18,7 +39,7 @@ export function openTab(page, name) {
 }
 
 export async function signIn(page, { email, password }) {
-  await page.goto('/');
+  await openApp(page);
   await fillField(page, 'E-mail', email);
   await fillField(page, 'Password', password);
   await getButton(page, 'Sign in').tap();

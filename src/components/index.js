@@ -1,6 +1,5 @@
 export { Badge } from './atoms/Badge/Badge';
 export { Button } from './atoms/Button/Button';
-export { DoubleTapSafeButton } from './atoms/Button/DoubleTapSafeButton';
 export { Card } from './atoms/Card/Card';
 export { Chip } from './atoms/Chip/Chip';
 export { Column } from './atoms/Column/Column';

@@ -6,6 +6,7 @@ import {
   addTicket,
   refillCart,
   removeTicket,
+  restoreLine,
   selectBarber,
   selectCustomer,
   setLineBarber,
@@ -65,6 +66,8 @@ export function useCartActions() {
       setLineBarber: (index, barberId) =>
         updateCart((cart) => setLineBarber(cart, index, barberId)),
       setLineQuantity: (index, qty) => updateCart((cart) => setLineQuantity(cart, index, qty)),
+      restoreLine: (previousCart, index) =>
+        updateCart((cart) => restoreLine(cart, previousCart, index)),
       setManualDiscount: (manualDiscount) => updateCart((cart) => ({ ...cart, manualDiscount })),
       setVoucher: (voucher) => updateCart((cart) => setVoucher(cart, voucher)),
       setPoints: (pointCount) => updateCart((cart) => setPoints(cart, pointCount, catalog)),

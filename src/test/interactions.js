@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { waitForDelay } from '../adapters/timers';
-import { DOUBLE_TAP_INTERVAL_MS } from '../components/atoms/Button/DoubleTapSafeButton';
+import { DOUBLE_TAP_INTERVAL_MS } from '../components/atoms/Touchable/tapFilter';
+
+let touchTimestamp = 0;
 
 /** Presses the control with `role` and `name` once it is enabled, and flushes the updates. */
 export async function pressControl(role, name) {
@@ -13,9 +14,26 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
-/** Waits until every mounted `DoubleTapSafeButton` is enabled, or disabled for another reason. */
-export function waitForDoubleTapInterval() {
-  return act(() => waitForDelay(DOUBLE_TAP_INTERVAL_MS));
+/** Returns a native touch event whose timestamp is `delayMs` after that of the previous one. */
+export function createTouchEvent({
+  delayMs = DOUBLE_TAP_INTERVAL_MS,
+  pageX = 200,
+  pageY = 400,
+} = {}) {
+  touchTimestamp += delayMs;
+  return { nativeEvent: { pageX, pageY, timestamp: touchTimestamp } };
+}
+
+/** Like `pressControl`, with a position and a time. For `touch`, see `createTouchEvent`. */
+export async function tapControl(role, name, touch) {
+  const [control] = await screen.findAllByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control, createTouchEvent(touch)));
+}
+
+/** Taps one position twice. The button `secondName` has moved there by the second tap. */
+export async function doubleTapButton(name, secondName = name) {
+  await tapControl('button', name);
+  await tapControl('button', secondName, { delayMs: 250 });
 }
 
 /** Types each value of `textsByLabel` into the input with that label. */

@@ -81,6 +81,15 @@ export function setLineQuantity(cart, lineIndex, qty) {
   return setLinesWithinLimits(cart, lines);
 }
 
+/** Puts back the line that `previousCart` had at `lineIndex`, unless that sale or its ticket is gone. */
+export function restoreLine(cart, previousCart, lineIndex) {
+  const line = previousCart.lines[lineIndex];
+  const isTicketGone = line.ticketId && !cart.tickets.some(({ id }) => id === line.ticketId);
+  if (cart.clientId !== previousCart.clientId || isTicketGone) return cart;
+  const lines = [...cart.lines.slice(0, lineIndex), line, ...cart.lines.slice(lineIndex)];
+  return setLinesWithinLimits(cart, lines);
+}
+
 export function setLineBarber(cart, lineIndex, barberId) {
   return { ...cart, lines: patchLine(cart.lines, lineIndex, { barberId }) };
 }

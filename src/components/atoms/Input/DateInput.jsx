@@ -9,6 +9,7 @@ import { formatDate, ISO_DATE_PATTERN, TIME_PATTERN } from '../../../domain/date
 import { useAdapters } from '../../../hooks/runtime';
 import { Icon } from '../Icon/Icon';
 import { Text } from '../Text/Text';
+import { acceptTap } from '../Touchable/tapFilter';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './styles';
 
@@ -44,6 +45,10 @@ export function DateInput({
     onChange(format(date, pattern));
   }
 
+  function handleCancel(event) {
+    if (acceptTap(event)) setIsOpen(false);
+  }
+
   return (
     <>
       <Touchable
@@ -64,7 +69,7 @@ export function DateInput({
           minimumDate={minimumDate ? parseISO(minimumDate) : undefined}
           maximumDate={maximumDate ? parseISO(maximumDate) : undefined}
           onConfirm={handleConfirm}
-          onCancel={() => setIsOpen(false)}
+          onCancel={handleCancel}
         />
       )}
     </>

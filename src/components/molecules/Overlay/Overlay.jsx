@@ -6,6 +6,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../../theme';
+import { acceptTap } from '../../atoms/Touchable/tapFilter';
 import { Portal } from './OverlayHost';
 import { useStyles } from './styles';
 
@@ -27,6 +28,10 @@ function Backdrop({ position, onClose, children }) {
     return () => subscription.remove();
   }, []);
 
+  function handleBackdropPress(event) {
+    if (acceptTap(event)) onClose();
+  }
+
   return (
     <Animated.View
       entering={FadeIn.duration(OVERLAY_ANIMATION_MS)}
@@ -39,7 +44,7 @@ function Backdrop({ position, onClose, children }) {
         keyboardVerticalOffset={position === 'bottom' ? -insets.bottom : 0}
         style={[styles.content, styles[position], { paddingTop: insets.top + spacing.lg }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.layer} />
+        <Pressable aria-hidden tabIndex={-1} onPress={handleBackdropPress} style={styles.layer} />
         {children}
       </KeyboardAvoidingView>
     </Animated.View>

@@ -11,7 +11,11 @@ export function QuantityStepper({ value, onChange, itemName, max = LIMITS.maxLin
   const styles = useStyles();
   const decrementProps =
     value > 1
-      ? { icon: 'remove', accessibilityLabel: t('quantity.decrement', { name: itemName }) }
+      ? {
+          icon: 'remove',
+          repeatable: true,
+          accessibilityLabel: t('quantity.decrement', { name: itemName }),
+        }
       : {
           icon: 'trash-outline',
           tone: 'danger',
@@ -25,6 +29,7 @@ export function QuantityStepper({ value, onChange, itemName, max = LIMITS.maxLin
         {value}
       </Text>
       <IconButton
+        repeatable
         icon="add"
         accessibilityLabel={t('quantity.increment', { name: itemName })}
         disabled={value >= max}

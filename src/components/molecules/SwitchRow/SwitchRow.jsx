@@ -1,10 +1,23 @@
+import { useRef } from 'react';
 import { Switch } from 'react-native';
 
 import { useTheme } from '../../../theme';
+import { acceptTap } from '../../atoms/Touchable/tapFilter';
 import { ListRow } from '../ListRow/ListRow';
 
 export function SwitchRow({ value, onChange, disabled, ...rowProps }) {
   const { colors } = useTheme();
+  // A change event has no position, so the touch that precedes it decides whether it counts.
+  const isTouchIgnoredRef = useRef(false);
+
+  function handleTouchStart(event) {
+    isTouchIgnoredRef.current = !acceptTap(event);
+  }
+
+  function handleValueChange(nextValue) {
+    if (!isTouchIgnoredRef.current) onChange(nextValue);
+    isTouchIgnoredRef.current = false;
+  }
 
   return (
     <ListRow
@@ -13,7 +26,8 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }) {
         <Switch
           accessibilityLabel={rowProps.title}
           value={value}
-          onValueChange={onChange}
+          onTouchStart={handleTouchStart}
+          onValueChange={handleValueChange}
           disabled={disabled}
           thumbColor={colors.switchThumb}
           activeThumbColor={colors.switchThumb}

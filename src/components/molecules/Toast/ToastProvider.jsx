@@ -6,6 +6,7 @@ import { getErrorMessage } from '../../../i18n/errorMessages';
 import { Toast } from './Toast';
 
 const DURATIONS_MS = { success: 2_500, info: 4_500, danger: 5_000 };
+const UNDO_DURATION_MS = 6_000;
 
 const ToastContext = createContext(null);
 
@@ -18,7 +19,8 @@ export function ToastProvider({ haptics, children }) {
       return undefined;
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), DURATIONS_MS[toast.tone]);
+    const durationMs = toast.undoRemoval ? UNDO_DURATION_MS : DURATIONS_MS[toast.tone];
+    const timer = setTimeout(() => setToast(null), durationMs);
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -32,6 +34,11 @@ export function ToastProvider({ haptics, children }) {
         haptics.signalSelection();
         setToast({ tone: 'info', message });
       },
+      /** Reports a removal with an Undo button. `undoRemoval` may return a promise. */
+      showUndo(message, undoRemoval) {
+        haptics.signalSelection();
+        setToast({ tone: 'info', icon: 'trash-outline', message, undoRemoval });
+      },
       showError(errorOrMessage) {
         const isMessage = typeof errorOrMessage === 'string';
         haptics.signalError();
@@ -44,10 +51,21 @@ export function ToastProvider({ haptics, children }) {
     [haptics, t],
   );
 
+  async function handleUndo() {
+    const { undoRemoval } = toast;
+    setToast(null);
+    try {
+      await undoRemoval();
+    } catch (error) {
+      haptics.signalError();
+      setToast({ tone: 'danger', message: getErrorMessage(error, t), undoRemoval });
+    }
+  }
+
   return (
     <ToastContext value={actions}>
       {children}
-      {toast && <Toast {...toast} />}
+      {toast && <Toast {...toast} onUndo={toast.undoRemoval && handleUndo} />}
     </ToastContext>
   );
 }

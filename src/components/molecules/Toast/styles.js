@@ -8,7 +8,7 @@ export const useStyles = createStyles(({ colors, radius, spacing }) => ({
     alignItems: 'center',
     paddingHorizontal: spacing.md,
     paddingTop: 6,
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
   toast: {
     flexDirection: 'row',
@@ -22,6 +22,8 @@ export const useStyles = createStyles(({ colors, radius, spacing }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: `0 8px 24px ${colors.gradientShade}`,
+    pointerEvents: 'box-none',
   },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, pointerEvents: 'none' },
   message: { flex: 1, fontSize: 14, lineHeight: 19 },
 }));

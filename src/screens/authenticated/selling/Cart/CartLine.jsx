@@ -9,10 +9,11 @@ import {
   QuantityStepper,
   Row,
   Text,
+  useToast,
 } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import { needsBarber } from '../../../../domain/selling/cart';
-import { useCartActions } from '../../../../hooks/cart';
+import { useCartActions, useCartGetter } from '../../../../hooks/cart';
 import { useBarbers } from '../../../../hooks/staff';
 import { listBarberOptions } from './barberOptions';
 import { useStyles } from './styles';
@@ -20,9 +21,20 @@ import { useStyles } from './styles';
 export const CartLine = memo(function CartLine({ line, index }) {
   const { t } = useTranslation('pos');
   const styles = useStyles();
-  const { setLineBarber, setLineQuantity } = useCartActions();
+  const toast = useToast();
+  const getCart = useCartGetter();
+  const { restoreLine, setLineBarber, setLineQuantity } = useCartActions();
   const barberOptions = listBarberOptions(useBarbers());
   const noBarberOption = { value: null, label: t('cart.noBarber') };
+
+  function changeQuantity(qty) {
+    const previousCart = getCart();
+    setLineQuantity(index, qty);
+    if (qty === 0) {
+      const message = t('common:removed', { name: line.name });
+      toast.showUndo(message, () => restoreLine(previousCart, index));
+    }
+  }
 
   return (
     <Card role="group" aria-label={line.name} style={styles.line}>
@@ -34,11 +46,7 @@ export const CartLine = memo(function CartLine({ line, index }) {
             {formatRupiah(line.unitPrice)}
           </Text>
         </Column>
-        <QuantityStepper
-          value={line.qty}
-          itemName={line.name}
-          onChange={(qty) => setLineQuantity(index, qty)}
-        />
+        <QuantityStepper value={line.qty} itemName={line.name} onChange={changeQuantity} />
       </Row>
       <FieldFrame error={needsBarber(line) && t('cart.chooseBarber')}>
         <ChipRow

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { DoubleTapSafeButton, Notice } from '../../../../components';
+import { Button, Notice } from '../../../../components';
 import { useCartActions } from '../../../../hooks/cart';
 import { getErrorMessage } from '../../../../i18n/errorMessages';
 import { ChangeRow } from './ChangeRow';
@@ -35,7 +35,7 @@ function FailureNotice({ error }) {
 }
 
 /** Also shows the change while the keyboard covers its row in the cash card. */
-export function ConfirmFooter({ cart, payment, checkout, isCovered }) {
+export function ConfirmFooter({ cart, payment, checkout }) {
   const { t } = useTranslation('pos');
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const blockingNotice = useBlockingNotice(cart);
@@ -53,8 +53,7 @@ export function ConfirmFooter({ cart, payment, checkout, isCovered }) {
       )}
       {!isBlocked && checkout.error && <FailureNotice error={checkout.error} />}
       {isKeyboardVisible && <ChangeRow payment={payment} />}
-      <DoubleTapSafeButton
-        isCovered={isCovered}
+      <Button
         icon="checkmark-circle-outline"
         label={t('payment.confirm')}
         loading={checkout.isSaving}

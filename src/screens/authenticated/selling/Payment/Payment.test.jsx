@@ -8,13 +8,7 @@ import {
   createErrorResponse,
 } from '../../../../test/builders';
 import { buildCart, CATALOG, DIMAS, EMPTY_CART, HAIRCUT } from '../../../../test/carts';
-import {
-  fillFields,
-  pressButton,
-  pressControl,
-  setSwitch,
-  waitForDoubleTapInterval,
-} from '../../../../test/interactions';
+import { fillFields, pressButton, pressControl, setSwitch } from '../../../../test/interactions';
 import { getEntries } from '../../../../test/sales';
 import { renderSaleScreen, SHOP_RECORDS } from '../../../../test/saleScreens';
 import { ReceiptScreen } from '../Receipt';
@@ -23,15 +17,13 @@ const VOUCHER = buildVoucher({ code: 'HEMAT10', kind: 'percent', value: 10 });
 const BUDI = buildCustomer({ name: 'Budi', pointsBalance: 24 });
 const POINTS = { customerId: BUDI.id, pointsRedeemed: 20, pointValue: 100 };
 
-async function renderPayment(cartFields, options) {
+function renderPayment(cartFields, options) {
   const records = { vouchers: [VOUCHER], customers: [BUDI] };
-  const device = await renderSaleScreen('Payment', {
+  return renderSaleScreen('Payment', {
     cart: buildCart([HAIRCUT], cartFields),
     records,
     ...options,
   });
-  await waitForDoubleTapInterval();
-  return device;
 }
 
 const getConfirmButton = () => screen.getByRole('button', { name: 'Confirm payment' });

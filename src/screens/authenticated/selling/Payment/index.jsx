@@ -51,9 +51,7 @@ function CheckoutLayout({ cart, payment, shiftId, children }) {
     <AppScreen
       title={t('payment.title')}
       action={hasBarbers ? tipAction : undefined}
-      footer={
-        <ConfirmFooter cart={cart} payment={payment} checkout={checkout} isCovered={isTipOpen} />
-      }
+      footer={<ConfirmFooter cart={cart} payment={payment} checkout={checkout} />}
     >
       <Column style={checkout.isSaving && styles.locked}>{children}</Column>
       {isTipOpen && <TipSheet payment={payment} onClose={() => setIsTipOpen(false)} />}

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { addTicket } from '../../../../domain/selling/cart';
 import { buildQueueTicket } from '../../../../test/builders';
 import { CATALOG, DIMAS, EMPTY_CART, HAIRCUT } from '../../../../test/carts';
-import { pressButton, waitForDoubleTapInterval } from '../../../../test/interactions';
+import { pressButton } from '../../../../test/interactions';
 import { renderSaleScreen } from '../../../../test/saleScreens';
 import { PosScreen } from '../Pos';
 
@@ -21,7 +21,6 @@ async function renderPaidTicket() {
     records: { queue: [TICKET] },
     screens: { Home: PosScreen },
   });
-  await waitForDoubleTapInterval();
   device.server.saveRecord('queue', { ...TICKET, status: 'done' });
   await device.sync();
   return device;

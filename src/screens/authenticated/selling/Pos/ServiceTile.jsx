@@ -48,6 +48,7 @@ export const ServiceTile = memo(function ServiceTile({ item, onPress }) {
   return (
     <View style={styles.cell}>
       <Card
+        repeatable
         selected={quantity > 0}
         accessibilityLabel={labelParts.filter(Boolean).join(', ')}
         onPress={() => onPress(item.id)}

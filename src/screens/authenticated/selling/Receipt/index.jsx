@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 
-import { DoubleTapSafeButton, EmptyState } from '../../../../components';
+import { Button, EmptyState } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { useLocalSale } from '../../../../hooks/transactions';
 import { SaleReceipt } from './SaleReceipt';
@@ -24,9 +24,7 @@ export function ReceiptScreen({ navigation, route }) {
     }, [startNewSale]),
   );
 
-  const newSaleButton = (
-    <DoubleTapSafeButton icon="add" label={t('newSale')} onPress={startNewSale} />
-  );
+  const newSaleButton = <Button icon="add" label={t('newSale')} onPress={startNewSale} />;
 
   if (sale) return <SaleReceipt sale={sale} primaryAction={newSaleButton} />;
   return (
