@@ -18,15 +18,20 @@ class ConsoleMailer:
         print(f"\nTo: {mail.recipient}\nSubject: {mail.subject}\n\n{mail.body}\n", flush=True)
 
 
-def build_dev_settings(database_url: str) -> Settings:
+def build_dev_settings(database_url: str, *, background_jobs_enabled: bool = False) -> Settings:
+    """Background jobs are off by default, because tests run each step of a job themselves."""
     return Settings(
-        database_url=database_url, jwt_secret=DEV_JWT_SECRET, bcrypt_rounds=MIN_BCRYPT_ROUNDS
+        database_url=database_url,
+        jwt_secret=DEV_JWT_SECRET,
+        bcrypt_rounds=MIN_BCRYPT_ROUNDS,
+        background_jobs_enabled=background_jobs_enabled,
     )
 
 
 def create_preview_app(mailer: Mailer | None = None) -> FastAPI:
     """Build the API with CORS, which only the browser preview needs."""
-    app = create_app(build_dev_settings(get_dev_database_url()), mailer)
+    settings = build_dev_settings(get_dev_database_url(), background_jobs_enabled=True)
+    app = create_app(settings, mailer)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=["*"],

@@ -3,12 +3,14 @@ import ssl
 from dataclasses import dataclass
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
+from enum import Enum, auto
 from typing import Protocol
 
 from klimis.logs import log_exception
 from klimis.settings import Settings
 
 SMTP_TIMEOUT_SECONDS = 10
+MIN_PERMANENT_REPLY_CODE = 500
 
 
 @dataclass(frozen=True)
@@ -23,14 +25,29 @@ class Mailer(Protocol):
         """Deliver `mail`, or raise OSError."""
 
 
-def try_send_mail(mailer: Mailer, mail: Mail) -> bool:
-    """Return whether the SMTP server accepted `mail`. A failure is logged."""
+class DeliveryResult(Enum):
+    SENT = auto()
+    TEMPORARY_FAILURE = auto()
+    PERMANENT_FAILURE = auto()
+
+
+def classify_failure(error: OSError) -> DeliveryResult:
+    """Only a refused recipient is permanent. The operator can correct any other cause."""
+    if isinstance(error, smtplib.SMTPRecipientsRefused) and all(
+        reply_code >= MIN_PERMANENT_REPLY_CODE for reply_code, _ in error.recipients.values()
+    ):
+        return DeliveryResult.PERMANENT_FAILURE
+    return DeliveryResult.TEMPORARY_FAILURE
+
+
+def try_send_mail(mailer: Mailer, mail: Mail) -> DeliveryResult:
+    """Send `mail`, and log a failure instead of raising it."""
     try:
         mailer.send_mail(mail)
     except OSError as error:
         log_exception("mail delivery failed", error)
-        return False
-    return True
+        return classify_failure(error)
+    return DeliveryResult.SENT
 
 
 @dataclass(frozen=True)

@@ -6,9 +6,11 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
+from klimis.accounts.jobs import list_jobs
 from klimis.accounts.router import router as accounts_router
 from klimis.administration.router import router as administration_router
 from klimis.attendance.router import router as attendance_router
+from klimis.background import run_jobs
 from klimis.branches.router import router as branches_router
 from klimis.business.router import router as business_router
 from klimis.catalog.router import router as catalog_router
@@ -68,7 +70,8 @@ ROUTERS = (
 async def manage_connections(app: FastAPI) -> AsyncIterator[None]:
     async with listen_for_changes(app.state.settings.database_url) as registry:
         app.state.subscription_registry = registry
-        yield
+        with run_jobs(list_jobs(app.state.session_factory, app.state.settings, app.state.mailer)):
+            yield
     app.state.engine.dispose()
 
 

@@ -22,6 +22,7 @@ class Settings(DatabaseSettings):
     jwt_secret: SecretStr
     bcrypt_rounds: int = Field(default=12, ge=4, le=31)
     log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
+    background_jobs_enabled: bool = True
 
     smtp_host: str = "localhost"
     smtp_port: int = 587

@@ -9,7 +9,7 @@ from klimis.database import engine
 from klimis.main import create_app
 from klimis.roles import Role
 from tests.support.loopback import TIMEOUT_SECONDS
-from tests.support.mailer import RecordingMailer
+from tests.support.mailer import RecordingMailer, clear_mail_queue, deliver_due_mails
 from tests.support.responses import get_success_body
 from tests.support.sales import build_line, build_sale, open_shift
 from tests.support.shop import Shop
@@ -53,9 +53,12 @@ def client(app):
 
 
 @pytest.fixture
-def mailer(app, monkeypatch):
+def mailer(app, client, monkeypatch):
+    """Receives the queued mail after each of `client`'s responses."""
+    clear_mail_queue(app)
     recording_mailer = RecordingMailer()
-    monkeypatch.setattr(app.state, "mailer", recording_mailer)
+    hooks = [lambda _response: deliver_due_mails(app, recording_mailer)]
+    monkeypatch.setitem(client.event_hooks, "response", hooks)
     return recording_mailer
 
 

@@ -3,7 +3,6 @@ from dataclasses import dataclass
 from sqlalchemy.orm import Session, sessionmaker
 
 from klimis.localization import Language
-from klimis.mail import Mailer
 from klimis.settings import Settings
 
 
@@ -12,11 +11,10 @@ class AuthContext:
     """The first argument of the account functions, which run outside row-level security.
 
     Unlike other services they open their own short transactions: a failed attempt must be
-    committed although the request is rejected, and no connection may be held during bcrypt or SMTP.
+    committed although the request is rejected, and no connection may be held during bcrypt.
     """
 
     session_factory: sessionmaker[Session]
     settings: Settings
-    mailer: Mailer
     language: Language
     client_address: str

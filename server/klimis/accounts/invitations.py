@@ -1,9 +1,8 @@
 """Invites a staff member by e-mail, and links their account when they accept."""
 
-from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import select, update
+from sqlalchemy import delete, select
 
 from klimis.accounts.codes import consume_code, generate_code, hash_code, verify_code
 from klimis.accounts.context import AuthContext
@@ -15,6 +14,7 @@ from klimis.accounts.errors import (
     StaffEmailTakenError,
     WrongAccountPasswordError,
 )
+from klimis.accounts.mail_queue import enqueue_mail
 from klimis.accounts.mails import build_mail
 from klimis.accounts.models import Invitation
 from klimis.accounts.schemas import InvitationAccept, InvitationCreate, SessionRead
@@ -23,20 +23,12 @@ from klimis.accounts.staff_changes import update_staff
 from klimis.business.models import Business
 from klimis.database.changes import lock_business
 from klimis.database.context import RequestContext
-from klimis.mail import Mail, try_send_mail
 from klimis.staff.models import InvitationStatus, Staff
 from klimis.staff.schemas import StaffCreate, StaffUpdate
 from klimis.staff.service import create_staff
 from klimis.text import normalize_name
 
 INVITATION_LIFETIME = timedelta(days=7)
-
-
-@dataclass(frozen=True)
-class OutgoingInvitation:
-    staff: Staff
-    code_hash: str
-    mail: Mail
 
 
 def find_invitee(context: RequestContext, values: InvitationCreate) -> Staff | None:
@@ -71,19 +63,20 @@ def save_invitee(context: RequestContext, values: InvitationCreate) -> Staff:
 
 def create_invitation(
     context: RequestContext, *, auth: AuthContext, values: InvitationCreate
-) -> OutgoingInvitation:
-    """Save the invitee and replace their code. Call `deliver_invitation` after the commit."""
+) -> Staff:
+    """Save the invitee, and queue a mail whose code replaces any earlier one."""
     session = context.session
     staff = save_invitee(context, values)
     staff.email = values.email
     staff.invitation_status = InvitationStatus.SENDING
 
     code = generate_code()
-    invitation = session.scalar(select(Invitation).where(Invitation.staff_id == staff.id))
-    invitation = invitation or Invitation(business_id=context.business_id, staff_id=staff.id)
+    session.execute(delete(Invitation).filter_by(business_id=staff.business_id, staff_id=staff.id))
+    invitation = Invitation(business_id=staff.business_id, staff_id=staff.id)
     invitation.email = values.email
     invitation.replace_code(hash_code(code, auth.settings), INVITATION_LIFETIME)
     session.add(invitation)
+    session.flush()
 
     mail = build_mail(
         auth.language,
@@ -94,23 +87,14 @@ def create_invitation(
         inviter_name=context.caller.name,
         business_name=session.get_one(Business, context.business_id).name,
     )
-    return OutgoingInvitation(staff=staff, code_hash=invitation.code_hash, mail=mail)
-
-
-def deliver_invitation(auth: AuthContext, outgoing: OutgoingInvitation) -> None:
-    """Send the mail and store the result, unless its code was used or replaced in the meantime."""
-    is_sent = try_send_mail(auth.mailer, outgoing.mail)
-    with auth.session_factory.begin() as session:
-        lock_business(session, outgoing.staff.business_id)
-        session.execute(
-            update(Staff)
-            .filter_by(business_id=outgoing.staff.business_id, id=outgoing.staff.id)
-            .where(
-                Invitation.business_id == Staff.business_id,
-                Invitation.code_hash == outgoing.code_hash,
-            )
-            .values(invitation_status=InvitationStatus.SENT if is_sent else InvitationStatus.FAILED)
-        )
+    enqueue_mail(
+        session,
+        mail,
+        settings=auth.settings,
+        expires_at=invitation.expires_at,
+        invitation=invitation,
+    )
+    return staff
 
 
 def accept_invitation(auth: AuthContext, *, values: InvitationAccept) -> SessionRead:

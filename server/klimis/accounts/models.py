@@ -1,7 +1,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from klimis.clock import get_current_time
@@ -72,3 +72,26 @@ class RateLimitEvent(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     key_hash: Mapped[str] = mapped_column(index=True)
     expires_at: Mapped[datetime] = mapped_column(index=True)
+
+
+class QueuedMail(Base):
+    """A mail that the SMTP server has not accepted yet. The request role can only insert it."""
+
+    __tablename__ = "queued_mails"
+    __table_args__ = (
+        ForeignKeyConstraint(
+            ["business_id", "invitation_id"],
+            ["invitations.business_id", "invitations.id"],
+            ondelete="CASCADE",
+        ),
+    )
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    # Encrypted, so that neither the database nor a backup holds a readable code.
+    encrypted_content: Mapped[bytes]
+    # Both are set only for an invitation's mail.
+    business_id: Mapped[UUID | None]
+    invitation_id: Mapped[UUID | None]
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    next_attempt_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)
+    expires_at: Mapped[datetime]

@@ -10,12 +10,12 @@ from klimis.accounts.codes import consume_code, generate_code, hash_code, verify
 from klimis.accounts.context import AuthContext
 from klimis.accounts.credentials import Credentials, hash_password, lock_user, verify_credentials
 from klimis.accounts.errors import InvalidResetCodeError, WrongCurrentPasswordError
+from klimis.accounts.mail_queue import enqueue_mail
 from klimis.accounts.mails import build_mail
 from klimis.accounts.models import AuthSession, PasswordReset, User
 from klimis.accounts.rate_limits import build_sign_in_limit, reserve_mail
 from klimis.accounts.schemas import PasswordResetConfirm, PasswordUpdate, SessionRead
 from klimis.accounts.sessions import lock_token_holder, start_most_recent_session, start_session
-from klimis.mail import Mail
 from klimis.staff.models import Staff
 
 RESET_CODE_LIFETIME = timedelta(minutes=30)
@@ -34,17 +34,18 @@ def replace_password(session: Session, *, user: User, password_hash: str) -> Non
     )
 
 
-def create_password_reset(auth: AuthContext, *, email: str) -> Mail | None:
-    """Replace the account's reset code. Return the mail to send, or None without an account."""
+def create_password_reset(auth: AuthContext, *, email: str) -> None:
+    """Replace the reset code and queue its mail, if `email` has an account."""
     with reserve_mail(auth, recipient=email), auth.session_factory.begin() as session:
         user_id = session.scalar(select(User.id).where(User.email == email).with_for_update())
         if user_id is None:
-            return None
+            return
         code = generate_code()
         reset = session.get(PasswordReset, user_id) or PasswordReset(user_id=user_id)
         reset.replace_code(hash_code(code, auth.settings), RESET_CODE_LIFETIME)
         session.add(reset)
-    return build_mail(auth.language, "password_reset", recipient=email, code=code)
+        mail = build_mail(auth.language, "password_reset", recipient=email, code=code)
+        enqueue_mail(session, mail, settings=auth.settings, expires_at=reset.expires_at)
 
 
 def reset_password(auth: AuthContext, *, values: PasswordResetConfirm) -> SessionRead:

@@ -2,7 +2,7 @@ from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, BackgroundTasks, Depends, Request
+from fastapi import APIRouter, Depends, Request
 
 from klimis.accounts import invitations, password_changes, registration, sessions
 from klimis.accounts.context import AuthContext
@@ -25,7 +25,6 @@ from klimis.http.dependencies import (
     RequestLanguage,
     UnrestrictedSessionFactory,
 )
-from klimis.mail import try_send_mail
 from klimis.pagination import Page
 from klimis.roles import ADMIN_ONLY
 from klimis.staff.schemas import StaffRead, serialize_staff
@@ -42,7 +41,6 @@ async def get_auth_context(
     return AuthContext(
         session_factory=session_factory,
         settings=settings,
-        mailer=request.app.state.mailer,
         language=language,
         client_address=request.client.host if request.client else "",
     )
@@ -87,16 +85,13 @@ def switch_business(body: SessionSwitch, auth: Auth, auth_session_id: AuthSessio
 
 
 @router.post("/invite", status_code=HTTPStatus.CREATED)
-def invite_staff(
-    body: InvitationCreate, auth: Auth, database: Database, background_tasks: BackgroundTasks
-) -> StaffRead:
+def invite_staff(body: InvitationCreate, auth: Auth, database: Database) -> StaffRead:
     """The mail is sent after the response. `invitationStatus` then becomes `sent` or `failed`."""
     # Authorized first, so that only an Admin reaches the recipient's mail limit.
     database.authorize_caller(ADMIN_ONLY)
     with reserve_mail(auth, recipient=body.email), database.begin_write(ADMIN_ONLY) as context:
-        outgoing = invitations.create_invitation(context, auth=auth, values=body)
-        background_tasks.add_task(invitations.deliver_invitation, auth, outgoing)
-        return serialize_staff(outgoing.staff, context.caller.role)
+        staff = invitations.create_invitation(context, auth=auth, values=body)
+        return serialize_staff(staff, context.caller.role)
 
 
 @router.post("/accept")
@@ -105,13 +100,9 @@ def accept_invitation(body: InvitationAccept, auth: Auth) -> SessionRead:
 
 
 @router.post("/forgot-password", status_code=HTTPStatus.NO_CONTENT)
-def request_password_reset(
-    body: PasswordResetCreate, auth: Auth, background_tasks: BackgroundTasks
-) -> None:
+def request_password_reset(body: PasswordResetCreate, auth: Auth) -> None:
     """The response is the same whether or not `email` has an account."""
-    mail = password_changes.create_password_reset(auth, email=body.email)
-    if mail:
-        background_tasks.add_task(try_send_mail, auth.mailer, mail)
+    password_changes.create_password_reset(auth, email=body.email)
 
 
 @router.post("/reset-password")

@@ -1,6 +1,5 @@
 """A sale's prices are checked against those that applied in its branch."""
 
-
 import pytest
 
 from klimis.clock import get_current_time

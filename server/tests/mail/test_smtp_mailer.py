@@ -1,85 +1,125 @@
-import smtplib
-import ssl
+"""Sends mail to a real SMTP server on loopback."""
+
 from email import message_from_bytes, policy
-from unittest.mock import create_autospec
 
 import pytest
+import trustme
 from pydantic import SecretStr
 
 from dev.main import build_dev_settings
-from klimis.mail import Mail, SmtpMailer, try_send_mail
+from klimis import mail
+from klimis.mail import DeliveryResult, Mail, SmtpMailer, try_send_mail
+from tests.support.loopback import bind_loopback_socket
+from tests.support.smtp import HOST, PASSWORD, USERNAME, run_smtp_server
 
 MAIL = Mail(recipient="andre@example.com", subject="Undangan", body="Halo André,\n\nBCDFGHJK\n")
+AUTHORITY = trustme.CA()
+CERTIFICATE = AUTHORITY.issue_cert(HOST)
+
+for_each_encryption = pytest.mark.parametrize("security", ["starttls", "tls"])
 
 
 @pytest.fixture(autouse=True)
-def connection(monkeypatch):
-    """The mock that smtplib's two constructors return, so that no test opens a socket."""
-    mock_connection = create_autospec(smtplib.SMTP, instance=True)
-    mock_connection.__enter__.return_value = mock_connection
-    mock_connection.__exit__.return_value = False
-    for class_name in ("SMTP_SSL", "SMTP"):
-        mock_class = create_autospec(getattr(smtplib, class_name), return_value=mock_connection)
-        monkeypatch.setattr(smtplib, class_name, mock_class)
-    return mock_connection
+def _trust_authority(monkeypatch):
+    with AUTHORITY.cert_pem.tempfile() as path:
+        monkeypatch.setenv("SSL_CERT_FILE", path)
+        yield
 
 
-def build_mailer(**settings):
-    return SmtpMailer(build_dev_settings("postgresql:///unused").model_copy(update=settings))
+@pytest.fixture
+def inbox():
+    with run_smtp_server("starttls", CERTIFICATE) as starttls_inbox:
+        yield starttls_inbox
 
 
-def list_commands(connection):
-    return [name for name, _, _ in connection.method_calls if not name.startswith("_")]
+def send_mail(port, **overrides):
+    values = {
+        "smtp_host": HOST,
+        "smtp_port": port,
+        "smtp_username": USERNAME,
+        "smtp_password": SecretStr(PASSWORD),
+    }
+    settings = build_dev_settings("postgresql:///unused").model_copy(update=values | overrides)
+    return try_send_mail(SmtpMailer(settings), MAIL)
 
 
-def get_sent_bytes(connection):
-    return connection.send_message.call_args.args[0].as_bytes()
+@for_each_encryption
+def test_mail_is_delivered_after_authentication(security):
+    with run_smtp_server(security, CERTIFICATE) as inbox:
+        result = send_mail(inbox.port, smtp_security=security)
+
+    assert result is DeliveryResult.SENT
+    assert inbox.authenticated_usernames == [USERNAME]
+    assert [envelope.rcpt_tos for envelope in inbox.envelopes] == [[MAIL.recipient]]
 
 
-def test_message_has_the_configured_sender_and_the_recipient(connection):
-    build_mailer(smtp_from="Klimis <halo@example.org>").send_mail(MAIL)
+@for_each_encryption
+@pytest.mark.parametrize(
+    "certificate",
+    [trustme.CA().issue_cert(HOST), AUTHORITY.issue_cert("other.example.com")],
+    ids=["unknown authority", "other host name"],
+)
+def test_server_with_an_invalid_certificate_receives_nothing(security, certificate):
+    with run_smtp_server(security, certificate) as inbox:
+        result = send_mail(inbox.port, smtp_security=security)
 
-    message = message_from_bytes(get_sent_bytes(connection))
+    assert result is DeliveryResult.TEMPORARY_FAILURE
+    assert (inbox.authenticated_usernames, inbox.envelopes) == ([], [])
+
+
+def test_server_without_starttls_receives_nothing_by_default():
+    with run_smtp_server("none", CERTIFICATE) as inbox:
+        send_mail(inbox.port, smtp_username=None)
+
+    assert inbox.envelopes == []
+
+
+def test_relay_needs_neither_encryption_nor_authentication():
+    with run_smtp_server("none", CERTIFICATE) as inbox:
+        send_mail(inbox.port, smtp_security="none", smtp_username=None)
+
+    assert len(inbox.envelopes) == 1
+
+
+def test_message_has_the_configured_sender_and_the_recipient(inbox):
+    send_mail(inbox.port, smtp_from="Klimis <halo@example.org>")
+
+    message = message_from_bytes(inbox.envelopes[0].content)
     assert (message["From"], message["To"]) == ("Klimis <halo@example.org>", MAIL.recipient)
 
 
-def test_accented_text_survives_a_7_bit_server(connection):
-    build_mailer().send_mail(MAIL)
+def test_accented_text_survives_a_7_bit_server(inbox):
+    send_mail(inbox.port)
 
-    sent_bytes = get_sent_bytes(connection)
-    assert sent_bytes.isascii()
-    assert message_from_bytes(sent_bytes, policy=policy.default).get_content() == MAIL.body
-
-
-def test_starttls_precedes_the_login_by_default(connection):
-    build_mailer(smtp_username="klimis", smtp_password=SecretStr("secret")).send_mail(MAIL)
-
-    assert list_commands(connection) == ["starttls", "login", "send_message"]
-    connection.login.assert_called_once_with("klimis", "secret")
+    content = inbox.envelopes[0].content
+    body = message_from_bytes(content, policy=policy.default).get_content()
+    assert content.isascii()
+    assert body.splitlines() == MAIL.body.splitlines()
 
 
-def test_starttls_verifies_the_certificate(connection):
-    build_mailer(smtp_security="starttls").send_mail(MAIL)
+def test_wrong_password_is_a_temporary_failure(inbox):
+    result = send_mail(inbox.port, smtp_password=SecretStr("wrong"))
 
-    assert connection.starttls.call_args.kwargs["context"].verify_mode == ssl.CERT_REQUIRED
-
-
-def test_implicit_tls_verifies_the_certificate():
-    build_mailer(smtp_security="tls").send_mail(MAIL)
-
-    assert smtplib.SMTP_SSL.call_args.kwargs["context"].verify_mode == ssl.CERT_REQUIRED
-
-
-def test_relay_without_security_or_username_gets_only_the_message(connection):
-    build_mailer(smtp_security="none").send_mail(MAIL)
-
-    assert list_commands(connection) == ["send_message"]
+    assert result is DeliveryResult.TEMPORARY_FAILURE
 
 
 @pytest.mark.parametrize(
-    "error", [TimeoutError(), ssl.SSLError(), smtplib.SMTPRecipientsRefused({})], ids=repr
+    ("reply", "expected"),
+    [
+        ("451 Try again later", DeliveryResult.TEMPORARY_FAILURE),
+        ("550 No such user", DeliveryResult.PERMANENT_FAILURE),
+    ],
 )
-def test_delivery_failure_is_reported_instead_of_raised(connection, error):
-    connection.send_message.side_effect = error
+def test_refused_recipient_is_classified_by_the_reply_code(inbox, reply, expected):
+    inbox.recipient_reply = reply
 
-    assert try_send_mail(build_mailer(), MAIL) is False
+    assert send_mail(inbox.port) is expected
+
+
+def test_unresponsive_server_times_out(monkeypatch):
+    monkeypatch.setattr(mail, "SMTP_TIMEOUT_SECONDS", 0.01)
+
+    with bind_loopback_socket() as unresponsive_socket:
+        result = send_mail(unresponsive_socket.getsockname()[1])
+
+    assert result is DeliveryResult.TEMPORARY_FAILURE

@@ -15,6 +15,7 @@ class ServerProcess:
         self.address = get_address(server_socket)
         self._descriptor = server_socket.fileno()
         self._environment = os.environ | {
+            "BACKGROUND_JOBS_ENABLED": "false",
             "DATABASE_URL": database_url,
             "JWT_SECRET": DEV_JWT_SECRET.get_secret_value(),
         }
