@@ -1,7 +1,7 @@
 from dataclasses import dataclass
 from datetime import date
 
-from klimis.errors import InvalidInputError, NotFoundError
+from klimis.errors import ConflictError, InvalidInputError, NotFoundError
 
 
 class SaleServiceNotFoundError(NotFoundError):
@@ -36,6 +36,14 @@ class PriceMismatchError(InvalidInputError):
 
     service_name: str
     unit_price: int
+
+
+@dataclass
+class TicketAlreadyPaidError(ConflictError):
+    code = "ticket_already_paid"
+
+    number: int
+    receipt_no: str
 
 
 @dataclass

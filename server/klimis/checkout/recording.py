@@ -8,10 +8,10 @@ from klimis.checkout.sale_rows import build_sale, build_tip
 from klimis.checkout.schemas import TransactionCreate
 from klimis.checkout.stock import reduce_stock
 from klimis.checkout.terms import SaleTerms, load_sale_terms
+from klimis.checkout.tickets import complete_tickets, reject_paid_tickets
 from klimis.checkout.validation import validate_integrity, validate_references
 from klimis.clock import get_business_date, resolve_device_time
 from klimis.database.context import RequestContext
-from klimis.queue.service import complete_tickets
 from klimis.sales_summaries.service import add_sale_to_summaries
 from klimis.shifts.service import require_writable_shift
 from klimis.transactions.models import Transaction
@@ -22,6 +22,7 @@ def record_sale(context: RequestContext, *, values: TransactionCreate) -> Transa
     references = load_references(context, values)
     require_writable_shift(context, references.shift)
     validate_integrity(values, references)
+    reject_paid_tickets(context, ticket_ids=values.queue_ticket_ids, branch_id=references.branch.id)
 
     created_at = resolve_device_time(values.created_at)
     validate_references(values, references, created_at)
@@ -107,12 +108,7 @@ def store_sale(
         totals.voucher.used_count += 1
     if sale.tip_amount:
         context.session.add(build_tip(sale))
-    complete_tickets(
-        context,
-        ticket_ids=values.queue_ticket_ids,
-        branch_id=sale.branch_id,
-        transaction_id=sale.id,
-    )
+    complete_tickets(context, sale)
     reduce_stock(context, transaction=sale, services=terms.services)
     add_sale_to_summaries(context, sale)
     context.session.flush()

@@ -34,6 +34,7 @@ def build_sale(
         receipt_no=format_receipt_number(branch, local_time.date(), receipt_sequence),
         cashier_id=shift.cashier_id,
         cashier_name=shift.cashier_name,
+        queue_ticket_ids=values.queue_ticket_ids,
         subtotal=totals.subtotal,
         manual_discount=totals.manual_discount,
         voucher_discount=totals.voucher_discount,

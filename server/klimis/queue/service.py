@@ -1,8 +1,7 @@
-from collections.abc import Collection
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import func, or_, select, update
+from sqlalchemy import func, or_, select
 from sqlalchemy.exc import IntegrityError
 
 from klimis.branches.lookup import get_active_branch
@@ -15,7 +14,7 @@ from klimis.database.context import RequestContext
 from klimis.errors import BranchForbiddenError
 from klimis.pagination import Page, PageRequest, fetch_page
 from klimis.queue.errors import TicketBarberUnavailableError, TicketFinishedError
-from klimis.queue.models import IS_ACTIVE, QueueTicket, TicketStatus
+from klimis.queue.models import IS_ACTIVE, QueueTicket
 from klimis.queue.schemas import QueueTicketCreate, QueueTicketRead, QueueTicketUpdate
 from klimis.queue.transitions import ACTIVE_STATUSES, apply_transition
 from klimis.roles import Role
@@ -106,22 +105,3 @@ def update_ticket(
     context.session.flush()
     notify_branch(context, branch_id=ticket.branch_id)
     return ticket
-
-
-def complete_tickets(
-    context: RequestContext, *, ticket_ids: Collection[UUID], branch_id: UUID, transaction_id: UUID
-) -> None:
-    """Mark a sale's tickets done. An unknown or finished ticket is skipped: the sale is paid."""
-    if not ticket_ids:
-        return
-    context.session.execute(
-        update(QueueTicket)
-        .where(
-            QueueTicket.id.in_(ticket_ids),
-            QueueTicket.branch_id == branch_id,
-            QueueTicket.status.in_(ACTIVE_STATUSES),
-        )
-        .values(
-            status=TicketStatus.DONE, transaction_id=transaction_id, finished_at=get_current_time()
-        )
-    )

@@ -98,6 +98,13 @@ class Transaction(SyncedMixin, TenantModel):
             postgresql_where=text("status = 'void'"),
         ),
         Index(
+            "ix_transactions_tickets",
+            "queue_ticket_ids",
+            postgresql_using="gin",
+            postgresql_with={"fastupdate": "off"},
+            postgresql_where=text("queue_ticket_ids <> '{}'"),
+        ),
+        Index(
             "ix_transactions_outdated_price",
             "business_id",
             *LIST_ORDER,
@@ -124,6 +131,7 @@ class Transaction(SyncedMixin, TenantModel):
     cashier_name: Mapped[str]
     customer_id: Mapped[UUID | None]
     customer_name: Mapped[str | None]
+    queue_ticket_ids: Mapped[list[UUID]] = mapped_column(server_default="{}")
 
     subtotal: Mapped[int]
     manual_discount: Mapped[int]

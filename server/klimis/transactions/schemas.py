@@ -32,6 +32,7 @@ class TransactionRead(ApiModel):
     customer_id: UUID | None
     customer_name: str | None
     walk_in: bool
+    queue_ticket_ids: list[UUID]
     lines: list[TransactionLineRead]
 
     subtotal: int
