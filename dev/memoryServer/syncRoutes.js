@@ -88,7 +88,7 @@ function updateCustomerAndVoucher(server, { sale, customer, voucher }) {
   });
 }
 
-function recordSale({ server, body: { queueTicketIds, ...body }, staff }) {
+function recordSale({ server, body, staff }) {
   const [business] = server.getRecords('business');
   const customer = server.getRecord('customers', body.customerId);
   const voucher = server.getRecord('vouchers', body.voucherId);

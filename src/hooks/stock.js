@@ -16,12 +16,13 @@ export function useCreateStockMovement() {
   const pulledLevels = useStore(useRuntime().recordsStore, (state) => state.stockLevels);
 
   // `delta` is added to the level from before the request, since a pull may already include it.
-  function applyResponse(records, { branchId, serviceId, delta, countedQuantity }) {
+  function applyResponse(records, { branchId, serviceId, delta, countedQuantity, createdAt }) {
     const level = pulledLevels.find(
       (other) => other.branchId === branchId && other.serviceId === serviceId,
     );
     const quantity = countedQuantity ?? (level?.quantity ?? 0) + delta;
-    records.putRecord('stockLevels', { ...level, branchId, serviceId, quantity });
+    const countedAt = countedQuantity === null ? level?.countedAt : createdAt;
+    records.putRecord('stockLevels', { ...level, branchId, serviceId, quantity, countedAt });
   }
 
   return useCreateRecord('/stock-movements', { invalidates: [STOCK_MOVEMENTS_KEY], applyResponse });

@@ -18,4 +18,5 @@ export const buildStockLevel = defineBuilder(() => ({
   serviceId: createSequentialId(),
   branchId: BRANCH_ID,
   quantity: 10,
+  countedAt: null,
 }));

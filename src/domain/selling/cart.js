@@ -197,6 +197,8 @@ export function refillCart(cart, sale, catalog) {
     pointsRedeemed,
     pointValue: catalog.pointValue,
     tip: getSaleTip(sale),
+    // A voided sale's tickets stay done. Its replacement pays them, so that no other sale can.
+    resoldTicketIds: sale.queueTicketIds,
   });
   return voucherId && !voucher
     ? addNotice(refilledCart, { code: 'voucher_skipped' })

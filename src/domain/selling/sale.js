@@ -9,7 +9,7 @@ export function buildSale({ cart, payment, shiftId, customer, staffList, pointsP
     clientId: cart.clientId,
     shiftId,
     customerId: cart.customerId,
-    queueTicketIds: cart.tickets.map((ticket) => ticket.id),
+    queueTicketIds: [...cart.tickets.map((ticket) => ticket.id), ...(cart.resoldTicketIds ?? [])],
     lines: cart.lines.map(({ serviceId, unitPrice, qty, barberId }) => ({
       serviceId,
       unitPrice,

@@ -11,11 +11,15 @@ export function formatShortReceiptNumber(sale) {
 }
 
 /** Applies the parameters of `GET /transactions` to a sale on the device. */
-export function matchesSaleFilter(sale, { method, status, search, ...historyFilter }) {
+export function matchesSaleFilter(
+  sale,
+  { method, status, outdatedPriceOnly, search, ...historyFilter },
+) {
   return (
     matchesHistoryFilter(sale, historyFilter) &&
     (!method || sale.method === method) &&
     (!status || sale.status === status) &&
+    (!outdatedPriceOnly || sale.hasOutdatedPrice) &&
     (!search || matchesSaleSearch(sale, search))
   );
 }

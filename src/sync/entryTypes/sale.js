@@ -29,6 +29,11 @@ export function listDependencyIds({ shiftId, payload }) {
   return [shiftId, payload.customerId];
 }
 
+/** A count made after a sale has already found the sold units missing. */
+function isCountedSince({ countedAt }, soldAt) {
+  return Boolean(countedAt) && Date.parse(countedAt) > Date.parse(soldAt);
+}
+
 export function applyEntry(records, { id, branchId, payload, record }) {
   // A snapshot that holds the sale also holds its effects.
   if (records.findRecord('transactions', id) || records.findRecord('receipts', id)) return;
@@ -40,10 +45,11 @@ export function applyEntry(records, { id, branchId, payload, record }) {
   }));
   for (const { serviceId, qty } of payload.lines) {
     const key = getRecordKey('stockLevels', { branchId, serviceId });
-    records.updateRecord('stockLevels', key, (level) => ({
-      ...level,
-      quantity: level.quantity - qty,
-    }));
+    records.updateRecord('stockLevels', key, (level) =>
+      isCountedSince(level, payload.createdAt)
+        ? level
+        : { ...level, quantity: level.quantity - qty },
+    );
   }
   for (const ticketId of payload.queueTicketIds ?? []) {
     records.updateRecord('queue', ticketId, (ticket) =>

@@ -12,6 +12,7 @@ import { useOpenShift } from '../../../../hooks/shifts';
 import { usePullToRefresh } from '../../../../hooks/sync';
 import { SaleLinesCard } from '../shared/SaleLinesCard';
 import { useSaleReceipt } from '../shared/useSaleReceipt';
+import { OutdatedPriceNotice } from './OutdatedPriceNotice';
 import { OverviewCard } from './OverviewCard';
 import { PaymentCard } from './PaymentCard';
 import { SellAgainButton } from './SellAgainButton';
@@ -27,6 +28,7 @@ function SaleCards({ sale }) {
   return (
     <>
       <OverviewCard sale={sale} />
+      {sale.hasOutdatedPrice && <OutdatedPriceNotice lines={sale.lines} />}
       <SaleLinesCard lines={sale.lines} />
       <PaymentCard sale={sale} />
       {canVoid && <VoidAction sale={sale} />}

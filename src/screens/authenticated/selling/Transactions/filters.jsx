@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Button, Chip, ChipRow, FieldFrame, Row, Sheet } from '../../../../components';
 import { listPaymentMethodOptions } from '../shared/paymentMethods';
 
-export const NO_FILTERS = { method: null, status: null };
+export const NO_FILTERS = { method: null, status: null, outdatedPriceOnly: null };
 
 function useFilterOptions() {
   const { t } = useTranslation('transactions');
   return {
     method: listPaymentMethodOptions(t).map(({ value, label }) => ({ value, label })),
     status: ['paid', 'void'].map((value) => ({ value, label: t(`statuses.${value}`) })),
+    outdatedPriceOnly: [{ value: true, label: t('outdatedPrice.label') }],
   };
 }
 

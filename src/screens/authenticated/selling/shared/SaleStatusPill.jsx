@@ -10,11 +10,16 @@ const STATUS_STYLES = {
 };
 
 /** Shows the sync status until the server has the sale. A server response has no `syncStatus`. */
-export function SaleStatusPill({ sale: { status, syncStatus = 'synced' }, hidePaid }) {
+export function SaleStatusPill({ sale, hidePaid }) {
   const { t } = useTranslation('transactions');
+  const { status, hasOutdatedPrice, syncStatus = 'synced' } = sale;
 
   if (syncStatus !== 'synced') return <SyncPill status={syncStatus} />;
-  if (hidePaid && status === 'paid') return null;
+  if (hidePaid && status === 'paid') {
+    return hasOutdatedPrice ? (
+      <Pill label={t('outdatedPrice.label')} icon="pricetag-outline" tone="warning" />
+    ) : null;
+  }
   return (
     <Pill label={translateEnum(t, 'statuses', status)} {...getEnumStyle(STATUS_STYLES, status)} />
   );

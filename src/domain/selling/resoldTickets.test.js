@@ -1,0 +1,13 @@
+import { buildTransaction } from '../../test/builders';
+import { CATALOG, EMPTY_CART } from '../../test/carts';
+import { refillCart } from './cart';
+import { buildSale } from './sale';
+
+test('selling a voided sale again pays its tickets', () => {
+  const voidedSale = buildTransaction({ status: 'void', queueTicketIds: ['ticket-7'] });
+  const cart = refillCart(EMPTY_CART, voidedSale, CATALOG);
+
+  const { payload } = buildSale({ cart, payment: { method: 'cash' }, staffList: [] });
+
+  expect(payload.queueTicketIds).toEqual(['ticket-7']);
+});
