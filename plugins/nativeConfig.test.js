@@ -69,11 +69,18 @@ test("raises Android's AsyncStorage size limit", () => {
 });
 
 describe('Info.plist', () => {
-  test('requests only Bluetooth and foreground location', () => {
+  test('explains Bluetooth, foreground location, and the motion API that expo-location links', () => {
     expect(Object.keys(getUsageDescriptions()).sort()).toEqual([
       'NSBluetoothAlwaysUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
     ]);
+  });
+
+  test('adopts the scene lifecycle, which iOS 27 requires at launch', () => {
+    const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toHaveLength(1);
   });
 
   test('declares no background mode', () => {
