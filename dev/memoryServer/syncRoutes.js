@@ -28,6 +28,7 @@ function pullChanges({ server, query, staff }) {
     shifts: changes.shifts.filter(isOwn),
     hasMore: false,
     reset: !query.since,
+    restores: [],
     serverTime: new Date().toISOString(),
     currentStaff: staff,
   };

@@ -10,6 +10,7 @@ from klimis.business.models import Business
 from klimis.database.engine import create_database_engine, create_session_factory
 from klimis.sales_summaries.rebuild import rebuild_summaries
 from klimis.settings import DatabaseSettings
+from klimis.sync.restores import record_restores
 
 
 def rebuild_all_summaries(session_factory: sessionmaker[Session]) -> None:
@@ -21,7 +22,15 @@ def rebuild_all_summaries(session_factory: sessionmaker[Session]) -> None:
         print(f"business_id={business_id} rebuilt_date_count={date_count}")
 
 
-COMMANDS = {"rebuild-summaries": rebuild_all_summaries}
+def finish_restore(session_factory: sessionmaker[Session]) -> None:
+    """After a restore, skip the lost receipt numbers and make the phones resend their entries."""
+    with session_factory.begin() as session:
+        restores = record_restores(session)
+    for restore in restores:
+        print(f"business_id={restore.business_id} backup_at={restore.backup_at.isoformat()}")
+
+
+COMMANDS = {"finish-restore": finish_restore, "rebuild-summaries": rebuild_all_summaries}
 
 
 def run_command(arguments: list[str] | None = None) -> None:

@@ -46,6 +46,10 @@ class ConflictError(ApiError):
     status_code = HTTPStatus.CONFLICT
 
 
+class DatabaseRestoredError(ConflictError):
+    code = "database_restored"
+
+
 @dataclass
 class BodyTooLargeError(ApiError):
     status_code = HTTPStatus.REQUEST_ENTITY_TOO_LARGE

@@ -1,11 +1,11 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from klimis.clock import get_current_time
-from klimis.database.base import Base, SyncedMixin
+from klimis.database.base import Base, SyncedMixin, TenantModel
 
 
 class Business(SyncedMixin, Base):
@@ -26,3 +26,23 @@ class SyncCounter(Base):
 
     business_id: Mapped[UUID] = mapped_column(ForeignKey("businesses.id"), primary_key=True)
     version: Mapped[int] = mapped_column(default=0)
+
+    # The `track_write` trigger maintains the remaining columns.
+    written_at: Mapped[datetime] = mapped_column(server_default=func.now())
+    # Differs from `get_database_identity()` between a restore and the next write.
+    database_identity: Mapped[str] = mapped_column(server_default=func.get_database_identity())
+    # The latest restore.
+    restore_id: Mapped[UUID | None]
+    # When PostgreSQL had last started as of the latest write, and the version that it started with.
+    startup_time: Mapped[datetime | None]
+    startup_version: Mapped[int] = mapped_column(server_default="0")
+
+
+class Restore(TenantModel):
+    """A restore from a backup, which lost the business's writes after `backup_at`."""
+
+    __tablename__ = "restores"
+
+    # The business's last write that the backup holds.
+    backup_at: Mapped[datetime]
+    restored_at: Mapped[datetime]

@@ -15,7 +15,7 @@ from klimis.database.context import RequestContext
 from klimis.sales_summaries.service import add_sale_to_summaries
 from klimis.shifts.service import require_writable_shift
 from klimis.transactions.models import Transaction
-from klimis.transactions.receipt_numbers import increment_receipt_counter
+from klimis.transactions.receipt_numbers import allocate_receipt_sequence
 
 
 def record_sale(context: RequestContext, *, values: TransactionCreate) -> Transaction:
@@ -97,7 +97,9 @@ def store_sale(
         terms=terms,
         totals=totals,
         created_at=created_at,
-        receipt_sequence=increment_receipt_counter(context, references.branch),
+        receipt_sequence=allocate_receipt_sequence(
+            context, references.branch, printed_number=values.receipt_no, created_at=created_at
+        ),
     )
     context.session.add(sale)
     context.session.flush()

@@ -6,6 +6,7 @@ from pydantic import AwareDatetime, Field
 from klimis.limits import MAX_LINE_QUANTITY, MAX_SALE_LINE_COUNT
 from klimis.schemas import Amount, ApiModel, Reason
 from klimis.transactions.payments import PaymentMethod
+from klimis.transactions.receipt_numbers import RECEIPT_NUMBER_PATTERN
 
 
 class TransactionLineCreate(ApiModel):
@@ -35,6 +36,11 @@ class TransactionCreate(ApiModel):
     tip_barber_id: UUID | None = None
     queue_ticket_ids: list[UUID] = Field(default=[], max_length=MAX_SALE_LINE_COUNT)
     created_at: AwareDatetime | None = None
+    receipt_no: str | None = Field(
+        default=None,
+        pattern=RECEIPT_NUMBER_PATTERN,
+        description="The number of a sale that is resent. Kept only if a restore skipped it.",
+    )
 
     @property
     def subtotal(self) -> int:

@@ -27,20 +27,24 @@ def parse_change(payload: str) -> Change:
 LOCK_STATEMENT = text("""
     UPDATE sync_counters SET version = version + 1 WHERE business_id = :business_id
     RETURNING
+        restore_id,
         set_config('klimis.sync_version', version::text, true),
         CASE WHEN :notify THEN pg_notify(:channel, business_id::text) END
 """)
 
 
-def lock_business(session: Session, business_id: UUID, *, notify: bool = True) -> None:
+def lock_business(session: Session, business_id: UUID, *, notify: bool = True) -> UUID | None:
     """Serialize this transaction with the business's other writes, and take the next version.
 
     Versions therefore commit in order, which makes the sync cursor exact. The notification is
     delivered on commit to the business's WebSockets in every server process. A write
     that concerns only one branch passes `notify=False` and calls `notify_branch` instead.
+
+    Return the id of the business's latest restore from a backup.
     """
     parameters = {"business_id": business_id, "channel": CHANGE_CHANNEL, "notify": notify}
-    session.execute(LOCK_STATEMENT, parameters).one()
+    restore_id: UUID | None = session.execute(LOCK_STATEMENT, parameters).one().restore_id
+    return restore_id
 
 
 def notify_branch(context: RequestContext, *, branch_id: UUID) -> None:

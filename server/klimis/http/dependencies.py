@@ -10,7 +10,7 @@ from dataclasses import dataclass
 from typing import Annotated, cast
 from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Header
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.orm import Session, sessionmaker
@@ -21,7 +21,7 @@ from klimis.database.context import (
     RequestContext,
     enter_token_context,
 )
-from klimis.errors import ForbiddenError, UnauthenticatedError
+from klimis.errors import DatabaseRestoredError, ForbiddenError, UnauthenticatedError
 from klimis.http.tokens import decode_access_token
 from klimis.localization import Language, parse_language
 from klimis.roles import Role
@@ -34,6 +34,8 @@ class CallerDatabase:
 
     session_factory: sessionmaker[Session]
     auth_session_id: UUID
+    # Sent with an outbox entry: the latest restore that the device has handled, or "none".
+    known_restore_id: str | None = None
 
     @contextmanager
     def begin_read(self, allowed_roles: Collection[Role]) -> Iterator[RequestContext]:
@@ -54,7 +56,9 @@ class CallerDatabase:
         """Open a transaction that holds the business's write lock, and commit it on exit."""
         with self.session_factory.begin() as session:
             context = self._enter_context(session, allowed_roles)
-            lock_business(session, context.business_id, notify=notify)
+            restore_id = lock_business(session, context.business_id, notify=notify)
+            if self.known_restore_id not in (None, str(restore_id or "none")):
+                raise DatabaseRestoredError
             yield context
 
     def authorize_caller(self, allowed_roles: Collection[Role]) -> Caller:
@@ -94,10 +98,12 @@ async def get_caller_database(
     credentials: BearerCredentials,
     settings: AppSettings,
     session_factory: UnrestrictedSessionFactory,
+    x_restore_id: Annotated[str | None, Header(include_in_schema=False)] = None,
 ) -> CallerDatabase:
     if credentials is None:
         raise UnauthenticatedError
-    return CallerDatabase(session_factory, decode_access_token(credentials.credentials, settings))
+    auth_session_id = decode_access_token(credentials.credentials, settings)
+    return CallerDatabase(session_factory, auth_session_id, known_restore_id=x_restore_id)
 
 
 Database = Annotated[CallerDatabase, Depends(get_caller_database)]

@@ -23,10 +23,20 @@ class TombstoneRead(ApiModel):
     id: UUID
 
 
+class RestoreRead(ApiModel):
+    id: UUID
+    backup_at: datetime = Field(description="The business's last write that the backup holds.")
+    restored_at: datetime
+
+
 class SyncRead(ApiModel):
     cursor: str = Field(description="The `since` of the next request.")
     has_more: bool
     reset: bool = Field(description="Drop the stored snapshot before applying this page.")
+    restores: list[RestoreRead] = Field(
+        description="The restores from a backup, oldest first. A write whose `X-Restore-Id` header "
+        "is not the last one's id, or `none` without any, gets 409 `database_restored`."
+    )
     server_time: datetime
     current_staff: StaffRead
     business: BusinessRead | None = Field(description="Null if unchanged.")

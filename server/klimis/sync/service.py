@@ -1,4 +1,6 @@
-from sqlalchemy import Text, bindparam, literal_column, select
+from datetime import datetime
+
+from sqlalchemy import bindparam, func, select
 
 from klimis.business.models import Business, SyncCounter
 from klimis.clock import get_current_time
@@ -6,19 +8,21 @@ from klimis.database.context import RequestContext
 from klimis.staff.models import Staff
 from klimis.staff.schemas import serialize_staff
 from klimis.sync.collections import Pull
-from klimis.sync.cursor import SyncCursor, calculate_scope, decode_sync_cursor, encode_sync_cursor
+from klimis.sync.cursor import (
+    SyncCursor,
+    VersionHistory,
+    calculate_scope,
+    decode_sync_cursor,
+    encode_sync_cursor,
+)
 from klimis.sync.pages import ChangePage, fetch_change_page
+from klimis.sync.restores import UnrecordedRestoreError, list_restores
 from klimis.sync.schemas import SyncRead
 
-# After a restore, versions are issued a second time, so earlier cursors must stop matching.
-# Restoring a dump creates or truncates the table, which changes its file path, and restoring
-# files or promoting a replica changes the start time.
-DATABASE_EPOCH = literal_column(
-    "concat(pg_relation_filepath('sync_counters'), ' ', pg_postmaster_start_time())", Text
-)
-
 HEADER_QUERY = (
-    select(Staff, Business, SyncCounter.version, DATABASE_EPOCH)
+    select(
+        Staff, Business, SyncCounter, func.get_database_identity(), func.pg_postmaster_start_time()
+    )
     .select_from(Staff)
     .join(Business)
     .join(SyncCounter)
@@ -26,14 +30,27 @@ HEADER_QUERY = (
 )
 
 
+def build_history(counter: SyncCounter, startup_time: datetime) -> VersionHistory:
+    has_write_since_startup = counter.startup_time == startup_time
+    return VersionHistory(
+        current_version=counter.version,
+        startup_time=startup_time,
+        startup_version=counter.startup_version if has_write_since_startup else counter.version,
+    )
+
+
 def pull_changes(context: RequestContext, *, since: str) -> SyncRead:
     """Return one page of the changes after the cursor `since`. Needs a single-snapshot read."""
     caller = context.caller
-    current_staff, business, current_version, database_epoch = context.session.execute(
+    current_staff, business, counter, database_identity, startup_time = context.session.execute(
         HEADER_QUERY, {"staff_id": caller.staff_id}
     ).one()
-    scope = calculate_scope(caller, database_epoch)
-    cursor = decode_sync_cursor(since, scope=scope, current_version=current_version)
+    if counter.database_identity != database_identity:
+        raise UnrecordedRestoreError
+    # After a restore, versions are issued a second time, so earlier cursors must stop matching.
+    scope = calculate_scope(caller, f"{database_identity} {counter.restore_id}")
+    cursor = decode_sync_cursor(since, scope=scope, history=build_history(counter, startup_time))
+    current_version = counter.version
 
     start_version = cursor.position.start_version if cursor.position else current_version
     pull = Pull(context, since_version=cursor.version, start_version=start_version)
@@ -41,7 +58,9 @@ def pull_changes(context: RequestContext, *, since: str) -> SyncRead:
     page = ChangePage() if is_unchanged else fetch_change_page(pull, cursor.position)
 
     next_version = cursor.version if page.next_position else start_version
-    next_cursor = SyncCursor(scope=scope, version=next_version, position=page.next_position)
+    next_cursor = SyncCursor(
+        scope=scope, startup_time=startup_time, version=next_version, position=page.next_position
+    )
     is_first_page = cursor.position is None
     is_business_changed = cursor.version is None or business.sync_version > cursor.version
     return SyncRead.model_validate(
@@ -54,6 +73,7 @@ def pull_changes(context: RequestContext, *, since: str) -> SyncRead:
             "cursor": encode_sync_cursor(next_cursor),
             "has_more": page.next_position is not None,
             "reset": is_first_page and cursor.version is None,
+            "restores": list_restores(context.session) if counter.restore_id else [],
             "server_time": get_current_time(),
         }
     )

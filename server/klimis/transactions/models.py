@@ -4,6 +4,7 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Index, SmallInteger, UniqueConstraint, false, text
+from sqlalchemy.dialects.postgresql import INT8MULTIRANGE, Range
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from klimis.database.base import Base, SyncedMixin, TenantModel, build_foreign_key
@@ -26,6 +27,8 @@ class ReceiptCounter(Base):
     business_id: Mapped[UUID] = mapped_column(primary_key=True)
     branch_id: Mapped[UUID] = mapped_column(primary_key=True)
     last_number: Mapped[int]
+    # The numbers that restores skipped, apart from those that resent sales have reclaimed.
+    skipped_numbers: Mapped[list[Range[int]]] = mapped_column(INT8MULTIRANGE, server_default="{}")
 
 
 class TransactionLine(EarningMixin, TenantModel):

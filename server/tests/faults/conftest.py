@@ -35,3 +35,14 @@ def client(database_url):
 def server(database_url):
     with run_server_process(database_url) as server_process:
         yield server_process
+
+
+@pytest.fixture
+def create_backup(cluster, database_url):
+    return lambda: cluster.run_program("pg_dump", "--format=custom", "--file=backup", database_url)
+
+
+@pytest.fixture
+def restore_backup(cluster, database_url):
+    options = ["--clean", "--single-transaction", "--dbname", database_url]
+    return lambda: cluster.run_program("pg_restore", *options, "backup")

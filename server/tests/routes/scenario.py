@@ -1,7 +1,9 @@
 from uuid import uuid4
 
 from klimis.branches.models import Branch
+from klimis.business.models import Restore
 from klimis.catalog.models import Service
+from klimis.clock import get_current_time
 from klimis.roles import Role
 from tests.support import attendance, auth, payroll, queue, reviews, sales
 from tests.support.responses import get_success_body
@@ -21,6 +23,8 @@ class Scenario:
             Role.CASHIER, name="Ayu", branch_ids=[self.shop.add_branch().id]
         )
         self.other_business_admin = Shop(client, name="Cukur Pagi").admin
+        now = get_current_time()
+        self.shop.insert_record(Restore, backup_at=now, restored_at=now)
 
         self._add_catalog()
         self._add_sales()
