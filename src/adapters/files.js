@@ -8,11 +8,13 @@ import { DeviceError } from './DeviceError';
  * Rejects with DeviceError `download_failed`, also for an HTTP status outside 2xx.
  */
 async function downloadToCache({ url, headers, fileName }) {
+  const destination = new File(Paths.cache, fileName);
   try {
-    const destination = new File(Paths.cache, fileName);
     const file = await File.downloadFileAsync(url, destination, { headers, idempotent: true });
     return file.uri;
   } catch (error) {
+    // Android streams into the destination, so an interrupted download leaves part of the file.
+    if (destination.exists) destination.delete();
     throw new DeviceError('download_failed', { cause: error });
   }
 }

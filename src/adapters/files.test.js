@@ -1,9 +1,10 @@
-import * as DocumentPicker from 'expo-document-picker';
+import ExpoDocumentPicker from 'expo-document-picker/build/ExpoDocumentPicker';
 import { File, Paths } from 'expo-file-system';
+import NativeFormData from 'react-native/Libraries/Network/FormData';
 
 import { files } from './files';
 
-jest.mock('expo-document-picker');
+jest.mock('expo-document-picker/build/ExpoDocumentPicker', () => ({ getDocumentAsync: jest.fn() }));
 
 const DOWNLOAD = {
   url: 'http://localhost:8000/reports/export.csv',
@@ -34,6 +35,35 @@ test('rejects a failed download with its code', async () => {
   await expect(files.downloadToCache(DOWNLOAD)).rejects.toMatchObject({ code: 'download_failed' });
 });
 
+test('deletes the partial file of an interrupted download', async () => {
+  File.downloadFileAsync.mockImplementation(async (url, destination) => {
+    destination.write('Receipt,Total');
+    throw new Error('unexpected end of stream');
+  });
+
+  await expect(files.downloadToCache(DOWNLOAD)).rejects.toThrow('download_failed');
+
+  expect(new File(Paths.cache, 'sales.csv').exists).toBe(false);
+});
+
+test("a document of unknown type becomes a complete part of React Native's FormData", async () => {
+  const asset = { uri: 'file:///cache/1.csv', name: 'pelanggan.csv', size: 90 };
+  ExpoDocumentPicker.getDocumentAsync.mockResolvedValue({ canceled: false, assets: [asset] });
+  const formData = new NativeFormData();
+
+  formData.append('file', (await files.pickDocument({ mimeTypes: ['text/csv'] })).formDataPart);
+
+  expect(formData.getParts()).toMatchObject([
+    {
+      uri: asset.uri,
+      headers: {
+        'content-disposition': 'form-data; name="file"; filename="pelanggan.csv"',
+        'content-type': 'application/octet-stream',
+      },
+    },
+  ]);
+});
+
 test('returns a picked document as a multipart part', async () => {
   const asset = {
     uri: 'file:///cache/1.csv',
@@ -41,7 +71,7 @@ test('returns a picked document as a multipart part', async () => {
     size: 90,
     mimeType: 'text/csv',
   };
-  DocumentPicker.getDocumentAsync.mockResolvedValue({ canceled: false, assets: [asset] });
+  ExpoDocumentPicker.getDocumentAsync.mockResolvedValue({ canceled: false, assets: [asset] });
 
   const document = await files.pickDocument({ mimeTypes: ['text/csv'] });
 
@@ -49,7 +79,7 @@ test('returns a picked document as a multipart part', async () => {
 });
 
 test('returns null when the picker is cancelled', async () => {
-  DocumentPicker.getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+  ExpoDocumentPicker.getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await files.pickDocument({ mimeTypes: ['text/csv'] })).toBeNull();
 });

@@ -5,6 +5,9 @@ import { enforceTimeout } from './timers';
 
 const POSITION_TIMEOUT_MS = 20_000;
 
+/** Android's positions come from Google Play services, which many POS terminals lack. */
+const ERROR_CODES_BY_NATIVE_CODE = { ERR_LOCATION_REQUEST_REJECTED: 'provider_missing' };
+
 async function requirePreciseLocation() {
   // Checked first, because iOS reports the permission as denied while location services are off.
   if (!(await Location.hasServicesEnabledAsync())) throw new DeviceError('services_off');
@@ -20,14 +23,17 @@ async function readPosition() {
   try {
     return await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High });
   } catch (error) {
-    throw new DeviceError('unavailable', { cause: error });
+    throw new DeviceError(ERROR_CODES_BY_NATIVE_CODE[error.code] ?? 'unavailable', {
+      cause: error,
+    });
   }
 }
 
 export const location = {
   /**
    * Asks for the foreground permission when needed. Rejects with DeviceError `services_off`,
-   * `permission_denied`, `approximate_only`, `timeout`, `mocked` or `unavailable`.
+   * `permission_denied`, `approximate_only`, `timeout`, `mocked`, `provider_missing` or
+   * `unavailable`.
    * @returns {Promise<{ lat: number, lng: number, accuracyM: number | null }>}
    */
   async getCurrentPosition() {

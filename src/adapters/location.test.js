@@ -1,16 +1,20 @@
-import * as Location from 'expo-location';
+import ExpoLocation from 'expo-location/build/ExpoLocation';
 
 import { location } from './location';
 
-jest.mock('expo-location');
+jest.mock('expo-location/build/ExpoLocation', () => ({
+  hasServicesEnabledAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(),
+}));
 
 const POSITION = { coords: { latitude: -6.26, longitude: 106.81, accuracy: 12 } };
 
 beforeEach(() => {
   jest.useFakeTimers();
-  Location.hasServicesEnabledAsync.mockResolvedValue(true);
-  Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
-  Location.getCurrentPositionAsync.mockResolvedValue(POSITION);
+  ExpoLocation.hasServicesEnabledAsync.mockResolvedValue(true);
+  ExpoLocation.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  ExpoLocation.getCurrentPositionAsync.mockResolvedValue(POSITION);
 });
 
 const getErrorCode = () => location.getCurrentPosition().catch((error) => error.code);
@@ -24,31 +28,40 @@ test.each([
   ['approximate_only', { granted: true, android: { accuracy: 'coarse' } }],
   ['approximate_only', { granted: true, ios: { accuracy: 'reduced' } }],
 ])('rejects with %s for the permission %j', async (expectedCode, permission) => {
-  Location.requestForegroundPermissionsAsync.mockResolvedValue(permission);
+  ExpoLocation.requestForegroundPermissionsAsync.mockResolvedValue(permission);
 
   expect(await getErrorCode()).toBe(expectedCode);
 });
 
 test('rejects when location services are off', async () => {
-  Location.hasServicesEnabledAsync.mockResolvedValue(false);
+  ExpoLocation.hasServicesEnabledAsync.mockResolvedValue(false);
 
   expect(await getErrorCode()).toBe('services_off');
 });
 
 test('rejects a mocked position', async () => {
-  Location.getCurrentPositionAsync.mockResolvedValue({ ...POSITION, mocked: true });
+  ExpoLocation.getCurrentPositionAsync.mockResolvedValue({ ...POSITION, mocked: true });
 
   expect(await getErrorCode()).toBe('mocked');
 });
 
 test('rejects when the provider fails', async () => {
-  Location.getCurrentPositionAsync.mockRejectedValue(new Error('Location is unavailable'));
+  ExpoLocation.getCurrentPositionAsync.mockRejectedValue(new Error('Location is unavailable'));
 
   expect(await getErrorCode()).toBe('unavailable');
 });
 
+test('names missing Google Play services as the cause', async () => {
+  const error = Object.assign(new Error('LocationServices.API is not available on this device'), {
+    code: 'ERR_LOCATION_REQUEST_REJECTED',
+  });
+  ExpoLocation.getCurrentPositionAsync.mockRejectedValue(error);
+
+  expect(await getErrorCode()).toBe('provider_missing');
+});
+
 test('times out when no position arrives', async () => {
-  Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
+  ExpoLocation.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
 
   const errorCode = getErrorCode();
   await jest.runAllTimersAsync();

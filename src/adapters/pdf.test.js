@@ -1,14 +1,14 @@
 import { File, Paths } from 'expo-file-system';
-import * as Print from 'expo-print';
+import ExpoPrint from 'expo-print/build/ExponentPrint';
 
 import { pdf } from './pdf';
 
-jest.mock('expo-print');
+jest.mock('expo-print/build/ExponentPrint', () => ({ printToFileAsync: jest.fn() }));
 
 const PAGE = { html: 'first', fileName: 'B1-20270109-0142.pdf', widthPt: 227, heightPt: 400 };
 
 beforeEach(() => {
-  Print.printToFileAsync.mockImplementation(async ({ html }) => {
+  ExpoPrint.printToFileAsync.mockImplementation(async ({ html }) => {
     const file = new File(Paths.cache, 'generated.pdf');
     file.write(html);
     return { uri: file.uri };
@@ -18,7 +18,7 @@ beforeEach(() => {
 test('renders on a page of the given size', async () => {
   await pdf.createFile(PAGE);
 
-  expect(Print.printToFileAsync).toHaveBeenLastCalledWith(
+  expect(ExpoPrint.printToFileAsync).toHaveBeenLastCalledWith(
     expect.objectContaining({ width: 227, height: 400 }),
   );
 });

@@ -1,9 +1,9 @@
-import * as Sharing from 'expo-sharing';
+import ExpoSharing from 'expo-sharing/build/SharingNativeModule';
 import { Linking, Share } from 'react-native';
 
 import { sharing } from './sharing';
 
-jest.mock('expo-sharing');
+jest.mock('expo-sharing/build/SharingNativeModule', () => ({ shareAsync: jest.fn() }));
 
 beforeEach(() => {
   jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
@@ -17,7 +17,7 @@ test('opens the share sheet with a file', async () => {
     title: 'Receipt',
   });
 
-  expect(Sharing.shareAsync).toHaveBeenCalledWith('file:///cache/a.pdf', {
+  expect(ExpoSharing.shareAsync).toHaveBeenCalledWith('file:///cache/a.pdf', {
     mimeType: 'application/pdf',
     dialogTitle: 'Receipt',
   });

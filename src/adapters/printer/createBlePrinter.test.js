@@ -1,4 +1,4 @@
-import { NativeModules, PermissionsAndroid, Platform } from 'react-native';
+import { AppState, NativeModules, PermissionsAndroid, Platform } from 'react-native';
 import { BleErrorCode } from 'react-native-ble-plx';
 
 import { buildCharacteristic, PRINTER_ADDRESS } from '../../test/FakeBleModule';
@@ -49,6 +49,8 @@ async function startScan() {
 beforeEach(() => {
   jest.useFakeTimers();
   bleModule.reset();
+  AppState.currentState = 'active';
+  AppState.addEventListener.mockReturnValue({ remove() {} });
   setPermission(true);
   printer = createBlePrinter();
 });
@@ -89,26 +91,27 @@ describe('print', () => {
     expect(bleModule.connections[0][0].withResponse).toBe(isWritableWithResponse);
   });
 
-  test('prefers a known print characteristic to another writable one', async () => {
-    bleModule.characteristics = [
-      buildCharacteristic('fee7', 'fec7'),
-      buildCharacteristic('ff00', 'ff02'),
-    ];
+  test.each([
+    ['ff02', 'fec7'],
+    ['ae01', 'ae10'],
+    ['2af1', 'ae01'],
+  ])('prefers characteristic %s to %s, which is discovered first', async (expectedId, otherId) => {
+    bleModule.characteristics = [otherId, expectedId].map((id) => buildCharacteristic('ae30', id));
 
     await printBytes();
 
-    expect(bleModule.connections[0][0].characteristicId).toBe('ff02');
+    expect(bleModule.connections[0][0].characteristicId).toBe(expectedId);
   });
 
   test('skips the writable device name of an unknown printer', async () => {
     bleModule.characteristics = [
       buildCharacteristic('1800', '2a00'),
-      buildCharacteristic('ae30', 'ae01'),
+      buildCharacteristic('fee7', 'fec7'),
     ];
 
     await printBytes();
 
-    expect(bleModule.connections[0][0].characteristicId).toBe('ae01');
+    expect(bleModule.connections[0][0].characteristicId).toBe('fec7');
   });
 
   test('rejects a device without a writable characteristic', async () => {
@@ -123,6 +126,20 @@ describe('print', () => {
     await finishOperation(Promise.all(jobs));
 
     expect(bleModule.connections.map(joinWrites)).toEqual([[...BYTES], [...BYTES]]);
+  });
+
+  test('finishes in the background, where no timer fires', async () => {
+    bleModule.characteristics = [
+      buildCharacteristic('18f0', '2af1', { isWritableWithResponse: false }),
+    ];
+    const job = printer.print(PRINTER_ADDRESS, BYTES);
+    await jest.advanceTimersByTimeAsync(50);
+
+    AppState.currentState = 'background';
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background'));
+    await job;
+
+    expect(joinWrites(bleModule.connections[0])).toEqual([...BYTES]);
   });
 
   test('releases the printer after the job', async () => {

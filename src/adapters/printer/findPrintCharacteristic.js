@@ -2,13 +2,14 @@ import { fullUUID } from 'react-native-ble-plx';
 
 import { DeviceError } from '../DeviceError';
 
-/** The characteristics on which common thermal printers take print data. */
+/** The characteristics on which common thermal printers take print data, in order of preference. */
 const KNOWN_CHARACTERISTIC_UUIDS = [
   '2af1',
   'ff02',
   'ffe1',
   '49535343-8841-43f4-a8d4-ecbe34729bb3',
   'bef8d6c9-9c21-4c9e-b632-bd58c1009f9f',
+  'ae01',
 ].map(fullUUID);
 
 /** Generic Access, Generic Attribute and Device Information. A write there can rename the device. */
@@ -20,8 +21,10 @@ function acceptsData(characteristic) {
   return isWritable && !METADATA_SERVICE_UUIDS.includes(fullUUID(characteristic.serviceUUID));
 }
 
-function isKnownCharacteristic(characteristic) {
-  return KNOWN_CHARACTERISTIC_UUIDS.includes(fullUUID(characteristic.uuid));
+function listKnownCharacteristics(characteristics) {
+  return KNOWN_CHARACTERISTIC_UUIDS.flatMap((knownUuid) =>
+    characteristics.filter(({ uuid }) => fullUUID(uuid) === knownUuid),
+  );
 }
 
 /** Returns a known print characteristic of the connected `device`, else its first writable one. */
@@ -32,5 +35,5 @@ export async function findPrintCharacteristic(device) {
 
   const candidates = characteristics.flat().filter(acceptsData);
   if (candidates.length === 0) throw new DeviceError('not_a_printer');
-  return candidates.find(isKnownCharacteristic) ?? candidates[0];
+  return listKnownCharacteristics(candidates)[0] ?? candidates[0];
 }

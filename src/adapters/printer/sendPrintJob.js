@@ -1,6 +1,7 @@
 import { DeviceError } from '../DeviceError';
-import { enforceTimeout, waitForDelay } from '../timers';
+import { enforceTimeout } from '../timers';
 import { findPrintCharacteristic } from './findPrintCharacteristic';
+import { waitInForeground } from './waitInForeground';
 
 const CONNECT_TIMEOUT_MS = 6_000;
 const OPERATION_TIMEOUT_MS = 10_000;
@@ -42,7 +43,7 @@ async function writeChunk(characteristic, chunk) {
     await characteristic.writeWithResponse(base64);
   } else {
     await characteristic.writeWithoutResponse(base64);
-    await waitForDelay(UNACKNOWLEDGED_WRITE_DELAY_MS);
+    await waitInForeground(UNACKNOWLEDGED_WRITE_DELAY_MS);
   }
 }
 
@@ -62,7 +63,7 @@ export async function sendPrintJob(manager, address, bytes) {
       const chunk = bytes.subarray(offset, offset + chunkSize);
       await enforceTimeout(writeChunk(characteristic, chunk), OPERATION_TIMEOUT_MS);
     }
-    await waitForDelay(FLUSH_DELAY_MS);
+    await waitInForeground(FLUSH_DELAY_MS);
   } finally {
     await disconnectDevice(manager, address);
   }

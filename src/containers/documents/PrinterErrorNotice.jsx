@@ -4,12 +4,18 @@ import { Notice } from '../../components';
 import { useAdapters } from '../../hooks/runtime';
 
 /** Explains the printer adapter's `errorCode`, with the action that resolves it. */
-export function PrinterErrorNotice({ errorCode, onRetry }) {
+export function PrinterErrorNotice({ errorCode, onRetry, onOpenSettings }) {
   const { t } = useTranslation('printer');
   const { systemSettings } = useAdapters();
+
+  function openSettings() {
+    systemSettings.openAppSettings();
+    onOpenSettings?.();
+  }
+
   const action =
     errorCode === 'permission_denied'
-      ? { label: t('common:openSettings'), onPress: systemSettings.openAppSettings }
+      ? { label: t('common:openSettings'), onPress: openSettings }
       : { label: t('common:retry'), onPress: onRetry };
 
   return (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeviceError } from '../../adapters/DeviceError';
@@ -21,6 +21,7 @@ export function usePrintJob() {
   const pairedPrinter = usePreferences((preferences) => preferences.printer);
   const [errorCode, setErrorCode] = useState(null);
   const [hasPrinted, setHasPrinted] = useState(false);
+  const jobRef = useRef(null);
 
   function reportFailure(code) {
     setErrorCode(code);
@@ -31,7 +32,7 @@ export function usePrintJob() {
     }
   }
 
-  const [printDocument, isPrinting] = usePendingAction(async (document) => {
+  async function runJob(document) {
     setErrorCode(null);
     try {
       const bytes = encodeEscPos(await document, pairedPrinter.paperWidthMm);
@@ -42,7 +43,19 @@ export function usePrintJob() {
       if (!(error instanceof DeviceError)) throw error;
       reportFailure(error.code);
     }
+  }
+
+  const [printDocument, isPrinting] = usePendingAction((document) => {
+    jobRef.current = runJob(document);
+    return jobRef.current;
   });
 
-  return { printDocument, isPrinting, hasPrinted, errorCode };
+  return {
+    printDocument,
+    isPrinting,
+    hasPrinted,
+    errorCode,
+    clearError: () => setErrorCode(null),
+    waitForJob: () => Promise.allSettled([jobRef.current]),
+  };
 }

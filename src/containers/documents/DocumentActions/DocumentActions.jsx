@@ -15,7 +15,8 @@ import { usePrinterStatus } from './usePrinterStatus';
 
 /**
  * Print, Share PDF and WhatsApp for `document`. If `loadAutoPrintDocument` is given on mount, the
- * document that it resolves with prints without a tap.
+ * document that it resolves with prints without a tap. Sharing leaves the app, so it waits for a
+ * print job to end.
  */
 export function DocumentActions({ document, whatsAppPhone, loadAutoPrintDocument }) {
   const { t } = useTranslation('receipt');
@@ -23,11 +24,10 @@ export function DocumentActions({ document, whatsAppPhone, loadAutoPrintDocument
   const toast = useToast();
   const { crashReporter, pdf, sharing } = useAdapters();
   const printerStatus = usePrinterStatus();
-  const { printDocument, isPrinting, hasPrinted, errorCode } = usePrintJob();
+  const { printDocument, isPrinting, hasPrinted, errorCode, clearError, waitForJob } =
+    usePrintJob();
   const canPairPrinter = usePermission('sell');
   const isPrinterReady = printerStatus === 'ready';
-  // The hint covers a denied permission, and unlike `errorCode` it clears once that is granted.
-  const hasPrintError = isPrinterReady && errorCode && errorCode !== 'permission_denied';
 
   const startAutoPrint = useEffectEvent(() => {
     if (loadAutoPrintDocument && isPrinterReady) printDocument(loadAutoPrintDocument());
@@ -40,11 +40,13 @@ export function DocumentActions({ document, whatsAppPhone, loadAutoPrintDocument
 
   async function sharePdf() {
     const uri = await pdf.createFile(buildPdfPage(document));
+    await waitForJob();
     await sharing.shareFile({ uri, mimeType: 'application/pdf', title: document.title });
   }
 
-  function openWhatsAppDraft() {
-    return sharing.openWhatsAppDraft({ phone: whatsAppPhone, text: formatMessageText(document) });
+  async function openWhatsAppDraft() {
+    await waitForJob();
+    await sharing.openWhatsAppDraft({ phone: whatsAppPhone, text: formatMessageText(document) });
   }
 
   function reportShareFailure(error) {
@@ -55,8 +57,16 @@ export function DocumentActions({ document, whatsAppPhone, loadAutoPrintDocument
   const buttonProps = { variant: 'soft', size: 'small', style: styles.button };
   return (
     <Column gap="sm">
-      {hasPrintError && <PrinterErrorNotice errorCode={errorCode} onRetry={printOriginalOrCopy} />}
-      {!isPrinterReady && canPairPrinter && <PrinterHint status={printerStatus} />}
+      {errorCode && printerStatus !== 'unpaired' && (
+        <PrinterErrorNotice
+          errorCode={errorCode}
+          onRetry={printOriginalOrCopy}
+          onOpenSettings={clearError}
+        />
+      )}
+      {!isPrinterReady && canPairPrinter && errorCode !== printerStatus && (
+        <PrinterHint status={printerStatus} />
+      )}
       <Row wrap>
         {(isPrinterReady || canPairPrinter) && (
           <Button
