@@ -60,6 +60,7 @@ function bindStorageToProcess(appProcess, storage) {
 /** A phone that runs the app's real runtime. Its storage outlives the app's process. */
 export function createDevice({ apiUrl, credentials, random, countEvent }) {
   const keyValueStorage = new FakeKeyValueStorage();
+  const fileStorage = new FakeKeyValueStorage();
   const secureStorage = new FakeKeyValueStorage();
   let appProcess = {};
 
@@ -91,6 +92,7 @@ export function createDevice({ apiUrl, credentials, random, countEvent }) {
         apiUrl,
         httpAdapter: bindToProcess(appProcess, device.network.adapters.httpAdapter),
         keyValueStorage: bindStorageToProcess(appProcess, keyValueStorage),
+        fileStorage: bindStorageToProcess(appProcess, fileStorage),
         secureStorage: bindStorageToProcess(appProcess, secureStorage),
         createId: randomUUID,
         crashReporter: device.crashReporter,

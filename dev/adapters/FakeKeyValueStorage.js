@@ -1,7 +1,7 @@
 /** Android's AsyncStorage cannot read back a value that exceeds its 2 MB cursor window. */
 const DEFAULT_MAX_VALUE_LENGTH = 2 * 1024 * 1024;
 
-/** In-memory storage with AsyncStorage's API. It also stands in for the secure storage. */
+/** In-memory storage with AsyncStorage's API. It also stands in for the other two storages. */
 export class FakeKeyValueStorage {
   values = new Map();
   failsWrites = false;

@@ -35,6 +35,7 @@ export function createFakeAdapters({ httpAdapter = rejectRequest, ...overrides }
     webSockets,
     createId: () => globalThis.crypto.randomUUID(),
     keyValueStorage: new FakeKeyValueStorage(),
+    fileStorage: new FakeKeyValueStorage(),
     secureStorage: new FakeKeyValueStorage(),
     connectivity: new FakeConnectivity(),
     printer: new FakePrinter(),

@@ -4,11 +4,13 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { createConnectivity } from '../../src/adapters/connectivity';
+import { fileStorage } from '../../src/adapters/fileStorage';
 import { secureStorage } from '../../src/adapters/secureStorage';
 import demoAccounts from '../demo-accounts.json';
 import { buildCustomer, buildService, buildStaff, buildVoucher } from '../memoryServer/builders';
 import { createMemoryServer } from '../memoryServer/createMemoryServer';
 import { FakeConnectivity } from './FakeConnectivity';
+import { FakeKeyValueStorage } from './FakeKeyValueStorage';
 
 const DEFAULT_API_PORT = 8000;
 
@@ -27,6 +29,7 @@ export function createRealServerAdapters() {
     createWebSocket: (url) => new WebSocket(url),
     connectivity: createConnectivity(apiUrl),
     keyValueStorage: AsyncStorage,
+    fileStorage: Platform.OS === 'web' ? new FakeKeyValueStorage() : fileStorage,
     secureStorage: Platform.OS === 'web' ? AsyncStorage : secureStorage,
   };
 }

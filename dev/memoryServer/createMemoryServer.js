@@ -38,6 +38,10 @@ export function createMemoryServer({ records = {}, accounts = [] } = {}) {
     if (!staff && !auth.isPublicRoute(route)) {
       throw createErrorResponse(401, 'not_authenticated', 'Sign in again.');
     }
+    const restoreId = request.config.headers.get('X-Restore-Id');
+    if (restoreId && restoreId !== database.getRestoreId()) {
+      throw createErrorResponse(409, 'database_restored', 'The server was restored.');
+    }
     return handler({ ...request, params: matchRoute(route, request), staff, server });
   }
 

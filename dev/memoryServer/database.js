@@ -1,3 +1,5 @@
+import { createSequentialId } from './builders';
+
 const COLLECTIONS = [
   'branches',
   'staff',
@@ -16,6 +18,8 @@ const COLLECTIONS = [
 export function createDatabase() {
   const tables = new Map(['business', ...COLLECTIONS].map((name) => [name, new Map()]));
   let version = 0;
+  let restores = [];
+  let restoredVersion = 0;
 
   function writeRow(collection, id, record) {
     version += 1;
@@ -31,9 +35,12 @@ export function createDatabase() {
     return listRows(collection, sinceVersion).flatMap((row) => row.record ?? []);
   }
 
-  function getChanges(sinceVersion) {
+  function getChanges(cursorVersion) {
+    const sinceVersion = cursorVersion < restoredVersion ? 0 : cursorVersion;
     return {
+      reset: sinceVersion === 0,
       cursor: String(version),
+      restores,
       business: getRecords('business', sinceVersion)[0] ?? null,
       ...Object.fromEntries(COLLECTIONS.map((name) => [name, getRecords(name, sinceVersion)])),
       tombstones: COLLECTIONS.flatMap((name) => listRows(name, sinceVersion))
@@ -42,7 +49,23 @@ export function createDatabase() {
     };
   }
 
+  /** Returns a function that restores the present state, as pg_restore would. */
+  function createBackup() {
+    const backupAt = new Date().toISOString();
+    const savedTables = [...tables].map(([name, rows]) => [name, [...rows]]);
+    const savedRestores = restores;
+    return function restoreBackup() {
+      savedTables.forEach(([name, rows]) => tables.set(name, new Map(rows)));
+      const restoredAt = new Date().toISOString();
+      restores = [...savedRestores, { id: createSequentialId(), backupAt, restoredAt }];
+      version += 1;
+      restoredVersion = version;
+    };
+  }
+
   return {
+    createBackup,
+    getRestoreId: () => restores.at(-1)?.id ?? 'none',
     getChanges,
     getRecords,
     getRecord: (collection, id) => tables.get(collection).get(id)?.record ?? null,

@@ -27,8 +27,6 @@ function pullChanges({ server, query, staff }) {
     ...changes,
     shifts: changes.shifts.filter(isOwn),
     hasMore: false,
-    reset: !query.since,
-    restores: [],
     serverTime: new Date().toISOString(),
     currentStaff: staff,
   };
@@ -89,7 +87,7 @@ function updateCustomerAndVoucher(server, { sale, customer, voucher }) {
   });
 }
 
-function recordSale({ server, body, staff }) {
+function recordSale({ server, body: { receiptNo, ...body }, staff }) {
   const [business] = server.getRecords('business');
   const customer = server.getRecord('customers', body.customerId);
   const voucher = server.getRecord('vouchers', body.voucherId);
@@ -125,7 +123,7 @@ function recordSale({ server, body, staff }) {
   });
   updateCustomerAndVoucher(server, { sale, customer, voucher });
   const counter = String(server.getRecords('transactions').length + 1).padStart(4, '0');
-  return { ...sale, receiptNo: sale.receiptNo.replace(/\d+$/, counter) };
+  return { ...sale, receiptNo: receiptNo ?? sale.receiptNo.replace(/\d+$/, counter) };
 }
 
 function createReview({ server, body }) {

@@ -1,6 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
 
-/** Reports whether the Klimis server at `apiUrl` is reachable, not the internet in general. */
+/**
+ * Reports whether the phone has a network. The listener is also called when the server at `apiUrl`
+ * seems to become reachable or unreachable, but that result is not passed on: Android reports some
+ * working networks as unreachable, even without `useNativeReachability`.
+ */
 export function createConnectivity(apiUrl) {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
@@ -10,10 +14,8 @@ export function createConnectivity(apiUrl) {
 
   return {
     subscribe(listener) {
-      // Both fields are null until the first probe completes, which must not count as offline.
-      return NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
-        listener(isConnected !== false && isInternetReachable !== false),
-      );
+      // `isConnected` is null while unknown, which must not count as offline.
+      return NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
     },
   };
 }

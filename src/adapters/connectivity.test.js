@@ -20,7 +20,7 @@ test("probes the server's health route on both platforms", () => {
 test.each([
   [{ isConnected: true, isInternetReachable: true }, true],
   [{ isConnected: true, isInternetReachable: null }, true],
-  [{ isConnected: true, isInternetReachable: false }, false],
+  [{ isConnected: true, isInternetReachable: false }, true],
   [{ isConnected: false, isInternetReachable: null }, false],
 ])('reports the state %j as connected=%s', (state, expected) => {
   const listener = jest.fn();

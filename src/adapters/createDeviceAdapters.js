@@ -6,6 +6,7 @@ import { createConnectivity } from './connectivity';
 import { createCrashReporter } from './crashReporter';
 import { DateTimePicker } from './DateTimePicker';
 import { files } from './files';
+import { fileStorage } from './fileStorage';
 import { haptics } from './haptics';
 import { location } from './location';
 import { pdf } from './pdf';
@@ -29,6 +30,7 @@ export function createDeviceAdapters({ apiUrl, sentryDsn }) {
     createWebSocket: (url) => new WebSocket(url),
     createId: randomUUID,
     keyValueStorage: AsyncStorage,
+    fileStorage,
     secureStorage,
     connectivity: createConnectivity(baseUrl),
     printer: createBlePrinter(),

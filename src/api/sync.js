@@ -13,8 +13,8 @@ export async function fetchSyncPage(apiClient, cursor) {
 }
 
 /** Sends an idempotent write and returns the record that the server stored. */
-export async function sendRecord(apiClient, { method = 'post', path, body }) {
-  const response = await apiClient.request({ method, url: path, data: body });
+export async function sendRecord(apiClient, { method = 'post', path, body, headers }) {
+  const response = await apiClient.request({ method, url: path, data: body, headers });
   return requireField(response.data, 'id');
 }
 

@@ -1,6 +1,8 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { isUnsentEntry } from '../sync/localRecords';
+import { useLocalRecords } from './records';
 import { useRuntime } from './runtime';
 import { useRefresh } from './useRefresh';
 
@@ -12,12 +14,15 @@ export function useHasSyncError() {
   return useStore(useRuntime().syncStore, (state) => state.error !== null);
 }
 
-/** Returns a function that runs a sync, and resolves with that run's error or null. */
+/** Returns a function that runs a sync, and resolves with `{error, failedCount}` for the user. */
 export function useRunSync() {
-  const { syncEngine, syncStore } = useRuntime();
+  const { outboxStore, sessionStore, syncEngine, syncStore } = useRuntime();
   return async () => {
+    const { staff } = sessionStore.getState();
     await syncEngine.syncNow();
-    return syncStore.getState().error;
+    const isOwnFailure = ({ staffId, status }) => staffId === staff.id && status === 'failed';
+    const failedCount = outboxStore.getState().entries.filter(isOwnFailure).length;
+    return { error: syncStore.getState().error, failedCount };
   };
 }
 
@@ -46,19 +51,26 @@ export function useOutboxEntries() {
   );
 }
 
+/** Returns the current user's entries that the server has neither recorded nor holds for review. */
+export function useUnsentEntries() {
+  const reviews = useLocalRecords('reviews');
+  return useOutboxEntries().filter((entry) => isUnsentEntry(entry, reviews));
+}
+
 /** Returns a list's `refreshing` and `onRefresh` props. They sync, and call `refetch` if given. */
 export function usePullToRefresh(refetch) {
   const { syncEngine } = useRuntime();
   return useRefresh(() => Promise.all([syncEngine.syncNow(), refetch?.()]));
 }
 
-/** Returns the pending entries that other staff of this business left on the device. */
+/** Returns the unsent entries that other staff of this business left on the device. */
 export function useOtherStaffEntries() {
+  const reviews = useLocalRecords('reviews');
   return useFilteredEntries(
     (entry, staff) =>
       entry.businessId === staff.businessId &&
       entry.staffId !== staff.id &&
-      entry.status === 'pending',
+      isUnsentEntry(entry, reviews),
   );
 }
 

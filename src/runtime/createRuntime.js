@@ -2,12 +2,15 @@ import { createApiClient } from '../api/client';
 import { createQueryClient } from '../api/queryClient';
 import { createI18n } from '../i18n/createI18n';
 import { resolveLanguage } from '../i18n/languages';
+import { createAcknowledgedEntries } from '../stores/acknowledgedEntries';
 import { createCartStore } from '../stores/cartStore';
 import { createDeviceStorage } from '../stores/deviceStorage';
+import { createMirroredStorage } from '../stores/mirroredStorage';
 import { createOutboxStore } from '../stores/outboxStore';
 import { createPreferencesStore } from '../stores/preferencesStore';
 import { createRecordsStore } from '../stores/recordsStore';
 import { createResponsesStore } from '../stores/responsesStore';
+import { createRestoresStore } from '../stores/restoresStore';
 import { createSessionStore } from '../stores/sessionStore';
 import { createClock } from '../sync/clock';
 import { findLocalSale } from '../sync/localRecords';
@@ -17,17 +20,22 @@ import { createSyncEngine, createSyncStore } from '../sync/syncEngine';
 import { createSessionActions } from './sessionActions';
 
 function createState(adapters) {
-  const { secureStorage, createId } = adapters;
+  const { crashReporter, fileStorage, secureStorage, createId } = adapters;
   const storage = createDeviceStorage(adapters);
+  const mirror = createDeviceStorage({ keyValueStorage: fileStorage, crashReporter });
   const sourceStores = {
     sessionStore: createSessionStore({ storage, secureStorage }),
     recordsStore: createRecordsStore(storage),
     responsesStore: createResponsesStore(),
-    outboxStore: createOutboxStore(storage),
+    outboxStore: createOutboxStore(
+      createMirroredStorage({ primary: storage, mirror, crashReporter }),
+    ),
   };
   return {
     ...sourceStores,
     localRecordsStore: createLocalRecordsStore(sourceStores),
+    acknowledgedEntries: createAcknowledgedEntries(storage),
+    restoresStore: createRestoresStore(storage),
     clock: createClock(storage),
     queryClient: createQueryClient(),
     syncStore: createSyncStore(),
@@ -38,8 +46,8 @@ function createState(adapters) {
 
 /** Restores the stored state once the outbox is loaded. It needs no connection. */
 async function loadState(state) {
-  const { cartStore, clock, localRecordsStore, recordsStore, sessionStore } = state;
-  await Promise.all([clock.load(), cartStore.getState().load()]);
+  const { cartStore, clock, localRecordsStore, recordsStore, restoresStore, sessionStore } = state;
+  await Promise.all([clock.load(), cartStore.getState().load(), restoresStore.getState().load()]);
   const session = await sessionStore.getState().readSession();
   await recordsStore.getState().load(session);
 
@@ -95,7 +103,9 @@ export function createRuntime(adapters) {
     }
     await loadState(state).catch(captureError);
     if (sessionStore.getState().status !== 'signedIn') {
-      sessionStore.setState({ status: 'signedOut' });
+      // If AsyncStorage lost the session, Sign in must say that the entries are still there.
+      const isExpired = outboxStore.getState().entries.some(({ status }) => status === 'pending');
+      sessionStore.setState({ status: 'signedOut', isExpired });
     }
   }
 

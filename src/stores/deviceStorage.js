@@ -65,5 +65,5 @@ export function createDeviceStorage({ keyValueStorage, crashReporter }) {
     for (const key of await listKeys(prefix)) await removeValue(key);
   }
 
-  return { readValue, readValues, writeValue, removeValue, removeValues };
+  return { listKeys, readValue, readValues, writeValue, removeValue, removeValues };
 }

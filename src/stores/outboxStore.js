@@ -54,6 +54,14 @@ export function createOutboxStore(storage) {
       set({ entries: get().entries.map((other) => (other === entry ? changedEntry : other)) });
     }
 
+    async function prependEntry(earlierEntry) {
+      const { entries } = get();
+      if (entries.some(({ id }) => id === earlierEntry.id)) return;
+      const entry = { ...earlierEntry, sequence: (entries[0]?.sequence ?? 1) - 1 };
+      await storage.writeValue(ENTRY_KEY_PREFIX + entry.id, entry);
+      set({ entries: [entry, ...entries] });
+    }
+
     async function removeEntries(entryIds) {
       for (const entryId of entryIds) await storage.removeValue(ENTRY_KEY_PREFIX + entryId);
       const removedIds = new Set(entryIds);
@@ -105,6 +113,7 @@ export function createOutboxStore(storage) {
 
       /** Resolves with the stored entry, which is an earlier one if `entry` repeats it. */
       addEntry: (entry, isDuplicate) => enqueueTask(() => addEntry(entry, isDuplicate)),
+      prependEntry: (entry) => enqueueTask(() => prependEntry(entry)),
       updateEntry: (entryId, changes) => enqueueTask(() => updateEntry(entryId, changes)),
       failEntry: (entryId, { code, message }) =>
         get().updateEntry(entryId, { status: 'failed', error: { code, message } }),

@@ -76,6 +76,12 @@ export function createRecordsStore(storage) {
       await saveSnapshot();
     }
 
+    async function clearCollection(collection) {
+      collections[collection].clear();
+      publishSnapshot();
+      await saveSnapshot();
+    }
+
     /** The header is removed first, so that a half-deleted snapshot is never loaded. */
     async function resetSnapshot(account) {
       Object.values(collections).forEach((collection) => collection.clear());
@@ -114,6 +120,7 @@ export function createRecordsStore(storage) {
       reset: (account) => enqueueTask(() => resetSnapshot(account)),
       applyPage: (page) => enqueueTask(() => applyPage(page)),
       saveRecords: (collection, records) => enqueueTask(() => saveRecords(collection, records)),
+      clearCollection: (collection) => enqueueTask(() => clearCollection(collection)),
     };
   });
 }

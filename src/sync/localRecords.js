@@ -34,3 +34,9 @@ export function findOpenShift(localShifts, { staffId, branchId }) {
     shift.status === 'open' && shift.cashierId === staffId && shift.branchId === branchId;
   return localShifts.find(isMatch) ?? null;
 }
+
+/** Whether the outbox entry exists only on this device: the server has no record or review of it. */
+export function isUnsentEntry(entry, reviews) {
+  if (entry.status === 'failed') return !reviews.some(({ clientId }) => clientId === entry.id);
+  return entry.status === 'pending';
+}

@@ -1,7 +1,8 @@
 import { REQUEST_TIMEOUT_MS } from '../api/client';
+import { ApiError } from '../api/errors';
 import { getBusinessDate } from '../domain/dates';
 import { ENTRY_TYPES } from './entryTypes';
-import { findLocalSale } from './localRecords';
+import { findLocalSale, isUnsentEntry } from './localRecords';
 
 export const RECEIPT_NUMBER_TIMEOUT_MS = 2_000;
 
@@ -135,7 +136,19 @@ export function createOutboxActions({
     /** Precedes an online request that names a record which may still be in the outbox. */
     waitForEntry: (entryId) => waitForPush(entryId, REQUEST_TIMEOUT_MS),
 
-    /** Marks the pending entries of `staffId` failed, so that the signed-in Admin uploads them. */
+    /** Resolves with the `{status, error}` of the shift's latest close, after a short wait. */
+    async waitForClose(shiftId) {
+      const isClose = (entry) => entry.type === 'close_shift' && entry.shiftId === shiftId;
+      const closeId = outboxStore.getState().entries.findLast(isClose)?.id;
+      await waitForPush(closeId, RECEIPT_NUMBER_TIMEOUT_MS);
+      const { entries } = outboxStore.getState();
+      return entries.find(({ id }) => id === closeId) ?? { status: 'synced', error: null };
+    },
+
+    /**
+     * Marks the pending entries of `staffId` failed, so that the signed-in Admin uploads them.
+     * Rejects unless each of them then has a review.
+     */
     async sendEntriesToReview(staffId) {
       const { entries, failEntry } = outboxStore.getState();
       for (const entry of entries) {
@@ -144,6 +157,13 @@ export function createOutboxActions({
         await failEntry(entry.id, { code: 'left_on_device', message });
       }
       await syncEngine.syncNow();
+
+      const { reviews } = localRecordsStore.getState();
+      const unsentEntry = outboxStore
+        .getState()
+        .entries.find((entry) => entry.staffId === staffId && isUnsentEntry(entry, reviews));
+      if (!unsentEntry) return;
+      throw syncStore.getState().error ?? new ApiError({ ...unsentEntry.uploadError });
     },
   };
 }

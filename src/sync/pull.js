@@ -1,8 +1,10 @@
 import { fetchSyncPage } from '../api/sync';
 import { ENTRY_TYPES } from './entryTypes';
+import { handleRestores, keepAcknowledgedEntry } from './restores';
 
-/** Deletes the acknowledged entries, which the stored snapshot now includes. */
-async function removeSyncedEntries({ outboxStore, recordsStore, staff }) {
+/** Moves the acknowledged entries out of the outbox, since the stored snapshot includes them. */
+async function removeSyncedEntries(context, acknowledgedAt) {
+  const { outboxStore, recordsStore, staff } = context;
   const { entries, removeEntries } = outboxStore.getState();
   const synced = entries.filter((entry) => entry.status === 'synced' && entry.staffId === staff.id);
   if (synced.length === 0) return;
@@ -11,21 +13,27 @@ async function removeSyncedEntries({ outboxStore, recordsStore, staff }) {
     const records = synced.filter((entry) => entry.type === type).map((entry) => entry.record);
     await recordsStore.getState().saveRecords(retainedCollection, records);
   }
+  for (const entry of synced) await keepAcknowledgedEntry(context, entry, acknowledgedAt);
   await removeEntries(synced.map((entry) => entry.id));
 }
 
 /** Deletes the failed entries that an Admin has recorded or discarded. */
-async function removeReviewedEntries({ apiClient, outboxStore, recordsStore, staff, isCurrent }) {
+async function removeReviewedEntries(context, acknowledgedAt) {
+  const { apiClient, outboxStore, recordsStore, staff, isCurrent } = context;
   const { entries, removeEntries } = outboxStore.getState();
   const { reviews, saveRecords } = recordsStore.getState();
   for (const entry of entries.filter(({ status }) => status === 'failed')) {
     const review = reviews.find(({ clientId }) => clientId === entry.id);
     if (!review || review.status === 'pending') continue;
     const { retainedCollection, fetchReviewedRecord } = ENTRY_TYPES[entry.type] ?? {};
-    if (fetchReviewedRecord && entry.staffId === staff.id) {
-      const record = await fetchReviewedRecord(apiClient, review);
-      if (!isCurrent()) return;
-      if (record) await saveRecords(retainedCollection, [record]);
+    const reviewedRecord = await fetchReviewedRecord?.(apiClient, review);
+    if (!isCurrent()) return;
+    if (reviewedRecord && entry.staffId === staff.id) {
+      await saveRecords(retainedCollection, [reviewedRecord]);
+    }
+    if (review.status === 'recorded') {
+      const record = reviewedRecord ?? entry.record;
+      await keepAcknowledgedEntry(context, { ...entry, record }, acknowledgedAt);
     }
     await removeEntries([entry.id]);
   }
@@ -42,6 +50,9 @@ export async function pullChanges(context) {
     page = await fetchSyncPage(apiClient, recordsStore.getState().getCursor());
     await clock.setServerTime(page.serverTime);
     if (!isCurrent()) return;
+    // Before the page, so that a shift which the restore lost never leaves the screen.
+    await handleRestores(context, page.restores);
+    if (!isCurrent()) return;
     await recordsStore.getState().applyPage(page);
   } while (page.hasMore);
 
@@ -49,6 +60,8 @@ export async function pullChanges(context) {
   removeResponses(responses);
   const { branches } = context.localRecordsStore.getState();
   await context.sessionStore.getState().updateAccess(page.currentStaff, branches);
-  if (isCurrent()) await removeSyncedEntries(context);
-  if (isCurrent()) await removeReviewedEntries(context);
+  const serverTime = Date.parse(page.serverTime);
+  if (isCurrent()) await removeSyncedEntries(context, serverTime);
+  if (isCurrent()) await removeReviewedEntries(context, serverTime);
+  await context.acknowledgedEntries.removeExpiredEntries(serverTime);
 }

@@ -2,6 +2,7 @@ import { ApiError, isPermanentClientError } from '../api/errors';
 import { sendRecord } from '../api/sync';
 import { hasPermission } from '../domain/permissions';
 import { ENTRY_TYPES } from './entryTypes';
+import { getKnownRestoreId } from './restores';
 
 const MAX_SERVER_ERROR_COUNT = 5;
 
@@ -67,10 +68,12 @@ async function pushEntry(context, entry) {
   const outbox = context.outboxStore.getState();
   try {
     const request = ENTRY_TYPES[entry.type].buildRequest(entry);
-    const record = await sendRecord(context.apiClient, request);
+    const headers = { 'X-Restore-Id': getKnownRestoreId(context) };
+    const record = await sendRecord(context.apiClient, { ...request, headers });
+    context.markOnline();
     await outbox.updateEntry(entry.id, { status: 'synced', record });
   } catch (error) {
-    if (!(error instanceof ApiError)) throw error;
+    if (!(error instanceof ApiError) || error.code === 'database_restored') throw error;
     const handleError = isPermanentClientError(error) ? handleRejection : handleRetryableError;
     await handleError(context, entry, error);
   }
@@ -91,9 +94,23 @@ export async function pushPendingEntries(context) {
   }
 }
 
+/** A rejected upload stays failed on the device with its `uploadError`, and blocks no other. */
+async function uploadEntry({ apiClient, outboxStore, responsesStore, isCurrent }, entry) {
+  try {
+    const review = await sendRecord(apiClient, buildReviewRequest(entry));
+    const applyResponse = (records) => records.putRecord('reviews', review);
+    if (isCurrent()) responsesStore.getState().addResponse({ body: review, applyResponse });
+  } catch (error) {
+    if (!isPermanentClientError(error)) throw error;
+    const { status, code, message } = error;
+    if (message === entry.uploadError?.message) return;
+    await outboxStore.getState().updateEntry(entry.id, { uploadError: { status, code, message } });
+  }
+}
+
 /** Uploads each failed entry that has no review yet. An Admin also uploads those of other staff. */
 export async function uploadFailedEntries(context) {
-  const { apiClient, outboxStore, recordsStore, staff, isCurrent } = context;
+  const { outboxStore, recordsStore, staff, isCurrent } = context;
   const reviewedIds = new Set(recordsStore.getState().reviews.map((review) => review.clientId));
   const canUpload = (entry) =>
     hasPermission(staff, 'resolveReviews')
@@ -106,11 +123,6 @@ export async function uploadFailedEntries(context) {
 
   for (const entry of entries) {
     if (!isCurrent()) return;
-    try {
-      await sendRecord(apiClient, buildReviewRequest(entry));
-    } catch (error) {
-      // A rejected upload stays failed on the device, and must not block the others.
-      if (!isPermanentClientError(error)) throw error;
-    }
+    await uploadEntry(context, entry);
   }
 }

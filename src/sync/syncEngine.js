@@ -5,6 +5,7 @@ import { calculateBackoffMs } from './backoff';
 import { createLiveConnection } from './liveConnection';
 import { pullChanges } from './pull';
 import { pushPendingEntries, uploadFailedEntries } from './push';
+import { getKnownRestoreId } from './restores';
 
 export const POLL_INTERVAL_MS = 15_000;
 
@@ -23,6 +24,7 @@ export function createSyncStore() {
 }
 
 async function pushThenPull(context) {
+  const restoreId = getKnownRestoreId(context);
   let pushError = null;
   try {
     await pushPendingEntries(context);
@@ -33,7 +35,9 @@ async function pushThenPull(context) {
   }
   // An entry that waits for a retry must not keep prices and the queue from updating.
   await pullChanges(context);
-  if (pushError) throw pushError;
+  // A pull that reported a restore has put the lost entries back in the outbox.
+  if (getKnownRestoreId(context) !== restoreId) await pushThenPull(context);
+  else if (pushError) throw pushError;
 }
 
 /** Decides when to sync. `push.js` and `pull.js` hold what a run does. */
@@ -47,6 +51,7 @@ export function createSyncEngine({ adapters, syncStore, renewToken, ...dependenc
   let timer = null;
   let failureCount = 0;
   let sessionNumber = 0;
+  let hasNetwork = true;
 
   const liveConnection = createLiveConnection({
     adapters,
@@ -69,6 +74,10 @@ export function createSyncEngine({ adapters, syncStore, renewToken, ...dependenc
     timer = setTimeout(syncNow, failureCount > 0 ? calculateBackoffMs(failureCount) : intervalMs);
   }
 
+  function markOnline() {
+    if (!syncStore.getState().isOnline) syncStore.setState({ isOnline: true });
+  }
+
   function finishRun(error) {
     failureCount = error ? failureCount + 1 : 0;
     syncStore.setState({
@@ -89,7 +98,7 @@ export function createSyncEngine({ adapters, syncStore, renewToken, ...dependenc
     clearTimeout(timer);
     syncStore.setState({ isSyncing: true });
     try {
-      await pushThenPull({ ...dependencies, rejectionHandlers, staff, isCurrent });
+      await pushThenPull({ ...dependencies, rejectionHandlers, staff, isCurrent, markOnline });
       if (isCurrent()) await renewToken();
     } catch (error) {
       runError = error;
@@ -117,6 +126,8 @@ export function createSyncEngine({ adapters, syncStore, renewToken, ...dependenc
     failureCount = 0;
     clearTimeout(timer);
     liveConnection.disconnect();
+    // Without a session, no run could correct the result of the last one.
+    syncStore.setState({ isOnline: hasNetwork });
     if (!isActive()) return;
     syncStore.setState({ isSyncing: false, isLive: false, lastSyncedAt: null, error: null });
     adapters.push.register();
@@ -124,11 +135,13 @@ export function createSyncEngine({ adapters, syncStore, renewToken, ...dependenc
     syncNow();
   }
 
+  /** A gained or lost network shows at once, but every report starts a run, which decides. */
   function handleConnectivityChange(isConnected) {
     const wasOnline = syncStore.getState().isOnline;
-    syncStore.setState({ isOnline: isConnected });
-    if (!isConnected || !isActive()) return;
-    if (!wasOnline) liveConnection.reconnect();
+    if (isConnected !== hasNetwork) syncStore.setState({ isOnline: isConnected });
+    hasNetwork = isConnected;
+    if (!isActive()) return;
+    if (isConnected && !wasOnline) liveConnection.reconnect();
     syncNow();
   }
 

@@ -220,3 +220,12 @@ test("dates an offline sale by the server's clock when the device's is a day wro
 
   expect(sale.createdAt).toBe(serverTime);
 });
+
+test('a request overrules a false report of having no network', async () => {
+  const device = await startCashierDevice();
+
+  device.adapters.connectivity.setConnected(false);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(device.runtime.syncStore.getState().isOnline).toBe(true);
+});

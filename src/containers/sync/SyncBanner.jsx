@@ -5,6 +5,7 @@ import { Icon, Text, Touchable } from '../../components';
 import { formatRupiah } from '../../domain/money';
 import { useActiveBranch } from '../../hooks/branches';
 import { useHasRecords } from '../../hooks/records';
+import { useRestoreNotice } from '../../hooks/restores';
 import {
   useCorruptionNotice,
   useHasSyncError,
@@ -96,6 +97,7 @@ function SyncStateBanner() {
     hasError: useHasSyncError(),
     entries: useOutboxEntries(),
     otherStaffEntries: useOtherStaffEntries(),
+    hasRestoreNotice: useRestoreNotice() !== null,
   });
 
   // The SyncStatus route exists only once a branch is active and the first pull has finished.

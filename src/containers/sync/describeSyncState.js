@@ -10,7 +10,10 @@ function describeCount(t, status, entries) {
 }
 
 /** Returns the banner's `{text, tone, icon}`, or null when nothing needs the user's attention. */
-export function describeSyncState(t, { isOnline, hasError, entries, otherStaffEntries }) {
+export function describeSyncState(
+  t,
+  { isOnline, hasError, entries, otherStaffEntries, hasRestoreNotice },
+) {
   const pending = entries.filter((entry) => entry.status === 'pending');
   const failed = entries.filter((entry) => entry.status === 'failed');
   const pendingText = pending.length > 0 && describeCount(t, 'pending', pending);
@@ -23,6 +26,8 @@ export function describeSyncState(t, { isOnline, hasError, entries, otherStaffEn
   if (pending.length > 1 || (pendingText && hasError)) {
     return { text: pendingText, ...SYNC_STATUS_STYLES.pending };
   }
+  if (hasRestoreNotice)
+    return { text: t('banner.restored'), tone: 'warning', icon: 'server-outline' };
   if (failed.length > 0) {
     return { text: describeCount(t, 'failed', failed), ...SYNC_STATUS_STYLES.failed };
   }

@@ -22,6 +22,8 @@ import * as sale from './sale';
  * @property {Record<string, Function>} [errorHandlers] By error code, `(context, entry, error)`
  *   handles a rejection that would otherwise fail the entry.
  * @property {Function} [buildReviewPayload] `(entry)` replaces `entry.payload` in its review.
+ * @property {Function} [buildResentFields] `(entry)` returns the fields that change when an
+ *   acknowledged entry is sent again after a restore. `entry.record` is the server's record.
  * @property {string} [retainedCollection] Receives the server's record when the entry is deleted.
  * @property {Function} [fetchReviewedRecord] `(apiClient, review)` resolves with the record for
  *   `retainedCollection` that an Admin recorded, or with null.

@@ -58,6 +58,18 @@ export function applyEntry(records, { id, branchId, payload, record }) {
   }
 }
 
+/**
+ * The server's `createdAt` determines the date in the receipt number. The customer's name is
+ * dropped, because an acknowledged entry stays on the device after sign-out.
+ */
+export function buildResentFields({ payload, record }) {
+  const { receiptNo, createdAt } = record;
+  return {
+    payload: { ...payload, receiptNo, createdAt },
+    record: { ...record, id: null, customerName: null },
+  };
+}
+
 export const retainedCollection = 'receipts';
 
 /** A sale that was recorded on a closed shift is not part of a pull. */

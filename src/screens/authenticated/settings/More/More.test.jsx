@@ -55,6 +55,19 @@ test('lists unsent work before signing out', async () => {
   expect(screen.getByText('Not sent yet: 1 shift opening, 2 new customers')).toBeOnTheScreen();
 });
 
+test('does not call an entry unsent that is in review', async () => {
+  await renderScreen(MoreScreen, {
+    prepare: async ({ runtime, network }) => {
+      network.setSwitches({ isRejectingWrites: true });
+      await runtime.outboxActions.createCustomer({ name: 'Budi' });
+    },
+  });
+
+  await pressButton('Sign out');
+
+  expect(screen.getByText(/1 new customer/)).toHaveTextContent('In review: 1 new customer');
+});
+
 test('warns before signing out offline', async () => {
   await renderScreen(MoreScreen, { prepare: ({ goOffline }) => goOffline() });
 

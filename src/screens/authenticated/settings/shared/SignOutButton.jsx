@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmDialog, Notice, OfflineNotice } from '../../../../components';
 import { useSessionActions } from '../../../../hooks/session';
-import { useIsOnline, useOutboxEntries } from '../../../../hooks/sync';
+import { useIsOnline, useOutboxEntries, useUnsentEntries } from '../../../../hooks/sync';
 
 function describeEntries(entries, t) {
   const types = [...new Set(entries.map((entry) => entry.type))];
@@ -19,7 +19,8 @@ export function SignOutButton({ variant = 'dangerSoft' }) {
   const { t } = useTranslation('account');
   const { signOut } = useSessionActions();
   const isOnline = useIsOnline();
-  const unsentEntries = useOutboxEntries();
+  const unsentEntries = useUnsentEntries();
+  const entriesInReview = useOutboxEntries().filter((entry) => !unsentEntries.includes(entry));
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -45,6 +46,13 @@ export function SignOutButton({ variant = 'dangerSoft' }) {
             icon="cloud-upload-outline"
             title={t('signOut.unsentTitle', { entries: describeEntries(unsentEntries, t) })}
             message={t('signOut.unsentMessage')}
+          />
+        )}
+        {entriesInReview.length > 0 && (
+          <Notice
+            icon="shield-checkmark-outline"
+            title={t('signOut.inReviewTitle', { entries: describeEntries(entriesInReview, t) })}
+            message={t('signOut.inReviewMessage')}
           />
         )}
         {!isOnline && <OfflineNotice message={t('signOut.offline')} />}

@@ -11,6 +11,13 @@ import { useDates } from '../../../../hooks/useDates';
 import { describeEntry } from '../shared/describeEntry';
 import { useStyles } from './styles';
 
+function describeUpload({ uploadError }, review, t) {
+  if (review) return t('status.inReview');
+  return uploadError
+    ? t('status.uploadRejected', { reason: uploadError.message })
+    : t('status.notUploaded');
+}
+
 function FailureNotice({ entry }) {
   const { t } = useTranslation('sync');
   const styles = useStyles();
@@ -24,7 +31,7 @@ function FailureNotice({ entry }) {
       <Notice
         tone="danger"
         title={entry.error.message}
-        message={t(review ? 'status.inReview' : 'status.notUploaded')}
+        message={describeUpload(entry, review, t)}
         action={
           review && canResolveReviews
             ? { label: t('status.openReview'), onPress: openReview }

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createErrorResponse } from '../../../../../dev/memoryServer/http';
 import { buildReview } from '../../../../test/builders';
 import { renderScreen } from '../../../../test/renderScreen';
 import { OPEN_SHIFT, recordSale } from '../../../../test/sales';
@@ -99,4 +100,64 @@ test("a cashier sees another account's entries but cannot send them", async () =
 
   expect(screen.getByText('Hendra')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Send to review' })).not.toBeOnTheScreen();
+});
+
+test.each([422, 503])('an upload that gets %i is not reported as sent', async (status) => {
+  const { server } = await renderAfterUserChange('cashier', 'admin');
+  server.stubRoute('POST /reviews', createErrorResponse(status, 'failed', 'Upload failed.'));
+
+  pressButton('Send to review');
+  pressButton('Send');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Upload failed.');
+  expect(screen.queryByText(/Sent to review|Everything is synced/)).not.toBeOnTheScreen();
+});
+
+test('says that a rejected sale could not be sent to review', async () => {
+  await renderStatus({
+    async prepare(device) {
+      device.server.stubRoute('POST /reviews', createErrorResponse(422, 'failed', 'Too large.'));
+      device.network.setSwitches({ isRejectingWrites: true });
+      await recordSale(device);
+    },
+  });
+
+  expect(screen.getByText(/could not be sent to review: Too large/)).toBeOnTheScreen();
+});
+
+test('does not say that everything is synced while offline', async () => {
+  await renderStatus({ prepare: (device) => device.goOffline() });
+
+  expect(screen.getByText('Nothing to send')).toBeOnTheScreen();
+});
+
+test('Sync now reports a rejected entry instead of success', async () => {
+  await renderAfterSale({ isRejectingWrites: true });
+
+  pressButton('Sync now');
+
+  expect(await screen.findByText('1 entry needs an Admin’s review')).toBeOnTheScreen();
+});
+
+describe('after a restore', () => {
+  async function restoreBackup(device) {
+    device.server.createBackup()();
+    await device.sync();
+  }
+
+  test("an Admin sees the backup's time until they hide it", async () => {
+    await renderStatus({ role: 'admin', prepare: restoreBackup });
+    expect(screen.getByText(/The backup ends at .*\d\d[:.]\d\d/)).toBeOnTheScreen();
+
+    pressButton('I have done these');
+    pressButton('Hide');
+
+    await waitFor(() => expect(screen.queryByText(/The backup ends/)).not.toBeOnTheScreen());
+  });
+
+  test('a cashier sees no list of tasks', async () => {
+    await renderStatus({ prepare: restoreBackup });
+
+    expect(screen.queryByText(/The backup ends/)).not.toBeOnTheScreen();
+  });
 });

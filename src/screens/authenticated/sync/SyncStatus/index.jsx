@@ -2,9 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, List, SectionLabel, useToast } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
+import { useRestoreNotice } from '../../../../hooks/restores';
 import { useReviews } from '../../../../hooks/reviews';
 import { useCurrentStaff, usePermission } from '../../../../hooks/session';
 import {
+  useHasSyncError,
+  useIsOnline,
   useOtherStaffEntries,
   useOutboxEntries,
   usePullToRefresh,
@@ -13,6 +16,7 @@ import {
 import { ReviewRow } from '../shared/ReviewRow';
 import { EntryRow } from './EntryRow';
 import { OtherStaffEntries } from './OtherStaffEntries';
+import { RestoreCard } from './RestoreCard';
 import { SyncSummary } from './SyncSummary';
 
 const MAX_RESULT_COUNT = 10;
@@ -37,6 +41,23 @@ function useListItems() {
   ];
 }
 
+function EmptyOutbox() {
+  const { t } = useTranslation('sync');
+  const isOnline = useIsOnline();
+  const hasError = useHasSyncError();
+  const isSynced = isOnline && !hasError;
+  const state = isSynced ? 'empty' : 'outOfDate';
+
+  return (
+    <EmptyState
+      icon={isSynced ? 'cloud-done-outline' : 'cloud-outline'}
+      tone={isSynced ? 'success' : 'neutral'}
+      title={t(`status.${state}.title`)}
+      message={t(`status.${state}.message`)}
+    />
+  );
+}
+
 export function SyncStatusScreen({ navigation }) {
   const { t } = useTranslation('sync');
   const toast = useToast();
@@ -44,11 +65,13 @@ export function SyncStatusScreen({ navigation }) {
   const canResolveReviews = usePermission('resolveReviews');
   const otherStaffEntries = useOtherStaffEntries();
   const items = useListItems();
+  const restoreNotice = useRestoreNotice();
   const refresh = usePullToRefresh();
 
   async function syncNow() {
-    const error = await runSync();
+    const { error, failedCount } = await runSync();
     if (error) toast.showError(error);
+    else if (failedCount > 0) toast.showInfo(t('banner.failedEntries', { count: failedCount }));
     else toast.showSuccess(t('status.syncFinished'));
   }
 
@@ -85,20 +108,12 @@ export function SyncStatusScreen({ navigation }) {
         refresh={refresh}
         header={
           <>
+            {restoreNotice && <RestoreCard notice={restoreNotice} />}
             <SyncSummary />
             <OtherStaffEntries entries={otherStaffEntries} canSendToReview={canResolveReviews} />
           </>
         }
-        empty={
-          otherStaffEntries.length > 0 ? null : (
-            <EmptyState
-              icon="cloud-done-outline"
-              tone="success"
-              title={t('status.empty.title')}
-              message={t('status.empty.message')}
-            />
-          )
-        }
+        empty={otherStaffEntries.length > 0 || restoreNotice ? null : <EmptyOutbox />}
       />
     </AppScreen>
   );
