@@ -73,7 +73,11 @@ export async function createServerProcess() {
     start,
     kill,
     isRunning: () => child !== null,
-    readMailedCode: () => waitForOutput(/^[A-Z]{8}$/m),
+
+    async readMailedCode(recipient) {
+      const mail = await waitForOutput(new RegExp(`^To: ${recipient}$.*?^[A-Z]{8}$`, 'ms'));
+      return mail.split('\n').at(-1);
+    },
 
     async destroy() {
       await kill();

@@ -40,7 +40,7 @@ export async function createShop(server) {
   async function addCashier(name, branchId) {
     const email = `${name.toLowerCase()}@example.com`;
     await api.post('/auth/invite', { email, name, role: 'cashier', branchIds: [branchId] });
-    const invitationCode = await server.readMailedCode();
+    const invitationCode = await server.readMailedCode(email);
     await api.post('/auth/accept', { email, password: PASSWORD, invitationCode });
     return { email, password: PASSWORD };
   }

@@ -1,4 +1,4 @@
-"""Maintenance commands: `python -m klimis.commands --help`. They read DATABASE_URL."""
+"""Maintenance commands: `python -m klimis.commands --help`. They read the server's settings."""
 
 from argparse import ArgumentParser
 
@@ -6,10 +6,15 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session, sessionmaker
 
 import klimis.metadata  # noqa: F401
+from klimis.accounts.account_deletion import delete_account
+from klimis.accounts.client import Client
+from klimis.accounts.context import AuthContext
+from klimis.accounts.credentials import Credentials, find_user
+from klimis.accounts.errors import BusinessNameRequiredError
 from klimis.business.models import Business
 from klimis.database.engine import create_database_engine, create_session_factory
 from klimis.sales_summaries.rebuild import rebuild_summaries
-from klimis.settings import DatabaseSettings
+from klimis.settings import DatabaseSettings, Settings
 from klimis.sync.restores import record_restores
 
 
@@ -30,19 +35,63 @@ def finish_restore(session_factory: sessionmaker[Session]) -> None:
         print(f"business_id={restore.business_id} backup_at={restore.backup_at.isoformat()}")
 
 
-COMMANDS = {"finish-restore": finish_restore, "rebuild-summaries": rebuild_all_summaries}
+def delete_requested_account(
+    session_factory: sessionmaker[Session], *, email: str, business_name: str | None
+) -> None:
+    """Delete the account of a user who has asked for it by e-mail."""
+    settings = Settings()
+    if business_name and settings.public_url is None:
+        raise SystemExit("PUBLIC_URL must be set, for the cancellation link")
+    with session_factory() as session:
+        user = find_user(session, email.lower())
+    if user is None:
+        raise SystemExit(f"no account has email={email}")
+
+    auth = AuthContext(
+        session_factory=session_factory,
+        settings=settings,
+        language="id",
+        client=Client("command", is_remote=False),
+        public_url=str(settings.public_url or "").rstrip("/"),
+    )
+    try:
+        delete_account(
+            auth, Credentials(user.email, user.password_hash), business_name=business_name
+        )
+    except BusinessNameRequiredError as error:
+        raise SystemExit(f"a last Admin needs --business-name: {error}") from error
+
+
+COMMANDS = {
+    "delete-account": delete_requested_account,
+    "finish-restore": finish_restore,
+    "rebuild-summaries": rebuild_all_summaries,
+}
+
+
+def build_parser() -> ArgumentParser:
+    parser = ArgumentParser(prog="python -m klimis.commands")
+    subparsers = parser.add_subparsers(required=True)
+    for name, command in COMMANDS.items():
+        subparsers.add_parser(name, help=command.__doc__).set_defaults(command=command)
+
+    deletion_parser = subparsers.choices["delete-account"]
+    deletion_parser.add_argument("email")
+    deletion_parser.add_argument(
+        "--business-name", help="confirms deleting a last Admin's business"
+    )
+    return parser
 
 
 def run_command(arguments: list[str] | None = None) -> None:
-    parser = ArgumentParser(prog="python -m klimis.commands")
-    subparsers = parser.add_subparsers(dest="command", required=True)
-    for name, command in COMMANDS.items():
-        subparsers.add_parser(name, help=command.__doc__)
-    command = COMMANDS[parser.parse_args(arguments).command]
+    options = vars(build_parser().parse_args(arguments))
+    command = options.pop("command")
 
     engine = create_database_engine(DatabaseSettings())
-    command(create_session_factory(engine))
-    engine.dispose()
+    try:
+        command(create_session_factory(engine), **options)
+    finally:
+        engine.dispose()
 
 
 if __name__ == "__main__":

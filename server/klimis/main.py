@@ -6,7 +6,9 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
+import klimis.metadata  # noqa: F401
 from klimis.accounts.jobs import list_jobs
+from klimis.accounts.password_queue import PasswordQueue
 from klimis.accounts.router import router as accounts_router
 from klimis.administration.router import router as administration_router
 from klimis.attendance.router import router as attendance_router
@@ -28,6 +30,8 @@ from klimis.live.listener import listen_for_changes
 from klimis.live.router import router as live_router
 from klimis.logs import configure_logging
 from klimis.mail import Mailer, SmtpMailer
+from klimis.pages.rendering import static_files
+from klimis.pages.router import router as pages_router
 from klimis.payroll.router import router as payroll_router
 from klimis.queue.router import router as queue_router
 from klimis.reports.router import router as reports_router
@@ -54,6 +58,7 @@ ROUTERS = (
     health_router,
     imports_router,
     live_router,
+    pages_router,
     payroll_router,
     queue_router,
     reports_router,
@@ -89,6 +94,7 @@ def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -
     )
     app.state.settings = settings
     app.state.mailer = mailer or SmtpMailer(settings)
+    app.state.password_queue = PasswordQueue()
     app.state.engine = create_database_engine(settings)
     app.state.session_factory = create_session_factory(app.state.engine)
 
@@ -98,4 +104,5 @@ def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -
     app.add_middleware(RequestLogMiddleware)
     for router in ROUTERS:
         app.include_router(router)
+    app.mount("/static", static_files)
     return app

@@ -1,12 +1,20 @@
 """Configuration, read from environment variables named after the fields."""
 
+from dataclasses import dataclass
+from email.utils import parseaddr
 from typing import Literal
 
-from pydantic import Field, SecretStr, field_validator
+from pydantic import Field, HttpUrl, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_JWT_SECRET_LENGTH = 32
 MIN_JWT_SECRET_DISTINCT_CHARACTERS = 10
+
+
+@dataclass(frozen=True)
+class Contact:
+    name: str
+    email: str
 
 
 class DatabaseSettings(BaseSettings):
@@ -30,6 +38,14 @@ class Settings(DatabaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+
+    public_url: HttpUrl | None = None
+    operator_contact: str | None = Field(default=None, pattern="@")
+
+    @property
+    def operator(self) -> Contact:
+        name, email = parseaddr(self.operator_contact or self.smtp_from)
+        return Contact(name or email, email)
 
     @field_validator("jwt_secret")
     @classmethod

@@ -81,7 +81,9 @@ def create_users(session: Session, settings: Settings) -> dict[str, User]:
     """Return the new users by staff name."""
     users = {
         account["name"]: User(
-            email=account["email"], password_hash=hash_password(account["password"], settings)
+            email=account["email"],
+            email_verified=True,
+            password_hash=hash_password(account["password"], settings),
         )
         for account in list_accounts()
     }

@@ -2,6 +2,7 @@ from dataclasses import dataclass
 
 from sqlalchemy.orm import Session, sessionmaker
 
+from klimis.accounts.client import Client
 from klimis.localization import Language
 from klimis.settings import Settings
 
@@ -17,4 +18,6 @@ class AuthContext:
     session_factory: sessionmaker[Session]
     settings: Settings
     language: Language
-    client_address: str
+    client: Client
+    # The start of a link in a mail, without a trailing slash.
+    public_url: str

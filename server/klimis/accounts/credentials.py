@@ -5,6 +5,7 @@ result into the next one, where `lock_user` confirms that they are still current
 """
 
 from dataclasses import asdict, dataclass
+from threading import Lock
 
 import bcrypt
 from sqlalchemy import select
@@ -14,8 +15,12 @@ from sqlalchemy.orm import Session
 from klimis.accounts.context import AuthContext
 from klimis.accounts.errors import AccountChangedError
 from klimis.accounts.models import User
-from klimis.accounts.rate_limits import build_sign_in_limit
+from klimis.accounts.quotas import list_sign_in_limits
+from klimis.accounts.rate_limits import consume_capacity, require_all_capacity
 from klimis.settings import Settings
+
+# bcrypt releases the GIL, so concurrent hashes would take every core from the other requests.
+HASHING_LOCK = Lock()
 
 
 @dataclass(frozen=True)
@@ -25,7 +30,8 @@ class Credentials:
 
 
 def hash_password(password: str, settings: Settings) -> str:
-    return bcrypt.hashpw(password.encode(), bcrypt.gensalt(settings.bcrypt_rounds)).decode()
+    with HASHING_LOCK:
+        return bcrypt.hashpw(password.encode(), bcrypt.gensalt(settings.bcrypt_rounds)).decode()
 
 
 def find_user(session: Session, email: str) -> User | None:
@@ -37,25 +43,26 @@ def match_password(user: User | None, password: str, settings: Settings) -> Cred
         # Takes as long as a real check, so that the response time does not reveal accounts.
         hash_password(password, settings)
         return None
-    if not bcrypt.checkpw(password.encode(), user.password_hash.encode()):
-        return None
-    return Credentials(user.email, user.password_hash)
+    with HASHING_LOCK:
+        is_match = bcrypt.checkpw(password.encode(), user.password_hash.encode())
+    return Credentials(user.email, user.password_hash) if is_match else None
 
 
 def verify_credentials(auth: AuthContext, *, email: str, password: str) -> Credentials | None:
     """Return the account's credentials if `password` is its password, or count a failed sign-in."""
-    limit = build_sign_in_limit(email, auth.client_address)
+    limits = list_sign_in_limits(email, auth.client)
     with auth.session_factory.begin() as session:
-        limit.require_capacity(session)
+        require_all_capacity(session, limits)
         user = find_user(session, email)
 
     credentials = match_password(user, password, auth.settings)
 
     with auth.session_factory.begin() as session:
         # Concurrent attempts all pass the first check. This one decides which learn their result.
-        limit.require_capacity(session)
         if credentials is None:
-            limit.record_event(session)
+            consume_capacity(session, limits)
+        else:
+            require_all_capacity(session, limits)
     return credentials
 
 

@@ -12,6 +12,10 @@ class AccountDeactivatedError(UnauthenticatedError):
     code = "account_deactivated"
 
 
+class NoBusinessError(UnauthenticatedError):
+    code = "no_business"
+
+
 class AccountChangedError(ConflictError):
     """A concurrent request created the account or changed its password."""
 
@@ -27,14 +31,51 @@ class AlreadyRegisteredError(EmailTakenError):
     code = "already_registered"
 
 
+class EmailInUseError(EmailTakenError):
+    code = "email_in_use"
+
+
+class EmailVerifiedError(ConflictError):
+    code = "email_verified"
+
+
+@dataclass
+class BusinessUnconfirmedError(ConflictError):
+    code = "business_unconfirmed"
+
+    unverified_business_name: str
+
+
+@dataclass
+class BusinessNameRequiredError(InvalidInputError):
+    code = "business_name_required"
+    input_field = "businessName"
+
+    business_name: str
+
+
+class WrongPasswordError(InvalidInputError):
+    code = "wrong_password"
+    input_field = "password"
+
+
 class WrongCurrentPasswordError(InvalidInputError):
     code = "wrong_current_password"
     input_field = "currentPassword"
 
 
+@dataclass
 class WrongAccountPasswordError(InvalidInputError):
     code = "wrong_account_password"
     input_field = "password"
+
+    # Set if the account may be a stranger's, from which the invitee can claim the address.
+    unverified_business_name: str | None
+
+
+class InvalidVerificationCodeError(InvalidInputError):
+    code = "invalid_verification_code"
+    input_field = "verificationCode"
 
 
 class InvalidInvitationCodeError(InvalidInputError):
@@ -83,3 +124,20 @@ class TooManySignInsError(RateLimitError):
 
 class TooManyMailsError(RateLimitError):
     code = "too_many_mails"
+
+
+class TooManyDailyMailsError(RateLimitError):
+    code = "too_many_daily_mails"
+
+
+class TooManyRegistrationsError(RateLimitError):
+    code = "too_many_registrations"
+
+
+class VerificationRequiredError(RateLimitError):
+    code = "verification_required"
+
+
+class PasswordQueueFullError(ApiError):
+    status_code = HTTPStatus.TOO_MANY_REQUESTS
+    code = "password_queue_full"

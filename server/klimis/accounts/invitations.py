@@ -1,12 +1,14 @@
 """Invites a staff member by e-mail, and links their account when they accept."""
 
+from dataclasses import asdict
 from datetime import timedelta
 
 from sqlalchemy import delete, select
+from sqlalchemy.orm import Session
 
-from klimis.accounts.codes import consume_code, generate_code, hash_code, verify_code
+from klimis.accounts.codes import assign_codes, consume_code, verify_code
 from klimis.accounts.context import AuthContext
-from klimis.accounts.credentials import lock_or_create_user, verify_or_create_credentials
+from klimis.accounts.credentials import find_user, lock_or_create_user, verify_or_create_credentials
 from klimis.accounts.errors import (
     InvalidInvitationCodeError,
     InvitationAcceptedError,
@@ -16,11 +18,11 @@ from klimis.accounts.errors import (
 )
 from klimis.accounts.mail_queue import enqueue_mail
 from klimis.accounts.mails import build_mail
+from klimis.accounts.memberships import find_unverified_registration, get_business_name
 from klimis.accounts.models import Invitation
 from klimis.accounts.schemas import InvitationAccept, InvitationCreate, SessionRead
 from klimis.accounts.sessions import start_session
 from klimis.accounts.staff_changes import update_staff
-from klimis.business.models import Business
 from klimis.database.changes import lock_business
 from klimis.database.context import RequestContext
 from klimis.staff.models import InvitationStatus, Staff
@@ -58,34 +60,43 @@ def save_invitee(context: RequestContext, values: InvitationCreate) -> Staff:
         raise InvitationAcceptedError(staff_name=invitee.name)
     if not invitee.active:
         raise InviteeDeactivatedError(staff_name=invitee.name)
+    if values.staff_id is None:
+        # The request comes from a blank form, whose defaults must not replace stored terms.
+        if invitee.commission_pct is not None:
+            staff_fields.pop("commission_pct", None)
+        if invitee.branch_ids:
+            staff_fields.pop("branch_ids", None)
     return update_staff(context, staff_id=invitee.id, values=StaffUpdate(**staff_fields))
 
 
-def create_invitation(
-    context: RequestContext, *, auth: AuthContext, values: InvitationCreate
-) -> Staff:
-    """Save the invitee, and queue a mail whose code replaces any earlier one."""
-    session = context.session
-    staff = save_invitee(context, values)
-    staff.email = values.email
+def send_invitation(
+    session: Session,
+    auth: AuthContext,
+    *,
+    staff: Staff,
+    email: str,
+    inviter_name: str,
+    template: str = "invitation",
+    lifetime: timedelta = INVITATION_LIFETIME,
+) -> None:
+    """Queue a mail whose codes replace any earlier invitation of `staff`."""
+    staff.email = email
     staff.invitation_status = InvitationStatus.SENDING
 
-    code = generate_code()
     session.execute(delete(Invitation).filter_by(business_id=staff.business_id, staff_id=staff.id))
-    invitation = Invitation(business_id=staff.business_id, staff_id=staff.id)
-    invitation.email = values.email
-    invitation.replace_code(hash_code(code, auth.settings), INVITATION_LIFETIME)
+    invitation = Invitation(business_id=staff.business_id, staff_id=staff.id, email=email)
+    codes = assign_codes(invitation, lifetime, auth.settings)
     session.add(invitation)
     session.flush()
 
     mail = build_mail(
         auth.language,
-        "invitation",
-        recipient=values.email,
-        code=code,
+        template,
+        recipient=email,
         staff_name=staff.name,
-        inviter_name=context.caller.name,
-        business_name=session.get_one(Business, context.business_id).name,
+        inviter_name=inviter_name,
+        business_name=get_business_name(session, staff),
+        **asdict(codes),
     )
     enqueue_mail(
         session,
@@ -94,23 +105,43 @@ def create_invitation(
         expires_at=invitation.expires_at,
         invitation=invitation,
     )
+
+
+def create_invitation(
+    context: RequestContext, *, auth: AuthContext, values: InvitationCreate
+) -> Staff:
+    staff = save_invitee(context, values)
+    send_invitation(
+        context.session, auth, staff=staff, email=values.email, inviter_name=context.caller.name
+    )
     return staff
 
 
+def verify_invitation_code(auth: AuthContext, *, email: str, code: str) -> Invitation | None:
+    query = select(Invitation).filter_by(email=email).order_by(Invitation.id)
+    return verify_code(auth, query, code=code)
+
+
+def find_unverified_business_name(auth: AuthContext, email: str) -> str | None:
+    with auth.session_factory.begin() as session:
+        founder = find_unverified_registration(session, find_user(session, email))
+        return get_business_name(session, founder) if founder else None
+
+
 def accept_invitation(auth: AuthContext, *, values: InvitationAccept) -> SessionRead:
-    invitation_query = select(Invitation).filter_by(email=values.email).order_by(Invitation.id)
-    invitation = verify_code(auth, invitation_query, code=values.invitation_code)
+    invitation = verify_invitation_code(auth, email=values.email, code=values.invitation_code)
     if invitation is None:
         raise InvalidInvitationCodeError
     credentials = verify_or_create_credentials(auth, email=values.email, password=values.password)
     if credentials is None:
-        raise WrongAccountPasswordError
+        raise WrongAccountPasswordError(find_unverified_business_name(auth, values.email))
 
     with auth.session_factory.begin() as session:
         lock_business(session, invitation.business_id)
         if not consume_code(session, invitation):
             raise InvalidInvitationCodeError
         user = lock_or_create_user(session, credentials)
+        user.email_verified = True
         staff = session.get_one(Staff, (invitation.business_id, invitation.staff_id))
         staff.user_id = user.id
         staff.invitation_status = InvitationStatus.ACCEPTED

@@ -1,11 +1,15 @@
-from datetime import datetime, timedelta
+from datetime import datetime
+from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from klimis.clock import get_current_time
 from klimis.database.base import Base, TenantModel, build_foreign_key
+
+# RFC 2606 reserves `.invalid`, and no request body admits an address in it.
+RELEASED_EMAIL_SUFFIX = "@released.invalid"
 
 
 class User(Base):
@@ -15,10 +19,18 @@ class User(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     email: Mapped[str] = mapped_column(unique=True)
+    email_verified: Mapped[bool] = mapped_column(default=False)
     password_hash: Mapped[str]
     # The user's Staff rows, the most recently used first.
     recent_staff_ids: Mapped[list[UUID]] = mapped_column(default=list)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    @property
+    def has_email(self) -> bool:
+        return not self.email.endswith(RELEASED_EMAIL_SUFFIX)
+
+    def release_email(self) -> None:
+        self.email = f"{self.id}{RELEASED_EMAIL_SUFFIX}"
 
 
 class AuthSession(Base):
@@ -38,13 +50,9 @@ class AuthSession(Base):
 
 class OneTimeCodeMixin:
     code_hash: Mapped[str]
+    long_code_hash: Mapped[str | None]
     expires_at: Mapped[datetime]
     failed_attempt_count: Mapped[int] = mapped_column(default=0)
-
-    def replace_code(self, code_hash: str, lifetime: timedelta) -> None:
-        self.code_hash = code_hash
-        self.expires_at = get_current_time() + lifetime
-        self.failed_attempt_count = 0
 
 
 class Invitation(OneTimeCodeMixin, TenantModel):
@@ -58,10 +66,19 @@ class Invitation(OneTimeCodeMixin, TenantModel):
     email: Mapped[str] = mapped_column(index=True)
 
 
-class PasswordReset(OneTimeCodeMixin, Base):
-    __tablename__ = "password_resets"
+class CodePurpose(StrEnum):
+    PASSWORD_RESET = auto()
+    VERIFICATION = auto()
 
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+
+class EmailCode(OneTimeCodeMixin, Base):
+    """Belongs to an address, not a user, so that a stranger who uses it cannot revoke the code."""
+
+    __tablename__ = "email_codes"
+
+    code_hash: Mapped[str] = mapped_column(primary_key=True)
+    email: Mapped[str] = mapped_column(index=True)
+    purpose: Mapped[CodePurpose]
 
 
 class RateLimitEvent(Base):
@@ -95,3 +112,32 @@ class QueuedMail(Base):
     attempt_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)
     expires_at: Mapped[datetime]
+
+
+class BusinessDeletion(Base):
+    """A closed business that awaits erasure, with what a cancellation restores."""
+
+    __tablename__ = "business_deletions"
+
+    business_id: Mapped[UUID] = mapped_column(ForeignKey("businesses.id"), primary_key=True)
+    # Not a foreign key, because the staff rows are erased before this one.
+    requester_id: Mapped[UUID]
+    requester_email: Mapped[str | None]
+    active_staff_ids: Mapped[list[UUID]]
+    # The accounts to erase with the business, unless they have another one.
+    user_ids: Mapped[list[UUID]]
+    erase_at: Mapped[datetime]
+
+
+class CancellationLink(Base):
+    """The link that was mailed to one Admin of a deleted business."""
+
+    __tablename__ = "cancellation_links"
+
+    token_hash: Mapped[str] = mapped_column(primary_key=True)
+    business_id: Mapped[UUID] = mapped_column(
+        ForeignKey("business_deletions.business_id", ondelete="CASCADE")
+    )
+    staff_id: Mapped[UUID]
+
+    deletion: Mapped[BusinessDeletion] = relationship()

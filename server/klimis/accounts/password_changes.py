@@ -1,30 +1,43 @@
 """Changes a password, given either the current one or a mailed reset code."""
 
-from datetime import timedelta
+from contextlib import suppress
 from uuid import UUID
 
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
-from klimis.accounts.codes import consume_code, generate_code, hash_code, verify_code
+from klimis.accounts.codes import consume_code
 from klimis.accounts.context import AuthContext
-from klimis.accounts.credentials import Credentials, hash_password, lock_user, verify_credentials
-from klimis.accounts.errors import InvalidResetCodeError, WrongCurrentPasswordError
-from klimis.accounts.mail_queue import enqueue_mail
-from klimis.accounts.mails import build_mail
-from klimis.accounts.models import AuthSession, PasswordReset, User
-from klimis.accounts.rate_limits import build_sign_in_limit, reserve_mail
+from klimis.accounts.credentials import (
+    Credentials,
+    find_user,
+    hash_password,
+    lock_user,
+    verify_credentials,
+)
+from klimis.accounts.email_codes import delete_email_codes, send_email_code, verify_email_code
+from klimis.accounts.errors import (
+    BusinessUnconfirmedError,
+    InvalidResetCodeError,
+    TooManyMailsError,
+    WrongCurrentPasswordError,
+)
+from klimis.accounts.memberships import (
+    find_unverified_registration,
+    get_business_name,
+    has_colleague,
+)
+from klimis.accounts.models import AuthSession, CodePurpose, User
+from klimis.accounts.quotas import build_recipient_limit, build_sign_in_limit
+from klimis.accounts.rate_limits import consume_capacity
 from klimis.accounts.schemas import PasswordResetConfirm, PasswordUpdate, SessionRead
-from klimis.accounts.sessions import lock_token_holder, start_most_recent_session, start_session
+from klimis.accounts.sessions import get_token_holder, start_most_recent_session, start_session
 from klimis.staff.models import Staff
 
-RESET_CODE_LIFETIME = timedelta(minutes=30)
+PURPOSE = CodePurpose.PASSWORD_RESET
 
 
-def replace_password(session: Session, *, user: User, password_hash: str) -> None:
-    """Store `password_hash`, and revoke the user's reset code and tokens in every business."""
-    user.password_hash = password_hash
-    session.execute(delete(PasswordReset).where(PasswordReset.user_id == user.id))
+def revoke_tokens_and_reset_codes(session: Session, user: User) -> None:
     session.execute(
         delete(AuthSession).where(
             AuthSession.business_id == Staff.business_id,
@@ -32,26 +45,47 @@ def replace_password(session: Session, *, user: User, password_hash: str) -> Non
             Staff.user_id == user.id,
         )
     )
+    # An unverified user may be a stranger, who must not revoke the mailbox owner's codes.
+    if user.email_verified:
+        delete_email_codes(session, PURPOSE, email=user.email)
+        build_recipient_limit(PURPOSE, user.email).clear_events(session)
+
+
+def send_reset_code(session: Session, auth: AuthContext, user: User) -> None:
+    consume_capacity(session, [build_recipient_limit(PURPOSE, user.email)])
+    if founder := find_unverified_registration(session, user):
+        send_email_code(
+            session,
+            auth,
+            PURPOSE,
+            email=user.email,
+            template="unverified_password_reset",
+            business_name=get_business_name(session, founder),
+        )
+    else:
+        send_email_code(session, auth, PURPOSE, email=user.email, template="password_reset")
 
 
 def create_password_reset(auth: AuthContext, *, email: str) -> None:
-    """Replace the reset code and queue its mail, if `email` has an account."""
-    with reserve_mail(auth, recipient=email), auth.session_factory.begin() as session:
-        user_id = session.scalar(select(User.id).where(User.email == email).with_for_update())
-        if user_id is None:
-            return
-        code = generate_code()
-        reset = session.get(PasswordReset, user_id) or PasswordReset(user_id=user_id)
-        reset.replace_code(hash_code(code, auth.settings), RESET_CODE_LIFETIME)
-        session.add(reset)
-        mail = build_mail(auth.language, "password_reset", recipient=email, code=code)
-        enqueue_mail(session, mail, settings=auth.settings, expires_at=reset.expires_at)
+    """Mail a code if `email` has an account. Past the limit, the mailbox holds valid ones."""
+    with suppress(TooManyMailsError), auth.session_factory.begin() as session:
+        if user := find_user(session, email):
+            send_reset_code(session, auth, user)
+
+
+def require_confirmed_business(session: Session, user: User, is_confirmed: bool | None) -> None:
+    """Raise if the reset could put the mailbox's owner into a stranger's business unasked."""
+    founder = find_unverified_registration(session, user)
+    if founder is None or is_confirmed:
+        return
+    # For an app that cannot ask, the mail's question suffices while nobody else has access.
+    if is_confirmed is None and not has_colleague(session, founder, Staff.email.is_not(None)):
+        return
+    raise BusinessUnconfirmedError(get_business_name(session, founder))
 
 
 def reset_password(auth: AuthContext, *, values: PasswordResetConfirm) -> SessionRead:
-    user_id = select(User.id).where(User.email == values.email).scalar_subquery()
-    reset_query = select(PasswordReset).where(PasswordReset.user_id == user_id)
-    reset = verify_code(auth, reset_query, code=values.reset_code)
+    reset = verify_email_code(auth, PURPOSE, email=values.email, code=values.reset_code)
     if reset is None:
         raise InvalidResetCodeError
     password_hash = hash_password(values.password, auth.settings)
@@ -59,20 +93,21 @@ def reset_password(auth: AuthContext, *, values: PasswordResetConfirm) -> Sessio
     # Committed before the sign-in, which fails for a user who is active nowhere. That user still
     # needs the new password to accept another business's invitation.
     with auth.session_factory.begin() as session:
-        user = session.get_one(User, reset.user_id, with_for_update=True)
-        if not consume_code(session, reset):
+        user = session.scalar(select(User).filter_by(email=values.email).with_for_update())
+        if user is None or not consume_code(session, reset):
             raise InvalidResetCodeError
-        replace_password(session, user=user, password_hash=password_hash)
-        build_sign_in_limit(user.email, auth.client_address).clear_events(session)
+        require_confirmed_business(session, user, values.business_confirmed)
+        user.email_verified = True
+        user.password_hash = password_hash
+        revoke_tokens_and_reset_codes(session, user)
+        build_sign_in_limit(user.email, auth.client).clear_events(session)
     return start_most_recent_session(auth, Credentials(user.email, password_hash))
 
 
 def change_password(
     auth: AuthContext, *, auth_session_id: UUID, values: PasswordUpdate
 ) -> SessionRead:
-    with auth.session_factory.begin() as session:
-        user, staff = lock_token_holder(session, auth_session_id)
-
+    user, staff = get_token_holder(auth, auth_session_id)
     credentials = verify_credentials(auth, email=user.email, password=values.current_password)
     if credentials is None:
         raise WrongCurrentPasswordError
@@ -80,5 +115,6 @@ def change_password(
 
     with auth.session_factory.begin() as session:
         user = lock_user(session, credentials)
-        replace_password(session, user=user, password_hash=password_hash)
+        user.password_hash = password_hash
+        revoke_tokens_and_reset_codes(session, user)
         return start_session(session, user=user, staff=staff, settings=auth.settings)

@@ -1,6 +1,6 @@
 """Sliding-window rate limits, stored in PostgreSQL so that they hold across server processes."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import timedelta
@@ -11,15 +11,10 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
 
 from klimis.accounts.context import AuthContext
-from klimis.accounts.errors import RateLimitError, TooManyMailsError, TooManySignInsError
+from klimis.accounts.errors import RateLimitError
 from klimis.accounts.models import RateLimitEvent
 from klimis.clock import get_current_time
 from klimis.errors import ApiError
-
-MAX_FAILED_SIGN_IN_COUNT = 10
-SIGN_IN_WINDOW = timedelta(minutes=15)
-MAX_MAIL_COUNT = 5
-MAIL_WINDOW = timedelta(hours=1)
 
 
 @dataclass(frozen=True)
@@ -67,21 +62,26 @@ def delete_expired_events(session: Session) -> None:
     session.execute(delete(RateLimitEvent).where(RateLimitEvent.id.in_(expired_ids)))
 
 
-def build_sign_in_limit(email: str, client_address: str) -> RateLimit:
-    key = f"sign_in {email} {client_address}"
-    return RateLimit(key, MAX_FAILED_SIGN_IN_COUNT, SIGN_IN_WINDOW, TooManySignInsError)
+def require_all_capacity(session: Session, limits: Sequence[RateLimit]) -> None:
+    for limit in limits:
+        limit.require_capacity(session)
+
+
+def consume_capacity(session: Session, limits: Sequence[RateLimit]) -> list[RateLimitEvent]:
+    """Count one event against each of `limits`, or raise and count none."""
+    require_all_capacity(session, limits)
+    return [limit.record_event(session) for limit in limits]
 
 
 @contextmanager
-def reserve_mail(auth: AuthContext, *, recipient: str) -> Iterator[None]:
-    """Count one mail against `recipient`'s limit, unless the block rejects the request."""
-    limit = RateLimit(f"mail {recipient}", MAX_MAIL_COUNT, MAIL_WINDOW, TooManyMailsError)
+def reserve_capacity(auth: AuthContext, limits: Sequence[RateLimit]) -> Iterator[None]:
+    """Count one event against each of `limits`, unless the block rejects the request."""
     with auth.session_factory.begin() as session:
-        limit.require_capacity(session)
-        event = limit.record_event(session)
+        events = consume_capacity(session, limits)
     try:
         yield
     except ApiError:
         with auth.session_factory.begin() as session:
-            session.delete(event)
+            for event in events:
+                session.delete(event)
         raise

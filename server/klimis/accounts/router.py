@@ -1,12 +1,12 @@
 from http import HTTPStatus
-from typing import Annotated
-from uuid import UUID
 
-from fastapi import APIRouter, Depends, Request
+from fastapi import APIRouter
 
 from klimis.accounts import invitations, password_changes, registration, sessions
-from klimis.accounts.context import AuthContext
-from klimis.accounts.rate_limits import reserve_mail
+from klimis.accounts.account_router import router as account_router
+from klimis.accounts.dependencies import Auth, AuthSessionId, PasswordAuth
+from klimis.accounts.quotas import list_invitation_limits
+from klimis.accounts.rate_limits import reserve_capacity
 from klimis.accounts.schemas import (
     InvitationAccept,
     InvitationCreate,
@@ -20,47 +20,23 @@ from klimis.accounts.schemas import (
     SessionSwitch,
 )
 from klimis.http.dependencies import (
-    AppSettings,
     Database,
-    RequestLanguage,
-    UnrestrictedSessionFactory,
 )
 from klimis.pagination import Page
 from klimis.roles import ADMIN_ONLY
 from klimis.staff.schemas import StaffRead, serialize_staff
 
 router = APIRouter(prefix="/auth", tags=["auth"])
-
-
-async def get_auth_context(
-    request: Request,
-    session_factory: UnrestrictedSessionFactory,
-    settings: AppSettings,
-    language: RequestLanguage,
-) -> AuthContext:
-    return AuthContext(
-        session_factory=session_factory,
-        settings=settings,
-        language=language,
-        client_address=request.client.host if request.client else "",
-    )
-
-
-async def get_auth_session_id(database: Database) -> UUID:
-    return database.auth_session_id
-
-
-Auth = Annotated[AuthContext, Depends(get_auth_context)]
-AuthSessionId = Annotated[UUID, Depends(get_auth_session_id)]
+router.include_router(account_router)
 
 
 @router.post("/register", status_code=HTTPStatus.CREATED)
-def register_business(body: RegistrationCreate, auth: Auth) -> SessionRead:
+def register_business(body: RegistrationCreate, auth: PasswordAuth) -> SessionRead:
     return registration.register_business(auth, values=body)
 
 
 @router.post("/login")
-def sign_in(body: SessionCreate, auth: Auth) -> SessionRead:
+def sign_in(body: SessionCreate, auth: PasswordAuth) -> SessionRead:
     return sessions.sign_in(auth, values=body)
 
 
@@ -87,15 +63,17 @@ def switch_business(body: SessionSwitch, auth: Auth, auth_session_id: AuthSessio
 @router.post("/invite", status_code=HTTPStatus.CREATED)
 def invite_staff(body: InvitationCreate, auth: Auth, database: Database) -> StaffRead:
     """The mail is sent after the response. `invitationStatus` then becomes `sent` or `failed`."""
-    # Authorized first, so that only an Admin reaches the recipient's mail limit.
+    # Authorized first, so that only an Admin reaches the mail limits.
     database.authorize_caller(ADMIN_ONLY)
-    with reserve_mail(auth, recipient=body.email), database.begin_write(ADMIN_ONLY) as context:
+    user, inviter = sessions.get_token_holder(auth, database.auth_session_id)
+    limits = list_invitation_limits(user, inviter, recipient=body.email)
+    with reserve_capacity(auth, limits), database.begin_write(ADMIN_ONLY) as context:
         staff = invitations.create_invitation(context, auth=auth, values=body)
         return serialize_staff(staff, context.caller.role)
 
 
 @router.post("/accept")
-def accept_invitation(body: InvitationAccept, auth: Auth) -> SessionRead:
+def accept_invitation(body: InvitationAccept, auth: PasswordAuth) -> SessionRead:
     return invitations.accept_invitation(auth, values=body)
 
 
@@ -106,12 +84,12 @@ def request_password_reset(body: PasswordResetCreate, auth: Auth) -> None:
 
 
 @router.post("/reset-password")
-def reset_password(body: PasswordResetConfirm, auth: Auth) -> SessionRead:
+def reset_password(body: PasswordResetConfirm, auth: PasswordAuth) -> SessionRead:
     return password_changes.reset_password(auth, values=body)
 
 
 @router.post("/change-password")
 def change_password(
-    body: PasswordUpdate, auth: Auth, auth_session_id: AuthSessionId
+    body: PasswordUpdate, auth_session_id: AuthSessionId, auth: PasswordAuth
 ) -> SessionRead:
     return password_changes.change_password(auth, auth_session_id=auth_session_id, values=body)

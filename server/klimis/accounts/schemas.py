@@ -97,8 +97,41 @@ class PasswordResetConfirm(ApiModel):
     email: Email
     reset_code: ShortText
     password: NewPassword
+    business_confirmed: bool | None = Field(
+        default=None,
+        description="Whether the user has said that they registered the business of an "
+        "unverified account. If false, such an account answers `business_unconfirmed`.",
+    )
 
 
 class PasswordUpdate(ApiModel):
     current_password: Password
     new_password: NewPassword
+
+
+class AccountRead(ApiModel):
+    email: str | None = Field(description="Null after the mailbox's owner has claimed it.")
+    email_verified: bool
+    last_admin_business_names: list[str] = Field(description="Deleted along with the account.")
+
+
+class AccountDelete(ApiModel):
+    password: Password
+    business_name: str | None = Field(
+        default=None, description="`lastAdminBusinessNames`, joined by a comma and a space."
+    )
+
+
+class EmailVerify(ApiModel):
+    verification_code: ShortText
+
+
+class EmailUpdate(ApiModel):
+    email: Email
+    password: Password
+
+
+class EmailClaim(ApiModel):
+    email: Email
+    code: ShortText = Field(description="A reset code or an invitation code for `email`.")
+    password: NewPassword

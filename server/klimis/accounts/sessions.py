@@ -8,7 +8,13 @@ from sqlalchemy.orm import Session
 
 from klimis.accounts.context import AuthContext
 from klimis.accounts.credentials import Credentials, lock_user, verify_credentials
-from klimis.accounts.errors import AccountDeactivatedError, InvalidCredentialsError
+from klimis.accounts.errors import (
+    AccountDeactivatedError,
+    InvalidCredentialsError,
+    NoBusinessError,
+    WrongPasswordError,
+)
+from klimis.accounts.memberships import list_staff_rows
 from klimis.accounts.models import AuthSession, User
 from klimis.accounts.schemas import MembershipRead, SessionCreate, SessionRead
 from klimis.branches.models import Branch
@@ -77,7 +83,7 @@ def start_most_recent_session(auth: AuthContext, credentials: Credentials) -> Se
             .order_by(func.array_position(User.recent_staff_ids, Staff.id))
         ).first()
         if staff is None:
-            raise AccountDeactivatedError
+            raise AccountDeactivatedError if list_staff_rows(session, user) else NoBusinessError
         return start_session(session, user=user, staff=staff, settings=auth.settings)
 
 
@@ -102,6 +108,19 @@ def lock_token_holder(session: Session, auth_session_id: UUID) -> tuple[User, St
         raise UnauthenticatedError
     user, staff = row
     return user, staff
+
+
+def get_token_holder(auth: AuthContext, auth_session_id: UUID) -> tuple[User, Staff]:
+    with auth.session_factory.begin() as session:
+        return lock_token_holder(session, auth_session_id)
+
+
+def confirm_password(auth: AuthContext, *, auth_session_id: UUID, password: str) -> Credentials:
+    user, _ = get_token_holder(auth, auth_session_id)
+    credentials = verify_credentials(auth, email=user.email, password=password)
+    if credentials is None:
+        raise WrongPasswordError
+    return credentials
 
 
 def refresh_session(auth: AuthContext, *, auth_session_id: UUID) -> SessionRead:

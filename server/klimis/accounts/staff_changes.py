@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import delete, exists, select
 
 from klimis.accounts.models import AuthSession, Invitation
+from klimis.clock import get_current_time
 from klimis.database.context import RequestContext
 from klimis.roles import Role
 from klimis.staff.errors import LastAdminError
@@ -30,8 +31,11 @@ def revoke_access(context: RequestContext, staff: Staff) -> None:
 
 def update_staff(context: RequestContext, *, staff_id: UUID, values: StaffUpdate) -> Staff:
     staff = context.get_record(Staff, staff_id)
+    was_admin = staff.can_administer
     staff.apply_changes(values.model_dump(exclude_unset=True))
     apply_role_rules(context, staff)
+    if was_admin and not staff.can_administer:
+        staff.admin_removed_at = get_current_time()
     if not staff.active:
         revoke_access(context, staff)
     context.session.flush()

@@ -38,4 +38,10 @@ class Staff(SyncedMixin, TenantModel):
     performs_services: Mapped[bool]
     active: Mapped[bool] = mapped_column(default=True)
     invitation_status: Mapped[InvitationStatus] = mapped_column(default=InvitationStatus.NONE)
+    # When this person was last demoted or deactivated while they could sign in as an Admin.
+    admin_removed_at: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    @property
+    def can_administer(self) -> bool:
+        return self.role is Role.ADMIN and self.active and self.user_id is not None

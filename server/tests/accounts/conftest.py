@@ -3,7 +3,15 @@ from datetime import timedelta
 import pytest
 
 from klimis.clock import get_current_time
-from tests.support.auth import accept_invitation, generate_email, invite_staff, read_last_code
+from klimis.staff.schemas import StaffRead
+from tests.support.auth import (
+    accept_invitation,
+    generate_email,
+    invite_staff,
+    read_last_code,
+    register_business,
+)
+from tests.support.member import Member
 
 
 @pytest.fixture
@@ -22,3 +30,11 @@ def second_sign_in(client, barber, other_shop, mailer):
     """The response with which `barber` joined `other_shop` as a cashier."""
     invite_staff(other_shop, barber.email)
     return accept_invitation(client, barber.email, read_last_code(mailer))
+
+
+@pytest.fixture
+def registrant(client, mailer, email):
+    """The Admin of Pangkas Baru, who has registered with `email` and not verified it."""
+    return Member(
+        client, StaffRead.model_validate(register_business(client, email).json()["staff"])
+    )

@@ -11,6 +11,7 @@ from tests.support.auth import (
     generate_email,
     invite_staff,
     read_last_code,
+    read_last_long_code,
     sign_in,
 )
 from tests.support.concurrency import run_concurrently
@@ -71,8 +72,8 @@ def test_code_lasts_7_days(client, email, code, advance_time, hour_count, expect
     assert accept_invitation(client, email, code).status_code == expected_status
 
 
-@pytest.mark.parametrize(("attempt_count", "expected_status"), [(4, 200), (5, 422)])
-def test_code_is_invalid_after_5_wrong_attempts(
+@pytest.mark.parametrize(("attempt_count", "expected_status"), [(9, 200), (10, 422)])
+def test_short_code_locks_after_10_wrong_attempts(
     client, email, code, attempt_count, expected_status
 ):
     for _ in range(attempt_count):
@@ -82,15 +83,23 @@ def test_code_is_invalid_after_5_wrong_attempts(
 
 
 @pytest.mark.usefixtures("invitee")
-def test_only_5_of_many_concurrent_attempts_are_compared(client, admin, email):
+def test_long_code_works_after_the_short_one_has_locked(client, mailer, email):
+    for _ in range(12):
+        accept_invitation(client, email, WRONG_CODE)
+
+    assert accept_invitation(client, email, read_last_long_code(mailer)).status_code == 200
+
+
+@pytest.mark.usefixtures("invitee")
+def test_every_concurrent_attempt_is_counted(client, admin, email):
     run_concurrently([partial(accept_invitation, client, email, WRONG_CODE)] * 12)
 
     with admin.open_sql_session() as session:
-        assert session.scalar(select(Invitation.failed_attempt_count)) == 5
+        assert session.scalar(select(Invitation.failed_attempt_count)) == 12
 
 
-def test_resent_code_works_after_5_wrong_attempts(client, shop, mailer, invitee, email):
-    for _ in range(5):
+def test_resent_code_works_after_10_wrong_attempts(client, shop, mailer, invitee, email):
+    for _ in range(10):
         accept_invitation(client, email, WRONG_CODE)
 
     invite_staff(shop, email, staffId=invitee["id"])

@@ -100,6 +100,24 @@ def test_repeated_invitation_adds_no_second_staff_row(shop, email):
     assert invite_staff(shop, email).json()["id"] == expected_id
 
 
+def test_repeated_invitation_sends_a_working_code(client, shop, mailer, email):
+    invite_staff(shop, email)
+
+    invite_staff(shop, email)
+
+    assert len(mailer.sent_mails) == 2
+    assert accept_invitation(client, email, read_last_code(mailer)).status_code == 200
+
+
+def test_repeated_invitation_keeps_the_override_and_branches(shop, email):
+    branch_ids = [str(shop.branch.id), str(shop.add_branch().id)]
+    invite_staff(shop, email, branchIds=branch_ids, commissionPct=45)
+
+    staff = invite_staff(shop, email, branchIds=branch_ids[:1], commissionPct=None).json()
+
+    assert (staff["branchIds"], staff["commissionPct"]) == (branch_ids, 45)
+
+
 def test_address_of_a_colleague_is_rejected(shop, barber):
     response = invite_staff(shop, barber.email)
 

@@ -1,7 +1,10 @@
 from functools import partial
 
 import pytest
+from sqlalchemy import select
 
+from klimis.accounts.jobs import delete_expired_rows
+from klimis.accounts.models import EmailCode
 from tests.support.auth import (
     NEW_PASSWORD,
     WRONG_CODE,
@@ -11,6 +14,7 @@ from tests.support.auth import (
     change_password,
     invite_staff,
     read_last_code,
+    read_last_long_code,
     request_password_reset,
     reset_password,
     sign_in,
@@ -69,8 +73,8 @@ def test_reset_code_works_once_even_for_concurrent_requests(client, barber, code
     assert sorted(response.status_code for response in responses) == [200] + [422] * 5
 
 
-@pytest.mark.parametrize(("minute_count", "expected_status"), [(29, 200), (31, 422)])
-def test_reset_code_lasts_30_minutes(
+@pytest.mark.parametrize(("minute_count", "expected_status"), [(59, 200), (61, 422)])
+def test_reset_code_lasts_an_hour(
     client, barber, code, advance_time, minute_count, expected_status
 ):
     advance_time(minutes=minute_count)
@@ -78,17 +82,48 @@ def test_reset_code_lasts_30_minutes(
     assert reset_password(client, barber.email, code).status_code == expected_status
 
 
-def test_reset_code_is_invalid_after_5_wrong_attempts(client, barber, code):
-    for _ in range(5):
+def test_reset_code_locks_after_10_wrong_attempts(client, barber, code):
+    for _ in range(10):
         reset_password(client, barber.email, WRONG_CODE)
 
     assert list_error_fields(reset_password(client, barber.email, code)) == ["resetCode"]
 
 
-def test_new_request_invalidates_the_earlier_code(client, barber, code):
+def test_code_survives_5_requests_and_5_guesses_of_a_stranger(client, barber, code):
+    for _ in range(5):
+        request_password_reset(client, barber.email)
+        reset_password(client, barber.email, WRONG_CODE)
+
+    assert reset_password(client, barber.email, code).status_code == 200
+
+
+def test_long_code_works_for_as_long_as_a_stranger_exhausts_every_limit(
+    client, barber, mailer, advance_time
+):
+    for _ in range(16):
+        request_password_reset(client, barber.email)
+        reset_password(client, barber.email, WRONG_CODE)
+    advance_time(minutes=59)
+
+    assert reset_password(client, barber.email, read_last_long_code(mailer)).status_code == 200
+
+
+def test_reset_invalidates_the_other_codes(client, barber, mailer, code):
     request_password_reset(client, barber.email)
 
+    reset_password(client, barber.email, read_last_code(mailer))
+
     assert reset_password(client, barber.email, code).status_code == 422
+
+
+@pytest.mark.usefixtures("code")
+def test_expired_code_is_deleted_with_its_address(app, barber, advance_time):
+    advance_time(hours=1)
+
+    delete_expired_rows(app.state.session_factory)
+
+    with app.state.session_factory() as session:
+        assert session.scalars(select(EmailCode).filter_by(email=barber.email)).all() == []
 
 
 def test_reset_code_does_not_work_for_another_account(client, admin, code):

@@ -4,10 +4,13 @@ from functools import partial
 import pytest
 from fastapi.testclient import TestClient
 
+from klimis.accounts import quotas
+from klimis.roles import Role
 from tests.support.auth import (
     NEW_PASSWORD,
     WRONG_PASSWORD,
     change_password,
+    generate_email,
     invite_staff,
     read_last_code,
     request_password_reset,
@@ -15,6 +18,7 @@ from tests.support.auth import (
     sign_in,
 )
 from tests.support.concurrency import run_concurrently
+from tests.support.responses import get_error
 
 
 def fail_sign_ins(client, email, attempt_count=10):
@@ -101,19 +105,35 @@ def test_only_5_concurrent_invitations_of_one_address_succeed(shop, email):
     assert count_statuses(responses) == {201: 5, 429: 3}
 
 
-def test_mail_limit_applies_to_an_unknown_address(client, email):
-    responses = [request_password_reset(client, email) for _ in range(6)]
+def test_reset_requests_past_the_limit_succeed_without_a_mail(client, cashier, mailer):
+    responses = [request_password_reset(client, cashier.email) for _ in range(6)]
 
-    assert count_statuses(responses) == {204: 5, 429: 1}
+    assert (count_statuses(responses), len(mailer.sent_mails)) == ({204: 6}, 5)
 
 
-def test_mail_limit_ends_after_an_hour(client, email, advance_time):
+def test_reset_mail_limit_ends_after_an_hour(client, cashier, mailer, advance_time):
     for _ in range(5):
-        request_password_reset(client, email)
-
+        request_password_reset(client, cashier.email)
     advance_time(hours=1)
 
-    assert request_password_reset(client, email).status_code == 204
+    request_password_reset(client, cashier.email)
+
+    assert len(mailer.sent_mails) == 6
+
+
+def test_another_business_cannot_use_up_the_invitations_of_an_address(shop, other_shop, email):
+    for _ in range(5):
+        invite_staff(other_shop, email)
+
+    assert invite_staff(shop, email).status_code == 201
+
+
+def test_admins_share_the_invitation_limit_of_their_business(shop, email, monkeypatch):
+    monkeypatch.setattr(quotas, "MAX_INVITATION_COUNT", 1)
+    invite_staff(shop, generate_email())
+    shop.admin = shop.add_member(Role.ADMIN, name="Eko")
+
+    assert get_error(invite_staff(shop, email)) == (429, "too_many_daily_mails")
 
 
 def test_rejected_invitations_do_not_count_as_mails(shop, email):

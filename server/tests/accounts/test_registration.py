@@ -3,21 +3,9 @@ from functools import partial
 import pytest
 
 from klimis.accounts.credentials import find_user
-from tests.support.auth import WRONG_PASSWORD, build_auth_headers, sign_in
+from tests.support.auth import WRONG_PASSWORD, build_auth_headers, register_business, sign_in
 from tests.support.concurrency import run_concurrently
 from tests.support.responses import get_error, list_error_fields
-from tests.support.shop import PASSWORD
-
-
-def register_business(client, email, /, **fields):
-    defaults = {
-        "email": email,
-        "password": PASSWORD,
-        "name": "Raka",
-        "businessName": "Pangkas Baru",
-        "branchName": "Tebet",
-    }
-    return client.post("/auth/register", json=defaults | fields)
 
 
 def test_registration_creates_a_business_with_a_branch_and_an_admin(client, email):

@@ -10,7 +10,14 @@ from klimis.customers.models import PointsLedgerEntry, PointsReason
 from klimis.database.context import REQUEST_ROLE
 from klimis.metadata import metadata
 
-AUTHENTICATION_TABLES = ["password_resets", "queued_mails", "rate_limit_events", "users"]
+AUTHENTICATION_TABLES = [
+    "business_deletions",
+    "cancellation_links",
+    "email_codes",
+    "queued_mails",
+    "rate_limit_events",
+    "users",
+]
 TENANT_TABLES = sorted(metadata.tables.keys() - AUTHENTICATION_TABLES)
 
 

@@ -21,8 +21,23 @@ def read_last_code(mailer):
     return code
 
 
+def read_last_long_code(mailer):
+    return mailer.sent_mails[-1].body.splitlines()[-1]
+
+
 def build_auth_headers(sign_in_response):
     return {"Authorization": f"Bearer {sign_in_response.json()['accessToken']}"}
+
+
+def register_business(client, email, /, **fields):
+    defaults = {
+        "email": email,
+        "password": PASSWORD,
+        "name": "Raka",
+        "businessName": "Pangkas Baru",
+        "branchName": "Tebet",
+    }
+    return client.post("/auth/register", json=defaults | fields)
 
 
 def sign_in(client, email, password=PASSWORD):
@@ -43,11 +58,19 @@ def request_password_reset(client, email, *, headers=None):
     return client.post("/auth/forgot-password", json={"email": email}, headers=headers)
 
 
-def reset_password(client, email, code):
+def reset_password(client, email, code, **fields):
     body = {"email": email, "resetCode": code, "password": NEW_PASSWORD}
-    return client.post("/auth/reset-password", json=body)
+    return client.post("/auth/reset-password", json=body | fields)
 
 
 def change_password(member, current_password=PASSWORD):
     body = {"currentPassword": current_password, "newPassword": NEW_PASSWORD}
     return member.post("/auth/change-password", json=body)
+
+
+def get_account(member):
+    return member.get("/auth/account").json()
+
+
+def delete_account(member, **fields):
+    return member.post("/auth/delete-account", json={"password": PASSWORD} | fields)

@@ -23,7 +23,9 @@ PASSWORD_HASH = bcrypt.hashpw(PASSWORD.encode(), bcrypt.gensalt(MIN_BCRYPT_ROUND
 
 
 def create_user(session):
-    user = User(email=f"{uuid4().hex}@example.com", password_hash=PASSWORD_HASH)
+    user = User(
+        email=f"{uuid4().hex}@example.com", email_verified=True, password_hash=PASSWORD_HASH
+    )
     session.add(user)
     session.flush()
     return user

@@ -7,7 +7,7 @@ def build_credentials():
     return {"email": auth.generate_email(), "password": PASSWORD}
 
 
-# The requests that need a mailed code carry a wrong one.
+# The requests that need a mailed code carry a wrong one. Every caller's address is verified.
 CASES = {
     "POST /auth/register": RouteCase(
         anonymous_status=201,
@@ -29,6 +29,22 @@ CASES = {
     "POST /auth/reset-password": RouteCase(
         anonymous_status=422,
         build_body=lambda scenario: build_credentials() | {"resetCode": auth.WRONG_CODE},
+    ),
+    "POST /auth/claim-email": RouteCase(
+        anonymous_status=422,
+        build_body=lambda scenario: build_credentials() | {"code": auth.WRONG_CODE},
+    ),
+    "GET /auth/account": RouteCase(OWN_DATA),
+    "POST /auth/send-verification": RouteCase((204, 204, 204, 204, 204)),
+    "POST /auth/verify-email": RouteCase(
+        (204, 204, 204, 204, 204), build_body=lambda scenario: {"verificationCode": auth.WRONG_CODE}
+    ),
+    "POST /auth/change-email": RouteCase(
+        (409, 409, 409, 409, 409), build_body=lambda scenario: build_credentials()
+    ),
+    "POST /auth/delete-account": RouteCase(
+        (204, 204, 204, 204, 422),
+        build_body=lambda scenario: {"password": PASSWORD, "businessName": "Pangkas Senja"},
     ),
     "POST /auth/refresh": RouteCase(OWN_DATA),
     "POST /auth/logout": RouteCase((204, 204, 204, 204, 204)),

@@ -1,0 +1,48 @@
+from collections.abc import AsyncIterator
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends, Request
+
+from klimis.accounts.client import parse_client
+from klimis.accounts.context import AuthContext
+from klimis.accounts.password_queue import PasswordQueue
+from klimis.http.dependencies import (
+    AppSettings,
+    Database,
+    RequestLanguage,
+    UnrestrictedSessionFactory,
+)
+
+
+async def get_auth_context(
+    request: Request,
+    session_factory: UnrestrictedSessionFactory,
+    settings: AppSettings,
+    language: RequestLanguage,
+) -> AuthContext:
+    return AuthContext(
+        session_factory=session_factory,
+        settings=settings,
+        language=language,
+        client=parse_client(request.client.host if request.client else ""),
+        public_url=str(settings.public_url or request.base_url).rstrip("/"),
+    )
+
+
+async def get_auth_session_id(database: Database) -> UUID:
+    return database.auth_session_id
+
+
+Auth = Annotated[AuthContext, Depends(get_auth_context)]
+AuthSessionId = Annotated[UUID, Depends(get_auth_session_id)]
+
+
+async def admit_password_request(request: Request, auth: Auth) -> AsyncIterator[AuthContext]:
+    password_queue: PasswordQueue = request.app.state.password_queue
+    async with password_queue.admit_request(auth.client):
+        yield auth
+
+
+# Replaces `Auth` in every endpoint that hashes a password.
+PasswordAuth = Annotated[AuthContext, Depends(admit_password_request, scope="function")]

@@ -1,0 +1,126 @@
+from datetime import timedelta
+from functools import partial
+
+import pytest
+from pydantic import HttpUrl
+
+from klimis.clock import get_current_time
+from klimis.roles import Role
+from klimis.staff.models import Staff
+from tests.support.auth import accept_invitation, invite_staff, read_last_code, sign_in
+from tests.support.concurrency import run_concurrently
+from tests.support.deletion import delete_business, read_cancellation_url
+
+
+@pytest.fixture
+def second_admin(shop):
+    return shop.add_member(Role.ADMIN, name="Eko")
+
+
+@pytest.fixture
+def cancellation_url(shop, admin, cashier, mailer):
+    delete_business(shop)
+    return read_cancellation_url(mailer, admin.email)
+
+
+@pytest.fixture
+def removed_admin_url(shop, admin, second_admin, mailer):
+    admin.patch(f"/staff/{second_admin.id}", json={"role": "barber", "active": False})
+    delete_business(shop)
+    return read_cancellation_url(mailer, second_admin.email)
+
+
+def list_recipients(mailer):
+    return sorted(mail.recipient for mail in mailer.sent_mails)
+
+
+def test_access_ends_at_once(client, shop, cashier):
+    delete_business(shop)
+
+    assert cashier.get("/business").status_code == 401
+    assert sign_in(client, cashier.email).status_code == 401
+
+
+def test_pending_invitation_ends(client, shop, mailer, email):
+    invite_staff(shop, email)
+    code = read_last_code(mailer)
+
+    delete_business(shop)
+
+    assert accept_invitation(client, email, code).status_code == 422
+
+
+@pytest.mark.usefixtures("cashier")
+@pytest.mark.parametrize("removal", [{"active": False}, {"role": "cashier"}])
+def test_current_and_recent_admins_are_mailed(shop, admin, second_admin, mailer, removal):
+    admin.patch(f"/staff/{second_admin.id}", json=removal)
+
+    delete_business(shop)
+
+    assert list_recipients(mailer) == sorted([admin.email, second_admin.email])
+
+
+def test_admin_removed_over_30_days_ago_is_not_mailed(shop, admin, second_admin, mailer):
+    removed_at = get_current_time() - timedelta(days=31)
+    shop.update_record(Staff, second_admin.id, active=False, admin_removed_at=removed_at)
+
+    delete_business(shop)
+
+    assert list_recipients(mailer) == [admin.email]
+
+
+def test_link_starts_with_the_public_url(app, shop, admin, mailer, monkeypatch):
+    monkeypatch.setattr(app.state.settings, "public_url", HttpUrl("https://klimis.example.com"))
+
+    delete_business(shop)
+
+    url = read_cancellation_url(mailer, admin.email)
+    assert url.startswith("https://klimis.example.com/cancel-deletion/")
+
+
+def test_opening_the_link_cancels_nothing(client, cashier, cancellation_url):
+    assert client.get(cancellation_url).status_code == 200
+    assert sign_in(client, cashier.email).status_code == 401
+
+
+def test_team_signs_in_after_a_cancellation(client, cashier, cancellation_url):
+    client.post(cancellation_url)
+
+    assert sign_in(client, cashier.email).status_code == 200
+
+
+def test_cancellation_does_not_reactivate_former_staff(client, shop, admin, barber, mailer):
+    admin.patch(f"/staff/{barber.id}", json={"active": False})
+    delete_business(shop)
+
+    client.post(read_cancellation_url(mailer, admin.email))
+
+    assert sign_in(client, barber.email).status_code == 401
+
+
+@pytest.mark.parametrize("url_fixture", ["cancellation_url", "removed_admin_url"])
+def test_any_cancellation_invites_the_requester_back(request, client, admin, mailer, url_fixture):
+    client.post(request.getfixturevalue(url_fixture))
+
+    staff = accept_invitation(client, admin.email, read_last_code(mailer)).json()["staff"]
+
+    assert (staff["id"], staff["role"], staff["active"]) == (str(admin.id), "admin", True)
+
+
+def test_removed_admin_who_cancels_is_an_admin_again(client, second_admin, removed_admin_url):
+    client.post(removed_admin_url)
+
+    assert sign_in(client, second_admin.email).json()["staff"]["role"] == "admin"
+
+
+def test_link_works_once_even_for_concurrent_requests(client, cancellation_url):
+    responses = run_concurrently([partial(client.post, cancellation_url)] * 3)
+
+    assert sorted(response.status_code for response in responses) == [200, 404, 404]
+
+
+@pytest.mark.parametrize(("day_count", "expected_status"), [(13, 200), (14, 404)])
+def test_link_lasts_14_days(client, cancellation_url, advance_time, day_count, expected_status):
+    advance_time(days=day_count)
+
+    assert client.post(cancellation_url).status_code == expected_status
