@@ -5,6 +5,10 @@ export class FakeSharing {
     this.shares.push({ type: 'file', uri, mimeType, title });
   }
 
+  async openUrl(url) {
+    this.shares.push({ type: 'url', text: url });
+  }
+
   async shareText(text) {
     this.shares.push({ type: 'text', text });
   }

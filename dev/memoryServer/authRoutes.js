@@ -1,11 +1,12 @@
+import { createAccountRoutes } from './accountRoutes';
 import { BRANCH, buildBusiness, buildStaff, createSequentialId } from './builders';
 import { createErrorResponse, HttpResponse } from './http';
 
-/** No mail is sent, so every invitation has this code. */
+/** No mail is sent, so every invitation and verification has this code. */
 export const INVITATION_CODE = 'KLIMIS12';
 
 const PUBLIC_ROUTE_PATTERN =
-  /^POST \/auth\/(register|login|accept|forgot-password|reset-password)$/;
+  /^POST \/auth\/(register|login|accept|forgot-password|reset-password|claim-email)$/;
 
 const readToken = (request) => request.headers.Authorization?.replace('Bearer ', '');
 
@@ -28,7 +29,7 @@ export function createAuthRoutes(database, initialAccounts) {
     database.saveRecord('business', buildBusiness({ name: businessName }));
     database.saveRecord('branches', { ...BRANCH, name: branchName });
     const staff = database.saveRecord('staff', buildStaff({ name, email, role: 'admin' }));
-    accounts.push({ email, password, staffId: staff.id });
+    accounts.push({ email, password, staffId: staff.id, isUnverified: true });
     return new HttpResponse(201, createSession(staff.id));
   }
 
@@ -60,11 +61,23 @@ export function createAuthRoutes(database, initialAccounts) {
     staffIdsByToken.delete(readToken(request));
   }
 
+  function revokeStaffTokens(staffId) {
+    staffIdsByToken.forEach((holderId, token) => {
+      if (holderId === staffId) staffIdsByToken.delete(token);
+    });
+  }
+
   return {
     findStaff: (request) => database.getRecord('staff', staffIdsByToken.get(readToken(request))),
     isPublicRoute: (route) => PUBLIC_ROUTE_PATTERN.test(route),
     revokeTokens: () => staffIdsByToken.clear(),
     routes: {
+      ...createAccountRoutes({
+        database,
+        accounts,
+        mailedCode: INVITATION_CODE,
+        revokeStaffTokens,
+      }),
       'POST /auth/register': registerBusiness,
       'POST /auth/login': signIn,
       'POST /auth/invite': inviteStaff,

@@ -12,6 +12,7 @@ const SETTLE_DELAY_MS = 400;
  * @property {string} [state] Tells the file from the other captures of its route.
  * @property {Function[]} [steps] Continue from the previous capture. By default, `route` is opened.
  * @property {boolean} [isPending] The capture shows a request in flight, and does not await it.
+ * @property {boolean} [isPage] The capture shows one of the server's pages, at its full height.
  */
 
 function getRouteName(page) {
@@ -39,8 +40,8 @@ export async function loadApp(page) {
 /** Returns the screens that the mounted navigators offer, with the tabs in place of `Home`. */
 export function listRouteNames(page) {
   return page.evaluate(() => {
-    const { navigationRef } = globalThis.klimisDev;
-    if (!navigationRef.isReady()) return [];
+    const navigationRef = globalThis.klimisDev?.navigationRef;
+    if (!navigationRef?.isReady()) return [];
     const { routeNames, routes } = navigationRef.getRootState();
     const tabNames = routes[0].state?.routeNames ?? [];
     return [...routeNames, ...tabNames].filter((name) => name !== 'Home');
@@ -50,12 +51,12 @@ export function listRouteNames(page) {
 /** @param {Capture} capture */
 export async function saveCapture(app, capture, filePath) {
   const { page } = app;
-  const { route, steps = [openRoute(route)], isPending } = capture;
+  const { route, steps = [openRoute(route)], isPending, isPage } = capture;
   for (const runStep of steps) {
     await runStep(app);
   }
   if (route) await expect.poll(() => getRouteName(page)).toBe(route);
-  if (!isPending) await waitUntilIdle(page);
+  if (!isPending && !isPage) await waitUntilIdle(page);
   await page.waitForTimeout(SETTLE_DELAY_MS);
-  await page.screenshot({ path: filePath });
+  await page.screenshot({ path: filePath, fullPage: isPage });
 }

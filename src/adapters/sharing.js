@@ -22,4 +22,8 @@ async function openWhatsAppDraft({ phone, text }) {
   }
 }
 
-export const sharing = { shareFile, shareText, openWhatsAppDraft };
+async function openUrl(url) {
+  await Linking.openURL(url);
+}
+
+export const sharing = { openUrl, shareFile, shareText, openWhatsAppDraft };

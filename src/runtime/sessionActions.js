@@ -78,6 +78,17 @@ export function createSessionActions({
       return enqueueTask(() => endSession({ status: 'signedOut' }));
     },
 
+    /** The deletion revokes the token, so a 401 during it is not an expired session. */
+    async deleteAccount(body) {
+      sessionRequestCount += 1;
+      try {
+        await apiClient.post('/auth/delete-account', body);
+        await enqueueTask(() => endSession({ status: 'signedOut' }));
+      } finally {
+        sessionRequestCount -= 1;
+      }
+    },
+
     /** Handles a 401, unless `rejectedToken` has been replaced or is being replaced. */
     expireSession(rejectedToken) {
       return enqueueTask(async () => {

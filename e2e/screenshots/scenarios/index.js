@@ -1,3 +1,4 @@
+import { ACCOUNT_SCENARIO } from './account';
 import { ADMIN_SCENARIO } from './admin';
 import { BARBER_SCENARIO } from './barber';
 import { CASHIER_SCENARIO } from './cashier';
@@ -12,6 +13,7 @@ import { NEW_BUSINESS_SCENARIO } from './newBusiness';
  */
 export const SCENARIOS = {
   guest: GUEST_SCENARIO,
+  account: ACCOUNT_SCENARIO,
   cashier: CASHIER_SCENARIO,
   barber: BARBER_SCENARIO,
   admin: ADMIN_SCENARIO,

@@ -5,7 +5,7 @@ import { Button, FormError, OfflineNotice } from '../../components';
 import { useIsOnline } from '../../hooks/sync';
 
 /** A form's submit button, beneath the reason why saving is disabled or has failed. */
-export function SaveFooter({ control, onSubmit, submitLabel, worksOffline }) {
+export function SaveFooter({ control, onSubmit, submitLabel, variant, worksOffline }) {
   const { t } = useTranslation();
   const canSubmit = useIsOnline() || worksOffline;
   const { isSubmitting } = useFormState({ control });
@@ -14,6 +14,7 @@ export function SaveFooter({ control, onSubmit, submitLabel, worksOffline }) {
     <>
       {canSubmit ? <FormError control={control} /> : <OfflineNotice />}
       <Button
+        variant={variant}
         label={submitLabel ?? t('save')}
         loading={isSubmitting}
         disabled={!canSubmit}

@@ -2,7 +2,9 @@ import { BranchesScreen } from '../../screens/authenticated/settings/Branches';
 import { BranchFormScreen } from '../../screens/authenticated/settings/BranchForm';
 import { BranchPickerScreen } from '../../screens/authenticated/settings/BranchPicker';
 import { BusinessProfileScreen } from '../../screens/authenticated/settings/BusinessProfile';
+import { ChangeEmailScreen } from '../../screens/authenticated/settings/ChangeEmail';
 import { ChangePasswordScreen } from '../../screens/authenticated/settings/ChangePassword';
+import { DeleteAccountScreen } from '../../screens/authenticated/settings/DeleteAccount';
 import { ImportScreen } from '../../screens/authenticated/settings/Import';
 import { MoreScreen } from '../../screens/authenticated/settings/More';
 import { PrinterScreen } from '../../screens/authenticated/settings/Printer';
@@ -10,6 +12,7 @@ import { ServiceFormScreen } from '../../screens/authenticated/settings/ServiceF
 import { ServicesScreen } from '../../screens/authenticated/settings/Services';
 import { StockScreen } from '../../screens/authenticated/settings/Stock';
 import { StockDetailScreen } from '../../screens/authenticated/settings/StockDetail';
+import { VerifyEmailScreen } from '../../screens/authenticated/settings/VerifyEmail';
 
 export const SETTINGS_SCREENS = {
   Account: MoreScreen,
@@ -17,11 +20,14 @@ export const SETTINGS_SCREENS = {
   BranchForm: BranchFormScreen,
   BranchPicker: BranchPickerScreen,
   BusinessProfile: BusinessProfileScreen,
+  ChangeEmail: ChangeEmailScreen,
   ChangePassword: ChangePasswordScreen,
+  DeleteAccount: DeleteAccountScreen,
   Import: ImportScreen,
   Printer: PrinterScreen,
   ServiceForm: ServiceFormScreen,
   Services: ServicesScreen,
   Stock: StockScreen,
   StockDetail: StockDetailScreen,
+  VerifyEmail: VerifyEmailScreen,
 };

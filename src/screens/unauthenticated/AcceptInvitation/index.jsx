@@ -5,17 +5,33 @@ import { DiscardGuard, EmailField, FormCard, PasswordField } from '../../../comp
 import { LIMITS } from '../../../domain/limits';
 import { useSessionActions } from '../../../hooks/session';
 import { useSubmit } from '../../../hooks/useSubmit';
+import { useClaimEmail } from '../../../hooks/account';
 import { AuthFormScreen } from '../shared/AuthFormScreen';
-import { CodeField } from '../shared/CodeField';
+import { OwnershipSheet } from '../shared/OwnershipSheet';
+import { useOwnershipQuestion } from '../shared/useOwnershipQuestion';
+import { CodeField } from '../../../containers/account/CodeField';
 
 export function AcceptInvitationScreen({ route }) {
   const { t } = useTranslation('auth');
   const { acceptInvitation } = useSessionActions();
+  const claimEmail = useClaimEmail();
+  const { question, askOwnership } = useOwnershipQuestion();
   const form = useForm({
     defaultValues: { email: route.params?.email ?? '', invitationCode: '', password: '' },
   });
   const { control } = form;
-  const submit = useSubmit(form, acceptInvitation);
+
+  const submit = useSubmit(form, async (values) => {
+    try {
+      await acceptInvitation(values);
+    } catch (error) {
+      const businessName = error.details?.unverifiedBusinessName;
+      if (!businessName || (await askOwnership(businessName)) !== 'notMine') throw error;
+      const { email, invitationCode, password } = values;
+      await claimEmail.mutateAsync({ email, code: invitationCode, password });
+      await acceptInvitation(values);
+    }
+  });
 
   return (
     <AuthFormScreen
@@ -39,6 +55,7 @@ export function AcceptInvitationScreen({ route }) {
           onSubmit={submit}
         />
       </FormCard>
+      <OwnershipSheet question={question} />
     </AuthFormScreen>
   );
 }

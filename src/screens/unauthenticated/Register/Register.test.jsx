@@ -39,3 +39,15 @@ test.each([
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
+
+test.each([
+  ['Privacy policy', '/privacy?lang=en'],
+  ['Deleting your data', '/account-deletion?lang=en'],
+])("%s opens the server's page %s", async (label, path) => {
+  const { runtime } = await renderScreen(RegisterScreen, { role: null });
+
+  await pressButton(label);
+
+  const { apiUrl, sharing } = runtime.adapters;
+  expect(sharing.shares).toEqual([{ type: 'url', text: apiUrl + path }]);
+});

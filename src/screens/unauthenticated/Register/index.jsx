@@ -2,17 +2,25 @@ import { getCalendars } from 'expo-localization';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DiscardGuard, EmailField, FormCard, NameField, PasswordField } from '../../../components';
+import {
+  Button,
+  DiscardGuard,
+  EmailField,
+  FormCard,
+  NameField,
+  PasswordField,
+} from '../../../components';
 import { DEFAULT_TIME_ZONE } from '../../../domain/dates';
 import { useSessionActions } from '../../../hooks/session';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { AuthFormScreen } from '../shared/AuthFormScreen';
+import { PolicyLinks } from './PolicyLinks';
 
 function getDeviceTimeZone() {
   return getCalendars()[0].timeZone ?? DEFAULT_TIME_ZONE;
 }
 
-export function RegisterScreen({ route }) {
+export function RegisterScreen({ navigation, route }) {
   const { t } = useTranslation('auth');
   const { register } = useSessionActions();
   const form = useForm({
@@ -24,7 +32,8 @@ export function RegisterScreen({ route }) {
       password: '',
     },
   });
-  const { control } = form;
+  const { control, formState } = form;
+  const isEmailRejected = formState.errors.email?.type === 'server';
   const submit = useSubmit(form, (values) =>
     register({ ...values, timeZone: getDeviceTimeZone() }),
   );
@@ -64,6 +73,17 @@ export function RegisterScreen({ route }) {
           autoComplete="name"
         />
         <EmailField control={control} name="email" />
+        {isEmailRejected && (
+          <Button
+            variant="soft"
+            size="small"
+            icon="lock-open-outline"
+            label={t('signIn.forgotPassword')}
+            onPress={() =>
+              navigation.navigate('ForgotPassword', { email: form.getValues('email') })
+            }
+          />
+        )}
         <PasswordField
           isNew
           control={control}
@@ -72,6 +92,7 @@ export function RegisterScreen({ route }) {
           onSubmit={submit}
         />
       </FormCard>
+      <PolicyLinks />
     </AuthFormScreen>
   );
 }

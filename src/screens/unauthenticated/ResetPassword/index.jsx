@@ -4,18 +4,42 @@ import { useTranslation } from 'react-i18next';
 import { Button, DiscardGuard, FormCard, PasswordField, useToast } from '../../../components';
 import { useRequestPasswordReset, useSessionActions } from '../../../hooks/session';
 import { useSubmit } from '../../../hooks/useSubmit';
+import { useClaimEmail } from '../../../hooks/account';
 import { AuthFormScreen } from '../shared/AuthFormScreen';
-import { CodeField } from '../shared/CodeField';
+import { OwnershipSheet } from '../shared/OwnershipSheet';
+import { useOwnershipQuestion } from '../shared/useOwnershipQuestion';
+import { CodeField } from '../../../containers/account/CodeField';
 
-export function ResetPasswordScreen({ route }) {
+export function ResetPasswordScreen({ navigation, route }) {
   const { email } = route.params;
   const { t } = useTranslation('auth');
   const toast = useToast();
   const { resetPassword } = useSessionActions();
   const requestReset = useRequestPasswordReset();
+  const claimEmail = useClaimEmail();
+  const { question, askOwnership } = useOwnershipQuestion();
   const form = useForm({ defaultValues: { resetCode: '', password: '' } });
   const { control } = form;
-  const submit = useSubmit(form, (values) => resetPassword({ email, ...values }));
+
+  async function resolveOwnership(businessName, { resetCode, password }) {
+    const answer = await askOwnership(businessName);
+    if (answer === 'mine') {
+      await resetPassword({ email, resetCode, password, businessConfirmed: true });
+    } else if (answer === 'notMine') {
+      await claimEmail.mutateAsync({ email, code: resetCode, password });
+      toast.showSuccess(t('ownership.claimed'));
+      navigation.popTo('Register', { email });
+    }
+  }
+
+  const submit = useSubmit(form, async (values) => {
+    try {
+      await resetPassword({ email, ...values, businessConfirmed: false });
+    } catch (error) {
+      if (error.code !== 'business_unconfirmed') throw error;
+      await resolveOwnership(error.details.unverifiedBusinessName, values);
+    }
+  });
 
   function resendCode() {
     requestReset.mutate(
@@ -51,6 +75,7 @@ export function ResetPasswordScreen({ route }) {
         loading={requestReset.isPending}
         onPress={resendCode}
       />
+      <OwnershipSheet question={question} />
     </AuthFormScreen>
   );
 }

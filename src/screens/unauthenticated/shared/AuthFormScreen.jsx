@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFormState } from 'react-hook-form';
 
-import { Button, Column, FormError, IconTile, Screen, Text } from '../../../components';
-import { useStyles } from './styles';
+import { Button, FormError, Screen } from '../../../components';
+import { Introduction } from '../../../containers/account/Introduction';
 
 /** The layout of the forms that open from Sign in. */
 export function AuthFormScreen({
@@ -14,7 +14,6 @@ export function AuthFormScreen({
   onSubmit,
   children,
 }) {
-  const styles = useStyles();
   const navigation = useNavigation();
   const { isSubmitting } = useFormState({ control });
 
@@ -29,12 +28,7 @@ export function AuthFormScreen({
         </>
       }
     >
-      <Column align="center" style={styles.introduction}>
-        <IconTile icon={icon} size={72} />
-        <Text align="center" color="textSecondary">
-          {introduction}
-        </Text>
-      </Column>
+      <Introduction icon={icon} text={introduction} />
       {children}
     </Screen>
   );

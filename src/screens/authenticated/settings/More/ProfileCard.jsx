@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Column, IconTile, Pill, Row, Text } from '../../../../components';
 import { translateEnum } from '../../../../domain/enums';
 
-export function ProfileCard({ staff }) {
+export function ProfileCard({ staff, email }) {
   const { t } = useTranslation();
 
   return (
@@ -12,6 +12,7 @@ export function ProfileCard({ staff }) {
         <IconTile name={staff.name} size={56} />
         <Column flex gap="xs">
           <Text variant="title">{staff.name}</Text>
+          {Boolean(email) && <Text variant="meta">{email}</Text>}
           <Row>
             <Pill label={translateEnum(t, 'roles', staff.role)} />
           </Row>

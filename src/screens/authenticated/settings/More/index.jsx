@@ -3,18 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { Badge, SectionCard } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { hasPermission } from '../../../../domain/permissions';
+import { useAccount } from '../../../../hooks/account';
 import { useActiveBranch } from '../../../../hooks/branches';
 import { usePendingReviewCount } from '../../../../hooks/reviews';
 import { useCurrentStaff } from '../../../../hooks/session';
 import { MenuRow } from '../shared/MenuRow';
 import { SignOutButton } from '../shared/SignOutButton';
 import { DeviceSection } from './DeviceSection';
+import { PrivacySection } from './PrivacySection';
 import { ProfileCard } from './ProfileCard';
+import { VerificationNotice } from './VerificationNotice';
 
 /** The More tab. Barbers have no such tab, and open it from the header as the Account route. */
 export function MoreScreen() {
   const { t } = useTranslation('account');
   const staff = useCurrentStaff();
+  const account = useAccount().data;
   const branch = useActiveBranch();
   const reviewCount = usePendingReviewCount();
   const canSell = hasPermission(staff, 'sell');
@@ -22,7 +26,8 @@ export function MoreScreen() {
 
   return (
     <AppScreen title={canSell ? t('common:tabs.More') : t('account')}>
-      <ProfileCard staff={staff} />
+      <ProfileCard staff={staff} email={account?.email} />
+      {account && !account.emailVerified && <VerificationNotice email={account.email} />}
       {canSell && (
         <SectionCard rows icon="receipt-outline" title={t('sections.sales')}>
           <MenuRow routeName="Transactions" />
@@ -48,6 +53,7 @@ export function MoreScreen() {
         <MenuRow routeName="BranchPicker" subtitle={branch.name} />
         <MenuRow routeName="ChangePassword" />
       </SectionCard>
+      <PrivacySection />
       <SignOutButton />
     </AppScreen>
   );

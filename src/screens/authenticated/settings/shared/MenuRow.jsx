@@ -10,6 +10,7 @@ const DESTINATIONS = {
   BusinessProfile: { icon: 'business-outline', tone: 'primary' },
   ChangePassword: { icon: 'key-outline', tone: 'warning' },
   Commission: { icon: 'cut-outline', tone: 'success' },
+  DeleteAccount: { icon: 'trash-outline', tone: 'danger' },
   Export: { icon: 'download-outline', tone: 'success' },
   Import: { icon: 'document-attach-outline', tone: 'success' },
   Loyalty: { icon: 'star-outline', tone: 'warning' },

@@ -1,7 +1,7 @@
-import { TextField } from '../../../components';
-import { RULES } from '../../../domain/limits';
+import { TextField } from '../../components';
+import { RULES } from '../../domain/limits';
 
-/** A field for the one-time code of an invitation or a password reset. */
+/** A field for a one-time code from an e-mail. */
 export function CodeField(fieldProps) {
   return (
     <TextField

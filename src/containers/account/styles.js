@@ -1,4 +1,4 @@
-import { createStyles } from '../../../theme';
+import { createStyles } from '../../theme';
 
 export const useStyles = createStyles(({ spacing }) => ({
   introduction: { paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
