@@ -42,7 +42,15 @@ function addShiftDetails(server, shift) {
     cashMovements,
   });
   const summary = { ...totals, commissions: [] };
-  return { ...shift, summary, cashMovements, adjustments: [], pendingReviewAmount: 0 };
+  return {
+    ...shift,
+    summary,
+    adjustedSummary: summary,
+    cashMovements,
+    adjustments: [],
+    pendingReviewAmount: 0,
+    pendingReviewCash: 0,
+  };
 }
 
 function openShift({ server, body, staff }) {
@@ -50,7 +58,7 @@ function openShift({ server, body, staff }) {
     .getRecords('shifts')
     .filter(({ cashierId, branchId }) => cashierId === staff.id && branchId === body.branchId)
     .find(({ status }) => status === 'open');
-  if (shift) {
+  if (shift && (!body.closedAt || body.closedAt > shift.openedAt)) {
     const details = { shiftId: shift.id, openingCash: shift.openingCash };
     throw createErrorResponse(
       409,
@@ -59,9 +67,10 @@ function openShift({ server, body, staff }) {
       details,
     );
   }
+  const status = body.closedAt ? 'uncounted' : 'open';
   return addShiftDetails(
     server,
-    buildShift({ ...body, cashierId: staff.id, cashierName: staff.name }),
+    buildShift({ ...body, status, cashierId: staff.id, cashierName: staff.name }),
   );
 }
 

@@ -3,20 +3,26 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { getBusinessDate } from '../domain/dates';
 
 const OFFSET_KEY = 'klimis.clockOffsetMs';
+const SERVER_TIME_KEY = 'klimis.lastServerTimeMs';
 
 /** Smaller changes of the offset are network latency. */
 const OFFSET_TOLERANCE_MS = 2_000;
 
-/** The device's clock, corrected by its last known offset from the server's. */
+/**
+ * The device's clock, corrected by its last known offset from the server's. Changing the clock
+ * offline invalidates that offset, so the result is never before the last known server time.
+ */
 export function createClock(storage) {
   let offsetMs = 0;
+  let lastServerTimeMs = 0;
   let cachedDate = {};
 
-  const getNow = () => new Date(Date.now() + offsetMs);
+  const getNow = () => new Date(Math.max(Date.now() + offsetMs, lastServerTimeMs));
 
   return {
     async load() {
       offsetMs = (await storage.readValue(OFFSET_KEY)) ?? 0;
+      lastServerTimeMs = (await storage.readValue(SERVER_TIME_KEY)) ?? 0;
     },
 
     getNow,
@@ -32,11 +38,14 @@ export function createClock(storage) {
     },
 
     async setServerTime(serverTime) {
-      const measuredOffsetMs = Date.parse(serverTime) - Date.now();
+      lastServerTimeMs = Date.parse(serverTime);
+      const measuredOffsetMs = lastServerTimeMs - Date.now();
       if (Math.abs(measuredOffsetMs - offsetMs) > OFFSET_TOLERANCE_MS) {
         offsetMs = measuredOffsetMs;
         await storage.writeValue(OFFSET_KEY, offsetMs);
       }
+      // A full storage must not fail a pull that has nothing else to store.
+      await Promise.allSettled([storage.writeValue(SERVER_TIME_KEY, lastServerTimeMs)]);
     },
   };
 }

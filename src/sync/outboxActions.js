@@ -1,3 +1,5 @@
+import { max } from 'date-fns/max';
+
 import { REQUEST_TIMEOUT_MS } from '../api/client';
 import { ApiError } from '../api/errors';
 import { getBusinessDate } from '../domain/dates';
@@ -48,12 +50,20 @@ export function createOutboxActions({
 }) {
   const salesInProgress = new Map();
 
-  function getOrigin() {
+  /** The device's clock can be set back at any moment, even within a shift. */
+  function getEntryTime(type, fields) {
+    const records = localRecordsStore.getState();
+    const { shiftId } = fields.payload ?? fields;
+    const openings = records.shifts.filter(({ id }) => id === shiftId);
+    const earlierTimes = ENTRY_TYPES[type].listEarlierTimes?.(records, fields) ?? [];
+    return max([clock.getNow(), ...openings.map((shift) => shift.openedAt), ...earlierTimes]);
+  }
+
+  function getOrigin(entryTime) {
     const { staff, activeBranchId } = sessionStore.getState();
     const branch = localRecordsStore.getState().branches.find(({ id }) => id === activeBranchId);
-    const now = clock.getNow();
-    const businessDate = getBusinessDate(now, branch.timeZone);
-    return { staff, branchId: branch.id, businessDate, createdAt: now.toISOString() };
+    const businessDate = getBusinessDate(entryTime, branch.timeZone);
+    return { staff, branchId: branch.id, businessDate, createdAt: entryTime.toISOString() };
   }
 
   function getLocalSale(clientId) {
@@ -61,7 +71,8 @@ export function createOutboxActions({
   }
 
   async function enqueueEntry(type, fields) {
-    const newEntry = buildPendingEntry(type, getOrigin(), { id: adapters.createId(), ...fields });
+    const origin = getOrigin(getEntryTime(type, fields));
+    const newEntry = buildPendingEntry(type, origin, { id: adapters.createId(), ...fields });
     const entry = await outboxStore.getState().addEntry(newEntry, ENTRY_TYPES[type].isDuplicate);
     syncEngine.syncNow();
     return entry.record;

@@ -67,7 +67,7 @@ async function handleRetryableError({ outboxStore }, entry, error) {
 async function pushEntry(context, entry) {
   const outbox = context.outboxStore.getState();
   try {
-    const request = ENTRY_TYPES[entry.type].buildRequest(entry);
+    const request = ENTRY_TYPES[entry.type].buildRequest(entry, outbox.entries);
     const headers = { 'X-Restore-Id': getKnownRestoreId(context) };
     const record = await sendRecord(context.apiClient, { ...request, headers });
     context.markOnline();

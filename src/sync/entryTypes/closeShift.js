@@ -5,6 +5,13 @@ export function buildEntry(origin, { id, shiftId, countedCash }) {
   return { id, shiftId, payload, record };
 }
 
+/** The server leaves an entry that is dated after the close out of the expected cash. */
+export function listEarlierTimes({ transactions, cashMovements }, { shiftId }) {
+  return [...transactions, ...cashMovements]
+    .filter((record) => record.shiftId === shiftId)
+    .map((record) => record.createdAt);
+}
+
 export function buildRequest({ payload }) {
   return { path: '/shifts/close', body: payload };
 }

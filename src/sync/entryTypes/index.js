@@ -11,13 +11,15 @@ import * as sale from './sale';
  * @property {Function} buildEntry `(origin, fields)` returns `{id, shiftId?, payload, record}`.
  *   `origin` is `{staff, branchId, businessDate, createdAt}`, and `fields.id` defaults to a new id.
  *   `record` is what the app shows, until the server's response replaces it.
- * @property {Function} buildRequest `(entry)` returns `{method?, path, body}`. The request must be
- *   idempotent, and its response must have an `id`.
+ * @property {Function} buildRequest `(entry, outboxEntries)` returns `{method?, path, body}`. The
+ *   request must be idempotent, and its response must have an `id`.
  * @property {Function} listDependencyIds `(entry)` returns the ids of the entries that it needs.
  *   An entry that creates a record has that record's id.
  * @property {Function} applyEntry `(records, entry)` makes the entry's changes to the local
  *   records. See `createEntryEditor`. It also runs between the pull that includes the changes and
  *   the entry's deletion, and must not repeat them then.
+ * @property {Function} [listEarlierTimes] `(localRecords, fields)` returns times that the entry must
+ *   not precede, besides the opening of its shift.
  * @property {Function} [isDuplicate] `(entry, storedEntry)` identifies a repeat with another id.
  * @property {Record<string, Function>} [errorHandlers] By error code, `(context, entry, error)`
  *   handles a rejection that would otherwise fail the entry.

@@ -12,8 +12,10 @@ export function buildEntry(origin, { id, openingCash }) {
   return { id, shiftId: id, payload, record };
 }
 
-export function buildRequest({ payload }) {
-  return { path: '/shifts/open', body: payload };
+/** The time of a queued close keeps the server from merging a finished shift into a later one. */
+export function buildRequest({ id, payload }, entries) {
+  const close = entries.find(({ type, shiftId }) => type === 'close_shift' && shiftId === id);
+  return { path: '/shifts/open', body: { ...payload, closedAt: close?.payload.closedAt } };
 }
 
 export function listDependencyIds() {
