@@ -5,7 +5,8 @@ import { OPEN_SHIFT, recordSale, startCashierDevice, startOfflineDevice } from '
 
 const EXPENSE = { direction: 'out', amount: 5_000, category: 'expense' };
 
-jest.useFakeTimers();
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
 function moveDeviceClock(durationMs) {
   jest.setSystemTime(Date.now() + durationMs);

@@ -207,7 +207,7 @@ describe('live connection', () => {
 
 test("dates an offline sale by the server's clock when the device's is a day wrong", async () => {
   const serverTime = new Date(Date.now() - DAY_MS).toISOString();
-  const device = await startCashierDevice();
+  const device = await startCashierDevice({ shifts: [] });
   device.server.stubRoute('GET /sync', (request) => ({
     ...syncRoutes['GET /sync'](request),
     serverTime,

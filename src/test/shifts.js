@@ -20,11 +20,12 @@ export function buildShiftDetail({ countedCash = null, commissions = [], ...fiel
     countedCash,
     cashMovements: [],
     adjustments: [],
-    pendingReviewAmount: 0,
+    pendingReviewCash: 0,
     ...fields,
   };
   const totals = calculateShiftSummary({ ...shift, sales: [CASH_SALE, QRIS_SALE] });
-  return { ...shift, summary: { ...totals, commissions } };
+  const summary = { ...totals, commissions };
+  return { ...shift, summary, adjustedSummary: { ...summary, ...fields.adjustedSummary } };
 }
 
 /** Renders for the cashier of `OPEN_SHIFT`, which holds both sales and expects 150,000 in cash. */

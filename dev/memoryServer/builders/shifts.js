@@ -13,6 +13,18 @@ export const buildShift = defineBuilder(() => ({
   countedCash: null,
   closeReason: null,
   summary: null,
+  adjustedSummary: null,
+}));
+
+export const buildShiftAdjustment = defineBuilder(() => ({
+  kind: 'sale',
+  createdAt: getTimestamp(),
+  salesAmount: 0,
+  cashAmount: 0,
+  cashAfterCount: 0,
+  itemNames: ['Haircut'],
+  method: 'cash',
+  tipAmount: 0,
 }));
 
 export const buildCashMovement = defineBuilder(() => ({

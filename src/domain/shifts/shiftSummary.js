@@ -1,4 +1,5 @@
 import { sumBy } from '../money';
+import { sumCashAwaitingReview } from './pendingReviews';
 
 const isPaid = (sale) => sale.status === 'paid';
 const isFailed = (record) => record.syncStatus === 'failed';
@@ -62,15 +63,9 @@ function sumCommissions(sales) {
   return [...commissions.values()].sort((first, second) => second.amount - first.amount);
 }
 
-/** A failed sale that has already been uploaded for review counts once, through its review. */
-function sumSalesAwaitingReview({ shift, sales, reviews }) {
-  const saleReviews = reviews.filter(
-    (review) => review.shiftId === shift.id && review.entryType === 'sale',
-  );
-  const uploadedIds = new Set(saleReviews.map((review) => review.clientId));
-  const deviceOnlySales = sales.filter((sale) => isFailed(sale) && !uploadedIds.has(sale.clientId));
-  const pendingReviews = saleReviews.filter((review) => review.status === 'pending');
-  return sumAmounts(pendingReviews) + sumBy(deviceOnlySales, (sale) => sale.total);
+/** Returns null until the server has closed `shift`. A record that 1.0 pulled has only `summary`. */
+export function getAdjustedSummary({ status, summary, adjustedSummary }) {
+  return status === 'closed' && summary ? (adjustedSummary ?? summary) : null;
 }
 
 /**
@@ -90,8 +85,14 @@ export function buildLocalShiftDetail({ shift, sales, cashMovements, reviews }) 
     }),
     commissions: isFullySynced ? sumCommissions(countedSales) : null,
   };
-  const pendingReviewAmount = sumSalesAwaitingReview({ shift, sales, reviews });
-  return { ...shift, summary, cashMovements, adjustments: [], pendingReviewAmount };
+  return {
+    ...shift,
+    summary,
+    adjustedSummary: getAdjustedSummary(shift) ?? summary,
+    cashMovements,
+    adjustments: [],
+    pendingReviewCash: sumCashAwaitingReview({ shift, sales, cashMovements, reviews }),
+  };
 }
 
 export function isSummaryProvisional(shift) {

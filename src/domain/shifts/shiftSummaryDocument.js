@@ -9,6 +9,7 @@ import {
   joinSections,
 } from '../receiptBlocks';
 import { describeAdjustment } from './shiftAdjustments';
+import { getCountedCash, listComparisonRows, listDrawerRows } from './shiftFigures';
 
 function createOptionalRow(label, amount) {
   return Boolean(amount) && createRow(label, formatNumber(amount));
@@ -25,25 +26,35 @@ function buildSalesBlocks(summary, t) {
   ];
 }
 
-function buildDrawerBlocks(shift, summary, t) {
+function buildDrawerBlocks(shift, t) {
+  const expectedCash = formatRupiah(shift.adjustedSummary.expectedCash);
   return [
-    createRow(t('receipt:shift.openingCash'), formatNumber(shift.openingCash)),
-    createRow(t('receipt:shift.cashSales'), formatNumber(summary.cashTotal)),
-    createOptionalRow(t('receipt:shift.cashTips'), summary.cashTipTotal),
-    createOptionalRow(t('receipt:shift.cashIn'), summary.cashInTotal),
-    createOptionalRow(t('receipt:shift.cashOut'), -summary.cashOutTotal),
-    createRow(t('receipt:shift.expectedCash'), formatRupiah(summary.expectedCash), {
-      isBold: true,
-    }),
+    ...listDrawerRows(shift).map((row) => createRow(t(row.labelKey), formatNumber(row.amount))),
+    createRow(t('shifts:drawer.expectedCash'), expectedCash, { isBold: true }),
+    ...buildCountBlocks(shift, t),
+    createOptionalRow(t('receipt:shift.pendingReview'), shift.pendingReviewCash),
   ];
 }
 
-function buildCountBlocks({ countedCash, pendingReviewAmount }, { cashDifference }, t) {
-  if (countedCash == null) return [];
+function buildCountBlocks({ status, adjustedSummary: summary }, t) {
+  if (status === 'open') return [];
+  const countedCash = getCountedCash(summary);
+  const label = t('shifts:drawer.countedCash');
+  if (countedCash === null) return [createRow(label, t('shifts:statuses.uncounted'))];
+  const difference = formatSignedRupiah(summary.cashDifference);
   return [
-    createRow(t('receipt:shift.countedCash'), formatNumber(countedCash)),
-    createRow(t('receipt:shift.difference'), formatSignedRupiah(cashDifference), { isBold: true }),
-    createOptionalRow(t('receipt:shift.pendingReview'), pendingReviewAmount),
+    createRow(label, formatNumber(countedCash)),
+    createRow(t('shifts:drawer.difference'), difference, { isBold: true }),
+  ];
+}
+
+function buildClosingBlocks(shift, t) {
+  const rows = listComparisonRows(shift);
+  if (rows.length === 0) return [];
+  return [
+    createSectionTitle(t('shifts:comparison.atClosing')),
+    ...rows.map((row) => createRow(t(row.labelKey), formatNumber(row.closingAmount))),
+    createRow(t('shifts:drawer.difference'), formatSignedRupiah(shift.summary.cashDifference)),
   ];
 }
 
@@ -57,17 +68,19 @@ function buildCommissionBlocks(commissions, t) {
 function buildAdjustmentBlocks({ adjustments = [] }, t) {
   if (adjustments.length === 0) return [];
   const blocks = adjustments.flatMap((adjustment) => {
-    const { title, value } = describeAdjustment(adjustment, t);
-    return [createRow(title, value), adjustment.receiptNo && createDetail(adjustment.receiptNo)];
+    const { title, amount, effect, detail } = describeAdjustment(adjustment, t);
+    const value = amount === null ? '' : formatNumber(amount);
+    return [createRow(title, value), createDetail(effect), detail && createDetail(detail)];
   });
   return [createSectionTitle(t('shifts:adjustments.title')), ...blocks];
 }
 
 /**
- * Only the server calculates commission, so a `summary` without `commissions` is provisional.
+ * Only the server calculates commission, so a summary without `commissions` is provisional.
  * @returns {import('../receiptBlocks').ReceiptDocument}
  */
-export function buildShiftSummaryDocument({ shift, summary, business, branch, t, language }) {
+export function buildShiftSummaryDocument({ shift, business, branch, t, language }) {
+  const summary = shift.adjustedSummary;
   const title = t('receipt:shift.title');
   const isProvisional = !summary.commissions;
   const formatInstant = (instant) => formatDateTime(instant, branch.timeZone, language);
@@ -82,8 +95,9 @@ export function buildShiftSummaryDocument({ shift, summary, business, branch, t,
       shift.closedAt && createRow(t('receipt:shift.closed'), formatInstant(shift.closedAt)),
     ],
     buildSalesBlocks(summary, t),
-    [...buildDrawerBlocks(shift, summary, t), ...buildCountBlocks(shift, summary, t)],
+    buildDrawerBlocks(shift, t),
     buildCommissionBlocks(summary.commissions, t),
+    buildClosingBlocks(shift, t),
     buildAdjustmentBlocks(shift, t),
   ]);
 

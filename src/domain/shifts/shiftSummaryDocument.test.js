@@ -1,4 +1,4 @@
-import { buildShift } from '../../test/builders';
+import { buildShift, buildShiftAdjustment } from '../../test/builders';
 import { buildDocumentContext, getCenteredTexts, getRows } from '../../test/documents';
 import { buildShiftSummaryDocument } from './shiftSummaryDocument';
 
@@ -26,13 +26,13 @@ const SUMMARY = {
   commissions: [{ name: 'Dimas', amount: 24_000 }],
 };
 
-function buildDocument(fields) {
-  return buildShiftSummaryDocument({
-    ...buildDocumentContext(),
-    shift: SHIFT,
-    summary: SUMMARY,
-    ...fields,
-  });
+function buildDocument({ summary = SUMMARY, adjustedSummary = summary, ...fields } = {}) {
+  const shift = { ...SHIFT, summary, adjustedSummary, ...fields };
+  return buildShiftSummaryDocument({ ...buildDocumentContext(), shift });
+}
+
+function listValues({ blocks }, label) {
+  return blocks.filter(({ text }) => text === label).map(({ value }) => value);
 }
 
 test('lists the sales by payment method', () => {
@@ -66,7 +66,40 @@ test('marks a summary without commissions as provisional', () => {
 });
 
 test('omits the count while the shift is open', () => {
-  expect(getRows(buildDocument({ shift: buildShift() }))).not.toHaveProperty('Difference');
+  expect(getRows(buildDocument({ status: 'open' }))).not.toHaveProperty('Difference');
+});
+
+test('says that an uncounted shift has no count', () => {
+  const summary = { ...SUMMARY, cashDifference: null };
+
+  const rows = getRows(buildDocument({ status: 'uncounted', summary }));
+
+  expect(rows['Counted cash']).toBe('Not counted');
+  expect(rows).not.toHaveProperty('Difference');
+});
+
+test('lists the adjusted figures before those at closing', () => {
+  const adjustedSummary = { ...SUMMARY, cashOutTotal: 25_000, expectedCash: 125_000 };
+
+  const document = buildDocument({ adjustedSummary: { ...adjustedSummary, cashDifference: 0 } });
+
+  expect(listValues(document, 'Expected cash')).toEqual(['Rp125.000', '130.000']);
+  expect(listValues(document, 'Difference')).toEqual(['Rp0', '−Rp5.000']);
+});
+
+test('subtracts the cash that was taken after the count', () => {
+  const document = buildDocument({ adjustedSummary: { ...SUMMARY, cashTotal: 90_000 } });
+
+  expect(getRows(document)['Moved after the count']).toBe('-40.000');
+});
+
+test("lists an adjustment's effect on the drawer", () => {
+  const adjustments = [buildShiftAdjustment({ salesAmount: 50_000, cashAmount: 50_000 })];
+
+  expect(getRows(buildDocument({ adjustments }))).toMatchObject({
+    'Haircut · Cash': '50.000',
+    'Drawer +Rp50.000': '',
+  });
 });
 
 test('names the file after the branch and the opening time', () => {

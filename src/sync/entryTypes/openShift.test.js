@@ -3,7 +3,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { buildShift } from '../../test/builders';
 import { recordSale, startOfflineDevice } from '../../test/sales';
 
-jest.useFakeTimers();
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
 test("yesterday's offline shift is stored beside the one that another phone opened today", async () => {
   const device = await startOfflineDevice({ shifts: [] });

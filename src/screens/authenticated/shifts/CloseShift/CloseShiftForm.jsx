@@ -50,7 +50,7 @@ export function CloseShiftForm({ shift, isOwnShift, onSubmit }) {
           control={control}
           name="countedCash"
           label={t('drawer.countedCash')}
-          hint={t('close.countHint')}
+          hint={t(shift.status === 'open' ? 'close.countHint' : 'close.lateCountHint')}
           rules={RULES.amount}
           onSubmit={isOwnShift ? submit : undefined}
         />
@@ -66,7 +66,7 @@ export function CloseShiftForm({ shift, isOwnShift, onSubmit }) {
           />
         )}
       </FormCard>
-      <ReviewNotice amount={shift.pendingReviewAmount} />
+      <ReviewNotice amount={shift.pendingReviewCash} />
       <DrawerCard shift={shift} />
       {isConfirming && (
         <DifferenceDialog

@@ -41,7 +41,7 @@ export function CloseShiftScreen({ navigation, route }) {
     if (navigation.isFocused()) openSummary();
   }
 
-  if (shift.status === 'open' || isClosing) {
+  if (shift.status !== 'closed' || isClosing) {
     return <CloseShiftForm shift={shift} isOwnShift={isOwnShift} onSubmit={closeShift} />;
   }
   return (

@@ -34,7 +34,7 @@ export function RunningShift({ shift, ...screenProps }) {
   return (
     <AppScreen {...screenProps} footer={footer}>
       <SalesCard shift={shift} />
-      <ReviewNotice amount={shift.pendingReviewAmount} />
+      <ReviewNotice amount={shift.pendingReviewCash} />
       <DrawerCard shift={shift}>
         <Row align="stretch">
           {Object.entries(DIRECTION_ICONS).map(([direction, icon]) => (

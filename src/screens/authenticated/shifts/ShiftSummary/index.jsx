@@ -5,6 +5,7 @@ import { DocumentActions } from '../../../../containers/documents/DocumentAction
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { LoadingScreen } from '../../../../containers/layout/LoadingScreen';
 import { useBranchSubtitle } from '../../../../containers/layout/useBranchSubtitle';
+import { getCountedCash } from '../../../../domain/shifts/shiftFigures';
 import { isSummaryProvisional } from '../../../../domain/shifts/shiftSummary';
 import { SHIFTS_KEY, useShiftDetail } from '../../../../hooks/shifts';
 import { usePullToRefresh } from '../../../../hooks/sync';
@@ -16,28 +17,33 @@ import { ReviewNotice } from '../shared/ReviewNotice';
 import { SalesCard } from '../shared/SalesCard';
 import { Adjustments } from './Adjustments';
 import { CommissionCard } from './CommissionCard';
+import { ComparisonCard } from './ComparisonCard';
 import { DetailsCard } from './DetailsCard';
+import { DifferenceBanner } from './DifferenceBanner';
 import { useShiftSummaryDocument } from './useShiftSummaryDocument';
 
 function SummaryCards({ shift }) {
   const { t } = useTranslation('shifts');
+  const summary = shift.adjustedSummary;
 
   return (
     <>
+      {shift.status !== 'open' && <DifferenceBanner shift={shift} />}
       {isSummaryProvisional(shift) && <Notice message={t('summary.provisionalMessage')} />}
+      <ReviewNotice amount={shift.pendingReviewCash} />
+      <ComparisonCard shift={shift} />
+      <Adjustments adjustments={shift.adjustments} />
       <SalesCard shift={shift} />
-      <ReviewNotice amount={shift.pendingReviewAmount} />
       <DrawerCard shift={shift}>
         {shift.status === 'closed' && (
           <>
-            <AmountRow total label={t('drawer.countedCash')} amount={shift.countedCash} />
-            <DifferenceRow cashDifference={shift.summary.cashDifference} />
+            <AmountRow total label={t('drawer.countedCash')} amount={getCountedCash(summary)} />
+            <DifferenceRow cashDifference={summary.cashDifference} />
           </>
         )}
       </DrawerCard>
-      <CommissionCard commissions={shift.summary.commissions} />
+      <CommissionCard commissions={summary.commissions} />
       <MovementsCard cashMovements={shift.cashMovements} />
-      <Adjustments adjustments={shift.adjustments} />
       <DetailsCard shift={shift} />
     </>
   );
@@ -47,17 +53,17 @@ function ShiftSummary({ query, navigation }) {
   const { t } = useTranslation('shifts');
   const shift = query.data;
   const subtitle = useBranchSubtitle(shift.branchId);
-  const document = useShiftSummaryDocument(shift, shift.summary);
+  const document = useShiftSummaryDocument(shift);
   const refresh = usePullToRefresh(query.refetch);
 
   const footer = (
     <>
       <DocumentActions document={document} />
-      {shift.status === 'open' && (
+      {shift.status !== 'closed' && (
         <Button
           variant="outline"
           icon="lock-closed-outline"
-          label={t('close.title')}
+          label={t(shift.status === 'open' ? 'close.title' : 'close.enterCount')}
           onPress={() => navigation.navigate('CloseShift', { shiftId: shift.id })}
         />
       )}

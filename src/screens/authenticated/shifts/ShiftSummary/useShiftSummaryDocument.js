@@ -1,7 +1,7 @@
 import { useDocumentContext } from '../../../../containers/documents/useDocumentContext';
 import { buildShiftSummaryDocument } from '../../../../domain/shifts/shiftSummaryDocument';
 
-export function useShiftSummaryDocument(shift, summary) {
+export function useShiftSummaryDocument(shift) {
   const context = useDocumentContext(shift.branchId);
-  return buildShiftSummaryDocument({ ...context, shift, summary });
+  return buildShiftSummaryDocument({ ...context, shift });
 }

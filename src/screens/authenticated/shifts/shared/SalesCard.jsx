@@ -12,7 +12,7 @@ export function SalesCard({ shift }) {
   const { t } = useTranslation('shifts');
   const { formatDay } = useDates();
   const openingLabel = useOpeningLabel(shift);
-  const { summary } = shift;
+  const summary = shift.adjustedSummary;
   const salesTotal = formatRupiah(summary.salesTotal);
   const totalsByMethod = {
     cash: summary.cashTotal,

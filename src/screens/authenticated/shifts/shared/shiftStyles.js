@@ -1,5 +1,6 @@
 export const SHIFT_STATUS_STYLES = {
   open: { icon: 'lock-open', tone: 'success' },
+  uncounted: { icon: 'help-circle', tone: 'warning' },
   closed: { icon: 'lock-closed', tone: 'neutral' },
   provisional: { icon: 'cloud-upload-outline', tone: 'warning' },
 };

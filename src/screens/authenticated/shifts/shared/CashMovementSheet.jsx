@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { AmountRow, Column, Sheet } from '../../../../components';
+import { translateEnum } from '../../../../domain/enums';
+import { getSignedAmount } from '../../../../domain/shifts/cashMovements';
+import { useRecordBranch } from '../../../../hooks/branches';
+import { useStaffName } from '../../../../hooks/staff';
+import { useDates } from '../../../../hooks/useDates';
+
+export function CashMovementSheet({ movement, onClose }) {
+  const { t } = useTranslation('shifts');
+  const { formatDateTime } = useDates();
+  const { timeZone } = useRecordBranch(movement.branchId);
+  const recipientName = useStaffName(movement.staffId);
+
+  return (
+    <Sheet
+      title={translateEnum(t, 'categories', movement.category)}
+      subtitle={formatDateTime(movement.createdAt, timeZone)}
+      onClose={onClose}
+    >
+      <Column gap="sm">
+        <AmountRow
+          total
+          label={t(`directions.${movement.direction}`)}
+          amount={getSignedAmount(movement)}
+        />
+        {Boolean(recipientName) && (
+          <AmountRow label={t('movement.recipient')} value={recipientName} />
+        )}
+        {Boolean(movement.note) && <AmountRow label={t('movement.note')} value={movement.note} />}
+      </Column>
+    </Sheet>
+  );
+}
