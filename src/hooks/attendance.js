@@ -1,4 +1,5 @@
 import { useApiMutation, useApiQuery, usePagedQuery } from './requests';
+import { useCreateRecord } from './useCreateRecord';
 
 /** @typedef {import('../api/schema').components['schemas']['ClockRequest']} ClockRequest */
 /** @typedef {import('../api/schema').components['schemas']['AttendanceCorrectionCreate']} Correction */
@@ -33,6 +34,10 @@ export function useClockAttendance() {
     request: (apiClient, body) => apiClient.post('/attendance/clock', body),
     invalidates: [ATTENDANCE_KEY],
   });
+}
+
+export function useAddMissedDay() {
+  return useCreateRecord('/attendance', { invalidates: [ATTENDANCE_KEY] });
 }
 
 export function useCorrectAttendance(attendanceId) {

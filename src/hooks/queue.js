@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import { compareTickets, isTicketFinished } from '../domain/queue/queue';
 import { useActiveBranch } from './branches';
 import { useLocalRecords } from './records';
 import { useApiMutation } from './requests';
@@ -32,7 +33,7 @@ export function useUpdateTicket() {
   });
 }
 
-/** Returns today's tickets of the active branch, by number. */
+/** Returns the active branch's tickets of today and its active earlier ones, by arrival. */
 export function useQueueTickets() {
   const { clock, syncStore } = useRuntime();
   const queue = useLocalRecords('queue');
@@ -42,8 +43,9 @@ export function useQueueTickets() {
   return useMemo(
     () =>
       queue
-        .filter((ticket) => ticket.branchId === branch?.id && ticket.date === today)
-        .sort((first, second) => first.number - second.number),
+        .filter((ticket) => ticket.branchId === branch?.id)
+        .filter((ticket) => ticket.date === today || !isTicketFinished(ticket))
+        .sort(compareTickets),
     [queue, branch, today],
   );
 }

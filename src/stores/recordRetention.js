@@ -1,4 +1,5 @@
 import { sortNewestFirst } from '../domain/history';
+import { isTicketFinished } from '../domain/queue/queue';
 
 export const MAX_RECEIPT_COUNT = 500;
 export const MAX_CLOSED_SHIFT_COUNT = 3;
@@ -18,7 +19,10 @@ export function findExpiredRecords({ shifts, transactions, cashMovements, queue,
     shifts: expiredShifts,
     transactions: transactions.filter(hasNoShift),
     cashMovements: cashMovements.filter(hasNoShift),
-    queue: queue.filter((ticket) => now - Date.parse(ticket.date) > TICKET_RETENTION_MS),
+    queue: queue.filter(
+      (ticket) =>
+        isTicketFinished(ticket) && now - Date.parse(ticket.finishedAt) > TICKET_RETENTION_MS,
+    ),
     receipts:
       receipts.length > MAX_RECEIPT_COUNT ? sortNewestFirst(receipts).slice(MAX_RECEIPT_COUNT) : [],
   };

@@ -132,8 +132,11 @@ describe('retention', () => {
     });
   });
 
-  test('drops the tickets of past days', async () => {
-    const queue = [buildQueueTicket({ date: '2025-03-01' }), buildQueueTicket()];
+  test('drops the tickets of past days once they are finished', async () => {
+    const queue = [
+      buildQueueTicket({ date: '2025-03-01', status: 'done', finishedAt: '2025-03-01T05:00:00Z' }),
+      buildQueueTicket({ date: '2025-03-01' }),
+    ];
 
     const device = await startCashierDevice({ queue });
 

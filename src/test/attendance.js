@@ -1,4 +1,5 @@
 import { BARBER, BRANCH, createSequentialId } from './builders';
+import { fillFields, pressButton } from './interactions';
 
 /** Returns a record from 08:51 to 18:05 in Jakarta on 3 March 2025. */
 export function buildAttendance(fields) {
@@ -23,4 +24,10 @@ export function buildAttendance(fields) {
 
 export function buildUnclosedAttendance(status) {
   return buildAttendance({ status, clockOut: null, workedMinutes: 0 });
+}
+
+export async function chooseTime(label, time) {
+  await pressButton(label);
+  await fillFields({ 'Picker value': time });
+  await pressButton(/confirm picker/i);
 }

@@ -1,5 +1,16 @@
 import { normalizeEnumValue } from '../enums';
 
+export const FINISHED_STATUSES = ['done', 'cancelled'];
+
+export function isTicketFinished(ticket) {
+  return FINISHED_STATUSES.includes(ticket.status);
+}
+
+/** Orders tickets by arrival. Numbers restart at midnight, while active tickets stay. */
+export function compareTickets(first, second) {
+  return Date.parse(first.date) - Date.parse(second.date) || first.number - second.number;
+}
+
 export function filterByStatus(tickets, status) {
   return tickets.filter((ticket) => normalizeEnumValue('TicketStatus', ticket.status) === status);
 }

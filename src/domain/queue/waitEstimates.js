@@ -1,3 +1,6 @@
+import { subHours } from 'date-fns/subHours';
+
+import { getBusinessDate } from '../dates';
 import { countElapsedMinutes } from '../elapsedTime';
 import { sumBy } from '../money';
 import { filterByStatus, listTicketServices } from './queue';
@@ -6,6 +9,14 @@ const DEFAULT_DURATION_MINUTES = 30;
 
 /** A ticket in service holds its barber at least this much longer, also when it runs late. */
 const MIN_REMAINING_MINUTES = 5;
+
+/** From this hour, the customer of an earlier date's ticket is taken to have left. */
+const CARRY_OVER_END_HOUR = 6;
+
+export function listTicketsToEstimate(tickets, now, timeZone) {
+  const firstDate = getBusinessDate(subHours(now, CARRY_OVER_END_HOUR), timeZone);
+  return tickets.filter((ticket) => ticket.date >= firstDate);
+}
 
 function getRemainingMinutes(ticket, services, now) {
   const serviceMinutes = sumBy(
@@ -35,7 +46,7 @@ function sortForScheduling(tickets) {
  * Assigns each ticket, in order, to its chosen barber or else to the working barber who is free
  * first. A wait is null when the ticket names no barber and the branch has none.
  *
- * @param {object[]} queue.tickets Sorted by number.
+ * @param {object[]} queue.tickets Sorted by arrival.
  * @returns {{ waitMinutesByTicketId: Map<string, number | null>, nextWaitMinutes: number | null }}
  */
 export function estimateWaits({ tickets, services, barberIds, clockedInBarberIds, now }) {

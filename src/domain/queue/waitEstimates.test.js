@@ -1,4 +1,4 @@
-import { estimateWaits } from './waitEstimates';
+import { estimateWaits, listTicketsToEstimate } from './waitEstimates';
 
 const NOW = new Date('2027-01-09T03:00:00Z');
 const SERVICES = [
@@ -112,4 +112,16 @@ test('a branch without barbers has no estimate', () => {
     waits: [null],
     nextWait: null,
   });
+});
+
+test.each([
+  ['05:59', ['2027-01-08', '2027-01-09']],
+  ['06:00', ['2027-01-09']],
+])('at %s in the branch, the estimate covers the tickets of %j', (time, expectedDates) => {
+  const tickets = ['2027-01-07', '2027-01-08', '2027-01-09'].map((date) => buildTicket({ date }));
+  const now = new Date(`2027-01-09T${time}+09:00`);
+
+  const dates = listTicketsToEstimate(tickets, now, 'Asia/Jayapura').map(({ date }) => date);
+
+  expect(dates).toEqual(expectedDates);
 });

@@ -1,6 +1,9 @@
 import { isSameMinute } from 'date-fns/isSameMinute';
 
-import { addDaysToDate, createInstant, formatTime } from '../dates';
+import { addDaysToDate, createInstant, formatTime, getBusinessDate } from '../dates';
+
+/** The server's `CLOCK_IN_RETRY_WINDOW`: it takes a second clock-in this soon for a retry. */
+const CLOCK_IN_RETRY_WINDOW_MS = 10 * 60_000;
 
 /** Keeps the seconds of `storedInstant` when `instant` is the start of the same minute. */
 function keepStoredSeconds(instant, storedInstant) {
@@ -15,6 +18,14 @@ export function getClockTimes(record, timeZone) {
     clockIn: formatTime(record.clockIn, timeZone),
     clockOut: record.clockOut && formatTime(record.clockOut, timeZone),
   };
+}
+
+/** Returns whether a clock-in at `now` would start a new day after the open `record`. */
+export function mayBeForgotten(record, now, timeZone) {
+  const elapsedMs = now - Date.parse(record.clockIn);
+  return (
+    record.businessDate < getBusinessDate(now, timeZone) && elapsedMs > CLOCK_IN_RETRY_WINDOW_MS
+  );
 }
 
 export function isOvernight(times) {

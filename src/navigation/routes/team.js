@@ -1,5 +1,6 @@
 import { AttendanceScreen } from '../../screens/authenticated/team/Attendance';
 import { AttendanceCorrectionScreen } from '../../screens/authenticated/team/AttendanceCorrection';
+import { AttendanceFormScreen } from '../../screens/authenticated/team/AttendanceForm';
 import { AttendanceLogScreen } from '../../screens/authenticated/team/AttendanceLog';
 import { CommissionScreen } from '../../screens/authenticated/team/Commission';
 import { MyPayScreen } from '../../screens/authenticated/team/MyPay';
@@ -11,6 +12,7 @@ import { StaffFormScreen } from '../../screens/authenticated/team/StaffForm';
 
 export const TEAM_SCREENS = {
   AttendanceCorrection: AttendanceCorrectionScreen,
+  AttendanceForm: AttendanceFormScreen,
   AttendanceLog: AttendanceLogScreen,
   Commission: CommissionScreen,
   MyAttendance: AttendanceScreen,

@@ -48,6 +48,8 @@ function ActionButton({ ticket, action }) {
 export function TicketCard({ ticket, wait, now, action, pill, highlighted, onPress }) {
   const barberLabel = useBarberLabel(ticket);
   const timeLabel = useTimeLabel(ticket, { wait, now });
+  const { today, formatDay } = useDates();
+  const dateLabel = ticket.date !== today && formatDay(ticket.date);
 
   return (
     <Card rows selected={highlighted}>
@@ -55,7 +57,7 @@ export function TicketCard({ ticket, wait, now, action, pill, highlighted, onPre
         number={ticket.number}
         tone={STATUS_TONES[ticket.status]}
         title={ticket.name}
-        subtitle={joinDetails([barberLabel, timeLabel])}
+        subtitle={joinDetails([dateLabel, barberLabel, timeLabel])}
         trailing={pill && <Pill {...pill} />}
         // The list recycles cells, so the key keeps a button's progress from reaching another ticket.
         action={action && <ActionButton key={ticket.id} ticket={ticket} action={action} />}

@@ -4,19 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components';
 import { RecordSections } from '../../../../containers/lists/RecordSections';
 import { translateEnum } from '../../../../domain/enums';
-import { filterByStatus } from '../../../../domain/queue/queue';
+import {
+  compareTickets,
+  filterByStatus,
+  FINISHED_STATUSES,
+  isTicketFinished,
+} from '../../../../domain/queue/queue';
 
 const ACTIVE_STATUSES = ['in_service', 'called', 'waiting', 'unknown'];
-const FINISHED_STATUSES = ['done', 'cancelled'];
-
-const compareNumbers = (first, second) => first.number - second.number;
 
 /** Lists `tickets` in a section per status. Finished ones stay hidden until the user asks. */
 export function TicketList({ tickets, renderTicket, ...listProps }) {
   const { t } = useTranslation('queue');
   const [showsFinished, setShowsFinished] = useState(false);
   const statuses = showsFinished ? [...ACTIVE_STATUSES, ...FINISHED_STATUSES] : ACTIVE_STATUSES;
-  const finishedCount = tickets.filter(({ status }) => FINISHED_STATUSES.includes(status)).length;
+  const finishedCount = tickets.filter(isTicketFinished).length;
 
   return (
     <RecordSections
@@ -25,7 +27,7 @@ export function TicketList({ tickets, renderTicket, ...listProps }) {
         title: translateEnum(t, 'statuses', status),
         records: filterByStatus(tickets, status),
       }))}
-      compareRecords={compareNumbers}
+      compareRecords={compareTickets}
       renderRecord={renderTicket}
       footer={
         finishedCount > 0 && (

@@ -23,7 +23,7 @@ const TIME_FIELDS = ['createdAt', 'calledAt', 'startedAt', 'finishedAt'];
 
 export function TicketSheet({ ticket, actions, onClose }) {
   const { t } = useTranslation('queue');
-  const { formatTime } = useDates();
+  const { today, formatDay, formatTime } = useDates();
   const barberLabel = useBarberLabel(ticket);
   const services = listTicketServices(ticket, useServices());
   const notes = useCustomer(ticket.customerId)?.notes;
@@ -44,6 +44,9 @@ export function TicketSheet({ ticket, actions, onClose }) {
           tone={STATUS_TONES[ticket.status]}
           label={translateEnum(t, 'statuses', ticket.status)}
         />
+        {ticket.date !== today && (
+          <Pill tone="warning" icon="calendar-outline" label={formatDay(ticket.date)} />
+        )}
         {services.map((service, index) => (
           <Pill key={index} tone="neutral" icon="cut-outline" label={service.name} />
         ))}

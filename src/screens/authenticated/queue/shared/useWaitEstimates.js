@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { estimateWaits } from '../../../../domain/queue/waitEstimates';
+import { estimateWaits, listTicketsToEstimate } from '../../../../domain/queue/waitEstimates';
 import { CLOCKED_IN_BARBERS_KEY, useClockedInBarbers } from '../../../../hooks/attendance';
 import { useActiveBranch } from '../../../../hooks/branches';
 import { useServices } from '../../../../hooks/services';
@@ -12,7 +12,7 @@ import { useRefetchAfterSync } from '../../../../hooks/useRefetchAfterSync';
 /** Returns the waits of `tickets` as text, or null where there is no estimate. */
 export function useWaitEstimates(tickets) {
   const { t } = useTranslation('queue');
-  const { formatDuration } = useDates();
+  const { formatDuration, timeZone } = useDates();
   const clockedInBarbers = useClockedInBarbers(useActiveBranch().id);
   const barbers = useBarbers();
   const services = useServices();
@@ -20,7 +20,7 @@ export function useWaitEstimates(tickets) {
   useRefetchAfterSync(CLOCKED_IN_BARBERS_KEY);
 
   const { waitMinutesByTicketId, nextWaitMinutes } = estimateWaits({
-    tickets,
+    tickets: listTicketsToEstimate(tickets, now, timeZone),
     services,
     barberIds: barbers.map((barber) => barber.id),
     clockedInBarberIds: clockedInBarbers.data?.barberIds ?? [],

@@ -1,12 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
+import { getBusinessDate } from '../../../../domain/dates';
 import { buildAttendance, buildUnclosedAttendance } from '../../../../test/attendance';
 import { ADMIN, BRANCH, createErrorResponse } from '../../../../test/builders';
-import { pressButton } from '../../../../test/interactions';
+import { confirmAction, pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { AttendanceScreen } from '.';
 
-const OPEN_RECORD = buildUnclosedAttendance('open');
+const OPEN_RECORD = {
+  ...buildUnclosedAttendance('open'),
+  businessDate: getBusinessDate(new Date(), BRANCH.timeZone),
+};
 
 function renderAttendance({ openRecord = null, history = [], stubs, ...options } = {}) {
   const summary = { openRecord, dayCount: 7, workedMinutes: 3_800 };
@@ -152,4 +156,43 @@ test('offers Retry when loading fails', async () => {
   await renderAttendance({ stubs: { 'GET /attendance/summary': rejectRequest } });
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+describe('with an open record of an earlier date', () => {
+  const openRecord = buildUnclosedAttendance('open');
+
+  test('Clock in starts a new day', async () => {
+    const { adapters, server } = await renderAttendance({ openRecord });
+    adapters.location.setDistanceFrom(BRANCH, 10);
+
+    await pressButton('Clock in');
+
+    expect(server.getRequests('POST /attendance/clock')).toMatchObject([
+      { body: { action: 'in' } },
+    ]);
+  });
+
+  test('says what becomes of that record', async () => {
+    await renderAttendance({ openRecord });
+
+    expect(await screen.findByText(/then marked Missing clock-out/)).toBeOnTheScreen();
+  });
+
+  test('a night shift can still clock out', async () => {
+    const { server } = await renderAttendance({ openRecord });
+
+    await confirmAction('Clock out');
+
+    expect(server.getRequests('POST /attendance/clock')).toMatchObject([
+      { body: { action: 'out' } },
+    ]);
+  });
+});
+
+test('an open record of today offers no Clock in', async () => {
+  await renderAttendance({ openRecord: OPEN_RECORD });
+
+  await screen.findByRole('button', { name: 'Clock out' });
+
+  expect(screen.queryByRole('button', { name: 'Clock in' })).toBeNull();
 });

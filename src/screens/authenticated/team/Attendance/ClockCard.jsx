@@ -1,14 +1,39 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, OfflineNotice, Pill, Text } from '../../../../components';
+import { Card, Column, Divider, OfflineNotice, Pill, Text } from '../../../../components';
+import { mayBeForgotten } from '../../../../domain/team/attendance';
 import { useIsOnline } from '../../../../hooks/sync';
 import { useDates } from '../../../../hooks/useDates';
 import { useNow } from '../../../../hooks/useNow';
+import { useRecordDetails } from '../shared/AttendanceRecord/useRecordDetails';
 import { ClockInControls } from './ClockInControls';
 import { ClockOutControls } from './ClockOutControls';
 import { useStyles } from './styles';
 
 const CLOCK_INTERVAL_MS = 5_000;
+
+/** After midnight, only the person knows whether they are on a night shift or forgot to clock out. */
+function OpenRecordControls({ record, now, isOnline }) {
+  const { timeZone } = useRecordDetails(record);
+  const isFromEarlierDate = mayBeForgotten(record, now, timeZone);
+
+  return (
+    <>
+      {isFromEarlierDate && (
+        <>
+          <ClockInControls isOnline={isOnline} unclosedRecord={record} />
+          <Divider />
+        </>
+      )}
+      <ClockOutControls
+        record={record}
+        now={now}
+        isOnline={isOnline}
+        isFromEarlierDate={isFromEarlierDate}
+      />
+    </>
+  );
+}
 
 export function ClockCard({ openRecord }) {
   const { t } = useTranslation('attendance');
@@ -30,7 +55,7 @@ export function ClockCard({ openRecord }) {
       </Column>
       {!isOnline && <OfflineNotice message={t('offline')} />}
       {openRecord ? (
-        <ClockOutControls record={openRecord} now={now} isOnline={isOnline} />
+        <OpenRecordControls record={openRecord} now={now} isOnline={isOnline} />
       ) : (
         <ClockInControls isOnline={isOnline} />
       )}

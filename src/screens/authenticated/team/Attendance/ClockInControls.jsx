@@ -5,6 +5,7 @@ import { Button, Notice } from '../../../../components';
 import { formatDistance } from '../../../../domain/team/distance';
 import { useActiveBranch } from '../../../../hooks/branches';
 import { usePermission } from '../../../../hooks/session';
+import { useDates } from '../../../../hooks/useDates';
 import { ClockInErrorNotice } from './ClockInErrorNotice';
 import { useClockIn } from './useClockIn';
 
@@ -28,11 +29,21 @@ function MissingLocationNotice({ branch }) {
   );
 }
 
-function ClockInNotice({ branch, rejection }) {
+function NewDayNotice({ unclosedRecord }) {
+  const { t } = useTranslation('attendance');
+  const date = useDates().formatDate(unclosedRecord.businessDate, 'weekday');
+
+  return (
+    <Notice tone="warning" title={t('newDay.title', { date })} message={t('newDay.message')} />
+  );
+}
+
+function ClockInNotice({ branch, rejection, unclosedRecord }) {
   const { t } = useTranslation('attendance');
 
   if (branch.lat === null) return <MissingLocationNotice branch={branch} />;
   if (rejection) return <ClockInErrorNotice rejection={rejection} branch={branch} />;
+  if (unclosedRecord) return <NewDayNotice unclosedRecord={unclosedRecord} />;
   return (
     <Notice
       tone="primary"
@@ -46,14 +57,16 @@ function ClockInNotice({ branch, rejection }) {
   );
 }
 
-export function ClockInControls({ isOnline }) {
+export function ClockInControls({ isOnline, unclosedRecord }) {
   const { t } = useTranslation('attendance');
   const branch = useActiveBranch();
   const { clockIn, rejection } = useClockIn(branch);
 
   return (
     <>
-      {isOnline && <ClockInNotice branch={branch} rejection={rejection} />}
+      {isOnline && (
+        <ClockInNotice branch={branch} rejection={rejection} unclosedRecord={unclosedRecord} />
+      )}
       <Button
         icon="log-in-outline"
         label={t('clockIn')}

@@ -8,14 +8,18 @@ import { useClockAttendance } from '../../../../hooks/attendance';
 import { useDates } from '../../../../hooks/useDates';
 import { useRecordDetails } from '../shared/AttendanceRecord/useRecordDetails';
 
-export function ClockOutControls({ record, now, isOnline }) {
+export function ClockOutControls({ record, now, isOnline, isFromEarlierDate }) {
   const { t } = useTranslation('attendance');
   const toast = useToast();
-  const { formatDuration } = useDates();
+  const { formatDateTime, formatDuration } = useDates();
   const clockAttendance = useClockAttendance();
-  const { branchName, times } = useRecordDetails(record);
+  const { branchName, timeZone, times } = useRecordDetails(record);
   const [isConfirming, setIsConfirming] = useState(false);
   const duration = formatDuration(countElapsedMinutes(record.clockIn, now));
+  const startTime = isFromEarlierDate ? formatDateTime(record.clockIn, timeZone) : times.clockIn;
+  const noticeProps = isFromEarlierDate
+    ? { tone: 'neutral', icon: 'moon-outline', title: t('working.nightShiftTitle') }
+    : { tone: 'success', icon: 'stopwatch-outline', title: t('working.title', { duration }) };
 
   async function clockOut() {
     const { workedMinutes } = await clockAttendance.mutateAsync({
@@ -28,10 +32,8 @@ export function ClockOutControls({ record, now, isOnline }) {
   return (
     <>
       <Notice
-        tone="success"
-        icon="stopwatch-outline"
-        title={t('working.title', { duration })}
-        message={joinDetails([t('working.since', { time: times.clockIn }), branchName])}
+        {...noticeProps}
+        message={joinDetails([t('working.since', { time: startTime }), branchName])}
       />
       <Button
         variant="outline"
@@ -45,7 +47,7 @@ export function ClockOutControls({ record, now, isOnline }) {
         tone="primary"
         icon="log-out-outline"
         title={t('clockOutDialog.title')}
-        message={t('clockOutDialog.message', { duration, time: times.clockIn })}
+        message={t('clockOutDialog.message', { duration, time: startTime })}
         confirmLabel={t('clockOutDialog.confirm')}
         onConfirm={clockOut}
         onClose={() => setIsConfirming(false)}

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildUnclosedAttendance } from '../../../../test/attendance';
+import { buildUnclosedAttendance, chooseTime } from '../../../../test/attendance';
 import { createErrorResponse } from '../../../../test/builders';
 import { fillFields, pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
@@ -13,12 +13,6 @@ function renderCorrection(record = buildUnclosedAttendance('missing_clock_out'))
     params: { record },
     stubs: { [ROUTE]: record },
   });
-}
-
-async function chooseTime(label, time) {
-  await pressButton(label);
-  await fillFields({ 'Picker value': time });
-  await pressButton(/confirm picker/i);
 }
 
 async function saveWithReason() {

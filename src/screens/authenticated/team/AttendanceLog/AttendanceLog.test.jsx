@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getBusinessDate } from '../../../../domain/dates';
 import { buildAttendance, buildUnclosedAttendance } from '../../../../test/attendance';
-import { BRANCH, buildBranch } from '../../../../test/builders';
+import { ADMIN, BARBER, BRANCH, buildBranch } from '../../../../test/builders';
 import { pressButton, pressControl } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { AttendanceLogScreen } from '.';
@@ -18,7 +18,7 @@ function renderLog(records) {
   return renderScreen(AttendanceLogScreen, {
     records: { branches: [BRANCH, DENPASAR] },
     stubs: { 'GET /attendance': listRecords },
-    screens: { AttendanceCorrection: () => null },
+    screens: { AttendanceCorrection: () => null, AttendanceForm: () => null },
     prepare: ({ runtime }) => runtime.sessionActions.selectBranch(BRANCH.id),
   });
 }
@@ -79,4 +79,39 @@ test('opens the correction of a record', async () => {
   await pressButton('Correct record');
 
   expect(getCurrentRoute()).toMatchObject({ name: 'AttendanceCorrection', params: { record } });
+});
+
+async function filterByAgus() {
+  await pressButton('Person: Everyone');
+  await pressControl('radio', /Agus/);
+}
+
+test('filters by person', async () => {
+  const { server } = await renderLog([]);
+
+  await filterByAgus();
+
+  await screen.findByText('No attendance in this period');
+  expect(getLastLogQuery(server).staff).toBe(BARBER.id);
+});
+
+test('adds a missed day for the person in the filter', async () => {
+  const { getCurrentRoute } = await renderLog([]);
+  await filterByAgus();
+
+  await pressButton('Add a missed day');
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'AttendanceForm',
+    params: { staffId: BARBER.id },
+  });
+});
+
+test('shows who added a day instead of a distance', async () => {
+  await renderLog([buildAttendance({ distanceM: null, addedById: ADMIN.id, reason: 'No phone' })]);
+
+  await pressButton(/Added by an Admin/);
+
+  expect(screen.getByText('Added by Hendra')).toBeOnTheScreen();
+  expect(screen.queryByText('Distance at clock-in')).toBeNull();
 });

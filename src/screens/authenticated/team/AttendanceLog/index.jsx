@@ -10,6 +10,7 @@ import { useDates } from '../../../../hooks/useDates';
 import { useRefetchAfterSync } from '../../../../hooks/useRefetchAfterSync';
 import { AttendanceSheet } from '../shared/AttendanceRecord/AttendanceSheet';
 import { ClockedInStaffCard } from './ClockedInStaffCard';
+import { PersonFilter } from './PersonFilter';
 import { RecordList } from './RecordList';
 
 export function AttendanceLogScreen({ navigation }) {
@@ -18,8 +19,14 @@ export function AttendanceLogScreen({ navigation }) {
   const branches = useBranches();
   const [range, setRange] = useDateRange('last7Days');
   const [branchId, setBranchId] = useState(null);
+  const [staffId, setStaffId] = useState(null);
   const [selectedRecord, setSelectedRecord] = useState(null);
-  const query = useAttendanceRecords({ from: range.from, to: range.to, branch: branchId });
+  const query = useAttendanceRecords({
+    from: range.from,
+    to: range.to,
+    branch: branchId,
+    staff: staffId,
+  });
   useRefetchAfterSync(ATTENDANCE_KEY);
 
   function openCorrection() {
@@ -33,13 +40,28 @@ export function AttendanceLogScreen({ navigation }) {
       scroll={false}
       branchId={branchId}
       onBranchChange={setBranchId}
-      toolbar={<DateRangeChips value={range} onChange={setRange} today={today} />}
+      action={{
+        label: t('common:add'),
+        icon: 'add',
+        accessibilityLabel: t('missedDay.title'),
+        onPress: () => navigation.navigate('AttendanceForm', { staffId, branchId }),
+      }}
+      toolbar={
+        <>
+          <DateRangeChips value={range} onChange={setRange} today={today} />
+          <PersonFilter staffId={staffId} onChange={setStaffId} />
+        </>
+      }
     >
       <QueryState padded query={query}>
         {() => (
           <RecordList
             query={query}
-            header={<ClockedInStaffCard branchId={branchId} onSelect={setSelectedRecord} />}
+            header={
+              staffId === null && (
+                <ClockedInStaffCard branchId={branchId} onSelect={setSelectedRecord} />
+              )
+            }
             showBranch={branchId === null && branches.length > 1}
             onSelect={setSelectedRecord}
           />

@@ -17,6 +17,7 @@ export function AttendanceRow({ record, showBranch, ...rowProps }) {
       subtitle={joinDetails([
         formatClockTimes(times, t),
         showBranch && branchName,
+        record.addedById && t('added'),
         isCorrected && t('corrected'),
       ])}
       trailing={<HoursPill record={record} />}

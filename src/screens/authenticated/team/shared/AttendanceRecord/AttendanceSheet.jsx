@@ -44,6 +44,7 @@ export function AttendanceSheet({ record, ...sheetProps }) {
   const { t } = useTranslation('attendance');
   const { formatDate, formatDuration } = useDates();
   const { staffName, branchName, timeZone, times } = useRecordDetails(record);
+  const addedByName = useStaffName(record.addedById);
 
   return (
     <Sheet
@@ -54,10 +55,20 @@ export function AttendanceSheet({ record, ...sheetProps }) {
       {record.status === 'missing_clock_out' && (
         <Notice tone="warning" title={t('missingClockOut')} message={t('record.countsNoHours')} />
       )}
+      {record.addedById && (
+        <Notice
+          tone="primary"
+          icon="create-outline"
+          title={t('record.addedBy', { name: addedByName })}
+          message={record.reason}
+        />
+      )}
       <Card>
         <AmountRow label={t('record.clockIn')} value={times.clockIn} />
         <AmountRow label={t('record.clockOut')} value={times.clockOut ?? '–'} />
-        <AmountRow label={t('record.distance')} value={formatDistance(record.distanceM)} />
+        {record.distanceM !== null && (
+          <AmountRow label={t('record.distance')} value={formatDistance(record.distanceM)} />
+        )}
         {record.status === 'closed' && (
           <AmountRow total label={t('record.hours')} value={formatDuration(record.workedMinutes)} />
         )}
