@@ -5,6 +5,7 @@ const ROLES_BY_PERMISSION = {
   manageQueue: ['admin', 'cashier'],
   manageSettings: ['admin'],
   manageTeam: ['admin'],
+  mergeCustomers: ['admin'],
   resolveReviews: ['admin'],
   sell: ['admin', 'cashier'],
   viewAllSales: ['admin'],

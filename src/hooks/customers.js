@@ -1,6 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { resolveCustomer } from '../domain/customers/customers';
 import { useLocalRecords } from './records';
 import { useApiMutation, usePagedQuery } from './requests';
 import { useDeleteRecord } from './useDeleteRecord';
@@ -38,6 +39,18 @@ export function useDeleteCustomer(customerId) {
   return useDeleteRecord('customers', customerId);
 }
 
+/** Resolves with the survivor, who differs from `customerId` after another Admin's merge. */
+export function useMergeCustomer(customerId) {
+  return useApiMutation({
+    request: (apiClient, duplicateId) =>
+      apiClient.post(`/customers/${customerId}/merge`, { duplicateId }),
+    applyResponse: (records, survivor) => {
+      records.putRecord('customers', survivor);
+      survivor.mergedIds.forEach((id) => records.deleteRecord('customers', id));
+    },
+  });
+}
+
 export const useCustomers = () => useLocalRecords('customers');
 
 export function useCustomer(customerId) {
@@ -46,4 +59,10 @@ export function useCustomer(customerId) {
     if (!customerId) return null;
     return customers.find((customer) => customer.id === customerId) ?? null;
   }, [customers, customerId]);
+}
+
+/** Like `useCustomer`, but follows a merge to its survivor. */
+export function useResolvedCustomer(customerId) {
+  const customers = useCustomers();
+  return useMemo(() => resolveCustomer(customers, customerId), [customers, customerId]);
 }

@@ -7,10 +7,9 @@ from klimis.branches.history_filter import HistoryFilter, apply_history_filter
 from klimis.database.context import RequestContext
 from klimis.pagination import Page, PageRequest, fetch_page
 from klimis.shifts.models import Shift, ShiftStatus
-from klimis.transactions.models import Transaction, TransactionStatus
-from klimis.transactions.payments import PaymentMethod
+from klimis.transactions.filters import SaleFilter, generate_conditions
+from klimis.transactions.models import Transaction
 from klimis.transactions.schemas import TransactionRead
-from klimis.transactions.search import build_search_condition
 
 
 def find_sale(context: RequestContext, *, client_id: UUID) -> Transaction | None:
@@ -38,10 +37,7 @@ def list_transactions(
     context: RequestContext,
     *,
     history_filter: HistoryFilter,
-    method: PaymentMethod | None,
-    status: TransactionStatus | None,
-    outdated_price_only: bool,
-    search_text: str,
+    sale_filter: SaleFilter,
     page: PageRequest,
 ) -> Page[TransactionRead]:
     """Return the matching sales, newest first."""
@@ -50,14 +46,7 @@ def list_transactions(
         context.caller.require_branch(history_filter.branch_id)
     if not context.caller.is_admin:
         query = query.where(build_cashier_condition(context))
-    if method:
-        query = query.where(Transaction.method == method)
-    if status:
-        query = query.where(Transaction.status == status)
-    if outdated_price_only:
-        query = query.where(Transaction.has_outdated_price)
-    if search_text:
-        query = query.where(build_search_condition(search_text))
+    query = query.where(*generate_conditions(context, sale_filter))
     return fetch_page(
         context.session,
         query,

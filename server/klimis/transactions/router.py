@@ -1,16 +1,14 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter
 
 from klimis.branches.history_filter import HistoryQuery
 from klimis.http.dependencies import Database
 from klimis.pagination import Page, PageQuery
 from klimis.roles import ADMIN_OR_CASHIER
-from klimis.schemas import ShortText
 from klimis.transactions import queries, visits
-from klimis.transactions.models import Transaction, TransactionStatus
-from klimis.transactions.payments import PaymentMethod
+from klimis.transactions.filters import SaleQuery
+from klimis.transactions.models import Transaction
 from klimis.transactions.schemas import TransactionRead, VisitRead
 
 router = APIRouter(tags=["transactions"])
@@ -18,24 +16,12 @@ router = APIRouter(tags=["transactions"])
 
 @router.get("/transactions")
 def list_transactions(
-    history_filter: HistoryQuery,
-    page: PageQuery,
-    database: Database,
-    method: PaymentMethod | None = None,
-    status: TransactionStatus | None = None,
-    outdated_price_only: Annotated[bool, Query(alias="outdatedPriceOnly")] = False,
-    search: ShortText = "",
+    history_filter: HistoryQuery, sale_filter: SaleQuery, page: PageQuery, database: Database
 ) -> Page[TransactionRead]:
-    """List sales. `search` takes a receipt number, a provisional number or a reference."""
+    """List sales. `search` takes a receipt number or part of one, a reference or a name."""
     with database.begin_read(ADMIN_OR_CASHIER) as context:
         return queries.list_transactions(
-            context,
-            history_filter=history_filter,
-            method=method,
-            status=status,
-            outdated_price_only=outdated_price_only,
-            search_text=search,
-            page=page,
+            context, history_filter=history_filter, sale_filter=sale_filter, page=page
         )
 
 

@@ -3,27 +3,30 @@
 The app's `saleSearch.js` has the same rules, and both run `test-cases/search-cases.json`.
 
 Under row-level security, PostgreSQL applies only leakproof operators through an index. LIKE is
-not leakproof, so a reference becomes a range of `client_id` and a number a `receipt_sequence`.
+not leakproof, so a reference becomes a range of `client_id`, a name a list of `customer_id`, and
+a number the conditions of `number_search.py`.
 """
 
 import re
-from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, false, or_
+from sqlalchemy import ColumnElement, false, func, or_, select
 
+from klimis.customers.models import Customer
+from klimis.database.context import RequestContext
+from klimis.text import normalize_name
 from klimis.transactions.models import REFERENCE_LENGTH, Transaction
+from klimis.transactions.number_search import match_digits, match_number_part
 
 UUID_HEX_LENGTH = 32
 MIN_REFERENCE_PREFIX_LENGTH = 4
+MAX_LISTED_CUSTOMER_COUNT = 1_000
 
-RECEIPT_NUMBER = re.compile(r"[A-Z0-9]+-(?P<date>[0-9]{8})(-(?P<suffix>[0-9A-F]*))?")
-SEQUENCE = re.compile(r"[0-9]{1,12}")
+COUNTER = re.compile(r"[0-9]{1,12}")
+NUMBER_PART = re.compile(r"(?=.*[0-9])(?=.*-)[A-Z0-9-]{4,}")
 REFERENCE_PREFIX = re.compile(rf"[0-9A-F]{{{MIN_REFERENCE_PREFIX_LENGTH},{REFERENCE_LENGTH}}}")
-
-
-def match_sequence(text: str) -> ColumnElement[bool]:
-    return Transaction.receipt_sequence == int(text) if SEQUENCE.fullmatch(text) else false()
+DASH = re.compile(r"[\u2010-\u2015]")
+WORD = re.compile(r"[^\W_]+")
 
 
 def match_reference(text: str) -> ColumnElement[bool]:
@@ -35,26 +38,25 @@ def match_reference(text: str) -> ColumnElement[bool]:
     )
 
 
-def match_business_date(text: str) -> ColumnElement[bool]:
-    try:
-        return Transaction.business_date == date.fromisoformat(text)
-    except ValueError:
+def match_customer_name(context: RequestContext, text: str) -> ColumnElement[bool]:
+    """Match the sales of the customers whose current name contains every word of `text`."""
+    words = WORD.findall(normalize_name(text))
+    if not words:
         return false()
+    name = func.replace(func.replace(Customer.normalized_name, "'", ""), "\u2019", "")
+    query = select(Customer.id).where(Customer.has_sales, *(name.contains(word) for word in words))
+    customer_ids = context.session.scalars(query.limit(MAX_LISTED_CUSTOMER_COUNT + 1)).all()
+    # A rare name needs its ids for the index. With a common one, the newest sales fill a page.
+    is_rare = len(customer_ids) <= MAX_LISTED_CUSTOMER_COUNT
+    return Transaction.customer_id.in_(customer_ids if is_rare else query)
 
 
-def build_search_condition(search_text: str) -> ColumnElement[bool]:
-    """Match `B1-20250301-0007`, `B1-20250301-9F3A11C2`, `B1-20250301`, `7` or `9F3A11C2`."""
-    text = search_text.strip().removeprefix("#").upper()
-    receipt_number = RECEIPT_NUMBER.fullmatch(text)
-    if receipt_number is None:
-        return or_(match_sequence(text), match_reference(text))
-
-    suffix = receipt_number["suffix"]
-    if not suffix:
-        return and_(
-            match_business_date(receipt_number["date"]), Transaction.receipt_no.startswith(text)
-        )
+def build_search_condition(context: RequestContext, search_text: str) -> ColumnElement[bool]:
+    """Match a receipt number or part of one, a provisional number, a reference or a customer."""
+    text = DASH.sub("-", search_text.strip().removeprefix("#")).upper()
+    if COUNTER.fullmatch(text):
+        return or_(match_digits(context, text), match_reference(text))
+    if not NUMBER_PART.fullmatch(text):
+        return or_(match_reference(text), match_customer_name(context, text))
     # A provisional number matches by its reference alone: the server may have replaced its date.
-    return or_(
-        and_(match_sequence(suffix), Transaction.receipt_no == text), match_reference(suffix)
-    )
+    return or_(match_number_part(context, text), match_reference(text.rpartition("-")[2]))

@@ -1,15 +1,48 @@
+import pytest
+
+from klimis.transactions import search
+from klimis.transactions.models import ReceiptCounter
 from tests.support.cases import load_cases, parametrize_cases
-from tests.support.sales import list_sales
+from tests.support.sales import list_sale_counters
 
 CASES = load_cases("search-cases.json")
 
 
 @parametrize_cases(CASES["searches"])
 def test_search_finds_the_same_sales_as_the_app(shop, admin, create_sale, case):
-    for client_id in CASES["clientIds"]:
-        create_sale(clientId=client_id)
+    for sale in CASES["sales"]:
+        customer_id = sale["customerName"] and shop.add_customer(name=sale["customerName"]).id
+        create_sale(clientId=sale["clientId"], customerId=customer_id)
 
-    sales = list_sales(admin, search=case["text"].format(date=f"{shop.today:%Y%m%d}"))
+    text = case["text"].format(date=f"{shop.today:%Y%m%d}", monthAndDay=f"{shop.today:%m%d}")
 
-    counters = sorted(int(sale["receiptNo"].split("-")[-1]) for sale in sales)
-    assert counters == case["expectedCounters"]
+    assert list_sale_counters(admin, search=text) == case["expectedCounters"]
+
+
+@pytest.mark.parametrize("text", ["310", "014", "142", "0142", "-3101", "310142"])
+def test_search_finds_any_part_of_a_long_counter(shop, admin, create_sale, text):
+    shop.insert_record(ReceiptCounter, branch_id=shop.branch.id, last_number=310_141)
+    create_sale()
+
+    assert list_sale_counters(admin, search=text) == [310_142]
+
+
+def test_search_finds_a_renamed_customers_earlier_sale(admin, customer, create_sale):
+    create_sale(customerId=customer.id)
+
+    admin.patch(f"/customers/{customer.id}", json={"name": "Budiman"})
+
+    assert list_sale_counters(admin, search="budiman") == [1]
+
+
+def test_search_for_a_common_name_omits_no_customer(shop, admin, create_sale, monkeypatch):
+    monkeypatch.setattr(search, "MAX_LISTED_CUSTOMER_COUNT", 1)
+    for _ in range(3):
+        create_sale(customerId=shop.add_customer(name="Budi").id)
+
+    assert list_sale_counters(admin, search="budi") == [1, 2, 3]
+
+
+@pytest.mark.parametrize("text", ["B1-2027", "20270109"])
+def test_search_before_the_first_sale_finds_nothing(admin, text):
+    assert list_sale_counters(admin, search=text) == []

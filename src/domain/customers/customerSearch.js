@@ -2,7 +2,7 @@
 // customer, so a search is one pass of substring checks.
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { getNationalPhone } from '../phone';
+import { getNationalPhone, normalizePhone } from '../phone';
 import { normalizeSearchText } from '../text';
 
 function createEntry(customer) {
@@ -52,9 +52,15 @@ export function buildCustomerIndex(customers, previousIndex = []) {
 
 /** Punctuation separates words, except that the digit groups of a phone number are one word. */
 function splitQuery(query) {
-  return normalizeSearchText(query.replace(/[-.,/\u202a-\u202e]/g, ' '))
+  return normalizeSearchText(query.replace(/[-.,/\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, ' '))
     .replace(/(\d) (?=\d)/g, '$1')
     .split(' ');
+}
+
+/** Returns `word`, and its stored form if it is a phone number in any spelling. */
+function listSpellings(word) {
+  const phone = normalizePhone(word.replace(/^00/, '+'));
+  return phone ? [word, phone] : [word];
 }
 
 /** A customer without a visit counts as seen on the day of their creation. */
@@ -64,17 +70,24 @@ export function getAbsenceCutoff(now, dayCount) {
 
 /**
  * Returns the customers whose name or phone contains every word of `query`, by name. Names that
- * start with the query come first.
+ * start with the query come first, and archived customers last. A null `archived` takes both kinds.
  */
-export function searchCustomers(index, { query = '', archived = false, lastSeenBy = Infinity }) {
+export function searchCustomers(
+  index,
+  { query = '', archived = query.trim() ? null : false, lastSeenBy = Infinity },
+) {
   const words = splitQuery(query);
   const prefix = words.join(' ');
+  const spellingsByWord = words.map(listSpellings);
   const prefixMatches = [];
   const otherMatches = [];
+  const archivedMatches = [];
   for (const { customer, searchText, isArchived, lastSeenTime } of index) {
-    if (isArchived !== archived || lastSeenTime > lastSeenBy) continue;
-    if (!words.every((word) => searchText.includes(word))) continue;
-    (searchText.startsWith(prefix) ? prefixMatches : otherMatches).push(customer);
+    if ((archived !== null && isArchived !== archived) || lastSeenTime > lastSeenBy) continue;
+    const isInText = (spelling) => searchText.includes(spelling);
+    if (!spellingsByWord.every((spellings) => spellings.some(isInText))) continue;
+    if (isArchived) archivedMatches.push(customer);
+    else (searchText.startsWith(prefix) ? prefixMatches : otherMatches).push(customer);
   }
-  return prefixMatches.concat(otherMatches);
+  return prefixMatches.concat(otherMatches, archivedMatches);
 }

@@ -29,6 +29,12 @@ test.each([
   ['0812-3456', 'budi Santoso'],
   ['+62 812 3456 7890', 'budi Santoso'],
   ['\u202a+62\u00a0812\u20113456\u20117890\u202c', 'budi Santoso'],
+  ['+62 (0)812 3456 7890', 'budi Santoso'],
+  ['0062 812.3456.7890', 'budi Santoso'],
+  ['62081234567890', 'budi Santoso'],
+  ['81234567890', 'budi Santoso'],
+  ['\u2066+62 812\u200b3456\u2069', 'budi Santoso'],
+  ['0065 9000 0001', 'Ma’ruf Abdul Rahman'],
   ['budi 7890', 'budi Santoso'],
   ['+65 9000', 'Ma’ruf Abdul Rahman'],
 ])('the query "%s" finds %s', (query, expectedName) => {
@@ -41,6 +47,12 @@ test('matches the digit groups of a phone only in order', () => {
 
 test('lists names that start with the query first', () => {
   expect(searchNames({ query: 'sant' })).toEqual(['Santi', 'budi Santoso']);
+});
+
+test('a query finds archived customers, after the active ones', () => {
+  const customers = [...CUSTOMERS, buildCustomer({ name: 'Prayoga' })];
+
+  expect(searchNames({ query: 'yoga' }, customers)).toEqual(['Prayoga', 'Yoga']);
 });
 
 test('lists archived customers on request', () => {

@@ -1,4 +1,5 @@
 import { normalizePhone } from '../phone';
+import { normalizeSearchText } from '../text';
 
 const PHONE_LIKE_TEXT = /^[\s+(]*\d[\d\s().-]*$/;
 
@@ -13,6 +14,11 @@ export function normalizeCustomerValues({ name, phone, notes }) {
   return { name: name.trim(), phone: normalizePhone(phone), notes: notes.trim() };
 }
 
+/** Only a customer who is still in the outbox has a `syncStatus`. */
+export function isOnServer(customer) {
+  return (customer.syncStatus ?? 'synced') === 'synced';
+}
+
 export function findCustomerByPhone(customers, phoneText, excludedCustomerId) {
   const phone = normalizePhone(phoneText);
   if (!phone) return undefined;
@@ -22,6 +28,19 @@ export function findCustomerByPhone(customers, phoneText, excludedCustomerId) {
   return matches.find((customer) => !customer.archived) ?? matches[0];
 }
 
-export function listVisitBarberNames(visit) {
-  return [...new Set(visit.lines.map((line) => line.barberName).filter(Boolean))];
+/** Returns the customer with `customerId`, or the one whom they were merged into, or null. */
+export function resolveCustomer(customers, customerId) {
+  if (!customerId) return null;
+  // A customer who is in the outbox, or was pulled by release 1.0, has no `mergedIds`.
+  const isMatch = ({ id, mergedIds }) => id === customerId || mergedIds?.includes(customerId);
+  return customers.find(isMatch) ?? null;
+}
+
+/** Returns the other customers with the phone of `customer`, and then those with their name. */
+export function listLikelyDuplicates(customers, customer) {
+  const name = normalizeSearchText(customer.name);
+  const others = customers.filter(({ id }) => id !== customer.id);
+  const phoneMatches = others.filter(({ phone }) => phone && phone === customer.phone);
+  const nameMatches = others.filter((other) => normalizeSearchText(other.name) === name);
+  return [...new Set([...phoneMatches, ...nameMatches])];
 }

@@ -1,12 +1,18 @@
 // The rules of the server's `transactions/search.py`. Both run `test-cases/search-cases.json`.
+import { matchesSearch, normalizeSearchText } from '../text';
 import { getSaleReference } from './receiptNumber';
 
-const RECEIPT_NUMBER_PATTERN = /^[A-Z0-9]+-\d{8}(?:-([0-9A-F]*))?$/;
 const COUNTER_PATTERN = /^\d{1,12}$/;
+const NUMBER_PART_PATTERN = /^(?=.*\d)(?=.*-)[A-Z0-9-]{4,}$/;
 const REFERENCE_PREFIX_PATTERN = /^[0-9A-F]{4,8}$/;
+const DASHES = /[\u2010-\u2015]/g;
+const MIN_COUNTER_PART_LENGTH = 3;
 
-function matchesCounter({ receiptNo }, text) {
-  return COUNTER_PATTERN.test(text) && Number(receiptNo?.split('-').pop()) === Number(text);
+function matchesDigits({ receiptNo }, digits) {
+  if (!receiptNo) return false;
+  const [, date, counter] = receiptNo.split('-');
+  const isCounterPart = digits.length >= MIN_COUNTER_PART_LENGTH && counter.includes(digits);
+  return isCounterPart || Number(counter) === Number(digits) || date === digits;
 }
 
 /** Digits alone are a counter, unless they are a whole reference. */
@@ -16,14 +22,18 @@ function matchesReference(sale, text) {
   return REFERENCE_PREFIX_PATTERN.test(text) && reference.startsWith(text);
 }
 
-/** Matches `B1-20250301-0007`, `B1-20250301-9F3A11C2`, `B1-20250301`, `7` or `9F3A11C2`. */
-export function matchesSaleSearch(sale, search) {
-  const text = search.trim().replace(/^#/, '').toUpperCase();
-  const receiptNumber = RECEIPT_NUMBER_PATTERN.exec(text);
-  if (!receiptNumber) return matchesCounter(sale, text) || matchesReference(sale, text);
+function matchesCustomerName({ customerName }, text) {
+  const words = normalizeSearchText(text.replace(/[-.,/]/g, ' '));
+  return Boolean(customerName && words) && matchesSearch(customerName, words);
+}
 
-  const [, suffix] = receiptNumber;
-  if (!suffix) return sale.receiptNo?.startsWith(text) ?? false;
+/** Matches a receipt number or part of one, a provisional number, a reference or a customer. */
+export function matchesSaleSearch(sale, search) {
+  const text = search.trim().replace(/^#/, '').replace(DASHES, '-').toUpperCase();
+  if (COUNTER_PATTERN.test(text)) return matchesDigits(sale, text) || matchesReference(sale, text);
+  if (!NUMBER_PART_PATTERN.test(text)) {
+    return matchesReference(sale, text) || matchesCustomerName(sale, text);
+  }
   // A provisional number matches by its reference alone: the server may have replaced its date.
-  return sale.receiptNo === text || matchesReference(sale, suffix);
+  return Boolean(sale.receiptNo?.includes(text)) || matchesReference(sale, text.split('-').pop());
 }

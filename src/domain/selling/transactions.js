@@ -10,15 +10,20 @@ export function formatShortReceiptNumber(sale) {
   return sale.receiptNo ? `#${getLastSegment(sale.receiptNo)}` : getSaleReference(sale);
 }
 
+function wasPaidBy(sale, method) {
+  return sale.method === method || (method === 'cash' && sale.splitCashAmount > 0);
+}
+
 /** Applies the parameters of `GET /transactions` to a sale on the device. */
-export function matchesSaleFilter(
-  sale,
-  { method, status, outdatedPriceOnly, search, ...historyFilter },
-) {
+export function matchesSaleFilter(sale, params) {
+  const { method, status, cashier, barber, discounted, outdatedPriceOnly, search, ...historyFilter } = params;
   return (
     matchesHistoryFilter(sale, historyFilter) &&
-    (!method || sale.method === method) &&
+    (!method || wasPaidBy(sale, method)) &&
     (!status || sale.status === status) &&
+    (!cashier || sale.cashierId === cashier) &&
+    (!barber || sale.lines.some((line) => line.barberId === barber)) &&
+    (!discounted || sale.total < sale.subtotal) &&
     (!outdatedPriceOnly || sale.hasOutdatedPrice) &&
     (!search || matchesSaleSearch(sale, search))
   );
@@ -55,4 +60,8 @@ export function getVoidCashRule(sale, shift) {
 
 export function describeLines(lines) {
   return lines.map(({ name, qty }) => (qty > 1 ? `${qty}× ${name}` : name)).join(', ');
+}
+
+export function listBarberNames({ lines }) {
+  return [...new Set(lines.map((line) => line.barberName).filter(Boolean))];
 }

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../../components';
-import { listVisitBarberNames } from '../../../../domain/customers/customers';
+import { listBarberNames, describeLines } from '../../../../domain/selling/transactions';
 import { getEnumStyle, translateEnum } from '../../../../domain/enums';
 import { formatRupiah } from '../../../../domain/money';
-import { describeLines } from '../../../../domain/selling/transactions';
 import { joinDetails } from '../../../../domain/text';
 import { useActiveBranch } from '../../../../hooks/branches';
 import { useDates } from '../../../../hooks/useDates';
@@ -26,7 +25,7 @@ export function VisitRow({ item: visit }) {
       title={describeLines(visit.lines)}
       subtitle={joinDetails([
         dates.formatDay(visit.businessDate),
-        listVisitBarberNames(visit).join(', '),
+        listBarberNames(visit).join(', '),
         visit.branchName !== activeBranch.name && visit.branchName,
       ])}
       value={formatRupiah(visit.total)}

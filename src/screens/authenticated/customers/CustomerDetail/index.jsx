@@ -3,29 +3,32 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, Notice } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { HistoryCard } from '../../../../containers/lists/HistoryCard';
-import { useCustomer, usePointsLedger, useVisits } from '../../../../hooks/customers';
+import { isOnServer } from '../../../../domain/customers/customers';
+import { usePointsLedger, useResolvedCustomer, useVisits } from '../../../../hooks/customers';
+import { usePermission } from '../../../../hooks/session';
 import { usePullToRefresh } from '../../../../hooks/sync';
 import { CustomerStats } from './CustomerStats';
 import { LedgerRow, VisitRow } from './historyRows';
+import { MergeAction } from './MergeAction';
 import { ProfileCard } from './ProfileCard';
 import { RestoreButton } from './RestoreButton';
 import { SaleActions } from './SaleActions';
 
 function CustomerDetail({ customer, onEdit }) {
   const { t } = useTranslation('customers');
-  // Only a customer who is still in the outbox has a `syncStatus`.
-  const isOnServer = (customer.syncStatus ?? 'synced') === 'synced';
-  const visits = useVisits(customer, { enabled: isOnServer });
-  const ledger = usePointsLedger(customer, { enabled: isOnServer });
+  const canMerge = usePermission('mergeCustomers');
+  const isSynced = isOnServer(customer);
+  const visits = useVisits(customer, { enabled: isSynced });
+  const ledger = usePointsLedger(customer, { enabled: isSynced });
   const refresh = usePullToRefresh(
-    () => isOnServer && Promise.all([visits.refetch(), ledger.refetch()]),
+    () => isSynced && Promise.all([visits.refetch(), ledger.refetch()]),
   );
 
   return (
     <AppScreen
       title={t('detail.title')}
       refresh={refresh}
-      action={isOnServer && { label: t('common:edit'), icon: 'create-outline', onPress: onEdit }}
+      action={isSynced && { label: t('common:edit'), icon: 'create-outline', onPress: onEdit }}
       footer={
         customer.archived ? (
           <RestoreButton customer={customer} />
@@ -34,7 +37,7 @@ function CustomerDetail({ customer, onEdit }) {
         )
       }
     >
-      {!isOnServer && <Notice icon="cloud-upload-outline" message={t('detail.unsyncedNotice')} />}
+      {!isSynced && <Notice icon="cloud-upload-outline" message={t('detail.unsyncedNotice')} />}
       {customer.archived && (
         <Notice tone="warning" icon="archive-outline" message={t('detail.archivedNotice')} />
       )}
@@ -57,14 +60,14 @@ function CustomerDetail({ customer, onEdit }) {
         emptyTitle={t('ledger.emptyTitle')}
         emptyMessage={t('ledger.emptyMessage')}
       />
+      {canMerge && isSynced && <MergeAction customer={customer} />}
     </AppScreen>
   );
 }
 
 export function CustomerDetailScreen({ navigation, route }) {
   const { t } = useTranslation('customers');
-  const { customerId } = route.params;
-  const customer = useCustomer(customerId);
+  const customer = useResolvedCustomer(route.params.customerId);
 
   if (!customer) {
     return (
@@ -83,9 +86,9 @@ export function CustomerDetailScreen({ navigation, route }) {
   }
   return (
     <CustomerDetail
-      key={customerId}
+      key={customer.id}
       customer={customer}
-      onEdit={() => navigation.navigate('CustomerForm', { customerId })}
+      onEdit={() => navigation.navigate('CustomerForm', { customerId: customer.id })}
     />
   );
 }

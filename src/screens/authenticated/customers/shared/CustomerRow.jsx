@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '../../../../components';
+import { ListRow, Pill } from '../../../../components';
 import { formatPhone } from '../../../../domain/phone';
 import { joinDetails } from '../../../../domain/text';
 import { PointsPill } from './PointsPill';
 
 export function CustomerRow({ customer, ...rowProps }) {
   const { t } = useTranslation('customers');
-  const { name, phone, pointsBalance, visitCount } = customer;
+  const { name, phone, pointsBalance, visitCount, archived } = customer;
+  const pointsPill = pointsBalance !== 0 && <PointsPill pointCount={pointsBalance} />;
 
   return (
     <ListRow
@@ -17,7 +18,7 @@ export function CustomerRow({ customer, ...rowProps }) {
         phone ? formatPhone(phone) : t('noPhone'),
         visitCount > 0 && t('visitCount', { count: visitCount }),
       ])}
-      trailing={pointsBalance !== 0 && <PointsPill pointCount={pointsBalance} />}
+      trailing={archived ? <Pill tone="neutral" label={t('common:archived')} /> : pointsPill}
       {...rowProps}
     />
   );

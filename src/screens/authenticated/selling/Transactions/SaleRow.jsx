@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../../components';
 import { getEnumStyle, translateEnum } from '../../../../domain/enums';
 import { formatRupiah } from '../../../../domain/money';
-import { describeLines, formatShortReceiptNumber } from '../../../../domain/selling/transactions';
+import {
+  describeLines,
+  formatShortReceiptNumber,
+  listBarberNames,
+} from '../../../../domain/selling/transactions';
 import { joinDetails } from '../../../../domain/text';
 import { formatTimeZone } from '../../../../domain/timeZones';
 import { useRecordBranch } from '../../../../hooks/branches';
@@ -26,11 +30,12 @@ export function SaleRow({ sale, showBranch }) {
     <ListRow
       icon={icon}
       tone={isVoid ? 'neutral' : tone}
-      title={describeLines(sale.lines)}
+      title={joinDetails([sale.customerName, describeLines(sale.lines)])}
       subtitle={joinDetails([
         branch.timeZone === dates.timeZone ? time : `${time} ${formatTimeZone(branch.timeZone)}`,
         formatShortReceiptNumber(sale),
-        showBranch ? branch.name : sale.customerName,
+        listBarberNames(sale).join(', '),
+        showBranch && branch.name,
       ])}
       value={formatRupiah(sale.total)}
       valueColor={isVoid ? 'textSecondary' : 'title'}

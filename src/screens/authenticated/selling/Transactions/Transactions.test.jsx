@@ -1,7 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { addDaysToDate } from '../../../../domain/dates';
-import { BRANCH, buildTransaction, createErrorResponse } from '../../../../test/builders';
+import {
+  BARBER,
+  BRANCH,
+  buildTransaction,
+  CASHIER,
+  createErrorResponse,
+} from '../../../../test/builders';
 import { fillFields, pressButton, pressControl } from '../../../../test/interactions';
 import {
   CASH_SALE,
@@ -34,6 +40,14 @@ test('groups sales by day', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Today' })).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeOnTheScreen();
+});
+
+test('names the barber of a sale', async () => {
+  const lines = [{ ...CASH_SALE.lines[0], barberName: 'Dimas' }];
+
+  await renderTransactions([{ ...CASH_SALE, lines }]);
+
+  expect(await screen.findByText(/ · Dimas$/)).toBeOnTheScreen();
 });
 
 test('marks a voided sale', async () => {
@@ -77,6 +91,9 @@ test('filters by date', async () => {
 test.each([
   ['QRIS', { method: 'qris' }],
   ['Voided', { status: 'void' }],
+  ['Discounted', { discounted: true }],
+  ['Agus', { barber: BARBER.id }],
+  ['Sari', { cashier: CASHIER.id }],
 ])('filters by %s', async (label, expectedQuery) => {
   const { server } = await renderTransactions([]);
 
@@ -102,7 +119,7 @@ test('clears filters that match nothing', async () => {
 test('searches without the date filter', async () => {
   const { server } = await renderTransactions([]);
 
-  await fillFields({ 'Receipt number or reference': ' 9f3a11c2 ' });
+  await fillFields({ 'Number or customer': ' 9f3a11c2 ' });
 
   await screen.findByText('No results for “9f3a11c2”');
   expect(getLastQuery(server).search).toBe('9f3a11c2');

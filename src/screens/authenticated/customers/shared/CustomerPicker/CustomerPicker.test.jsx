@@ -74,3 +74,31 @@ test('offers the customer who already has the typed phone', async () => {
 
   expect(onSelect).toHaveBeenCalledWith(BUDI);
 });
+
+describe('an archived customer found by a search', () => {
+  async function chooseArchivedCustomer() {
+    const device = await renderPicker([{ ...BUDI, archived: true }]);
+    await fillFields({ 'Search by name or phone': 'santoso' });
+    await pressButton(/Budi Santoso/);
+    return device;
+  }
+
+  test('is restored and chosen', async () => {
+    const { onSelect, server } = await chooseArchivedCustomer();
+    server.stubRoute('PATCH /customers/:id', BUDI);
+
+    await pressButton('Restore');
+
+    expect(server.getRequests('PATCH /customers/:id')[0].body).toEqual({ archived: false });
+    expect(onSelect).toHaveBeenCalledWith(BUDI);
+  });
+
+  test('can be chosen offline', async () => {
+    const { onSelect, goOffline } = await chooseArchivedCustomer();
+    await goOffline();
+
+    await pressButton('Choose');
+
+    expect(onSelect).toHaveBeenCalledWith(expect.objectContaining({ id: BUDI.id }));
+  });
+});

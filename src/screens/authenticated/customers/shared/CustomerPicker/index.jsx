@@ -14,6 +14,7 @@ import { useCustomerSearch } from '../../../../../hooks/customerSearch';
 import { useScrollReset } from '../../../../../hooks/useScrollReset';
 import { CustomerRow } from '../CustomerRow';
 import { QuickAddSheet } from './QuickAddSheet';
+import { RestoreDialog } from './RestoreDialog';
 
 function NoCustomers({ query, onClear }) {
   const { t } = useTranslation('customers');
@@ -33,6 +34,7 @@ function PickerSheet({ onSelect, onClose }) {
   const { t } = useTranslation('customers');
   const [searchText, setSearchText] = useState('');
   const [isAdding, setIsAdding] = useState(false);
+  const [archivedChoice, setArchivedChoice] = useState(null);
   const query = searchText.trim();
   const customers = useCustomerSearch({ query });
   const listRef = useScrollReset(query);
@@ -74,8 +76,20 @@ function PickerSheet({ onSelect, onClose }) {
           </Card>
         }
         empty={<NoCustomers query={query} onClear={() => setSearchText('')} />}
-        renderItem={({ item }) => <CustomerRow customer={item} onPress={() => onSelect(item)} />}
+        renderItem={({ item }) => (
+          <CustomerRow
+            customer={item}
+            onPress={() => (item.archived ? setArchivedChoice(item) : onSelect(item))}
+          />
+        )}
       />
+      {archivedChoice && (
+        <RestoreDialog
+          customer={archivedChoice}
+          onSelect={onSelect}
+          onClose={() => setArchivedChoice(null)}
+        />
+      )}
     </Sheet>
   );
 }

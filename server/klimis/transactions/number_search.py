@@ -1,0 +1,132 @@
+"""Matches part of a receipt number, `CODE-YYYYMMDD-COUNTER`, without scanning the sales.
+
+A part is turned into the branches, dates and counters that could have produced it. Those
+columns have indexes, and LIKE then checks only the rows that they return.
+"""
+
+import string
+from datetime import date, timedelta
+from itertools import product
+
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    Date,
+    and_,
+    any_,
+    false,
+    func,
+    literal,
+    or_,
+    select,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from klimis.branches.models import Branch
+from klimis.database.context import RequestContext
+from klimis.transactions.models import ReceiptCounter, Transaction
+from klimis.transactions.receipt_numbers import MIN_COUNTER_WIDTH
+
+DATE_LENGTH = len("YYYYMMDD")
+MIN_COUNTER_PART_LENGTH = 3
+
+
+def list_history_dates(context: RequestContext) -> dict[str, date]:
+    """Map `YYYYMMDD` to its date, from the first sale to the last."""
+    query = select(func.min(Transaction.business_date), func.max(Transaction.business_date))
+    first_date, last_date = context.session.execute(query).one()
+    day_count = (last_date - first_date).days + 1 if first_date else 0
+    dates = (first_date + timedelta(days=offset) for offset in range(day_count))
+    return {f"{day:%Y%m%d}": day for day in dates}
+
+
+def get_max_counter_width(context: RequestContext) -> int:
+    max_counter = context.session.scalar(select(func.max(ReceiptCounter.last_number))) or 0
+    return max(len(str(max_counter)), MIN_COUNTER_WIDTH)
+
+
+def match_date(
+    context: RequestContext, *, prefix: str = "", suffix: str = ""
+) -> ColumnElement[bool]:
+    dates = [
+        day
+        for text, day in list_history_dates(context).items()
+        if text.startswith(prefix) and text.endswith(suffix)
+    ]
+    if not dates:
+        return false()
+    # The range is redundant, but lets PostgreSQL read the index in the order of the list.
+    return and_(
+        Transaction.business_date.between(dates[0], dates[-1]),
+        Transaction.business_date == any_(literal(dates, ARRAY(Date))),
+    )
+
+
+def match_branch_code_suffix(context: RequestContext, suffix: str) -> ColumnElement[bool]:
+    branch_ids = context.session.scalars(select(Branch.id).where(Branch.code.endswith(suffix)))
+    return Transaction.branch_id.in_(branch_ids.all())
+
+
+def match_counter_prefix(context: RequestContext, prefix: str) -> ColumnElement[bool]:
+    """Only a counter of the minimum width has leading zeros."""
+    max_width = MIN_COUNTER_WIDTH if prefix.startswith("0") else get_max_counter_width(context)
+    ranges = [
+        (int(prefix.ljust(width, "0")), int(prefix.ljust(width, "9")))
+        for width in range(max(len(prefix), MIN_COUNTER_WIDTH), max_width + 1)
+    ]
+    return or_(false(), *(Transaction.receipt_sequence.between(*bounds) for bounds in ranges))
+
+
+def list_counters_containing(digits: str, *, width: int) -> list[int]:
+    """Return the numbers that contain `digits` when padded with zeros to `width`."""
+    other_digit_count = max(width - len(digits), 0)
+    counters = {
+        int("".join([*other_digits[:offset], digits, *other_digits[offset:]]))
+        for other_digits in product(string.digits, repeat=other_digit_count)
+        for offset in range(other_digit_count + 1)
+    }
+    return sorted(counters)
+
+
+def match_before_sorting(condition: ColumnElement[bool]) -> ColumnElement[bool]:
+    """Make PostgreSQL collect the matches first.
+
+    Otherwise it reads the list from the newest sale until it has a page, which scans the whole
+    history for a low counter.
+    """
+    matching_ids = select(Transaction.id).where(condition).correlate(None).scalar_subquery()
+    return Transaction.id == any_(func.array(matching_ids))
+
+
+def match_digits(context: RequestContext, digits: str) -> ColumnElement[bool]:
+    """Match a counter, part of one, or a whole date."""
+    condition = Transaction.receipt_sequence == int(digits)
+    if len(digits) >= MIN_COUNTER_PART_LENGTH:
+        counters = list_counters_containing(digits, width=get_max_counter_width(context))
+        is_candidate = Transaction.receipt_sequence == any_(literal(counters, ARRAY(BigInteger)))
+        is_in_counter = Transaction.receipt_no.like(f"%-%-%{digits}%")
+        condition = match_before_sorting(and_(is_candidate, or_(condition, is_in_counter)))
+    if len(digits) == DATE_LENGTH:
+        condition = or_(condition, match_date(context, prefix=digits))
+    return condition
+
+
+def match_number_part(context: RequestContext, text: str) -> ColumnElement[bool]:
+    """Match the receipt numbers that contain `text`, which has a hyphen."""
+    is_in_number = Transaction.receipt_no.contains(text)
+    first, second, *other_segments = text.split("-")
+    from_branch_code = and_(
+        match_branch_code_suffix(context, first), match_date(context, prefix=second), is_in_number
+    )
+    if other_segments:
+        return from_branch_code if len(second) == DATE_LENGTH else false()
+
+    from_date = and_(match_date(context, suffix=first), is_in_number)
+    if not second:
+        return or_(from_branch_code, from_date)
+    if not second.isdigit():
+        return false()
+    if first and not first.isdigit():
+        return from_branch_code
+    to_counter = and_(from_date, match_counter_prefix(context, second))
+    return or_(from_branch_code, match_before_sorting(to_counter))

@@ -1,0 +1,33 @@
+from klimis.roles import Role
+from tests.support.cases import load_cases, parametrize_cases
+from tests.support.sales import build_line, list_sale_counters, open_shift, record_sale, void_sale
+
+CASES = load_cases("sale-filter-cases.json")
+
+
+@parametrize_cases(CASES["filters"])
+def test_filter_finds_the_same_sales_as_the_app(shop, cashier, barber, haircut, case):
+    cashiers = {"Sari": cashier, "Raka": shop.admin}
+    members = cashiers | {"Dimas": barber, "Rizky": shop.add_member(Role.BARBER, name="Rizky")}
+    shifts = {name: open_shift(member, shop.branch) for name, member in cashiers.items()}
+    for sale in CASES["sales"]:
+        record_sale(
+            members[sale["cashier"]],
+            shifts[sale["cashier"]],
+            [build_line(haircut, members[name]) for name in sale["barbers"]],
+            method=sale["method"],
+            splitCashAmount=sale["splitCashAmount"],
+            manualDiscount=sale["subtotal"] - sale["total"],
+            total=sale["total"],
+        )
+
+    ids = {name: member.id for name, member in members.items()}
+    params = {name: ids.get(value, value) for name, value in case["params"].items()}
+
+    assert list_sale_counters(shop.admin, **params) == case["expectedCounters"]
+
+
+def test_voided_split_sale_is_still_listed_under_cash(admin, create_sale):
+    void_sale(admin, create_sale(method="qris", splitCashAmount=20_000))
+
+    assert list_sale_counters(admin, method="cash") == [1]
