@@ -36,6 +36,7 @@ class PricingInput:
 class Totals:
     subtotal: int
     manual_discount: int
+    # None also for a voucher that takes nothing off, which stays unused.
     voucher: Voucher | None
     voucher_discount: int
     points_redeemed: int
@@ -101,7 +102,7 @@ def calculate_totals(sale: PricingInput) -> Totals:
     return Totals(
         subtotal=sale.subtotal,
         manual_discount=manual_discount,
-        voucher=sale.voucher,
+        voucher=sale.voucher if voucher_discount else None,
         voucher_discount=voucher_discount,
         points_redeemed=sale.redemption.point_count,
         points_discount=sale.redemption.amount,
@@ -134,7 +135,7 @@ def reconcile_totals(sale: PricingInput, *, paid_total: int) -> Totals:
     return Totals(
         subtotal=sale.subtotal,
         manual_discount=total_discount - voucher_discount - points_discount,
-        voucher=voucher,
+        voucher=voucher if voucher_discount else None,
         voucher_discount=voucher_discount,
         points_redeemed=sale.redemption.point_count if points_discount else 0,
         points_discount=points_discount,

@@ -7,6 +7,7 @@ from klimis.branches.models import Branch
 from klimis.catalog.models import Service
 from klimis.catalog.price_history import PriceHistory, load_price_histories
 from klimis.checkout.schemas import TransactionCreate
+from klimis.customers.lookup import resolve_customer
 from klimis.customers.models import Customer
 from klimis.database.context import RequestContext
 from klimis.shifts.models import Shift
@@ -33,7 +34,7 @@ def load_references(context: RequestContext, values: TransactionCreate) -> SaleR
     return SaleReferences(
         branch=context.get_record(Branch, shift.branch_id),
         shift=shift,
-        customer=context.find_record(Customer, values.customer_id) if values.customer_id else None,
+        customer=resolve_customer(context, values.customer_id) if values.customer_id else None,
         voucher=context.find_record(Voucher, values.voucher_id) if values.voucher_id else None,
         barbers=context.find_records(Staff, values.barber_ids),
         services=context.find_records(Service, values.service_ids),

@@ -29,7 +29,9 @@ def validate_payment(values: TransactionCreate) -> None:
         raise errors.CashInsufficientError(amount_due=values.amount_due)
     if not is_cash and values.amount_paid != values.amount_due:
         raise errors.AmountPaidMismatchError(amount_due=values.amount_due)
-    if values.split_cash_amount and (is_cash or values.split_cash_amount >= values.total):
+    # The sale's method pays the whole tip, and must have something to pay.
+    max_split_cash_amount = 0 if is_cash else min(values.total, values.amount_due - 1)
+    if values.split_cash_amount and values.split_cash_amount > max_split_cash_amount:
         raise errors.SplitOutOfRangeError
 
 

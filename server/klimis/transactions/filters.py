@@ -8,7 +8,7 @@ from dataclasses import dataclass
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Query
 from sqlalchemy import ColumnElement, and_, exists, false, func, or_, select
 
 from klimis.database.context import RequestContext
@@ -25,6 +25,7 @@ class SaleFilter:
     cashier: UUID | None = None
     barber: UUID | None = None
     discounted: bool = False
+    outdated_price_only: Annotated[bool, Query(alias="outdatedPriceOnly")] = False
     search: ShortText = ""
 
 
@@ -71,5 +72,7 @@ def generate_conditions(
         yield match_barber(context, sale_filter.barber)
     if sale_filter.discounted:
         yield Transaction.total < Transaction.subtotal
+    if sale_filter.outdated_price_only:
+        yield Transaction.has_outdated_price.expression
     if sale_filter.search:
         yield build_search_condition(context, sale_filter.search)

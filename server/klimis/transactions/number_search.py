@@ -25,9 +25,9 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from klimis.branches.models import Branch
 from klimis.database.context import RequestContext
 from klimis.transactions.models import ReceiptCounter, Transaction
-from klimis.transactions.receipt_numbers import MIN_COUNTER_WIDTH
 
 DATE_LENGTH = len("YYYYMMDD")
+MIN_COUNTER_WIDTH = len("0001")
 MIN_COUNTER_PART_LENGTH = 3
 
 

@@ -51,11 +51,6 @@ def list_sales(member, **params):
     return get_success_body(member.get("/transactions", params=params))["items"]
 
 
-def list_sale_counters(member, **params):
-    """Return the counters of the listed sales' receipt numbers, in ascending order."""
-    return sorted(int(sale["receiptNo"].split("-")[-1]) for sale in list_sales(member, **params))
-
-
 def build_cash_movement(**fields):
     return {"id": uuid4(), "direction": "out", "category": "expense", "amount": 20_000} | fields
 

@@ -1,6 +1,7 @@
 from klimis.roles import Role
 from tests.support.cases import load_cases, parametrize_cases
-from tests.support.sales import build_line, list_sale_counters, open_shift, record_sale, void_sale
+from tests.support.sale_lists import list_sale_counters
+from tests.support.sales import build_line, open_shift, record_sale, void_sale
 
 CASES = load_cases("sale-filter-cases.json")
 

@@ -3,7 +3,7 @@ import pytest
 from klimis.transactions import search
 from klimis.transactions.models import ReceiptCounter
 from tests.support.cases import load_cases, parametrize_cases
-from tests.support.sales import list_sale_counters
+from tests.support.sale_lists import list_sale_counters
 
 CASES = load_cases("search-cases.json")
 

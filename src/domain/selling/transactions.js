@@ -16,7 +16,16 @@ function wasPaidBy(sale, method) {
 
 /** Applies the parameters of `GET /transactions` to a sale on the device. */
 export function matchesSaleFilter(sale, params) {
-  const { method, status, cashier, barber, discounted, outdatedPriceOnly, search, ...historyFilter } = params;
+  const {
+    method,
+    status,
+    cashier,
+    barber,
+    discounted,
+    outdatedPriceOnly,
+    search,
+    ...historyFilter
+  } = params;
   return (
     matchesHistoryFilter(sale, historyFilter) &&
     (!method || wasPaidBy(sale, method)) &&

@@ -6,9 +6,14 @@ import { FormScreen } from '../../../../containers/forms/FormScreen';
 import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToast';
 import { addDaysToDate } from '../../../../domain/dates';
 import { RULES } from '../../../../domain/limits';
-import { resolveClockTimes } from '../../../../domain/team/attendance';
+import {
+  formatClockTimes,
+  getClockTimes,
+  resolveClockTimes,
+} from '../../../../domain/team/attendance';
 import { useAddMissedDay } from '../../../../hooks/attendance';
 import { useActiveBranch, useBranches, useRecordBranch } from '../../../../hooks/branches';
+import { useStaffList } from '../../../../hooks/staff';
 import { useDates } from '../../../../hooks/useDates';
 import { useSubmit } from '../../../../hooks/useSubmit';
 import { ClockTimeFields } from '../shared/AttendanceRecord/ClockTimeFields';
@@ -18,7 +23,8 @@ import { PersonField } from './PersonField';
 export function AttendanceFormScreen({ route: { params } }) {
   const { t } = useTranslation('attendance');
   const closeWithToast = useCloseWithToast();
-  const { today } = useDates();
+  const { today, formatDate } = useDates();
+  const staffList = useStaffList();
   const activeBranch = useActiveBranch();
   const branches = useBranches().filter((branch) => !branch.archived);
   const addMissedDay = useAddMissedDay();
@@ -36,11 +42,21 @@ export function AttendanceFormScreen({ route: { params } }) {
   const [branchId, businessDate] = useWatch({ control, name: ['branchId', 'businessDate'] });
   const { name: branchName, timeZone } = useRecordBranch(branchId);
 
-  const submit = useSubmit(form, async ({ staffId, clockIn, clockOut, reason }) => {
+  async function saveDay({ staffId, clockIn, clockOut, reason }) {
     const times = resolveClockTimes({ businessDate }, { clockIn, clockOut }, timeZone);
     await addMissedDay.mutateAsync({ staffId, branchId, ...times, reason });
     closeWithToast(t('missedDay.saved'));
-  });
+  }
+
+  function describeStoredRecord(record) {
+    return t('missedDay.alreadySaved', {
+      name: staffList.find(({ id }) => id === record.staffId).name,
+      date: formatDate(record.businessDate),
+      times: formatClockTimes(getClockTimes(record, timeZone), t),
+    });
+  }
+
+  const submit = useSubmit(form, saveDay, { describeStoredRecord });
 
   return (
     <FormScreen
