@@ -21,10 +21,11 @@ async function openSale(page, member) {
 }
 
 async function voidSale(page) {
-  await getButton(page, 'Void sale').tap();
+  await getButton(page, 'Correct this sale').tap();
+  await getButton(page, /Void sale/).tap();
   await expect(getText(page, /expected cash drops by Rp50.000/)).toBeVisible();
   await fillField(page, 'Reason', 'Paid by QRIS');
-  await getButton(page.getByRole('alertdialog'), 'Void sale').tap();
+  await getButton(page, 'Void sale').tap();
   await expect(getText(page, /^Voided by Raka/)).toBeVisible();
 }
 

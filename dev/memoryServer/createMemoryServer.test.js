@@ -22,6 +22,7 @@ const RECORDS = {
   vouchers: [builders.buildVoucher()],
   queue: [builders.buildQueueTicket()],
   cashMovements: [builders.buildCashMovement()],
+  refunds: [builders.buildRefund()],
   stockLevels: [builders.buildStockLevel()],
   reviews: [builders.buildReview()],
 };

@@ -10,6 +10,7 @@ const COLLECTIONS = [
   'shifts',
   'transactions',
   'cashMovements',
+  'refunds',
   'stockLevels',
   'reviews',
 ];

@@ -14,21 +14,29 @@ const BREAKDOWNS = {
   cashMovements: [],
 };
 
-function listSales(server, { from, to, branch }, status) {
+function listRecords(server, collection, { from, to, branch }, status) {
   return server
-    .getRecords('transactions')
-    .filter((sale) => sale.status === status && (!branch || sale.branchId === branch))
-    .filter((sale) => from <= sale.businessDate && sale.businessDate <= to);
+    .getRecords(collection)
+    .filter((record) => record.status === status && (!branch || record.branchId === branch))
+    .filter((record) => from <= record.businessDate && record.businessDate <= to);
+}
+
+function listSales(server, query, status) {
+  return listRecords(server, 'transactions', query, status);
 }
 
 function calculatePeriodTotals(server, query) {
   const sales = listSales(server, query, 'paid');
   const lines = sales.flatMap((sale) => sale.lines);
   const salesTotal = sumBy(sales, (sale) => sale.total);
+  const refunds = listRecords(server, 'refunds', query, 'paid');
+  const refundTotal = sumBy(refunds, (refund) => refund.amount);
   return {
     fromDate: query.from,
     toDate: query.to,
-    salesTotal,
+    salesTotal: salesTotal - refundTotal,
+    refundCount: refunds.length,
+    refundTotal,
     transactionCount: sales.length,
     averageSale: Math.round(salesTotal / Math.max(sales.length, 1)),
     discountTotal: sumBy(sales, (sale) => sale.subtotal - sale.total),

@@ -36,9 +36,11 @@ function addShiftDetails(server, shift) {
   const listOfShift = (name) =>
     server.getRecords(name).filter(({ shiftId }) => shiftId === shift.id);
   const cashMovements = listOfShift('cashMovements');
+  const refunds = listOfShift('refunds');
   const totals = calculateShiftSummary({
     ...shift,
     sales: listOfShift('transactions'),
+    refunds,
     cashMovements,
   });
   const summary = { ...totals, commissions: [] };
@@ -47,6 +49,7 @@ function addShiftDetails(server, shift) {
     summary,
     adjustedSummary: summary,
     cashMovements,
+    refunds,
     adjustments: [],
     pendingReviewAmount: 0,
     pendingReviewCash: 0,

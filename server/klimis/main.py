@@ -16,7 +16,7 @@ from klimis.background import run_jobs
 from klimis.branches.router import router as branches_router
 from klimis.business.router import router as business_router
 from klimis.catalog.router import router as catalog_router
-from klimis.checkout.router import router as checkout_router
+from klimis.corrections.router import router as corrections_router
 from klimis.customers.router import router as customers_router
 from klimis.database.engine import create_database_engine, create_session_factory
 from klimis.entries.router import router as entries_router
@@ -51,7 +51,7 @@ ROUTERS = (
     branches_router,
     business_router,
     catalog_router,
-    checkout_router,
+    corrections_router,
     customers_router,
     entries_router,
     exports_router,

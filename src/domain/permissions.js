@@ -2,6 +2,7 @@
 const ROLES_BY_PERMISSION = {
   accessAllBranches: ['admin'],
   closeOtherShifts: ['admin'],
+  correctRecords: ['admin'],
   manageQueue: ['admin', 'cashier'],
   manageSettings: ['admin'],
   manageTeam: ['admin'],
@@ -10,7 +11,6 @@ const ROLES_BY_PERMISSION = {
   sell: ['admin', 'cashier'],
   viewAllSales: ['admin'],
   viewReports: ['admin'],
-  voidSales: ['admin'],
 };
 
 /** A null `staff`, or a role that only a newer server knows, has no permission. */

@@ -30,6 +30,10 @@ export function useTips(staffId) {
   return usePagedQuery(buildQueryOptions(`/staff/${staffId}/tips`));
 }
 
+export function usePayCorrections(staffId) {
+  return usePagedQuery(buildQueryOptions(`/staff/${staffId}/pay-corrections`));
+}
+
 export function usePayouts(staffId) {
   return usePagedQuery(buildQueryOptions(`/staff/${staffId}/payouts`));
 }

@@ -79,10 +79,11 @@ export function useLocalShiftDetail(shiftId) {
   const shift = useLocalShift(shiftId);
   const sales = useShiftSales(shiftId);
   const cashMovements = useShiftCashMovements(shiftId);
+  const refunds = useRecordsOfShift(useLocalRecords('refunds'), shiftId);
   const reviews = useReviews();
   return useMemo(
-    () => shift && buildLocalShiftDetail({ shift, sales, cashMovements, reviews }),
-    [shift, sales, cashMovements, reviews],
+    () => shift && buildLocalShiftDetail({ shift, sales, cashMovements, refunds, reviews }),
+    [shift, sales, cashMovements, refunds, reviews],
   );
 }
 

@@ -27,10 +27,9 @@ export function useInviteStaff(staffId) {
 
 export const useStaffList = () => useLocalRecords('staff');
 
-/** Returns the active staff who perform services in the active branch, by name. */
-export function useBarbers() {
+/** Returns the active staff who perform services in the branch, by name. */
+export function useBranchBarbers(branchId) {
   const staffList = useStaffList();
-  const branchId = useActiveBranch()?.id;
   return useMemo(
     () =>
       staffList
@@ -39,6 +38,10 @@ export function useBarbers() {
         .sort(compareNames),
     [staffList, branchId],
   );
+}
+
+export function useBarbers() {
+  return useBranchBarbers(useActiveBranch()?.id);
 }
 
 export function useStaffName(staffId) {

@@ -2,9 +2,7 @@ import { useMemo } from 'react';
 
 import { findLocalSale, listLocalSales } from '../sync/localRecords';
 import { useLocalRecords } from './records';
-import { useApiMutation, useApiQuery, usePagedQuery } from './requests';
-
-/** @typedef {import('../api/schema').components['schemas']['TransactionVoid']} TransactionVoid */
+import { useApiQuery, usePagedQuery } from './requests';
 
 export const TRANSACTIONS_KEY = ['transactions'];
 
@@ -23,22 +21,6 @@ export function useTransaction(transactionId, options) {
     queryKey: [...TRANSACTIONS_KEY, 'detail', transactionId],
     path: `/transactions/${transactionId}`,
     ...options,
-  });
-}
-
-/** A sale that is not on the device, such as another cashier's, is not added to it. */
-function replaceLocalSale(records, sale) {
-  records.updateRecord('transactions', sale.clientId, () => sale);
-  records.updateRecord('receipts', sale.clientId, () => sale);
-}
-
-export function useVoidTransaction(transactionId) {
-  return useApiMutation({
-    /** @param {TransactionVoid} body */
-    request: (apiClient, body) => apiClient.post(`/transactions/${transactionId}/void`, body),
-    applyResponse: replaceLocalSale,
-    // The empty key matches every query: a void changes shifts, reports, customers, pay and stock.
-    invalidates: [[]],
   });
 }
 

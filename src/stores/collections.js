@@ -14,6 +14,7 @@ export const COLLECTIONS = {
   shifts: { chunkSize: 1 },
   transactions: { chunkSize: 8, getKey: (sale) => sale.clientId },
   cashMovements: { chunkSize: 200 },
+  refunds: { chunkSize: 8 },
   stockLevels: { chunkSize: 200, getKey: (level) => `${level.branchId}/${level.serviceId}` },
   reviews: { chunkSize: 10 },
   /** The recorded sales of this device. */

@@ -8,7 +8,10 @@ export const MAX_CLOSED_SHIFT_COUNT = 3;
 const TICKET_RETENTION_MS = 2 * 24 * 60 * 60 * 1000;
 
 /** Returns, by collection, the records that the server no longer updates and no screen needs. */
-export function findExpiredRecords({ shifts, transactions, cashMovements, queue, receipts }, now) {
+export function findExpiredRecords(
+  { shifts, transactions, cashMovements, refunds, queue, receipts },
+  now,
+) {
   const closedShifts = shifts.filter((shift) => shift.status === 'closed');
   const expiredShifts = sortNewestFirst(closedShifts, 'closedAt').slice(MAX_CLOSED_SHIFT_COUNT);
   const keptShiftIds = new Set(
@@ -19,6 +22,7 @@ export function findExpiredRecords({ shifts, transactions, cashMovements, queue,
     shifts: expiredShifts,
     transactions: transactions.filter(hasNoShift),
     cashMovements: cashMovements.filter(hasNoShift),
+    refunds: refunds.filter(hasNoShift),
     queue: queue.filter(
       (ticket) =>
         isTicketFinished(ticket) && now - Date.parse(ticket.finishedAt) > TICKET_RETENTION_MS,

@@ -27,6 +27,7 @@ export function buildDraft({ breakdown, ...fields } = {}) {
     paidAt: null,
     paidByName: null,
     adjustments: [],
+    corrections: [],
     breakdown: {
       ...NO_RATES,
       commission: 500_000,

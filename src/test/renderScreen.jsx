@@ -11,7 +11,7 @@ const ROUTE_NAMES = `
   CloseShift ShiftSummary ShiftHistory CashMovementForm SyncStatus Reviews ReviewDetail Services
   ServiceForm Staff StaffForm Branches BranchForm BranchPicker BusinessProfile ChangePassword
   Account QueueTicketForm MyAttendance AttendanceLog Export Import Payslips PayslipDetail MyPay
-  Commission Stock StockDetail
+  Commission Stock StockDetail RefundForm RefundReceipt SaleCorrection VoidSale
 `.match(/\w+/g);
 
 function BlankScreen() {

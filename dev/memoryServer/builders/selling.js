@@ -1,5 +1,5 @@
 import { BRANCH_ID, createSequentialId, defineBuilder, getTimestamp, getToday } from './defaults';
-import { BARBER, CASHIER } from './team';
+import { ADMIN, BARBER, CASHIER } from './team';
 
 export const buildTransactionLine = defineBuilder(({ unitPrice = 50_000, qty = 1 }) => ({
   transactionId: createSequentialId(),
@@ -51,7 +51,45 @@ export const buildTransaction = defineBuilder(
     voidReason: null,
     voidedAt: null,
     voidedByName: null,
+    wasMoneyReceived: true,
+    handBackCashAmount: 0,
+    handBackCashierName: null,
+    corrections: [],
+    refunds: [],
+    revision: 0,
     businessDate: getToday(),
     createdAt: getTimestamp(),
   }),
 );
+
+export const buildRefund = defineBuilder(({ amount = 50_000 }) => ({
+  transactionId: createSequentialId(),
+  receiptNo: `B1-${getToday().replaceAll('-', '')}-0001`,
+  branchId: BRANCH_ID,
+  shiftId: createSequentialId(),
+  cashierName: CASHIER.name,
+  lines: [
+    {
+      lineId: createSequentialId(),
+      name: 'Haircut',
+      qty: 1,
+      netAmount: amount,
+      barberId: BARBER.id,
+      barberName: BARBER.name,
+      commissionAmount: 0,
+    },
+  ],
+  amount,
+  method: 'cash',
+  pointsReversed: 0,
+  pointsReturned: 0,
+  restock: false,
+  reason: 'Complaint',
+  businessDate: getToday(),
+  createdAt: getTimestamp(),
+  createdByName: ADMIN.name,
+  status: 'paid',
+  voidReason: null,
+  voidedAt: null,
+  voidedByName: null,
+}));

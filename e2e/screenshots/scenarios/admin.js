@@ -33,7 +33,6 @@ const SALES = [
   { route: 'Transactions' },
   { route: 'Transactions', state: 'filter', steps: [tapButton('transactions:filter.title')] },
   { route: 'TransactionDetail', steps: [tapButton('close'), tapFirstRow(/Rp\d/)] },
-  { route: 'TransactionDetail', state: 'void', steps: [tapButton('transactions:void.action')] },
   { route: 'Reviews' },
   { route: 'ReviewDetail', steps: [tapFirstRow(/Ayu/)] },
   { route: 'ReviewDetail', state: 'record', steps: [tapButton('sync:detail.record')] },

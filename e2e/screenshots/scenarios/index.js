@@ -2,6 +2,7 @@ import { ACCOUNT_SCENARIO } from './account';
 import { ADMIN_SCENARIO } from './admin';
 import { BARBER_SCENARIO } from './barber';
 import { CASHIER_SCENARIO } from './cashier';
+import { CORRECTIONS_SCENARIO } from './corrections';
 import { EXTREME_CONTENT_SCENARIO } from './extremeContent';
 import { FAULT_SCENARIO } from './faults';
 import { GUEST_SCENARIO } from './guest';
@@ -18,6 +19,7 @@ export const SCENARIOS = {
   barber: BARBER_SCENARIO,
   admin: ADMIN_SCENARIO,
   'new-business': NEW_BUSINESS_SCENARIO,
+  corrections: CORRECTIONS_SCENARIO,
   faults: FAULT_SCENARIO,
   'extreme-content': EXTREME_CONTENT_SCENARIO,
 };

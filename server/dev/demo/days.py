@@ -5,6 +5,7 @@ from datetime import date, datetime, time, timedelta
 from uuid import uuid4
 from zoneinfo import ZoneInfo
 
+from dev.demo.corrections import revise_sale_at_random
 from dev.demo.impersonation import impersonate_staff
 from dev.demo.queue import add_sale_ticket
 from dev.demo.sales import build_sale
@@ -16,7 +17,6 @@ from klimis.cash_movements.models import CashCategory, CashDirection
 from klimis.cash_movements.schemas import CashMovementCreate
 from klimis.cash_movements.service import record_cash_movement
 from klimis.checkout.recording import record_sale
-from klimis.checkout.voids import void_sale
 from klimis.clock import get_current_time
 from klimis.shift_closing.service import close_shift
 from klimis.shift_closing.summary import calculate_summary
@@ -65,9 +65,7 @@ def record_sales(
             add_sale_ticket(shop, team, values, sold_at)
         with impersonate_staff(shop.session, team.cashier, sold_at) as context:
             sale = record_sale(context, values=values)
-        if random.random() < 0.012:
-            with impersonate_staff(shop.session, shop.admin, sold_at) as context:
-                void_sale(context, transaction_id=sale.id, reason="Wrong barber")
+        revise_sale_at_random(shop, sale)
 
 
 def record_cash_out(shop: DemoShop, team: BranchTeam, shift: Shift, paid_at: datetime) -> None:

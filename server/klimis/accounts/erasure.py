@@ -35,7 +35,7 @@ def delete_batch(session: Session, table: Table, business_id: UUID) -> int:
     # Rows that refer to each other must be deleted in one statement.
     if not any(foreign_key.references(table) for foreign_key in table.foreign_keys):
         row_ids = row_ids.limit(BATCH_ROW_COUNT)
-    statement = delete(table).where(ROW_ID == any_(func.array(row_ids.scalar_subquery())))
+    statement = delete(table).where(any_(func.array(row_ids.scalar_subquery())) == ROW_ID)
     return session.connection().execute(statement).rowcount
 
 

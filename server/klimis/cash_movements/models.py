@@ -3,9 +3,11 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Index, text
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from klimis.database.base import SyncedMixin, TenantModel, build_foreign_key, build_sparse_index
+from klimis.shifts.voiding import VoidableMixin
 
 
 class CashDirection(StrEnum):
@@ -22,13 +24,14 @@ class CashCategory(StrEnum):
     SALARY_ADVANCE = auto()
 
 
-class CashMovement(SyncedMixin, TenantModel):
+class CashMovement(VoidableMixin, SyncedMixin, TenantModel):
     __tablename__ = "cash_movements"
     __table_args__ = (
         build_foreign_key("branch_id", "branches"),
         build_foreign_key("shift_id", "shifts"),
         build_foreign_key("cashier_id", "staff"),
         build_foreign_key("staff_id", "staff"),
+        build_foreign_key("voided_by_id", "staff"),
         build_foreign_key("payslip_id", "payslips"),
         build_sparse_index("payslip_id"),
         Index(None, "business_id", "shift_id"),
@@ -55,7 +58,6 @@ class CashMovement(SyncedMixin, TenantModel):
     )
 
     branch_id: Mapped[UUID]
-    shift_id: Mapped[UUID]
     cashier_id: Mapped[UUID]
     direction: Mapped[CashDirection]
     category: Mapped[CashCategory]
@@ -68,3 +70,15 @@ class CashMovement(SyncedMixin, TenantModel):
     is_adjustment: Mapped[bool] = mapped_column(default=False)
     business_date: Mapped[date]
     created_at: Mapped[datetime]
+
+    @property
+    def signed_amount(self) -> int:
+        return self.amount if self.direction is CashDirection.IN else -self.amount
+
+    @hybrid_property
+    def deleted(self) -> bool:
+        """Devices get a tombstone for a voided movement, which release 1.0 also understands."""
+        return self.voided_at != None  # noqa: E711 (also an SQL expression)
+
+
+IS_MOVEMENT_COUNTED = CashMovement.voided_at.is_(None)

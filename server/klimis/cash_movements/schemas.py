@@ -1,5 +1,5 @@
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import AwareDatetime, Field
@@ -28,3 +28,9 @@ class CashMovementRead(ApiModel):
     note: str
     staff_id: UUID | None
     created_at: datetime
+    void_reason: str | None = None
+    voided_at: datetime | None = None
+    voided_by_name: str | None = None
+    payment_purpose: Literal["refund", "voided_sale"] | None = Field(
+        default=None, description="Set on the cash of a refund or a voided sale, which a pull adds."
+    )

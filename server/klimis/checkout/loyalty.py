@@ -1,5 +1,6 @@
 """Keeps a customer's points balance, ledger and visit figures in step with their sales."""
 
+from collections.abc import Sequence
 from datetime import datetime
 
 from sqlalchemy import func, select
@@ -7,63 +8,64 @@ from sqlalchemy import func, select
 from klimis.clock import get_current_time
 from klimis.customers.models import Customer, PointsLedgerEntry, PointsReason
 from klimis.database.context import RequestContext
-from klimis.transactions.models import Transaction, TransactionStatus
+from klimis.transactions.models import IS_PAID, Transaction
 
 
-def add_ledger_entries(
+def add_points(
     context: RequestContext,
+    sale: Transaction,
     *,
-    transaction: Transaction,
-    deltas: list[tuple[PointsReason, int]],
-    created_at: datetime,
+    reason: PointsReason,
+    deltas: Sequence[int],
+    created_at: datetime | None = None,
 ) -> None:
+    """Add `deltas` to the ledger and the balance of the sale's customer, if it has one."""
+    if sale.customer_id is None:
+        return
+    context.get_record(Customer, sale.customer_id).points_balance += sum(deltas)
     context.session.add_all(
         PointsLedgerEntry(
             business_id=context.business_id,
-            customer_id=transaction.customer_id,
-            transaction_id=transaction.id,
+            customer_id=sale.customer_id,
+            transaction_id=sale.id,
             reason=reason,
             delta=delta,
-            created_at=created_at,
+            created_at=created_at or get_current_time(),
         )
-        for reason, delta in deltas
+        for delta in deltas
         if delta
     )
 
 
-def apply_visit(context: RequestContext, *, customer: Customer, transaction: Transaction) -> None:
+def count_visit(customer: Customer, sale: Transaction) -> None:
     customer.has_sales = True
     customer.visit_count += 1
     # An offline sale can arrive after a later one.
-    if customer.last_visit_at is None or customer.last_visit_at < transaction.created_at:
-        customer.last_visit_at = transaction.created_at
-    customer.points_balance += transaction.points_delta
-    add_ledger_entries(
-        context,
-        transaction=transaction,
-        deltas=[
-            (PointsReason.REDEEM, -transaction.points_redeemed),
-            (PointsReason.EARN, transaction.points_earned),
-        ],
-        created_at=transaction.created_at,
-    )
+    if customer.last_visit_at is None or customer.last_visit_at < sale.created_at:
+        customer.last_visit_at = sale.created_at
 
 
-def reverse_visit(context: RequestContext, *, customer: Customer, transaction: Transaction) -> None:
-    """Undo `apply_visit` for a voided `transaction`. The balance may become negative."""
+def apply_visit(context: RequestContext, *, customer: Customer, transaction: Transaction) -> None:
+    count_visit(customer, transaction)
+    for reason, delta in (
+        (PointsReason.REDEEM, -transaction.points_redeemed),
+        (PointsReason.EARN, transaction.points_earned),
+    ):
+        add_points(
+            context, transaction, reason=reason, deltas=[delta], created_at=transaction.created_at
+        )
+
+
+def reverse_visit(context: RequestContext, sale: Transaction, *, reason: PointsReason) -> None:
+    """Take the visit and the unrefunded points from the customer, whose balance may go negative."""
+    if sale.customer_id is None:
+        return
+    customer = context.get_record(Customer, sale.customer_id)
     customer.last_visit_at = context.session.scalar(
         select(func.max(Transaction.created_at)).where(
-            Transaction.customer_id == customer.id, Transaction.status == TransactionStatus.PAID
+            Transaction.customer_id == customer.id, Transaction.id != sale.id, IS_PAID
         )
     )
     customer.visit_count -= 1
-    customer.points_balance -= transaction.points_delta
-    add_ledger_entries(
-        context,
-        transaction=transaction,
-        deltas=[
-            (PointsReason.VOID_REVERSAL, -transaction.points_earned),
-            (PointsReason.VOID_REVERSAL, transaction.points_redeemed),
-        ],
-        created_at=get_current_time(),
-    )
+    deltas = [-sale.net_points_earned, sale.net_points_redeemed]
+    add_points(context, sale, reason=reason, deltas=deltas)

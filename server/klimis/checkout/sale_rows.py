@@ -54,6 +54,8 @@ def build_sale(
         created_at=created_at,
         business_date=local_time.date(),
         business_hour=local_time.hour,
+        corrections=[],
+        refunds=[],
     )
     if customer:
         sale.customer_id = customer.id
@@ -128,6 +130,7 @@ def build_payments(sale: Transaction, *, split_cash_amount: int) -> list[Payment
             method=method,
             purpose=purpose,
             amount=amount,
+            moved_at=sale.created_at,
             branch_id=sale.branch_id,
             cashier_id=sale.cashier_id,
             business_date=sale.business_date,

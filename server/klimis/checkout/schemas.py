@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import AwareDatetime, Field
 
 from klimis.limits import MAX_LINE_QUANTITY, MAX_SALE_LINE_COUNT
-from klimis.schemas import Amount, ApiModel, Reason
+from klimis.schemas import Amount, ApiModel
 from klimis.transactions.payments import PaymentMethod
 from klimis.transactions.receipt_numbers import RECEIPT_NUMBER_PATTERN
 
@@ -58,7 +58,3 @@ class TransactionCreate(ApiModel):
     def barber_ids(self) -> set[UUID]:
         barber_ids = [self.tip_barber_id, *(line.barber_id for line in self.lines)]
         return {barber_id for barber_id in barber_ids if barber_id}
-
-
-class TransactionVoid(ApiModel):
-    reason: Reason

@@ -3,17 +3,14 @@
 from collections import Counter
 from uuid import UUID
 
-from sqlalchemy import select
-
 from klimis.checkout.terms import ServiceTerms
 from klimis.database.context import RequestContext
 from klimis.stock.ledger import (
     StockChange,
     apply_past_stock_changes,
-    apply_stock_deltas,
     find_next_counts,
 )
-from klimis.stock.models import StockMovement, StockReason
+from klimis.stock.models import StockReason
 from klimis.transactions.models import Transaction
 
 
@@ -47,17 +44,3 @@ def list_products_counted_since(context: RequestContext, transaction: Transactio
         after=transaction.created_at,
     )
     return set(counts)
-
-
-def restore_stock(context: RequestContext, transaction: Transaction) -> None:
-    """Reverse the sale's own movements, since `track_stock` may have changed after the sale."""
-    movements = context.session.scalars(
-        select(StockMovement).where(StockMovement.transaction_id == transaction.id)
-    )
-    apply_stock_deltas(
-        context,
-        branch_id=transaction.branch_id,
-        deltas={movement.service_id: -movement.delta for movement in movements},
-        reason=StockReason.VOID,
-        transaction_id=transaction.id,
-    )

@@ -43,6 +43,9 @@ class PointsReason(StrEnum):
     REDEEM = auto()
     VOID_REVERSAL = auto()
     OPENING_BALANCE = auto()
+    REFUND = auto()
+    REFUND_VOID = auto()
+    CORRECTION = auto()
 
 
 class PointsLedgerEntry(TenantModel):

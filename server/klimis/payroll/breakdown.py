@@ -1,14 +1,17 @@
+from sqlalchemy import select
+
 from klimis.database.context import RequestContext
 from klimis.payroll.daily_pay import calculate_daily_base_pay, list_payable_dates
-from klimis.payroll.models import DailyPayKind, Payslip
+from klimis.payroll.models import DailyPayKind, PayCorrection, Payslip
 from klimis.payroll.rates import get_pay_rates
 from klimis.payroll.schemas import (
+    PayCorrectionRead,
     PayslipAdjustmentRead,
     PayslipBreakdown,
     PayslipDetailRead,
     PayslipRead,
 )
-from klimis.payroll.settlement import sum_unsettled_amounts
+from klimis.payroll.settlement import match_due_corrections, sum_unsettled_amounts
 
 
 def calculate_breakdown(context: RequestContext, draft: Payslip) -> PayslipBreakdown:
@@ -41,9 +44,21 @@ def get_breakdown(context: RequestContext, payslip: Payslip) -> PayslipBreakdown
     return calculate_breakdown(context, payslip)
 
 
+def list_corrections(context: RequestContext, payslip: Payslip) -> list[PayCorrectionRead]:
+    """Return the corrections that a paid payslip settled, or that a draft would settle."""
+    query = select(PayCorrection).order_by(PayCorrection.created_at, PayCorrection.id)
+    if payslip.is_paid:
+        query = query.filter_by(payslip_id=payslip.id)
+    else:
+        is_due = match_due_corrections(payslip.staff_id, payslip.period)
+        query = query.filter_by(payslip_id=None).where(is_due)
+    return [PayCorrectionRead.model_validate(row) for row in context.session.scalars(query)]
+
+
 def build_payslip_detail(context: RequestContext, payslip: Payslip) -> PayslipDetailRead:
     return PayslipDetailRead(
         **PayslipRead.model_validate(payslip).model_dump(),
         breakdown=get_breakdown(context, payslip),
         adjustments=[PayslipAdjustmentRead.model_validate(row) for row in payslip.adjustments],
+        corrections=list_corrections(context, payslip),
     )

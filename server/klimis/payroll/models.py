@@ -7,7 +7,7 @@ from sqlalchemy import CheckConstraint, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from klimis.clock import get_current_time
-from klimis.database.base import Base, TenantModel, build_foreign_key
+from klimis.database.base import Base, TenantModel, build_foreign_key, build_sparse_index
 from klimis.payroll.periods import Period
 
 
@@ -110,3 +110,41 @@ class PaidDay(Base):
     kind: Mapped[DailyPayKind] = mapped_column(primary_key=True)
     business_date: Mapped[date] = mapped_column(primary_key=True)
     payslip_id: Mapped[UUID]
+
+
+class PayBalance(StrEnum):
+    COMMISSION = auto()
+    TIP = auto()
+    ADVANCE = auto()
+
+
+class PayCorrectionCause(StrEnum):
+    BARBER_CHANGED = auto()
+    REFUND = auto()
+    REFUND_VOIDED = auto()
+    PAYOUT_VOIDED = auto()
+
+
+class PayCorrection(TenantModel):
+    """An amount that a change to a sale or to a payout adds to a person's next payslip."""
+
+    __tablename__ = "pay_corrections"
+    __table_args__ = (
+        build_foreign_key("staff_id", "staff"),
+        build_foreign_key("payslip_id", "payslips"),
+        Index(None, "business_id", "staff_id", "created_at", "id"),
+        build_sparse_index("payslip_id"),
+    )
+
+    staff_id: Mapped[UUID]
+    balance: Mapped[PayBalance]
+    cause: Mapped[PayCorrectionCause]
+    # Negative for a deduction.
+    amount: Mapped[int]
+    receipt_no: Mapped[str | None]
+    item_name: Mapped[str | None]
+    branch_id: Mapped[UUID]
+    # The date of the sale, refund or payout, so that a payslip that includes it includes this row.
+    business_date: Mapped[date]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    payslip_id: Mapped[UUID | None]

@@ -4,18 +4,16 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, func, select
 
-from klimis.cash_movements.models import CashMovement
+from klimis.cash_movements.models import IS_MOVEMENT_COUNTED, CashMovement
 from klimis.cash_movements.service import PAYOUT_CATEGORIES
 from klimis.database.context import RequestContext
 from klimis.errors import ForbiddenError
-from klimis.pagination import ItemT, Page, PageRequest, fetch_page
-from klimis.payroll.models import Payslip, PayslipStatus
-from klimis.payroll.periods import ALL_TIME, Period
+from klimis.pagination import ItemT, Page, PageRequest, SortColumns, fetch_page
+from klimis.payroll.models import PayCorrection, Payslip, PayslipStatus
+from klimis.payroll.periods import ALL_TIME
 from klimis.payroll.rates import get_pay_rates
 from klimis.payroll.schemas import (
-    CommissionDayRead,
-    CommissionLineRead,
-    CommissionSummaryRead,
+    PayCorrectionRead,
     PayoutRead,
     PaySummaryRead,
     TipRead,
@@ -25,6 +23,9 @@ from klimis.payroll.settlement import sum_unsettled_amounts
 from klimis.staff.models import Staff
 from klimis.transactions.earnings import Tip
 from klimis.transactions.models import TransactionLine
+from klimis.transactions.refunds import RefundLine
+
+HistoryModel = type[TransactionLine | RefundLine | Tip | CashMovement]
 
 
 def get_payee(context: RequestContext, *, staff_id: UUID) -> Staff:
@@ -38,38 +39,13 @@ def get_payee(context: RequestContext, *, staff_id: UUID) -> Staff:
     return staff
 
 
-def build_line_condition(payee: Staff, period: Period) -> ColumnElement[bool]:
-    return and_(
-        TransactionLine.barber_id == payee.id,
-        TransactionLine.business_date.between(period.first_date, period.last_date),
-        ~TransactionLine.voided,
-    )
-
-
-def summarize_commission(
-    context: RequestContext, *, payee: Staff, period: Period
-) -> CommissionSummaryRead:
-    query = (
-        select(
-            TransactionLine.business_date,
-            func.sum(TransactionLine.commission_amount).label("amount"),
-            func.sum(TransactionLine.qty).label("item_count"),
-        )
-        .where(build_line_condition(payee, period))
-        .group_by(TransactionLine.business_date)
-        .order_by(TransactionLine.business_date)
-    )
-    days = [CommissionDayRead.model_validate(row) for row in context.session.execute(query)]
-    return CommissionSummaryRead(
-        amount=sum(day.amount for day in days),
-        item_count=sum(day.item_count for day in days),
-        days=days,
-    )
+def list_sort_columns(model: HistoryModel) -> SortColumns:
+    return [model.business_date, model.created_at, model.id]
 
 
 def fetch_newest_page(
     context: RequestContext,
-    model: type[TransactionLine | Tip | CashMovement],
+    model: HistoryModel,
     condition: ColumnElement[bool],
     *,
     schema: type[ItemT],
@@ -80,17 +56,8 @@ def fetch_newest_page(
         select(model).where(condition),
         page=page,
         schema=schema,
-        sort_columns=[model.business_date, model.created_at, model.id],
+        sort_columns=list_sort_columns(model),
         descending=True,
-    )
-
-
-def list_commission_lines(
-    context: RequestContext, *, payee: Staff, period: Period, page: PageRequest
-) -> Page[CommissionLineRead]:
-    condition = build_line_condition(payee, period)
-    return fetch_newest_page(
-        context, TransactionLine, condition, schema=CommissionLineRead, page=page
     )
 
 
@@ -101,9 +68,24 @@ def list_tips(context: RequestContext, *, payee: Staff, page: PageRequest) -> Pa
 
 def list_payouts(context: RequestContext, *, payee: Staff, page: PageRequest) -> Page[PayoutRead]:
     condition = and_(
-        CashMovement.staff_id == payee.id, CashMovement.category.in_(PAYOUT_CATEGORIES)
+        CashMovement.staff_id == payee.id,
+        CashMovement.category.in_(PAYOUT_CATEGORIES),
+        IS_MOVEMENT_COUNTED,
     )
     return fetch_newest_page(context, CashMovement, condition, schema=PayoutRead, page=page)
+
+
+def list_pay_corrections(
+    context: RequestContext, *, payee: Staff, page: PageRequest
+) -> Page[PayCorrectionRead]:
+    return fetch_page(
+        context.session,
+        select(PayCorrection).filter_by(staff_id=payee.id),
+        page=page,
+        schema=PayCorrectionRead,
+        sort_columns=[PayCorrection.created_at, PayCorrection.id],
+        descending=True,
+    )
 
 
 def summarize_pay(context: RequestContext, *, payee: Staff) -> PaySummaryRead:

@@ -1,4 +1,5 @@
 from datetime import date, datetime
+from operator import neg
 from typing import Annotated
 from uuid import UUID, uuid4
 
@@ -7,7 +8,7 @@ from pydantic_core import PydanticCustomError
 
 from klimis.cash_movements.models import CashCategory
 from klimis.limits import MAX_AMOUNT
-from klimis.payroll.models import PayslipStatus
+from klimis.payroll.models import PayBalance, PayCorrectionCause, PayslipStatus
 from klimis.schemas import Amount, ApiModel, BusinessDate, JsonDecimal, Name
 
 MAX_SAFE_JSON_INTEGER = 2**53 - 1
@@ -40,6 +41,25 @@ class CommissionLineRead(EarningRead):
     net_amount: int
     commission_pct: JsonDecimal
     commission_amount: int
+    is_refund: bool = Field(default=False, description="The quantity and amounts are negative.")
+
+
+class RefundedCommissionRead(CommissionLineRead):
+    """Reads a `RefundLine`. A pay correction, not the line, is what a payslip settles."""
+
+    qty: Annotated[int, AfterValidator(neg)]
+    net_amount: Annotated[int, AfterValidator(neg)]
+    commission_amount: Annotated[int, AfterValidator(neg)]
+    is_refund: bool = True
+    payslip_id: UUID | None = None
+
+
+class PayCorrectionRead(EarningRead):
+    balance: PayBalance
+    cause: PayCorrectionCause
+    amount: int = Field(description="Negative for a deduction.")
+    receipt_no: str | None
+    item_name: str | None
 
 
 class TipRead(EarningRead):
@@ -106,7 +126,7 @@ class PayslipPayment(ApiModel):
 
 
 class UnsettledAmounts(ApiModel):
-    """Deductions are positive too: the balances apply the signs."""
+    """Only the corrections are signed. The balances apply the signs of the other deductions."""
 
     commission: int
     earlier_commission: int = Field(description="From unpaid sales dated before the period.")
@@ -116,18 +136,23 @@ class UnsettledAmounts(ApiModel):
     tip_payouts: int
     advances: int
     brought_forward: int = Field(description="Deductions that earlier payslips did not cover.")
+    # The stored breakdowns of release 1.0 lack these.
+    commission_corrections: int = 0
+    tip_corrections: int = 0
+    advance_corrections: int = 0
 
     @property
     def commission_balance(self) -> int:
-        return self.commission + self.earlier_commission - self.voided_commission
+        earned = self.commission + self.earlier_commission
+        return earned - self.voided_commission + self.commission_corrections
 
     @property
     def tip_balance(self) -> int:
-        return self.tips - self.voided_tips - self.tip_payouts
+        return self.tips - self.voided_tips - self.tip_payouts + self.tip_corrections
 
     @property
     def advance_balance(self) -> int:
-        return self.advances + self.brought_forward
+        return self.advances + self.brought_forward - self.advance_corrections
 
     @property
     def net_balance(self) -> int:
@@ -158,3 +183,4 @@ class PayslipRead(ApiModel):
 class PayslipDetailRead(PayslipRead):
     breakdown: PayslipBreakdown
     adjustments: list[PayslipAdjustmentRead]
+    corrections: list[PayCorrectionRead] = Field(description="The breakdown holds their sums.")

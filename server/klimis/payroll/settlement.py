@@ -1,4 +1,4 @@
-"""Finds the commissions, tips, payouts and advances that no payslip has settled, and settles them.
+"""Finds the earnings, payouts and corrections that no payslip has settled, and settles them.
 
 Summing and settling use the same conditions, so under the business's write lock a payslip settles
 exactly the rows that it counted. Each condition matches a partial index of unsettled rows.
@@ -12,9 +12,9 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, ScalarSelect, and_, func, select, update
 from sqlalchemy.orm import InstrumentedAttribute
 
-from klimis.cash_movements.models import CashCategory, CashMovement
+from klimis.cash_movements.models import IS_MOVEMENT_COUNTED, CashCategory, CashMovement
 from klimis.database.context import RequestContext
-from klimis.payroll.models import Payslip
+from klimis.payroll.models import PayBalance, PayCorrection, Payslip
 from klimis.payroll.periods import Period
 from klimis.payroll.schemas import UnsettledAmounts
 from klimis.transactions.earnings import Tip
@@ -59,8 +59,19 @@ def filter_voided_after_payment(model: EarningModel, staff_id: UUID) -> Unsettle
 
 
 def filter_payouts(category: CashCategory, staff_id: UUID) -> UnsettledRows:
-    condition = and_(CashMovement.staff_id == staff_id, CashMovement.category == category)
+    condition = and_(
+        CashMovement.staff_id == staff_id, CashMovement.category == category, IS_MOVEMENT_COUNTED
+    )
     return UnsettledRows(CashMovement.amount, CashMovement.payslip_id, condition)
+
+
+def match_due_corrections(staff_id: UUID, period: Period) -> ColumnElement[bool]:
+    return and_(PayCorrection.staff_id == staff_id, PayCorrection.business_date <= period.last_date)
+
+
+def filter_corrections(balance: PayBalance, staff_id: UUID, period: Period) -> UnsettledRows:
+    condition = and_(match_due_corrections(staff_id, period), PayCorrection.balance == balance)
+    return UnsettledRows(PayCorrection.amount, PayCorrection.payslip_id, condition)
 
 
 def find_last_tip_date(context: RequestContext, *, staff_id: UUID, period: Period) -> date:
@@ -94,6 +105,9 @@ def find_unsettled_rows(
         "voided_tips": filter_voided_after_payment(Tip, staff_id),
         "tip_payouts": tip_payouts.add_condition(CashMovement.business_date <= last_tip_date),
         "advances": advances.add_condition(CashMovement.business_date <= period.last_date),
+        "commission_corrections": filter_corrections(PayBalance.COMMISSION, staff_id, period),
+        "tip_corrections": filter_corrections(PayBalance.TIP, staff_id, period),
+        "advance_corrections": filter_corrections(PayBalance.ADVANCE, staff_id, period),
     }
 
 

@@ -6,11 +6,12 @@ from fastapi import APIRouter, Depends, Query
 from klimis.http.dependencies import Database
 from klimis.limits import MAX_REPORT_DAY_COUNT
 from klimis.pagination import Page, PageQuery
-from klimis.payroll import queries, rates
+from klimis.payroll import commission, queries, rates
 from klimis.payroll.periods import Period
 from klimis.payroll.schemas import (
     CommissionLineRead,
     CommissionSummaryRead,
+    PayCorrectionRead,
     PayoutRead,
     PayRates,
     PaySummaryRead,
@@ -40,7 +41,7 @@ def summarize_commission(
 ) -> CommissionSummaryRead:
     with database.begin_read(ANY_ROLE) as context:
         payee = queries.get_payee(context, staff_id=staff_id)
-        return queries.summarize_commission(context, payee=payee, period=period)
+        return commission.summarize_commission(context, payee=payee, period=period)
 
 
 @router.get("/commission-lines")
@@ -49,7 +50,7 @@ def list_commission_lines(
 ) -> Page[CommissionLineRead]:
     with database.begin_read(ANY_ROLE) as context:
         payee = queries.get_payee(context, staff_id=staff_id)
-        return queries.list_commission_lines(context, payee=payee, period=period, page=page)
+        return commission.list_commission_lines(context, payee=payee, period=period, page=page)
 
 
 @router.get("/tips")
@@ -64,6 +65,15 @@ def list_payouts(staff_id: UUID, page: PageQuery, database: Database) -> Page[Pa
     with database.begin_read(ANY_ROLE) as context:
         payee = queries.get_payee(context, staff_id=staff_id)
         return queries.list_payouts(context, payee=payee, page=page)
+
+
+@router.get("/pay-corrections")
+def list_pay_corrections(
+    staff_id: UUID, page: PageQuery, database: Database
+) -> Page[PayCorrectionRead]:
+    with database.begin_read(ANY_ROLE) as context:
+        payee = queries.get_payee(context, staff_id=staff_id)
+        return queries.list_pay_corrections(context, payee=payee, page=page)
 
 
 @router.get("/pay")

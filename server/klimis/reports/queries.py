@@ -3,7 +3,7 @@
 from sqlalchemy import func, or_, select
 
 from klimis.branches.models import Branch
-from klimis.cash_movements.models import CashMovement
+from klimis.cash_movements.models import IS_MOVEMENT_COUNTED, CashMovement
 from klimis.catalog.models import Service
 from klimis.reports.aggregates import ReportQuery, select_sums
 from klimis.reports.scope import ReportScope
@@ -11,6 +11,7 @@ from klimis.sales_summaries.models import DailyBarberSales, DailyServiceSales, H
 from klimis.staff.models import Staff
 
 TOP_SERVICE_COUNT = 20
+BARBER_AMOUNT_NAMES = ("qty", "sales_total", "commission_total", "tip_total")
 
 
 def select_totals(scope: ReportScope) -> ReportQuery:
@@ -26,6 +27,8 @@ def select_totals(scope: ReportScope) -> ReportQuery:
         "discount_total",
         "tip_total",
         "void_total",
+        "refund_count",
+        "refund_total",
     ).add_columns(commission_total.label("commission_total"))
 
 
@@ -42,7 +45,7 @@ def select_top_services(scope: ReportScope) -> ReportQuery:
     return (
         select(sums, Service.name)
         .join(Service, Service.id == sums.c.service_id)
-        .where(sums.c.qty > 0)
+        .where(or_(sums.c.qty != 0, sums.c.sales_total != 0))
         .order_by(sums.c.sales_total.desc(), Service.name, Service.id)
         .limit(TOP_SERVICE_COUNT)
     )
@@ -50,18 +53,12 @@ def select_top_services(scope: ReportScope) -> ReportQuery:
 
 def select_barbers(scope: ReportScope) -> ReportQuery:
     sums = select_sums(
-        scope,
-        DailyBarberSales,
-        "qty",
-        "sales_total",
-        "commission_total",
-        "tip_total",
-        group_by=["barber_id"],
+        scope, DailyBarberSales, *BARBER_AMOUNT_NAMES, group_by=["barber_id"]
     ).subquery()
     return (
         select(sums, Staff.name)
         .join(Staff, Staff.id == sums.c.barber_id)
-        .where(or_(sums.c.qty > 0, sums.c.tip_total > 0))
+        .where(or_(*(sums.c[name] != 0 for name in BARBER_AMOUNT_NAMES)))
         .order_by(sums.c.sales_total.desc(), Staff.name, Staff.id)
     )
 
@@ -74,7 +71,7 @@ def select_branches(scope: ReportScope) -> ReportQuery:
     query = (
         select(Branch.id.label("branch_id"), Branch.name, sales_total, transaction_count)
         .outerjoin(sums, sums.c.branch_id == Branch.id)
-        .where(or_(~Branch.archived, transaction_count > 0))
+        .where(or_(~Branch.archived, transaction_count > 0, sales_total != 0))
         .order_by(sales_total.desc(), Branch.code)
     )
     return query.where(Branch.id == scope.branch_id) if scope.branch_id else query
@@ -102,6 +99,8 @@ def select_cashiers(scope: ReportScope) -> ReportQuery:
 
 def select_cash_movements(scope: ReportScope) -> ReportQuery:
     sums = select_sums(scope, CashMovement, "amount", group_by=["category", "direction"])
-    return sums.add_columns(func.count().label("movement_count")).order_by(
-        sums.selected_columns.amount.desc(), CashMovement.category
+    return (
+        sums.add_columns(func.count().label("movement_count"))
+        .where(IS_MOVEMENT_COUNTED)
+        .order_by(sums.selected_columns.amount.desc(), CashMovement.category)
     )

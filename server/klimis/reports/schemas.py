@@ -16,7 +16,7 @@ class BucketSize(StrEnum):
 
 
 class SalesRead(ApiModel):
-    sales_total: int
+    sales_total: int = Field(description="Net of refunds, so it can be negative.")
     transaction_count: int
 
 
@@ -78,6 +78,8 @@ class PeriodTotalsRead(SalesRead):
     commission_total: int
     tip_total: int
     void_total: int
+    refund_count: int
+    refund_total: int
 
 
 class ReportRead(PeriodTotalsRead):

@@ -17,11 +17,12 @@ def calculate_average_sale(sales_total: int, transaction_count: int) -> int:
 
 
 def build_period_totals(sums: ReportRow, scope: ReportScope) -> PeriodTotalsRead:
+    total_before_refunds = sums["sales_total"] + sums["refund_total"]
     return PeriodTotalsRead(
         **sums,
         from_date=scope.from_date,
         to_date=scope.to_date,
-        average_sale=calculate_average_sale(sums["sales_total"], sums["transaction_count"]),
+        average_sale=calculate_average_sale(total_before_refunds, sums["transaction_count"]),
     )
 
 

@@ -1,4 +1,4 @@
-"""What one sale adds to each summary table. This is the only arithmetic of the summaries."""
+"""What a sale and its refunds add to each summary table: the only arithmetic of the summaries."""
 
 from collections.abc import Iterator
 from dataclasses import dataclass, replace
@@ -12,6 +12,7 @@ from klimis.sales_summaries.models import (
 )
 from klimis.transactions.models import Transaction, TransactionLine, TransactionStatus
 from klimis.transactions.payments import PaymentMethod
+from klimis.transactions.refunds import Refund, RefundLine
 
 
 @dataclass(frozen=True)
@@ -27,7 +28,7 @@ class Contribution:
 
 
 def list_contributions(sale: Transaction) -> list[Contribution]:
-    hour_key = build_key(sale, business_hour=sale.business_hour, cashier_id=sale.cashier_id)
+    hour_key = build_hour_key(sale)
     if sale.status is TransactionStatus.VOID:
         return [Contribution(HourlySales, hour_key, {"void_count": 1, "void_total": sale.total})]
 
@@ -39,16 +40,22 @@ def list_contributions(sale: Transaction) -> list[Contribution]:
         contributions.append(
             Contribution(DailyBarberSales, barber_key, {"tip_total": sale.tip_amount})
         )
+    for refund in sale.paid_refunds:
+        contributions += generate_refund_contributions(refund)
     return contributions
 
 
-def build_key(sale: Transaction, **columns: object) -> dict[str, object]:
+def build_key(record: Transaction | Refund, **columns: object) -> dict[str, object]:
     return {
-        "business_id": sale.business_id,
-        "business_date": sale.business_date,
-        "branch_id": sale.branch_id,
+        "business_id": record.business_id,
+        "business_date": record.business_date,
+        "branch_id": record.branch_id,
         **columns,
     }
+
+
+def build_hour_key(record: Transaction | Refund) -> dict[str, object]:
+    return build_key(record, business_hour=record.business_hour, cashier_id=record.cashier_id)
 
 
 def calculate_hourly_amounts(sale: Transaction) -> dict[str, int]:
@@ -65,12 +72,28 @@ def calculate_hourly_amounts(sale: Transaction) -> dict[str, int]:
     }
 
 
-def generate_line_contributions(sale: Transaction, line: TransactionLine) -> Iterator[Contribution]:
+def generate_line_contributions(
+    record: Transaction | Refund, line: TransactionLine | RefundLine
+) -> Iterator[Contribution]:
     amounts = {"qty": line.qty, "sales_total": line.net_amount}
-    yield Contribution(DailyServiceSales, build_key(sale, service_id=line.service_id), amounts)
+    yield Contribution(DailyServiceSales, build_key(record, service_id=line.service_id), amounts)
     if line.barber_id:
         yield Contribution(
             DailyBarberSales,
-            build_key(sale, barber_id=line.barber_id),
+            build_key(record, barber_id=line.barber_id),
             amounts | {"commission_total": line.commission_amount},
         )
+
+
+def generate_refund_contributions(refund: Refund) -> Iterator[Contribution]:
+    """A refund is subtracted from the hour and the day in which it was paid."""
+    amounts = {
+        "sales_total": -refund.amount,
+        f"{refund.method}_total": -refund.amount,
+        "refund_count": 1,
+        "refund_total": refund.amount,
+    }
+    yield Contribution(HourlySales, build_hour_key(refund), amounts)
+    for line in refund.lines:
+        for contribution in generate_line_contributions(refund, line):
+            yield contribution.negate_amounts()

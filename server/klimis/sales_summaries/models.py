@@ -19,7 +19,7 @@ class SummaryModel(Base):
 
 
 class HourlySales(SummaryModel):
-    """One cashier's sales in one hour. Only the two void columns count voided sales."""
+    """One cashier's sales in one hour, net of refunds. Only the void columns count voided sales."""
 
     __tablename__ = "hourly_sales"
     __table_args__ = (
@@ -39,6 +39,8 @@ class HourlySales(SummaryModel):
     tip_total: Mapped[int]
     void_count: Mapped[int]
     void_total: Mapped[int]
+    refund_count: Mapped[int]
+    refund_total: Mapped[int]
 
 
 class DailyBarberSales(SummaryModel):

@@ -11,6 +11,7 @@ from klimis.sales_summaries.contributions import list_contributions
 from klimis.sales_summaries.models import SUMMARY_MODELS
 from klimis.sales_summaries.service import sum_contributions
 from klimis.transactions.models import Transaction
+from klimis.transactions.refunds import Refund
 
 
 def rebuild_summaries(session_factory: sessionmaker[Session], *, business_id: UUID) -> int:
@@ -25,18 +26,28 @@ def rebuild_summaries(session_factory: sessionmaker[Session], *, business_id: UU
 
 
 def list_business_dates(session: Session, *, business_id: UUID) -> list[date]:
-    """Return the dates that have a sale or a summary row."""
+    """Return the dates that have a sale, a refund or a summary row."""
     queries = [
         select(model.business_date).filter_by(business_id=business_id)
-        for model in (Transaction, *SUMMARY_MODELS)
+        for model in (Transaction, Refund, *SUMMARY_MODELS)
     ]
     return sorted(session.scalars(union(*queries)))
 
 
 def rebuild_date(session: Session, *, business_id: UUID, business_date: date) -> None:
     date_key = {"business_id": business_id, "business_date": business_date}
-    sales = session.scalars(select(Transaction).filter_by(**date_key))
-    contributions = [contribution for sale in sales for contribution in list_contributions(sale)]
+    refunded_ids = select(Refund.transaction_id).filter_by(**date_key)
+    query = select(Transaction).filter_by(business_id=business_id)
+    sales = {
+        *session.scalars(query.filter_by(business_date=business_date)),
+        *session.scalars(query.where(Transaction.id.in_(refunded_ids))),
+    }
+    contributions = [
+        contribution
+        for sale in sales
+        for contribution in list_contributions(sale)
+        if contribution.key["business_date"] == business_date
+    ]
     for model in SUMMARY_MODELS:
         session.execute(delete(model).filter_by(**date_key))
         if rows := sum_contributions(model, contributions):

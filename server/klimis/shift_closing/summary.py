@@ -1,20 +1,16 @@
 from collections import Counter
 from datetime import datetime
 
-from sqlalchemy import and_, func, or_, select
+from sqlalchemy import func, select, union_all
 
-from klimis.cash_movements.models import CashDirection, CashMovement
+from klimis.cash_movements.models import IS_MOVEMENT_COUNTED, CashDirection, CashMovement
 from klimis.database.context import RequestContext
 from klimis.shifts.models import Shift
 from klimis.shifts.schemas import CommissionTotalRead, ShiftSummaryRead
 from klimis.staff.models import Staff
 from klimis.transactions.models import IS_PAID, Transaction, TransactionLine
 from klimis.transactions.payments import Payment, PaymentMethod, PaymentPurpose
-
-# The payments of a sale that was voided after closing were in the drawer when it was counted.
-IS_IN_DRAWER = and_(
-    Payment.method == PaymentMethod.CASH, or_(IS_PAID, Transaction.voided_after_close)
-)
+from klimis.transactions.refunds import IS_REFUND_PAID, Refund, RefundLine
 
 
 def update_adjusted_summary(context: RequestContext, shift: Shift) -> None:
@@ -27,10 +23,12 @@ def update_adjusted_summary(context: RequestContext, shift: Shift) -> None:
 def calculate_summary(
     context: RequestContext, *, shift: Shift, counted_cash: int | None
 ) -> ShiftSummaryRead:
-    """Sum the paid sales and the cash movements that `shift` has now."""
+    """Sum the sales, refunds and cash movements that `shift` has now."""
     count_query = select(func.count()).where(Transaction.shift_id == shift.id, IS_PAID)
     payments = sum_payments(context, shift)
-    sales, tips = payments[PaymentPurpose.SALE], payments[PaymentPurpose.TIP]
+    refunds, tips = payments[PaymentPurpose.REFUND], payments[PaymentPurpose.TIP]
+    sales = payments[PaymentPurpose.SALE]
+    sales.update(refunds)
     movements = sum_cash_movements(context, shift)
     expected_cash = calculate_expected_cash(context, shift)
     return ShiftSummaryRead(
@@ -39,6 +37,9 @@ def calculate_summary(
         cash_total=sales[PaymentMethod.CASH],
         transfer_total=sales[PaymentMethod.TRANSFER],
         qris_total=sales[PaymentMethod.QRIS],
+        refund_total=-refunds.total(),
+        cash_refund_total=-refunds[PaymentMethod.CASH],
+        voided_sale_cash=payments[PaymentPurpose.VOIDED_SALE][PaymentMethod.CASH],
         tip_total=tips.total(),
         cash_tip_total=tips[PaymentMethod.CASH],
         cash_in_total=movements[CashDirection.IN],
@@ -51,13 +52,11 @@ def calculate_summary(
 
 def calculate_expected_cash(context: RequestContext, shift: Shift) -> int:
     """Return what the drawer should have held at its count, or should hold now if it has none."""
-    payment_query = (
-        select(func.sum(Payment.amount))
-        .join_from(Payment, Transaction)
-        .where(Payment.shift_id == shift.id, IS_IN_DRAWER)
+    payment_query = select(func.sum(Payment.amount)).filter_by(
+        shift_id=shift.id, method=PaymentMethod.CASH
     )
     if shift.counted_at:
-        payment_query = payment_query.where(Transaction.created_at <= shift.counted_at)
+        payment_query = payment_query.where(Payment.moved_at <= shift.counted_at)
     movements = sum_cash_movements(context, shift, until=shift.counted_at)
     return (
         shift.opening_cash
@@ -72,8 +71,7 @@ def sum_payments(
 ) -> dict[PaymentPurpose, Counter[PaymentMethod]]:
     query = (
         select(Payment.purpose, Payment.method, func.sum(Payment.amount))
-        .join_from(Payment, Transaction)
-        .where(Payment.shift_id == shift.id, IS_PAID)
+        .where(Payment.shift_id == shift.id)
         .group_by(Payment.purpose, Payment.method)
     )
     totals = {purpose: Counter[PaymentMethod]() for purpose in PaymentPurpose}
@@ -87,7 +85,7 @@ def sum_cash_movements(
 ) -> Counter[CashDirection]:
     query = (
         select(CashMovement.direction, func.sum(CashMovement.amount).label("amount"))
-        .where(CashMovement.shift_id == shift.id)
+        .where(CashMovement.shift_id == shift.id, IS_MOVEMENT_COUNTED)
         .group_by(CashMovement.direction)
     )
     if until:
@@ -96,16 +94,25 @@ def sum_cash_movements(
 
 
 def sum_commissions(context: RequestContext, shift: Shift) -> list[CommissionTotalRead]:
-    """Return each barber's commission, highest first."""
-    amount = func.sum(TransactionLine.commission_amount).label("amount")
+    """Return each barber's commission, net of the refunds that `shift` paid, highest first."""
+    sold = (
+        select(TransactionLine.barber_id, TransactionLine.commission_amount)
+        .join_from(Transaction, Transaction.lines)
+        .where(Transaction.shift_id == shift.id, IS_PAID)
+    )
+    refunded = (
+        select(RefundLine.barber_id, -RefundLine.commission_amount)
+        .join_from(Refund, Refund.lines)
+        .where(Refund.shift_id == shift.id, IS_REFUND_PAID)
+    )
+    lines = union_all(sold, refunded).subquery()
+    amount = func.sum(lines.c.commission_amount).label("amount")
     # With a join to `staff`, the planner may start from each barber's whole history of lines.
-    name = select(Staff.name).where(Staff.id == TransactionLine.barber_id).label("name")
+    name = select(Staff.name).where(Staff.id == lines.c.barber_id).label("name")
     query = (
-        select(TransactionLine.barber_id, name, amount)
-        .select_from(Transaction)
-        .join(Transaction.lines)
-        .where(Transaction.shift_id == shift.id, IS_PAID, TransactionLine.barber_id.is_not(None))
-        .group_by(TransactionLine.barber_id)
+        select(lines.c.barber_id, name, amount)
+        .where(lines.c.barber_id.is_not(None))
+        .group_by(lines.c.barber_id)
         .order_by(amount.desc(), name)
     )
     return [CommissionTotalRead.model_validate(row) for row in context.session.execute(query)]

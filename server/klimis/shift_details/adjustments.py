@@ -2,10 +2,14 @@
 
 from sqlalchemy import and_, or_, select
 
-from klimis.cash_movements.models import CashDirection, CashMovement
+from klimis.cash_movements.models import IS_MOVEMENT_COUNTED, CashMovement
 from klimis.cash_movements.schemas import CashMovementRead
 from klimis.database.context import RequestContext
 from klimis.reviews.models import EntryType, Review, ReviewStatus
+from klimis.shift_details.correction_adjustments import (
+    build_cash_fields,
+    generate_correction_adjustments,
+)
 from klimis.shift_details.schemas import AdjustmentKind, ShiftAdjustmentRead
 from klimis.shifts.models import Shift
 from klimis.transactions.models import IS_PAID, Transaction
@@ -14,18 +18,21 @@ from klimis.transactions.models import IS_PAID, Transaction
 IS_LATE_SALE = or_(
     Transaction.is_adjustment, and_(IS_PAID, Transaction.created_at > Shift.counted_at)
 )
-IS_LATE_MOVEMENT = or_(CashMovement.is_adjustment, CashMovement.created_at > Shift.counted_at)
+IS_LATE_MOVEMENT = or_(
+    CashMovement.is_adjustment,
+    and_(IS_MOVEMENT_COUNTED, CashMovement.created_at > Shift.counted_at),
+)
 
 
 def build_sale_adjustment(shift: Shift, sale: Transaction) -> ShiftAdjustmentRead:
-    cash_after_count = sale.drawer_amount if shift.is_after_count(sale.created_at) else 0
+    """The cash excludes later corrections, which are adjustments of their own."""
+    corrected_cash = sum(row.cash_amount for row in sale.corrections if row.is_adjustment)
     return ShiftAdjustmentRead(
         id=f"sale:{sale.id}",
         kind=AdjustmentKind.SALE,
         created_at=sale.created_at,
         sales_amount=sale.total if sale.is_adjustment else 0,
-        cash_amount=sale.drawer_amount - cash_after_count,
-        cash_after_count=cash_after_count,
+        **build_cash_fields(shift, sale.drawer_amount - corrected_cash, moved_at=sale.created_at),
         transaction_id=sale.id,
         receipt_no=sale.receipt_no,
         item_names=[line.name for line in sale.lines],
@@ -34,28 +41,12 @@ def build_sale_adjustment(shift: Shift, sale: Transaction) -> ShiftAdjustmentRea
     )
 
 
-def build_void_adjustment(sale: Transaction) -> ShiftAdjustmentRead:
-    """A later void moves no cash here: its refund is a movement of the shift that pays it."""
-    return ShiftAdjustmentRead(
-        id=f"void:{sale.id}",
-        kind=AdjustmentKind.VOID,
-        created_at=sale.voided_at,
-        sales_amount=-sale.total,
-        transaction_id=sale.id,
-        receipt_no=sale.receipt_no,
-        note=sale.void_reason,
-    )
-
-
 def build_movement_adjustment(shift: Shift, movement: CashMovement) -> ShiftAdjustmentRead:
-    amount = movement.amount if movement.direction is CashDirection.IN else -movement.amount
-    cash_after_count = amount if shift.is_after_count(movement.created_at) else 0
     return ShiftAdjustmentRead(
         id=f"cash_movement:{movement.id}",
         kind=AdjustmentKind.CASH_MOVEMENT,
         created_at=movement.created_at,
-        cash_amount=amount - cash_after_count,
-        cash_after_count=cash_after_count,
+        **build_cash_fields(shift, movement.signed_amount, moved_at=movement.created_at),
         cash_movement=CashMovementRead.model_validate(movement),
         category=movement.category,
         note=movement.note,
@@ -96,7 +87,7 @@ def list_adjustments(context: RequestContext, shift: Shift) -> list[ShiftAdjustm
     )
     adjustments = [
         *(build_sale_adjustment(shift, sale) for sale in late_sales),
-        *(build_void_adjustment(sale) for sale in sales if sale.voided_after_close),
+        *generate_correction_adjustments(context, shift),
         *(build_movement_adjustment(shift, movement) for movement in movements),
         *(build_recount_adjustment(review) for review in recounts),
     ]

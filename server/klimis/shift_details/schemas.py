@@ -9,6 +9,7 @@ from klimis.cash_movements.schemas import CashMovementRead
 from klimis.schemas import ApiModel
 from klimis.shifts.schemas import ShiftRead, ShiftSummaryRead
 from klimis.transactions.payments import PaymentMethod
+from klimis.transactions.schemas import RefundRead
 
 
 class AdjustmentKind(StrEnum):
@@ -16,6 +17,10 @@ class AdjustmentKind(StrEnum):
     VOID = auto()
     CASH_MOVEMENT = auto()
     RECOUNT = auto()
+    CORRECTION = auto()
+    REFUND = auto()
+    REFUND_VOID = auto()
+    CASH_MOVEMENT_VOID = auto()
 
 
 class ShiftAdjustmentRead(ApiModel):
@@ -43,6 +48,9 @@ class ShiftAdjustmentRead(ApiModel):
 class ShiftDetailRead(ShiftRead):
     summary: ShiftSummaryRead = Field(description="As at closing, or running totals until then.")
     adjusted_summary: ShiftSummaryRead = Field(description="`summary` with the adjustments.")
-    cash_movements: list[CashMovementRead] = Field(description="Those that `summary` counts.")
+    cash_movements: list[CashMovementRead] = Field(
+        description="Those recorded before closing, voided ones included."
+    )
+    refunds: list[RefundRead]
     adjustments: list[ShiftAdjustmentRead]
     pending_review_amount: int = Field(description="The total of the sales awaiting review.")

@@ -10,6 +10,8 @@ from klimis.shift_details.schemas import ShiftDetailRead
 from klimis.shifts.models import Shift
 from klimis.shifts.schemas import ShiftRead
 from klimis.transactions.models import Transaction
+from klimis.transactions.refunds import Refund
+from klimis.transactions.schemas import RefundRead
 
 
 def build_shift_detail(context: RequestContext, shift: Shift) -> ShiftDetailRead:
@@ -21,9 +23,15 @@ def build_shift_detail(context: RequestContext, shift: Shift) -> ShiftDetailRead
         summary=summary,
         adjusted_summary=stored.adjusted_summary or summary,
         cash_movements=list_summarized_movements(context, shift),
+        refunds=list_refunds(context, shift),
         adjustments=list_adjustments(context, shift),
         pending_review_amount=sum_pending_sales(context, shift),
     )
+
+
+def list_refunds(context: RequestContext, shift: Shift) -> list[RefundRead]:
+    query = select(Refund).filter_by(shift_id=shift.id).order_by(Refund.created_at)
+    return [RefundRead.model_validate(row) for row in context.session.scalars(query)]
 
 
 def list_summarized_movements(context: RequestContext, shift: Shift) -> list[CashMovementRead]:

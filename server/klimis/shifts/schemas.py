@@ -29,10 +29,16 @@ class CommissionTotalRead(ApiModel):
 
 class ShiftSummaryRead(ApiModel):
     transaction_count: int
-    sales_total: int
+    sales_total: int = Field(description="Net of refunds, like the three totals by method.")
     cash_total: int
     transfer_total: int
     qris_total: int
+    # The stored summaries of release 1.0 lack these three.
+    refund_total: int = 0
+    cash_refund_total: int = 0
+    voided_sale_cash: int = Field(
+        default=0, description="Cash received minus cash paid back, for sales that are now void."
+    )
     tip_total: int
     cash_tip_total: int
     cash_in_total: int

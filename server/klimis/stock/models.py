@@ -30,6 +30,8 @@ class StockReason(StrEnum):
     COUNT = auto()
     SALE = auto()
     VOID = auto()
+    REFUND = auto()
+    REFUND_VOID = auto()
 
 
 class StockMovement(TenantModel):

@@ -19,7 +19,9 @@ from klimis.reviews.models import Review
 from klimis.shifts.models import Shift, ShiftStatus
 from klimis.staff.models import Staff
 from klimis.stock.models import StockLevel
-from klimis.transactions.models import Transaction
+from klimis.transactions.models import IS_REVISED, Transaction
+from klimis.transactions.payments import IS_REFUND_OR_VOID_CASH, Payment
+from klimis.transactions.refunds import Refund
 from klimis.vouchers.models import Voucher
 
 
@@ -56,11 +58,9 @@ def match_current_tickets(pull: Pull) -> ColumnElement[bool]:
 
 
 def match_own_sales(pull: Pull) -> ColumnElement[bool]:
-    """Match the sales of the caller's shifts, and later voids, since a device keeps receipts."""
-    is_later_void = and_(
-        Transaction.voided_after_close, Transaction.cashier_id == pull.context.caller.staff_id
-    )
-    return or_(Transaction.shift_id.in_(pull.shift_ids), is_later_void)
+    """Match the sales of the caller's shifts, and revised ones, as a device keeps receipts."""
+    is_revised = and_(IS_REVISED, Transaction.cashier_id == pull.context.caller.staff_id)
+    return or_(Transaction.shift_id.in_(pull.shift_ids), is_revised)
 
 
 @dataclass(frozen=True)
@@ -99,6 +99,20 @@ COLLECTIONS = (
         "cash_movements",
         CashMovement,
         lambda pull: CashMovement.shift_id.in_(pull.shift_ids),
+        has_tombstones=True,
+        is_hidden_from_barbers=True,
+    ),
+    SyncedCollection(
+        "refunds",
+        Refund,
+        lambda pull: Refund.shift_id.in_(pull.shift_ids),
+        is_hidden_from_barbers=True,
+    ),
+    # Sent as part of `cash_movements`.
+    SyncedCollection(
+        "drawer_payments",
+        Payment,
+        lambda pull: and_(Payment.shift_id.in_(pull.shift_ids), IS_REFUND_OR_VOID_CASH),
         is_hidden_from_barbers=True,
     ),
 )

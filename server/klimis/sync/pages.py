@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field
 from typing import Any
 
+from pydantic.alias_generators import to_camel
 from sqlalchemy import Select, bindparam, func, literal, select, tuple_, union_all
 
 from klimis.roles import Role
@@ -26,7 +27,8 @@ class ChangePage:
     def add_rows(self, collection: SyncedCollection, rows: Sequence[Any]) -> None:
         for row in rows:
             if collection.has_tombstones and row.deleted:
-                self.tombstones.append(TombstoneRead(collection=collection.name, id=row.id))
+                tombstone = TombstoneRead(collection=to_camel(collection.name), id=row.id)
+                self.tombstones.append(tombstone)
             else:
                 self.rows[collection.name].append(row)
 

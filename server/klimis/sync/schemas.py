@@ -14,7 +14,7 @@ from klimis.schemas import ApiModel
 from klimis.shifts.schemas import ShiftRead
 from klimis.staff.schemas import StaffRead
 from klimis.stock.schemas import StockLevelRead
-from klimis.transactions.schemas import TransactionRead
+from klimis.transactions.schemas import RefundRead, TransactionRead
 from klimis.vouchers.schemas import VoucherRead
 
 
@@ -49,6 +49,7 @@ class SyncRead(ApiModel):
     shifts: list[ShiftRead]
     transactions: list[TransactionRead]
     cash_movements: list[CashMovementRead]
+    refunds: list[RefundRead]
     stock_levels: list[StockLevelRead]
     reviews: list[ReviewRead]
     tombstones: list[TombstoneRead]

@@ -15,6 +15,7 @@ from klimis.sync.cursor import (
     decode_sync_cursor,
     encode_sync_cursor,
 )
+from klimis.sync.drawer_payments import convert_to_cash_movement
 from klimis.sync.pages import ChangePage, fetch_change_page
 from klimis.sync.restores import UnrecordedRestoreError, list_restores
 from klimis.sync.schemas import SyncRead
@@ -67,6 +68,10 @@ def pull_changes(context: RequestContext, *, since: str) -> SyncRead:
         {
             **page.rows,
             "staff": [serialize_staff(staff, caller.role) for staff in page.rows["staff"]],
+            "cash_movements": [
+                *page.rows["cash_movements"],
+                *map(convert_to_cash_movement, page.rows["drawer_payments"]),
+            ],
             "tombstones": page.tombstones,
             "business": business if is_first_page and is_business_changed else None,
             "current_staff": serialize_staff(current_staff, caller.role),

@@ -8,8 +8,11 @@ from sqlalchemy.dialects.postgresql import INT8MULTIRANGE, Range
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from klimis.database.base import Base, SyncedMixin, TenantModel, build_foreign_key
+from klimis.shifts.voiding import VoidableMixin
+from klimis.transactions.corrections import SaleCorrection
 from klimis.transactions.earnings import EarningMixin, build_earning_indexes
 from klimis.transactions.payments import Payment, PaymentMethod, PaymentPurpose
+from klimis.transactions.refunds import Refund, RefundLine, RefundStatus
 
 REFERENCE_LENGTH = 8
 LIST_ORDER = ("business_date", "created_at", "id")
@@ -68,7 +71,7 @@ class TransactionLine(EarningMixin, TenantModel):
     cashier_id: Mapped[UUID]
 
 
-class Transaction(SyncedMixin, TenantModel):
+class Transaction(VoidableMixin, SyncedMixin, TenantModel):
     """A sale, with the names, prices and rates that applied when it was made."""
 
     __tablename__ = "transactions"
@@ -84,11 +87,11 @@ class Transaction(SyncedMixin, TenantModel):
         UniqueConstraint("business_id", "receipt_sequence", "branch_id"),
         Index(None, "business_id", "shift_id", "sync_version"),
         Index(
-            "ix_transactions_voided_after_close",
+            "ix_transactions_revised",
             "business_id",
             "cashier_id",
             "sync_version",
-            postgresql_where=text("voided_after_close"),
+            postgresql_where=text("revision > 0"),
         ),
         Index(None, "business_id", *LIST_ORDER),
         # Without these three, a list filter that matches few sales would scan the whole history.
@@ -127,7 +130,6 @@ class Transaction(SyncedMixin, TenantModel):
 
     client_id: Mapped[UUID]
     branch_id: Mapped[UUID]
-    shift_id: Mapped[UUID]
     receipt_sequence: Mapped[int]
     receipt_no: Mapped[str]
     cashier_id: Mapped[UUID]
@@ -158,13 +160,15 @@ class Transaction(SyncedMixin, TenantModel):
     tip_barber_name: Mapped[str | None]
 
     status: Mapped[TransactionStatus] = mapped_column(default=TransactionStatus.PAID)
-    void_reason: Mapped[str | None]
-    voided_at: Mapped[datetime | None]
-    voided_by_id: Mapped[UUID | None]
-    voided_by_name: Mapped[str | None]
-    # Recorded, or voided, after the shift closed, so outside the shift's stored summary.
+    # False if the sale was voided as a duplicate.
+    was_money_received: Mapped[bool] = mapped_column(default=True)
+    # The cash that the void returned to the customer, and the cashier whose drawer paid it.
+    hand_back_cash_amount: Mapped[int] = mapped_column(default=0)
+    hand_back_cashier_name: Mapped[str | None]
+    # Incremented by each correction, refund and void.
+    revision: Mapped[int] = mapped_column(default=0)
+    # Recorded after the shift closed, so outside the shift's stored summary.
     is_adjustment: Mapped[bool] = mapped_column(default=False)
-    voided_after_close: Mapped[bool] = mapped_column(default=False)
 
     created_at: Mapped[datetime]
     # The date and hour of `created_at` in the branch's time zone.
@@ -175,6 +179,10 @@ class Transaction(SyncedMixin, TenantModel):
         order_by=TransactionLine.line_index, lazy="selectin"
     )
     payments: Mapped[list[Payment]] = relationship(lazy="selectin")
+    corrections: Mapped[list[SaleCorrection]] = relationship(
+        order_by=SaleCorrection.created_at, lazy="selectin"
+    )
+    refunds: Mapped[list[Refund]] = relationship(order_by=Refund.created_at, lazy="selectin")
 
     @property
     def reference(self) -> str:
@@ -190,6 +198,18 @@ class Transaction(SyncedMixin, TenantModel):
         return self.points_earned - self.points_redeemed
 
     @property
+    def paid_refunds(self) -> list[Refund]:
+        return [refund for refund in self.refunds if refund.status is RefundStatus.PAID]
+
+    @property
+    def net_points_earned(self) -> int:
+        return self.points_earned - sum(refund.points_reversed for refund in self.paid_refunds)
+
+    @property
+    def net_points_redeemed(self) -> int:
+        return self.points_redeemed - sum(refund.points_returned for refund in self.paid_refunds)
+
+    @property
     def split_cash_amount(self) -> int:
         """The part of a transfer or QRIS sale's total that was paid in cash."""
         return 0 if self.method is PaymentMethod.CASH else self.sum_sales(PaymentMethod.CASH)
@@ -197,17 +217,31 @@ class Transaction(SyncedMixin, TenantModel):
     @property
     def drawer_amount(self) -> int:
         """The cash that the sale added to the drawer, a cash tip included."""
-        return sum(
-            payment.amount for payment in self.payments if payment.method is PaymentMethod.CASH
-        )
+        cash = PaymentMethod.CASH
+        return self.sum_sales(cash) + self.sum_payments(PaymentPurpose.TIP, cash)
 
     def sum_sales(self, method: PaymentMethod) -> int:
         """Return the part of `total` that was paid by `method`."""
+        return self.sum_payments(PaymentPurpose.SALE, method)
+
+    def sum_payments(self, purpose: PaymentPurpose, method: PaymentMethod) -> int:
+        """For a voided sale, return the sum from before the void."""
         return sum(
             payment.amount
             for payment in self.payments
-            if payment.method is method and payment.purpose is PaymentPurpose.SALE
+            if (payment.purpose, payment.method) == (purpose, method)
+            and not payment.is_void_reversal
         )
+
+    def list_refund_lines(self, line: TransactionLine) -> list[RefundLine]:
+        """Return the parts of the paid refunds that concern `line`, oldest first."""
+        refund_lines = (each for refund in self.paid_refunds for each in refund.lines)
+        return [refund_line for refund_line in refund_lines if refund_line.line_id == line.id]
+
+    def count_refundable_units(self, line: TransactionLine) -> int:
+        return line.qty - sum(refund_line.qty for refund_line in self.list_refund_lines(line))
 
 
 IS_PAID = Transaction.status == TransactionStatus.PAID
+# A bound 0 would keep a prepared statement from using the partial index.
+IS_REVISED = Transaction.revision > text("0")

@@ -1,11 +1,11 @@
-from datetime import date
+from datetime import date, datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index
-from sqlalchemy.orm import Mapped
+from sqlalchemy import CheckConstraint, Index, and_
+from sqlalchemy.orm import Mapped, mapped_column
 
-from klimis.database.base import TenantModel, build_foreign_key
+from klimis.database.base import SyncedMixin, TenantModel, build_foreign_key
 
 
 class PaymentMethod(StrEnum):
@@ -17,10 +17,17 @@ class PaymentMethod(StrEnum):
 class PaymentPurpose(StrEnum):
     SALE = auto()
     TIP = auto()
+    REFUND = auto()
+    # Money that really moved for a sale that is now void. It is in the drawer, but in no report.
+    VOIDED_SALE = auto()
 
 
-class Payment(TenantModel):
-    """Money that a shift received for a sale, net of change. Totals by method sum these rows."""
+class Payment(SyncedMixin, TenantModel):
+    """Money that entered a shift for a sale, net of change. A negative amount left the shift.
+
+    The table is an append-only ledger: a correction or a void adds rows that cancel earlier ones.
+    Each total of a shift is therefore a plain sum of its rows.
+    """
 
     __tablename__ = "payments"
     __table_args__ = (
@@ -36,8 +43,20 @@ class Payment(TenantModel):
     method: Mapped[PaymentMethod]
     purpose: Mapped[PaymentPurpose]
     amount: Mapped[int]
+    # Without these rows, a voided sale still shows how it was paid.
+    is_void_reversal: Mapped[bool] = mapped_column(default=False)
+    # A row that cancels or replaces another has that row's time.
+    moved_at: Mapped[datetime]
+    # Set on the rows added after the sale, which the paying cashier may be unable to read.
+    receipt_no: Mapped[str | None]
 
-    # Copied from the sale for the row policy.
-    branch_id: Mapped[UUID]
+    # For the row policy: the shift's cashier, and the sale's branch and date.
     cashier_id: Mapped[UUID]
+    branch_id: Mapped[UUID]
     business_date: Mapped[date]
+
+
+IS_REFUND_OR_VOID_CASH = and_(
+    Payment.method == PaymentMethod.CASH,
+    Payment.purpose.in_([PaymentPurpose.REFUND, PaymentPurpose.VOIDED_SALE]),
+)

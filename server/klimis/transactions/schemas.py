@@ -1,9 +1,13 @@
 from datetime import date, datetime
 from uuid import UUID
 
+from pydantic import Field
+
 from klimis.schemas import ApiModel
+from klimis.transactions.corrections import CorrectedField
 from klimis.transactions.models import TransactionStatus
 from klimis.transactions.payments import PaymentMethod
+from klimis.transactions.refunds import RefundStatus
 
 
 class TransactionLineRead(ApiModel):
@@ -18,6 +22,57 @@ class TransactionLineRead(ApiModel):
     barber_name: str | None
     net_amount: int
     commission_amount: int
+
+
+class SaleChangeRead(ApiModel):
+    """A value is a name, a payment method or an amount. Null means no barber, or a walk-in."""
+
+    field: CorrectedField
+    item_name: str | None = None
+    old_value: str | None
+    new_value: str | None
+
+
+class SaleCorrectionRead(ApiModel):
+    id: UUID
+    changes: list[SaleChangeRead]
+    reason: str
+    created_at: datetime
+    created_by_name: str
+
+
+class RefundLineRead(ApiModel):
+    line_id: UUID
+    name: str
+    qty: int
+    net_amount: int
+    barber_id: UUID | None
+    barber_name: str | None
+    commission_amount: int
+
+
+class RefundRead(ApiModel):
+    id: UUID
+    transaction_id: UUID
+    receipt_no: str = Field(description="The sale's number.")
+    branch_id: UUID
+    shift_id: UUID
+    cashier_name: str
+    lines: list[RefundLineRead]
+    amount: int
+    method: PaymentMethod
+    points_reversed: int = Field(description="Earned points that the customer loses.")
+    points_returned: int = Field(description="Redeemed points that the customer gets back.")
+    restock: bool
+    reason: str
+    business_date: date
+    created_at: datetime
+    created_by_name: str
+
+    status: RefundStatus
+    void_reason: str | None
+    voided_at: datetime | None
+    voided_by_name: str | None
 
 
 class TransactionRead(ApiModel):
@@ -59,6 +114,12 @@ class TransactionRead(ApiModel):
     void_reason: str | None
     voided_at: datetime | None
     voided_by_name: str | None
+    was_money_received: bool
+    hand_back_cash_amount: int = Field(description="The cash that the void paid to the customer.")
+    hand_back_cashier_name: str | None
+    corrections: list[SaleCorrectionRead]
+    refunds: list[RefundRead]
+    revision: int = Field(description="Incremented by each correction, refund and void.")
     is_adjustment: bool
     business_date: date
     created_at: datetime

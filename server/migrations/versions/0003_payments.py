@@ -17,6 +17,7 @@ def create_payments_table() -> None:
         sa.Column("method", sa.String(32), nullable=False),
         sa.Column("purpose", sa.String(32), nullable=False),
         sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("moved_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("branch_id", sa.Uuid(), nullable=False),
         sa.Column("cashier_id", sa.Uuid(), nullable=False),
         sa.Column("business_date", sa.Date(), nullable=False),
@@ -28,11 +29,11 @@ def copy_payments_from_sales() -> None:
     op.execute("""
         INSERT INTO payments (
             business_id, id, transaction_id, shift_id, method, purpose, amount,
-            branch_id, cashier_id, business_date
+            moved_at, branch_id, cashier_id, business_date
         )
         SELECT
             business_id, gen_random_uuid(), id, shift_id, part.method, purpose, amount,
-            branch_id, cashier_id, business_date
+            created_at, branch_id, cashier_id, business_date
         FROM transactions, LATERAL (
             VALUES
                 ('sale', method, total - split_cash_amount),

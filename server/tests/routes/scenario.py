@@ -5,7 +5,7 @@ from klimis.business.models import Restore
 from klimis.catalog.models import Service
 from klimis.clock import get_current_time
 from klimis.roles import Role
-from tests.support import attendance, auth, payroll, queue, reviews, sales
+from tests.support import attendance, auth, corrections, payroll, queue, reviews, sales
 from tests.support.responses import get_success_body
 from tests.support.shop import Shop
 
@@ -41,7 +41,11 @@ class Scenario:
         self.shift = sales.open_shift(self.cashier, self.branch)
         self.sale = get_success_body(self.cashier.post("/transactions", json=self.build_sale()))
         self.review = reviews.upload_review(self.cashier, self.branch, "sale", self.build_sale())
-        sales.record_cash_movement(self.cashier, self.shift)
+        self.cash_movement = sales.record_cash_movement(self.cashier, self.shift)
+        line = sales.build_line(self.product, self.barber)
+        revised_sale = sales.record_sale(self.cashier, self.shift, [line])
+        corrections.correct_sale(self.admin, revised_sale, method="qris")
+        self.refund = corrections.refund_items(self.admin, revised_sale)
 
     def _add_team_records(self):
         auth.invite_staff(self.shop, auth.generate_email()).raise_for_status()

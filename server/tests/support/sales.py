@@ -43,8 +43,9 @@ def record_sale(member, shift, lines, **fields):
     return get_success_body(member.post("/transactions", json=build_sale(shift, lines, **fields)))
 
 
-def void_sale(admin, sale, *, reason="Wrong customer"):
-    return get_success_body(admin.post(f"/transactions/{sale['id']}/void", json={"reason": reason}))
+def void_sale(admin, sale, *, reason="Wrong customer", **fields):
+    body = {"reason": reason} | fields
+    return get_success_body(admin.post(f"/transactions/{sale['id']}/void", json=body))
 
 
 def list_sales(member, **params):

@@ -10,6 +10,7 @@ export function FormScreen({
   control,
   onSubmit,
   submitLabel,
+  submitVariant,
   allowDiscard,
   worksOffline,
   children,
@@ -22,6 +23,7 @@ export function FormScreen({
         <SaveFooter
           control={control}
           submitLabel={submitLabel}
+          variant={submitVariant}
           worksOffline={worksOffline}
           onSubmit={onSubmit}
         />

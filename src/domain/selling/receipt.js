@@ -10,6 +10,7 @@ import {
   joinSections,
 } from '../receiptBlocks';
 import { getReceiptNumber, getSaleReference } from './receiptNumber';
+import { calculateKeptPoints, listPaidRefunds, sumRefunds } from './refunds';
 
 function appendBarberName(label, barberName) {
   return barberName ? `${label} (${barberName})` : label;
@@ -76,7 +77,21 @@ function buildPaymentBlocks(sale, t) {
   return listSalePayments(sale, t).map(createAmountRow);
 }
 
-function buildPointsBlocks({ pointsEarned, pointsBalanceAfter }, t) {
+function buildRefundBlocks(sale, t) {
+  const refundTotal = sumRefunds(sale);
+  if (refundTotal === 0) return [];
+  return [
+    createRow(t('corrections:statuses.refunded'), formatNumber(-refundTotal)),
+    createRow(t('corrections:refund.netTotal'), formatRupiah(sale.total - refundTotal), {
+      isBold: true,
+    }),
+  ];
+}
+
+function buildPointsBlocks(sale, t) {
+  if (sale.status === 'void') return [];
+  const pointsEarned = calculateKeptPoints(sale);
+  const pointsBalanceAfter = listPaidRefunds(sale).length > 0 ? null : sale.pointsBalanceAfter;
   return [
     pointsEarned > 0 && createRow(t('receipt:pointsEarned'), `+${formatNumber(pointsEarned)}`),
     pointsBalanceAfter != null &&
@@ -100,6 +115,7 @@ export function buildSaleReceipt({ sale, business, branch, t, language }) {
     ],
     sale.lines.flatMap(buildLineBlocks),
     [...buildTotalBlocks(sale, t), ...buildTipBlocks(sale, t), ...buildPaymentBlocks(sale, t)],
+    buildRefundBlocks(sale, t),
     [...buildPointsBlocks(sale, t), createRow(t('receipt:reference'), getSaleReference(sale))],
     [business.receiptFooter && createCenteredText(business.receiptFooter)],
   ]);

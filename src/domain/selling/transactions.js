@@ -1,5 +1,4 @@
 import { matchesHistoryFilter, mergeHistory } from '../history';
-import { calculateDrawerCash } from '../shifts/shiftSummary';
 import { getSaleReference } from './receiptNumber';
 import { matchesSaleSearch } from './saleSearch';
 
@@ -55,16 +54,6 @@ export function addDeviceSales({ serverSales, hasNextPage, deviceSales, openShif
       sale.syncStatus !== 'synced' || (sale.shiftId === openShiftId && isInLoadedRange(sale)),
   );
   return mergeSales([...currentSales, ...serverSales]);
-}
-
-/**
- * Returns what voiding `sale` does to the drawer. Only `automatic` lowers expected cash. Otherwise
- * any cash that is returned needs a `refund` movement.
- * @returns {'automatic' | 'noCash' | 'shiftClosed'}
- */
-export function getVoidCashRule(sale, shift) {
-  if (shift.status === 'closed') return 'shiftClosed';
-  return calculateDrawerCash(sale) > 0 ? 'automatic' : 'noCash';
 }
 
 export function describeLines(lines) {

@@ -1,8 +1,11 @@
+import { getSignedAmount } from './cashMovements';
 import { sumBy } from '../money';
 import { sumCashAwaitingReview } from './pendingReviews';
 
-const isPaid = (sale) => sale.status === 'paid';
+const isPaid = (record) => record.status === 'paid';
 const isFailed = (record) => record.syncStatus === 'failed';
+const isEnteredMovement = (movement) => !movement.paymentPurpose;
+const filterByMethod = (records, method) => records.filter((record) => record.method === method);
 const isSynced = (record) => record.syncStatus === 'synced';
 
 export function sumAmounts(records) {
@@ -25,25 +28,47 @@ export function classifyCashDifference(cashDifference) {
   return cashDifference < 0 ? 'short' : 'over';
 }
 
-/** Returns the same totals as the server's shift summary, without `commissions`. */
-export function calculateShiftSummary({ openingCash, sales, cashMovements, countedCash }) {
+/**
+ * Returns the same totals as the server's shift summary, without `commissions`. A cash movement with
+ * a `paymentPurpose` is the cash of a refund or of a voided sale, which the server sends in that form.
+ */
+export function calculateShiftSummary({
+  openingCash,
+  sales,
+  refunds = [],
+  cashMovements,
+  countedCash,
+}) {
   const paidSales = sales.filter(isPaid);
-  const listByMethod = (method) => paidSales.filter((sale) => sale.method === method);
-  const sumByMethod = (method) =>
-    sumBy(listByMethod(method), (sale) => sale.total - sale.splitCashAmount);
-  const cashInTotal = sumAmounts(cashMovements.filter(({ direction }) => direction === 'in'));
-  const cashOutTotal = sumAmounts(cashMovements.filter(({ direction }) => direction === 'out'));
+  const paidRefunds = refunds.filter(isPaid);
+  const sumRefunds = (method) => sumAmounts(filterByMethod(paidRefunds, method));
+  const sumNetSales = (method) =>
+    sumBy(filterByMethod(paidSales, method), (sale) => sale.total - sale.splitCashAmount) -
+    sumRefunds(method);
+  const enteredMovements = cashMovements.filter(isEnteredMovement);
+  const voidedSaleMovements = cashMovements.filter(
+    (movement) => movement.paymentPurpose === 'voided_sale',
+  );
+
+  const cashTotal = sumNetSales('cash') + sumBy(paidSales, (sale) => sale.splitCashAmount);
+  const cashTipTotal = sumBy(filterByMethod(paidSales, 'cash'), (sale) => sale.tipAmount);
+  const voidedSaleCash = sumBy(voidedSaleMovements, getSignedAmount);
+  const cashInTotal = sumAmounts(enteredMovements.filter(({ direction }) => direction === 'in'));
+  const cashOutTotal = sumAmounts(enteredMovements.filter(({ direction }) => direction === 'out'));
   const expectedCash =
-    openingCash + sumBy(paidSales, calculateDrawerCash) + cashInTotal - cashOutTotal;
+    openingCash + cashTotal + cashTipTotal + voidedSaleCash + cashInTotal - cashOutTotal;
 
   return {
     transactionCount: paidSales.length,
-    salesTotal: sumBy(paidSales, (sale) => sale.total),
-    cashTotal: sumByMethod('cash') + sumBy(paidSales, (sale) => sale.splitCashAmount),
-    transferTotal: sumByMethod('transfer'),
-    qrisTotal: sumByMethod('qris'),
+    salesTotal: sumBy(paidSales, (sale) => sale.total) - sumAmounts(paidRefunds),
+    cashTotal,
+    transferTotal: sumNetSales('transfer'),
+    qrisTotal: sumNetSales('qris'),
+    refundTotal: sumAmounts(paidRefunds),
+    cashRefundTotal: sumRefunds('cash'),
+    voidedSaleCash,
     tipTotal: sumBy(paidSales, (sale) => sale.tipAmount),
-    cashTipTotal: sumBy(listByMethod('cash'), (sale) => sale.tipAmount),
+    cashTipTotal,
     cashInTotal,
     cashOutTotal,
     expectedCash,
@@ -52,9 +77,11 @@ export function calculateShiftSummary({ openingCash, sales, cashMovements, count
 }
 
 /** Sums the `commissionAmount` that the server stored on each line, by barber, highest first. */
-function sumCommissions(sales) {
+function sumCommissions(sales, refunds) {
   const commissions = new Map();
-  const lines = sales.filter(isPaid).flatMap((sale) => sale.lines);
+  const listLines = (records) => records.filter(isPaid).flatMap((record) => record.lines);
+  const negateLine = (line) => ({ ...line, commissionAmount: -line.commissionAmount });
+  const lines = [...listLines(sales), ...listLines(refunds).map(negateLine)];
   for (const { barberId, barberName, commissionAmount } of lines) {
     if (!barberId) continue;
     const amount = (commissions.get(barberId)?.amount ?? 0) + commissionAmount;
@@ -72,7 +99,7 @@ export function getAdjustedSummary({ status, summary, adjustedSummary }) {
  * Builds the body of `GET /shifts/{id}` from the records on the device. Like the server, it leaves
  * failed records out of the totals. `summary.commissions` is null until the shift and its sales sync.
  */
-export function buildLocalShiftDetail({ shift, sales, cashMovements, reviews }) {
+export function buildLocalShiftDetail({ shift, sales, cashMovements, refunds = [], reviews }) {
   const countedSales = sales.filter((sale) => !isFailed(sale));
   const isFullySynced = isSynced(shift) && countedSales.every(isSynced);
   const closingSummary = shift.status === 'closed' ? shift.summary : null;
@@ -81,15 +108,17 @@ export function buildLocalShiftDetail({ shift, sales, cashMovements, reviews }) 
       openingCash: shift.openingCash,
       countedCash: shift.countedCash,
       sales: countedSales,
+      refunds,
       cashMovements: cashMovements.filter((movement) => !isFailed(movement)),
     }),
-    commissions: isFullySynced ? sumCommissions(countedSales) : null,
+    commissions: isFullySynced ? sumCommissions(countedSales, refunds) : null,
   };
   return {
     ...shift,
     summary,
     adjustedSummary: getAdjustedSummary(shift) ?? summary,
-    cashMovements,
+    cashMovements: cashMovements.filter(({ paymentPurpose }) => paymentPurpose !== 'refund'),
+    refunds,
     adjustments: [],
     pendingReviewCash: sumCashAwaitingReview({ shift, sales, cashMovements, reviews }),
   };

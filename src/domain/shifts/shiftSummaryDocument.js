@@ -22,6 +22,7 @@ function buildSalesBlocks(summary, t) {
     createRow(t('common:methods.transfer'), formatNumber(summary.transferTotal)),
     createRow(t('common:methods.qris'), formatNumber(summary.qrisTotal)),
     createRow(t('receipt:shift.salesTotal'), formatRupiah(summary.salesTotal), { isBold: true }),
+    createOptionalRow(t('corrections:refund.deducted'), summary.refundTotal),
     createOptionalRow(t('receipt:shift.tips'), summary.tipTotal),
   ];
 }

@@ -1,3 +1,4 @@
+import { buildCorrectionsSection } from './payCorrections';
 import { formatDate, getBusinessDate } from '../dates';
 import { formatNumber, formatRupiah } from '../money';
 import {
@@ -41,6 +42,7 @@ export function buildPayslipDocument({ payslip, business, branch, t, language })
     ],
     buildSectionBlocks(earnings),
     buildSectionBlocks(deductions),
+    buildSectionBlocks(buildCorrectionsSection(payslip.corrections, t)),
     buildSectionBlocks({ title: t('payroll:sections.adjustments'), lines: adjustments }),
     [
       createRow(t('payroll:payslip.netPay'), formatRupiah(breakdown.netPay), { isBold: true }),

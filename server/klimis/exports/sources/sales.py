@@ -1,6 +1,8 @@
-"""Exports with a row per paid sale, or per line of one."""
+"""Exports with a row per paid sale and refund, or per line of one. A refund's row is negative."""
 
-from sqlalchemy import Label, select
+from enum import StrEnum, auto
+
+from sqlalchemy import Enum, Label, case, literal, null, select, union_all
 
 from klimis.branches.models import Branch
 from klimis.exports.source import BRANCH_NAME, ExportQuery, ExportSource, select_branch_time
@@ -8,20 +10,47 @@ from klimis.reports.aggregates import sum_column
 from klimis.reports.scope import ReportScope
 from klimis.transactions.models import IS_PAID, Transaction, TransactionLine
 from klimis.transactions.payments import Payment, PaymentMethod, PaymentPurpose
+from klimis.transactions.refunds import IS_REFUND_PAID, Refund, RefundLine
+
+# Starts the name of a column that orders the rows and is not exported.
+SORT_PREFIX = "sort_"
 
 
-def select_paid_sales(scope: ReportScope) -> ExportQuery:
+class RowType(StrEnum):
+    SALE = auto()
+    REFUND = auto()
+
+
+def select_records(scope: ReportScope, model: type[Transaction | Refund]) -> ExportQuery:
     return (
         select(
-            Transaction.receipt_no,
-            Transaction.business_date,
-            select_branch_time(Transaction.created_at, "created_at"),
+            model.business_date.label("sort_date"),
+            model.created_at.label("sort_time"),
+            model.id.label("sort_id"),
+            model.receipt_no,
+            model.business_date,
+            select_branch_time(model.created_at, "created_at"),
             BRANCH_NAME,
         )
-        .join_from(Transaction, Branch)
-        .where(scope.build_filter(Transaction), IS_PAID)
-        .order_by(Transaction.business_date, Transaction.created_at, Transaction.id)
+        .join_from(model, Branch)
+        .where(scope.build_filter(model), IS_PAID if model is Transaction else IS_REFUND_PAID)
     )
+
+
+def merge_queries(*, sales: ExportQuery, refunds: ExportQuery) -> ExportSource:
+    """Each query is ordered too, so that PostgreSQL merges them without sorting every row."""
+    column_names = sales.selected_columns.keys()
+    sort_names = [name for name in column_names if name.startswith(SORT_PREFIX)]
+    rows = union_all(
+        sales.add_columns(select_row_type(RowType.SALE)).order_by(*sort_names),
+        refunds.add_columns(select_row_type(RowType.REFUND)).order_by(*sort_names),
+    ).subquery()
+    columns = [column for column in rows.c if column.name not in sort_names]
+    return ExportSource.from_query(select(*columns).order_by(*rows.c[*sort_names]))
+
+
+def select_row_type(row_type: RowType) -> Label[str]:
+    return literal(row_type, Enum(RowType, native_enum=False)).label("type")
 
 
 def select_method_total(method: PaymentMethod) -> Label[int]:
@@ -35,7 +64,7 @@ def select_method_total(method: PaymentMethod) -> Label[int]:
 
 
 def build_sales_source(scope: ReportScope) -> ExportSource:
-    query = select_paid_sales(scope).add_columns(
+    sales = select_records(scope, Transaction).add_columns(
         Transaction.cashier_name,
         Transaction.customer_name,
         Transaction.subtotal,
@@ -49,22 +78,46 @@ def build_sales_source(scope: ReportScope) -> ExportSource:
         Transaction.tip_amount,
         Transaction.tip_barber_name,
     )
-    return ExportSource.from_query(query)
+    refunds = (
+        select_records(scope, Refund)
+        .join_from(Refund, Transaction)
+        .add_columns(
+            Refund.cashier_name,
+            Transaction.customer_name,
+            (-Refund.amount).label("subtotal"),
+            literal(0).label("manual_discount"),
+            null().label("voucher_code"),
+            literal(0).label("voucher_discount"),
+            literal(0).label("points_discount"),
+            (-Refund.amount).label("total"),
+            Refund.method,
+            *(case((Refund.method == method, -Refund.amount), else_=0) for method in PaymentMethod),
+            literal(0).label("tip_amount"),
+            null().label("tip_barber_name"),
+        )
+    )
+    return merge_queries(sales=sales, refunds=refunds)
 
 
 def build_sale_lines_source(scope: ReportScope) -> ExportSource:
-    query = (
-        select_paid_sales(scope)
-        .join(Transaction.lines)
-        .add_columns(
-            TransactionLine.name.label("item_name"),
-            TransactionLine.unit_price,
-            TransactionLine.qty,
-            TransactionLine.net_amount.label("sales_total"),
-            TransactionLine.barber_name,
-            TransactionLine.commission_pct,
-            TransactionLine.commission_amount.label("commission_total"),
-        )
-        .order_by(TransactionLine.line_index)
+    sales = select_records(scope, Transaction).join(Transaction.lines)
+    refunds = select_records(scope, Refund).join(Refund.lines)
+    return merge_queries(
+        sales=add_line_columns(sales, TransactionLine, sign=1),
+        refunds=add_line_columns(refunds, RefundLine, sign=-1),
     )
-    return ExportSource.from_query(query)
+
+
+def add_line_columns(
+    query: ExportQuery, model: type[TransactionLine | RefundLine], *, sign: int
+) -> ExportQuery:
+    return query.add_columns(
+        model.line_index.label("sort_line"),
+        model.name.label("item_name"),
+        model.unit_price,
+        (model.qty * sign).label("qty"),
+        (model.net_amount * sign).label("sales_total"),
+        model.barber_name,
+        model.commission_pct,
+        (model.commission_amount * sign).label("commission_total"),
+    )

@@ -5,7 +5,7 @@ from functools import partial
 from sqlalchemy import case, exists, or_, select
 
 from klimis.branches.models import Branch
-from klimis.cash_movements.models import CashDirection, CashMovement
+from klimis.cash_movements.models import IS_MOVEMENT_COUNTED, CashDirection, CashMovement
 from klimis.database.context import RequestContext
 from klimis.exports.source import BRANCH_NAME, ExportRow, ExportSource, select_branch_time
 from klimis.reports.scope import ReportScope
@@ -106,7 +106,7 @@ def build_cash_movements_source(scope: ReportScope) -> ExportSource:
         .join_from(CashMovement, Branch)
         .join_from(CashMovement, Shift)
         .outerjoin(Staff, Staff.id == CashMovement.staff_id)
-        .where(scope.build_filter(CashMovement))
+        .where(scope.build_filter(CashMovement), IS_MOVEMENT_COUNTED)
         .order_by(CashMovement.business_date, CashMovement.created_at, CashMovement.id)
     )
     return ExportSource.from_query(query)

@@ -21,6 +21,8 @@ def build_daily_totals_source(scope: ReportScope) -> ExportSource:
         HourlySales.tip_total,
         HourlySales.void_count,
         HourlySales.void_total,
+        HourlySales.refund_count,
+        HourlySales.refund_total,
     )
     query = (
         select(HourlySales.business_date, BRANCH_NAME, *map(sum_column, summed_columns))
@@ -33,21 +35,24 @@ def build_daily_totals_source(scope: ReportScope) -> ExportSource:
 
 
 def build_commission_source(scope: ReportScope) -> ExportSource:
+    amount_columns = (
+        DailyBarberSales.qty,
+        DailyBarberSales.sales_total,
+        DailyBarberSales.commission_total,
+        DailyBarberSales.tip_total,
+    )
     query = (
         select(
             DailyBarberSales.business_date,
             BRANCH_NAME,
             Staff.name.label("barber_name"),
-            DailyBarberSales.qty,
-            DailyBarberSales.sales_total,
-            DailyBarberSales.commission_total,
-            DailyBarberSales.tip_total,
+            *amount_columns,
         )
         .join_from(DailyBarberSales, Branch)
         .join_from(DailyBarberSales, Staff)
         .where(
             scope.build_filter(DailyBarberSales),
-            or_(DailyBarberSales.qty > 0, DailyBarberSales.tip_total > 0),
+            or_(*(column != 0 for column in amount_columns)),
         )
         .order_by(DailyBarberSales.business_date, Branch.code, Staff.name)
     )

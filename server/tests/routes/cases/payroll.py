@@ -29,6 +29,7 @@ CASES = {
     ),
     "GET /staff/{staff_id}/tips": RouteCase(ADMIN_OR_PAYEE),
     "GET /staff/{staff_id}/payouts": RouteCase(ADMIN_OR_PAYEE),
+    "GET /staff/{staff_id}/pay-corrections": RouteCase(ADMIN_OR_PAYEE),
     "GET /staff/{staff_id}/pay": RouteCase(ADMIN_OR_PAYEE),
     "PUT /staff/{staff_id}/pay-rates": RouteCase(
         ADMIN_ONLY, build_body=lambda scenario: {"monthlyBasePay": 0, "dailyAllowance": 25_000}

@@ -6,11 +6,18 @@ import { Row } from '../../atoms/Row/Row';
 import { Text } from '../../atoms/Text/Text';
 import { useStyles } from './styles';
 
-export function QuantityStepper({ value, onChange, itemName, max = LIMITS.maxLineQuantity }) {
+/** Without `allowZero`, the step below 1 is shown as removing the item. */
+export function QuantityStepper({
+  value,
+  onChange,
+  itemName,
+  allowZero,
+  max = LIMITS.maxLineQuantity,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const decrementProps =
-    value > 1
+    value > 1 || allowZero
       ? {
           icon: 'remove',
           repeatable: true,
@@ -24,7 +31,7 @@ export function QuantityStepper({ value, onChange, itemName, max = LIMITS.maxLin
 
   return (
     <Row gap="xs">
-      <IconButton {...decrementProps} onPress={() => onChange(value - 1)} />
+      <IconButton {...decrementProps} disabled={value === 0} onPress={() => onChange(value - 1)} />
       <Text variant="label" style={styles.value}>
         {value}
       </Text>

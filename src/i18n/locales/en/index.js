@@ -3,6 +3,7 @@ import attendance from './attendance.json';
 import auth from './auth.json';
 import branches from './branches.json';
 import common from './common.json';
+import corrections from './corrections.json';
 import customers from './customers.json';
 import imports from './imports.json';
 import payroll from './payroll.json';
@@ -25,6 +26,7 @@ export const en = {
   auth,
   branches,
   common,
+  corrections,
   customers,
   imports,
   payroll,

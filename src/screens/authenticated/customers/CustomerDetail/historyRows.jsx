@@ -12,6 +12,9 @@ import { PointsPill } from '../shared/PointsPill';
 const REASON_TILES = {
   earn: { icon: 'star-outline', tone: 'warning' },
   redeem: { icon: 'gift-outline', tone: 'primary' },
+  refund: { icon: 'return-down-back-outline', tone: 'danger' },
+  refund_void: { icon: 'arrow-undo-outline', tone: 'info' },
+  correction: { icon: 'create-outline', tone: 'info' },
   void_reversal: { icon: 'arrow-undo-outline', tone: 'danger' },
   opening_balance: { icon: 'flag-outline', tone: 'info' },
 };

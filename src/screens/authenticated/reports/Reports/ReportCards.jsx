@@ -24,7 +24,7 @@ export function ReportCards({ report }) {
     </>
   );
 
-  if (report.transactionCount === 0) {
+  if (report.transactionCount === 0 && report.refundCount === 0) {
     return (
       <>
         <EmptyState

@@ -22,6 +22,14 @@ export function SalesCard({ report }) {
           <ChangePill value={report.salesTotal} previousValue={previousPeriod.salesTotal} />
         </Row>
         <Text variant="amount">{formatRupiah(report.salesTotal)}</Text>
+        {report.refundCount > 0 && (
+          <Text variant="meta">
+            {t('corrections:reportRefunds', {
+              count: report.refundCount,
+              amount: formatRupiah(report.refundTotal),
+            })}
+          </Text>
+        )}
         {previousPeriod.salesTotal > 0 && (
           <Text variant="meta">
             {t('previousSales', {

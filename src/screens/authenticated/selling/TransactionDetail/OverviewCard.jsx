@@ -1,3 +1,4 @@
+import { describeVoidedMoney } from '../../../../domain/selling/saleHistory';
 import { useTranslation } from 'react-i18next';
 
 import { AmountRow, Card, Divider, Notice, Row, Text } from '../../../../components';
@@ -31,7 +32,7 @@ export function OverviewCard({ sale }) {
           tone="danger"
           icon="ban-outline"
           title={t('void.by', { name: sale.voidedByName, time: formatInstant(sale.voidedAt) })}
-          message={sale.voidReason}
+          message={[sale.voidReason, describeVoidedMoney(sale, t)].filter(Boolean).join('\n')}
         />
       )}
       {sale.syncStatus === 'failed' && (

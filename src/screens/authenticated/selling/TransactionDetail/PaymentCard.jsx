@@ -1,3 +1,4 @@
+import { calculateKeptPoints, sumRefunds } from '../../../../domain/selling/refunds';
 import { useTranslation } from 'react-i18next';
 
 import { AmountRow, Divider, SectionCard } from '../../../../components';
@@ -8,6 +9,8 @@ const renderAmountRow = (row) => <AmountRow key={row.label} {...row} />;
 
 export function PaymentCard({ sale }) {
   const { t } = useTranslation('transactions');
+  const refundTotal = sumRefunds(sale);
+  const pointsEarned = calculateKeptPoints(sale);
 
   return (
     <SectionCard title={t('detail.payment')} icon="card-outline">
@@ -22,10 +25,20 @@ export function PaymentCard({ sale }) {
       )}
       <Divider />
       {listSalePayments(sale, t).map(renderAmountRow)}
-      {sale.pointsEarned > 0 && sale.status === 'paid' && (
+      {refundTotal > 0 && (
+        <>
+          <AmountRow label={t('corrections:statuses.refunded')} amount={-refundTotal} />
+          <AmountRow
+            total
+            label={t('corrections:refund.netTotal')}
+            amount={sale.total - refundTotal}
+          />
+        </>
+      )}
+      {pointsEarned > 0 && sale.status === 'paid' && (
         <AmountRow
           label={t('receipt:pointsEarned')}
-          value={`+${formatNumber(sale.pointsEarned)}`}
+          value={`+${formatNumber(pointsEarned)}`}
           color="warning"
         />
       )}

@@ -8,7 +8,6 @@ import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { LoadingScreen } from '../../../../containers/layout/LoadingScreen';
 import { useBranchSubtitle } from '../../../../containers/layout/useBranchSubtitle';
 import { usePermission } from '../../../../hooks/session';
-import { useOpenShift } from '../../../../hooks/shifts';
 import { usePullToRefresh } from '../../../../hooks/sync';
 import { SaleLinesCard } from '../shared/SaleLinesCard';
 import { useSaleReceipt } from '../shared/useSaleReceipt';
@@ -16,22 +15,20 @@ import { OutdatedPriceNotice } from './OutdatedPriceNotice';
 import { OverviewCard } from './OverviewCard';
 import { PaymentCard } from './PaymentCard';
 import { SellAgainButton } from './SellAgainButton';
-import { useSaleDetail } from './useSaleDetail';
-import { VoidAction } from './VoidAction';
+import { useSaleDetail } from '../shared/useSaleDetail';
+import { CorrectAction } from './CorrectAction';
+import { SaleHistoryCard } from './SaleHistoryCard';
 
 const VIEWS = ['details', 'receipt'];
 
 function SaleCards({ sale }) {
-  const canVoidSales = usePermission('voidSales');
-  const canVoid = canVoidSales && sale.status === 'paid' && sale.id !== null;
-
   return (
     <>
       <OverviewCard sale={sale} />
       {sale.hasOutdatedPrice && <OutdatedPriceNotice lines={sale.lines} />}
+      <SaleHistoryCard sale={sale} />
       <SaleLinesCard lines={sale.lines} />
       <PaymentCard sale={sale} />
-      {canVoid && <VoidAction sale={sale} />}
     </>
   );
 }
@@ -39,13 +36,12 @@ function SaleCards({ sale }) {
 function TransactionDetail({ query }) {
   const { t } = useTranslation('transactions');
   const sale = query.data;
-  const openShift = useOpenShift();
   const subtitle = useBranchSubtitle(sale.branchId);
   const receipt = useSaleReceipt(sale, { isCopy: true });
   const refresh = usePullToRefresh(query.refetch);
   const [view, setView] = useState('details');
   const viewOptions = VIEWS.map((value) => ({ value, label: t(`detail.views.${value}`) }));
-  const canSellAgain = sale.status === 'void' && sale.shiftId === openShift?.id;
+  const canCorrect = usePermission('correctRecords') && sale.status === 'paid' && sale.id !== null;
 
   return (
     <AppScreen
@@ -55,7 +51,8 @@ function TransactionDetail({ query }) {
       footer={
         <>
           <DocumentActions {...receipt} />
-          {canSellAgain && <SellAgainButton sale={sale} />}
+          {canCorrect && <CorrectAction sale={sale} />}
+          {sale.status === 'void' && <SellAgainButton sale={sale} />}
         </>
       }
     >

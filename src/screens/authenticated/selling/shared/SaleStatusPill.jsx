@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pill } from '../../../../components';
 import { SyncPill } from '../../../../containers/sync/SyncPill';
 import { getEnumStyle, translateEnum } from '../../../../domain/enums';
+import { listPaidRefunds, listRefundableLines } from '../../../../domain/selling/refunds';
 
 const STATUS_STYLES = {
   paid: { icon: 'checkmark', tone: 'success' },
@@ -15,6 +16,16 @@ export function SaleStatusPill({ sale, hidePaid }) {
   const { status, hasOutdatedPrice, syncStatus = 'synced' } = sale;
 
   if (syncStatus !== 'synced') return <SyncPill status={syncStatus} />;
+  if (listPaidRefunds(sale).length > 0) {
+    const extent = listRefundableLines(sale).length > 0 ? 'partlyRefunded' : 'refunded';
+    return (
+      <Pill
+        label={t(`corrections:statuses.${extent}`)}
+        icon="return-down-back-outline"
+        tone="warning"
+      />
+    );
+  }
   if (hidePaid && status === 'paid') {
     return hasOutdatedPrice ? (
       <Pill label={t('outdatedPrice.label')} icon="pricetag-outline" tone="warning" />

@@ -12,6 +12,8 @@ const REASON_TILES = {
   receive: { icon: 'download-outline', tone: 'success' },
   count: { icon: 'clipboard-outline', tone: 'info' },
   sale: { icon: 'receipt-outline', tone: 'primary' },
+  refund: { icon: 'return-down-back-outline', tone: 'warning' },
+  refund_void: { icon: 'ban-outline', tone: 'danger' },
   void: { icon: 'arrow-undo-outline', tone: 'warning' },
 };
 

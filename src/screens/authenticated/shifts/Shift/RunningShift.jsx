@@ -1,3 +1,4 @@
+import { RefundsCard } from '../shared/RefundsCard';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -59,6 +60,7 @@ export function RunningShift({ shift, ...screenProps }) {
           onPress={() => navigation.navigate('Transactions')}
         />
       </Card>
+      <RefundsCard shift={shift} />
       <MovementsCard cashMovements={shift.cashMovements} />
       <OtherOpenShifts />
     </AppScreen>

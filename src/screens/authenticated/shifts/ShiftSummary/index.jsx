@@ -1,3 +1,4 @@
+import { RefundsCard } from '../shared/RefundsCard';
 import { useTranslation } from 'react-i18next';
 
 import { AmountRow, Button, Notice, QueryState } from '../../../../components';
@@ -43,6 +44,7 @@ function SummaryCards({ shift }) {
         )}
       </DrawerCard>
       <CommissionCard commissions={summary.commissions} />
+      <RefundsCard shift={shift} />
       <MovementsCard cashMovements={shift.cashMovements} />
       <DetailsCard shift={shift} />
     </>

@@ -1,6 +1,8 @@
+import { usePermission } from '../../../../hooks/session';
+import { VoidMovementAction } from './VoidMovementAction';
 import { useTranslation } from 'react-i18next';
 
-import { AmountRow, Column, Sheet } from '../../../../components';
+import { AmountRow, Column, Notice, Sheet } from '../../../../components';
 import { translateEnum } from '../../../../domain/enums';
 import { getSignedAmount } from '../../../../domain/shifts/cashMovements';
 import { useRecordBranch } from '../../../../hooks/branches';
@@ -12,6 +14,8 @@ export function CashMovementSheet({ movement, onClose }) {
   const { formatDateTime } = useDates();
   const { timeZone } = useRecordBranch(movement.branchId);
   const recipientName = useStaffName(movement.staffId);
+  const { voidedAt, syncStatus = 'synced' } = movement;
+  const canVoid = usePermission('correctRecords') && syncStatus === 'synced' && !voidedAt;
 
   return (
     <Sheet
@@ -30,6 +34,20 @@ export function CashMovementSheet({ movement, onClose }) {
         )}
         {Boolean(movement.note) && <AmountRow label={t('movement.note')} value={movement.note} />}
       </Column>
+      {Boolean(voidedAt) && (
+        <Notice
+          tone="danger"
+          icon="ban-outline"
+          title={t('transactions:void.by', {
+            name: movement.voidedByName,
+            time: formatDateTime(voidedAt, timeZone),
+          })}
+          message={movement.voidReason}
+        />
+      )}
+      {canVoid && (
+        <VoidMovementAction movement={movement} recipientName={recipientName} onVoided={onClose} />
+      )}
     </Sheet>
   );
 }

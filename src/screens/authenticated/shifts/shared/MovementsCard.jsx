@@ -1,6 +1,8 @@
+import { useState } from 'react';
+import { CashMovementSheet } from './CashMovementSheet';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '../../../../components';
+import { ListRow, Pill } from '../../../../components';
 import { ExcerptCard } from '../../../../containers/lists/ExcerptCard';
 import { SyncPill } from '../../../../containers/sync/SyncPill';
 import { getEnumStyle, translateEnum } from '../../../../domain/enums';
@@ -13,22 +15,42 @@ import { useStaffName } from '../../../../hooks/staff';
 import { useDates } from '../../../../hooks/useDates';
 import { CASH_CATEGORY_STYLES } from './cashCategories';
 
+function StatusPill({ movement: { voidedAt, syncStatus = 'synced' } }) {
+  const { t } = useTranslation('transactions');
+
+  if (voidedAt) return <Pill tone="danger" icon="ban-outline" label={t('statuses.void')} />;
+  return syncStatus === 'synced' ? null : <SyncPill status={syncStatus} />;
+}
+
+function getAmountColor({ voidedAt, direction }) {
+  if (voidedAt) return 'textSecondary';
+  return direction === 'in' ? 'success' : 'danger';
+}
+
 function MovementRow({ item: movement }) {
   const { t } = useTranslation('shifts');
   const { formatTime } = useDates();
   const { timeZone } = useRecordBranch(movement.branchId);
   const recipientName = useStaffName(movement.staffId);
-  const { category, createdAt, note, syncStatus = 'synced' } = movement;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { category, createdAt, note } = movement;
+  const isVoidedSale = movement.paymentPurpose === 'voided_sale';
 
   return (
-    <ListRow
-      {...getEnumStyle(CASH_CATEGORY_STYLES, category)}
-      title={translateEnum(t, 'categories', category)}
-      subtitle={joinDetails([formatTime(createdAt, timeZone), recipientName, note])}
-      value={formatSignedRupiah(getSignedAmount(movement))}
-      valueColor={movement.direction === 'in' ? 'success' : 'danger'}
-      trailing={syncStatus !== 'synced' && <SyncPill status={syncStatus} />}
-    />
+    <>
+      <ListRow
+        {...getEnumStyle(CASH_CATEGORY_STYLES, category)}
+        title={isVoidedSale ? t('corrections:void.done') : translateEnum(t, 'categories', category)}
+        subtitle={joinDetails([formatTime(createdAt, timeZone), recipientName, note])}
+        value={formatSignedRupiah(getSignedAmount(movement))}
+        valueColor={getAmountColor(movement)}
+        trailing={<StatusPill movement={movement} />}
+        onPress={isVoidedSale ? undefined : () => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <CashMovementSheet movement={movement} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
   );
 }
 

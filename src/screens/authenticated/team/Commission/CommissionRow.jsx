@@ -14,11 +14,13 @@ export function CommissionRow({ line }) {
   const dates = useDates();
   const branch = useRecordBranch(line.branchId);
   const service = useServices().find(({ id }) => id === line.serviceId);
+  const qty = Math.abs(line.qty);
+  const name = qty > 1 ? `${line.name} × ${qty}` : line.name;
 
   return (
     <ListRow
       {...SERVICE_ICONS[service ? getServiceKind(service) : 'haircut']}
-      title={line.qty > 1 ? `${line.name} × ${line.qty}` : line.name}
+      title={line.isRefund ? t('corrections:pay.refunded', { name }) : name}
       subtitle={joinDetails([
         dates.formatTime(line.createdAt, branch.timeZone),
         t('commission.rate', {
@@ -27,7 +29,7 @@ export function CommissionRow({ line }) {
         }),
       ])}
       value={formatRupiah(line.commissionAmount)}
-      valueColor="success"
+      valueColor={line.isRefund ? 'danger' : 'success'}
     />
   );
 }

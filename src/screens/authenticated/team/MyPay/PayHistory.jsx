@@ -1,17 +1,26 @@
 import { useTranslation } from 'react-i18next';
 
 import { HistoryCard } from '../../../../containers/lists/HistoryCard';
-import { usePayouts, usePayslips, useTips } from '../../../../hooks/payroll';
-import { PayoutRow, PayslipRow, TipRow } from './historyRows';
+import { usePayCorrections, usePayouts, usePayslips, useTips } from '../../../../hooks/payroll';
+import { PayCorrectionRow, PayoutRow, PayslipRow, TipRow } from './historyRows';
 
 export function PayHistory({ payee }) {
   const { t } = useTranslation('payroll');
   const payslips = usePayslips({ staff: payee.id });
   const tips = useTips(payee.id);
   const payouts = usePayouts(payee.id);
+  const corrections = usePayCorrections(payee.id);
 
   return (
     <>
+      {corrections.items.length > 0 && (
+        <HistoryCard
+          title={t('corrections:pay.title')}
+          icon="create-outline"
+          query={corrections}
+          RowComponent={PayCorrectionRow}
+        />
+      )}
       <HistoryCard
         title={t('list.title')}
         icon="document-text-outline"

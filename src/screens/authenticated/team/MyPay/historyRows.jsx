@@ -1,9 +1,10 @@
+import { describePayCorrection } from '../../../../domain/team/payCorrections';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, Pill } from '../../../../components';
 import { translateEnum } from '../../../../domain/enums';
-import { formatRupiah } from '../../../../domain/money';
+import { formatRupiah, formatSignedRupiah } from '../../../../domain/money';
 import { formatPayPeriod } from '../../../../domain/team/payslip';
 import { joinDetails } from '../../../../domain/text';
 import { useRecordBranch } from '../../../../hooks/branches';
@@ -59,6 +60,23 @@ export function PayoutRow({ item: payout }) {
       subtitle={joinDetails([formatDay(payout.businessDate), payout.note])}
       value={formatRupiah(payout.amount)}
       trailing={payout.payslipId && <SettledPill />}
+    />
+  );
+}
+
+export function PayCorrectionRow({ item: correction }) {
+  const { t } = useTranslation();
+  const { label, detail, amount } = describePayCorrection(correction, t);
+
+  return (
+    <ListRow
+      icon="create-outline"
+      tone="info"
+      title={label}
+      subtitle={detail}
+      value={formatSignedRupiah(amount)}
+      valueColor={amount > 0 ? 'success' : 'danger'}
+      trailing={correction.payslipId && <SettledPill />}
     />
   );
 }

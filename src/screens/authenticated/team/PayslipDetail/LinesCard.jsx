@@ -8,8 +8,8 @@ export function LinesCard({ icon, section: { title, lines, total } }) {
   return (
     <SectionCard title={title} icon={icon}>
       {lines.length === 0 && <Text color="textSecondary">{t('payslip.noLines')}</Text>}
-      {lines.map(({ label, detail, amount }) => (
-        <Column key={label} gap="none">
+      {lines.map(({ label, detail, amount }, index) => (
+        <Column key={index} gap="none">
           <AmountRow label={label} amount={amount} />
           {detail && (
             <Text variant="caption" weight="medium">

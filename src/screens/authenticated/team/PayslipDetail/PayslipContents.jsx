@@ -1,3 +1,4 @@
+import { buildCorrectionsSection } from '../../../../domain/team/payCorrections';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../../components';
@@ -47,6 +48,12 @@ export function PayslipContents({ payslip }) {
       <LinesCard icon="trending-up-outline" section={earnings} />
       {deductions.lines.length > 0 && (
         <LinesCard icon="trending-down-outline" section={deductions} />
+      )}
+      {payslip.corrections.length > 0 && (
+        <LinesCard
+          icon="create-outline"
+          section={buildCorrectionsSection(payslip.corrections, t)}
+        />
       )}
       {(isDraft || adjustments.length > 0) && (
         <AdjustmentsCard payslip={payslip} isEditable={isDraft} />

@@ -15,6 +15,6 @@ export function useSaleDetail({ transactionId, clientId }) {
   useRefetchAfterSync(TRANSACTIONS_KEY);
 
   if (!serverId) return { data: localSale, isMissing: !localSale };
-  // A void is the only change to a sale, so the copy that has it is the newer one.
-  return { data: localSale?.status === 'void' ? localSale : (data ?? localSale), error, refetch };
+  const isLocalNewer = !data || localSale?.revision > data.revision;
+  return { data: isLocalNewer ? localSale : data, error, refetch };
 }

@@ -1,0 +1,1 @@
+"""An Admin's changes to recorded money: corrections, refunds and voids."""

@@ -1,0 +1,71 @@
+from uuid import UUID
+
+from sqlalchemy import update
+
+from klimis.checkout.loyalty import reverse_visit
+from klimis.clock import get_current_time
+from klimis.corrections.ledger import HandBack, get_paying_shift, split_hand_back, void_payments
+from klimis.corrections.refunds import cancel_refund
+from klimis.corrections.restocking import restock_voided_sale
+from klimis.corrections.sale_revision import revise_sale
+from klimis.corrections.schemas import TransactionVoid
+from klimis.customers.models import PointsReason
+from klimis.database.context import RequestContext
+from klimis.shifts.models import Shift, ShiftStatus
+from klimis.transactions.earnings import Tip
+from klimis.transactions.models import Transaction, TransactionLine, TransactionStatus
+from klimis.transactions.payments import PaymentMethod
+from klimis.transactions.refunds import RefundStatus
+from klimis.vouchers.models import Voucher
+
+
+def void_sale(
+    context: RequestContext, *, transaction_id: UUID, values: TransactionVoid
+) -> Transaction:
+    """Void the sale and reverse its effects. A sale that is already void is returned unchanged."""
+    sale = context.get_record(Transaction, transaction_id)
+    if sale.is_voided:
+        return sale
+
+    with revise_sale(context, sale):
+        # These three reverse only what the refunds have left, so they precede `cancel_refund`.
+        settle_money(context, sale, values)
+        reverse_visit(context, sale, reason=PointsReason.VOID_REVERSAL)
+        restock_voided_sale(context, sale, restock=values.restock)
+        for refund in sale.paid_refunds:
+            status = RefundStatus.SALE_VOIDED
+            cancel_refund(context, refund, sale=sale, status=status, reason=values.reason)
+        if sale.voucher_id:
+            context.get_record(Voucher, sale.voucher_id).used_count -= 1
+        void_earnings(context, sale)
+        sale.mark_voided(context, reason=values.reason)
+        sale.status = TransactionStatus.VOID
+    return sale
+
+
+def settle_money(context: RequestContext, sale: Transaction, values: TransactionVoid) -> None:
+    hand_back = find_hand_back(context, sale, values)
+    void_payments(context, sale, was_money_received=values.was_money_received, hand_back=hand_back)
+    sale.was_money_received = values.was_money_received
+    if hand_back:
+        sale.hand_back_cash_amount = hand_back.amounts[PaymentMethod.CASH]
+        sale.hand_back_cashier_name = hand_back.shift.cashier_name
+
+
+def find_hand_back(
+    context: RequestContext, sale: Transaction, values: TransactionVoid
+) -> HandBack | None:
+    if not values.was_money_received:
+        return None
+    own_shift = context.get_record(Shift, sale.shift_id)
+    if values.shift_id is None and own_shift.status is not ShiftStatus.OPEN:
+        return None
+    shift = get_paying_shift(context, sale, shift_id=values.shift_id or sale.shift_id)
+    # With the sale's time, the hand-back cancels the receipt and leaves no row in the drawer.
+    moved_at = sale.created_at if shift is own_shift else get_current_time()
+    return HandBack(shift, split_hand_back(sale, values.method), moved_at)
+
+
+def void_earnings(context: RequestContext, sale: Transaction) -> None:
+    for model in (TransactionLine, Tip):
+        context.session.execute(update(model).filter_by(transaction_id=sale.id).values(voided=True))

@@ -1,0 +1,115 @@
+"""The corrections, refunds and voids that a closed shift's stored summary does not reflect."""
+
+from collections.abc import Iterator
+from datetime import datetime
+
+from sqlalchemy import func, select
+
+from klimis.cash_movements.models import CashMovement
+from klimis.cash_movements.schemas import CashMovementRead
+from klimis.database.context import RequestContext
+from klimis.shift_details.schemas import AdjustmentKind, ShiftAdjustmentRead
+from klimis.shifts.models import Shift
+from klimis.transactions.corrections import SaleCorrection
+from klimis.transactions.models import Transaction
+from klimis.transactions.payments import IS_REFUND_OR_VOID_CASH, Payment
+from klimis.transactions.refunds import Refund, RefundStatus
+
+Adjustments = Iterator[ShiftAdjustmentRead]
+
+
+def generate_correction_adjustments(context: RequestContext, shift: Shift) -> Adjustments:
+    yield from generate_sale_corrections(context, shift)
+    yield from generate_sale_voids(context, shift)
+    yield from generate_refund_voids(context, shift)
+    yield from generate_movement_voids(context, shift)
+    yield from generate_refunds_after_count(context, shift)
+
+
+def build_cash_fields(shift: Shift, amount: int, *, moved_at: datetime) -> dict[str, int]:
+    return {"cash_after_count" if shift.is_after_count(moved_at) else "cash_amount": amount}
+
+
+def generate_sale_corrections(context: RequestContext, shift: Shift) -> Adjustments:
+    query = (
+        select(SaleCorrection, Transaction.receipt_no, Transaction.created_at)
+        .join_from(SaleCorrection, Transaction)
+        .where(Transaction.shift_id == shift.id, SaleCorrection.is_adjustment)
+    )
+    for correction, receipt_no, sold_at in context.session.execute(query):
+        yield ShiftAdjustmentRead(
+            id=f"correction:{correction.id}",
+            kind=AdjustmentKind.CORRECTION,
+            created_at=correction.created_at,
+            transaction_id=correction.transaction_id,
+            receipt_no=receipt_no,
+            note=correction.reason,
+            **build_cash_fields(shift, correction.cash_amount, moved_at=sold_at),
+        )
+
+
+def generate_sale_voids(context: RequestContext, shift: Shift) -> Adjustments:
+    """Cash that was received stays in this shift, whichever shift hands it back."""
+    query = select(Transaction).filter_by(shift_id=shift.id, voided_after_close=True)
+    for sale in context.session.scalars(query):
+        cash_amount = 0 if sale.was_money_received else -sale.drawer_amount
+        yield ShiftAdjustmentRead(
+            id=f"void:{sale.id}",
+            kind=AdjustmentKind.VOID,
+            created_at=sale.voided_at,
+            sales_amount=-sale.total,
+            transaction_id=sale.id,
+            receipt_no=sale.receipt_no,
+            note=sale.void_reason,
+            **build_cash_fields(shift, cash_amount, moved_at=sale.created_at),
+        )
+
+
+def generate_refund_voids(context: RequestContext, shift: Shift) -> Adjustments:
+    query = select(Refund).filter_by(shift_id=shift.id, voided_after_close=True)
+    for refund in context.session.scalars(query):
+        cash_amount = refund.cash_amount if refund.status is RefundStatus.VOID else 0
+        yield ShiftAdjustmentRead(
+            id=f"refund_void:{refund.id}",
+            kind=AdjustmentKind.REFUND_VOID,
+            created_at=refund.voided_at,
+            sales_amount=refund.amount,
+            transaction_id=refund.transaction_id,
+            receipt_no=refund.receipt_no,
+            note=refund.void_reason,
+            **build_cash_fields(shift, cash_amount, moved_at=refund.created_at),
+        )
+
+
+def generate_movement_voids(context: RequestContext, shift: Shift) -> Adjustments:
+    query = select(CashMovement).filter_by(shift_id=shift.id, voided_after_close=True)
+    for movement in context.session.scalars(query):
+        yield ShiftAdjustmentRead(
+            id=f"cash_movement_void:{movement.id}",
+            kind=AdjustmentKind.CASH_MOVEMENT_VOID,
+            created_at=movement.voided_at,
+            cash_movement=CashMovementRead.model_validate(movement),
+            category=movement.category,
+            note=movement.void_reason,
+            **build_cash_fields(shift, -movement.signed_amount, moved_at=movement.created_at),
+        )
+
+
+def generate_refunds_after_count(context: RequestContext, shift: Shift) -> Adjustments:
+    """An Admin can pay from a shift between its offline count and the arrival of its close."""
+    columns = (Payment.transaction_id, Payment.receipt_no, Payment.moved_at)
+    query = (
+        select(*columns, func.sum(Payment.amount))
+        .where(Payment.shift_id == shift.id, IS_REFUND_OR_VOID_CASH)
+        .group_by(*columns)
+    )
+    for transaction_id, receipt_no, moved_at, amount in context.session.execute(query):
+        if amount < 0 and shift.is_after_count(moved_at):
+            yield ShiftAdjustmentRead(
+                id=f"refund:{transaction_id}:{moved_at.isoformat()}",
+                kind=AdjustmentKind.REFUND,
+                created_at=moved_at,
+                cash_after_count=amount,
+                transaction_id=transaction_id,
+                receipt_no=receipt_no,
+            )

@@ -1,0 +1,169 @@
+"""Runs random shop days through the API, beside a model that tracks the money by itself."""
+
+from collections import Counter
+from datetime import timedelta
+
+from hypothesis import strategies as st
+from hypothesis.stateful import (
+    Bundle,
+    RuleBasedStateMachine,
+    multiple,
+    precondition,
+    rule,
+)
+
+from klimis.clock import get_current_time
+from klimis.roles import Role
+from tests.support import payroll, sales
+from tests.support.responses import get_success_body
+from tests.support.shop import Shop
+from tests.support.tracked_sales import COMMISSION_PERCENTS, PRICE, TrackedSale
+
+OPENING_CASH = 50_000_000
+MAX_SHIFT_COUNT = 3
+MAX_AGE = timedelta(days=4)
+
+amounts = st.integers(1, 60_000)
+cash_amounts = st.integers(0, 20_000)
+barber_indexes = st.integers(0, 1)
+customer_indexes = st.sampled_from([0, 1, None])
+methods = st.sampled_from(["cash", "transfer", "qris"])
+# Entries are backdated as an offline device's are, so they can land in a period already paid.
+ages = st.integers(0, MAX_AGE.days).map(lambda day_count: timedelta(days=day_count))
+sale_inputs = {
+    "barber_index": barber_indexes,
+    "tip_barber_index": barber_indexes,
+    "customer_index": customer_indexes,
+    "qty": st.integers(1, 3),
+    "discount": st.integers(0, 20_000),
+    "tip": st.just(0) | amounts,
+    "method": methods,
+    "cash_amount": cash_amounts,
+    "age": ages,
+}
+sale_batches = st.lists(st.fixed_dictionaries(sale_inputs), min_size=2, max_size=3)
+
+
+class ShopMachine(RuleBasedStateMachine):
+    """Sells, moves cash, changes shifts and pays the barbers."""
+
+    recorded_sales = Bundle("recorded_sales")
+    cash_movements = Bundle("cash_movements")
+
+    def __init__(self, client):
+        super().__init__()
+        self.app = client.app
+        self.shop = Shop(client)
+        self.admin = self.shop.admin
+        self.cashier = self.shop.add_member(Role.CASHIER, name="Sari")
+        self.barbers = [
+            self.shop.add_member(Role.BARBER, name="Dimas"),
+            self.shop.add_member(Role.BARBER, name="Rizky", commission_pct=COMMISSION_PERCENTS[1]),
+        ]
+        self.customers = [self.shop.add_customer(name=name) for name in ("Budi", "Andi")]
+        self.haircut = self.shop.add_service(price=PRICE, commission_pct=COMMISSION_PERCENTS[0])
+        self.tracked_sales = []
+        # Keyed by shift id.
+        self.drawers = {}
+        # Keyed by barber index. `paid` holds payslips, tip payouts and advances.
+        self.bonuses = Counter()
+        self.paid = Counter()
+        self.open_shift(openedAt=get_current_time() - MAX_AGE)
+
+    def open_shift(self, **fields):
+        branch = self.shop.branch
+        self.shift = sales.open_shift(self.cashier, branch, opening_cash=OPENING_CASH, **fields)
+        self.drawers[self.shift["id"]] = OPENING_CASH
+
+    def get_customer_id(self, customer_index):
+        return None if customer_index is None else self.customers[customer_index].id
+
+    def pay_all_barbers(self):
+        for barber_index in range(len(self.barbers)):
+            self.pay_payslip(barber_index, age=timedelta(), length=timedelta(days=1), bonus=0)
+
+    @rule(target=recorded_sales, batch=sale_batches)
+    def record_sales(self, batch):
+        return multiple(*(self.record_sale(**inputs) for inputs in batch))
+
+    def record_sale(self, discount, cash_amount, age, **facts):
+        """`cash_amount` is the change of a cash sale, and the cash part of any other."""
+        is_cash = facts["method"] == "cash"
+        sale = TrackedSale(
+            record={},
+            total=PRICE * facts["qty"] - discount,
+            split_cash_amount=0 if is_cash else cash_amount,
+            **facts,
+        )
+        sale.record = sales.record_sale(
+            self.cashier,
+            self.shift,
+            [sales.build_line(self.haircut, self.barbers[sale.barber_index], qty=sale.qty)],
+            total=sale.total,
+            manualDiscount=discount,
+            customerId=self.get_customer_id(sale.customer_index),
+            tipAmount=sale.tip,
+            tipBarberId=self.barbers[sale.tip_barber_index].id,
+            method=sale.method,
+            splitCashAmount=sale.split_cash_amount,
+            amountPaid=sale.total + sale.tip + (cash_amount if is_cash else 0),
+            createdAt=get_current_time() - age,
+        )
+        self.tracked_sales.append(sale)
+        self.drawers[self.shift["id"]] += sale.drawer_amount
+        return sale
+
+    @rule(
+        target=cash_movements,
+        category=st.sampled_from(["cash_replenishment", "expense", "bank_deposit", "refund"]),
+        amount=amounts,
+    )
+    def move_cash(self, category, amount):
+        direction = "in" if category == "cash_replenishment" else "out"
+        record = sales.record_cash_movement(
+            self.cashier, self.shift, direction=direction, category=category, amount=amount
+        )
+        drawer_amount = amount if direction == "in" else -amount
+        self.drawers[self.shift["id"]] += drawer_amount
+        return record, drawer_amount, None
+
+    @rule(
+        target=cash_movements,
+        category=st.sampled_from(["salary_advance", "tip_payout"]),
+        barber_index=barber_indexes,
+        amount=amounts,
+        age=ages,
+    )
+    def pay_from_drawer(self, category, barber_index, amount, age):
+        record = sales.record_cash_movement(
+            self.cashier,
+            self.shift,
+            category=category,
+            staffId=self.barbers[barber_index].id,
+            amount=amount,
+            createdAt=get_current_time() - age,
+        )
+        self.drawers[self.shift["id"]] -= amount
+        self.paid[barber_index] += amount
+        return record, -amount, barber_index
+
+    @rule(barber_index=barber_indexes, age=ages, length=ages, bonus=st.integers(-30_000, 30_000))
+    def pay_payslip(self, barber_index, age, length, bonus):
+        period_to = self.shop.today - age
+        period = (period_to - length, period_to)
+        draft = payroll.create_draft(self.admin, self.barbers[barber_index], period)
+        if bonus:
+            payroll.post_adjustment(self.admin, draft, amount=bonus).raise_for_status()
+        response = payroll.post_payment(self.admin, payroll.get_payslip(self.admin, draft))
+        net_pay = get_success_body(response)["netPay"]
+        assert net_pay >= 0
+        self.bonuses[barber_index] += bonus
+        self.paid[barber_index] += net_pay
+
+    @precondition(lambda self: len(self.drawers) < MAX_SHIFT_COUNT)
+    @rule()
+    def start_next_shift(self):
+        counted_cash = self.drawers[self.shift["id"]]
+        closed_shift = sales.close_shift(self.cashier, self.shift, counted_cash=counted_cash)
+        assert closed_shift["summary"]["cashDifference"] == 0
+        self.open_shift()

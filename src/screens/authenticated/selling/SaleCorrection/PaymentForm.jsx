@@ -1,0 +1,58 @@
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AmountRow, ChoiceField, FormCard, MoneyField, Notice } from '../../../../components';
+import { formatRupiah } from '../../../../domain/money';
+import { calculateDrawerCash } from '../../../../domain/shifts/shiftSummary';
+import { listPaymentMethodOptions } from '../shared/paymentMethods';
+import { SaleFormScreen } from '../shared/SaleFormScreen';
+import { useSubmitCorrection } from './useSubmitCorrection';
+
+function buildPayment({ method, splitCashAmount }) {
+  return { method, splitCashAmount: method === 'cash' ? 0 : splitCashAmount || 0 };
+}
+
+function describeDrawerEffect(sale, payment, t) {
+  const difference = calculateDrawerCash({ ...sale, ...payment }) - calculateDrawerCash(sale);
+  const values = { name: sale.cashierName, amount: formatRupiah(Math.abs(difference)) };
+  if (difference === 0) return t('payment.effects.none', values);
+  return t(difference > 0 ? 'payment.effects.rises' : 'payment.effects.drops', values);
+}
+
+export function PaymentForm({ sale, title }) {
+  const { t } = useTranslation('corrections');
+  const form = useForm({
+    defaultValues: {
+      method: sale.method,
+      splitCashAmount: sale.splitCashAmount || null,
+      reason: '',
+    },
+  });
+  const { control } = form;
+  const payment = buildPayment(useWatch({ control }));
+  const submit = useSubmitCorrection(form, sale, buildPayment);
+
+  return (
+    <SaleFormScreen sale={sale} title={title} control={control} onSubmit={submit}>
+      <FormCard title={t('payment.question')} icon="card-outline">
+        <AmountRow total label={t('payment.amount')} amount={sale.total + sale.tipAmount} />
+        <ChoiceField
+          control={control}
+          name="method"
+          variant="tiles"
+          options={listPaymentMethodOptions(t)}
+        />
+        {payment.method !== 'cash' && sale.total > 0 && (
+          <MoneyField
+            control={control}
+            name="splitCashAmount"
+            label={t('payment.cashPart')}
+            hint={t('payment.cashPartHint')}
+            rules={{ max: sale.total - 1 }}
+          />
+        )}
+      </FormCard>
+      <Notice icon="wallet-outline" message={describeDrawerEffect(sale, payment, t)} />
+    </SaleFormScreen>
+  );
+}
