@@ -1,7 +1,7 @@
 """Keyset pagination, whose cost does not grow with the table or the page number."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from typing import Annotated, Any, Generic, TypeVar
 
@@ -67,6 +67,7 @@ def fetch_page(
     schema: type[ItemT],
     sort_columns: SortColumns,
     descending: bool = False,
+    serialize: Callable[[Any], ItemT] | None = None,
 ) -> Page[ItemT]:
     """Return one page of the entities that `query` selects. `sort_columns` must be unique."""
     if page.cursor:
@@ -84,6 +85,6 @@ def fetch_page(
     page_records = records[: page.limit]
     has_more = len(records) > page.limit
     return Page(
-        items=[schema.model_validate(record) for record in page_records],
+        items=list(map(serialize or schema.model_validate, page_records)),
         next_cursor=encode_cursor(page_records[-1], sort_columns) if has_more else None,
     )

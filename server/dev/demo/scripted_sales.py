@@ -7,11 +7,10 @@ from dev.demo.impersonation import impersonate_staff
 from dev.demo.sales import add_payment
 from dev.demo.shop import BranchTeam, DemoShop
 from klimis.business.models import Business
-from klimis.checkout.errors import VoucherUsedUpError
 from klimis.checkout.pricing import calculate_voucher_discount
 from klimis.checkout.recording import record_sale
 from klimis.checkout.schemas import TransactionCreate, TransactionLineCreate
-from klimis.entries.review_service import create_review
+from klimis.entries.review_upload import create_review
 from klimis.reviews.models import EntryType
 from klimis.reviews.schemas import ReviewCreate
 from klimis.shifts.models import Shift
@@ -71,8 +70,6 @@ def record_voucher_conflict(shop: DemoShop, team: BranchTeam, shift: Shift, now:
         staff_id=team.cashier.id,
         branch_id=team.branch.id,
         payload=rejected_sale.model_dump(mode="json", by_alias=True),
-        error_code=VoucherUsedUpError.code,
-        error_message="This voucher has been used up.",
     )
     with impersonate_staff(shop.session, team.cashier, now - timedelta(minutes=20)) as context:
         create_review(context, values=review)

@@ -7,6 +7,7 @@ from sqlalchemy import Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from klimis.database.base import SyncedMixin, TenantModel, build_foreign_key
+from klimis.reviews.causes import translate_error_code
 
 
 class EntryType(StrEnum):
@@ -48,9 +49,15 @@ class Review(SyncedMixin, TenantModel):
     amount: Mapped[int]
     error_code: Mapped[str]
     error_message: Mapped[str]
+    # By language. Null in a review of release 1.0, whose code and message are the uploader's.
+    cause_messages: Mapped[dict[str, Any] | None]
     status: Mapped[ReviewStatus] = mapped_column(default=ReviewStatus.PENDING)
     resolution_reason: Mapped[str | None]
     resolved_by_id: Mapped[UUID | None]
     resolved_at: Mapped[datetime | None]
     transaction_id: Mapped[UUID | None]
     created_at: Mapped[datetime]
+
+    @property
+    def cause(self) -> dict[str, str]:
+        return self.cause_messages or translate_error_code(self.error_code)

@@ -11,12 +11,15 @@ from klimis.reviews.errors import ReviewPayloadInvalidError
 from klimis.reviews.models import Review
 from klimis.schemas import ApiModel
 
-# Four times a sale with the maximum line count.
-MAX_PAYLOAD_KILOBYTES = 64
+# A sale with the maximum line and ticket counts takes 18 KB.
+MAX_PAYLOAD_KILOBYTES = 24
 MAX_PAYLOAD_DEPTH = 8
 
 # PostgreSQL stores neither U+0000 nor an unpaired surrogate.
 UNSTORABLE_CHARACTER = re.compile(r"[\x00\ud800-\udfff]")
+
+# The types of Pydantic's errors that no typed-in value can cause.
+STRUCTURE_ERROR_TYPE = re.compile(r"missing|enum|.+_type|.+_parsing")
 
 ValueT = TypeVar("ValueT")
 SchemaT = TypeVar("SchemaT", bound=ApiModel)
@@ -55,6 +58,21 @@ def sanitize_payload(payload: object) -> object:
             {"max_kilobytes": MAX_PAYLOAD_KILOBYTES},
         )
     return sanitized_payload
+
+
+def extract_entry_fields(payload: dict[str, Any], schema: type[ApiModel]) -> dict[str, Any]:
+    """Return the fields of `schema` in `payload`, or raise if one is missing or has a wrong type.
+
+    A value that only breaks a limit or a format is kept, as it may be why the entry was rejected.
+    """
+    field_names = {field.alias for field in schema.model_fields.values()}
+    fields = {name: value for name, value in payload.items() if name in field_names}
+    try:
+        schema.model_validate(fields)
+    except ValidationError as error:
+        if any(STRUCTURE_ERROR_TYPE.fullmatch(violation["type"]) for violation in error.errors()):
+            raise ReviewPayloadInvalidError from error
+    return fields
 
 
 def parse_field(

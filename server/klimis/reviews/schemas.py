@@ -2,20 +2,15 @@ from datetime import datetime
 from typing import Annotated, Any
 from uuid import UUID
 
-from pydantic import AwareDatetime, BeforeValidator
+from pydantic import AwareDatetime, BeforeValidator, Field, SkipValidation
 
-from klimis.limits import MAX_NOTE_LENGTH
 from klimis.reviews.models import EntryType, ReviewStatus
-from klimis.reviews.payloads import sanitize_payload, sanitize_text
+from klimis.reviews.payloads import sanitize_payload
 from klimis.schemas import ApiModel, Reason
 
-
-def truncate_text(value: object) -> object:
-    return sanitize_text(value[:MAX_NOTE_LENGTH]) if isinstance(value, str) else value
-
-
-# The user cannot edit an entry's error, so a rejection would block its upload permanently.
-ErrorText = Annotated[str, BeforeValidator(truncate_text)]
+IgnoredText = Annotated[
+    SkipValidation[str], Field(description="Ignored: the server works out the cause itself.")
+]
 
 
 class ReviewCreate(ApiModel):
@@ -24,8 +19,8 @@ class ReviewCreate(ApiModel):
     staff_id: UUID
     branch_id: UUID
     payload: Annotated[dict[str, Any], BeforeValidator(sanitize_payload)]
-    error_code: ErrorText
-    error_message: ErrorText
+    error_code: IgnoredText = ""
+    error_message: IgnoredText = ""
     created_at: AwareDatetime | None = None
 
 
@@ -41,10 +36,13 @@ class ReviewRead(ApiModel):
     staff_name: str
     branch_id: UUID
     shift_id: UUID | None
-    payload: dict[str, Any]
+    payload: dict[str, Any] = Field(
+        description="Empty in a list or a pull if it is large and the review is resolved."
+    )
     amount: int
     error_code: str
     error_message: str
+    cause: dict[str, str] = Field(description="Why the entry was rejected, by language.")
     status: ReviewStatus
     resolution_reason: str | None
     transaction_id: UUID | None

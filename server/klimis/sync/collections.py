@@ -14,6 +14,7 @@ from klimis.cash_movements.models import CashMovement
 from klimis.catalog.models import Service
 from klimis.customers.models import Customer
 from klimis.database.context import RequestContext
+from klimis.localization import Language
 from klimis.queue.models import IS_ACTIVE, QueueTicket
 from klimis.reviews.models import Review
 from klimis.shifts.models import Shift, ShiftStatus
@@ -32,6 +33,7 @@ class Pull:
     since_version: int | None
     # The business's version at the pull's first page.
     start_version: int
+    language: Language
 
     @cached_property
     def shift_ids(self) -> list[UUID]:

@@ -5,14 +5,18 @@ from dataclasses import dataclass, field
 from typing import Any
 
 from pydantic.alias_generators import to_camel
+from pydantic_core import to_json
 from sqlalchemy import Select, bindparam, func, literal, select, tuple_, union_all
 
 from klimis.roles import Role
 from klimis.sync.collections import COLLECTIONS, Pull, SyncedCollection
 from klimis.sync.cursor import PagePosition
 from klimis.sync.schemas import TombstoneRead
+from klimis.sync.serialization import serialize_row
 
+# A page ends with the row that reaches either limit.
 PAGE_ROW_COUNT = 1_000
+PAGE_BYTE_COUNT = 512 * 1024
 
 
 @dataclass
@@ -23,14 +27,21 @@ class ChangePage:
     tombstones: list[TombstoneRead] = field(default_factory=list)
     # None on the pull's last page.
     next_position: PagePosition | None = None
+    row_count: int = 0
+    byte_count: int = 0
 
-    def add_rows(self, collection: SyncedCollection, rows: Sequence[Any]) -> None:
-        for row in rows:
-            if collection.has_tombstones and row.deleted:
-                tombstone = TombstoneRead(collection=to_camel(collection.name), id=row.id)
-                self.tombstones.append(tombstone)
-            else:
-                self.rows[collection.name].append(row)
+    @property
+    def is_full(self) -> bool:
+        return self.row_count >= PAGE_ROW_COUNT or self.byte_count >= PAGE_BYTE_COUNT
+
+    def add_row(self, pull: Pull, collection: SyncedCollection, row: Any) -> None:  # noqa: ANN401
+        self.row_count += 1
+        if collection.has_tombstones and row.deleted:
+            self.tombstones.append(TombstoneRead(collection=to_camel(collection.name), id=row.id))
+        else:
+            record = serialize_row(pull, collection, row)
+            self.rows[collection.name].append(record)
+            self.byte_count += len(to_json(record))
 
 
 def select_name_if_unchanged(collection: SyncedCollection) -> Select[str]:
@@ -83,22 +94,21 @@ def fetch_changed_rows(
 
 def fetch_change_page(pull: Pull, position: PagePosition | None) -> ChangePage:
     page = ChangePage()
-    remaining_count = PAGE_ROW_COUNT
     first_index = position.collection_index if position else 0
     skippable_names = find_skippable_names(pull)
     for index, collection in enumerate(COLLECTIONS[first_index:], first_index):
         if collection.name in skippable_names:
             continue
         after = position if index == first_index else None
-        rows = fetch_changed_rows(pull, collection, after=after, limit=remaining_count)
-        page.add_rows(collection, rows)
-        remaining_count -= len(rows)
-        if remaining_count == 0:
-            page.next_position = PagePosition(
-                start_version=pull.start_version,
-                collection_index=index,
-                row_version=rows[-1].sync_version,
-                row_id=rows[-1].id,
-            )
-            break
+        limit = PAGE_ROW_COUNT - page.row_count
+        for row in fetch_changed_rows(pull, collection, after=after, limit=limit):
+            page.add_row(pull, collection, row)
+            if page.is_full:
+                page.next_position = PagePosition(
+                    start_version=pull.start_version,
+                    collection_index=index,
+                    row_version=row.sync_version,
+                    row_id=row.id,
+                )
+                return page
     return page

@@ -5,6 +5,7 @@ from sqlalchemy import bindparam, func, select
 from klimis.business.models import Business, SyncCounter
 from klimis.clock import get_current_time
 from klimis.database.context import RequestContext
+from klimis.localization import Language
 from klimis.staff.models import Staff
 from klimis.staff.schemas import serialize_staff
 from klimis.sync.collections import Pull
@@ -15,7 +16,6 @@ from klimis.sync.cursor import (
     decode_sync_cursor,
     encode_sync_cursor,
 )
-from klimis.sync.drawer_payments import convert_to_cash_movement
 from klimis.sync.pages import ChangePage, fetch_change_page
 from klimis.sync.restores import UnrecordedRestoreError, list_restores
 from klimis.sync.schemas import SyncRead
@@ -40,7 +40,7 @@ def build_history(counter: SyncCounter, startup_time: datetime) -> VersionHistor
     )
 
 
-def pull_changes(context: RequestContext, *, since: str) -> SyncRead:
+def pull_changes(context: RequestContext, *, since: str, language: Language) -> SyncRead:
     """Return one page of the changes after the cursor `since`. Needs a single-snapshot read."""
     caller = context.caller
     current_staff, business, counter, database_identity, startup_time = context.session.execute(
@@ -54,7 +54,9 @@ def pull_changes(context: RequestContext, *, since: str) -> SyncRead:
     current_version = counter.version
 
     start_version = cursor.position.start_version if cursor.position else current_version
-    pull = Pull(context, since_version=cursor.version, start_version=start_version)
+    pull = Pull(
+        context, since_version=cursor.version, start_version=start_version, language=language
+    )
     is_unchanged = cursor.version == current_version
     page = ChangePage() if is_unchanged else fetch_change_page(pull, cursor.position)
 
@@ -67,11 +69,7 @@ def pull_changes(context: RequestContext, *, since: str) -> SyncRead:
     return SyncRead.model_validate(
         {
             **page.rows,
-            "staff": [serialize_staff(staff, caller.role) for staff in page.rows["staff"]],
-            "cash_movements": [
-                *page.rows["cash_movements"],
-                *map(convert_to_cash_movement, page.rows["drawer_payments"]),
-            ],
+            "cash_movements": page.rows["cash_movements"] + page.rows["drawer_payments"],
             "tombstones": page.tombstones,
             "business": business if is_first_page and is_business_changed else None,
             "current_staff": serialize_staff(current_staff, caller.role),

@@ -3,8 +3,15 @@ from uuid import uuid4
 import pytest
 
 from klimis.staff.models import Staff
-from tests.support.reviews import upload_review
+from tests.support.reviews import build_review, upload_review
 from tests.support.sales import build_cash_movement, build_shift_opening
+
+
+@pytest.fixture
+def post_entry(shop, cashier):
+    return lambda entry_type, payload: cashier.post(
+        "/reviews", json=build_review(cashier, shop.branch, entry_type, payload)
+    )
 
 
 @pytest.fixture
@@ -27,6 +34,9 @@ def valid_entry(request, shop, cashier, shift, build_haircut_sale):
         "open_shift": ("/shifts/open", build_shift_opening(other_branch)),
         "create_customer": ("/customers", {"id": uuid4(), "name": "Yoga"}),
         "sale": ("/transactions", build_haircut_sale()),
-        "cash_movement": (f"/shifts/{shift['id']}/cash-movements", build_cash_movement()),
+        "cash_movement": (
+            f"/shifts/{shift['id']}/cash-movements",
+            build_cash_movement(shiftId=shift["id"]),
+        ),
     }
     return request.param, *requests[request.param]

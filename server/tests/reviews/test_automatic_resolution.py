@@ -29,9 +29,11 @@ def test_review_resolves_when_its_entry_arrives_later(cashier, upload_entry, val
     assert list_reviews(cashier)[0]["status"] == "recorded"
 
 
-def test_entry_cannot_resolve_the_review_of_another_entry_type(cashier, upload_entry, valid_entry):
-    entry_type, path, body = valid_entry
-    upload_entry("cash_movement" if entry_type == "sale" else "sale", body)
+def test_entry_cannot_resolve_the_review_of_another_entry_type(
+    cashier, shift, upload_entry, valid_entry
+):
+    _, path, body = valid_entry
+    upload_entry("close_shift", body | {"shiftId": shift["id"], "countedCash": 0})
 
     assert get_error(cashier.post(path, json=body)) == (409, "entry_id_taken")
 

@@ -103,12 +103,12 @@ def test_record_keeps_the_total_after_the_voucher_value_changed(
     ("new_point_value", "expected"),
     [(500, (0, 0, 2_000)), (50, (1_000, 0, 1_000)), (0, (2_000, 0, 0))],
 )
-def test_record_keeps_the_total_after_the_point_value_changed(
+def test_record_keeps_the_total_of_a_sale_at_a_stale_point_value(
     shop, admin, upload_sale, new_point_value, expected
 ):
     customer = shop.add_customer(points_balance=20)
-    review = upload_sale(customerId=customer.id, pointsRedeemed=20, total=48_000)
     shop.update_record(Business, shop.id, point_value=new_point_value)
+    review = upload_sale(customerId=customer.id, pointsRedeemed=20, total=48_000)
 
     assert get_discounts(record_sale_review(admin, review)) == expected
 

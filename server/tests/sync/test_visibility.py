@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from klimis.staff.models import Staff
@@ -98,7 +100,7 @@ def test_cashier_learns_the_result_of_a_review(shop, admin, cashier, build_hairc
 
 
 def test_only_admins_receive_the_reviews_of_others(shop, admin, cashier, barber):
-    review = upload_review(cashier, shop.branch, "sale", {})
+    review = upload_review(cashier, shop.branch, "create_customer", {"id": uuid4(), "name": "Yoga"})
 
     assert (pull_page(admin)["reviews"], pull_page(barber)["reviews"]) == ([review], [])
 

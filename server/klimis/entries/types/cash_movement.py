@@ -38,6 +38,12 @@ def create_cash_movement(
         return CashMovementRead.model_validate(movement)
 
 
+class CashMovementPayload(CashMovementCreate):
+    """The request's body, with the shift from its path."""
+
+    shift_id: UUID
+
+
 def find_stored_movement(context: RequestContext, review: Review) -> CashMovement | None:
     return context.find_record(CashMovement, review.client_id)
 
@@ -52,8 +58,15 @@ def store_reviewed_movement(context: RequestContext, review: Review) -> CashMove
     return movement
 
 
+def replay_movement(context: RequestContext, review: Review) -> None:
+    values = parse_payload(review, CashMovementPayload, {"id": review.client_id})
+    record_cash_movement(context, shift_id=values.shift_id, values=values)
+
+
 HANDLER = EntryHandler(
     router=router,
+    payload_schema=CashMovementPayload,
+    replay_entry=replay_movement,
     find_stored_record=find_stored_movement,
     store_reviewed_entry=store_reviewed_movement,
     shift_id_field="shiftId",

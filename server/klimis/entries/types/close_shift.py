@@ -63,8 +63,14 @@ def store_reviewed_close(context: RequestContext, review: Review) -> Shift:
     return shift
 
 
+def replay_close(context: RequestContext, review: Review) -> None:
+    service.close_shift(context, values=parse_payload(review, ShiftClose, {}))
+
+
 HANDLER = EntryHandler(
     router=router,
+    payload_schema=ShiftClose,
+    replay_entry=replay_close,
     find_stored_record=find_closed_shift,
     store_reviewed_entry=store_reviewed_close,
     shift_id_field="shiftId",

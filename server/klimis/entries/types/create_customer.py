@@ -63,8 +63,15 @@ def store_pending_customer(context: RequestContext, customer_id: UUID) -> None:
         mark_review_recorded(review, customer)
 
 
+def replay_customer(context: RequestContext, review: Review) -> None:
+    values = parse_payload(review, CustomerCreate, {"id": review.client_id})
+    service.create_customer(context, values=values)
+
+
 HANDLER = EntryHandler(
     router=router,
+    payload_schema=CustomerCreate,
+    replay_entry=replay_customer,
     find_stored_record=find_stored_customer,
     store_reviewed_entry=store_reviewed_customer,
 )

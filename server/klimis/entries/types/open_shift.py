@@ -96,8 +96,17 @@ def get_or_create_shift(context: RequestContext, review: Review) -> Shift:
     return shift
 
 
+def replay_opening(context: RequestContext, review: Review) -> None:
+    values = parse_payload(
+        review, ShiftOpen, {"id": review.client_id, "branchId": review.branch_id}
+    )
+    service.open_shift(context, values=values)
+
+
 HANDLER = EntryHandler(
     router=router,
+    payload_schema=ShiftOpen,
+    replay_entry=replay_opening,
     find_stored_record=find_stored_shift,
     store_reviewed_entry=store_reviewed_opening,
     shift_id_field="id",

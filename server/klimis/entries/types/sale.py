@@ -4,6 +4,7 @@ from fastapi import APIRouter, Response
 
 from klimis.checkout.recording import record_reviewed_sale, record_sale
 from klimis.checkout.schemas import TransactionCreate
+from klimis.checkout.tickets import reject_paid_tickets
 from klimis.database.context import RequestContext
 from klimis.entries.deduplication import store_entry_once
 from klimis.entries.handler import EntryHandler
@@ -55,8 +56,21 @@ def store_reviewed_sale(context: RequestContext, review: Review) -> Transaction:
     return sale
 
 
+def replay_sale(context: RequestContext, review: Review) -> None:
+    values = parse_payload(review, TransactionCreate, {"clientId": review.client_id})
+    record_sale(context, values=values)
+
+
+def reject_duplicate_sale(context: RequestContext, review: Review) -> None:
+    values = parse_payload(review, TransactionCreate, {"clientId": review.client_id})
+    reject_paid_tickets(context, ticket_ids=values.queue_ticket_ids, branch_id=review.branch_id)
+
+
 HANDLER = EntryHandler(
     router=router,
+    payload_schema=TransactionCreate,
+    replay_entry=replay_sale,
+    reject_duplicate=reject_duplicate_sale,
     find_stored_record=find_stored_sale,
     store_reviewed_entry=store_reviewed_sale,
     shift_id_field="shiftId",

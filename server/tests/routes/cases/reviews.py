@@ -9,6 +9,7 @@ CASES = {
         ),
     ),
     "GET /reviews": RouteCase(OWN_DATA),
+    "GET /reviews/{review_id}": RouteCase(ADMIN_ONLY),
     "POST /reviews/{review_id}/record": RouteCase(ADMIN_ONLY),
     "POST /reviews/{review_id}/discard": RouteCase(
         ADMIN_ONLY, build_body=lambda scenario: {"reason": "Entered twice"}

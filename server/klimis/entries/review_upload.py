@@ -1,0 +1,69 @@
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import AwareDatetime, TypeAdapter
+
+from klimis.branches.models import Branch
+from klimis.clock import resolve_device_time
+from klimis.database.context import RequestContext
+from klimis.entries.deduplication import reject_taken_id
+from klimis.entries.registry import ENTRY_HANDLERS
+from klimis.entries.review_replay import find_entry_error
+from klimis.errors import ForbiddenError
+from klimis.reviews.authors import require_past_assignment, require_review_quota
+from klimis.reviews.causes import NO_ERROR_CODE, translate_error
+from klimis.reviews.models import Review
+from klimis.reviews.payloads import extract_entry_fields, parse_field
+from klimis.reviews.resolution import find_review, mark_review_recorded
+from klimis.reviews.schemas import ReviewCreate
+from klimis.schemas import Amount
+from klimis.staff.models import Staff
+
+ID_ADAPTER = TypeAdapter(UUID)
+AMOUNT_ADAPTER: TypeAdapter[int] = TypeAdapter(Amount)
+TIME_ADAPTER: TypeAdapter[datetime] = TypeAdapter(AwareDatetime)
+
+
+def create_review(context: RequestContext, *, values: ReviewCreate) -> tuple[Review, bool]:
+    """Return the review of `values.client_id`, and whether this call created it."""
+    if stored_review := find_review(context, client_id=values.client_id):
+        return stored_review, False
+    if not context.caller.is_admin and values.staff_id != context.caller.staff_id:
+        raise ForbiddenError
+
+    author = context.get_record(Staff, values.staff_id)
+    branch = context.get_record(Branch, values.branch_id)
+    if not context.caller.is_admin:
+        require_past_assignment(context, author, branch_id=branch.id)
+    require_review_quota(context, author)
+
+    review = build_review(values, author)
+    record = ENTRY_HANDLERS[review.entry_type].find_stored_record(context, review)
+    if record:
+        mark_review_recorded(review, record)
+    error = None if record else find_entry_error(context, review)
+    review.error_code = error.code if error else NO_ERROR_CODE
+    review.cause_messages = translate_error(error)
+    review.error_message = review.cause_messages["en"]
+    with reject_taken_id():
+        context.session.add(review)
+        context.session.flush()
+    return review, True
+
+
+def build_review(values: ReviewCreate, author: Staff) -> Review:
+    handler = ENTRY_HANDLERS[values.entry_type]
+    payload = extract_entry_fields(values.payload, handler.payload_schema)
+    entry_time = parse_field(payload, handler.time_field, TIME_ADAPTER) or values.created_at
+    return Review(
+        business_id=author.business_id,
+        client_id=values.client_id,
+        entry_type=values.entry_type,
+        staff_id=author.id,
+        staff_name=author.name,
+        branch_id=values.branch_id,
+        shift_id=parse_field(payload, handler.shift_id_field, ID_ADAPTER),
+        payload=payload,
+        amount=parse_field(payload, handler.amount_field, AMOUNT_ADAPTER) or 0,
+        created_at=resolve_device_time(entry_time),
+    )

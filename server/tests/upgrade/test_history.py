@@ -1,0 +1,66 @@
+"""The upgrade derives from the rows of release 1.0 what that release did not store."""
+
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import text
+
+from tests.support.release import (
+    ADMIN_HEADERS,
+    CASHIER_HEADERS,
+    serve_upgraded_database,
+)
+from tests.support.responses import get_success_body
+
+
+@pytest.fixture(scope="module")
+def upgraded_client():
+    with serve_upgraded_database() as client:
+        yield client
+
+
+@pytest.fixture(scope="module")
+def snapshot(upgraded_client):
+    return get_success_body(upgraded_client.get("/sync", headers=ADMIN_HEADERS))
+
+
+def run_sql(client, statement):
+    with client.app.state.engine.begin() as connection:
+        return connection.execute(text(statement))
+
+
+def test_stored_review_has_its_cause_in_indonesian(snapshot):
+    [review] = [each for each in snapshot["reviews"] if each["errorCode"] == "forbidden"]
+
+    assert review["cause"]["id"] == "Karyawan yang membuat data ini bukan lagi kasir atau Admin."
+
+
+def test_stored_sale_knows_its_ticket(upgraded_client):
+    query = "SELECT id, transaction_id FROM queue_tickets WHERE transaction_id IS NOT NULL"
+    ticket = run_sql(upgraded_client, query).first()
+
+    sale = upgraded_client.get(f"/transactions/{ticket.transaction_id}", headers=ADMIN_HEADERS)
+
+    assert str(ticket.id) in sale.json()["queueTicketIds"]
+
+
+def test_cashier_demoted_without_a_history_can_upload_a_review(upgraded_client):
+    cashier = upgraded_client.get("/sync", headers=CASHIER_HEADERS).json()["currentStaff"]
+    run_sql(
+        upgraded_client,
+        f"""
+        ALTER TABLE staff DISABLE TRIGGER keep_history;
+        UPDATE staff SET role = 'barber', performs_services = true WHERE id = '{cashier["id"]}';
+        ALTER TABLE staff ENABLE TRIGGER keep_history;
+        """,
+    )
+    customer = {"id": str(uuid4()), "name": "Yoga"}
+    body = {
+        "clientId": customer["id"],
+        "entryType": "create_customer",
+        "staffId": cashier["id"],
+        "branchId": cashier["branchIds"][0],
+        "payload": customer,
+    }
+
+    assert upgraded_client.post("/reviews", json=body, headers=CASHIER_HEADERS).status_code == 201
