@@ -1,8 +1,10 @@
-import { useMemo } from 'react';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
 
+import { isPermanentClientError } from '../api/errors';
 import { sortNewestFirst } from '../domain/history';
 import { useLocalRecords } from './records';
-import { useApiMutation } from './requests';
+import { useApiMutation, useApiQuery } from './requests';
 
 /** @typedef {import('../api/schema').components['schemas']['ReviewRead']} Review */
 
@@ -20,6 +22,45 @@ export function useRecordReview(review) {
   });
 }
 
+/** Other errors, such as a timeout, would hit every later request too. */
+const isEntryError = (error) => isPermanentClientError(error) || error.status === 500;
+
+/**
+ * Records `reviews` in order, each in its own request. `recordReviews` resolves with the errors of
+ * those that the server rejected, by review id, and can be repeated safely.
+ *
+ * @param {Review[]} reviews
+ */
+export function useRecordReviews(reviews) {
+  const queryClient = useQueryClient();
+  const [finishedCount, setFinishedCount] = useState(0);
+  const recordReview = useApiMutation({
+    request: (apiClient, { id }) =>
+      apiClient.post(`/reviews/${id}/record`, undefined, { params: { rejectDuplicate: true } }),
+    applyResponse: putReview,
+  });
+
+  async function recordEachReview() {
+    const errors = new Map();
+    for (const [index, review] of reviews.entries()) {
+      setFinishedCount(index);
+      try {
+        await recordReview.mutateAsync(review);
+      } catch (error) {
+        if (!isEntryError(error)) throw error;
+        errors.set(review.id, error);
+      }
+    }
+    return errors;
+  }
+
+  const { mutateAsync, isPending } = useMutation({
+    mutationFn: recordEachReview,
+    onSettled: () => queryClient.invalidateQueries(),
+  });
+  return { recordReviews: mutateAsync, isRecording: isPending, finishedCount };
+}
+
 /** @param {Review} review */
 export function useDiscardReview(review) {
   return useApiMutation({
@@ -33,6 +74,11 @@ export function useDiscardReview(review) {
 export function useReviews() {
   const reviews = useLocalRecords('reviews');
   return useMemo(() => sortNewestFirst(reviews), [reviews]);
+}
+
+/** Fetches a review with its payload, which a pull omits if it is large and resolved. */
+export function useFullReview(reviewId) {
+  return useApiQuery({ queryKey: ['reviews', reviewId], path: `/reviews/${reviewId}` });
 }
 
 export function usePendingReviewCount() {

@@ -1,7 +1,7 @@
 import { BRANCH_ID, createSequentialId, defineBuilder, getTimestamp } from './defaults';
 import { CASHIER } from './team';
 
-export const buildReview = defineBuilder(() => ({
+export const buildReview = defineBuilder(({ errorMessage = 'This shift is already closed.' }) => ({
   clientId: createSequentialId(),
   entryType: 'sale',
   staffId: CASHIER.id,
@@ -11,7 +11,8 @@ export const buildReview = defineBuilder(() => ({
   payload: { lines: [], total: 50_000, method: 'cash', amountPaid: 50_000 },
   amount: 50_000,
   errorCode: 'shift_closed',
-  errorMessage: 'This shift is already closed.',
+  errorMessage,
+  cause: { en: errorMessage, id: errorMessage },
   status: 'pending',
   resolutionReason: null,
   transactionId: null,

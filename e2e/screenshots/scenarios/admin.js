@@ -34,7 +34,7 @@ const SALES = [
   { route: 'Transactions', state: 'filter', steps: [tapButton('transactions:filter.title')] },
   { route: 'TransactionDetail', steps: [tapButton('close'), tapFirstRow(/Rp\d/)] },
   { route: 'Reviews' },
-  { route: 'ReviewDetail', steps: [tapFirstRow(/Ayu/)] },
+  { route: 'ReviewDetail', steps: [tapFirstRow(/Rp\d/)] },
   { route: 'ReviewDetail', state: 'record', steps: [tapButton('sync:detail.record')] },
   { route: 'Shift', state: 'closed' },
   { route: 'ShiftHistory' },

@@ -7,6 +7,7 @@ import { EXTREME_CONTENT_SCENARIO } from './extremeContent';
 import { FAULT_SCENARIO } from './faults';
 import { GUEST_SCENARIO } from './guest';
 import { NEW_BUSINESS_SCENARIO } from './newBusiness';
+import { REVIEW_SCENARIO } from './reviews';
 
 /**
  * A scenario loads the page once, and takes its captures in order.
@@ -20,6 +21,7 @@ export const SCENARIOS = {
   admin: ADMIN_SCENARIO,
   'new-business': NEW_BUSINESS_SCENARIO,
   corrections: CORRECTIONS_SCENARIO,
+  reviews: REVIEW_SCENARIO,
   faults: FAULT_SCENARIO,
   'extreme-content': EXTREME_CONTENT_SCENARIO,
 };

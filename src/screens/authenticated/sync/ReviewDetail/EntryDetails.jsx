@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { AmountRow, SectionCard } from '../../../../components';
+import { AmountRow, QueryState, SectionCard } from '../../../../components';
 import { translateEnum } from '../../../../domain/enums';
+import { useFullReview } from '../../../../hooks/reviews';
 import { useStaffList } from '../../../../hooks/staff';
 import { SaleDetails } from './SaleDetails';
 
@@ -11,8 +12,7 @@ function isReadableSale({ lines, total }) {
   return Number.isFinite(total) && Array.isArray(lines) && lines.every(isReadableLine);
 }
 
-/** Shows the fields of the entry's request that `ReviewSummary` leaves out. */
-export function EntryDetails({ review: { entryType, payload } }) {
+function PayloadDetails({ review: { entryType, payload } }) {
   const { t } = useTranslation('sync');
   const staffList = useStaffList();
 
@@ -35,5 +35,22 @@ export function EntryDetails({ review: { entryType, payload } }) {
         <AmountRow key={label} label={label} value={value} />
       ))}
     </SectionCard>
+  );
+}
+
+function FetchedDetails({ reviewId }) {
+  const query = useFullReview(reviewId);
+
+  return <QueryState query={query}>{() => <PayloadDetails review={query.data} />}</QueryState>;
+}
+
+/** Shows the fields of the entry's request that `ReviewSummary` leaves out. */
+export function EntryDetails({ review }) {
+  const isPayloadOmitted = review.status !== 'pending' && Object.keys(review.payload).length === 0;
+
+  return isPayloadOmitted ? (
+    <FetchedDetails reviewId={review.id} />
+  ) : (
+    <PayloadDetails review={review} />
   );
 }

@@ -97,3 +97,23 @@ test('still offers Discard for a malformed request body', async () => {
 
   expect(getButton('Discard')).toBeEnabled();
 });
+
+test('warns before recording the second sale of a ticket', async () => {
+  await renderReview([{ ...SALE_REVIEW, errorCode: 'ticket_already_paid' }]);
+
+  fireEvent.press(getButton('Record'));
+
+  expect(screen.getByText(/only if the customer really paid twice/)).toBeOnTheScreen();
+});
+
+test('fetches the lines that the pull omitted from a resolved review', async () => {
+  const review = { ...SALE_REVIEW, status: 'discarded' };
+
+  await renderScreen(ReviewDetailScreen, {
+    params: { reviewId: review.id },
+    records: { services: [HAIRCUT], reviews: [{ ...review, payload: {} }] },
+    stubs: { 'GET /reviews/:id': () => review },
+  });
+
+  expect(await screen.findByText('1 × Rp50.000 · Agus')).toBeOnTheScreen();
+});

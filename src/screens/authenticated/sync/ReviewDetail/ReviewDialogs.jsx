@@ -8,6 +8,8 @@ export function RecordDialog({ review, onResolved, onClose }) {
   const { t } = useTranslation('sync');
   const toast = useToast();
   const recordReview = useRecordReview(review);
+  const isTicketPaid = review.errorCode === 'ticket_already_paid';
+  const messageKey = isTicketPaid ? 'ticket_already_paid' : review.entryType;
 
   async function confirmRecording() {
     await recordReview.mutateAsync();
@@ -17,9 +19,9 @@ export function RecordDialog({ review, onResolved, onClose }) {
 
   return (
     <ConfirmDialog
-      tone="success"
+      tone={isTicketPaid ? 'warning' : 'success'}
       title={t('detail.recordTitle', { title: describeReview(review, t).title })}
-      message={t([`detail.recordMessages.${review.entryType}`, 'common:updateApp'])}
+      message={t([`detail.recordMessages.${messageKey}`, 'common:updateApp'])}
       confirmLabel={t('detail.record')}
       onConfirm={confirmRecording}
       onClose={onClose}

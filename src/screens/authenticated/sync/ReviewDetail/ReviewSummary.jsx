@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { AmountRow, Card, Divider, Notice, Row, Text } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
+import { getReviewCause } from '../../../../domain/sync/reviews';
 import { useBranches } from '../../../../hooks/branches';
 import { useDates } from '../../../../hooks/useDates';
 import { describeReview } from '../shared/describeEntry';
 import { ReviewPill } from '../shared/ReviewRow';
 
 export function ReviewSummary({ review }) {
-  const { t } = useTranslation('sync');
+  const { t, i18n } = useTranslation('sync');
   const dates = useDates();
   const branch = useBranches().find(({ id }) => id === review.branchId);
   const { title, amount } = describeReview(review, t);
@@ -32,7 +33,7 @@ export function ReviewSummary({ review }) {
       <Notice
         tone={review.status === 'pending' ? 'danger' : 'neutral'}
         title={t('detail.cause')}
-        message={review.errorMessage}
+        message={getReviewCause(review, i18n.language)}
       />
     </Card>
   );

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildReview } from '../../../../test/builders';
 import { renderScreen } from '../../../../test/renderScreen';
@@ -41,4 +41,14 @@ test('opens a review', async () => {
     name: 'ReviewDetail',
     params: { reviewId: PENDING_REVIEWS[1].id },
   });
+});
+
+test("shows a cause in the reader's language, also offline", async () => {
+  const cause = { en: 'This shift is already closed.', id: 'Shift ini sudah ditutup.' };
+  const { runtime, goOffline } = await renderReviews([buildReview({ cause })]);
+  await goOffline();
+
+  await act(async () => runtime.preferencesStore.setState({ language: 'id' }));
+
+  expect(screen.getByText(/Shift ini sudah ditutup/)).toBeOnTheScreen();
 });

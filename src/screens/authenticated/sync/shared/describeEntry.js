@@ -8,7 +8,7 @@ const DESCRIPTIONS = {
   }),
   create_customer: (payload, t) => ({
     icon: 'person-add-outline',
-    title: t('sync:entryTypes.create_customer', { name: payload.name }),
+    title: t('sync:entryTypes.create_customer', { name: payload.name ?? '' }),
     amount: null,
   }),
   sale: (payload, t) => ({
@@ -18,7 +18,7 @@ const DESCRIPTIONS = {
   }),
   cash_movement: (payload, t) => ({
     icon: payload.direction === 'in' ? 'arrow-down' : 'arrow-up',
-    title: t(`sync:entryTypes.cash_${payload.direction}`),
+    title: t([`sync:entryTypes.cash_${payload.direction}`, 'sync:entryTypes.cash_movement']),
     amount: payload.amount,
   }),
   close_shift: (payload, t) => ({
