@@ -10,7 +10,7 @@ const SEED = process.env.SIMULATION_SEED ?? '1';
 const POINTS_PER_AMOUNT = 10_000;
 
 /** The only rejections that correct devices can cause, by competing with each other. */
-const CONFLICT_CODES = ['shift_closed', 'voucher_used_up', 'points_exceed_balance'];
+const CONFLICT_CODES = ['shift_closed', 'voucher_used_up', 'points_exceed_balance', 'no_error'];
 
 let server, confirmed, stored, devices;
 /** The ids of entries that an Admin discarded or has yet to review. */
