@@ -29,9 +29,20 @@ def validate_payment(values: TransactionCreate) -> None:
         raise errors.CashInsufficientError(amount_due=values.amount_due)
     if not is_cash and values.amount_paid != values.amount_due:
         raise errors.AmountPaidMismatchError(amount_due=values.amount_due)
-    # The sale's method pays the whole tip, and must have something to pay.
-    max_split_cash_amount = 0 if is_cash else min(values.total, values.amount_due - 1)
-    if values.split_cash_amount and values.split_cash_amount > max_split_cash_amount:
+    validate_split(
+        values.split_cash_amount,
+        method=values.method,
+        total=values.total,
+        tip_amount=values.tip_amount,
+    )
+
+
+def validate_split(
+    split_cash_amount: int, *, method: PaymentMethod, total: int, tip_amount: int
+) -> None:
+    """The sale's `method` pays the whole tip, and must have something to pay."""
+    max_amount = 0 if method is PaymentMethod.CASH else min(total, total + tip_amount - 1)
+    if split_cash_amount and split_cash_amount > max_amount:
         raise errors.SplitOutOfRangeError
 
 

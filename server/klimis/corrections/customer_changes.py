@@ -7,7 +7,7 @@ from klimis.checkout.loyalty import add_points, count_visit, reverse_visit
 from klimis.checkout.pricing import calculate_points_earned
 from klimis.checkout.terms import load_sale_terms
 from klimis.corrections.proration import prorate_points
-from klimis.customers.lookup import follow_merges
+from klimis.customers.lookup import resolve_customer
 from klimis.customers.models import Customer, PointsReason
 from klimis.database.context import RequestContext
 from klimis.transactions.corrections import CorrectedField
@@ -42,8 +42,7 @@ def change_customer(
 
 
 def get_new_customer(context: RequestContext, customer_id: UUID) -> Customer:
-    record = context.find_record(Customer, customer_id)
-    customer = follow_merges(context, record) if record else None
+    customer = resolve_customer(context, customer_id)
     if customer is None or customer.deleted:
         raise checkout_errors.SaleCustomerNotFoundError
     return customer

@@ -1,7 +1,7 @@
 """Replaces the way in which a sale was paid."""
 
-from klimis.checkout.errors import SplitOutOfRangeError
 from klimis.checkout.sale_rows import build_payments
+from klimis.checkout.validation import validate_split
 from klimis.corrections.ledger import PaymentKey, append_payment
 from klimis.shifts.models import Shift
 from klimis.transactions.corrections import CorrectedField
@@ -13,8 +13,7 @@ from klimis.transactions.schemas import SaleChangeRead
 def change_payment(
     sale: Transaction, *, shift: Shift, method: PaymentMethod, split_cash_amount: int
 ) -> list[SaleChangeRead]:
-    if split_cash_amount and (method is PaymentMethod.CASH or split_cash_amount >= sale.total):
-        raise SplitOutOfRangeError
+    validate_split(split_cash_amount, method=method, total=sale.total, tip_amount=sale.tip_amount)
     changes = [
         SaleChangeRead(field=field, old_value=str(old_value), new_value=str(new_value))
         for field, old_value, new_value in (

@@ -40,6 +40,7 @@ def match_method(method: PaymentMethod) -> ColumnElement[bool]:
         Payment.transaction_id == Transaction.id,
         Payment.method == PaymentMethod.CASH,
         Payment.purpose == PaymentPurpose.SALE,
+        ~Payment.is_void_reversal,
     )
     return or_(Transaction.method == method, cash_amount.scalar_subquery() > 0)
 

@@ -9,7 +9,7 @@ from tests.support.corrections import (
 )
 from tests.support.reports import get_report
 from tests.support.responses import get_error, pick_fields
-from tests.support.sales import get_customer, get_shift
+from tests.support.sales import get_customer, get_shift, list_sales, void_sale
 
 
 @pytest.fixture
@@ -60,6 +60,21 @@ def test_cash_part_must_be_below_the_total(admin, create_sale):
     response = post_correction(admin, create_sale(), method="qris", splitCashAmount=50_000)
 
     assert get_error(response) == (422, "split_out_of_range")
+
+
+def test_cash_part_can_be_the_whole_total_beside_a_tip(admin, shift, barber, create_sale):
+    sale = create_sale(tipAmount=5_000, tipBarberId=barber.id)
+
+    correct_sale(admin, sale, method="qris", splitCashAmount=50_000)
+
+    assert list_expected_cash(admin, shift) == [150_000]
+
+
+def test_cash_filter_follows_corrections_and_keeps_voided_sales(admin, create_sale):
+    correct_sale(admin, create_sale(), method="qris")
+    voided_sale = void_sale(admin, create_sale(method="qris", splitCashAmount=20_000))
+
+    assert list_sales(admin, method="cash") == [voided_sale]
 
 
 def test_correction_must_change_something(admin, create_sale):

@@ -2,7 +2,7 @@
 
 from enum import StrEnum, auto
 
-from sqlalchemy import Enum, Label, case, literal, null, select, union_all
+from sqlalchemy import BigInteger, Enum, Label, Text, case, cast, literal, null, select, union_all
 
 from klimis.branches.models import Branch
 from klimis.exports.source import BRANCH_NAME, ExportQuery, ExportSource, select_branch_time
@@ -14,6 +14,9 @@ from klimis.transactions.refunds import IS_REFUND_PAID, Refund, RefundLine
 
 # Starts the name of a column that orders the rows and is not exported.
 SORT_PREFIX = "sort_"
+# PostgreSQL merges two ordered queries only if their column types are identical.
+ZERO = cast(0, BigInteger)
+NO_TEXT = cast(null(), Text)
 
 
 class RowType(StrEnum):
@@ -85,15 +88,15 @@ def build_sales_source(scope: ReportScope) -> ExportSource:
             Refund.cashier_name,
             Transaction.customer_name,
             (-Refund.amount).label("subtotal"),
-            literal(0).label("manual_discount"),
-            null().label("voucher_code"),
-            literal(0).label("voucher_discount"),
-            literal(0).label("points_discount"),
+            ZERO.label("manual_discount"),
+            NO_TEXT.label("voucher_code"),
+            ZERO.label("voucher_discount"),
+            ZERO.label("points_discount"),
             (-Refund.amount).label("total"),
             Refund.method,
             *(case((Refund.method == method, -Refund.amount), else_=0) for method in PaymentMethod),
-            literal(0).label("tip_amount"),
-            null().label("tip_barber_name"),
+            ZERO.label("tip_amount"),
+            NO_TEXT.label("tip_barber_name"),
         )
     )
     return merge_queries(sales=sales, refunds=refunds)

@@ -48,7 +48,7 @@ export function PaymentForm({ sale, title }) {
             name="splitCashAmount"
             label={t('payment.cashPart')}
             hint={t('payment.cashPartHint')}
-            rules={{ max: sale.total - 1 }}
+            rules={{ max: sale.tipAmount > 0 ? sale.total : sale.total - 1 }}
           />
         )}
       </FormCard>
