@@ -43,6 +43,8 @@ export function createAuthRoutes(database, initialAccounts) {
   }
 
   function inviteStaff({ body: { staffId, ...fields } }) {
+    const duplicate = database.getRecord('staff', fields.id);
+    if (duplicate) return duplicate;
     const existing = database.getRecord('staff', staffId);
     const staff = buildStaff({ ...existing, ...fields, invitationStatus: 'sent' });
     return new HttpResponse(201, database.saveRecord('staff', staff));

@@ -11,6 +11,7 @@ export const buildStaff = defineBuilder(({ role = 'barber' }) => ({
   userId: null,
   commissionPct: null,
   invitationStatus: 'none',
+  invitationExpiresAt: null,
 }));
 
 export const ADMIN = buildStaff({ name: 'Hendra', role: 'admin' });

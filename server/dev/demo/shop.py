@@ -167,6 +167,7 @@ def create_shop(session: Session, settings: Settings, created_at: datetime) -> D
                 for values in catalog.build_customers(random)
             ],
             vouchers=[
-                create_voucher(context, values=values) for values in catalog.build_vouchers(today)
+                create_voucher(context, values=values)[0]
+                for values in catalog.build_vouchers(today)
             ],
         )

@@ -51,10 +51,10 @@ def find_invitee(context: RequestContext, values: InvitationCreate) -> Staff | N
 
 
 def save_invitee(context: RequestContext, values: InvitationCreate) -> Staff:
-    staff_fields = values.model_dump(exclude={"email", "staff_id"}, exclude_unset=True)
+    staff_fields = values.model_dump(exclude={"id", "email", "staff_id"}, exclude_unset=True)
     invitee = find_invitee(context, values)
     if invitee is None:
-        staff, _ = create_staff(context, values=StaffCreate(**staff_fields))
+        staff, _ = create_staff(context, values=StaffCreate(id=values.id, **staff_fields))
         return staff
     if invitee.user_id:
         raise InvitationAcceptedError(staff_name=invitee.name)
@@ -86,6 +86,7 @@ def send_invitation(
     session.execute(delete(Invitation).filter_by(business_id=staff.business_id, staff_id=staff.id))
     invitation = Invitation(business_id=staff.business_id, staff_id=staff.id, email=email)
     codes = assign_codes(invitation, lifetime, auth.settings)
+    staff.invitation_expires_at = invitation.expires_at
     session.add(invitation)
     session.flush()
 
@@ -109,12 +110,16 @@ def send_invitation(
 
 def create_invitation(
     context: RequestContext, *, auth: AuthContext, values: InvitationCreate
-) -> Staff:
+) -> tuple[Staff, bool]:
+    """Return the invitee, and whether this call invited them. A stored `values.id` is a retry."""
+    if stored_staff := context.find_record(Staff, values.id):
+        return stored_staff, False
+
     staff = save_invitee(context, values)
     send_invitation(
         context.session, auth, staff=staff, email=values.email, inviter_name=context.caller.name
     )
-    return staff
+    return staff, True
 
 
 def verify_invitation_code(auth: AuthContext, *, email: str, code: str) -> Invitation | None:

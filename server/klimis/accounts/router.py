@@ -1,6 +1,6 @@
 from http import HTTPStatus
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from klimis.accounts import invitations, password_changes, registration, sessions
 from klimis.accounts.account_router import router as account_router
@@ -19,6 +19,7 @@ from klimis.accounts.schemas import (
     SessionRead,
     SessionSwitch,
 )
+from klimis.http.creation import build_duplicate_response_spec, get_creation_status
 from klimis.http.dependencies import (
     Database,
 )
@@ -60,15 +61,20 @@ def switch_business(body: SessionSwitch, auth: Auth, auth_session_id: AuthSessio
     return sessions.switch_business(auth, auth_session_id=auth_session_id, staff_id=body.staff_id)
 
 
-@router.post("/invite", status_code=HTTPStatus.CREATED)
-def invite_staff(body: InvitationCreate, auth: Auth, database: Database) -> StaffRead:
+@router.post(
+    "/invite", status_code=HTTPStatus.CREATED, responses=build_duplicate_response_spec(StaffRead)
+)
+def invite_staff(
+    body: InvitationCreate, response: Response, auth: Auth, database: Database
+) -> StaffRead:
     """The mail is sent after the response. `invitationStatus` then becomes `sent` or `failed`."""
     # Authorized first, so that only an Admin reaches the mail limits.
     database.authorize_caller(ADMIN_ONLY)
     user, inviter = sessions.get_token_holder(auth, database.auth_session_id)
     limits = list_invitation_limits(user, inviter, recipient=body.email)
     with reserve_capacity(auth, limits), database.begin_write(ADMIN_ONLY) as context:
-        staff = invitations.create_invitation(context, auth=auth, values=body)
+        staff, is_created = invitations.create_invitation(context, auth=auth, values=body)
+        response.status_code = get_creation_status(is_created)
         return serialize_staff(staff, context.caller.role)
 
 

@@ -11,7 +11,7 @@ from klimis.business.schemas import BusinessRead
 from klimis.limits import MAX_PASSWORD_BYTES, MIN_PASSWORD_LENGTH
 from klimis.roles import Role
 from klimis.schemas import ApiModel, LongText, Name, ShortText
-from klimis.staff.schemas import StaffFields, StaffRead
+from klimis.staff.schemas import StaffCreate, StaffRead
 
 # Starts an RFC 2047 encoded word, which a mail header would decode into another address.
 ENCODED_WORD_PREFIX = "=?"
@@ -78,7 +78,7 @@ class MembershipRead(ApiModel):
     role: Role
 
 
-class InvitationCreate(StaffFields):
+class InvitationCreate(StaffCreate):
     email: Email
     staff_id: UUID | None = Field(default=None, description="Invites this existing staff member.")
 

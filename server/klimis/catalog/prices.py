@@ -8,7 +8,7 @@ from sqlalchemy.orm.attributes import flag_modified
 
 from klimis.branches.service import require_known_branches
 from klimis.catalog.models import Service, ServicePrice
-from klimis.catalog.schemas import BranchPrice
+from klimis.catalog.schemas import BranchPrice, BranchPriceChange
 from klimis.database.bulk import build_bulk_insert
 from klimis.database.context import RequestContext
 
@@ -65,3 +65,17 @@ def replace_branch_prices(
     flag_modified(service, "price")
     context.session.flush()
     context.session.expire(service, ["branch_prices"])
+
+
+def change_branch_prices(
+    context: RequestContext, *, service: Service, changes: list[BranchPriceChange]
+) -> None:
+    """Set or remove the overrides of the branches in `changes`, and keep the others."""
+    stored_prices = {row.branch_id: row.price for row in service.branch_prices}
+    prices = stored_prices | {change.branch_id: change.price for change in changes}
+    branch_prices = [
+        BranchPrice(branch_id=branch_id, price=price)
+        for branch_id, price in prices.items()
+        if price is not None
+    ]
+    replace_branch_prices(context, service=service, branch_prices=branch_prices)

@@ -19,7 +19,14 @@ class BranchPrice(ApiModel):
     price: Amount
 
 
-def reject_repeated_branch(branch_prices: list[BranchPrice]) -> list[BranchPrice]:
+class BranchPriceChange(ApiModel):
+    branch_id: UUID
+    price: Amount | None = Field(description="Null removes the override.")
+
+
+def reject_repeated_branch(
+    branch_prices: list[BranchPrice | BranchPriceChange],
+) -> list[BranchPrice | BranchPriceChange]:
     if len({branch_price.branch_id for branch_price in branch_prices}) < len(branch_prices):
         raise PydanticCustomError("repeated_branch", "each branch_id must occur at most once")
     return branch_prices
@@ -27,6 +34,11 @@ def reject_repeated_branch(branch_prices: list[BranchPrice]) -> list[BranchPrice
 
 BranchPrices = Annotated[
     list[BranchPrice], Field(max_length=MAX_BRANCH_COUNT), AfterValidator(reject_repeated_branch)
+]
+BranchPriceChanges = Annotated[
+    list[BranchPriceChange],
+    Field(max_length=MAX_BRANCH_COUNT),
+    AfterValidator(reject_repeated_branch),
 ]
 
 
@@ -51,6 +63,9 @@ class ServiceUpdate(ApiModel):
     duration_min: Duration = OMITTED
     commission_pct: Percent = OMITTED
     branch_prices: BranchPrices = Field(default=OMITTED, description="Replaces every override.")
+    branch_price_changes: BranchPriceChanges = Field(
+        default=OMITTED, description="Keeps the overrides of the other branches."
+    )
     track_stock: bool = OMITTED
     low_stock_threshold: LowStockThreshold = OMITTED
     archived: bool = OMITTED

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from klimis.catalog.models import Service, ServiceType
-from klimis.catalog.prices import record_base_prices, replace_branch_prices
+from klimis.catalog.prices import change_branch_prices, record_base_prices, replace_branch_prices
 from klimis.catalog.schemas import ServiceCreate, ServiceUpdate
 from klimis.database.context import RequestContext
 from klimis.errors import NotFoundError
@@ -42,10 +42,14 @@ def create_service(context: RequestContext, *, values: ServiceCreate) -> tuple[S
 def update_service(context: RequestContext, *, service_id: UUID, values: ServiceUpdate) -> Service:
     service = get_service(context, service_id=service_id)
     previous_price = service.price
-    service.apply_changes(values.model_dump(exclude={"branch_prices"}, exclude_unset=True))
+    service.apply_changes(
+        values.model_dump(exclude={"branch_prices", "branch_price_changes"}, exclude_unset=True)
+    )
     save_service(context, service)
     if service.price != previous_price:
         record_base_prices(context, prices={service.id: service.price})
     if "branch_prices" in values.model_fields_set:
         replace_branch_prices(context, service=service, branch_prices=values.branch_prices)
+    if "branch_price_changes" in values.model_fields_set:
+        change_branch_prices(context, service=service, changes=values.branch_price_changes)
     return service

@@ -36,7 +36,7 @@ def update_customer(customer_id: UUID, body: CustomerUpdate, database: Database)
 
 @router.delete("/{customer_id}")
 def delete_customer(customer_id: UUID, database: Database) -> CustomerRead:
-    """Delete a customer. One who appears in a sale is archived instead."""
+    """Delete a customer. One who has sales or points is archived instead."""
     with database.begin_write(ADMIN_OR_CASHIER) as context:
         customer = service.delete_customer(context, customer_id=customer_id)
         return CustomerRead.model_validate(customer)

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from klimis.database.context import RequestContext
 from klimis.payroll.models import PaySettings
-from klimis.payroll.schemas import PayRates
+from klimis.payroll.schemas import PayRates, PayRatesUpdate
 from klimis.staff.models import Staff
 
 
@@ -19,3 +19,12 @@ def set_pay_rates(context: RequestContext, *, staff_id: UUID, rates: PayRates) -
         PaySettings(business_id=context.business_id, staff_id=staff.id, **rates.model_dump())
     )
     context.session.flush()
+
+
+def update_pay_rates(
+    context: RequestContext, *, staff_id: UUID, values: PayRatesUpdate
+) -> PayRates:
+    stored_rates = get_pay_rates(context, staff_id=staff_id)
+    rates = stored_rates.model_copy(update=values.model_dump(exclude_unset=True))
+    set_pay_rates(context, staff_id=staff_id, rates=rates)
+    return rates

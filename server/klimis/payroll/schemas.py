@@ -9,7 +9,7 @@ from pydantic_core import PydanticCustomError
 from klimis.cash_movements.models import CashCategory
 from klimis.limits import MAX_AMOUNT
 from klimis.payroll.models import PayBalance, PayCorrectionCause, PayslipStatus
-from klimis.schemas import Amount, ApiModel, BusinessDate, JsonDecimal, Name
+from klimis.schemas import OMITTED, Amount, ApiModel, BusinessDate, JsonDecimal, Name
 
 MAX_SAFE_JSON_INTEGER = 2**53 - 1
 
@@ -75,6 +75,11 @@ class PayoutRead(EarningRead):
 class PayRates(ApiModel):
     monthly_base_pay: Amount
     daily_allowance: Amount
+
+
+class PayRatesUpdate(ApiModel):
+    monthly_base_pay: Amount = OMITTED
+    daily_allowance: Amount = OMITTED
 
 
 class PaySummaryRead(ApiModel):

@@ -14,6 +14,7 @@ from klimis.payroll.schemas import (
     PayCorrectionRead,
     PayoutRead,
     PayRates,
+    PayRatesUpdate,
     PaySummaryRead,
     TipRead,
 )
@@ -87,3 +88,10 @@ def set_pay_rates(staff_id: UUID, body: PayRates, database: Database) -> PayRate
     with database.begin_write(ADMIN_ONLY) as context:
         rates.set_pay_rates(context, staff_id=staff_id, rates=body)
         return body
+
+
+@router.patch("/pay-rates")
+def update_pay_rates(staff_id: UUID, body: PayRatesUpdate, database: Database) -> PayRates:
+    """A rate that the body leaves out keeps its value."""
+    with database.begin_write(ADMIN_ONLY) as context:
+        return rates.update_pay_rates(context, staff_id=staff_id, values=body)

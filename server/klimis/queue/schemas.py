@@ -20,6 +20,9 @@ class QueueTicketCreate(ApiModel):
 class QueueTicketUpdate(ApiModel):
     status: TicketStatus = OMITTED
     barber_id: UUID | None = Field(default=OMITTED, description="Null means any barber.")
+    name: Name = OMITTED
+    customer_id: UUID | None = OMITTED
+    service_ids: list[UUID] = Field(default=OMITTED, max_length=MAX_TICKET_SERVICE_COUNT)
 
 
 class QueueTicketRead(ApiModel):

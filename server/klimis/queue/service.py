@@ -46,6 +46,22 @@ def require_available_barber(context: RequestContext, *, barber_id: UUID, branch
         raise TicketBarberUnavailableError(barber_name=barber.name)
 
 
+def require_known_services(context: RequestContext, *, service_ids: list[UUID]) -> None:
+    for service_id in service_ids:
+        context.get_record(Service, service_id)
+
+
+def require_active_ticket(ticket: QueueTicket) -> None:
+    if ticket.status not in ACTIVE_STATUSES:
+        raise TicketFinishedError(number=ticket.number)
+
+
+def resolve_customer_id(context: RequestContext, *, customer_id: UUID | None) -> UUID | None:
+    if customer_id is None:
+        return None
+    return follow_merges(context, context.get_record(Customer, customer_id)).id
+
+
 def get_next_number(context: RequestContext, *, branch_id: UUID, business_date: date) -> int:
     """The business's write lock keeps two requests from reading the same maximum."""
     query = select(func.max(QueueTicket.number)).where(
@@ -64,8 +80,7 @@ def create_ticket(
     branch = get_active_branch(context, branch_id=values.branch_id)
     if values.barber_id:
         require_available_barber(context, barber_id=values.barber_id, branch_id=branch.id)
-    for service_id in values.service_ids:
-        context.get_record(Service, service_id)
+    require_known_services(context, service_ids=values.service_ids)
 
     business_date = get_business_date(get_current_time(), branch.time_zone)
     ticket = QueueTicket(
@@ -74,9 +89,7 @@ def create_ticket(
         number=get_next_number(context, branch_id=branch.id, business_date=business_date),
         **values.model_dump(),
     )
-    if values.customer_id:
-        customer = context.get_record(Customer, values.customer_id)
-        ticket.customer_id = follow_merges(context, customer).id
+    ticket.customer_id = resolve_customer_id(context, customer_id=values.customer_id)
     context.session.add(ticket)
     try:
         context.session.flush()
@@ -87,8 +100,6 @@ def create_ticket(
 
 
 def assign_barber(context: RequestContext, *, ticket: QueueTicket, barber_id: UUID | None) -> None:
-    if ticket.status not in ACTIVE_STATUSES:
-        raise TicketFinishedError(number=ticket.number)
     if barber_id:
         require_available_barber(context, barber_id=barber_id, branch_id=ticket.branch_id)
     ticket.barber_id = barber_id
@@ -98,6 +109,15 @@ def update_ticket(
     context: RequestContext, *, ticket_id: UUID, values: QueueTicketUpdate
 ) -> QueueTicket:
     ticket = context.get_record(QueueTicket, ticket_id)
+    if values.model_fields_set - {"status"}:
+        require_active_ticket(ticket)
+    if "name" in values.model_fields_set:
+        ticket.name = values.name
+    if "customer_id" in values.model_fields_set:
+        ticket.customer_id = resolve_customer_id(context, customer_id=values.customer_id)
+    if "service_ids" in values.model_fields_set:
+        require_known_services(context, service_ids=values.service_ids)
+        ticket.service_ids = values.service_ids
     if "barber_id" in values.model_fields_set:
         assign_barber(context, ticket=ticket, barber_id=values.barber_id)
     if "status" in values.model_fields_set:

@@ -40,6 +40,8 @@ class Staff(SyncedMixin, TenantModel):
     invitation_status: Mapped[InvitationStatus] = mapped_column(default=InvitationStatus.NONE)
     # When this person was last demoted or deactivated while they could sign in as an Admin.
     admin_removed_at: Mapped[datetime | None]
+    # A copy of the invitation's expiry, which devices pull with this row.
+    invitation_expires_at: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     @property

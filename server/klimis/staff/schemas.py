@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID, uuid4
 
@@ -8,7 +9,13 @@ from klimis.roles import Role
 from klimis.schemas import OMITTED, ApiModel, Name, Percent
 from klimis.staff.models import InvitationStatus, Staff
 
-ADMIN_ONLY_FIELDS = ("email", "user_id", "commission_pct", "invitation_status")
+ADMIN_ONLY_FIELDS = (
+    "email",
+    "user_id",
+    "commission_pct",
+    "invitation_status",
+    "invitation_expires_at",
+)
 
 
 def remove_duplicates(branch_ids: list[UUID]) -> list[UUID]:
@@ -42,7 +49,7 @@ class StaffUpdate(ApiModel):
 
 
 class StaffRead(ApiModel):
-    """`email`, `userId`, `commissionPct` and `invitationStatus` are null except for an Admin."""
+    """`email`, `userId`, `commissionPct` and `invitation*` are null except for an Admin."""
 
     id: UUID
     business_id: UUID
@@ -55,6 +62,7 @@ class StaffRead(ApiModel):
     user_id: UUID | None
     commission_pct: Percent | None
     invitation_status: InvitationStatus | None
+    invitation_expires_at: datetime | None
 
 
 def serialize_staff(staff: Staff | StaffRead, viewer_role: Role) -> StaffRead:

@@ -1,8 +1,9 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
+from klimis.http.creation import build_duplicate_response_spec, get_creation_status
 from klimis.http.dependencies import Database
 from klimis.pagination import Page, PageQuery
 from klimis.roles import ADMIN_ONLY, ADMIN_OR_CASHIER
@@ -18,10 +19,14 @@ def list_vouchers(page: PageQuery, database: Database) -> Page[VoucherRead]:
         return service.list_vouchers(context, page=page)
 
 
-@router.post("", status_code=HTTPStatus.CREATED)
-def create_voucher(body: VoucherCreate, database: Database) -> VoucherRead:
+@router.post(
+    "", status_code=HTTPStatus.CREATED, responses=build_duplicate_response_spec(VoucherRead)
+)
+def create_voucher(body: VoucherCreate, response: Response, database: Database) -> VoucherRead:
     with database.begin_write(ADMIN_ONLY) as context:
-        return VoucherRead.model_validate(service.create_voucher(context, values=body))
+        voucher, is_created = service.create_voucher(context, values=body)
+        response.status_code = get_creation_status(is_created)
+        return VoucherRead.model_validate(voucher)
 
 
 @router.get("/{voucher_id}")

@@ -1,6 +1,6 @@
 from datetime import date
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import AfterValidator, Field
 
@@ -14,6 +14,7 @@ UseLimit = Annotated[int, Field(strict=True, ge=1, le=MAX_AMOUNT)]
 
 
 class VoucherCreate(ApiModel):
+    id: UUID = Field(default_factory=uuid4, description="Makes a retry safe.")
     code: VoucherCode
     kind: VoucherKind
     value: VoucherValue

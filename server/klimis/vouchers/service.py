@@ -48,13 +48,17 @@ def list_vouchers(context: RequestContext, *, page: PageRequest) -> Page[Voucher
     )
 
 
-def create_voucher(context: RequestContext, *, values: VoucherCreate) -> Voucher:
+def create_voucher(context: RequestContext, *, values: VoucherCreate) -> tuple[Voucher, bool]:
+    """Return the voucher with `values.id`, and whether this call created it."""
+    if stored_voucher := context.find_record(Voucher, values.id):
+        return stored_voucher, False
+
     voucher = Voucher(business_id=context.business_id, **values.model_dump())
     validate_terms(voucher)
     require_unused_code(context, code=voucher.code)
     context.session.add(voucher)
     context.session.flush()
-    return voucher
+    return voucher, True
 
 
 def update_voucher(context: RequestContext, *, voucher_id: UUID, values: VoucherUpdate) -> Voucher:

@@ -60,6 +60,25 @@ def test_base_price_change_keeps_the_overrides(shop, admin, haircut):
     assert service["branchPrices"] == [{"branchId": str(shop.branch.id), "price": 70_000}]
 
 
+def change_branch_price(admin, service, branch, price):
+    body = {"branchPriceChanges": [{"branchId": branch.id, "price": price}]}
+    return admin.patch(f"/services/{service.id}", json=body).json()["branchPrices"]
+
+
+def test_change_for_one_branch_keeps_the_price_of_another(shop, admin, haircut):
+    set_branch_price(admin, haircut, shop.branch, 70_000)
+
+    branch_prices = change_branch_price(admin, haircut, shop.add_branch(), 0)
+
+    assert sorted(entry["price"] for entry in branch_prices) == [0, 70_000]
+
+
+def test_change_to_null_removes_the_override(shop, admin, haircut):
+    set_branch_price(admin, haircut, shop.branch, 70_000)
+
+    assert change_branch_price(admin, haircut, shop.branch, None) == []
+
+
 def test_empty_list_removes_the_overrides(shop, admin, haircut):
     set_branch_price(admin, haircut, shop.branch, 70_000)
 

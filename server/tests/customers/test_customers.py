@@ -120,6 +120,14 @@ def test_delete_archives_a_customer_with_sales(shop, cashier):
     assert cashier.get(f"/customers/{customer.id}").json()["archived"] is True
 
 
+def test_delete_archives_a_customer_with_points_and_no_sales(shop, cashier):
+    customer = shop.add_customer(points_balance=24)
+
+    cashier.delete(f"/customers/{customer.id}")
+
+    assert cashier.get(f"/customers/{customer.id}").json()["archived"] is True
+
+
 def test_restored_customer_keeps_their_points(shop, cashier):
     customer = shop.add_customer(archived=True, points_balance=24)
 

@@ -27,6 +27,14 @@ def test_new_voucher_is_active_and_unlimited(admin):
     assert response.json().items() >= expected.items()
 
 
+def test_repeated_id_returns_the_stored_voucher(admin):
+    voucher = post_voucher(admin).json()
+
+    response = post_voucher(admin, id=voucher["id"], value=50)
+
+    assert (response.status_code, response.json()) == (200, voucher)
+
+
 def test_code_is_unique_regardless_of_case_and_outer_spaces(shop, admin):
     shop.add_voucher(code="HEMAT10")
 

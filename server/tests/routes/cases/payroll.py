@@ -31,6 +31,9 @@ CASES = {
     "GET /staff/{staff_id}/payouts": RouteCase(ADMIN_OR_PAYEE),
     "GET /staff/{staff_id}/pay-corrections": RouteCase(ADMIN_OR_PAYEE),
     "GET /staff/{staff_id}/pay": RouteCase(ADMIN_OR_PAYEE),
+    "PATCH /staff/{staff_id}/pay-rates": RouteCase(
+        ADMIN_ONLY, build_body=lambda scenario: {"dailyAllowance": 25_000}
+    ),
     "PUT /staff/{staff_id}/pay-rates": RouteCase(
         ADMIN_ONLY, build_body=lambda scenario: {"monthlyBasePay": 0, "dailyAllowance": 25_000}
     ),
