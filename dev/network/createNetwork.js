@@ -11,7 +11,7 @@ const ERROR_RESPONSE = {
 
 /** Sign-in and reviews are exempt, so that the outcome of a rejection can be followed. */
 function isRecordWrite({ method, url }) {
-  return method !== 'get' && !/^\/(auth|reviews)\b/.test(url);
+  return method !== 'get' && !/^\/(auth(?!\/invite)|reviews)\b/.test(url);
 }
 
 /**

@@ -32,6 +32,13 @@ export function matchesSearch(text, query) {
     .every((word) => normalizedText.includes(word));
 }
 
+/** Returns the `records` that have `name`, ignoring case, accents, punctuation and spacing. */
+export function filterByName(records, name) {
+  const normalizedName = normalizeSearchText(name);
+  if (normalizedName === '') return [];
+  return records.filter((record) => normalizeSearchText(record.name) === normalizedName);
+}
+
 export function getInitials(name) {
   const words = name.replace(PUNCTUATION, '').split(/\s+/).filter(Boolean);
   return words

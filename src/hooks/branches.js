@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import { pickLinkedChanges } from '../domain/changes';
 import { listAvailableBranches } from '../domain/team/staffBranches';
 import { compareNames } from '../domain/text';
 import { useLocalRecords } from './records';
@@ -12,8 +13,12 @@ import { useSaveRecord } from './useSaveRecord';
 /** @typedef {import('../api/schema').components['schemas']['BranchUpdate']} BranchValues */
 
 /** @returns {import('@tanstack/react-query').UseMutationResult<Branch, Error, BranchValues>} */
-export function useSaveBranch(branchId) {
-  return useSaveRecord('branches', branchId);
+export function useSaveBranch(branchId, initialValues) {
+  return useSaveRecord('branches', branchId, {
+    initialValues,
+    pickChanges: (values, earlierValues) =>
+      pickLinkedChanges(values, earlierValues, ['lat', 'lng']),
+  });
 }
 
 export const useBranches = () => useLocalRecords('branches');

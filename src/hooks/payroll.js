@@ -1,7 +1,7 @@
 import { useApiMutation, useApiQuery, usePagedQuery } from './requests';
 import { useCreateRecord } from './useCreateRecord';
 
-/** @typedef {import('../api/schema').components['schemas']['PayRates']} PayRates */
+/** @typedef {import('../api/schema').components['schemas']['PayRatesUpdate']} PayRatesUpdate */
 /** @typedef {import('../api/schema').components['schemas']['PayslipPayment']} PayslipPayment */
 
 export const PAYROLL_KEY = ['payroll'];
@@ -47,10 +47,10 @@ export function usePayslip(payslipId) {
   return useApiQuery(buildQueryOptions(`/payslips/${payslipId}`));
 }
 
-export function useSetPayRates(staffId) {
+export function useUpdatePayRates(staffId) {
   return usePayrollMutation(
-    /** @param {PayRates} rates */
-    (apiClient, rates) => apiClient.put(`/staff/${staffId}/pay-rates`, rates),
+    /** @param {PayRatesUpdate} changes */
+    (apiClient, changes) => apiClient.patch(`/staff/${staffId}/pay-rates`, changes),
   );
 }
 
@@ -71,6 +71,13 @@ export function usePayPayslip(payslipId) {
 
 export function useAddAdjustment(payslipId) {
   return useCreateRecord(`/payslips/${payslipId}/adjustments`, { invalidates: [PAYROLL_KEY] });
+}
+
+/** Adds a removed adjustment again under its own id, so a retry adds no duplicate. */
+export function useRestoreAdjustment(payslipId) {
+  return usePayrollMutation((apiClient, { id, label, amount }) =>
+    apiClient.post(`/payslips/${payslipId}/adjustments`, { id, label, amount }),
+  );
 }
 
 export function useRemoveAdjustment(payslipId) {

@@ -1,3 +1,4 @@
+import { pickServiceChanges } from '../domain/changes';
 import { useLocalRecords } from './records';
 import { useDeleteRecord } from './useDeleteRecord';
 import { useSaveRecord } from './useSaveRecord';
@@ -6,8 +7,8 @@ import { useSaveRecord } from './useSaveRecord';
 /** @typedef {import('../api/schema').components['schemas']['ServiceUpdate']} ServiceValues */
 
 /** @returns {import('@tanstack/react-query').UseMutationResult<Service, Error, ServiceValues>} */
-export function useSaveService(serviceId) {
-  return useSaveRecord('services', serviceId);
+export function useSaveService(serviceId, initialValues) {
+  return useSaveRecord('services', serviceId, { initialValues, pickChanges: pickServiceChanges });
 }
 
 export function useDeleteService(serviceId) {

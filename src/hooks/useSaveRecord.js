@@ -13,9 +13,16 @@ import { useNewRecordId } from './useNewRecordId';
  * @param {object} [options.initialValues] What the untouched form would save. An update then sends
  *   only the changed fields, and so keeps another device's edits of the others.
  * @param {Function} [options.pickChanges] Replaces `pickChangedFields`, for nested values.
+ * @param {Function} [options.postRecord] `(apiClient, body)` replaces `POST /<collection>`.
+ * @returns The mutation, and `recordId`, which a new record has even before it is stored.
  */
 export function useSaveRecord(collection, recordId, options = {}) {
-  const { initialValues, pickChanges, ...mutationOptions } = options;
+  const {
+    initialValues,
+    pickChanges,
+    postRecord = (apiClient, body) => apiClient.post(`/${collection}`, body),
+    ...mutationOptions
+  } = options;
   const newRecordId = useNewRecordId();
   const trackChanges = useChangeTracker(recordId && initialValues, pickChanges);
 
@@ -26,15 +33,16 @@ export function useSaveRecord(collection, recordId, options = {}) {
 
   async function createRecord(apiClient, values) {
     const corrections = trackChanges(values);
-    const response = await apiClient.post(`/${collection}`, { id: newRecordId, ...values });
+    const response = await postRecord(apiClient, { id: newRecordId, ...values });
     return isDuplicateResponse(response) && Object.keys(corrections).length > 0
       ? apiClient.patch(`/${collection}/${newRecordId}`, corrections)
       : response;
   }
 
-  return useApiMutation({
+  const mutation = useApiMutation({
     request: recordId ? updateRecord : createRecord,
     applyResponse: (records, record) => records.putRecord(collection, record),
     ...mutationOptions,
   });
+  return { ...mutation, recordId: recordId ?? newRecordId };
 }

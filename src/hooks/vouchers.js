@@ -1,22 +1,21 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import { pickLinkedChanges } from '../domain/changes';
 import { useLocalRecords } from './records';
-import { useApiMutation } from './requests';
 import { useRuntime } from './runtime';
 import { useDeleteRecord } from './useDeleteRecord';
+import { useSaveRecord } from './useSaveRecord';
 
+/** @typedef {import('../api/schema').components['schemas']['VoucherRead']} Voucher */
 /** @typedef {import('../api/schema').components['schemas']['VoucherCreate']} VoucherValues */
 
-/** Updates the voucher with `voucherId`, or creates one when `voucherId` is undefined. */
-export function useSaveVoucher(voucherId) {
-  return useApiMutation({
-    /** @param {VoucherValues} values */
-    request: (apiClient, values) =>
-      voucherId
-        ? apiClient.patch(`/vouchers/${voucherId}`, values)
-        : apiClient.post('/vouchers', values),
-    applyResponse: (records, voucher) => records.putRecord('vouchers', voucher),
+/** @returns {import('@tanstack/react-query').UseMutationResult<Voucher, Error, VoucherValues>} */
+export function useSaveVoucher(voucherId, initialValues) {
+  return useSaveRecord('vouchers', voucherId, {
+    initialValues,
+    pickChanges: (values, earlierValues) =>
+      pickLinkedChanges(values, earlierValues, ['kind', 'value']),
   });
 }
 

@@ -52,3 +52,12 @@ export async function confirmAction(name) {
   await pressButton(name);
   await act(async () => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)));
 }
+
+/** Presses the button `name`, whose request the server commits and whose response is lost. */
+export async function pressAndLoseResponse({ network, sync }, name) {
+  network.setSwitches({ isLosingResponses: true });
+  await pressButton(name);
+  await screen.findByText(/Check your connection/);
+  network.setSwitches({ isLosingResponses: false });
+  await sync();
+}

@@ -1,12 +1,32 @@
 import { useState } from 'react';
 
-import { Button, ConfirmDialog } from '../../components';
+import { Button, ConfirmDialog, useToast } from '../../components';
 import { useIsOnline } from '../../hooks/sync';
 
-/** A button that asks before it runs `onConfirm`, which needs the server. */
-export function ConfirmedAction({ label, icon, tone = 'primary', flex, ...dialogProps }) {
+/**
+ * A button that asks before it runs `onConfirm`, which needs the server. `onPrepare` loads what the
+ * dialog must show, and the dialog opens only after it has succeeded.
+ */
+export function ConfirmedAction({
+  label,
+  icon,
+  tone = 'primary',
+  flex,
+  onPrepare,
+  ...dialogProps
+}) {
   const isOnline = useIsOnline();
+  const toast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
+
+  async function openDialog() {
+    try {
+      await onPrepare?.();
+      setIsConfirming(true);
+    } catch (error) {
+      toast.showError(error);
+    }
+  }
 
   return (
     <>
@@ -16,7 +36,7 @@ export function ConfirmedAction({ label, icon, tone = 'primary', flex, ...dialog
         icon={icon}
         label={label}
         disabled={!isOnline}
-        onPress={() => setIsConfirming(true)}
+        onPress={openDialog}
       />
       <ConfirmDialog
         {...dialogProps}

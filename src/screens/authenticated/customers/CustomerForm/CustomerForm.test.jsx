@@ -97,6 +97,17 @@ describe('a stored customer', () => {
     expect(server.getRecords('customers')).toEqual([{ ...BUDI, notes: 'Guard 2' }]);
   });
 
+  test("keeps another phone's change of their number", async () => {
+    const { server } = await renderEditForm();
+    server.saveRecord('customers', { ...BUDI, phone: '+6281200000009' });
+
+    await fillFields({ 'Haircut notes': 'Guard 2' });
+    await pressButton('Save');
+    await screen.findByText('Budi Santoso saved');
+
+    expect(server.getRecords('customers')[0].phone).toBe('+6281200000009');
+  });
+
   test('does not match their own phone', async () => {
     await renderEditForm();
 
@@ -138,8 +149,8 @@ describe('a stored customer', () => {
     expect(getCurrentRoute().name).toBe('Home');
   });
 
-  test('is offered archiving instead of deletion after a visit', async () => {
-    await renderEditForm({ customer: { ...BUDI, visitCount: 1 } });
+  test.each(['visitCount', 'pointsBalance'])('with a %s is archived instead', async (field) => {
+    await renderEditForm({ customer: { ...BUDI, [field]: 1 } });
 
     await pressButton('Archive customer');
 

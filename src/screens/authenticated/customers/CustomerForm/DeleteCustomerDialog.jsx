@@ -6,7 +6,7 @@ import { useDeleteCustomer } from '../../../../hooks/customers';
 
 /** Predicts the server's choice. It also archives a customer whose only sales were voided. */
 export function getRemoval(customer) {
-  return customer.visitCount > 0
+  return customer.visitCount > 0 || customer.pointsBalance !== 0
     ? { kind: 'archive', icon: 'archive-outline' }
     : { kind: 'delete', icon: 'trash-outline' };
 }

@@ -14,6 +14,7 @@ import { RULES } from '../../../../domain/limits';
 import { formatPhone } from '../../../../domain/phone';
 import { useCustomer, useUpdateCustomer } from '../../../../hooks/customers';
 import { useIsOnline, useOutboxActions } from '../../../../hooks/sync';
+import { useChangeTracker } from '../../../../hooks/useChangeTracker';
 import { useSubmit } from '../../../../hooks/useSubmit';
 import { CustomerFields } from '../shared/CustomerFields';
 import { DeleteCustomerDialog, getRemoval } from './DeleteCustomerDialog';
@@ -80,16 +81,17 @@ function EditCustomerForm({ customerId }) {
   const [customer] = useState(useCustomer(customerId));
   const [isDeleting, setIsDeleting] = useState(false);
   const removal = getRemoval(customer);
-  const form = useForm({
-    defaultValues: {
-      name: customer.name,
-      phone: formatPhone(customer.phone ?? ''),
-      notes: customer.notes,
-    },
-  });
+  const defaultValues = {
+    name: customer.name,
+    phone: formatPhone(customer.phone ?? ''),
+    notes: customer.notes,
+  };
+  const form = useForm({ defaultValues });
+  const trackChanges = useChangeTracker(normalizeCustomerValues(defaultValues));
 
   const submit = useSubmit(form, async (values) => {
-    const { name } = await updateCustomer.mutateAsync(normalizeCustomerValues(values));
+    const changes = trackChanges(normalizeCustomerValues(values));
+    const { name } = await updateCustomer.mutateAsync(changes);
     closeWithToast(t('form.saved', { name }));
   });
 

@@ -6,6 +6,7 @@ import { FormScreen } from '../../../../containers/forms/FormScreen';
 import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToast';
 import { RULES } from '../../../../domain/limits';
 import { useBusiness, useUpdateBusiness } from '../../../../hooks/business';
+import { useChangeTracker } from '../../../../hooks/useChangeTracker';
 import { useSubmit } from '../../../../hooks/useSubmit';
 import { WorkedExample } from './WorkedExample';
 
@@ -15,9 +16,10 @@ export function LoyaltyScreen() {
   const { pointsPerAmount, pointValue } = useBusiness();
   const updateBusiness = useUpdateBusiness();
   const form = useForm({ defaultValues: { pointsPerAmount, pointValue } });
+  const trackChanges = useChangeTracker(form.formState.defaultValues);
 
   const submit = useSubmit(form, async (rules) => {
-    await updateBusiness.mutateAsync(rules);
+    await updateBusiness.mutateAsync(trackChanges(rules));
     closeWithToast(t('loyalty.saved'));
   });
 

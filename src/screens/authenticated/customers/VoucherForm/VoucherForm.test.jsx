@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildVoucher, createErrorResponse } from '../../../../test/builders';
-import { fillFields, pressButton, pressControl, setSwitch } from '../../../../test/interactions';
+import {
+  fillFields,
+  pressAndLoseResponse,
+  pressButton,
+  pressControl,
+  setSwitch,
+} from '../../../../test/interactions';
 import { createRecordStubs } from '../../../../test/recordStubs';
 import { renderScreen } from '../../../../test/renderScreen';
 import { VoucherFormScreen } from '.';
@@ -57,6 +63,26 @@ test('pausing a voucher keeps its other fields', async () => {
   await setSwitch('Active', false);
 
   expect(await saveVoucher(server)).toEqual({ ...VOUCHER, active: false });
+});
+
+test('stores one voucher, with the corrected value, after a lost response', async () => {
+  const device = await renderForm();
+  await fillFields({ Code: 'BARU', Value: '50' });
+  await pressAndLoseResponse(device, 'Save');
+
+  await fillFields({ Value: '5' });
+  await saveVoucher(device.server);
+
+  expect(device.server.getRecords('vouchers')).toMatchObject([VOUCHER, { code: 'BARU', value: 5 }]);
+});
+
+test('an edit keeps a voucher paused that another phone paused', async () => {
+  const { server } = await renderForm({ voucherId: VOUCHER.id });
+  server.saveRecord('vouchers', { ...VOUCHER, active: false });
+
+  await fillFields({ 'Usage limit': '30' });
+
+  expect(await saveVoucher(server)).toMatchObject({ maxUses: 30, active: false });
 });
 
 test.each([

@@ -19,13 +19,12 @@ export function VoucherFormScreen({ route }) {
   const { today } = useDates();
   const voucherId = route.params?.voucherId;
   const voucher = useVouchers().find(({ id }) => id === voucherId);
-  const saveVoucher = useSaveVoucher(voucherId);
+  const defaultValues = voucher ? convertToFormValues(voucher) : createFormValues(today);
+  const saveVoucher = useSaveVoucher(voucherId, convertToRequestBody(defaultValues));
   const deleteVoucher = useDeleteVoucher(voucherId);
   const [codeToDelete, setCodeToDelete] = useState(null);
   const isDeleting = codeToDelete !== null;
-  const form = useForm({
-    defaultValues: voucher ? convertToFormValues(voucher) : createFormValues(today),
-  });
+  const form = useForm({ defaultValues });
 
   const submit = useSubmit(form, async (values) => {
     const { code } = await saveVoucher.mutateAsync(convertToRequestBody(values));

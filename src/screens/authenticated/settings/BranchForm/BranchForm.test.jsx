@@ -4,6 +4,7 @@ import { BRANCH, buildBranch, createErrorResponse } from '../../../../test/build
 import {
   confirmAction,
   fillFields,
+  pressAndLoseResponse,
   pressButton,
   pressControl,
 } from '../../../../test/interactions';
@@ -54,6 +55,25 @@ test('creates a branch and leaves its code to the server', async () => {
     lng: 115.22,
     attendanceRadiusM: 150,
   });
+});
+
+test('stores the corrected name after a lost response', async () => {
+  const device = await renderForm(undefined, [BRANCH]);
+  await fillFields({ Name: 'Depk' });
+  await pressAndLoseResponse(device, 'Save');
+
+  await fillFields({ Name: 'Depok' });
+  await saveBranch(device.server);
+
+  expect(device.server.getRecords('branches').map(({ name }) => name)).toEqual(['Kemang', 'Depok']);
+});
+
+test('points out a name that another branch has', async () => {
+  await renderForm(BOGOR);
+
+  await fillFields({ Name: 'KEMANG' });
+
+  expect(screen.getByText('There is already a branch named Kemang')).toBeOnTheScreen();
 });
 
 test('saves a time zone outside Indonesia', async () => {

@@ -1,22 +1,30 @@
 import { useTranslation } from 'react-i18next';
 
 import { FormCard, NameField, TextField } from '../../../../components';
+import { DuplicateNameNotice } from '../../../../containers/forms/DuplicateNameNotice';
 import { RULES } from '../../../../domain/limits';
+import { useBranches } from '../../../../hooks/branches';
 import { TimeZoneField } from './TimeZoneField';
 
 const CODE_PATTERN = /^\s*[a-z0-9]{0,6}\s*$/i;
 
-export function DetailsCard({ control, branch }) {
+export function DetailsCard({ control, branch, branchId }) {
   const { t } = useTranslation('branches');
+  const branches = useBranches();
 
   return (
     <FormCard>
       <NameField
         control={control}
         name="name"
-
         placeholder={t('form.namePlaceholder')}
         icon="storefront-outline"
+      />
+      <DuplicateNameNotice
+        control={control}
+        records={branches}
+        recordId={branchId}
+        namespace="branches"
       />
       <TextField
         control={control}

@@ -25,13 +25,15 @@ export function BranchFormScreen({ route }) {
   const branch = useBranches().find(({ id }) => id === branchId);
   const hasOtherBranch = useAvailableBranches().some(({ id }) => id !== branchId);
   const activeBranch = useActiveBranch();
-  const saveBranch = useSaveBranch(branchId);
+  const defaultValues = branch
+    ? convertToFormValues(branch)
+    : createFormValues(activeBranch.timeZone);
+  const saveBranch = useSaveBranch(branchId, convertToRequestBody(defaultValues));
+  const archiveBranch = useSaveBranch(branchId);
 
   // Fixed at mount, so that saving the location does not reorder the cards.
   const [isLocationFirst] = useState(branch?.lat === null);
-  const form = useForm({
-    defaultValues: branch ? convertToFormValues(branch) : createFormValues(activeBranch.timeZone),
-  });
+  const form = useForm({ defaultValues });
   const submit = useSubmit(form, async (values) => {
     const { name } = await saveBranch.mutateAsync(convertToRequestBody(values));
     closeWithToast(t('form.saved', { name }));
@@ -49,10 +51,10 @@ export function BranchFormScreen({ route }) {
         <Notice tone="warning" icon="archive-outline" message={t('form.archivedNotice')} />
       )}
       {isLocationFirst && locationCard}
-      <DetailsCard control={form.control} branch={branch} />
+      <DetailsCard control={form.control} branch={branch} branchId={saveBranch.recordId} />
       {!isLocationFirst && locationCard}
       {branch && hasOtherBranch && (
-        <ArchiveAction record={branch} namespace="branches" onSave={saveBranch.mutateAsync}>
+        <ArchiveAction record={branch} namespace="branches" onSave={archiveBranch.mutateAsync}>
           {!branch.archived && <UnassignedStaffNotice branch={branch} />}
         </ArchiveAction>
       )}

@@ -6,6 +6,7 @@ import { FormScreen } from '../../../../containers/forms/FormScreen';
 import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToast';
 import { RULES } from '../../../../domain/limits';
 import { useBusiness, useUpdateBusiness } from '../../../../hooks/business';
+import { useChangeTracker } from '../../../../hooks/useChangeTracker';
 import { useSubmit } from '../../../../hooks/useSubmit';
 import { ReceiptSample } from './ReceiptSample';
 
@@ -18,9 +19,10 @@ export function BusinessProfileScreen() {
     defaultValues: { name: business.name, receiptFooter: business.receiptFooter },
   });
   const { control } = form;
+  const trackChanges = useChangeTracker(form.formState.defaultValues);
 
   const submit = useSubmit(form, async (values) => {
-    await updateBusiness.mutateAsync(values);
+    await updateBusiness.mutateAsync(trackChanges(values));
     closeWithToast(t('business.saved'));
   });
 

@@ -2,12 +2,15 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChipRow, ChoiceField, Column, FormCard, TextField } from '../../../../components';
+import { DuplicateNameNotice } from '../../../../containers/forms/DuplicateNameNotice';
 import { LIMITS, RULES } from '../../../../domain/limits';
+import { useServices } from '../../../../hooks/services';
 
 const TYPE_ICONS = { service: 'cut-outline', product: 'cube-outline' };
 
-export function DetailsCard({ form: { control, setValue }, type, categories }) {
+export function DetailsCard({ form: { control, setValue }, type, categories, serviceId }) {
   const { t } = useTranslation('services');
+  const services = useServices();
   const category = useWatch({ control, name: 'category' });
   const typeOptions = Object.entries(TYPE_ICONS).map(([value, icon]) => ({
     value,
@@ -25,6 +28,12 @@ export function DetailsCard({ form: { control, setValue }, type, categories }) {
         placeholder={t(`form.${type}.namePlaceholder`)}
         icon={TYPE_ICONS[type]}
         rules={RULES.name}
+      />
+      <DuplicateNameNotice
+        control={control}
+        records={services}
+        recordId={serviceId}
+        namespace="services"
       />
       <Column gap="sm">
         <TextField

@@ -4,10 +4,12 @@ import { Row } from '../../../../components';
 import { ArchiveAction } from '../../../../containers/forms/ArchiveAction';
 import { ConfirmedAction } from '../../../../containers/forms/ConfirmedAction';
 import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToast';
+import { useSaveService } from '../../../../hooks/services';
 
-export function ServiceActions({ service, onSave, onDelete }) {
+export function ServiceActions({ service, onDelete }) {
   const { t } = useTranslation('services');
   const closeWithToast = useCloseWithToast();
+  const saveService = useSaveService(service.id);
 
   async function handleDelete() {
     const { archived, name } = await onDelete();
@@ -16,7 +18,7 @@ export function ServiceActions({ service, onSave, onDelete }) {
 
   return (
     <Row gap="md" align="stretch">
-      <ArchiveAction flex record={service} namespace="services" onSave={onSave} />
+      <ArchiveAction flex record={service} namespace="services" onSave={saveService.mutateAsync} />
       <ConfirmedAction
         flex
         tone="danger"

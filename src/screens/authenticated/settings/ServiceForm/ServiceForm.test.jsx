@@ -4,6 +4,7 @@ import { BRANCH, buildBranch, buildService } from '../../../../test/builders';
 import {
   confirmAction,
   fillFields,
+  pressAndLoseResponse,
   pressButton,
   pressControl,
   setSwitch,
@@ -28,6 +29,12 @@ async function saveService(server) {
   await pressButton('Save');
   await screen.findByText(/ saved$/);
   return server.getRecords('services').at(-1);
+}
+
+/** Presses Save and returns the body of the update. */
+async function saveChanges(server) {
+  await saveService(server);
+  return server.getRequests('PATCH /services/:id').at(-1).body;
 }
 
 test('creates a service', async () => {
@@ -88,7 +95,9 @@ test('saves a price of 0 for one branch', async () => {
 
   await fillFields({ 'Price at Denpasar': '0' });
 
-  expect((await saveService(server)).branchPrices).toEqual([{ branchId: DENPASAR.id, price: 0 }]);
+  expect(await saveChanges(server)).toEqual({
+    branchPriceChanges: [{ branchId: DENPASAR.id, price: 0 }],
+  });
 });
 
 test('removes a branch price that is cleared', async () => {
@@ -97,7 +106,9 @@ test('removes a branch price that is cleared', async () => {
 
   await fillFields({ 'Price at Kemang': '' });
 
-  expect((await saveService(server)).branchPrices).toEqual([]);
+  expect(await saveChanges(server)).toEqual({
+    branchPriceChanges: [{ branchId: BRANCH.id, price: null }],
+  });
 });
 
 test('keeps the price of an archived branch', async () => {
@@ -110,17 +121,44 @@ test('keeps the price of an archived branch', async () => {
   expect((await saveService(server)).branchPrices).toEqual(branchPrices);
 });
 
-test('retries with the same id after a lost response', async () => {
-  const { server, network, sync } = await renderForm();
-  await fillFields({ Name: 'Fade', Price: '65000' });
-  network.setSwitches({ isLosingResponses: true });
-  await pressButton('Save');
-  network.setSwitches({ isLosingResponses: false });
+test('stores the corrected price after a lost response', async () => {
+  const device = await renderForm();
+  await fillFields({ Name: 'Fade', Price: '15000' });
+  await pressAndLoseResponse(device, 'Save');
+
+  await fillFields({ Price: '150000' });
+  await saveService(device.server);
+
+  expect(device.server.getRecords('services')).toMatchObject([{ price: 150_000 }]);
+});
+
+test('stores a price that is changed back after a lost response', async () => {
+  const device = await renderForm({ service: buildService({ price: 50_000 }) });
+  await fillFields({ Price: '5000' });
+  await pressAndLoseResponse(device, 'Save');
+
+  await fillFields({ Price: '50000' });
+
+  expect((await saveService(device.server)).price).toBe(50_000);
+});
+
+test("renaming keeps another phone's new price", async () => {
+  const service = buildService({ price: 50_000 });
+  const { server, sync } = await renderForm({ service });
+  server.saveRecord('services', { ...service, price: 60_000 });
   await sync();
 
-  const { id } = await saveService(server);
+  await fillFields({ Name: 'Classic cut' });
 
-  expect(server.getRequests('POST /services').map(({ body }) => body.id)).toEqual([id, id]);
+  expect(await saveService(server)).toMatchObject({ name: 'Classic cut', price: 60_000 });
+});
+
+test('points out a name that another item has', async () => {
+  await renderForm({ otherServices: [buildService({ name: 'Haircut' })] });
+
+  await fillFields({ Name: ' haircut' });
+
+  expect(screen.getByText('Haircut is already on the list')).toBeOnTheScreen();
 });
 
 test.each([

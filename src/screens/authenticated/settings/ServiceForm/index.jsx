@@ -22,14 +22,15 @@ export function ServiceFormScreen({ route }) {
   const serviceId = route.params?.serviceId;
   const services = useServices();
   const branches = useAvailableBranches();
-  const saveService = useSaveService(serviceId);
   const deleteService = useDeleteService(serviceId);
   const [isDeleting, setIsDeleting] = useState(false);
   const service = services.find(({ id }) => id === serviceId);
   const categories = listCategories(services.filter((other) => other !== service)).sort();
   const offersBranchPrices = branches.length > 1 || service?.branchPrices.length > 0;
 
-  const form = useForm({ defaultValues: convertToFormValues({ service, branches }) });
+  const defaultValues = convertToFormValues({ service, branches });
+  const saveService = useSaveService(serviceId, convertToRequestBody(defaultValues, categories));
+  const form = useForm({ defaultValues });
   const { control } = form;
   const type = useWatch({ control, name: 'type' });
   const submit = useSubmit(form, async (values) => {
@@ -53,17 +54,16 @@ export function ServiceFormScreen({ route }) {
       {service?.archived && (
         <Notice tone="warning" icon="archive-outline" message={t('form.archivedNotice')} />
       )}
-      <DetailsCard form={form} type={type} categories={categories} />
+      <DetailsCard
+        form={form}
+        type={type}
+        categories={categories}
+        serviceId={saveService.recordId}
+      />
       <PriceCard control={control} type={type} onSubmit={submit} />
       {type === 'product' && <StockCard control={control} onSubmit={submit} />}
       {offersBranchPrices && <BranchPricesCard control={control} branches={branches} />}
-      {service && (
-        <ServiceActions
-          service={service}
-          onSave={saveService.mutateAsync}
-          onDelete={handleDelete}
-        />
-      )}
+      {service && <ServiceActions service={service} onDelete={handleDelete} />}
     </FormScreen>
   );
 }

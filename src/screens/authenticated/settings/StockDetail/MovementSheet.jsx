@@ -22,7 +22,11 @@ export function MovementSheet({ reason, item, branch, onClose }) {
   const quantity = useWatch({ control: form.control, name: 'quantity' });
   const { minQuantity, getNextCount } = REASON_RULES[reason];
 
-  const submit = useSubmit(form, async (values) => {
+  function describeStoredRecord({ countedQuantity, delta }) {
+    return t(`${reason}.stored`, { quantity: formatNumber(countedQuantity ?? delta) });
+  }
+
+  async function saveMovement(values) {
     await createMovement.mutateAsync({
       serviceId: item.id,
       branchId: branch.id,
@@ -31,7 +35,9 @@ export function MovementSheet({ reason, item, branch, onClose }) {
     });
     toast.showSuccess(t('saved', { name: item.name }));
     onClose();
-  });
+  }
+
+  const submit = useSubmit(form, saveMovement, { describeStoredRecord });
 
   function describeChange() {
     const current = formatNumber(item.stockCount);

@@ -6,7 +6,7 @@ import { buildPaidPayslip, buildPaySummary } from '../../../../test/payroll';
 import { renderScreen } from '../../../../test/renderScreen';
 import { MyPayScreen } from '.';
 
-const RATES_ROUTE = 'PUT /staff/:id/pay-rates';
+const RATES_ROUTE = 'PATCH /staff/:id/pay-rates';
 
 async function renderPay({ summary, payslips = [], tips = [], ...options } = {}) {
   const view = await renderScreen(MyPayScreen, {
@@ -63,7 +63,7 @@ test('shows a barber their rates read-only', async () => {
   expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
 });
 
-test("lets an Admin set a person's rates, with an empty field as 0", async () => {
+test('sends only the rate that the Admin changed', async () => {
   const { server } = await renderPay({ role: 'admin', params: { staffId: BARBER.id } });
 
   await pressButton('Edit');
@@ -71,7 +71,6 @@ test("lets an Admin set a person's rates, with an empty field as 0", async () =>
   await pressButton('Save');
 
   await screen.findByText('Pay settings saved');
-  expect(server.getRequests(RATES_ROUTE)).toMatchObject([
-    { params: { id: BARBER.id }, body: { monthlyBasePay: 0, dailyAllowance: 25_000 } },
-  ]);
+  const [{ params, body }] = server.getRequests(RATES_ROUTE);
+  expect([params.id, body]).toEqual([BARBER.id, { dailyAllowance: 25_000 }]);
 });

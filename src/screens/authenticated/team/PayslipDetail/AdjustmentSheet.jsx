@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField, MoneyField, TextField } from '../../../../components';
 import { SaveSheet } from '../../../../containers/forms/SaveSheet';
 import { RULES } from '../../../../domain/limits';
+import { formatRupiah } from '../../../../domain/money';
 import { useAddAdjustment } from '../../../../hooks/payroll';
 import { useSubmit } from '../../../../hooks/useSubmit';
 
@@ -16,10 +17,17 @@ export function AdjustmentSheet({ payslip, onClose }) {
     { value: -1, label: t('adjustment.deduction') },
   ];
 
-  const submit = useSubmit(form, async ({ sign, label, amount }) => {
+  function describeStoredRecord({ label, amount }) {
+    const key = amount < 0 ? 'adjustment.storedDeduction' : 'adjustment.storedAddition';
+    return t(key, { label, amount: formatRupiah(Math.abs(amount)) });
+  }
+
+  async function saveAdjustment({ sign, label, amount }) {
     await addAdjustment.mutateAsync({ label, amount: sign * amount });
     onClose();
-  });
+  }
+
+  const submit = useSubmit(form, saveAdjustment, { describeStoredRecord });
 
   return (
     <SaveSheet

@@ -10,15 +10,26 @@ import {
   Text,
   useToast,
 } from '../../../../components';
-import { useRemoveAdjustment } from '../../../../hooks/payroll';
+import { useRemoveAdjustment, useRestoreAdjustment } from '../../../../hooks/payroll';
 import { AdjustmentSheet } from './AdjustmentSheet';
 
 export function AdjustmentsCard({ payslip, isEditable }) {
   const { t } = useTranslation('payroll');
   const toast = useToast();
   const removeAdjustment = useRemoveAdjustment(payslip.id);
+  const restoreAdjustment = useRestoreAdjustment(payslip.id);
   const [isAdding, setIsAdding] = useState(false);
   const addAction = { label: t('common:add'), icon: 'add', onPress: () => setIsAdding(true) };
+
+  async function handleRemove(adjustment) {
+    try {
+      await removeAdjustment.mutateAsync(adjustment.id);
+      const message = t('common:removed', { name: adjustment.label });
+      toast.showUndo(message, () => restoreAdjustment.mutateAsync(adjustment));
+    } catch (error) {
+      toast.showError(error);
+    }
+  }
 
   return (
     <SectionCard
@@ -40,7 +51,7 @@ export function AdjustmentsCard({ payslip, isEditable }) {
               tone="danger"
               accessibilityLabel={t('adjustment.remove', { label })}
               disabled={removeAdjustment.isPending}
-              onPress={() => removeAdjustment.mutateAsync(id).catch(toast.showError)}
+              onPress={() => handleRemove({ id, label, amount })}
             />
           )}
         </Row>

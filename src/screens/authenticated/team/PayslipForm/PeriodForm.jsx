@@ -18,10 +18,16 @@ export function PeriodForm({ payee, summary: { paidThrough, draftId }, onOpenDra
   const { isSubmitting } = form.formState;
   const hasOtherDraft = draftId !== null && !isSubmitting && !createPayslip.isSuccess;
 
-  const submit = useSubmit(form, async (period) => {
+  function describeStoredRecord({ periodFrom, periodTo }) {
+    return t('form.storedPeriod', { period: dates.formatDateRange(periodFrom, periodTo) });
+  }
+
+  async function createDraft(period) {
     const draft = await createPayslip.mutateAsync({ staffId: payee.id, ...period });
     onOpenDraft(draft.id);
-  });
+  }
+
+  const submit = useSubmit(form, createDraft, { describeStoredRecord });
 
   return (
     <FormScreen

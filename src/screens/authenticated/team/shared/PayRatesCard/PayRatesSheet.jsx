@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { MoneyField, useToast } from '../../../../../components';
 import { SaveSheet } from '../../../../../containers/forms/SaveSheet';
 import { RULES } from '../../../../../domain/limits';
-import { useSetPayRates } from '../../../../../hooks/payroll';
+import { useUpdatePayRates } from '../../../../../hooks/payroll';
+import { useChangeTracker } from '../../../../../hooks/useChangeTracker';
 import { useSubmit } from '../../../../../hooks/useSubmit';
 
 export function PayRatesSheet({ staffId, staffName, rates, onClose }) {
   const { t } = useTranslation('payroll');
   const toast = useToast();
-  const setPayRates = useSetPayRates(staffId);
+  const updatePayRates = useUpdatePayRates(staffId);
+  const trackChanges = useChangeTracker(rates);
   const form = useForm({
     defaultValues: {
       monthlyBasePay: rates.monthlyBasePay || null,
@@ -19,10 +21,11 @@ export function PayRatesSheet({ staffId, staffName, rates, onClose }) {
   });
 
   const submit = useSubmit(form, async (values) => {
-    await setPayRates.mutateAsync({
+    const changes = trackChanges({
       monthlyBasePay: values.monthlyBasePay ?? 0,
       dailyAllowance: values.dailyAllowance ?? 0,
     });
+    await updatePayRates.mutateAsync(changes);
     toast.showSuccess(t('rates.saved'));
     onClose();
   });
