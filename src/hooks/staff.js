@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { pickChangedFields } from '../domain/changes';
 import { canWorkInBranch } from '../domain/team/staffBranches';
 import { compareNames } from '../domain/text';
 import { useActiveBranch } from './branches';
@@ -11,16 +12,23 @@ import { useSaveRecord } from './useSaveRecord';
 /** @typedef {import('../api/schema').components['schemas']['StaffUpdate']} StaffValues */
 /** @typedef {import('../api/schema').components['schemas']['InvitationCreate']} InvitationValues */
 
-/** @returns {import('@tanstack/react-query').UseMutationResult<Staff, Error, StaffValues>} */
-export function useSaveStaff(staffId) {
-  return useSaveRecord('staff', staffId);
+/**
+ * A new staff member with an `email` is invited in the same request. An update ignores `email`.
+ * @returns {import('@tanstack/react-query').UseMutationResult<Staff, Error, StaffValues>}
+ */
+export function useSaveStaff(staffId, initialValues) {
+  return useSaveRecord('staff', staffId, {
+    initialValues,
+    pickChanges: ({ email, ...values }, earlierValues) => pickChangedFields(values, earlierValues),
+    postRecord: (apiClient, body) => apiClient.post(body.email ? '/auth/invite' : '/staff', body),
+  });
 }
 
-/** Saves and invites the staff member with `staffId`, or a new one when it is undefined. */
-export function useInviteStaff(staffId) {
+/** Invites the stored staff member with `staffId`, who keeps the fields that are left out. */
+export function useInviteStaff() {
   return useApiMutation({
     /** @param {InvitationValues} values */
-    request: (apiClient, values) => apiClient.post('/auth/invite', { ...values, staffId }),
+    request: (apiClient, values) => apiClient.post('/auth/invite', values),
     applyResponse: (records, staff) => records.putRecord('staff', staff),
   });
 }

@@ -19,3 +19,7 @@ export function listAvailableBranches(staff, branches) {
     .filter((branch) => !branch.archived)
     .filter((branch) => canWorkInBranch(staff, branch.id));
 }
+
+export function canSellInBranch(staff, branchId) {
+  return staff.active && hasPermission(staff, 'sell') && canWorkInBranch(staff, branchId);
+}

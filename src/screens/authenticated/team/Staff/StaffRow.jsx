@@ -4,10 +4,12 @@ import { ListRow, Pill } from '../../../../components';
 import { translateEnum } from '../../../../domain/enums';
 import { formatPercent } from '../../../../domain/money';
 import { alwaysPerformsServices, hasPermission } from '../../../../domain/permissions';
+import { getInvitationStatus } from '../../../../domain/team/invitations';
 import { listAvailableBranches } from '../../../../domain/team/staffBranches';
 import { joinDetails } from '../../../../domain/text';
 import { useAvailableBranches } from '../../../../hooks/branches';
 import { useCurrentStaff } from '../../../../hooks/session';
+import { useNow } from '../../../../hooks/useNow';
 
 const ROLE_TONES = { admin: 'warning', cashier: 'success', barber: 'primary' };
 const STATUS_TONES = {
@@ -16,24 +18,26 @@ const STATUS_TONES = {
   none: 'neutral',
   sending: 'info',
   sent: 'info',
+  expired: 'warning',
   failed: 'danger',
 };
 
 /** Returns a key of `STATUS_TONES`, or null when there is nothing to point out. */
-function getStatus(staff, { currentStaffId, branchCount }) {
+function getStatus(staff, { currentStaffId, branchCount, now }) {
   if (!staff.active) return null;
   if (staff.id === currentStaffId) return 'current';
   if (branchCount === 0) return 'noBranch';
-  return staff.invitationStatus === 'accepted' ? null : staff.invitationStatus;
+  return staff.invitationStatus === 'accepted' ? null : getInvitationStatus(staff, now);
 }
 
 export function StaffRow({ staff, onPress }) {
   const { t, i18n } = useTranslation('staff');
   const currentStaffId = useCurrentStaff().id;
+  const now = useNow();
   const branches = listAvailableBranches(staff, useAvailableBranches());
   const branchLabel =
     branches.length > 1 ? t('row.branches', { branchCount: branches.length }) : branches[0]?.name;
-  const status = getStatus(staff, { currentStaffId, branchCount: branches.length });
+  const status = getStatus(staff, { currentStaffId, branchCount: branches.length, now });
   const hasOverride = staff.performsServices && staff.commissionPct !== null;
 
   return (

@@ -1,19 +1,29 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmedAction } from '../../../../containers/forms/ConfirmedAction';
 import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToast';
 import { useSaveStaff } from '../../../../hooks/staff';
+import { AccessLossNotices } from './AccessLossNotices';
+import { useAccessCheck } from './useAccessCheck';
 
 const ACTION_STYLES = {
   deactivate: { icon: 'person-remove-outline', tone: 'danger' },
   reactivate: { icon: 'person-add-outline', tone: 'primary' },
 };
 
-export function ActivationAction({ staff: { id, name, active } }) {
+export function ActivationAction({ staff }) {
+  const { id, name, active } = staff;
   const actionName = active ? 'deactivate' : 'reactivate';
   const { t } = useTranslation('staff');
   const closeWithToast = useCloseWithToast();
   const saveStaff = useSaveStaff(id);
+  const findAccessLoss = useAccessCheck();
+  const [accessLoss, setAccessLoss] = useState(null);
+
+  async function checkAccess() {
+    setAccessLoss(active ? await findAccessLoss(staff, { active: false }) : null);
+  }
 
   async function handleConfirm() {
     await saveStaff.mutateAsync({ active: !active });
@@ -27,7 +37,10 @@ export function ActivationAction({ staff: { id, name, active } }) {
       label={t(`${actionName}.button`)}
       title={t(`${actionName}.title`, { name })}
       message={t(`${actionName}.message`)}
+      onPrepare={checkAccess}
       onConfirm={handleConfirm}
-    />
+    >
+      {accessLoss && <AccessLossNotices {...accessLoss} />}
+    </ConfirmedAction>
   );
 }

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceField, FormCard, MultiChoiceField, NameField } from '../../../../components';
+import { DuplicateNameNotice } from '../../../../containers/forms/DuplicateNameNotice';
 import { hasPermission } from '../../../../domain/permissions';
 import { useAvailableBranches } from '../../../../hooks/branches';
+import { useStaffList } from '../../../../hooks/staff';
 
 const ROLE_ICONS = {
   barber: 'cut-outline',
@@ -10,9 +12,10 @@ const ROLE_ICONS = {
   admin: 'shield-checkmark-outline',
 };
 
-export function RoleCard({ control, role }) {
+export function RoleCard({ control, role, staffId }) {
   const { t } = useTranslation('staff');
   const branches = useAvailableBranches();
+  const staffList = useStaffList();
   const roleOptions = Object.entries(ROLE_ICONS).map(([value, icon]) => ({
     value,
     icon,
@@ -25,11 +28,12 @@ export function RoleCard({ control, role }) {
 
   return (
     <FormCard>
-      <NameField
+      <NameField control={control} name="name" placeholder={t('form.namePlaceholder')} />
+      <DuplicateNameNotice
         control={control}
-        name="name"
-
-        placeholder={t('form.namePlaceholder')}
+        records={staffList}
+        recordId={staffId}
+        namespace="staff"
       />
       <ChoiceField
         control={control}

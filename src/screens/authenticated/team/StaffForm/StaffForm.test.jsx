@@ -28,7 +28,7 @@ function renderForm(staff) {
   return renderScreen(StaffFormScreen, {
     params: { staffId: staff?.id },
     records: { staff: staff ? [ADMIN, staff] : [ADMIN] },
-    stubs: createRecordStubs('staff', buildStaff),
+    stubs: { ...createRecordStubs('staff', buildStaff), 'GET /shifts': { items: [] } },
   });
 }
 

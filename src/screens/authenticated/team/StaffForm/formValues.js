@@ -22,9 +22,3 @@ export function convertToRequestBody({ name, role, branchIds, ...values }) {
   const commissionPct = performsServices ? values.commissionPct : undefined;
   return { name, role, branchIds, performsServices, commissionPct };
 }
-
-/** Returns whether `email` is an address to which `staff` has not been invited. */
-export function isNewEmail(email, staff) {
-  const address = email.trim().toLowerCase();
-  return address !== '' && address !== staff?.email;
-}

@@ -1,31 +1,24 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../../../components';
+import { ConfirmDialog, Notice } from '../../../../components';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
-import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToast';
+import { isNewEmail } from '../../../../domain/team/invitations';
 import { useActiveBranch } from '../../../../hooks/branches';
-import { useInviteStaff, useSaveStaff, useStaffList } from '../../../../hooks/staff';
-import { useSubmit } from '../../../../hooks/useSubmit';
+import { useStaffList } from '../../../../hooks/staff';
+import { AccessLossNotices } from './AccessLossNotices';
 import { AccountCard } from './AccountCard';
 import { ActivationAction } from './ActivationAction';
 import { CommissionCard } from './CommissionCard';
-import {
-  convertToFormValues,
-  convertToRequestBody,
-  createFormValues,
-  isNewEmail,
-} from './formValues';
+import { convertToFormValues, createFormValues } from './formValues';
 import { RoleCard } from './RoleCard';
+import { SamePersonDialog } from './SamePersonDialog';
+import { useSubmitStaff } from './useSubmitStaff';
 
 export function StaffFormScreen({ route }) {
   const { t } = useTranslation('staff');
-  const closeWithToast = useCloseWithToast();
-  const staffId = route.params?.staffId;
-  const staff = useStaffList().find(({ id }) => id === staffId);
+  const staff = useStaffList().find(({ id }) => id === route.params?.staffId);
   const activeBranch = useActiveBranch();
-  const saveStaff = useSaveStaff(staffId);
-  const inviteStaff = useInviteStaff(staffId);
 
   const form = useForm({
     defaultValues: staff
@@ -34,18 +27,9 @@ export function StaffFormScreen({ route }) {
   });
   const { control } = form;
   const [role, email] = useWatch({ control, name: ['role', 'email'] });
-  const sendsInvitation = isNewEmail(email, staff);
-
-  const submit = useSubmit(form, async (values) => {
-    const body = convertToRequestBody(values);
-    if (sendsInvitation) {
-      const invitee = await inviteStaff.mutateAsync({ ...body, email });
-      closeWithToast(t('invitation.queued', { email: invitee.email }));
-    } else {
-      const { name } = await saveStaff.mutateAsync(body);
-      closeWithToast(t('form.saved', { name }));
-    }
-  });
+  const sendsInvitation = isNewEmail(email, form.formState.defaultValues);
+  const { staffId, question, closeQuestion, submit, submitConfirmed, submitAsSamePerson } =
+    useSubmitStaff(form, staff);
 
   return (
     <FormScreen
@@ -55,7 +39,7 @@ export function StaffFormScreen({ route }) {
       submitLabel={t(sendsInvitation ? 'form.sendInvitation' : 'common:save')}
       onSubmit={submit}
     >
-      <RoleCard control={control} role={role} />
+      <RoleCard control={control} role={role} staffId={staffId} />
       {staff && !staff.active ? (
         <Notice tone="warning" icon="person-remove-outline" message={t('form.inactiveNotice')} />
       ) : (
@@ -68,6 +52,28 @@ export function StaffFormScreen({ route }) {
       )}
       <CommissionCard control={control} role={role} onSubmit={submit} />
       {staff && <ActivationAction staff={staff} />}
+      {question.accessLoss && (
+        <ConfirmDialog
+          tone="warning"
+          title={t(
+            question.accessLoss.isSelfDemotion ? 'accessLoss.ownTitle' : 'accessLoss.title',
+            { name: staff.name },
+          )}
+          confirmLabel={t('accessLoss.confirm')}
+          onConfirm={submitConfirmed}
+          onClose={closeQuestion}
+        >
+          <AccessLossNotices {...question.accessLoss} />
+        </ConfirmDialog>
+      )}
+      {question.possibleInvitee && (
+        <SamePersonDialog
+          staff={question.possibleInvitee}
+          onSamePerson={submitAsSamePerson}
+          onOtherPerson={submitConfirmed}
+          onClose={closeQuestion}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -2,14 +2,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice, useToast } from '../../../../components';
 import { getEnumStyle } from '../../../../domain/enums';
+import { getInvitationStatus } from '../../../../domain/team/invitations';
 import { useInviteStaff } from '../../../../hooks/staff';
 import { useIsOnline } from '../../../../hooks/sync';
+import { useNow } from '../../../../hooks/useNow';
 import { usePendingAction } from '../../../../hooks/usePendingAction';
 
 const STATUS_STYLES = {
   none: { tone: 'warning', icon: 'mail-outline' },
   sending: { tone: 'info', icon: 'time-outline' },
   sent: { tone: 'info', icon: 'mail-unread-outline' },
+  expired: { tone: 'warning', icon: 'hourglass-outline' },
   failed: { tone: 'danger', icon: 'alert-circle-outline' },
 };
 
@@ -18,12 +21,13 @@ export function InvitationNotice({ staff }) {
   const { t } = useTranslation('staff');
   const toast = useToast();
   const isOnline = useIsOnline();
-  const inviteStaff = useInviteStaff(staff.id);
-  const { email, name, role, branchIds, invitationStatus } = staff;
+  const inviteStaff = useInviteStaff();
+  const { email, name } = staff;
+  const invitationStatus = getInvitationStatus(staff, useNow());
 
   const [resendInvitation, isResending] = usePendingAction(async () => {
     try {
-      await inviteStaff.mutateAsync({ email, name, role, branchIds });
+      await inviteStaff.mutateAsync({ staffId: staff.id, email, name });
       toast.showSuccess(t('invitation.queued', { email }));
     } catch (error) {
       toast.showError(error);
