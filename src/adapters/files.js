@@ -7,10 +7,11 @@ import { DeviceError } from './DeviceError';
  * Streams `url` into the cache directory and returns the file's URI.
  * Rejects with DeviceError `download_failed`, also for an HTTP status outside 2xx.
  */
-async function downloadToCache({ url, headers, fileName }) {
+async function downloadToCache({ url, headers, fileName, signal, onProgress }) {
   const destination = new File(Paths.cache, fileName);
   try {
-    const file = await File.downloadFileAsync(url, destination, { headers, idempotent: true });
+    const options = { headers, signal, onProgress, idempotent: true };
+    const file = await File.downloadFileAsync(url, destination, options);
     return file.uri;
   } catch (error) {
     // Android streams into the destination, so an interrupted download leaves part of the file.

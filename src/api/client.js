@@ -23,6 +23,8 @@ function convertToApiError({ code, response }) {
   if (typeof body?.code === 'string' && typeof body.message === 'string') {
     return new ApiError({ ...body, status: response.status });
   }
+  // The error page of a proxy in front of the API.
+  if (response?.status >= 500) return createTransportError('server_unavailable');
   return createTransportError(TIMEOUT_CODES.includes(code) ? 'timeout' : 'network_error');
 }
 

@@ -55,3 +55,12 @@ test('leaves a breadcrumb of a failed call, without its body or message', async 
     { method: 'post', url: '/customers', status: 422, code: 'invalid' },
   ]);
 });
+
+test("tells a proxy's error page from a lost connection", async () => {
+  const errorPage = new HttpResponse(502, '<h1>Bad Gateway</h1>', 'text/html');
+  const { runtime } = await startDevice({ stubs: { 'GET /reports': errorPage } });
+
+  await expect(runtime.apiClient.get('/reports')).rejects.toMatchObject({
+    code: 'server_unavailable',
+  });
+});

@@ -2,7 +2,7 @@ const RETRYABLE_STATUSES = [401, 408, 429];
 
 /**
  * A failed request. When the API responded, `message` is its text for the user. Otherwise `status`
- * is null and `code` is `network_error` or `timeout`.
+ * is null and `code` is `network_error`, `server_unavailable` or `timeout`.
  */
 export class ApiError extends Error {
   constructor({ status = null, code, message, details }) {
@@ -33,7 +33,7 @@ export class AlreadySavedError extends Error {
   }
 }
 
-/** @param {'network_error' | 'timeout'} code */
+/** @param {'network_error' | 'server_unavailable' | 'timeout'} code */
 export function createTransportError(code) {
   return new ApiError({ code, message: `No response from the API: code=${code}` });
 }

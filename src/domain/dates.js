@@ -96,16 +96,29 @@ export function formatDateTime(instant, timeZone, language) {
   return `${date}, ${formatTime(instant, timeZone)}`;
 }
 
-/** Formats a range without repeating the month or the year that both ends share. */
-export function formatDateRange(from, to, language) {
+/**
+ * Formats a range without repeating the month or the year that both ends share. The year is left
+ * out if `today` is given and the whole range lies in its year.
+ */
+export function formatDateRange(from, to, language, today) {
+  if (!isSameYear(from, to)) {
+    return `${formatDate(from, language)} – ${formatDate(to, language)}`;
+  }
+  const end = formatDate(to, language, today && isSameYear(to, today) ? 'short' : 'medium');
   if (from === to) {
-    return formatDate(to, language, 'short');
+    return end;
   }
-  if (getMonthStart(from) === getMonthStart(to)) {
-    return `${formatDate(from, language, 'dayOnly')}–${formatDate(to, language, 'short')}`;
-  }
-  const style = isSameYear(from, to) ? 'short' : 'medium';
-  return `${formatDate(from, language, style)} – ${formatDate(to, language, style)}`;
+  return getMonthStart(from) === getMonthStart(to)
+    ? `${formatDate(from, language, 'dayOnly')}–${end}`
+    : `${formatDate(from, language, 'short')} – ${end}`;
+}
+
+/** Formats the times of two instants. `end` also gets its date if that differs from `start`'s. */
+export function formatTimeRange(start, end, timeZone, language) {
+  const endDate = getBusinessDate(end, timeZone);
+  const isSameDate = endDate === getBusinessDate(start, timeZone);
+  const datePrefix = isSameDate ? '' : `${formatDate(endDate, language, 'short')}, `;
+  return `${formatTime(start, timeZone)} – ${datePrefix}${formatTime(end, timeZone)}`;
 }
 
 export function formatDuration(durationMinutes, language) {

@@ -5,6 +5,7 @@ import {
   formatDateRange,
   formatDateTime,
   formatDuration,
+  formatTimeRange,
   getBusinessDate,
   getPresetRange,
 } from './dates';
@@ -54,8 +55,18 @@ test.each([
   ['2027-01-03', '2027-01-09', '3–9 Jan'],
   ['2027-01-28', '2027-02-03', '28 Jan – 3 Feb'],
   ['2026-12-30', '2027-01-05', '30 Dec 2026 – 5 Jan 2027'],
+  ['2025-03-09', '2025-03-09', '9 Mar 2025'],
+  ['2025-03-01', '2025-03-31', '1–31 Mar 2025'],
+  ['2025-03-28', '2025-04-03', '28 Mar – 3 Apr 2025'],
 ])('formats %s through %s as %s', (from, to, expected) => {
-  expect(formatDateRange(from, to, 'en')).toBe(expected);
+  expect(formatDateRange(from, to, 'en', '2027-06-01')).toBe(expected);
+});
+
+test.each([
+  ['2027-01-09T14:00:00Z', '09:00 – 21:00'],
+  ['2027-01-09T17:30:00Z', '09:00 – 10 Jan, 00:30'],
+])('formats the times from 09:00 until %s as %s', (end, expected) => {
+  expect(formatTimeRange('2027-01-09T02:00:00Z', end, 'Asia/Jakarta', 'en')).toBe(expected);
 });
 
 test.each([

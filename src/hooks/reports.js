@@ -1,11 +1,13 @@
 import { keepPreviousData, useMutation } from '@tanstack/react-query';
 
+import { enforceIdleTimeout } from '../adapters/timers';
 import { useApiQuery } from './requests';
 import { useRuntime } from './runtime';
 
 /** @typedef {import('../api/schema').components['schemas']['ReportRead']} Report */
 
 const REPORT_POLL_INTERVAL_MS = 15_000;
+const EXPORT_IDLE_TIMEOUT_MS = 30_000;
 
 /**
  * Polls while `isScreenFocused`. TanStack Query pauses the interval in the background.
@@ -27,18 +29,26 @@ export function useReport({ from, to, branch }, { isScreenFocused }) {
  * the whole file in memory and time out on a long one.
  */
 export function useShareExport() {
-  const { adapters, apiClient, sessionStore, getLanguage } = useRuntime();
+  const { adapters, apiClient, sessionStore, syncEngine, getLanguage } = useRuntime();
   return useMutation({
     mutationFn: async ({ params, fileName, title }) => {
-      const uri = await adapters.files.downloadToCache({
+      const download = {
         url: apiClient.getUri({ url: '/reports/export.csv', params }),
         headers: {
           Authorization: `Bearer ${sessionStore.getState().accessToken}`,
           'Accept-Language': getLanguage(),
         },
         fileName,
-      });
+      };
+      const uri = await enforceIdleTimeout(
+        (options) => adapters.files.downloadToCache({ ...download, ...options }),
+        EXPORT_IDLE_TIMEOUT_MS,
+      );
       await adapters.sharing.shareFile({ uri, mimeType: 'text/csv', title });
+    },
+    // A failed download has no status. A sync detects a lost connection or an ended session.
+    onError: () => {
+      syncEngine.syncNow();
     },
   });
 }

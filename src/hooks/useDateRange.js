@@ -3,10 +3,13 @@ import { useMemo, useState } from 'react';
 import { getPresetRange } from '../domain/dates';
 import { useDates } from './useDates';
 
-/** Returns `[{ preset, from, to }, setRange]`. A preset range moves at the branch's midnight. */
-export function useDateRange(initialPreset) {
+/**
+ * Returns `[{ preset, from, to }, setRange]`. A preset range moves at the branch's midnight.
+ * `initialRange` continues from another screen's range.
+ */
+export function useDateRange(defaultPreset, initialRange) {
   const { today } = useDates();
-  const [selection, setSelection] = useState({ preset: initialPreset });
+  const [selection, setSelection] = useState(initialRange ?? { preset: defaultPreset });
 
   const range = useMemo(() => {
     const { preset } = selection;

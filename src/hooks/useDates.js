@@ -9,6 +9,7 @@ import {
   formatDateTime,
   formatDuration,
   formatTime,
+  formatTimeRange,
   getBusinessDate,
   isSameYear,
 } from '../domain/dates';
@@ -34,8 +35,9 @@ export function useDates() {
       formatDay: (isoDate) =>
         dayNames[isoDate] ??
         formatDate(isoDate, language, isSameYear(isoDate, today) ? 'weekday' : 'medium'),
-      formatDateRange: (from, to) => formatDateRange(from, to, language),
+      formatDateRange: (from, to) => formatDateRange(from, to, language, today),
       formatTime: (instant, zone = timeZone) => formatTime(instant, zone),
+      formatTimeRange: (start, end, zone = timeZone) => formatTimeRange(start, end, zone, language),
       formatDateTime: (instant, zone = timeZone) => formatDateTime(instant, zone, language),
       formatDuration: (minutes) => formatDuration(minutes, language),
     };

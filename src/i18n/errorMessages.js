@@ -1,6 +1,7 @@
 const MESSAGE_KEYS = {
   already_saved: 'common:errors.alreadySaved',
   network_error: 'common:errors.network',
+  server_unavailable: 'common:errors.serverUnavailable',
   timeout: 'common:errors.timeout',
   storage_error: 'sync:errors.storage',
 };

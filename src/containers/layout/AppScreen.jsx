@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Screen } from '../../components';
 import { hasPermission } from '../../domain/permissions';
-import { joinDetails } from '../../domain/text';
 import { useActiveBranch, useAvailableBranches } from '../../hooks/branches';
 import { useBusiness } from '../../hooks/business';
 import { useCurrentStaff } from '../../hooks/session';
@@ -25,7 +24,7 @@ export function AppScreen({ subtitle, onSubtitlePress, hideBack, businessWide, .
 
   return (
     <Screen
-      subtitle={subtitle ?? joinDetails([business?.name, !businessWide && branch?.name])}
+      subtitle={subtitle ?? [business?.name, !businessWide && branch?.name]}
       onSubtitlePress={
         canSwitchBranch ? () => navigation.navigate('BranchPicker') : onSubtitlePress
       }

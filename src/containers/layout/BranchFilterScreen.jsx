@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OptionSheet } from '../../components';
-import { joinDetails } from '../../domain/text';
 import { useBranches } from '../../hooks/branches';
 import { useBusiness } from '../../hooks/business';
 import { AppScreen } from './AppScreen';
@@ -23,7 +22,7 @@ export function BranchFilterScreen({ branchId, onBranchChange, children, ...scre
     })),
   ];
   const filterProps = branches.length > 1 && {
-    subtitle: joinDetails([business.name, options.find(({ value }) => value === branchId)?.label]),
+    subtitle: [business.name, options.find(({ value }) => value === branchId)?.label],
     onSubtitlePress: () => setIsSheetOpen(true),
   };
 

@@ -1,4 +1,3 @@
-import { joinDetails } from '../../domain/text';
 import { useRecordBranch } from '../../hooks/branches';
 import { useBusiness } from '../../hooks/business';
 
@@ -6,5 +5,5 @@ import { useBusiness } from '../../hooks/business';
 export function useBranchSubtitle(branchId) {
   const business = useBusiness();
   const branch = useRecordBranch(branchId);
-  return joinDetails([business.name, branch.name]);
+  return [business.name, branch.name];
 }

@@ -1,11 +1,4 @@
-import {
-  addDaysToDate,
-  formatDate,
-  formatDateRange,
-  getMonthEnd,
-  getPresetRange,
-  isSameYear,
-} from '../dates';
+import { addDaysToDate, formatDateRange, getMonthEnd, getPresetRange } from '../dates';
 import { formatRupiah, sumBy } from '../money';
 
 /** @typedef {import('../../api/schema').components['schemas']['PayslipBreakdown']} Breakdown */
@@ -67,9 +60,7 @@ export function suggestPayPeriod(paidThrough, today) {
   return { from, to: includesToday ? today : monthEnd };
 }
 
-/** Unlike `formatDateRange`, always includes the year. */
+/** Always includes the year. */
 export function formatPayPeriod({ periodFrom, periodTo }, language) {
-  const range = formatDateRange(periodFrom, periodTo, language);
-  const year = formatDate(periodTo, language, 'yearOnly');
-  return isSameYear(periodFrom, periodTo) ? `${range} ${year}` : range;
+  return formatDateRange(periodFrom, periodTo, language);
 }

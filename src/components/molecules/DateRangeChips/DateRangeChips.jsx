@@ -13,7 +13,7 @@ export function DateRangeChips({ value, onChange, today, presets = DEFAULT_PRESE
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const customLabel =
     value.preset === 'custom'
-      ? formatDateRange(value.from, value.to, i18n.language)
+      ? formatDateRange(value.from, value.to, i18n.language, today)
       : t('dateRange.custom');
   const options = [
     ...presets.map((preset) => ({ value: preset, label: t(`dateRange.presets.${preset}`) })),

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { joinDetails } from '../../../domain/text';
 import { Gradient } from '../../atoms/Gradient/Gradient';
 import { Icon } from '../../atoms/Icon/Icon';
 import { Row } from '../../atoms/Row/Row';
@@ -12,28 +13,34 @@ import { useStyles } from './styles';
 
 const SUBTITLE_HIT_SLOP = { top: 22, bottom: 10 };
 
-function Subtitle({ text, onPress }) {
+function SubtitleText(textProps) {
+  return (
+    <Text variant="meta" weight="medium" color="onGradient" numberOfLines={1} {...textProps} />
+  );
+}
+
+/** `subtitle` is a text, or `[business, branch]`, of which the business is truncated first. */
+function Subtitle({ subtitle, onPress }) {
   const styles = useStyles();
-  const label = (
-    <Text
-      variant="meta"
-      weight="medium"
-      color="onGradient"
-      numberOfLines={1}
-      // Keeps the branch visible after a long business name.
-      ellipsizeMode="middle"
-      style={styles.subtitle}
-    >
-      {text}
-    </Text>
+  const [text, suffix] = [subtitle].flat();
+  const texts = (
+    <>
+      <SubtitleText style={styles.subtitle}>{text}</SubtitleText>
+      {Boolean(suffix) && <SubtitleText style={styles.subtitleSuffix}>· {suffix}</SubtitleText>}
+    </>
   );
 
   if (!onPress) {
-    return label;
+    return <View style={styles.subtitleRow}>{texts}</View>;
   }
   return (
-    <Touchable hitSlop={SUBTITLE_HIT_SLOP} onPress={() => onPress()} style={styles.subtitleButton}>
-      {label}
+    <Touchable
+      accessibilityLabel={joinDetails([text, suffix])}
+      hitSlop={SUBTITLE_HIT_SLOP}
+      onPress={() => onPress()}
+      style={styles.subtitleRow}
+    >
+      {texts}
       <Icon name="caret-down" size={11} color="onGradient" />
     </Touchable>
   );
@@ -61,7 +68,7 @@ export function ScreenHeader({ title, subtitle, onSubtitlePress, onBack, action,
           <Text role="heading" variant="title" color="onGradient" numberOfLines={2}>
             {title}
           </Text>
-          {Boolean(subtitle) && <Subtitle text={subtitle} onPress={onSubtitlePress} />}
+          {Boolean(subtitle) && <Subtitle subtitle={subtitle} onPress={onSubtitlePress} />}
         </View>
         {action && <HeaderAction {...action} />}
         {headerEnd}

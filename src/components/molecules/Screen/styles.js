@@ -15,13 +15,8 @@ export const useStyles = createStyles(({ centeredColumn, colors, sizes, spacing 
   },
   titles: { flex: 1, paddingVertical: spacing.md },
   subtitle: { flexShrink: 1 },
-  subtitleButton: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignSelf: 'flex-start',
-    gap: spacing.xs,
-    maxWidth: '100%',
-  },
+  subtitleSuffix: { flexShrink: 0, maxWidth: '75%' },
+  subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   body: { flex: 1 },
   column: centeredColumn,
   // It overlaps the content's top padding, so that scrolled content stops short of its controls.

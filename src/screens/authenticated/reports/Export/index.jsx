@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, DateRangeChips, Notice, OfflineNotice } from '../../../../components';
 import { BranchFilterScreen } from '../../../../containers/layout/BranchFilterScreen';
-import { getPresetRange } from '../../../../domain/dates';
 import { joinDetails } from '../../../../domain/text';
 import { useBranches } from '../../../../hooks/branches';
 import { useShareExport } from '../../../../hooks/reports';
 import { useIsOnline } from '../../../../hooks/sync';
+import { useDateRange } from '../../../../hooks/useDateRange';
 import { useDates } from '../../../../hooks/useDates';
 import { ExportTypeGroup } from './ExportTypeGroup';
 import { buildExportFileName, BUSINESS_EXPORT_ICONS, PERIOD_EXPORT_ICONS } from './exportTypes';
@@ -20,9 +20,9 @@ export function ExportScreen({ route }) {
   const shareExport = useShareExport();
   const [exportType, setExportType] = useState('sales');
   const [branchId, setBranchId] = useState(route.params?.branchId ?? null);
-  const [range, setRange] = useState(
-    route.params?.range ?? { preset: 'thisMonth', ...getPresetRange('thisMonth', today) },
-  );
+  const [range, setRange] = useDateRange('thisMonth', route.params?.range);
+  const errorKey =
+    shareExport.error?.code === 'timeout' ? 'common:errors.timeout' : 'export.failed';
 
   function startExport() {
     const title = t(`export.types.${exportType}.title`);
@@ -43,7 +43,7 @@ export function ExportScreen({ route }) {
       footer={
         <>
           {!isOnline && <OfflineNotice />}
-          {isOnline && shareExport.isError && <Notice tone="danger" message={t('export.failed')} />}
+          {isOnline && shareExport.isError && <Notice tone="danger" message={t(errorKey)} />}
           <Button
             icon="share-outline"
             label={t('export.submit')}

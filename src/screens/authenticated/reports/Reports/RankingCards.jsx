@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RankedBars, SectionCard } from '../../../../components';
 import { formatNumber, formatRupiah } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
+import { useServices } from '../../../../hooks/services';
 import { formatReceiptCount } from './formatReceiptCount';
 
 const COLLAPSED_ROW_COUNT = 5;
@@ -29,13 +30,22 @@ function RankingCard({ title, icon, items }) {
 
 export function TopServicesCard({ services }) {
   const { t } = useTranslation('reports');
+  const hasProducts = useServices().some(
+    ({ id, type }) => type === 'product' && services.some(({ serviceId }) => serviceId === id),
+  );
   const items = services.map((service) => ({
     key: service.serviceId,
     label: joinDetails([service.name, formatNumber(service.qty)]),
     value: service.salesTotal,
   }));
 
-  return <RankingCard title={t('topServices')} icon="trophy-outline" items={items} />;
+  return (
+    <RankingCard
+      title={t(hasProducts ? 'topServicesAndProducts' : 'topServices')}
+      icon="trophy-outline"
+      items={items}
+    />
+  );
 }
 
 export function BranchesCard({ branches }) {

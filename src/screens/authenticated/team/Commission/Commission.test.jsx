@@ -36,7 +36,7 @@ test('shows the total of the period', async () => {
   await renderCommission();
 
   expect(await screen.findByText('Rp1.284.000')).toBeOnTheScreen();
-  expect(screen.getByText(/58 services$/)).toBeOnTheScreen();
+  expect(screen.getByText(/58 items$/)).toBeOnTheScreen();
 });
 
 test('shows the rate and the amount of each line', async () => {

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { BarChart, Card, Column, Text } from '../../../../components';
-import { formatDateRange } from '../../../../domain/dates';
 import { formatRupiah } from '../../../../domain/money';
 import { buildCommissionBars } from '../../../../domain/team/commissionChart';
 import { joinDetails } from '../../../../domain/text';
+import { useDates } from '../../../../hooks/useDates';
 
 export function CommissionCard({ summary, range }) {
   const { t, i18n } = useTranslation('payroll');
+  const { formatDateRange } = useDates();
   const hasChart = summary.amount > 0 && range.from !== range.to;
 
   return (
@@ -16,7 +17,7 @@ export function CommissionCard({ summary, range }) {
         <Text variant="meta">
           {joinDetails([
             t('lines.commission'),
-            formatDateRange(range.from, range.to, i18n.language),
+            formatDateRange(range.from, range.to),
             t('commission.itemCount', { count: summary.itemCount }),
           ])}
         </Text>
