@@ -13,7 +13,8 @@ from klimis.database.changes import lock_business
 from klimis.logs import logger
 from klimis.staff.models import Staff
 
-BATCH_ROW_COUNT = 1_000
+# Small, because PostgreSQL checks each deleted row against foreign keys that may have no index.
+BATCH_ROW_COUNT = 200
 # PostgreSQL gives every table this column, whatever its primary key.
 ROW_ID: ColumnClause[str] = column("ctid")
 # Every batch locks these rows, so they are deleted last.

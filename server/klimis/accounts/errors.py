@@ -12,6 +12,10 @@ class AccountDeactivatedError(UnauthenticatedError):
     code = "account_deactivated"
 
 
+class BusinessDeletedError(UnauthenticatedError):
+    code = "business_deleted"
+
+
 class NoBusinessError(UnauthenticatedError):
     code = "no_business"
 

@@ -13,7 +13,7 @@ MAX_RUNNING_REQUEST_COUNT = 4
 MAX_PENDING_REQUEST_COUNT = 40
 MAX_CLIENT_PENDING_REQUEST_COUNT = 16
 # Keeps a client that retries without pause from saturating the event loop.
-REJECTION_DELAY_SECONDS = 1.0
+REJECTION_DELAY_SECONDS = 3.0
 
 
 class PasswordQueue:

@@ -10,12 +10,13 @@ from klimis.accounts.context import AuthContext
 from klimis.accounts.credentials import Credentials, lock_user, verify_credentials
 from klimis.accounts.errors import (
     AccountDeactivatedError,
+    BusinessDeletedError,
     InvalidCredentialsError,
     NoBusinessError,
     WrongPasswordError,
 )
 from klimis.accounts.memberships import list_staff_rows
-from klimis.accounts.models import AuthSession, User
+from klimis.accounts.models import AuthSession, BusinessDeletion, User
 from klimis.accounts.schemas import MembershipRead, SessionCreate, SessionRead
 from klimis.branches.models import Branch
 from klimis.branches.schemas import BranchRead
@@ -72,6 +73,13 @@ def start_session(session: Session, *, user: User, staff: Staff, settings: Setti
     return serialize_session(session, staff=staff, access_token=access_token)
 
 
+def build_no_access_error(session: Session, user: User) -> UnauthenticatedError:
+    staff_rows = list_staff_rows(session, user)
+    if any(session.get(BusinessDeletion, staff.business_id) for staff in staff_rows):
+        return BusinessDeletedError()
+    return AccountDeactivatedError() if staff_rows else NoBusinessError()
+
+
 def start_most_recent_session(auth: AuthContext, credentials: Credentials) -> SessionRead:
     """Sign the user in to their most recently used active membership."""
     with auth.session_factory.begin() as session:
@@ -83,7 +91,7 @@ def start_most_recent_session(auth: AuthContext, credentials: Credentials) -> Se
             .order_by(func.array_position(User.recent_staff_ids, Staff.id))
         ).first()
         if staff is None:
-            raise AccountDeactivatedError if list_staff_rows(session, user) else NoBusinessError
+            raise build_no_access_error(session, user)
         return start_session(session, user=user, staff=staff, settings=auth.settings)
 
 

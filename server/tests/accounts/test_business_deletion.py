@@ -10,6 +10,7 @@ from klimis.staff.models import Staff
 from tests.support.auth import accept_invitation, invite_staff, read_last_code, sign_in
 from tests.support.concurrency import run_concurrently
 from tests.support.deletion import delete_business, read_cancellation_url
+from tests.support.responses import get_error
 
 
 @pytest.fixture
@@ -38,7 +39,7 @@ def test_access_ends_at_once(client, shop, cashier):
     delete_business(shop)
 
     assert cashier.get("/business").status_code == 401
-    assert sign_in(client, cashier.email).status_code == 401
+    assert get_error(sign_in(client, cashier.email)) == (401, "business_deleted")
 
 
 def test_pending_invitation_ends(client, shop, mailer, email):

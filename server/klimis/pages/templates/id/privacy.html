@@ -3,7 +3,7 @@
 {% block content %}
 <section class="card">
   <h2>Siapa yang menyimpan data Anda</h2>
-  <p>Klimis adalah aplikasi kasir dan tim untuk barbershop. Server ini dikelola oleh <strong>{{ operator.name }}</strong>. Setiap barbershop menentukan sendiri apa yang dicatat tentang pelanggan dan stafnya.</p>
+  <p>Klimis adalah aplikasi kasir dan tim untuk barbershop. Server ini dikelola oleh <strong>{{ operator.name }}</strong>. Setiap barbershop menentukan sendiri apa yang dicatat tentang pelanggan dan karyawannya.</p>
   <p class="notice">Klimis tidak menampilkan iklan dan tidak melacak Anda di aplikasi lain. Halaman ini tidak memakai cookie.</p>
 </section>
 <section class="card">

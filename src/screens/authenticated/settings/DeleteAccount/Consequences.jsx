@@ -4,17 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, Notice, SectionCard } from '../../../../components';
 import { useBusiness } from '../../../../hooks/business';
 
+function RemovedDataRow() {
+  const { t } = useTranslation('account');
+
+  return (
+    <ListRow
+      icon="trash-outline"
+      tone="danger"
+      title={t('deletion.removed')}
+      subtitle={t('deletion.removedData')}
+    />
+  );
+}
+
 export function AccountConsequences() {
   const { t } = useTranslation('account');
 
   return (
     <SectionCard rows icon="person-outline" title={t('deletion.consequences')}>
-      <ListRow
-        icon="trash-outline"
-        tone="danger"
-        title={t('deletion.removed')}
-        subtitle={t('deletion.removedData')}
-      />
+      <RemovedDataRow />
       <ListRow
         icon="archive-outline"
         tone="info"
@@ -57,12 +65,7 @@ export function BusinessConsequences({ businessNames }) {
             onPress={() => navigation.navigate('BranchPicker')}
           />
         )}
-        <ListRow
-          icon="trash-outline"
-          tone="danger"
-          title={t('deletion.removed')}
-          subtitle={t('deletion.removedData')}
-        />
+        <RemovedDataRow />
         <ListRow
           icon="hourglass-outline"
           tone="warning"

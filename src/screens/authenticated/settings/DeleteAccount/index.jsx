@@ -8,7 +8,7 @@ import { LoadingScreen } from '../../../../containers/layout/LoadingScreen';
 import { RULES } from '../../../../domain/limits';
 import { useAccount } from '../../../../hooks/account';
 import { useSessionActions } from '../../../../hooks/session';
-import { useOutboxEntries } from '../../../../hooks/sync';
+import { useUnsentEntries } from '../../../../hooks/sync';
 import { useSubmit } from '../../../../hooks/useSubmit';
 import { AccountConsequences, BusinessConsequences } from './Consequences';
 
@@ -16,7 +16,7 @@ export function DeleteAccountScreen({ navigation }) {
   const { t } = useTranslation('account');
   const toast = useToast();
   const account = useAccount();
-  const unsentCount = useOutboxEntries().length;
+  const unsentCount = useUnsentEntries().length;
   const { deleteAccount } = useSessionActions();
   const form = useForm({ defaultValues: { businessName: '', password: '' } });
   const { control } = form;
