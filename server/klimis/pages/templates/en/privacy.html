@@ -25,7 +25,7 @@
 <section class="card">
   <h2>Who can see it</h2>
   <p>A barbershop's Admins see all of its records. Cashiers and barbers see what their role needs. No other barbershop sees any of it. The operator's hosting and e-mail providers handle it to run the service.</p>
-  <p>Your phone keeps a copy for working offline. Signing out removes it, except for work that has not been sent yet.</p>
+  <p>Your phone keeps a copy for working offline. Signing out removes it, except for unsent work and the last 7 days of sent work, which the phone can resend if the server loses it.</p>
 </section>
 <section class="card">
   <h2>How long it is kept</h2>
