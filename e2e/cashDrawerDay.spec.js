@@ -52,7 +52,7 @@ async function addTip(page, amount) {
 }
 
 async function finishSale(page) {
-  await getButton(page, 'Confirm payment').tap();
+  await getButton(page, /^Confirm Rp/).tap();
   await getButton(page, 'New sale').tap();
 }
 

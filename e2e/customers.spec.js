@@ -30,7 +30,7 @@ test('acceptance check 5: paying 55,000 earns 5 points and counts a visit', asyn
   await page.getByRole('radio', { name: 'Dimas' }).tap();
   await getButton(page, /^Skin fade, /).tap();
   await getButton(page, 'Pay').tap();
-  await getButton(page, 'Confirm payment').tap();
+  await getButton(page, /^Confirm Rp/).tap();
   await getButton(page, 'New sale').tap();
   await openTab(page, 'Customers');
   await getText(page, 'Budi Santoso').tap();

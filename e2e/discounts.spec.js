@@ -36,7 +36,7 @@ async function confirmPayment(page) {
   const response = page.waitForResponse(
     (candidate) => candidate.url().endsWith('/transactions') && candidate.status() === 201,
   );
-  await getButton(page, 'Confirm payment').tap();
+  await getButton(page, /^Confirm Rp/).tap();
   await expect(getButton(page, 'New sale')).toBeVisible();
   return (await response).json();
 }
@@ -87,7 +87,7 @@ test('a sale continues without a voucher whose last use went to another device',
   }
   await page.route('**/transactions', spendVoucherFirst, { times: 1 });
 
-  await getButton(page, 'Confirm payment').tap();
+  await getButton(page, /^Confirm Rp/).tap();
   await expect(getText(page, 'The sale was not saved')).toBeVisible();
   await getText(page, 'Update total').tap();
 

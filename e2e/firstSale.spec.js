@@ -94,7 +94,7 @@ test('a new business goes from registration to its first closed shift', async ({
     await getButton(page, /^Haircut, /).tap();
     await getButton(page, 'Pay').tap();
     await fillField(page, 'Cash received', '100.000');
-    await getButton(page, 'Confirm payment').tap();
+    await getButton(page, /^Confirm Rp/).tap();
 
     await expect(getText(page, /^B1-\d{8}-0001$/)).toBeVisible();
     await expect(getText(page, '1 Haircut (Dimas)')).toBeVisible();
@@ -118,7 +118,7 @@ test('a walk-in paying exact cash takes four taps with several barbers', async (
   await page.getByRole('radio', { name: 'Rizky' }).tap();
   await getButton(page, /^Haircut, /).tap();
   await getButton(page, 'Pay').tap();
-  await getButton(page, 'Confirm payment').tap();
+  await getButton(page, /^Confirm Rp/).tap();
 
   await expect(getText(page, /^B1-\d{8}-0001$/)).toBeVisible();
   const { items } = await shop.admin.api.get('/transactions');

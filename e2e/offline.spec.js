@@ -19,7 +19,7 @@ async function sellOffline(page) {
   await page.context().setOffline(true);
   await getButton(page, /^Haircut, /).tap();
   await getButton(page, 'Pay').tap();
-  await getButton(page, 'Confirm payment').tap();
+  await getButton(page, /^Confirm Rp/).tap();
   await expect(getButton(page, 'New sale')).toBeVisible();
   return { shop, shift };
 }
@@ -129,7 +129,7 @@ test('a whole shift worked offline reaches the server', async ({ page, context }
   await fillField(page, 'Name', 'Budi');
   await getButton(page, 'Save and choose').tap();
   await getButton(page, 'Pay').tap();
-  await getButton(page, 'Confirm payment').tap();
+  await getButton(page, /^Confirm Rp/).tap();
   await getButton(page, 'New sale').tap();
   await openTab(page, 'Shift');
   await getButton(page, 'Close shift').tap();

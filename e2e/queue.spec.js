@@ -31,7 +31,7 @@ async function openCashierQueue(page, shop) {
 
 async function payExactCash(page) {
   await getButton(page, 'Pay').tap();
-  await getButton(page, 'Confirm payment').tap();
+  await getButton(page, /^Confirm Rp/).tap();
   await expect(getButton(page, 'New sale')).toBeVisible();
 }
 

@@ -31,7 +31,7 @@ test("a printer paired before a restart prints each sale with the server's numbe
   await page.getByRole('radio', { name: 'Dimas' }).tap();
   await getButton(page, /^Haircut, /).tap();
   await getButton(page, 'Pay').tap();
-  await getButton(page, 'Confirm payment').tap();
+  await getButton(page, /^Confirm Rp/).tap();
 
   await expect
     .poll(() =>

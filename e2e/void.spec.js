@@ -52,7 +52,7 @@ test('a void and Sell again correct the payment method', async ({ page, browser 
   await getButton(page, 'Sell again').tap();
   await getButton(page, 'Pay').tap();
   await page.getByRole('radio', { name: 'QRIS' }).tap();
-  await getButton(page, 'Confirm payment').tap();
+  await getButton(page, /^Confirm Rp/).tap();
   await expect(getText(page, /^B1-\d{8}-0002$/)).toBeVisible();
   await getButton(page, 'New sale').tap();
   await openTab(page, 'Shift');

@@ -48,6 +48,14 @@ export function tapButton(key, values) {
   return ({ page, t }) => getButton(page, t(key, values)).last().tap();
 }
 
+/** The label continues with the sale's amount and method. */
+export function confirmPayment() {
+  return ({ page, t }) => {
+    const [verb] = t('pos:payment.confirm.cash').split(' ');
+    return getButton(page, new RegExp(`^${verb} Rp`)).tap();
+  };
+}
+
 export function tapFirstRow(pattern) {
   return ({ page }) => getButton(page, pattern).first().tap();
 }

@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 import {
   addService,
   addTicket,
-  refillCart,
   removeTicket,
+  replaceBarber,
   restoreLine,
   selectBarber,
   selectCustomer,
@@ -13,10 +13,12 @@ import {
   setLineQuantity,
   setPoints,
   setVoucher,
+  updatePayment,
 } from '../domain/selling/cart';
+import { refillCart, repeatVisit } from '../domain/selling/cartRefill';
 import { useActiveBranch } from './branches';
 import { useBusiness } from './business';
-import { useCustomer } from './customers';
+import { useResolvedCustomer } from './customers';
 import { useRuntime } from './runtime';
 import { useServices } from './services';
 import { useBarbers } from './staff';
@@ -34,7 +36,7 @@ export function useCartGetter() {
 }
 
 export function useCartCustomer() {
-  return useCustomer(useCart((cart) => cart.customerId));
+  return useResolvedCustomer(useCart((cart) => cart.customerId));
 }
 
 /** Returns the `catalog` argument of the functions in `domain/selling/cart`. */
@@ -61,6 +63,9 @@ export function useCartActions() {
       addTicket: (ticket) => updateCart((cart) => addTicket(cart, ticket, catalog)),
       removeTicket: (ticketId) => updateCart((cart) => removeTicket(cart, ticketId)),
       refillCart: (sale) => updateCart((cart) => refillCart(cart, sale, catalog)),
+      repeatVisit: (visit) => updateCart((cart) => repeatVisit(cart, visit, catalog)),
+      replaceBarber: (previousBarberId, barberId) =>
+        updateCart((cart) => replaceBarber(cart, previousBarberId, barberId)),
       selectBarber: (barberId) => updateCart((cart) => selectBarber(cart, barberId)),
       selectCustomer: (customerId) => updateCart((cart) => selectCustomer(cart, customerId)),
       setLineBarber: (index, barberId) =>
@@ -72,6 +77,7 @@ export function useCartActions() {
       setVoucher: (voucher) => updateCart((cart) => setVoucher(cart, voucher)),
       setPoints: (pointCount) => updateCart((cart) => setPoints(cart, pointCount, catalog)),
       setTip: (tip) => updateCart((cart) => ({ ...cart, tip })),
+      updatePayment: (changes) => updateCart((cart) => updatePayment(cart, changes)),
       dismissNotices: () => updateCart((cart) => ({ ...cart, notices: [] })),
       /** Does nothing if the cart is no longer `expectedCart`, so a newer change is never lost. */
       replaceCart: (expectedCart, nextCart) =>

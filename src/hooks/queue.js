@@ -5,7 +5,9 @@ import { compareTickets, isTicketFinished } from '../domain/queue/queue';
 import { useActiveBranch } from './branches';
 import { useLocalRecords } from './records';
 import { useApiMutation } from './requests';
+import { useReviews } from './reviews';
 import { useRuntime } from './runtime';
+import { useOutboxEntries } from './sync';
 
 /** @typedef {import('../api/schema').components['schemas']['QueueTicketCreate']} QueueTicketCreate */
 /** @typedef {import('../api/schema').components['schemas']['QueueTicketUpdate']} QueueTicketUpdate */
@@ -47,5 +49,14 @@ export function useQueueTickets() {
         .filter((ticket) => ticket.date === today || !isTicketFinished(ticket))
         .sort(compareTickets),
     [queue, branch, today],
+  );
+}
+
+/** A rejected sale leaves its tickets in service, although the customer has paid. */
+export function useTicketIdsInReview() {
+  const failedEntries = useOutboxEntries().filter((entry) => entry.status === 'failed');
+  const pendingReviews = useReviews().filter((review) => review.status === 'pending');
+  return [...failedEntries, ...pendingReviews].flatMap(
+    ({ payload }) => payload.queueTicketIds ?? [],
   );
 }

@@ -47,9 +47,9 @@ function createState(adapters) {
 /** Restores the stored state once the outbox is loaded. It needs no connection. */
 async function loadState(state) {
   const { cartStore, clock, localRecordsStore, recordsStore, restoresStore, sessionStore } = state;
-  await Promise.all([clock.load(), cartStore.getState().load(), restoresStore.getState().load()]);
+  await Promise.all([clock.load(), restoresStore.getState().load()]);
   const session = await sessionStore.getState().readSession();
-  await recordsStore.getState().load(session);
+  await Promise.all([cartStore.getState().load(session), recordsStore.getState().load(session)]);
 
   const records = localRecordsStore.getState();
   const { cart, clearCart } = cartStore.getState();
@@ -81,10 +81,8 @@ export function createRuntime(adapters) {
   let loading = null;
   let isStarted = false;
 
-  sessionStore.subscribe((session, previous) => {
-    const hasLeftBranch =
-      previous.activeBranchId && session.activeBranchId !== previous.activeBranchId;
-    if (hasLeftBranch) cartStore.getState().clearCart();
+  sessionStore.subscribe(({ staff, activeBranchId }) => {
+    if (staff) cartStore.getState().claimCart({ staffId: staff.id, branchId: activeBranchId });
   });
 
   /**

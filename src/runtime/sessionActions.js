@@ -20,7 +20,6 @@ export function createSessionActions({
     responsesStore.getState().clearResponses();
     await Promise.all([
       sessionStore.getState().endSession(nextState),
-      cartStore.getState().clearCart(),
       recordsStore.getState().reset(null),
     ]);
   }
@@ -83,6 +82,7 @@ export function createSessionActions({
       sessionRequestCount += 1;
       try {
         await apiClient.post('/auth/delete-account', body);
+        cartStore.getState().clearCart();
         await enqueueTask(() => endSession({ status: 'signedOut' }));
       } finally {
         sessionRequestCount -= 1;

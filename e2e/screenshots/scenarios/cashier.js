@@ -1,4 +1,5 @@
 import {
+  confirmPayment,
   fillInput,
   openRoute,
   scrollToEnd,
@@ -60,7 +61,7 @@ const SALE = [
   { route: 'Payment', state: 'qris', steps: [openRoute('Payment'), tapLabel('methods.qris')] },
   { route: 'Payment', state: 'tip', steps: [tapLabel('pos:tip.add')] },
   { route: 'Payment', steps: [tapButton('close'), tapLabel('methods.cash'), tapText('100.000')] },
-  { route: 'Receipt', steps: [tapButton('pos:payment.confirm')] },
+  { route: 'Receipt', steps: [confirmPayment()] },
 ];
 
 const QUEUE = [

@@ -1,6 +1,13 @@
 /** Names of 60 characters, a price of Rp999.999.999, and 20 barbers. */
 import { addService, openShift, recordSale, registerBusiness } from '../../support/shop';
-import { scrollToEnd, signInWith, tapButton, tapFirstRow, tapLabel } from '../steps';
+import {
+  confirmPayment,
+  scrollToEnd,
+  signInWith,
+  tapButton,
+  tapFirstRow,
+  tapLabel,
+} from '../steps';
 
 const BARBER_COUNT = 20;
 const BUSINESS_NAME = 'Pangkas Rambut dan Perawatan Pria Senja Utama Jaya Nusantara';
@@ -49,7 +56,7 @@ export const EXTREME_CONTENT_SCENARIO = [
   },
   { route: 'Cart' },
   { route: 'Payment' },
-  { route: 'Receipt', steps: [tapButton('pos:payment.confirm')] },
+  { route: 'Receipt', steps: [confirmPayment()] },
   { route: 'Customers' },
   { route: 'CustomerDetail', steps: [tapFirstRow(/Raden/)] },
   { route: 'Shift' },

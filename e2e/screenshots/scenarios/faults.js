@@ -3,6 +3,7 @@ import { API_URL } from '../../support/addresses';
 import { createShop, openShift } from '../../support/shop';
 import {
   configureAdapter,
+  confirmPayment,
   fillInput,
   openRoute,
   setNetwork,
@@ -112,7 +113,7 @@ const OFFLINE = [
     ],
   },
   { route: 'Payment', state: 'offline' },
-  { route: 'Receipt', state: 'offline', steps: [tapButton('pos:payment.confirm')] },
+  { route: 'Receipt', state: 'offline', steps: [confirmPayment()] },
   {
     route: 'Receipt',
     state: 'print-failed',

@@ -3,6 +3,7 @@ import { ADMIN_SCENARIO } from './admin';
 import { BARBER_SCENARIO } from './barber';
 import { CASHIER_SCENARIO } from './cashier';
 import { CORRECTIONS_SCENARIO } from './corrections';
+import { ADMIN_FIXES_SCENARIO, CASHIER_FIXES_SCENARIO } from './everydayFixes';
 import { EXTREME_CONTENT_SCENARIO } from './extremeContent';
 import { FAULT_SCENARIO } from './faults';
 import { GUEST_SCENARIO } from './guest';
@@ -17,6 +18,8 @@ export const SCENARIOS = {
   guest: GUEST_SCENARIO,
   account: ACCOUNT_SCENARIO,
   cashier: CASHIER_SCENARIO,
+  'cashier-fixes': CASHIER_FIXES_SCENARIO,
+  'admin-fixes': ADMIN_FIXES_SCENARIO,
   barber: BARBER_SCENARIO,
   admin: ADMIN_SCENARIO,
   'new-business': NEW_BUSINESS_SCENARIO,

@@ -2,6 +2,7 @@
 import { registerBusiness } from '../../support/shop';
 import {
   chooseCsvFile,
+  confirmPayment,
   fillInput,
   openRoute,
   signInWith,
@@ -82,7 +83,7 @@ export const NEW_BUSINESS_SCENARIO = [
   },
   { route: 'Pos', steps: [tapButton('shifts:open.startSelling'), tapFirstRow(/^Haircut, /)] },
   { route: 'Payment' },
-  { route: 'Receipt', steps: [tapButton('pos:payment.confirm')] },
+  { route: 'Receipt', steps: [confirmPayment()] },
   { route: 'Receipt', state: 'no-printer', steps: [tapLabel('printer:setUp')] },
   {
     route: 'CloseShift',

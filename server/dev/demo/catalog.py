@@ -71,7 +71,8 @@ def build_customers(random: Random) -> list[CustomerCreate]:
         CustomerCreate(name=name, phone=f"0812{index:08d}", notes=random.choice(HAIRCUT_NOTES))
         for index, name in enumerate(random.sample(names, CUSTOMER_COUNT), start=2)
     ]
-    return [regular_customer, *other_customers]
+    duplicate = CustomerCreate(name="Pak Budi", phone=regular_customer.phone)
+    return [regular_customer, *other_customers, duplicate]
 
 
 def build_vouchers(today: date) -> list[VoucherCreate]:

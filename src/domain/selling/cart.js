@@ -1,5 +1,6 @@
 import { LIMITS } from '../limits';
 import { sumBy } from '../money';
+import { DEFAULT_PAYMENT_INPUT } from './payment';
 import { calculateSubtotal, getBranchPrice } from './pricing';
 
 // A cart holds copies of its prices, voucher and point value, so its totals depend on nothing else.
@@ -11,13 +12,17 @@ export function createCart(clientId) {
     barberId: null,
     customerId: null,
     lines: [],
+    /** `{id, number, name, customerId, barberId}`, as the cart last saw them in the queue. */
     tickets: [],
+    /** A voided sale's tickets stay done. Its replacement pays them, so that no other sale can. */
+    resoldTicketIds: [],
     manualDiscount: null,
     voucher: null,
     pointsRedeemed: 0,
     pointValue: 0,
-    /** `{amount, barberId, barberName}`. It is paid on top of the total. */
+    /** `{amount, barberId, isPreselected}`. It is paid on top of the total. */
     tip: null,
+    payment: DEFAULT_PAYMENT_INPUT,
     notices: [],
   };
 }
@@ -38,8 +43,21 @@ export function needsBarber(line) {
   return line.type === 'service' && line.barberId === null;
 }
 
+export function hasBarberLine(lines, barberId) {
+  return lines.some((line) => line.barberId === barberId);
+}
+
+export function findFirstBarberId(lines) {
+  return lines.find((line) => line.barberId)?.barberId ?? null;
+}
+
 export function getLineBarbers(lines, barbers) {
-  return barbers.filter((barber) => lines.some((line) => line.barberId === barber.id));
+  return barbers.filter((barber) => hasBarberLine(lines, barber.id));
+}
+
+/** The taps that lead here can correct the barber or start a two-barber sale, so Pay must ask. */
+export function isSelectedBarberUncredited({ barberId, lines }) {
+  return barberId !== null && findFirstBarberId(lines) !== null && !hasBarberLine(lines, barberId);
 }
 
 /** Returns `barberId`, or without one the id of the branch's only barber. */
@@ -51,10 +69,10 @@ export function findSellableService(services, serviceId) {
   return services.find((service) => service.id === serviceId && !service.archived);
 }
 
-/** Adds `{code, name?, ...values}` for the cashier to read, replacing one with that code and name. */
+/** Adds `{code, name?, ...values}` for the cashier to read, replacing one about the same thing. */
 export function addNotice(cart, notice) {
-  const otherNotices = cart.notices.filter(
-    ({ code, name }) => code !== notice.code || name !== notice.name,
+  const otherNotices = cart.notices.filter((other) =>
+    ['code', 'name', 'number'].some((field) => other[field] !== notice[field]),
   );
   return { ...cart, notices: [...otherNotices, notice] };
 }
@@ -66,10 +84,18 @@ export function findLimitError(lines) {
   return null;
 }
 
+/** A preselected tip recipient who has no line left gives way to the barber who has one. */
+function setLines(cart, lines) {
+  const { tip } = cart;
+  const barberId = findFirstBarberId(lines);
+  const movesTip = tip?.isPreselected && barberId && !hasBarberLine(lines, tip.barberId);
+  return { ...cart, lines, tip: movesTip ? { ...tip, barberId } : tip };
+}
+
 function setLinesWithinLimits(cart, lines) {
   const code = findLimitError(lines);
   const hasGrown = countItems(lines) > countItems(cart.lines);
-  return code && hasGrown ? addNotice(cart, { code }) : { ...cart, lines };
+  return code && hasGrown ? addNotice(cart, { code }) : setLines(cart, lines);
 }
 
 function patchLine(lines, lineIndex, changes) {
@@ -90,11 +116,30 @@ export function restoreLine(cart, previousCart, lineIndex) {
   return setLinesWithinLimits(cart, lines);
 }
 
-export function setLineBarber(cart, lineIndex, barberId) {
-  return { ...cart, lines: patchLine(cart.lines, lineIndex, { barberId }) };
+/** Gives the lines that satisfy `isMatch` to `barberId`. The selection leaves a barber with none. */
+export function reassignLines(cart, isMatch, barberId) {
+  const lines = cart.lines.map((line, index) =>
+    isMatch(line, index) ? { ...line, barberId } : line,
+  );
+  const reassignedCart = setLines(cart, lines);
+  return isSelectedBarberUncredited(reassignedCart)
+    ? { ...reassignedCart, barberId: barberId ?? findFirstBarberId(lines) }
+    : reassignedCart;
 }
 
-function appendLine(cart, { serviceId, qty = 1, barberId = null, ticketId = null }, catalog) {
+export function setLineBarber(cart, lineIndex, barberId) {
+  return reassignLines(cart, (line, index) => index === lineIndex, barberId);
+}
+
+export function replaceBarber(cart, previousBarberId, barberId) {
+  return reassignLines(cart, (line) => line.barberId === previousBarberId, barberId);
+}
+
+export function appendLine(
+  cart,
+  { serviceId, qty = 1, barberId = null, ticketId = null },
+  catalog,
+) {
   const service = findSellableService(catalog.services, serviceId);
   if (!service) return addNotice(cart, { code: 'service_skipped' });
   const line = {
@@ -131,7 +176,7 @@ export function selectBarber(cart, barberId) {
       ? { ...line, barberId }
       : line,
   );
-  return { ...cart, barberId, lines };
+  return setLines({ ...cart, barberId }, lines);
 }
 
 export function selectCustomer(cart, customerId) {
@@ -154,15 +199,26 @@ export function setPoints(cart, pointsRedeemed, { pointValue }) {
   return { ...removeNotices(cart, 'points_removed'), pointsRedeemed, pointValue };
 }
 
-/** Adds a queue ticket once. The first ticket of a sale decides who the customer is. */
+export function updatePayment(cart, changes) {
+  return { ...cart, payment: { ...cart.payment, ...changes } };
+}
+
+/** A ticket's customer pays, unless a sale for another customer is already in progress. */
+function selectTicketCustomer(cart, { customerId, name }) {
+  if (customerId === null || customerId === cart.customerId) return cart;
+  if (cart.customerId === null) return selectCustomer(cart, customerId);
+  if (!isCartEmpty(cart)) return cart;
+  return addNotice(selectCustomer(cart, customerId), { code: 'customer_changed', name });
+}
+
+/** Adds a queue ticket once, with its services for its barber. */
 export function addTicket(cart, ticket, catalog) {
   const { id, number, name, customerId, barberId, serviceIds } = ticket;
   if (cart.tickets.some((cartTicket) => cartTicket.id === id)) return cart;
-  const payerId = isCartEmpty(cart) ? customerId : (cart.customerId ?? customerId);
   const cartWithTicket = {
-    ...selectCustomer(cart, payerId),
+    ...selectTicketCustomer(cart, ticket),
     barberId,
-    tickets: [...cart.tickets, { id, number, name }],
+    tickets: [...cart.tickets, { id, number, name, customerId, barberId }],
   };
   return serviceIds.reduce(
     (result, serviceId) => appendLine(result, { serviceId, barberId, ticketId: id }, catalog),
@@ -170,37 +226,25 @@ export function addTicket(cart, ticket, catalog) {
   );
 }
 
+/** The customer leaves with their ticket, or with the last contents. The next ticket's takes over. */
+function releaseTicketCustomer(cart, { customerId, number }) {
+  if (cart.customerId !== customerId && !isCartEmpty(cart)) return cart;
+  const nextTicket = cart.tickets.find((ticket) => ticket.customerId);
+  const nextCustomerId = nextTicket?.customerId ?? null;
+  if (nextCustomerId === cart.customerId) return cart;
+  const notice = nextTicket
+    ? { code: 'customer_changed', name: nextTicket.name }
+    : { code: 'ticket_customer_removed', number };
+  return addNotice(selectCustomer(cart, nextCustomerId), notice);
+}
+
 export function removeTicket(cart, ticketId) {
-  return {
-    ...cart,
-    tickets: cart.tickets.filter((ticket) => ticket.id !== ticketId),
-    lines: cart.lines.filter((line) => line.ticketId !== ticketId),
-  };
-}
-
-function getSaleTip({ tipAmount, tipBarberId, tipBarberName }) {
-  return tipAmount > 0
-    ? { amount: tipAmount, barberId: tipBarberId, barberName: tipBarberName }
-    : null;
-}
-
-/** Replaces the cart's contents with those of an earlier sale, at today's prices. */
-export function refillCart(cart, sale, catalog) {
-  const { customerId = null, lines, manualDiscount, voucherId, pointsRedeemed = 0 } = sale;
-  const voucher = catalog.vouchers.find(({ id }) => id === voucherId) ?? null;
-  const refilledCart = lines.reduce((result, line) => appendLine(result, line, catalog), {
-    ...createCart(cart.clientId),
-    barberId: lines.find((line) => line.barberId)?.barberId ?? null,
-    customerId,
-    manualDiscount: manualDiscount > 0 ? { kind: 'amount', value: manualDiscount } : null,
-    voucher,
-    pointsRedeemed,
-    pointValue: catalog.pointValue,
-    tip: getSaleTip(sale),
-    // A voided sale's tickets stay done. Its replacement pays them, so that no other sale can.
-    resoldTicketIds: sale.queueTicketIds,
-  });
-  return voucherId && !voucher
-    ? addNotice(refilledCart, { code: 'voucher_skipped' })
-    : refilledCart;
+  const removedTicket = cart.tickets.find((ticket) => ticket.id === ticketId);
+  if (!removedTicket) return cart;
+  const tickets = cart.tickets.filter((ticket) => ticket !== removedTicket);
+  const lines = cart.lines.filter((line) => line.ticketId !== ticketId);
+  const barberId = hasBarberLine(lines, cart.barberId)
+    ? cart.barberId
+    : findFirstBarberId([...lines, ...tickets]);
+  return releaseTicketCustomer(setLines({ ...cart, tickets, barberId }, lines), removedTicket);
 }

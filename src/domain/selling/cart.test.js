@@ -1,4 +1,4 @@
-import { BRANCH, buildQueueTicket, buildTransaction, buildVoucher } from '../../test/builders';
+import { BRANCH, buildQueueTicket } from '../../test/builders';
 import {
   addServices,
   buildCart,
@@ -12,7 +12,7 @@ import {
 } from '../../test/carts';
 import {
   addTicket,
-  refillCart,
+  isSelectedBarberUncredited,
   removeTicket,
   selectBarber,
   selectCustomer,
@@ -115,10 +115,33 @@ describe('tickets', () => {
     expect(familyCart.customerId).toBe('parent');
   });
 
-  test('a walk-in ticket replaces a customer left on an empty cart', () => {
+  test('a walk-in ticket keeps the chosen customer', () => {
     const cart = addTicket(selectCustomer(EMPTY_CART, 'budi'), buildQueueTicket(), CATALOG);
 
-    expect(cart.customerId).toBeNull();
+    expect(cart.customerId).toBe('budi');
+  });
+
+  test("a ticket's customer replaces one left on an empty cart, with a notice", () => {
+    const cart = addTicket(selectCustomer(EMPTY_CART, 'budi'), parentTicket, CATALOG);
+
+    expect(cart).toMatchObject({ customerId: 'parent', notices: [{ code: 'customer_changed' }] });
+  });
+
+  test('removing a ticket removes its customer', () => {
+    expect(removeTicket(addServices(parentCart, [POMADE]), parentTicket.id)).toMatchObject({
+      customerId: null,
+      notices: [{ code: 'ticket_customer_removed' }],
+    });
+  });
+
+  test("removing the payer's ticket makes the next ticket's customer pay", () => {
+    expect(removeTicket(familyCart, parentTicket.id).customerId).toBe('child');
+  });
+
+  test('removing a ticket keeps a chosen customer who still has items', () => {
+    expect(removeTicket(selectCustomer(familyCart, 'budi'), parentTicket.id).customerId).toBe(
+      'budi',
+    );
   });
 
   test('the same ticket is never added twice', () => {
@@ -133,50 +156,27 @@ describe('tickets', () => {
   });
 });
 
-describe('refillCart', () => {
-  const lines = [{ serviceId: HAIRCUT.id, unitPrice: 40_000, qty: 2, barberId: RIZKY.id }];
-
-  test("replaces the lines, at today's prices", () => {
-    const cart = refillCart(buildCart([SHAVE]), { lines }, CATALOG);
-
-    expect(cart.lines).toMatchObject([
-      { name: 'Haircut', unitPrice: 50_000, qty: 2, barberId: RIZKY.id },
-    ]);
+describe('a selected barber without a line', () => {
+  test('results from a chip after an item', () => {
+    expect(isSelectedBarberUncredited(selectBarber(buildCart([HAIRCUT]), RIZKY.id))).toBe(true);
   });
 
-  test("restores a voided sale's customer and discounts", () => {
-    const voucher = buildVoucher();
-    const sale = buildTransaction({
-      lines,
-      customerId: 'budi',
-      manualDiscount: 5_000,
-      voucherId: voucher.id,
-      pointsRedeemed: 3,
-    });
-
-    const cart = refillCart(EMPTY_CART, sale, { ...CATALOG, vouchers: [voucher] });
-
-    expect(cart).toMatchObject({
-      customerId: 'budi',
-      manualDiscount: { kind: 'amount', value: 5_000 },
-      voucher,
-      pointsRedeemed: 3,
-    });
-  });
-
-  test("never reuses the earlier sale's clientId", () => {
-    expect(refillCart(EMPTY_CART, buildTransaction({ lines }), CATALOG).clientId).toBe(
-      EMPTY_CART.clientId,
+  test.each([
+    ['changing the barber of the line', HAIRCUT, RIZKY.id],
+    ['selling a product with no barber', POMADE, null],
+  ])('does not result from %s', (_, service, barberId) => {
+    expect(isSelectedBarberUncredited(setLineBarber(buildCart([service]), 0, barberId))).toBe(
+      false,
     );
   });
+});
 
-  test('leaves out an archived service with a notice', () => {
-    const cart = refillCart(
-      EMPTY_CART,
-      { lines },
-      { ...CATALOG, services: [{ ...HAIRCUT, archived: true }] },
-    );
+test.each([
+  ['a preselected tip follows a change of barber', [HAIRCUT], true, RIZKY],
+  ['a tip stays with a barber who still has a line', [HAIRCUT, SHAVE], true, DIMAS],
+  ['a tip stays with a recipient whom the cashier chose', [HAIRCUT], false, DIMAS],
+])('%s', (_, services, isPreselected, expectedBarber) => {
+  const cart = buildCart(services, { tip: { amount: 5_000, barberId: DIMAS.id, isPreselected } });
 
-    expect(cart).toMatchObject({ lines: [], notices: [{ code: 'service_skipped' }] });
-  });
+  expect(setLineBarber(cart, 0, RIZKY.id).tip.barberId).toBe(expectedBarber.id);
 });

@@ -1,24 +1,57 @@
 import { findPointsError } from '../customers/points';
 import { findVoucherError } from '../customers/vouchers';
-import { addNotice, findSellableService, removeTicket } from './cart';
-import { calculateSubtotal, calculateTotals, getBranchPrice } from './pricing';
+import { isTicketFinished } from '../queue/queue';
+import { addNotice, findSellableService, reassignLines, removeTicket } from './cart';
+import { DEFAULT_PAYMENT_INPUT } from './payment';
+import { calculateTotals, getBranchPrice } from './pricing';
 
 // `context` is the catalog (see cart.js) plus `{customer, tickets, businessDate, isOnline}`.
 // Each step returns the same cart object when it has nothing to change.
 
-/** Returns the tickets of `cart` that were paid or finished after they were added to it. */
-export function listDoneTickets(cart, { tickets }) {
-  return cart.tickets.filter(({ id }) =>
-    tickets.some((ticket) => ticket.id === id && ticket.status === 'done'),
-  );
+/** Returns the tickets of `cart` that have ended, each with a `status` of done or cancelled. */
+export function listFinishedTickets(cart, { tickets }) {
+  // The device drops a ticket only after it has ended.
+  const getStatus = (ticketId) => tickets.find(({ id }) => id === ticketId)?.status ?? 'done';
+  return cart.tickets
+    .map((ticket) => ({ ...ticket, status: getStatus(ticket.id) }))
+    .filter(isTicketFinished);
 }
 
-function revalidateTickets(cart, context) {
-  return listDoneTickets(cart, context).reduce(
-    (result, { id, number, name }) =>
-      addNotice(removeTicket(result, id), { code: 'ticket_removed', number, name }),
-    cart,
+function removeFinishedTickets(cart, context) {
+  return listFinishedTickets(cart, context).reduce((result, { id, number, name, status }) => {
+    const code = status === 'cancelled' ? 'ticket_cancelled' : 'ticket_removed';
+    return removeTicket(addNotice(result, { code, number, name }), id);
+  }, cart);
+}
+
+/** Moves the previous barber's lines: the ticket's own, and those that were added by hand for it. */
+function followTicketBarber(cart, { id, number, barberId: previousBarberId }, barber) {
+  const tickets = cart.tickets.map((ticket) =>
+    ticket.id === id ? { ...ticket, barberId: barber.id } : ticket,
   );
+  const ownsAddedLines =
+    previousBarberId !== null && tickets.every((ticket) => ticket.barberId !== previousBarberId);
+  const isTicketLine = ({ ticketId }) => ticketId === id || (ticketId === null && ownsAddedLines);
+  const barberId = cart.barberId === previousBarberId ? barber.id : cart.barberId;
+  const reassignedCart = reassignLines(
+    { ...cart, tickets, barberId },
+    (line) => line.barberId === previousBarberId && isTicketLine(line),
+    barber.id,
+  );
+  return addNotice(reassignedCart, {
+    code: 'ticket_barber_changed',
+    number,
+    barberName: barber.name,
+  });
+}
+
+function revalidateTicketBarbers(cart, { tickets, barbers }) {
+  return cart.tickets.reduce((result, cartTicket) => {
+    const barberId = tickets.find(({ id }) => id === cartTicket.id)?.barberId;
+    const barber = barbers.find(({ id }) => id === barberId);
+    const hasChanged = barber && barber.id !== cartTicket.barberId;
+    return hasChanged ? followTicketBarber(result, cartTicket, barber) : result;
+  }, cart);
 }
 
 function revalidateLine(line, { services, barbers, branchId }) {
@@ -62,22 +95,45 @@ function removeUnusedTip(cart) {
   return addNotice({ ...cart, tip: null }, { code: 'tip_removed' });
 }
 
+/** Like a discount, a payment method that stayed would reach the next customer. */
+function resetUnusedPayment(cart) {
+  if (cart.lines.length > 0 || cart.payment === DEFAULT_PAYMENT_INPUT) return cart;
+  const resetCart = { ...cart, payment: DEFAULT_PAYMENT_INPUT };
+  return cart.payment.method === 'cash'
+    ? resetCart
+    : addNotice(resetCart, { code: 'method_reset' });
+}
+
 function revalidateSelectedBarber(cart, { barbers }) {
   const isValid = cart.barberId === null || barbers.some(({ id }) => id === cart.barberId);
   return isValid ? cart : { ...cart, barberId: null };
 }
 
+/** After a merge, `customer` is the survivor. */
 function revalidateCustomer(cart, { customer }) {
-  if (cart.customerId === null || customer) return cart;
-  return addNotice({ ...cart, customerId: null }, { code: 'customer_removed' });
+  const customerId = customer?.id ?? null;
+  if (cart.customerId === null || cart.customerId === customerId) return cart;
+  const tickets = cart.tickets.map((ticket) =>
+    ticket.customerId === cart.customerId ? { ...ticket, customerId } : ticket,
+  );
+  const notice = customer
+    ? { code: 'customer_merged', name: customer.name }
+    : { code: 'customer_removed' };
+  return addNotice({ ...cart, customerId, tickets }, notice);
+}
+
+/** Returns the code of the rule that keeps `voucher` off `cart`, or null. */
+export function findCartVoucherError(cart, voucher, businessDate) {
+  const { subtotal, voucherDiscount } = calculateTotals({ ...cart, voucher });
+  const error = findVoucherError(voucher, { subtotal, businessDate });
+  return error ?? (voucherDiscount === 0 ? 'voucher_no_discount' : null);
 }
 
 function revalidateVoucher(cart, { vouchers, businessDate }) {
   if (!cart.voucher) return cart;
   const name = cart.voucher.code;
   const voucher = vouchers.find(({ id }) => id === cart.voucher.id);
-  const subtotal = calculateSubtotal(cart.lines);
-  const reason = findVoucherError(voucher, { subtotal, businessDate });
+  const reason = findCartVoucherError(cart, voucher, businessDate);
   if (reason) {
     const notice = { code: 'voucher_removed', name, reason, voucher };
     return addNotice({ ...cart, voucher: null }, notice);
@@ -98,25 +154,33 @@ function revalidatePoints(cart, { customer, pointValue, isOnline }) {
   return addNotice({ ...cart, pointValue }, { code: 'point_value_changed', amount: pointValue });
 }
 
+function applySteps(steps, cart, context) {
+  return steps.reduce((result, revalidate) => revalidate(result, context), cart);
+}
+
 /**
- * Updates or removes the voucher and points. A payment in progress keeps its lines, because the
- * server accepts a recent price, an archived service and a deactivated barber.
+ * Follows the tickets' barbers, and updates or removes the voucher and points. A payment in progress
+ * keeps its items, because the server accepts a recent price, an archived service and a deactivated
+ * barber.
  */
-export function revalidateDiscounts(cart, context) {
-  return revalidatePoints(revalidateVoucher(cart, context), context);
+export function revalidateDuringPayment(cart, context) {
+  return applySteps([revalidateTicketBarbers, revalidateVoucher, revalidatePoints], cart, context);
 }
 
 const REVALIDATION_STEPS = [
-  revalidateTickets,
+  revalidateCustomer,
+  removeFinishedTickets,
+  revalidateTicketBarbers,
   revalidateLines,
   removeUnusedDiscounts,
   removeUnusedTip,
+  resetUnusedPayment,
   revalidateSelectedBarber,
-  revalidateCustomer,
-  revalidateDiscounts,
+  revalidateVoucher,
+  revalidatePoints,
 ];
 
 /** Brings the cart in line with the current records, adding a notice for each change. */
 export function revalidateCart(cart, context) {
-  return REVALIDATION_STEPS.reduce((result, revalidate) => revalidate(result, context), cart);
+  return applySteps(REVALIDATION_STEPS, cart, context);
 }

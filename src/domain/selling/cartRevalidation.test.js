@@ -1,6 +1,16 @@
+import paymentCases from '../../../test-cases/payment-cases.json';
 import { buildCustomer, buildQueueTicket, buildVoucher } from '../../test/builders';
-import { buildCart, CATALOG, EMPTY_CART, HAIRCUT, RIZKY, SHAVE } from '../../test/carts';
-import { addTicket } from './cart';
+import {
+  addServices,
+  buildCart,
+  CATALOG,
+  DIMAS,
+  EMPTY_CART,
+  HAIRCUT,
+  RIZKY,
+  SHAVE,
+} from '../../test/carts';
+import { addTicket, setLineBarber, updatePayment } from './cart';
 import { revalidateCart } from './cartRevalidation';
 
 const VOUCHER = buildVoucher({ minSpend: 50_000 });
@@ -119,4 +129,76 @@ test('removes the tip with the last line', () => {
   const cart = revalidateCart({ ...EMPTY_CART, tip }, CONTEXT);
 
   expect(cart).toMatchObject({ tip: null, notices: [{ code: 'tip_removed' }] });
+});
+
+test('resets the payment method with the last line', () => {
+  const cart = revalidateCart(updatePayment(EMPTY_CART, { method: 'qris' }), CONTEXT);
+
+  expect(cart).toMatchObject({ payment: { method: 'cash' }, notices: [{ code: 'method_reset' }] });
+});
+
+test.each(paymentCases.vouchers)('uses a voucher $expectedUseCount times for $name', (testCase) => {
+  const voucher = buildVoucher(testCase.voucher);
+  const manualDiscount = { kind: 'amount', value: testCase.manualDiscount };
+  const expected =
+    testCase.expectedUseCount === 1
+      ? { voucher, notices: [] }
+      : { voucher: null, notices: [{ reason: 'voucher_no_discount' }] };
+
+  const cart = revalidateWith(buildCart([HAIRCUT], { manualDiscount, voucher }), {
+    vouchers: [voucher],
+  });
+
+  expect(cart).toMatchObject(expected);
+});
+
+test('follows a merged customer to the survivor, and keeps the points', () => {
+  const cart = revalidateCart(
+    buildCart([HAIRCUT], { ...POINTS, customerId: 'duplicate' }),
+    CONTEXT,
+  );
+
+  expect(cart).toMatchObject({ ...POINTS, notices: [{ code: 'customer_merged' }] });
+});
+
+describe("another phone's change to a ticket", () => {
+  const ticket = buildQueueTicket({ barberId: DIMAS.id, serviceIds: [HAIRCUT.id] });
+  const ticketCart = addTicket(EMPTY_CART, ticket, CATALOG);
+  const reassignedTicket = { ...ticket, barberId: RIZKY.id };
+
+  test('a new barber gets its lines and those added by hand', () => {
+    const cart = revalidateWith(addServices(ticketCart, [SHAVE]), { tickets: [reassignedTicket] });
+
+    expect(cart).toMatchObject({
+      barberId: RIZKY.id,
+      lines: [{ barberId: RIZKY.id }, { barberId: RIZKY.id }],
+      notices: [{ code: 'ticket_barber_changed', barberName: 'Rizky' }],
+    });
+  });
+
+  test("a new barber does not get another ticket's lines", () => {
+    const otherTicket = buildQueueTicket({ barberId: DIMAS.id, serviceIds: [SHAVE.id] });
+
+    const cart = revalidateWith(addTicket(ticketCart, otherTicket, CATALOG), {
+      tickets: [reassignedTicket, otherTicket],
+    });
+
+    expect(cart.lines).toMatchObject([{ barberId: RIZKY.id }, { barberId: DIMAS.id }]);
+  });
+
+  test("an unchanged ticket never reverts the cashier's choice of barber", () => {
+    const cart = setLineBarber(ticketCart, 0, RIZKY.id);
+
+    expect(revalidateWith(cart, { tickets: [ticket] })).toBe(cart);
+  });
+
+  test('a cancellation removes it', () => {
+    const cart = revalidateWith(ticketCart, { tickets: [{ ...ticket, status: 'cancelled' }] });
+
+    expect(cart).toMatchObject({ lines: [], tickets: [], notices: [{ code: 'ticket_cancelled' }] });
+  });
+
+  test('a ticket that has left the device is removed', () => {
+    expect(revalidateWith(ticketCart, { tickets: [] }).tickets).toEqual([]);
+  });
 });

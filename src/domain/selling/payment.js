@@ -20,8 +20,9 @@ function findPaymentError({ total, amountPaid, amountDue, isSplit, splitCashAmou
   if (Number.isNaN(amountPaid)) return 'cash_unreadable';
   if (Math.max(amountDue, amountPaid) > LIMITS.maxAmount) return 'amount_limit';
   if (amountPaid < amountDue) return 'cash_insufficient';
-  if (isSplit && !(splitCashAmount > 0 && splitCashAmount < total)) return 'split_out_of_range';
-  return null;
+  // The sale's method pays the whole tip, and must have something to pay.
+  const isSplitInRange = splitCashAmount > 0 && splitCashAmount <= Math.min(total, amountDue - 1);
+  return isSplit && !isSplitInRange ? 'split_out_of_range' : null;
 }
 
 /**

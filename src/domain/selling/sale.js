@@ -5,11 +5,12 @@ import { calculateTotals } from './pricing';
 export function buildSale({ cart, payment, shiftId, customer, staffList, pointsPerAmount }) {
   const { totalBeforePoints, ...totals } = calculateTotals(cart);
   const pointsEarned = calculatePointsEarned({ total: totals.total, customer, pointsPerAmount });
+  const getStaffName = (staffId) => staffList.find(({ id }) => id === staffId)?.name ?? null;
   const payload = {
     clientId: cart.clientId,
     shiftId,
     customerId: cart.customerId,
-    queueTicketIds: [...cart.tickets.map((ticket) => ticket.id), ...(cart.resoldTicketIds ?? [])],
+    queueTicketIds: [...cart.tickets.map((ticket) => ticket.id), ...cart.resoldTicketIds],
     lines: cart.lines.map(({ serviceId, unitPrice, qty, barberId }) => ({
       serviceId,
       unitPrice,
@@ -32,12 +33,12 @@ export function buildSale({ cart, payment, shiftId, customer, staffList, pointsP
     lines: payload.lines.map((line, index) => ({
       ...line,
       name: cart.lines[index].name,
-      barberName: staffList.find((staff) => staff.id === line.barberId)?.name ?? null,
+      barberName: getStaffName(line.barberId),
     })),
     walkIn: cart.customerId === null,
     customerName: customer?.name ?? null,
     voucherCode: cart.voucher?.code ?? null,
-    tipBarberName: payment.tip?.barberName ?? null,
+    tipBarberName: getStaffName(payload.tipBarberId),
     change: payment.change,
     pointsEarned,
     // Other devices can change the balance, so only the server reports it.

@@ -43,6 +43,13 @@ export function applyEntry(records, { id, branchId, payload, record }) {
     ...voucher,
     usedCount: voucher.usedCount + 1,
   }));
+  // Spent points go at once, so that they are not offered again. Earned ones wait for the server.
+  if (payload.pointsRedeemed > 0) {
+    records.updateRecord('customers', payload.customerId, (customer) => ({
+      ...customer,
+      pointsBalance: customer.pointsBalance - payload.pointsRedeemed,
+    }));
+  }
   for (const { serviceId, qty } of payload.lines) {
     const key = getRecordKey('stockLevels', { branchId, serviceId });
     records.updateRecord('stockLevels', key, (level) =>

@@ -4,20 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../../components';
 import { isCartEmpty } from '../../../../domain/selling/cart';
 import { useCart, useCartActions } from '../../../../hooks/cart';
-import { useUpdateTicket } from '../../../../hooks/queue';
-import { useReviews } from '../../../../hooks/reviews';
+import { useTicketIdsInReview, useUpdateTicket } from '../../../../hooks/queue';
 import { useBarbers } from '../../../../hooks/staff';
-import { useIsOnline, useOutboxEntries } from '../../../../hooks/sync';
+import { useIsOnline } from '../../../../hooks/sync';
 import { ACTIONS, STATUS_ACTIONS } from './ticketStatuses';
-
-/** A rejected sale leaves its tickets in service, although the customer has paid. */
-function useTicketIdsInReview() {
-  const failedEntries = useOutboxEntries().filter((entry) => entry.status === 'failed');
-  const pendingReviews = useReviews().filter((review) => review.status === 'pending');
-  return [...failedEntries, ...pendingReviews].flatMap(
-    ({ payload }) => payload.queueTicketIds ?? [],
-  );
-}
 
 /** `openOverlay(name, ticket)` shows one of the sheets and dialogs of `TicketOverlay`. */
 export function useTicketActions(openOverlay) {

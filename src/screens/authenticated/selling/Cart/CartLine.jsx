@@ -15,7 +15,7 @@ import { formatRupiah } from '../../../../domain/money';
 import { needsBarber } from '../../../../domain/selling/cart';
 import { useCartActions, useCartGetter } from '../../../../hooks/cart';
 import { useBarbers } from '../../../../hooks/staff';
-import { listBarberOptions } from './barberOptions';
+import { listLineBarberOptions } from './barberOptions';
 import { useStyles } from './styles';
 
 export const CartLine = memo(function CartLine({ line, index }) {
@@ -24,8 +24,7 @@ export const CartLine = memo(function CartLine({ line, index }) {
   const toast = useToast();
   const getCart = useCartGetter();
   const { restoreLine, setLineBarber, setLineQuantity } = useCartActions();
-  const barberOptions = listBarberOptions(useBarbers());
-  const noBarberOption = { value: null, label: t('cart.noBarber') };
+  const barberOptions = listLineBarberOptions(line, useBarbers(), t);
 
   function changeQuantity(qty) {
     const previousCart = getCart();
@@ -50,7 +49,7 @@ export const CartLine = memo(function CartLine({ line, index }) {
       </Row>
       <FieldFrame error={needsBarber(line) && t('cart.chooseBarber')}>
         <ChipRow
-          options={line.type === 'product' ? [noBarberOption, ...barberOptions] : barberOptions}
+          options={barberOptions}
           value={line.barberId}
           onChange={(barberId) => setLineBarber(index, barberId)}
         />

@@ -4,31 +4,34 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, OptionSheet } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
-import { needsBarber } from '../../../../domain/selling/cart';
+import { isSelectedBarberUncredited, needsBarber } from '../../../../domain/selling/cart';
 import { calculateTotals } from '../../../../domain/selling/pricing';
 import { useCart, useCartActions } from '../../../../hooks/cart';
 import { useBarbers } from '../../../../hooks/staff';
 import { listBarberOptions } from './barberOptions';
+import { WhoServedSheet } from './WhoServedSheet';
 
-/** Opens Payment. If a service has no barber yet, it first asks for one. */
+/** Opens Payment. It first asks about a service without a barber, or a barber without a line. */
 export function PayButton(buttonProps) {
   const { t } = useTranslation('pos');
   const navigation = useNavigation();
   const cart = useCart();
   const barbers = useBarbers();
   const { selectBarber } = useCartActions();
-  const [isAskingForBarber, setIsAskingForBarber] = useState(false);
+  const [question, setQuestion] = useState(null);
   const unassignedNames = cart.lines.filter(needsBarber).map((line) => line.name);
   const lacksBarber = unassignedNames.length > 0;
+  const openPayment = () => navigation.navigate('Payment');
 
   function handlePress() {
-    if (lacksBarber) setIsAskingForBarber(true);
-    else navigation.navigate('Payment');
+    if (lacksBarber) setQuestion('whichBarber');
+    else if (isSelectedBarberUncredited(cart)) setQuestion('whoServed');
+    else openPayment();
   }
 
   function handleSelectBarber(barberId) {
     selectBarber(barberId);
-    navigation.navigate('Payment');
+    openPayment();
   }
 
   return (
@@ -40,13 +43,16 @@ export function PayButton(buttonProps) {
         {...buttonProps}
       />
       <OptionSheet
-        visible={isAskingForBarber}
+        visible={question === 'whichBarber'}
         title={t('cart.whichBarber')}
         subtitle={unassignedNames.join(', ')}
         options={listBarberOptions(barbers)}
         onSelect={handleSelectBarber}
-        onClose={() => setIsAskingForBarber(false)}
+        onClose={() => setQuestion(null)}
       />
+      {question === 'whoServed' && isSelectedBarberUncredited(cart) && (
+        <WhoServedSheet onAnswered={openPayment} onClose={() => setQuestion(null)} />
+      )}
     </>
   );
 }

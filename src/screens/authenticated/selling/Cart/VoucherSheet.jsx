@@ -2,8 +2,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { OfflineNotice, TextField } from '../../../../components';
-import { findVoucherByCode, findVoucherError } from '../../../../domain/customers/vouchers';
-import { calculateSubtotal } from '../../../../domain/selling/pricing';
+import { findVoucherByCode } from '../../../../domain/customers/vouchers';
+import { findCartVoucherError } from '../../../../domain/selling/cartRevalidation';
 import { useCart, useCartActions } from '../../../../hooks/cart';
 import { AdjustmentSheet } from './AdjustmentSheet';
 import { useCartMessages } from './useCartMessages';
@@ -19,8 +19,7 @@ export function VoucherSheet({ onClose }) {
 
   function validateCode(code) {
     const voucher = findVoucherByCode(vouchers, code);
-    const subtotal = calculateSubtotal(cart.lines);
-    const reason = findVoucherError(voucher, { subtotal, businessDate });
+    const reason = findCartVoucherError(cart, voucher, businessDate);
     return reason === null || describeReason(reason, { voucher });
   }
 

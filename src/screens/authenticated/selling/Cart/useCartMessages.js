@@ -25,11 +25,12 @@ export function useCartMessages() {
     });
   }
 
-  function describeNotice({ code, name, number, amount = 0, reason, ...records }) {
+  function describeNotice({ code, name, number, barberName, amount = 0, reason, ...records }) {
     return t(`notices.${code}`, {
       ...LIMIT_VALUES,
       name,
       number,
+      barberName,
       amount: formatRupiah(amount),
       reason: reason && describeReason(reason, records),
     });

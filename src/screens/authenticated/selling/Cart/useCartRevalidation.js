@@ -3,7 +3,7 @@ import { useLayoutEffect } from 'react';
 
 import { revalidateCart } from '../../../../domain/selling/cartRevalidation';
 import { useCart, useCartActions, useCartCustomer, useCatalog } from '../../../../hooks/cart';
-import { useQueueTickets } from '../../../../hooks/queue';
+import { useLocalRecords } from '../../../../hooks/records';
 import { useIsOnline } from '../../../../hooks/sync';
 import { useDates } from '../../../../hooks/useDates';
 
@@ -12,7 +12,7 @@ export function useRevalidationContext() {
   return {
     ...useCatalog(),
     customer: useCartCustomer(),
-    tickets: useQueueTickets(),
+    tickets: useLocalRecords('queue'),
     businessDate: useDates().today,
     isOnline: useIsOnline(),
   };

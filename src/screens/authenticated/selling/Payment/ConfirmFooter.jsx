@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button, Notice } from '../../../../components';
+import { formatRupiah } from '../../../../domain/money';
 import { useCartActions } from '../../../../hooks/cart';
 import { getErrorMessage } from '../../../../i18n/errorMessages';
 import { ChangeRow } from './ChangeRow';
@@ -41,6 +42,7 @@ export function ConfirmFooter({ cart, payment, checkout }) {
   const blockingNotice = useBlockingNotice(cart);
   // While it is being saved, the sale itself completes its tickets and uses its discounts.
   const isBlocked = blockingNotice !== null && !checkout.isSaving;
+  const labelGroup = payment.splitCashAmount > 0 ? 'confirmSplit' : 'confirm';
 
   return (
     <>
@@ -55,7 +57,9 @@ export function ConfirmFooter({ cart, payment, checkout }) {
       {isKeyboardVisible && <ChangeRow payment={payment} />}
       <Button
         icon="checkmark-circle-outline"
-        label={t('payment.confirm')}
+        label={t(`payment.${labelGroup}.${payment.method}`, {
+          amount: formatRupiah(payment.amountDue),
+        })}
         loading={checkout.isSaving}
         disabled={isBlocked || payment.error !== null || cart.lines.length === 0}
         onPress={checkout.confirmSale}

@@ -37,7 +37,7 @@ export function NonCashCard({ input, payment, errorMessage, onChange }) {
           error={input.splitCashAmount !== null && splitMessage}
         >
           <NumberInput
-            autoFocus
+            autoFocus={input.splitCashAmount === null}
             returnKeyType="done"
             accessibilityLabel={t('payment.splitLabel')}
             value={input.splitCashAmount}

@@ -26,11 +26,11 @@ function renderPayment(cartFields, options) {
   });
 }
 
-const getConfirmButton = () => screen.getByRole('button', { name: 'Confirm payment' });
+const getConfirmButton = () => screen.getByRole('button', { name: /^Confirm Rp/ });
 
 /** Confirms the payment and returns the body that the server received. */
 async function confirmPayment({ server, sync }) {
-  await pressButton('Confirm payment');
+  await pressButton(/^Confirm Rp/);
   await sync();
   return server.getRequests('POST /transactions').at(-1).body;
 }
@@ -41,7 +41,7 @@ describe('cash', () => {
     await fillFields({ 'Cash received': '100000' });
     expect(screen.getByLabelText('Change: Rp50.000')).toBeOnTheScreen();
 
-    await pressButton('Confirm payment');
+    await pressButton(/^Confirm Rp/);
 
     expect(await screen.findByText('Paid in cash · change')).toBeOnTheScreen();
   });
@@ -141,6 +141,7 @@ describe('Confirm', () => {
     );
     const device = await renderPayment(
       tickets.reduce((cart, ticket) => addTicket(cart, ticket, CATALOG), EMPTY_CART),
+      { records: { queue: tickets } },
     );
 
     const body = await confirmPayment(device);
@@ -164,7 +165,7 @@ describe('Confirm', () => {
   test('leaves no way back from Receipt to Payment', async () => {
     const { navigationRef } = await renderPayment();
 
-    await pressButton('Confirm payment');
+    await pressButton(/^Confirm Rp/);
 
     expect(navigationRef.getRootState().routes).toMatchObject([
       { name: 'Home' },
@@ -176,7 +177,7 @@ describe('Confirm', () => {
     const device = await renderPayment({ voucher: VOUCHER });
     await device.goOffline();
 
-    await pressButton('Confirm payment');
+    await pressButton(/^Confirm Rp/);
 
     expect(device.getCurrentRoute().name).toBe('Receipt');
     expect(getEntries(device)).toMatchObject([{ status: 'pending', record: { total: 45_000 } }]);
@@ -187,7 +188,7 @@ describe('Confirm', () => {
     const expectedCart = getCart();
     adapters.keyValueStorage.failsWrites = true;
 
-    await pressButton('Confirm payment');
+    await pressButton(/^Confirm Rp/);
 
     expect(await screen.findByText('The sale was not saved')).toBeOnTheScreen();
     expect(getCart()).toBe(expectedCart);
@@ -203,7 +204,7 @@ describe('Confirm', () => {
           rejectSale = reject;
         }),
     );
-    await pressButton('Confirm payment');
+    await pressButton(/^Confirm Rp/);
     await waitFor(() => expect(rejectSale).toBeDefined());
 
     await pressButton('Back');
@@ -219,7 +220,7 @@ describe('a voucher that the server rejects', () => {
     device.server.stubRoute('POST /transactions', () => {
       throw createErrorResponse(422, 'voucher_used_up', 'HEMAT10 has been used up.');
     });
-    await pressButton('Confirm payment');
+    await pressButton(/^Confirm Rp/);
     await screen.findByText('HEMAT10 has been used up.');
     return device;
   }

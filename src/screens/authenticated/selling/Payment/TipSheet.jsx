@@ -6,7 +6,7 @@ import { RULES } from '../../../../domain/limits';
 import { formatNumber, formatRupiah } from '../../../../domain/money';
 import { getLineBarbers, resolveBarberId } from '../../../../domain/selling/cart';
 import { useCart, useCartActions } from '../../../../hooks/cart';
-import { useBarbers, useStaffList } from '../../../../hooks/staff';
+import { useBarbers } from '../../../../hooks/staff';
 import { AdjustmentSheet } from '../Cart/AdjustmentSheet';
 import { listBarberOptions } from '../Cart/barberOptions';
 
@@ -17,11 +17,11 @@ export function TipSheet({ payment: { tip, surplusCash }, onClose }) {
   const lines = useCart((cart) => cart.lines);
   const { setTip } = useCartActions();
   const barbers = useBarbers();
-  const staffList = useStaffList();
+  const preselectedId = resolveBarberId(null, getLineBarbers(lines, barbers));
   const { control, handleSubmit, setValue } = useForm({
     defaultValues: {
       amount: tip?.amount ?? null,
-      barberId: resolveBarberId(tip?.barberId, getLineBarbers(lines, barbers)),
+      barberId: tip?.barberId ?? preselectedId,
     },
   });
   const typedAmount = useWatch({ control, name: 'amount' });
@@ -33,8 +33,7 @@ export function TipSheet({ payment: { tip, surplusCash }, onClose }) {
   }
 
   const submit = handleSubmit(({ amount, barberId }) => {
-    const barberName = staffList.find((staff) => staff.id === barberId).name;
-    applyTip({ amount, barberId, barberName });
+    applyTip({ amount, barberId, isPreselected: barberId === preselectedId });
   });
 
   return (

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { AmountRow, Card, Divider, Icon, Row, Text } from '../../../../components';
+import { AmountRow, Card, Column, Divider, Icon, Row, Text } from '../../../../components';
 import { calculatePointsEarned } from '../../../../domain/customers/points';
 import { useBusiness } from '../../../../hooks/business';
 import { useCartCustomer } from '../../../../hooks/cart';
+import { useStaffName } from '../../../../hooks/staff';
 import { useIsOnline } from '../../../../hooks/sync';
 import { useCartMessages } from '../Cart/useCartMessages';
+import { PaymentLine } from './PaymentLine';
 
 function PointsEarnedRow({ total }) {
   const { t } = useTranslation('pos');
@@ -31,9 +33,16 @@ export function TotalsCard({ cart, totals, payment }) {
   const { t } = useTranslation('pos');
   const { formatPoints } = useCartMessages();
   const { tip } = payment;
+  const tipBarberName = useStaffName(tip?.barberId);
 
   return (
     <Card>
+      <Column gap="sm">
+        {cart.lines.map((line, index) => (
+          <PaymentLine key={index} line={line} index={index} />
+        ))}
+      </Column>
+      <Divider />
       <AmountRow label={t('payment.subtotal')} amount={totals.subtotal} />
       {totals.manualDiscount > 0 && (
         <AmountRow label={t('discount.title')} amount={-totals.manualDiscount} />
@@ -51,7 +60,7 @@ export function TotalsCard({ cart, totals, payment }) {
       <AmountRow large={!tip} label={t('common:total')} amount={totals.total} />
       {tip && (
         <>
-          <AmountRow label={t('tip.named', { name: tip.barberName })} amount={tip.amount} />
+          <AmountRow label={t('tip.named', { name: tipBarberName })} amount={tip.amount} />
           <AmountRow large label={t('payment.amountDue')} amount={payment.amountDue} />
         </>
       )}

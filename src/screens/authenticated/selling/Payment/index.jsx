@@ -5,9 +5,9 @@ import { Column, OptionTiles, SectionCard } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { LIMITS } from '../../../../domain/limits';
 import { formatRupiah } from '../../../../domain/money';
-import { calculatePayment, DEFAULT_PAYMENT_INPUT } from '../../../../domain/selling/payment';
+import { calculatePayment } from '../../../../domain/selling/payment';
 import { calculateTotals } from '../../../../domain/selling/pricing';
-import { useCart } from '../../../../hooks/cart';
+import { useCart, useCartActions } from '../../../../hooks/cart';
 import { useOpenShift } from '../../../../hooks/shifts';
 import { useBarbers } from '../../../../hooks/staff';
 import { CartNotices } from '../Cart/CartNotices';
@@ -62,12 +62,14 @@ function CheckoutLayout({ cart, payment, shiftId, children }) {
 function PaymentForm({ shiftId }) {
   const { t } = useTranslation('pos');
   const cart = useCart();
-  const [input, setInput] = useState(DEFAULT_PAYMENT_INPUT);
+  const { updatePayment } = useCartActions();
+  const input = cart.payment;
   const totals = calculateTotals(cart);
   const payment = calculatePayment(totals.total, { ...input, tip: cart.tip });
 
-  const updateInput = (changes) => setInput((previous) => ({ ...previous, ...changes }));
   const AmountCard = input.method === 'cash' ? CashCard : NonCashCard;
+  const isTippedSplit = payment.error === 'split_out_of_range' && cart.tip !== null;
+  const errorKey = isTippedSplit ? 'split_above_total' : payment.error;
   const errorValues = {
     total: formatRupiah(totals.total),
     maxAmount: formatRupiah(LIMITS.maxAmount),
@@ -77,12 +79,12 @@ function PaymentForm({ shiftId }) {
     <CheckoutLayout cart={cart} payment={payment} shiftId={shiftId}>
       <CartNotices />
       <TotalsCard cart={cart} totals={totals} payment={payment} />
-      <MethodCard method={input.method} onChange={(method) => updateInput({ method })} />
+      <MethodCard method={input.method} onChange={(method) => updatePayment({ method })} />
       <AmountCard
         input={input}
         payment={payment}
-        errorMessage={payment.error && t(`payment.errors.${payment.error}`, errorValues)}
-        onChange={updateInput}
+        errorMessage={errorKey && t(`payment.errors.${errorKey}`, errorValues)}
+        onChange={updatePayment}
       />
     </CheckoutLayout>
   );

@@ -2,14 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { findLimitError } from '../../../../domain/selling/cart';
-import { listDoneTickets, revalidateDiscounts } from '../../../../domain/selling/cartRevalidation';
+import {
+  listFinishedTickets,
+  revalidateDuringPayment,
+} from '../../../../domain/selling/cartRevalidation';
 import { useCartActions } from '../../../../hooks/cart';
 import { useCartMessages } from '../Cart/useCartMessages';
 import { useRevalidationContext } from '../Cart/useCartRevalidation';
 
 /**
  * Returns `Notice` props for the reason why `cart` must not be charged, or null. A discount that
- * became invalid changes the total only when the cashier accepts that.
+ * became invalid, or a ticket's new barber, changes the sale only when the cashier accepts that.
  */
 export function useBlockingNotice(cart) {
   const { t } = useTranslation('pos');
@@ -18,11 +21,12 @@ export function useBlockingNotice(cart) {
   const { describeNotices } = useCartMessages();
   const context = useRevalidationContext();
 
-  const doneTickets = listDoneTickets(cart, context);
-  if (doneTickets.length > 0) {
-    const number = doneTickets.map((ticket) => ticket.number).join(', ');
+  const finishedTickets = listFinishedTickets(cart, context);
+  if (finishedTickets.length > 0) {
     return {
-      message: t('payment.ticketDone', { number }),
+      message: finishedTickets
+        .map(({ status, number }) => t(`payment.ticketFinished.${status}`, { number }))
+        .join('\n'),
       // POS revalidates the cart, which removes the ticket and its lines.
       action: {
         label: t('payment.backToPos'),
@@ -34,12 +38,12 @@ export function useBlockingNotice(cart) {
   const limitError = findLimitError(cart.lines);
   if (limitError) return { message: describeNotices([{ code: limitError }]) };
 
-  const validCart = revalidateDiscounts({ ...cart, notices: [] }, context);
+  const validCart = revalidateDuringPayment({ ...cart, notices: [] }, context);
   if (validCart.notices.length === 0) return null;
   return {
     message: describeNotices(validCart.notices),
     action: {
-      label: t('payment.updateTotal'),
+      label: t(validCart.tickets === cart.tickets ? 'payment.updateTotal' : 'payment.updateSale'),
       onPress: () => replaceCart(cart, { ...validCart, notices: [] }),
     },
   };

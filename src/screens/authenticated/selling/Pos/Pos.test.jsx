@@ -69,7 +69,7 @@ describe('a plain sale', () => {
     await pressControl('radio', 'Rizky');
     await pressButton(/^Haircut, /);
     await pressButton('Pay');
-    await pressButton('Confirm payment');
+    await pressButton(/^Confirm Rp/);
   }
 
   test('takes four taps', async () => {
