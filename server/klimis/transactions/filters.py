@@ -9,13 +9,15 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Query
-from sqlalchemy import ColumnElement, and_, exists, false, func, or_, select
+from sqlalchemy import ColumnElement, and_, func, or_, select
 
 from klimis.database.context import RequestContext
 from klimis.schemas import ShortText
 from klimis.transactions.models import Transaction, TransactionLine, TransactionStatus
 from klimis.transactions.payments import Payment, PaymentMethod, PaymentPurpose
 from klimis.transactions.search import build_search_condition
+
+MAX_LISTED_LINE_COUNT = 1_000
 
 
 @dataclass(frozen=True)
@@ -46,17 +48,24 @@ def match_method(method: PaymentMethod) -> ColumnElement[bool]:
 
 
 def match_barber(context: RequestContext, barber_id: UUID) -> ColumnElement[bool]:
+    """Few sales are fetched by id. With many, the newest ones soon fill a page."""
     is_own_line = TransactionLine.barber_id == barber_id
-    line_date = TransactionLine.business_date
-    first_date, last_date = context.session.execute(
-        select(func.min(line_date), func.max(line_date)).where(is_own_line)
-    ).one()
-    if first_date is None:
-        return false()
-    # The dates are redundant, but skip the history before a barber joined and after they left.
+    newest_lines = context.session.execute(
+        select(TransactionLine.transaction_id, TransactionLine.business_date)
+        .where(is_own_line)
+        .order_by(TransactionLine.business_date.desc())
+        .limit(MAX_LISTED_LINE_COUNT + 1)
+    ).all()
+    if len(newest_lines) <= MAX_LISTED_LINE_COUNT:
+        return Transaction.id.in_([line.transaction_id for line in newest_lines])
+
+    # PostgreSQL would make EXISTS a join, which reads and sorts every sale of the barber.
+    line_count = select(func.count()).where(
+        TransactionLine.transaction_id == Transaction.id, is_own_line
+    )
+    # The date is redundant, but skips the history since a barber left.
     return and_(
-        Transaction.business_date.between(first_date, last_date),
-        exists().where(TransactionLine.transaction_id == Transaction.id, is_own_line),
+        Transaction.business_date <= newest_lines[0].business_date, line_count.scalar_subquery() > 0
     )
 
 

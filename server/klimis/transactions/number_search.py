@@ -45,21 +45,14 @@ def get_max_counter_width(context: RequestContext) -> int:
     return max(len(str(max_counter)), MIN_COUNTER_WIDTH)
 
 
-def match_date(
-    context: RequestContext, *, prefix: str = "", suffix: str = ""
-) -> ColumnElement[bool]:
-    dates = [
-        day
-        for text, day in list_history_dates(context).items()
-        if text.startswith(prefix) and text.endswith(suffix)
-    ]
-    if not dates:
-        return false()
-    # The range is redundant, but lets PostgreSQL read the index in the order of the list.
-    return and_(
-        Transaction.business_date.between(dates[0], dates[-1]),
-        Transaction.business_date == any_(literal(dates, ARRAY(Date))),
-    )
+def match_date_prefix(context: RequestContext, prefix: str) -> ColumnElement[bool]:
+    dates = [day for text, day in list_history_dates(context).items() if text.startswith(prefix)]
+    return Transaction.business_date.between(dates[0], dates[-1]) if dates else false()
+
+
+def match_date_suffix(context: RequestContext, suffix: str) -> ColumnElement[bool]:
+    dates = [day for text, day in list_history_dates(context).items() if text.endswith(suffix)]
+    return Transaction.business_date == any_(literal(dates, ARRAY(Date))) if dates else false()
 
 
 def match_branch_code_suffix(context: RequestContext, suffix: str) -> ColumnElement[bool]:
@@ -107,7 +100,7 @@ def match_digits(context: RequestContext, digits: str) -> ColumnElement[bool]:
         is_in_counter = Transaction.receipt_no.like(f"%-%-%{digits}%")
         condition = match_before_sorting(and_(is_candidate, or_(condition, is_in_counter)))
     if len(digits) == DATE_LENGTH:
-        condition = or_(condition, match_date(context, prefix=digits))
+        condition = or_(condition, match_date_prefix(context, digits))
     return condition
 
 
@@ -115,18 +108,19 @@ def match_number_part(context: RequestContext, text: str) -> ColumnElement[bool]
     """Match the receipt numbers that contain `text`, which has a hyphen."""
     is_in_number = Transaction.receipt_no.contains(text)
     first, second, *other_segments = text.split("-")
-    from_branch_code = and_(
-        match_branch_code_suffix(context, first), match_date(context, prefix=second), is_in_number
+    if second and not second.isdigit():
+        return false()
+
+    is_code_and_date = and_(
+        match_branch_code_suffix(context, first), match_date_prefix(context, second)
     )
     if other_segments:
-        return from_branch_code if len(second) == DATE_LENGTH else false()
-
-    from_date = and_(match_date(context, suffix=first), is_in_number)
-    if not second:
-        return or_(from_branch_code, from_date)
-    if not second.isdigit():
-        return false()
+        return and_(is_code_and_date, is_in_number) if len(second) == DATE_LENGTH else false()
     if first and not first.isdigit():
-        return from_branch_code
-    to_counter = and_(from_date, match_counter_prefix(context, second))
-    return or_(from_branch_code, match_before_sorting(to_counter))
+        return is_code_and_date
+
+    is_date_end = match_date_suffix(context, first)
+    if not second:
+        return or_(is_code_and_date, is_date_end)
+    is_date_and_counter = and_(is_date_end, match_counter_prefix(context, second), is_in_number)
+    return or_(is_code_and_date, match_before_sorting(is_date_and_counter))

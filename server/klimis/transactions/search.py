@@ -46,9 +46,11 @@ def match_customer_name(context: RequestContext, text: str) -> ColumnElement[boo
     name = func.replace(func.replace(Customer.normalized_name, "'", ""), "\u2019", "")
     query = select(Customer.id).where(Customer.has_sales, *(name.contains(word) for word in words))
     customer_ids = context.session.scalars(query.limit(MAX_LISTED_CUSTOMER_COUNT + 1)).all()
-    # A rare name needs its ids for the index. With a common one, the newest sales fill a page.
-    is_rare = len(customer_ids) <= MAX_LISTED_CUSTOMER_COUNT
-    return Transaction.customer_id.in_(customer_ids if is_rare else query)
+    if len(customer_ids) <= MAX_LISTED_CUSTOMER_COUNT:
+        return Transaction.customer_id.in_(customer_ids)
+    # With a common name, the newest sales soon fill a page. IS TRUE keeps PostgreSQL from making
+    # this a join, which would read and sort every sale of these customers.
+    return Transaction.customer_id.in_(query).is_(True)
 
 
 def build_search_condition(context: RequestContext, search_text: str) -> ColumnElement[bool]:

@@ -1,4 +1,5 @@
 from klimis.roles import Role
+from klimis.transactions import filters
 from tests.support.cases import load_cases, parametrize_cases
 from tests.support.sale_lists import list_sale_counters
 from tests.support.sales import build_line, open_shift, record_sale, void_sale
@@ -32,3 +33,12 @@ def test_voided_split_sale_is_still_listed_under_cash(admin, create_sale):
     void_sale(admin, create_sale(method="qris", splitCashAmount=20_000))
 
     assert list_sale_counters(admin, method="cash") == [1]
+
+
+def test_busy_barber_gets_each_own_sale_once(shop, barber, haircut, create_sale, monkeypatch):
+    monkeypatch.setattr(filters, "MAX_LISTED_LINE_COUNT", 1)
+    colleague = shop.add_member(Role.BARBER, name="Rizky")
+    for barbers in ([barber], [colleague], [barber, barber]):
+        create_sale(lines=[build_line(haircut, member) for member in barbers])
+
+    assert list_sale_counters(shop.admin, barber=barber.id) == [1, 3]
