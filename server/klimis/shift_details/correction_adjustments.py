@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import func, select
 
@@ -28,6 +29,11 @@ def generate_correction_adjustments(context: RequestContext, shift: Shift) -> Ad
 
 def build_cash_fields(shift: Shift, amount: int, *, moved_at: datetime) -> dict[str, int]:
     return {"cash_after_count" if shift.is_after_count(moved_at) else "cash_amount": amount}
+
+
+def find_readable_sale_id(context: RequestContext, transaction_id: UUID) -> UUID | None:
+    """A cashier's shift can pay the refund of a sale that the cashier cannot open."""
+    return context.session.scalar(select(Transaction.id).filter_by(id=transaction_id))
 
 
 def generate_sale_corrections(context: RequestContext, shift: Shift) -> Adjustments:
@@ -74,7 +80,7 @@ def generate_refund_voids(context: RequestContext, shift: Shift) -> Adjustments:
             kind=AdjustmentKind.REFUND_VOID,
             created_at=refund.voided_at,
             sales_amount=refund.amount,
-            transaction_id=refund.transaction_id,
+            transaction_id=find_readable_sale_id(context, refund.transaction_id),
             receipt_no=refund.receipt_no,
             note=refund.void_reason,
             **build_cash_fields(shift, cash_amount, moved_at=refund.created_at),
@@ -110,6 +116,6 @@ def generate_refunds_after_count(context: RequestContext, shift: Shift) -> Adjus
                 kind=AdjustmentKind.REFUND,
                 created_at=moved_at,
                 cash_after_count=amount,
-                transaction_id=transaction_id,
+                transaction_id=find_readable_sale_id(context, transaction_id),
                 receipt_no=receipt_no,
             )

@@ -177,6 +177,15 @@ def test_voided_refund_balances_the_closed_shift_that_never_paid_it(admin, cashi
     assert get_adjusted_summary(cashier, shift)["cashDifference"] == 0
 
 
+def test_adjustment_links_to_the_sale_only_for_those_who_can_open_it(admin, cashier, shift, refund):
+    close_shift(cashier, shift)
+
+    void_refund(admin, refund)
+
+    adjustments = [get_shift(member, shift)["adjustments"][0] for member in (admin, cashier)]
+    assert [row["transactionId"] for row in adjustments] == [refund["transactionId"], None]
+
+
 def test_shares_stay_exact_after_a_refund_is_voided(admin, haircut, barber, create_sale):
     lines = [build_line(haircut, barber, qty=3)]
     sale = create_sale(lines=lines, manualDiscount=50_000, total=100_000)
