@@ -70,6 +70,7 @@ export async function createServerProcess() {
 
   return {
     url: `http://${HOST}:${port}`,
+    databaseUrl,
     start,
     kill,
     isRunning: () => child !== null,

@@ -9,6 +9,7 @@ import { FAULT_SCENARIO } from './faults';
 import { GUEST_SCENARIO } from './guest';
 import { NEW_BUSINESS_SCENARIO } from './newBusiness';
 import { REVIEW_SCENARIO } from './reviews';
+import { RESTORE_SCENARIO } from './restore';
 
 /**
  * A scenario loads the page once, and takes its captures in order.
@@ -26,5 +27,6 @@ export const SCENARIOS = {
   corrections: CORRECTIONS_SCENARIO,
   reviews: REVIEW_SCENARIO,
   faults: FAULT_SCENARIO,
+  restore: RESTORE_SCENARIO,
   'extreme-content': EXTREME_CONTENT_SCENARIO,
 };

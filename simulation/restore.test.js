@@ -1,0 +1,90 @@
+import { execFileSync } from 'node:child_process';
+
+import * as cashier from './cashierActions';
+import { createDevice } from './device';
+import { createRandom } from './random';
+import { createServerProcess } from './serverProcess';
+import { createShop, fetchAllItems } from './shop';
+
+jest.mock('react-native', () => ({}));
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
+
+const random = createRandom('restore');
+
+let server, shop, salesBefore, salesAfter, shiftsBefore, shiftsAfter;
+
+const syncDevice = (device) => device.runtime.syncEngine.syncNow();
+
+async function startDevice(credentials) {
+  const device = createDevice({ apiUrl: server.url, credentials, random });
+  await device.restart();
+  await device.signIn();
+  device.hasFaults = false;
+  return device;
+}
+
+async function runActions(device, actions) {
+  const confirmed = { sales: [], expenses: [] };
+  for (const action of actions) {
+    await action({ device, random, confirmed });
+    await syncDevice(device);
+  }
+}
+
+/** Returns a function that restores the dump. */
+function createBackup() {
+  const database = `--dbname=${server.databaseUrl}`;
+  const input = execFileSync('pg_dump', ['--format=custom', database]);
+  return () => execFileSync('pg_restore', ['--clean', '--single-transaction', database], { input });
+}
+
+async function recordReviews() {
+  const reviews = await fetchAllItems(shop.api, '/reviews?status=pending');
+  for (const { id } of reviews.reverse()) await shop.api.post(`/reviews/${id}/record`);
+}
+
+// Sari sells on two phones. The one that did not open her shift notices the restore first.
+beforeAll(async () => {
+  const { closeShift, confirmSale, createCustomer, payExpense } = cashier;
+  server = await createServerProcess();
+  await server.start();
+  shop = await createShop(server);
+  const [sari, wati] = shop.cashierCredentials;
+  const devices = [await startDevice(sari), await startDevice(sari), await startDevice(wati)];
+  const restoreBackup = createBackup();
+
+  await runActions(devices[0], [createCustomer, confirmSale, confirmSale]);
+  await syncDevice(devices[1]);
+  await runActions(devices[1], [confirmSale]);
+  await runActions(devices[2], [confirmSale, confirmSale, payExpense, closeShift]);
+  salesBefore = await fetchAllItems(shop.api, '/transactions');
+  shiftsBefore = await fetchAllItems(shop.api, '/shifts?status=closed');
+  devices[0].network.setSwitches({ isOffline: true });
+
+  restoreBackup();
+  await runActions(devices[1], [confirmSale]);
+  devices[0].network.setSwitches({ isOffline: false });
+  for (const device of devices) await syncDevice(device);
+  await recordReviews();
+  salesAfter = await fetchAllItems(shop.api, '/transactions');
+  shiftsAfter = await fetchAllItems(shop.api, '/shifts?status=closed');
+  devices.forEach((device) => device.runtime.stop());
+});
+
+afterAll(() => server?.destroy());
+
+test('each lost sale returns once, with its number, time and total', () => {
+  const describeSale = (sale) => [sale.clientId, sale.receiptNo, sale.createdAt, sale.total];
+
+  expect(salesAfter.slice(1).map(describeSale)).toEqual(salesBefore.map(describeSale));
+});
+
+test('the sale made after the restore has a new number', () => {
+  expect(new Set(salesAfter.map((sale) => sale.receiptNo)).size).toBe(6);
+});
+
+test('the closed shift has the same figures', () => {
+  const listSummaries = (shifts) => shifts.map((shift) => shift.adjustedSummary);
+
+  expect(listSummaries(shiftsAfter)).toEqual([shiftsBefore[0].adjustedSummary]);
+});
