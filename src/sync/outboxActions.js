@@ -7,6 +7,7 @@ import { ENTRY_TYPES } from './entryTypes';
 import { findLocalSale, isUnsentEntry } from './localRecords';
 
 export const RECEIPT_NUMBER_TIMEOUT_MS = 2_000;
+const SHIFT_ENTRY_TIMEOUT_MS = 3_000;
 
 /** Resolves when `promise` does or after `timeoutMs`, whichever comes first. */
 function waitWithTimeout(promise, timeoutMs) {
@@ -147,13 +148,13 @@ export function createOutboxActions({
     /** Precedes an online request that names a record which may still be in the outbox. */
     waitForEntry: (entryId) => waitForPush(entryId, REQUEST_TIMEOUT_MS),
 
-    /** Resolves with the `{status, error}` of the shift's latest close, after a short wait. */
-    async waitForClose(shiftId) {
-      const isClose = (entry) => entry.type === 'close_shift' && entry.shiftId === shiftId;
-      const closeId = outboxStore.getState().entries.findLast(isClose)?.id;
-      await waitForPush(closeId, RECEIPT_NUMBER_TIMEOUT_MS);
+    /** Waits briefly for the shift's latest entry of `type`, and returns its `{status, error}`. */
+    async waitForShiftEntry(type, shiftId) {
+      const isMatch = (entry) => entry.type === type && entry.shiftId === shiftId;
+      const entryId = outboxStore.getState().entries.findLast(isMatch)?.id;
+      await waitForPush(entryId, SHIFT_ENTRY_TIMEOUT_MS);
       const { entries } = outboxStore.getState();
-      return entries.find(({ id }) => id === closeId) ?? { status: 'synced', error: null };
+      return entries.find(({ id }) => id === entryId) ?? { status: 'synced', error: null };
     },
 
     /**

@@ -1,6 +1,7 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 import { createErrorResponse } from '../../dev/memoryServer/http';
+import { buildShift } from '../test/builders';
 import { getEntries, recordSale, startCashierDevice } from '../test/sales';
 import { startDevice } from '../test/startDevice';
 import { findLocalSale } from './localRecords';
@@ -66,6 +67,21 @@ test('a device that was offline resends later, with the printed number', async (
   expect(device.server.getRecords('transactions')).toMatchObject([
     { clientId: secondSaleId, receiptNo: expect.stringMatching(/-0002$/) },
     { clientId: firstSaleId, receiptNo: expect.stringMatching(/-0001$/) },
+  ]);
+});
+
+test('a merged opening is resent as the shift that took its sales', async () => {
+  const device = await startCashierDevice({ shifts: [] });
+  const restoreBackup = device.server.createBackup();
+  const otherShift = device.server.saveRecord('shifts', buildShift({ openingCash: 200_000 }));
+  const { id: shiftId } = await device.runtime.outboxActions.openShift({ openingCash: 50_000 });
+  await recordSyncedSale(device, { shiftId });
+
+  restoreBackup();
+  await device.sync();
+
+  expect(device.server.getRecords('shifts')).toMatchObject([
+    { id: otherShift.id, openingCash: 200_000 },
   ]);
 });
 

@@ -26,6 +26,11 @@ export function applyEntry(records, { record }) {
   records.insertRecord('shifts', record);
 }
 
+/** An opening that was merged is resent as the shift that its entries were moved to. */
+export function buildResentFields({ payload, record: { id, openingCash } }) {
+  return { id, payload: { ...payload, id, openingCash } };
+}
+
 export const errorHandlers = {
   shift_already_open: ({ outboxStore }, entry, error) =>
     outboxStore.getState().mergeShift(entry, error.details),

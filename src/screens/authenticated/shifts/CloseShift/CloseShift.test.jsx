@@ -70,6 +70,20 @@ test('closes offline with a provisional summary', async () => {
   expect(await screen.findByText('Provisional')).toBeOnTheScreen();
 });
 
+test.each([
+  [{}, 'Shift closed'],
+  [{ isLosingResponses: true }, 'Count saved on this phone, not synced yet'],
+  [{ isRejectingWrites: true }, /did not accept your count. Rejected by the network switch/],
+])('with network switches %j, reports %s', async (switches, expectedText) => {
+  const { network } = await renderCloseShift();
+  network.setSwitches(switches);
+
+  await fillFields({ 'Counted cash': '150.000' });
+  await pressButton('Close shift');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
 test('Back from the summary does not return to the count', async () => {
   const { getCurrentRoute } = await renderCloseShift();
   await fillFields({ 'Counted cash': '150.000' });

@@ -8,11 +8,13 @@ import { useCurrentStaff } from '../../../../hooks/session';
 import { SHIFTS_KEY, useCloseOtherShift, useShiftDetail } from '../../../../hooks/shifts';
 import { useOutboxActions } from '../../../../hooks/sync';
 import { useRefetchAfterSync } from '../../../../hooks/useRefetchAfterSync';
+import { useShiftEntryToast } from '../shared/useShiftEntryToast';
 import { CloseShiftForm } from './CloseShiftForm';
 
 export function CloseShiftScreen({ navigation, route }) {
   const { t } = useTranslation('shifts');
   const toast = useToast();
+  const showOutcome = useShiftEntryToast('close_shift');
   const staff = useCurrentStaff();
   const outboxActions = useOutboxActions();
   const closeOtherShift = useCloseOtherShift();
@@ -37,7 +39,8 @@ export function CloseShiftScreen({ navigation, route }) {
       setIsClosing(false);
       throw error;
     }
-    toast.showSuccess(t('close.done'));
+    if (isOwnShift) showOutcome(shiftId);
+    else toast.showSuccess(t('close.done'));
     if (navigation.isFocused()) openSummary();
   }
 

@@ -12,13 +12,13 @@ import {
   MoneyField,
   Row,
   Text,
-  useToast,
 } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { RULES } from '../../../../domain/limits';
 import { formatNumber } from '../../../../domain/money';
 import { useOutboxActions } from '../../../../hooks/sync';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useShiftEntryToast } from '../shared/useShiftEntryToast';
 import { LastShift } from './LastShift';
 import { OtherOpenShifts } from './OtherOpenShifts';
 
@@ -29,14 +29,14 @@ const SUGGESTIONS = [0, 100_000, 200_000, 500_000].map((value) => ({
 
 export function OpenShiftForm(screenProps) {
   const { t } = useTranslation('shifts');
-  const toast = useToast();
+  const showOutcome = useShiftEntryToast('open_shift');
   const { openShift } = useOutboxActions();
   const form = useForm({ defaultValues: { openingCash: null } });
   const openingCash = useWatch({ control: form.control, name: 'openingCash' });
 
   const submit = useSubmit(form, async (values) => {
-    await openShift(values);
-    toast.showSuccess(t('open.done'));
+    const shift = await openShift(values);
+    showOutcome(shift.id);
   });
 
   function selectSuggestion(amount) {

@@ -35,8 +35,9 @@ export function DiscardDialog({ review, onResolved, onClose }) {
   const discardReview = useDiscardReview(review);
 
   async function confirmDiscard(reason) {
-    await discardReview.mutateAsync(reason);
-    toast.showSuccess(t('detail.results.discarded'));
+    // The server marks the review recorded instead if its entry turns out to be stored.
+    const { status } = await discardReview.mutateAsync(reason);
+    toast.showSuccess(t(`detail.results.${status}`));
     onResolved();
   }
 
