@@ -130,3 +130,13 @@ def test_command_records_a_restore_that_left_no_trace(cashier, database_url, mon
     run_command(["finish-restore"])
 
     assert len(pull_page(cashier)["restores"]) == 1
+
+
+def test_promoted_replica_is_detected_without_the_command(cluster, cashier):
+    cluster.crash()
+    (cluster.directory / "data" / "standby.signal").touch()
+    cluster.start()
+
+    cluster.run_program("pg_ctl", "promote")
+
+    assert len(pull_page(cashier)["restores"]) == 1
