@@ -26,6 +26,22 @@ test.each([
   expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
 });
 
+test('leads with the adjusted figures, above those at closing', async () => {
+  const adjustedSummary = { salesTotal: 180_000, cashDifference: 0 };
+
+  await renderHistory([buildShiftDetail({ countedCash: 195_000, adjustedSummary })]);
+
+  expect(await screen.findByText('Balanced')).toBeOnTheScreen();
+  expect(screen.getByText('Rp180.000')).toBeOnTheScreen();
+  expect(screen.getByText(/At closing: Rp80.000\sOver Rp45.000/)).toBeOnTheScreen();
+});
+
+test('marks a shift without a count as "Not counted"', async () => {
+  await renderHistory([{ ...OPEN_SHIFT, status: 'uncounted' }]);
+
+  expect(await screen.findByText('Not counted')).toBeOnTheScreen();
+});
+
 test('opens the summary of a shift', async () => {
   const { getCurrentRoute } = await renderHistory([OPEN_SHIFT]);
 

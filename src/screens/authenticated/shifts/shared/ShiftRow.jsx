@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, Pill } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
-import { classifyCashDifference } from '../../../../domain/shifts/shiftSummary';
+import { describeCashDifference } from '../../../../domain/shifts/shiftFigures';
+import { classifyCashDifference, getAdjustedSummary } from '../../../../domain/shifts/shiftSummary';
 import { joinDetails } from '../../../../domain/text';
 import { useRecordBranch } from '../../../../hooks/branches';
 import { useDates } from '../../../../hooks/useDates';
@@ -13,21 +14,30 @@ import { useOpeningLabel } from './useOpeningLabel';
 
 function DifferencePill({ cashDifference }) {
   const { t } = useTranslation('shifts');
-  const kind = classifyCashDifference(cashDifference);
-  const name = t(`differences.${kind}`);
-  const label = kind === 'balanced' ? name : `${name} ${formatRupiah(Math.abs(cashDifference))}`;
+  const tone = DIFFERENCE_TONES[classifyCashDifference(cashDifference)];
 
-  return <Pill label={label} tone={DIFFERENCE_TONES[kind]} />;
+  return <Pill label={describeCashDifference(cashDifference, t)} tone={tone} />;
+}
+
+/** Returns what the closing record said, as far as adjustments have changed it. */
+function describeClosing(closing, adjusted, t) {
+  const figures = [
+    closing.salesTotal !== adjusted.salesTotal && formatRupiah(closing.salesTotal),
+    closing.cashDifference !== adjusted.cashDifference &&
+      describeCashDifference(closing.cashDifference, t),
+  ].filter(Boolean);
+  return figures.length > 0 ? t('history.atClosing', { figures: figures.join('\n') }) : null;
 }
 
 export function ShiftRow({ shift, showBranch }) {
+  const { t } = useTranslation('shifts');
   const navigation = useNavigation();
   const { formatTime } = useDates();
   const branch = useRecordBranch(shift.branchId);
   const openingLabel = useOpeningLabel(shift);
-  const isClosed = shift.status === 'closed';
-  const closingSummary = isClosed ? shift.summary : null;
-  const period = isClosed
+  const summary = getAdjustedSummary(shift);
+  const closingText = summary && describeClosing(shift.summary, summary, t);
+  const period = shift.closedAt
     ? `${formatTime(shift.openedAt, branch.timeZone)} – ${formatTime(shift.closedAt, branch.timeZone)}`
     : openingLabel;
 
@@ -35,11 +45,11 @@ export function ShiftRow({ shift, showBranch }) {
     <ListRow
       name={shift.cashierName}
       title={joinDetails([shift.cashierName, showBranch && branch.name])}
-      subtitle={period}
-      value={closingSummary && formatRupiah(closingSummary.salesTotal)}
+      subtitle={closingText ? `${period}\n${closingText}` : period}
+      value={summary && formatRupiah(summary.salesTotal)}
       trailing={
-        closingSummary ? (
-          <DifferencePill cashDifference={closingSummary.cashDifference} />
+        summary ? (
+          <DifferencePill cashDifference={summary.cashDifference} />
         ) : (
           <ShiftStatusPill shift={shift} />
         )
