@@ -1,7 +1,8 @@
-from datetime import UTC, date, datetime, timedelta
+from datetime import UTC, date, datetime
 from zoneinfo import ZoneInfo
 
-MAX_OFFLINE_DURATION = timedelta(days=30)
+# An earlier time comes from a clock that was reset, typically to 1970 or 2000.
+MIN_DEVICE_TIME = datetime(2020, 1, 1, tzinfo=UTC)
 
 
 def get_current_time() -> datetime:
@@ -14,8 +15,8 @@ def get_business_date(instant: datetime, time_zone: str) -> date:
 
 
 def resolve_device_time(device_time: datetime | None) -> datetime:
-    """Return `device_time` in UTC, or the current time if it is absent, future or too old."""
+    """Return `device_time` in UTC, or the current time if it is absent or impossible."""
     now = get_current_time()
-    if device_time is None or not now - MAX_OFFLINE_DURATION <= device_time <= now:
+    if device_time is None or not MIN_DEVICE_TIME <= device_time <= now:
         return now
     return device_time.astimezone(UTC)

@@ -21,8 +21,8 @@ from klimis.clock import get_current_time
 from klimis.shift_closing.service import close_shift
 from klimis.shift_closing.summary import calculate_summary
 from klimis.shifts.models import Shift
+from klimis.shifts.opening import open_shift
 from klimis.shifts.schemas import ShiftClose, ShiftOpen
-from klimis.shifts.service import open_shift
 from klimis.stock.ledger import apply_stock_deltas
 from klimis.stock.models import StockReason
 from klimis.stock.schemas import StockMovementCreate

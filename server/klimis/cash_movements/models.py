@@ -6,6 +6,7 @@ from sqlalchemy import CheckConstraint, Index, text
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
+from klimis.clock import get_current_time
 from klimis.database.base import SyncedMixin, TenantModel, build_foreign_key, build_sparse_index
 from klimis.shifts.voiding import VoidableMixin
 
@@ -70,6 +71,8 @@ class CashMovement(VoidableMixin, SyncedMixin, TenantModel):
     is_adjustment: Mapped[bool] = mapped_column(default=False)
     business_date: Mapped[date]
     created_at: Mapped[datetime]
+    # When the server stored the row. Release 1.0 did not record it.
+    received_at: Mapped[datetime | None] = mapped_column(default=get_current_time)
 
     @property
     def signed_amount(self) -> int:

@@ -28,6 +28,7 @@ class CashMovementRead(ApiModel):
     note: str
     staff_id: UUID | None
     created_at: datetime
+    received_at: datetime | None = None
     void_reason: str | None = None
     voided_at: datetime | None = None
     voided_by_name: str | None = None

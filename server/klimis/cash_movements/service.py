@@ -5,10 +5,10 @@ from klimis.branches.models import Branch
 from klimis.cash_movements.errors import CashDirectionMismatchError, CashRecipientRequiredError
 from klimis.cash_movements.models import CashCategory, CashDirection, CashMovement
 from klimis.cash_movements.schemas import CashMovementCreate
-from klimis.clock import get_business_date, resolve_device_time
+from klimis.clock import get_business_date
 from klimis.database.context import RequestContext
 from klimis.shifts.models import Shift
-from klimis.shifts.service import get_shift, require_writable_shift
+from klimis.shifts.service import get_shift, require_writable_shift, resolve_entry_time
 from klimis.staff.models import Staff
 
 CATEGORY_DIRECTIONS = {
@@ -27,7 +27,7 @@ def record_cash_movement(
 ) -> CashMovement:
     shift = get_shift(context, shift_id=shift_id)
     require_writable_shift(context, shift)
-    created_at = resolve_device_time(values.created_at)
+    created_at = resolve_entry_time(shift, values.created_at)
     return store_cash_movement(context, shift=shift, values=values, created_at=created_at)
 
 

@@ -10,10 +10,10 @@ from klimis.checkout.stock import reduce_stock
 from klimis.checkout.terms import SaleTerms, load_sale_terms
 from klimis.checkout.tickets import complete_tickets, reject_paid_tickets
 from klimis.checkout.validation import validate_integrity, validate_references
-from klimis.clock import get_business_date, resolve_device_time
+from klimis.clock import get_business_date
 from klimis.database.context import RequestContext
 from klimis.sales_summaries.service import add_sale_to_summaries
-from klimis.shifts.service import require_writable_shift
+from klimis.shifts.service import require_writable_shift, resolve_entry_time
 from klimis.transactions.models import Transaction
 from klimis.transactions.receipt_numbers import allocate_receipt_sequence
 
@@ -24,7 +24,7 @@ def record_sale(context: RequestContext, *, values: TransactionCreate) -> Transa
     validate_integrity(values, references)
     reject_paid_tickets(context, ticket_ids=values.queue_ticket_ids, branch_id=references.branch.id)
 
-    created_at = resolve_device_time(values.created_at)
+    created_at = resolve_entry_time(references.shift, values.created_at)
     validate_references(values, references, created_at)
     terms = load_terms(context, references, created_at)
     totals = pricing.calculate_totals(build_pricing_input(values, references, terms, created_at))

@@ -13,14 +13,12 @@ from klimis.errors import ForbiddenError
 from klimis.reviews.authors import require_past_assignment, require_review_quota
 from klimis.reviews.causes import NO_ERROR_CODE, translate_error
 from klimis.reviews.models import Review
-from klimis.reviews.payloads import extract_entry_fields, parse_field
+from klimis.reviews.payloads import extract_entry_fields, parse_amount, parse_field
 from klimis.reviews.resolution import find_review, mark_review_recorded
 from klimis.reviews.schemas import ReviewCreate
-from klimis.schemas import Amount
 from klimis.staff.models import Staff
 
 ID_ADAPTER = TypeAdapter(UUID)
-AMOUNT_ADAPTER: TypeAdapter[int] = TypeAdapter(Amount)
 TIME_ADAPTER: TypeAdapter[datetime] = TypeAdapter(AwareDatetime)
 
 
@@ -64,6 +62,6 @@ def build_review(values: ReviewCreate, author: Staff) -> Review:
         branch_id=values.branch_id,
         shift_id=parse_field(payload, handler.shift_id_field, ID_ADAPTER),
         payload=payload,
-        amount=parse_field(payload, handler.amount_field, AMOUNT_ADAPTER) or 0,
+        amount=parse_amount(payload, handler.amount_field),
         created_at=resolve_device_time(entry_time),
     )

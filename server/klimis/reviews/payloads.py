@@ -9,7 +9,7 @@ from pydantic_core import PydanticCustomError, to_json
 
 from klimis.reviews.errors import ReviewPayloadInvalidError
 from klimis.reviews.models import Review
-from klimis.schemas import ApiModel
+from klimis.schemas import Amount, ApiModel
 
 # A sale with the maximum line and ticket counts takes 18 KB.
 MAX_PAYLOAD_KILOBYTES = 24
@@ -20,6 +20,8 @@ UNSTORABLE_CHARACTER = re.compile(r"[\x00\ud800-\udfff]")
 
 # The types of Pydantic's errors that no typed-in value can cause.
 STRUCTURE_ERROR_TYPE = re.compile(r"missing|enum|.+_type|.+_parsing")
+
+AMOUNT_ADAPTER: TypeAdapter[int] = TypeAdapter(Amount)
 
 ValueT = TypeVar("ValueT")
 SchemaT = TypeVar("SchemaT", bound=ApiModel)
@@ -85,6 +87,10 @@ def parse_field(
         return adapter.validate_python(payload.get(field_name))
     except ValidationError:
         return None
+
+
+def parse_amount(payload: dict[str, Any], field_name: str | None) -> int:
+    return parse_field(payload, field_name, AMOUNT_ADAPTER) or 0
 
 
 def parse_payload(review: Review, schema: type[SchemaT], overrides: dict[str, object]) -> SchemaT:

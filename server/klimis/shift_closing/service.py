@@ -51,7 +51,8 @@ def mark_shift_closed(
     shift.closing_summary = summary.model_dump(mode="json")
     shift.status = ShiftStatus.CLOSED
     shift.counted_cash = counted_cash
-    shift.closed_at = closed_at
+    # An uncounted shift may already have its closing time.
+    shift.closed_at = shift.closed_at or closed_at
     shift.closed_by_id = context.caller.staff_id
     shift.close_reason = reason
 

@@ -12,11 +12,13 @@ from klimis.shift_details.correction_adjustments import (
 )
 from klimis.shift_details.schemas import AdjustmentKind, ShiftAdjustmentRead
 from klimis.shifts.models import Shift
+from klimis.shifts.schemas import ShiftSummaryRead
 from klimis.transactions.models import IS_PAID, Transaction
 
 # A second device can store entries between an offline count and the arrival of its close.
 IS_LATE_SALE = or_(
-    Transaction.is_adjustment, and_(IS_PAID, Transaction.created_at > Shift.counted_at)
+    Transaction.is_adjustment,
+    and_(or_(IS_PAID, Transaction.voided_after_close), Transaction.created_at > Shift.counted_at),
 )
 IS_LATE_MOVEMENT = or_(
     CashMovement.is_adjustment,
@@ -53,13 +55,24 @@ def build_movement_adjustment(shift: Shift, movement: CashMovement) -> ShiftAdju
     )
 
 
-def build_recount_adjustment(review: Review) -> ShiftAdjustmentRead:
-    return ShiftAdjustmentRead(
+def build_recount_adjustment(
+    shift: Shift, review: Review, other_adjustments: list[ShiftAdjustmentRead]
+) -> ShiftAdjustmentRead:
+    adjustment = ShiftAdjustmentRead(
         id=f"recount:{review.id}",
         kind=AdjustmentKind.RECOUNT,
         created_at=review.created_at,
         counted_cash=review.amount,
+        is_latest_count=review.created_at == shift.counted_at,
+        review_id=review.id,
     )
+    if adjustment.is_latest_count:
+        # The remaining change is the cash of the entries that only the closing count excluded.
+        closing = ShiftSummaryRead.model_validate(shift.closing_summary)
+        adjusted = ShiftSummaryRead.model_validate(shift.latest_summary)
+        listed_cash = sum(other.cash_amount for other in other_adjustments)
+        adjustment.cash_amount = adjusted.expected_cash - closing.expected_cash - listed_cash
+    return adjustment
 
 
 def list_adjustments(context: RequestContext, shift: Shift) -> list[ShiftAdjustmentRead]:
@@ -67,13 +80,9 @@ def list_adjustments(context: RequestContext, shift: Shift) -> list[ShiftAdjustm
     if not shift.is_closed:
         return []
     sales = context.session.scalars(
-        select(Transaction)
-        .join(Shift)
-        .where(Shift.id == shift.id, or_(IS_LATE_SALE, Transaction.voided_after_close))
-    ).all()
-    late_sales = [
-        sale for sale in sales if sale.is_adjustment or shift.is_after_count(sale.created_at)
-    ]
+        select(Transaction).join(Shift).where(Shift.id == shift.id, IS_LATE_SALE)
+    )
+    late_sales = [sale for sale in sales if sale.is_adjustment or sale.drawer_amount]
     movements = context.session.scalars(
         select(CashMovement).join(Shift).where(Shift.id == shift.id, IS_LATE_MOVEMENT)
     )
@@ -89,6 +98,6 @@ def list_adjustments(context: RequestContext, shift: Shift) -> list[ShiftAdjustm
         *(build_sale_adjustment(shift, sale) for sale in late_sales),
         *generate_correction_adjustments(context, shift),
         *(build_movement_adjustment(shift, movement) for movement in movements),
-        *(build_recount_adjustment(review) for review in recounts),
     ]
+    adjustments += [build_recount_adjustment(shift, review, adjustments) for review in recounts]
     return sorted(adjustments, key=lambda adjustment: adjustment.created_at)

@@ -42,6 +42,8 @@ class ShiftAdjustmentRead(ApiModel):
     cash_movement: CashMovementRead | None = None
     category: CashCategory | None = None
     counted_cash: int | None = None
+    is_latest_count: bool = False
+    review_id: UUID | None = None
     note: str | None = None
 
 
@@ -54,3 +56,6 @@ class ShiftDetailRead(ShiftRead):
     refunds: list[RefundRead]
     adjustments: list[ShiftAdjustmentRead]
     pending_review_amount: int = Field(description="The total of the sales awaiting review.")
+    pending_review_cash: int = Field(
+        description="The signed change to expectedCash if every pending review is recorded."
+    )

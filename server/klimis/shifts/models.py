@@ -11,7 +11,7 @@ from klimis.database.base import SyncedMixin, TenantModel, build_foreign_key
 
 class ShiftStatus(StrEnum):
     OPEN = auto()
-    # Ended on a device, but its count has not arrived. It still accepts its own entries.
+    # Finished, but no count has arrived. It still accepts the entries that a device has queued.
     UNCOUNTED = auto()
     CLOSED = auto()
 
@@ -29,6 +29,12 @@ class Shift(SyncedMixin, TenantModel):
             "branch_id",
             unique=True,
             postgresql_where=text("status = 'open'"),
+        ),
+        Index(
+            "ix_shifts_uncounted",
+            "business_id",
+            "cashier_id",
+            postgresql_where=text("status = 'uncounted'"),
         ),
         Index(None, "business_id", "business_date", "opened_at", "id"),
         Index(None, "business_id", "cashier_id", "sync_version"),

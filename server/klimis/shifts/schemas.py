@@ -12,6 +12,9 @@ class ShiftOpen(ApiModel):
     branch_id: UUID
     opening_cash: Amount
     opened_at: AwareDatetime | None = None
+    closed_at: AwareDatetime | None = Field(
+        default=None, description="The time of the shift's close, if the device has queued one."
+    )
 
 
 class ShiftClose(ApiModel):

@@ -37,11 +37,15 @@ class Pull:
 
     @cached_property
     def shift_ids(self) -> list[UUID]:
-        """The caller's open shifts, and those that the device may still hold as open."""
+        """The caller's shifts that are not closed, or have changed since the device's last pull."""
         known_version = self.start_version if self.since_version is None else self.since_version
         query = select(Shift.id).where(
             Shift.cashier_id == self.context.caller.staff_id,
-            or_(Shift.status == ShiftStatus.OPEN, Shift.sync_version > known_version),
+            or_(
+                Shift.status == ShiftStatus.OPEN,
+                Shift.status == ShiftStatus.UNCOUNTED,
+                Shift.sync_version > known_version,
+            ),
         )
         return list(self.context.session.scalars(query))
 

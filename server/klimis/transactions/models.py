@@ -7,6 +7,7 @@ from sqlalchemy import CheckConstraint, Index, SmallInteger, UniqueConstraint, f
 from sqlalchemy.dialects.postgresql import INT8MULTIRANGE, Range
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from klimis.clock import get_current_time
 from klimis.database.base import Base, SyncedMixin, TenantModel, build_foreign_key
 from klimis.shifts.voiding import VoidableMixin
 from klimis.transactions.corrections import SaleCorrection
@@ -171,6 +172,8 @@ class Transaction(VoidableMixin, SyncedMixin, TenantModel):
     is_adjustment: Mapped[bool] = mapped_column(default=False)
 
     created_at: Mapped[datetime]
+    # When the server stored the row. Release 1.0 did not record it.
+    received_at: Mapped[datetime | None] = mapped_column(default=get_current_time)
     # The date and hour of `created_at` in the branch's time zone.
     business_date: Mapped[date]
     business_hour: Mapped[int] = mapped_column(SmallInteger)

@@ -123,6 +123,7 @@ class TransactionRead(ApiModel):
     is_adjustment: bool
     business_date: date
     created_at: datetime
+    received_at: datetime | None = None
 
 
 class VisitLineRead(ApiModel):

@@ -5,7 +5,12 @@ import pytest
 from klimis.clock import get_current_time
 from tests.support.responses import get_error, get_success_body
 from tests.support.reviews import record_sale_review, upload_review
-from tests.support.sales import build_line, list_sales
+from tests.support.sales import backdate_shift, build_line, list_sales
+
+
+@pytest.fixture
+def shift(shop, shift):
+    return backdate_shift(shop, shift)
 
 
 @pytest.fixture

@@ -11,6 +11,7 @@ from klimis.staff.models import Staff
 from klimis.transactions.models import ReceiptCounter
 from tests.support.responses import get_error
 from tests.support.sales import (
+    backdate_shift,
     build_line,
     close_shift,
     list_sales,
@@ -18,6 +19,11 @@ from tests.support.sales import (
     record_sale,
     void_sale,
 )
+
+
+@pytest.fixture
+def shift(shop, shift):
+    return backdate_shift(shop, shift)
 
 
 def test_acceptance_check_2_change_is_worked_out(post_sale):
@@ -156,7 +162,7 @@ def test_offline_sale_keeps_its_device_time(create_sale):
     assert datetime.fromisoformat(sale["createdAt"]) == device_time
 
 
-@pytest.mark.parametrize("clock_error", [timedelta(days=1), timedelta(days=-31)])
+@pytest.mark.parametrize("clock_error", [timedelta(days=1), timedelta(days=-365 * 30)])
 def test_wrong_device_time_is_replaced_by_the_servers(create_sale, clock_error):
     now = get_current_time().replace(microsecond=0)
 

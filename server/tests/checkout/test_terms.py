@@ -8,7 +8,12 @@ from klimis.clock import get_current_time
 from klimis.database.history import ReplacedVersion
 from tests.support.imports import import_file
 from tests.support.reviews import record_sale_review, upload_review
-from tests.support.sales import build_line
+from tests.support.sales import backdate_shift, build_line
+
+
+@pytest.fixture
+def shift(shop, shift):
+    return backdate_shift(shop, shift)
 
 
 @pytest.fixture

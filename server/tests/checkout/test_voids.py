@@ -1,11 +1,23 @@
 from datetime import timedelta
 
+import pytest
 from sqlalchemy import select
 
 from klimis.clock import get_current_time
 from klimis.transactions.models import TransactionLine
 from tests.support.responses import get_error, get_field_errors
-from tests.support.sales import get_customer, get_shift, get_voucher_use_count, void_sale
+from tests.support.sales import (
+    backdate_shift,
+    get_customer,
+    get_shift,
+    get_voucher_use_count,
+    void_sale,
+)
+
+
+@pytest.fixture
+def shift(shop, shift):
+    return backdate_shift(shop, shift)
 
 
 def test_acceptance_check_9_void_reverses_earned_points(shop, admin, create_sale):

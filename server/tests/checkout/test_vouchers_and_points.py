@@ -5,9 +5,20 @@ import pytest
 from klimis.business.models import Business
 from klimis.clock import get_current_time
 from tests.support.responses import get_error
-from tests.support.sales import build_line, get_customer, get_voucher_use_count, list_ledger_entries
+from tests.support.sales import (
+    backdate_shift,
+    build_line,
+    get_customer,
+    get_voucher_use_count,
+    list_ledger_entries,
+)
 
 ONE_DAY = timedelta(days=1)
+
+
+@pytest.fixture
+def shift(shop, shift):
+    return backdate_shift(shop, shift)
 
 
 def test_acceptance_check_3_discounts_stack_in_order(shop, barber, create_sale):

@@ -5,9 +5,14 @@ from sqlalchemy import text
 
 from klimis.clock import get_current_time
 from klimis.roles import Role
-from tests.support.sales import list_ledger_entries, void_sale
+from tests.support.sales import backdate_shift, list_ledger_entries, void_sale
 
 VISITS_QUERY = text("SELECT * FROM get_visit_history(:customer_id, NULL, NULL, 10)")
+
+
+@pytest.fixture
+def shift(shop, shift):
+    return backdate_shift(shop, shift)
 
 
 def get_visits(member, customer, **params):

@@ -64,9 +64,9 @@ def test_row_follows_the_language(shop, language, expected):
 
 
 def test_times_are_in_the_time_zone_of_the_branch(shop, admin):
-    shift = open_shift(admin, shop.add_branch(time_zone="Asia/Jayapura"))
     local_date = shop.today - timedelta(days=2)
     created_at = datetime.combine(local_date - timedelta(days=1), time(15, 30), UTC)
+    shift = open_shift(admin, shop.add_branch(time_zone="Asia/Jayapura"), openedAt=created_at)
     record_sale(admin, shift, [build_line(shop.add_product())], createdAt=created_at)
 
     [row] = list_export_rows(shop, "sales", **build_range(local_date))

@@ -2,9 +2,14 @@ import pytest
 
 from tests.support.payroll import create_draft, get_pay_summary, pay_period
 from tests.support.responses import get_error, get_success_body
-from tests.support.sales import build_line, record_cash_movement, void_sale
+from tests.support.sales import backdate_shift, build_line, record_cash_movement, void_sale
 
 MARCH_PARAMS = {"from": "2025-03-01", "to": "2025-03-31"}
+
+
+@pytest.fixture
+def shift(shop, shift):
+    return backdate_shift(shop, shift)
 
 
 def get_own_resource(member, resource, **params):

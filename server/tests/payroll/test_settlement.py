@@ -1,8 +1,15 @@
+import pytest
+
 from klimis.roles import Role
 from tests.support.payroll import APRIL, FEBRUARY, create_draft, get_pay_summary, pay_period
-from tests.support.sales import void_sale
+from tests.support.sales import backdate_shift, void_sale
 
 END_OF_FEBRUARY = "2025-02-28T18:00:00+07:00"
+
+
+@pytest.fixture
+def shift(shop, shift):
+    return backdate_shift(shop, shift)
 
 
 def test_net_pay_is_commission_plus_unpaid_tips_minus_advances(

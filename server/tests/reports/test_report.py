@@ -6,7 +6,19 @@ from klimis.catalog.models import Service
 from klimis.clock import get_current_time
 from tests.support.reports import build_range, get_report
 from tests.support.responses import pick_fields
-from tests.support.sales import build_line, open_shift, record_cash_movement, record_sale, void_sale
+from tests.support.sales import (
+    backdate_shift,
+    build_line,
+    open_shift,
+    record_cash_movement,
+    record_sale,
+    void_sale,
+)
+
+
+@pytest.fixture
+def shift(shop, shift):
+    return backdate_shift(shop, shift)
 
 
 def test_acceptance_check_9_report_no_longer_counts_a_voided_sale(shop, customer, create_sale):
@@ -82,7 +94,8 @@ def test_each_branch_counts_by_its_own_date(shop, admin):
     created_at = datetime.combine(utc_date, time(16, 30), UTC)
     lines = [build_line(shop.add_product(price=85_000))]
     for branch in (shop.branch, shop.add_branch(time_zone="Asia/Makassar")):
-        record_sale(admin, open_shift(admin, branch), lines, createdAt=created_at)
+        shift = open_shift(admin, branch, openedAt=created_at)
+        record_sale(admin, shift, lines, createdAt=created_at)
 
     branches = get_report(shop, **build_range(utc_date))["salesByBranch"]
 

@@ -15,12 +15,14 @@ def test_opening_is_recorded_for_a_cashier_who_left_the_branch(shop, admin, cash
     assert (shift["status"], shift["cashierName"], shift["openingCash"]) == ("open", "Sari", 70_000)
 
 
-def test_opening_beside_an_open_shift_is_recorded_closed(shop, admin, shift, upload_entry):
+def test_opening_beside_an_open_shift_is_recorded_without_a_count(shop, admin, shift, upload_entry):
     opening = build_shift_opening(shop.branch)
 
     record_review(admin, upload_entry("open_shift", opening))
 
-    assert [get_shift(admin, each)["status"] for each in (shift, opening)] == ["open", "closed"]
+    recorded_shift = get_shift(admin, opening)
+    assert (recorded_shift["status"], recorded_shift["countedCash"]) == ("uncounted", None)
+    assert get_shift(admin, shift)["status"] == "open"
 
 
 def test_customer_is_recorded_without_an_invalid_phone(admin, upload_entry):

@@ -21,6 +21,7 @@ from tests.support.reviews import (
     upload_review,
 )
 from tests.support.sales import (
+    backdate_shift,
     build_line,
     build_shift_opening,
     close_shift,
@@ -50,7 +51,8 @@ def test_record_keeps_the_client_id_cashier_and_shift(admin, cashier, shift, upl
     }
 
 
-def test_record_keeps_the_time_of_a_review_over_30_days_old(admin, upload_sale):
+def test_record_keeps_the_time_of_a_review_over_30_days_old(shop, admin, shift, upload_sale):
+    backdate_shift(shop, shift)
     upload_time = get_current_time() - timedelta(days=20)
     sale_time = upload_time - timedelta(days=20)
     with time_machine.travel(upload_time):
@@ -168,15 +170,16 @@ def test_record_also_records_the_pending_opening(
     assert list_reviews(admin, status="pending") == []
 
 
-def test_sale_behind_a_discarded_opening_is_an_adjustment_of_an_empty_shift(
+def test_sale_behind_a_discarded_opening_gets_a_shift_without_opening_cash_or_count(
     shop, admin, upload_entry, upload_sale
 ):
     opening = build_shift_opening(shop.branch, opening_cash=70_000)
     post_discard(admin, upload_entry("open_shift", opening))
 
-    sale = record_sale_review(admin, upload_sale(shiftId=opening["id"]))
+    record_review(admin, upload_sale(shiftId=opening["id"]))
 
-    assert (sale["isAdjustment"], get_shift(admin, opening)["openingCash"]) == (True, 0)
+    shift = get_shift(admin, opening)
+    assert (shift["status"], shift["openingCash"], shift["countedCash"]) == ("uncounted", 0, None)
 
 
 def test_record_also_records_the_pending_customer(admin, upload_entry, upload_sale):

@@ -1,4 +1,5 @@
 from datetime import datetime, time, timedelta
+from functools import partial
 from zoneinfo import ZoneInfo
 
 import pytest
@@ -19,7 +20,7 @@ def get_past_time(shop):
 
 @pytest.fixture
 def upload_entry(shop, cashier):
-    return lambda entry_type, payload: upload_review(cashier, shop.branch, entry_type, payload)
+    return partial(upload_review, cashier, shop.branch)
 
 
 @pytest.fixture

@@ -1,5 +1,8 @@
+from datetime import timedelta
+
 import pytest
 
+from tests.support.reports import build_range, list_export_rows
 from tests.support.responses import get_success_body
 from tests.support.sales import (
     build_cash_movement,
@@ -103,68 +106,18 @@ def test_void_after_closing_keeps_the_counted_cash_expected(admin, cashier, shif
     assert (summary["salesTotal"], summary["cashDifference"]) == (0, 0)
 
 
-def test_sale_made_after_the_count_keeps_the_difference(
-    cashier, shift, build_haircut_sale, record_entry, get_past_time
-):
-    close_shift(cashier, shift, closedAt=get_past_time(17))
+@pytest.mark.usefixtures("adjusted_shift")
+def test_export_has_the_adjusted_and_the_closing_figures(shop):
+    expected = {
+        "Net sales": ("180000", "50000"),
+        "Commission": ("72000", "20000"),
+        "Cash tips": ("10000", "0"),
+        "Cash out": ("15000", "0"),
+        "Expected cash": ("195000", "150000"),
+        "Counted cash": ("195000", "195000"),
+        "Difference": ("0", "45000"),
+    }
 
-    record_entry("sale", build_haircut_sale(createdAt=get_past_time(18)))
+    [row] = list_export_rows(shop, "shifts", **build_range(shop.today - timedelta(days=1)))
 
-    summary = get_shift(cashier, shift)["adjustedSummary"]
-    assert (summary["salesTotal"], summary["cashDifference"]) == (50_000, 0)
-
-
-def test_cash_movement_made_after_the_count_is_listed_outside_the_drawer(
-    cashier, shift, record_entry, get_past_time
-):
-    close_shift(cashier, shift, closedAt=get_past_time(17))
-    expense = build_cash_movement(shiftId=shift["id"], createdAt=get_past_time(18))
-
-    record_entry("cash_movement", expense)
-
-    stored_shift = get_shift(cashier, shift)
-    [adjustment] = stored_shift["adjustments"]
-    assert (adjustment["cashAmount"], adjustment["cashAfterCount"]) == (0, -20_000)
-    assert stored_shift["adjustedSummary"]["cashDifference"] == 0
-
-
-def test_late_close_does_not_expect_a_second_devices_later_sale(
-    cashier, shift, create_sale, get_past_time
-):
-    create_sale(createdAt=get_past_time(18))
-
-    closed_shift = close_shift(cashier, shift, closedAt=get_past_time(17))
-
-    assert closed_shift["summary"]["cashDifference"] == 0
-    assert [row["cashAfterCount"] for row in closed_shift["adjustments"]] == [50_000]
-
-
-def test_close_dated_before_the_opening_counts_every_entry(
-    cashier, shift, create_sale, get_past_time
-):
-    create_sale(createdAt=get_past_time(10))
-
-    closed_shift = close_shift(cashier, shift, counted_cash=150_000, closedAt=get_past_time(8))
-
-    assert closed_shift["summary"]["cashDifference"] == 0
-
-
-@pytest.mark.parametrize(("recount_hour", "expected_difference"), [(19, -1_000), (16, 0)])
-def test_count_that_was_made_last_applies(
-    cashier,
-    shift,
-    build_haircut_sale,
-    record_entry,
-    get_past_time,
-    recount_hour,
-    expected_difference,
-):
-    close_shift(cashier, shift, counted_cash=100_000, closedAt=get_past_time(17))
-    record_entry("sale", build_haircut_sale(createdAt=get_past_time(18)))
-    recount = {"countedCash": 149_000, "closedAt": get_past_time(recount_hour)}
-
-    record_entry("close_shift", recount | {"shiftId": shift["id"]})
-
-    stored_shift = get_shift(cashier, shift)
-    assert stored_shift["countedCash"] == 100_000
-    assert stored_shift["adjustedSummary"]["cashDifference"] == expected_difference
+    assert {name: (row[name], row[f"{name} at closing"]) for name in expected} == expected

@@ -3,8 +3,13 @@
 import pytest
 
 from klimis.clock import get_current_time
-from tests.support.sales import build_line
+from tests.support.sales import backdate_shift, build_line
 from tests.support.stock import get_level, get_quantity
+
+
+@pytest.fixture
+def shift(shop, shift):
+    return backdate_shift(shop, shift)
 
 
 @pytest.fixture

@@ -28,25 +28,26 @@ ADMIN_HEADERS = {"Authorization": f"Bearer {DEVICES['adminAccessToken']}"}
 CASHIER_HEADERS = {"Authorization": f"Bearer {DEVICES['cashierAccessToken']}"}
 
 
-def insert_release_rows(database_url):
+def insert_release_rows(database_url, extra_sql):
     """The dump already holds the summary rows, so the triggers must not add them again."""
     with psycopg.connect(database_url) as connection:
         for table_name in TABLES_WITH_SUMMARY_TRIGGERS:
             connection.execute(f"ALTER TABLE {table_name} DISABLE TRIGGER USER")
         connection.execute((RELEASE_DIRECTORY / "rows.sql").read_text())
+        connection.execute(extra_sql)
         for table_name in TABLES_WITH_SUMMARY_TRIGGERS:
             connection.execute(f"ALTER TABLE {table_name} ENABLE TRIGGER USER")
 
 
 @contextmanager
-def serve_upgraded_database():
+def serve_upgraded_database(*, extra_sql=""):
     """Yield a client of the upgraded database, with the clock at the time of the dump."""
     captured_at = datetime.fromisoformat(DEVICES["capturedAt"])
     with (
         time_machine.travel(captured_at.timestamp()),
         create_temporary_database("klimis_upgrade", revision=RELEASE_REVISION) as database_url,
     ):
-        insert_release_rows(database_url)
+        insert_release_rows(database_url, extra_sql)
         migrate_database(database_url)
         with TestClient(create_app(build_dev_settings(database_url), RecordingMailer())) as client:
             yield client

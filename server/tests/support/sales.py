@@ -1,5 +1,7 @@
 from uuid import uuid4
 
+from klimis.clock import MIN_DEVICE_TIME
+from klimis.shifts.models import Shift
 from tests.support.responses import get_success_body
 
 
@@ -10,6 +12,12 @@ def build_shift_opening(branch, *, opening_cash=100_000, **fields):
 def open_shift(member, branch, **options):
     body = build_shift_opening(branch, **options)
     return get_success_body(member.post("/shifts/open", json=body))
+
+
+def backdate_shift(shop, shift):
+    """Move the opening of `shift` far back, since no entry is dated before it."""
+    shop.update_record(Shift, shift["id"], opened_at=MIN_DEVICE_TIME)
+    return shift
 
 
 def close_shift(member, shift, *, counted_cash=100_000, **fields):

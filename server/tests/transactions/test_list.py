@@ -6,6 +6,7 @@ from klimis.clock import get_current_time
 from klimis.roles import Role
 from tests.support.responses import get_error
 from tests.support.sales import (
+    backdate_shift,
     build_line,
     close_shift,
     list_sales,
@@ -13,6 +14,11 @@ from tests.support.sales import (
     record_sale,
     void_sale,
 )
+
+
+@pytest.fixture
+def shift(shop, shift):
+    return backdate_shift(shop, shift)
 
 
 @pytest.fixture

@@ -3,7 +3,7 @@ import { sumBy } from '../money';
 const isFailed = (record) => record.syncStatus === 'failed';
 
 /** A rejected payload can be malformed. */
-const parseAmountField = (value) => (Number.isInteger(value) ? value : 0);
+const parseAmountField = (value) => (Number.isInteger(value) && value > 0 ? value : 0);
 
 /** Returns the signed cash that an entry added to the drawer. */
 export function calculateEntryCash({ entryType, payload }) {

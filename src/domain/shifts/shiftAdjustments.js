@@ -15,7 +15,12 @@ function describeTitle({ kind, category, itemNames, method }, t) {
 function describeEffect(adjustment, t) {
   const { kind, method, cashAmount, cashAfterCount, tipAmount, isLatestCount } = adjustment;
   const translate = (key, amount) => t(`shifts:adjustments.effects.${key}`, { amount });
-  if (kind === 'recount') return translate(isLatestCount ? 'latestCount' : 'earlierCount');
+  if (kind === 'recount') {
+    return joinDetails([
+      translate(isLatestCount ? 'latestCount' : 'earlierCount'),
+      cashAmount !== 0 && translate('changed', formatSignedRupiah(cashAmount)),
+    ]);
+  }
   if (cashAfterCount > 0) return translate('takenAfterCount', formatRupiah(cashAfterCount));
   if (cashAfterCount < 0) return translate('removedAfterCount', formatRupiah(-cashAfterCount));
   if (cashAmount === 0) return translate('unchanged');

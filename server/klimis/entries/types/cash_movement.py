@@ -16,6 +16,7 @@ from klimis.reviews.models import EntryType, Review
 from klimis.reviews.payloads import parse_payload
 from klimis.roles import ADMIN_OR_CASHIER
 from klimis.shift_closing.summary import update_adjusted_summary
+from klimis.shifts.service import resolve_entry_time
 
 router = APIRouter(prefix="/shifts/{shift_id}/cash-movements", tags=["shifts"])
 
@@ -51,9 +52,8 @@ def find_stored_movement(context: RequestContext, review: Review) -> CashMovemen
 def store_reviewed_movement(context: RequestContext, review: Review) -> CashMovement:
     values = parse_payload(review, CashMovementCreate, {"id": review.client_id})
     shift = get_or_create_shift(context, review)
-    movement = store_cash_movement(
-        context, shift=shift, values=values, created_at=review.created_at
-    )
+    created_at = resolve_entry_time(shift, review.created_at)
+    movement = store_cash_movement(context, shift=shift, values=values, created_at=created_at)
     update_adjusted_summary(context, shift)
     return movement
 

@@ -2,8 +2,8 @@ from http import HTTPStatus
 from uuid import UUID
 
 from fastapi import APIRouter, Response
+from sqlalchemy import func, select
 
-from klimis.branches.models import Branch
 from klimis.database.context import RequestContext
 from klimis.entries.deduplication import store_entry_once
 from klimis.entries.handler import EntryHandler
@@ -14,11 +14,11 @@ from klimis.reviews.models import EntryType, Review
 from klimis.reviews.payloads import parse_payload
 from klimis.reviews.resolution import find_pending_review, mark_review_recorded
 from klimis.roles import ADMIN_OR_CASHIER
-from klimis.shift_closing.service import mark_shift_closed
 from klimis.shift_details.schemas import ShiftDetailRead
 from klimis.shift_details.service import build_shift_detail
-from klimis.shifts import service
-from klimis.shifts.models import Shift
+from klimis.shifts import opening, service
+from klimis.shifts.errors import ShiftAlreadyOpenError
+from klimis.shifts.models import Shift, ShiftStatus
 from klimis.shifts.schemas import ShiftOpen
 
 router = APIRouter(prefix="/shifts/open", tags=["shifts"])
@@ -34,10 +34,13 @@ def open_shift(body: ShiftOpen, response: Response, database: Database) -> Shift
             EntryType.OPEN_SHIFT,
             body.id,
             stored_record=context.find_record(Shift, body.id),
-            create_record=lambda: service.open_shift(context, values=body),
+            create_record=lambda: opening.open_shift(context, values=body),
         )
-        response.status_code = get_creation_status(is_created)
-        return build_shift_detail(context, shift)
+        if shift.id == body.id:
+            response.status_code = get_creation_status(is_created)
+            return build_shift_detail(context, shift)
+    # Raised after the commit, because a merge can change the open shift's opening.
+    raise ShiftAlreadyOpenError(shift_id=shift.id, opening_cash=shift.opening_cash)
 
 
 def find_stored_shift(context: RequestContext, review: Review) -> Shift | None:
@@ -49,33 +52,34 @@ def store_reviewed_opening(context: RequestContext, review: Review) -> Shift:
     return store_opening(context, review)
 
 
-def store_opening(context: RequestContext, opening: Review) -> Shift:
-    """Create the shift. If it may not be open now, it is closed and its entries are adjustments."""
-    branch = context.get_record(Branch, opening.branch_id)
-    other_shift = service.find_open_shift(context, cashier_id=opening.staff_id, branch_id=branch.id)
-    return insert_shift(
-        context,
-        opening,
-        shift_id=opening.client_id,
-        opening_cash=opening.amount,
-        is_open=other_shift is None and not branch.archived,
+def store_opening(context: RequestContext, review: Review) -> Shift:
+    """Never merges, because the shift's other reviews refer to its id."""
+    close_time_query = select(func.min(Review.created_at)).filter_by(
+        shift_id=review.client_id, entry_type=EntryType.CLOSE_SHIFT
     )
+    values = ShiftOpen(
+        id=review.client_id,
+        branch_id=review.branch_id,
+        opening_cash=review.amount,
+        opened_at=review.created_at,
+        closed_at=context.session.scalar(close_time_query),
+    )
+    shift = opening.build_shift(context, values=values, cashier_id=review.staff_id)
+    return opening.insert_shift(context, shift)
 
 
-def insert_shift(
-    context: RequestContext, review: Review, *, shift_id: UUID, opening_cash: int, is_open: bool
-) -> Shift:
-    values = ShiftOpen(id=shift_id, branch_id=review.branch_id, opening_cash=opening_cash)
-    shift = service.build_shift(
-        context, values=values, cashier_id=review.staff_id, opened_at=review.created_at
+def store_shift_without_opening(context: RequestContext, review: Review, shift_id: UUID) -> Shift:
+    """The shift begins at its first entry, so that every entry keeps its time."""
+    first_time_query = select(func.min(Review.created_at)).filter_by(shift_id=shift_id)
+    values = ShiftOpen(
+        id=shift_id,
+        branch_id=review.branch_id,
+        opening_cash=0,
+        opened_at=context.session.scalar(first_time_query),
     )
-    if not is_open:
-        mark_shift_closed(
-            context, shift=shift, counted_cash=opening_cash, closed_at=shift.opened_at
-        )
-    context.session.add(shift)
-    context.session.flush()
-    return shift
+    shift = opening.build_shift(context, values=values, cashier_id=review.staff_id)
+    shift.status = ShiftStatus.UNCOUNTED
+    return opening.insert_shift(context, shift)
 
 
 def get_or_create_shift(context: RequestContext, review: Review) -> Shift:
@@ -86,12 +90,14 @@ def get_or_create_shift(context: RequestContext, review: Review) -> Shift:
 
     shift = context.find_record(Shift, shift_id)
     if shift is None:
-        opening = find_pending_review(context, client_id=shift_id, entry_type=EntryType.OPEN_SHIFT)
-        if opening:
-            shift = store_opening(context, opening)
-            mark_review_recorded(opening, shift)
+        opening_review = find_pending_review(
+            context, client_id=shift_id, entry_type=EntryType.OPEN_SHIFT
+        )
+        if opening_review:
+            shift = store_opening(context, opening_review)
+            mark_review_recorded(opening_review, shift)
         else:
-            shift = insert_shift(context, review, shift_id=shift_id, opening_cash=0, is_open=False)
+            shift = store_shift_without_opening(context, review, shift_id)
     service.require_shift_owner(shift, review.staff_id)
     return shift
 
@@ -100,7 +106,9 @@ def replay_opening(context: RequestContext, review: Review) -> None:
     values = parse_payload(
         review, ShiftOpen, {"id": review.client_id, "branchId": review.branch_id}
     )
-    service.open_shift(context, values=values)
+    shift = opening.open_shift(context, values=values)
+    if shift.id != values.id:
+        raise ShiftAlreadyOpenError(shift_id=shift.id, opening_cash=shift.opening_cash)
 
 
 HANDLER = EntryHandler(

@@ -16,6 +16,7 @@ from klimis.reviews.models import EntryType, Review
 from klimis.reviews.payloads import parse_payload
 from klimis.roles import ADMIN_OR_CASHIER
 from klimis.shift_closing.summary import update_adjusted_summary
+from klimis.shifts.service import resolve_entry_time
 from klimis.transactions.models import Transaction
 from klimis.transactions.queries import find_sale
 from klimis.transactions.schemas import TransactionRead
@@ -49,9 +50,10 @@ def store_reviewed_sale(context: RequestContext, review: Review) -> Transaction:
     """If the sale's customer cannot be stored, the sale becomes a walk-in."""
     values = parse_payload(review, TransactionCreate, {"clientId": review.client_id})
     shift = get_or_create_shift(context, review)
+    created_at = resolve_entry_time(shift, review.created_at)
     if values.customer_id:
         store_pending_customer(context, values.customer_id)
-    sale = record_reviewed_sale(context, values=values, created_at=review.created_at)
+    sale = record_reviewed_sale(context, values=values, created_at=created_at)
     update_adjusted_summary(context, shift)
     return sale
 

@@ -2,7 +2,7 @@
 
 from functools import partial
 
-from sqlalchemy import case, exists, or_, select
+from sqlalchemy import case, select
 
 from klimis.branches.models import Branch
 from klimis.cash_movements.models import IS_MOVEMENT_COUNTED, CashDirection, CashMovement
@@ -10,18 +10,11 @@ from klimis.database.context import RequestContext
 from klimis.exports.source import BRANCH_NAME, ExportRow, ExportSource, select_branch_time
 from klimis.reports.scope import ReportScope
 from klimis.shift_closing.summary import calculate_summary
-from klimis.shift_details.adjustments import list_adjustments
 from klimis.shifts.models import Shift
 from klimis.shifts.schemas import ShiftSummaryRead
 from klimis.staff.models import Staff
-from klimis.transactions.models import Transaction
 
-SHIFT_COLUMN_NAMES = (
-    "business_date",
-    "branch_name",
-    "cashier_name",
-    "opened_at",
-    "closed_at",
+FIGURE_NAMES = (
     "transaction_count",
     "sales_total",
     "cash_total",
@@ -36,35 +29,50 @@ SHIFT_COLUMN_NAMES = (
     "expected_cash",
     "counted_cash",
     "cash_difference",
+)
+SHIFT_COLUMN_NAMES = (
+    "business_date",
+    "branch_name",
+    "cashier_name",
+    "opened_at",
+    "closed_at",
+    *FIGURE_NAMES,
     "sales_adjustment",
     "cash_adjustment",
+    *(f"closing_{name}" for name in FIGURE_NAMES if name != "opening_cash"),
 )
 
-# Skips the queries of `list_adjustments` for the many shifts without adjustments.
-HAS_ADJUSTMENTS = or_(
-    exists().where(
-        Transaction.shift_id == Shift.id,
-        or_(Transaction.is_adjustment, Transaction.voided_after_close),
-    ),
-    exists().where(CashMovement.shift_id == Shift.id, CashMovement.is_adjustment),
-).label("has_adjustments")
+
+def build_figures(summary: ShiftSummaryRead, counted_cash: int | None) -> dict[str, object]:
+    commission_total = sum(commission.amount for commission in summary.commissions)
+    return summary.model_dump() | {
+        "commission_total": commission_total,
+        "counted_cash": counted_cash,
+    }
+
+
+def build_closed_shift_cells(shift: Shift) -> dict[str, object]:
+    adjusted = ShiftSummaryRead.model_validate(shift.latest_summary)
+    closing = ShiftSummaryRead.model_validate(shift.closing_summary)
+    closing_figures = build_figures(closing, shift.counted_cash)
+    return {
+        **build_figures(adjusted, shift.latest_counted_cash),
+        **{f"closing_{name}": value for name, value in closing_figures.items()},
+        "sales_adjustment": adjusted.sales_total - closing.sales_total,
+        "cash_adjustment": adjusted.expected_cash - closing.expected_cash,
+    }
 
 
 def list_shift_cells(context: RequestContext, row: ExportRow) -> list[object]:
+    """The closing cells of a shift that is not closed are empty."""
     shift: Shift = row.Shift
+    cells = row._asdict() | {"sales_adjustment": 0, "cash_adjustment": 0}
     if shift.is_closed:
-        summary = ShiftSummaryRead.model_validate(shift.closing_summary)
+        cells |= build_closed_shift_cells(shift)
     else:
         summary = calculate_summary(context, shift=shift, counted_cash=None)
-    adjustments = list_adjustments(context, shift) if row.has_adjustments else []
-    cells = {
-        **row._asdict(),
-        **summary.model_dump(),
-        "commission_total": sum(commission.amount for commission in summary.commissions),
-        "sales_adjustment": sum(adjustment.sales_amount for adjustment in adjustments),
-        "cash_adjustment": sum(adjustment.cash_amount for adjustment in adjustments),
-    }
-    return [cells[column_name] for column_name in SHIFT_COLUMN_NAMES]
+        cells |= build_figures(summary, counted_cash=None)
+    return [cells.get(column_name) for column_name in SHIFT_COLUMN_NAMES]
 
 
 def build_shifts_source(context: RequestContext, scope: ReportScope) -> ExportSource:
@@ -77,8 +85,6 @@ def build_shifts_source(context: RequestContext, scope: ReportScope) -> ExportSo
             select_branch_time(Shift.opened_at, "opened_at"),
             select_branch_time(Shift.closed_at, "closed_at"),
             Shift.opening_cash,
-            Shift.counted_cash,
-            HAS_ADJUSTMENTS,
         )
         .join_from(Shift, Branch)
         .where(scope.build_filter(Shift))

@@ -1,0 +1,79 @@
+"""Places an opening, which can arrive days late, among the other shifts of its drawer."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, select
+
+from klimis.branches.models import Branch
+from klimis.clock import get_business_date, resolve_device_time
+from klimis.database.context import RequestContext
+from klimis.shifts.errors import ShiftBranchArchivedError
+from klimis.shifts.models import Shift, ShiftStatus
+from klimis.shifts.schemas import ShiftOpen
+from klimis.shifts.service import resolve_entry_time
+from klimis.staff.models import Staff
+
+
+def match_same_drawer(shift: Shift) -> ColumnElement[bool]:
+    """Each cashier has one drawer in each branch."""
+    return and_(Shift.cashier_id == shift.cashier_id, Shift.branch_id == shift.branch_id)
+
+
+def find_open_shift(context: RequestContext, *, new_shift: Shift) -> Shift | None:
+    query = select(Shift).where(match_same_drawer(new_shift), Shift.status == ShiftStatus.OPEN)
+    return context.session.scalar(query)
+
+
+def open_shift(context: RequestContext, *, values: ShiftOpen) -> Shift:
+    """Return the new shift, or the open shift, with another id, into which it was merged."""
+    branch = context.get_record(Branch, values.branch_id)
+    context.caller.require_branch(branch.id)
+    if branch.archived:
+        raise ShiftBranchArchivedError
+
+    new_shift = build_shift(context, values=values, cashier_id=context.caller.staff_id)
+    current_shift = find_open_shift(context, new_shift=new_shift)
+    if current_shift is None or not is_mergeable(new_shift, current_shift):
+        return insert_shift(context, new_shift)
+    if new_shift.opened_at < current_shift.opened_at:
+        current_shift.opened_at = new_shift.opened_at
+        current_shift.opening_cash = new_shift.opening_cash
+    return current_shift
+
+
+def is_mergeable(new_shift: Shift, current_shift: Shift) -> bool:
+    is_overlapping = new_shift.closed_at is None or new_shift.closed_at > current_shift.opened_at
+    return is_overlapping and new_shift.business_date == current_shift.business_date
+
+
+def build_shift(context: RequestContext, *, values: ShiftOpen, cashier_id: UUID) -> Shift:
+    branch = context.get_record(Branch, values.branch_id)
+    opened_at = resolve_device_time(values.opened_at)
+    is_finished = values.closed_at is not None or branch.archived
+    shift = Shift(
+        business_id=context.business_id,
+        id=values.id,
+        branch_id=branch.id,
+        cashier_id=cashier_id,
+        cashier_name=context.get_record(Staff, cashier_id).name,
+        status=ShiftStatus.UNCOUNTED if is_finished else ShiftStatus.OPEN,
+        business_date=get_business_date(opened_at, branch.time_zone),
+        opened_at=opened_at,
+        opening_cash=values.opening_cash,
+    )
+    if values.closed_at:
+        shift.closed_at = resolve_entry_time(shift, values.closed_at)
+    return shift
+
+
+def insert_shift(context: RequestContext, new_shift: Shift) -> Shift:
+    """Store `new_shift` on its own. Of a drawer's two open shifts, the later date stays open."""
+    current_shift = find_open_shift(context, new_shift=new_shift)
+    if current_shift and new_shift.status is ShiftStatus.OPEN:
+        is_later_date = new_shift.business_date > current_shift.business_date
+        finished_shift = current_shift if is_later_date else new_shift
+        finished_shift.status = ShiftStatus.UNCOUNTED
+        context.session.flush()
+    context.session.add(new_shift)
+    context.session.flush()
+    return new_shift
