@@ -2,6 +2,16 @@ import { BARBER } from './builders';
 
 const NO_RATES = { monthlyBasePay: 0, dailyAllowance: 0 };
 
+export const PAY_CORRECTION = {
+  id: 'correction-1',
+  balance: 'commission',
+  cause: 'barber_changed',
+  amount: -20_000,
+  receiptNo: 'B1-20250303-0007',
+  itemName: 'Haircut',
+  payslipId: null,
+};
+
 export function buildPaySummary(fields) {
   return {
     commissionBalance: 0,

@@ -15,6 +15,8 @@ export function buildReport(overrides) {
     commissionTotal: 190_000,
     tipTotal: 10_000,
     voidTotal: 50_000,
+    refundCount: 0,
+    refundTotal: 0,
   };
   return {
     ...totals,

@@ -16,12 +16,17 @@ export function suggestCashAmounts(amountDue) {
   return [...new Set(amounts)].filter((amount) => amount > amountDue);
 }
 
+/** The sale's method pays the whole tip, and must have something to pay. */
+export function getMaxSplitCash({ total, amountDue }) {
+  return Math.min(total, amountDue - 1);
+}
+
 function findPaymentError({ total, amountPaid, amountDue, isSplit, splitCashAmount }) {
   if (Number.isNaN(amountPaid)) return 'cash_unreadable';
   if (Math.max(amountDue, amountPaid) > LIMITS.maxAmount) return 'amount_limit';
   if (amountPaid < amountDue) return 'cash_insufficient';
-  // The sale's method pays the whole tip, and must have something to pay.
-  const isSplitInRange = splitCashAmount > 0 && splitCashAmount <= Math.min(total, amountDue - 1);
+  const isSplitInRange =
+    splitCashAmount > 0 && splitCashAmount <= getMaxSplitCash({ total, amountDue });
   return isSplit && !isSplitInRange ? 'split_out_of_range' : null;
 }
 

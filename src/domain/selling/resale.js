@@ -1,7 +1,9 @@
 import { translateEnum } from '../enums';
 import { formatRupiah } from '../money';
-import { createCart, refillCart } from './cart';
+import { createCart } from './cart';
+import { refillCart } from './cartRefill';
 import { calculateTotals } from './pricing';
+import { describeLines } from './transactions';
 
 function describeLineChange({ serviceId, name, unitPrice }, cart, t) {
   const cartLine = cart.lines.find((line) => line.serviceId === serviceId);
@@ -11,13 +13,18 @@ function describeLineChange({ serviceId, name, unitPrice }, cart, t) {
   return t('corrections:sellAgain.price', { name, ...prices });
 }
 
-/** A cart holds no payment, so Payment starts with cash whatever the sale was paid by. */
-function describePaymentChange({ method, splitCashAmount }, t) {
-  if (method === 'cash') return null;
-  return t(splitCashAmount > 0 ? 'corrections:sellAgain.split' : 'corrections:sellAgain.method', {
+/** The cart keeps the sale's method and cash part, so a new total changes only the other part. */
+function describeSplitChange({ method, splitCashAmount }, t) {
+  if (splitCashAmount === 0) return null;
+  return t('corrections:sellAgain.split', {
     method: translateEnum(t, 'common:methods', method),
     amount: formatRupiah(splitCashAmount),
   });
+}
+
+function describeRefundedItems({ refunds = [] }, t) {
+  const lines = refunds.filter(({ status }) => status !== 'void').flatMap((refund) => refund.lines);
+  return lines.length > 0 && t('corrections:sellAgain.refunded', { items: describeLines(lines) });
 }
 
 /** Returns a sentence for each way in which selling `sale` again would differ from it. */
@@ -28,7 +35,8 @@ export function describeResaleChanges(sale, catalog, t) {
   const changes = [
     ...sale.lines.map((line) => describeLineChange(line, cart, t)),
     total !== sale.total && t('corrections:sellAgain.total', totals),
-    describePaymentChange(sale, t),
+    total !== sale.total && describeSplitChange(sale, t),
+    describeRefundedItems(sale, t),
   ];
   return [...new Set(changes.filter(Boolean))];
 }

@@ -34,6 +34,19 @@ async function renderReports(response = buildReport()) {
 }
 
 describe('figures', () => {
+  test('shows the refunds of a period without sales', async () => {
+    await renderReports(
+      buildReport({
+        transactionCount: 0,
+        salesTotal: -85_000,
+        refundCount: 1,
+        refundTotal: 85_000,
+      }),
+    );
+
+    expect(screen.getByText('After 1 refund of Rp85.000')).toBeOnTheScreen();
+  });
+
   test('shows net sales with the change from the previous period', async () => {
     await renderReports();
 

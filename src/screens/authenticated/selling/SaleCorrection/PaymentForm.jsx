@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AmountRow, ChoiceField, FormCard, MoneyField, Notice } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
+import { getMaxSplitCash } from '../../../../domain/selling/payment';
 import { calculateDrawerCash } from '../../../../domain/shifts/shiftSummary';
 import { listPaymentMethodOptions } from '../shared/paymentMethods';
 import { SaleFormScreen } from '../shared/SaleFormScreen';
@@ -30,12 +31,13 @@ export function PaymentForm({ sale, title }) {
   });
   const { control } = form;
   const payment = buildPayment(useWatch({ control }));
+  const amountDue = sale.total + sale.tipAmount;
   const submit = useSubmitCorrection(form, sale, buildPayment);
 
   return (
     <SaleFormScreen sale={sale} title={title} control={control} onSubmit={submit}>
       <FormCard title={t('payment.question')} icon="card-outline">
-        <AmountRow total label={t('payment.amount')} amount={sale.total + sale.tipAmount} />
+        <AmountRow total label={t('payment.amount')} amount={amountDue} />
         <ChoiceField
           control={control}
           name="method"
@@ -48,7 +50,7 @@ export function PaymentForm({ sale, title }) {
             name="splitCashAmount"
             label={t('payment.cashPart')}
             hint={t('payment.cashPartHint')}
-            rules={{ max: sale.tipAmount > 0 ? sale.total : sale.total - 1 }}
+            rules={{ max: getMaxSplitCash({ total: sale.total, amountDue }) }}
           />
         )}
       </FormCard>

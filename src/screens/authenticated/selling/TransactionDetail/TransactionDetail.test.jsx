@@ -201,12 +201,23 @@ describe('Sell again', () => {
     expect(screen.getByText(/Haircut is now Rp60.000, not Rp50.000/)).toBeOnTheScreen();
   });
 
-  test('names a payment that has to be chosen again', async () => {
-    await renderSale({ ...VOIDED_SALE, method: 'qris', splitCashAmount: 20_000 });
+  test('names the items that were refunded before the void', async () => {
+    await renderSale({ ...VOIDED_SALE, refunds: [buildRefund({ status: 'sale_voided' })] });
 
     await pressButton('Sell again');
 
-    expect(screen.getByText(/paid by QRIS with Rp20.000 in cash/)).toBeOnTheScreen();
+    expect(screen.getByText(/already refunded: Haircut/)).toBeOnTheScreen();
+  });
+
+  test('names a split payment that a new total changes', async () => {
+    await renderSale(
+      { ...VOIDED_SALE, method: 'qris', splitCashAmount: 20_000 },
+      { records: { services: [{ ...HAIRCUT, price: 60_000 }] } },
+    );
+
+    await pressButton('Sell again');
+
+    expect(screen.getByText(/Rp20.000 was paid in cash and the rest by QRIS/)).toBeOnTheScreen();
   });
 
   test.each([

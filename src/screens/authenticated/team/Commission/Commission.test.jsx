@@ -46,6 +46,13 @@ test('shows the rate and the amount of each line', async () => {
   expect(screen.getByText('Rp15.750')).toBeOnTheScreen();
 });
 
+test('marks refunded units', async () => {
+  const line = { ...LINE, isRefund: true, qty: -2, commissionAmount: -15_750 };
+  await renderCommission({ stubs: { [LINES_ROUTE]: { items: [line] } } });
+
+  expect(await screen.findByText('Refund: Haircut × 2')).toBeOnTheScreen();
+});
+
 test('loads the chosen period', async () => {
   const { server } = await renderCommission();
 

@@ -2,19 +2,20 @@ import { screen } from '@testing-library/react-native';
 
 import { BARBER, BRANCH } from '../../../../test/builders';
 import { fillFields, pressButton } from '../../../../test/interactions';
-import { buildPaidPayslip, buildPaySummary } from '../../../../test/payroll';
+import { buildPaidPayslip, buildPaySummary, PAY_CORRECTION } from '../../../../test/payroll';
 import { renderScreen } from '../../../../test/renderScreen';
 import { MyPayScreen } from '.';
 
 const RATES_ROUTE = 'PATCH /staff/:id/pay-rates';
 
-async function renderPay({ summary, payslips = [], tips = [], ...options } = {}) {
+async function renderPay({ summary, payslips = [], tips = [], corrections = [], ...options } = {}) {
   const view = await renderScreen(MyPayScreen, {
     role: 'barber',
     stubs: {
       'GET /staff/:id/pay': buildPaySummary(summary),
       'GET /staff/:id/tips': { items: tips },
       'GET /staff/:id/payouts': { items: [] },
+      'GET /staff/:id/pay-corrections': { items: corrections },
       'GET /payslips': { items: payslips },
       [RATES_ROUTE]: ({ body }) => body,
     },
@@ -42,6 +43,12 @@ test('marks a tip that a payslip has settled', async () => {
   await renderPay({ tips: [tip] });
 
   expect(await screen.findByText('Settled')).toBeOnTheScreen();
+});
+
+test('names the sale behind a correction', async () => {
+  await renderPay({ corrections: [PAY_CORRECTION] });
+
+  expect(await screen.findByText('Haircut · B1-20250303-0007')).toBeOnTheScreen();
 });
 
 test('opens a payslip', async () => {

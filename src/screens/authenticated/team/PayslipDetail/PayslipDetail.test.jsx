@@ -7,7 +7,7 @@ import {
   pressButton,
   pressControl,
 } from '../../../../test/interactions';
-import { buildDraft, buildPaidPayslip } from '../../../../test/payroll';
+import { buildDraft, buildPaidPayslip, PAY_CORRECTION } from '../../../../test/payroll';
 import { renderScreen } from '../../../../test/renderScreen';
 import { PayslipDetailScreen } from '.';
 
@@ -37,6 +37,12 @@ function stubChange(server, route, nextPayslip) {
     return {};
   });
 }
+
+test('lists each correction with its cause', async () => {
+  await renderPayslip(buildDraft({ corrections: [PAY_CORRECTION] }));
+
+  expect(screen.getByLabelText('Barber changed: −Rp20.000')).toBeOnTheScreen();
+});
 
 test('explains the allowance by its days and rate', async () => {
   const breakdown = { allowance: 75_000, allowanceDayCount: 3, dailyAllowance: 25_000 };
