@@ -7,6 +7,7 @@ import { ADMIN_FIXES_SCENARIO, CASHIER_FIXES_SCENARIO } from './everydayFixes';
 import { EXTREME_CONTENT_SCENARIO } from './extremeContent';
 import { FAULT_SCENARIO } from './faults';
 import { GUEST_SCENARIO } from './guest';
+import { LATE_SHIFT_SCENARIO } from './lateShifts';
 import { NEW_BUSINESS_SCENARIO } from './newBusiness';
 import { REVIEW_SCENARIO } from './reviews';
 import { RESTORE_SCENARIO } from './restore';
@@ -26,6 +27,7 @@ export const SCENARIOS = {
   'new-business': NEW_BUSINESS_SCENARIO,
   corrections: CORRECTIONS_SCENARIO,
   reviews: REVIEW_SCENARIO,
+  'late-shifts': LATE_SHIFT_SCENARIO,
   faults: FAULT_SCENARIO,
   restore: RESTORE_SCENARIO,
   'extreme-content': EXTREME_CONTENT_SCENARIO,
