@@ -13,10 +13,15 @@ const ALL_QUERIES = [[]];
 
 const putReview = (records, review) => records.putRecord('reviews', review);
 
+/** With `rejectDuplicate`, the server rejects a sale whose ticket is already paid. */
+function requestRecording(apiClient, { id }, { rejectDuplicate }) {
+  return apiClient.post(`/reviews/${id}/record`, undefined, { params: { rejectDuplicate } });
+}
+
 /** @param {Review} review */
 export function useRecordReview(review) {
   return useApiMutation({
-    request: (apiClient) => apiClient.post(`/reviews/${review.id}/record`),
+    request: (apiClient, options) => requestRecording(apiClient, review, options),
     applyResponse: putReview,
     invalidates: ALL_QUERIES,
   });
@@ -35,8 +40,7 @@ export function useRecordReviews(reviews) {
   const queryClient = useQueryClient();
   const [finishedCount, setFinishedCount] = useState(0);
   const recordReview = useApiMutation({
-    request: (apiClient, { id }) =>
-      apiClient.post(`/reviews/${id}/record`, undefined, { params: { rejectDuplicate: true } }),
+    request: (apiClient, review) => requestRecording(apiClient, review, { rejectDuplicate: true }),
     applyResponse: putReview,
   });
 

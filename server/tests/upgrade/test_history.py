@@ -44,6 +44,16 @@ def test_stored_sale_knows_its_ticket(upgraded_client):
     assert str(ticket.id) in sale.json()["queueTicketIds"]
 
 
+def test_stored_level_has_the_time_of_its_latest_count(upgraded_client):
+    level_query = "SELECT max(counted_at) FROM stock_levels"
+    count_query = "SELECT max(created_at) FROM stock_movements WHERE reason = 'count'"
+
+    counted_at = run_sql(upgraded_client, level_query).scalar_one()
+
+    assert counted_at is not None
+    assert counted_at == run_sql(upgraded_client, count_query).scalar_one()
+
+
 def test_cashier_demoted_without_a_history_can_upload_a_review(upgraded_client):
     cashier = upgraded_client.get("/sync", headers=CASHIER_HEADERS).json()["currentStaff"]
     run_sql(

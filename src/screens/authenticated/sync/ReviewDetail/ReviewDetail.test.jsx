@@ -106,6 +106,22 @@ test('warns before recording the second sale of a ticket', async () => {
   expect(screen.getByText(/only if the customer really paid twice/)).toBeOnTheScreen();
 });
 
+test('asks again if the ticket was paid after the upload', async () => {
+  const { server } = await renderReview();
+  server.stubRoute('POST /reviews/:id/record', ({ query }) =>
+    String(query.rejectDuplicate) === 'true'
+      ? createErrorResponse(409, 'ticket_already_paid', 'Ticket 7 was already paid.')
+      : { ...SALE_REVIEW, status: 'recorded' },
+  );
+  fireEvent.press(getButton('Record'));
+  confirmDialog('Record');
+  await screen.findByText('Ticket 7 was already paid.');
+
+  confirmDialog('Record');
+
+  expect(await screen.findAllByText('Recorded in the books')).not.toHaveLength(0);
+});
+
 test('fetches the lines that the pull omitted from a resolved review', async () => {
   const review = { ...SALE_REVIEW, status: 'discarded' };
 

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, useToast } from '../../../../components';
@@ -8,11 +9,17 @@ export function RecordDialog({ review, onResolved, onClose }) {
   const { t } = useTranslation('sync');
   const toast = useToast();
   const recordReview = useRecordReview(review);
-  const isTicketPaid = review.errorCode === 'ticket_already_paid';
+  const [isTicketPaid, setIsTicketPaid] = useState(review.errorCode === 'ticket_already_paid');
   const messageKey = isTicketPaid ? 'ticket_already_paid' : review.entryType;
 
   async function confirmRecording() {
-    await recordReview.mutateAsync();
+    try {
+      await recordReview.mutateAsync({ rejectDuplicate: !isTicketPaid });
+    } catch (error) {
+      // The ticket was paid after the upload, so the Admin confirms again, with the warning.
+      if (error.code === 'ticket_already_paid') setIsTicketPaid(true);
+      throw error;
+    }
     toast.showSuccess(t('detail.results.recorded'));
     onResolved();
   }

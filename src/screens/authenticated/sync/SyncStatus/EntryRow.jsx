@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ListRow, Notice } from '../../../../components';
 import { SyncPill } from '../../../../containers/sync/SyncPill';
 import { formatRupiah } from '../../../../domain/money';
+import { getReviewCause } from '../../../../domain/sync/reviews';
 import { useReviews } from '../../../../hooks/reviews';
 import { usePermission } from '../../../../hooks/session';
 import { useDates } from '../../../../hooks/useDates';
@@ -19,7 +20,7 @@ function describeUpload({ uploadError }, review, t) {
 }
 
 function FailureNotice({ entry }) {
-  const { t } = useTranslation('sync');
+  const { t, i18n } = useTranslation('sync');
   const styles = useStyles();
   const navigation = useNavigation();
   const canResolveReviews = usePermission('resolveReviews');
@@ -30,7 +31,7 @@ function FailureNotice({ entry }) {
     <View style={styles.failure}>
       <Notice
         tone="danger"
-        title={entry.error.message}
+        title={review ? getReviewCause(review, i18n.language) : entry.error.message}
         message={describeUpload(entry, review, t)}
         action={
           review && canResolveReviews
