@@ -1,7 +1,7 @@
 """Reads the values that a row had at an earlier time.
 
 The trigger `keep_history` stores a row's tracked columns before any writer changes one of them.
-To track another column, recreate the table's trigger with that column among its arguments.
+To track another column, recreate the table's trigger with it in the condition and arguments.
 """
 
 from collections import defaultdict

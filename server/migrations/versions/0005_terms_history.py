@@ -27,7 +27,7 @@ def create_versions_table() -> None:
     """)
 
 
-def create_triggers() -> None:
+def create_functions() -> None:
     op.execute("""
         -- The API's clock, which also dates the sales. A write without a caller has no such time.
         CREATE FUNCTION get_request_time() RETURNS timestamptz STABLE PARALLEL SAFE
@@ -42,7 +42,6 @@ def create_triggers() -> None:
         LANGUAGE plpgsql SECURITY DEFINER SET search_path FROM CURRENT AS $$
         DECLARE
             old_row jsonb := to_jsonb(OLD);
-            new_row jsonb := to_jsonb(NEW);
         BEGIN
             INSERT INTO replaced_versions (business_id, record_id, column_values, replaced_at)
             SELECT
@@ -50,24 +49,27 @@ def create_triggers() -> None:
                 OLD.id,
                 jsonb_object_agg(column_name, old_row -> column_name),
                 get_request_time()
-            FROM unnest(TG_ARGV) AS column_name
-            HAVING bool_or(old_row -> column_name <> new_row -> column_name);
+            FROM unnest(TG_ARGV) AS column_name;
             RETURN NULL;
         END
         $$;
+    """)
 
-        CREATE TRIGGER keep_history AFTER UPDATE ON businesses FOR EACH ROW
-        EXECUTE FUNCTION store_replaced_version('points_per_amount', 'point_value');
-        CREATE TRIGGER keep_history AFTER UPDATE ON services FOR EACH ROW
-        EXECUTE FUNCTION store_replaced_version('name', 'commission_pct', 'track_stock');
-        CREATE TRIGGER keep_history AFTER UPDATE ON staff FOR EACH ROW
-        EXECUTE FUNCTION store_replaced_version('name', 'commission_pct', 'role', 'branch_ids');
+
+def create_trigger(table_name: str, *column_names: str) -> None:
+    changes = " OR ".join(f"OLD.{name} IS DISTINCT FROM NEW.{name}" for name in column_names)
+    op.execute(f"""
+        CREATE TRIGGER keep_history AFTER UPDATE ON {table_name} FOR EACH ROW WHEN ({changes})
+        EXECUTE FUNCTION store_replaced_version({", ".join(column_names)})
     """)
 
 
 def upgrade() -> None:
     create_versions_table()
-    create_triggers()
+    create_functions()
+    create_trigger("businesses", "points_per_amount", "point_value")
+    create_trigger("services", "name", "commission_pct", "track_stock")
+    create_trigger("staff", "name", "commission_pct", "role", "branch_ids")
     op.add_column("service_prices", sa.Column("starts_at", sa.DateTime(timezone=True)))
     op.add_column("transaction_lines", sa.Column("missed_price", sa.BigInteger()))
     op.add_column(
