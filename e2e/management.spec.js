@@ -1,46 +1,103 @@
 import { expect, test } from '@playwright/test';
 
 import { fillField, getButton, getText, openTab, signIn } from './support/app';
-import { buildCredentials, registerBusiness } from './support/shop';
+import { chooseOption, openMenuItem, saveForm } from './support/flows';
+import { readMailedCode } from './support/mailbox';
+import {
+  addService,
+  buildCredentials,
+  createApi,
+  createShop,
+  openShift,
+  recordSale,
+  registerBusiness,
+} from './support/shop';
 
-async function openSettingsPage(page, admin, menuTitle) {
-  await signIn(page, admin);
-  await openTab(page, 'Settings');
-  await getText(page, menuTitle).tap();
-}
-
-test('an owner adds a branch and gives a product its own price there', async ({ page }) => {
+test('an owner adds a branch with its time zone and coordinates', async ({ page }) => {
   const { admin } = await registerBusiness();
-  await openSettingsPage(page, admin, 'Branches');
+  await signIn(page, admin);
+  await openMenuItem(page, 'Settings', 'Branches');
 
   await getButton(page, 'Add').tap();
   await fillField(page, 'Name', 'Denpasar');
-  await page.getByRole('radio', { name: 'WITA' }).tap();
+  await chooseOption(page, 'WITA');
   await fillField(page, 'Coordinates', `8°39'00"S 115°15'00"E`);
-  await getButton(page, 'Save').tap();
-  await expect(getText(page, 'B2')).toBeVisible();
-  await getButton(page, 'Back').tap();
-  await getText(page, 'Services and products').tap();
-  await getButton(page, 'Add service').tap();
-  await page.getByRole('radio', { name: 'Product' }).tap();
-  await fillField(page, 'Name', 'Pomade');
-  await fillField(page, 'Price', '85.000');
-  await fillField(page, 'Price at Denpasar', '95.000');
-  await getButton(page, 'Save').tap();
+  await saveForm(page);
 
-  await expect(getText(page, '1 branch price')).toBeVisible();
+  const { items } = await admin.api.get('/branches');
+  expect(items[1]).toMatchObject({
+    code: 'B2',
+    timeZone: 'Asia/Makassar',
+    lat: -8.65,
+    lng: 115.25,
+  });
 });
 
-test('an owner invites a barber who was added by name', async ({ page }) => {
-  const { admin } = await registerBusiness();
-  await openSettingsPage(page, admin, 'Staff');
-  await getButton(page, 'Add staff').tap();
-  await fillField(page, 'Name', 'Bayu');
-  await getButton(page, 'Save').tap();
+test('POS sells a new product at the price of its branch', async ({ page }) => {
+  const { admin, branch } = await registerBusiness();
+  await admin.api.post('/branches', { name: 'Denpasar' });
+  await openShift({ cashier: admin, branch });
+  await signIn(page, admin);
+  await getText(page, 'Kemang').tap();
+  await openMenuItem(page, 'Settings', 'Services and products');
+
+  await getButton(page, 'Add service').tap();
+  await chooseOption(page, 'Product');
+  await fillField(page, 'Name', 'Pomade');
+  await fillField(page, 'Price', '85.000');
+  await fillField(page, 'Price at Kemang', '95.000');
+  await saveForm(page);
+  await getButton(page, 'Back').tap();
+  await openTab(page, 'POS');
+
+  await expect(getButton(page, 'Pomade, Rp95.000')).toBeVisible();
+});
+
+test('POS shows the stock that an owner received', async ({ page }) => {
+  const { admin, branch } = await registerBusiness();
+  await addService({ admin }, { name: 'Pomade', type: 'product', price: 80_000, trackStock: true });
+  await openShift({ cashier: admin, branch });
+  await signIn(page, admin);
+  await openMenuItem(page, 'Settings', 'Stock');
+
+  await getText(page, 'Pomade').tap();
+  await getButton(page, 'Receive').tap();
+  await fillField(page, 'Quantity received', '4');
+  await saveForm(page);
+  await page.goto('/');
+
+  await expect(getButton(page, 'Pomade, Rp80.000, 4 left')).toBeVisible();
+});
+
+test('an invitation gives an account to a barber who was added by name', async ({ page }) => {
+  const { admin, branch } = await registerBusiness();
+  const barber = await admin.api.post('/staff', { name: 'Bayu', branchIds: [branch.id] });
+  const credentials = buildCredentials();
+  await signIn(page, admin);
+  await openMenuItem(page, 'Settings', 'Staff');
 
   await getText(page, 'No account').tap();
-  await fillField(page, 'E-mail', buildCredentials().email);
+  await fillField(page, 'E-mail', credentials.email);
   await getButton(page, 'Send invitation').tap();
 
-  await expect(getText(page, 'Invited')).toBeVisible();
+  const invitationCode = await readMailedCode(credentials.email);
+  const session = await createApi().post('/auth/accept', { ...credentials, invitationCode });
+  expect(session.staff.id).toBe(barber.id);
+});
+
+test("an owner pays a barber's commission with a payslip", async ({ page }) => {
+  const shop = await createShop();
+  await recordSale(shop, { shift: await openShift(shop) });
+  await signIn(page, shop.admin);
+  await openMenuItem(page, 'More', 'Payslips');
+
+  await getButton(page, 'Add').tap();
+  await page.getByRole('dialog').getByText('Dimas').tap();
+  await getButton(page, 'Create draft').tap();
+  await getButton(page, 'Mark as paid').tap();
+  await getButton(page.getByRole('alertdialog'), 'Mark as paid').tap();
+
+  await expect(getButton(page, 'Share PDF')).toBeVisible();
+  const { items } = await shop.admin.api.get('/payslips');
+  expect(items).toMatchObject([{ staffName: 'Dimas', status: 'paid', netPay: 20_000 }]);
 });
