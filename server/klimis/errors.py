@@ -1,8 +1,8 @@
 """Errors that the API returns as `{code, message, details}`."""
 
-from dataclasses import asdict, dataclass
+from dataclasses import asdict, astuple, dataclass
 from http import HTTPStatus
-from typing import ClassVar
+from typing import ClassVar, Self
 
 
 @dataclass
@@ -17,6 +17,10 @@ class ApiError(Exception):
     code: ClassVar[str]
     # The camelCase request field at which a form shows the message, if there is one.
     input_field: ClassVar[str | None] = None
+
+    def __reduce__(self) -> tuple[type[Self], tuple[object, ...]]:
+        """Pickle the fields, so that a child process can raise the error."""
+        return type(self), astuple(self)
 
     def __str__(self) -> str:
         values = ", ".join(f"{name}={value}" for name, value in asdict(self).items())

@@ -3,7 +3,7 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
-from fastapi import FastAPI
+from fastapi import Depends, FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 import klimis.metadata  # noqa: F401
@@ -19,9 +19,12 @@ from klimis.catalog.router import router as catalog_router
 from klimis.corrections.router import router as corrections_router
 from klimis.customers.router import router as customers_router
 from klimis.database.engine import create_database_engine, create_session_factory
+from klimis.database.watchdog import DatabaseWatchdog
 from klimis.entries.router import router as entries_router
 from klimis.exports.router import router as exports_router
+from klimis.http.admission import RequestSlots, admit_request
 from klimis.http.body_limit import BodyLimitMiddleware
+from klimis.http.cache_control import NoStoreMiddleware
 from klimis.http.error_handlers import register_error_handlers
 from klimis.http.health import router as health_router
 from klimis.http.request_log import RequestLogMiddleware
@@ -73,7 +76,10 @@ ROUTERS = (
 
 @asynccontextmanager
 async def manage_connections(app: FastAPI) -> AsyncIterator[None]:
-    async with listen_for_changes(app.state.settings.database_url) as registry:
+    async with (
+        app.state.watchdog.run_checks(),
+        listen_for_changes(app.state.settings.database_url) as registry,
+    ):
         app.state.subscription_registry = registry
         with run_jobs(list_jobs(app.state.session_factory, app.state.settings, app.state.mailer)):
             yield
@@ -89,6 +95,7 @@ def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -
         title="Klimis API",
         version="1.0.0",
         lifespan=manage_connections,
+        dependencies=[Depends(admit_request, scope="function")],
         generate_unique_id_function=lambda route: route.name,
         responses={"default": {"model": ErrorRead, "description": "Error"}},
     )
@@ -97,11 +104,15 @@ def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -
     app.state.password_queue = PasswordQueue()
     app.state.engine = create_database_engine(settings)
     app.state.session_factory = create_session_factory(app.state.engine)
+    app.state.request_slots = RequestSlots()
+    app.state.watchdog = DatabaseWatchdog(settings.database_url)
+    app.state.watchdog.watch_engine(app.state.engine)
 
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=2048, compresslevel=3)
     app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     for router in ROUTERS:
         app.include_router(router)
     app.mount("/static", static_files)

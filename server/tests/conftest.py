@@ -6,6 +6,7 @@ from hypothesis import settings as hypothesis_settings
 from dev.databases import create_temporary_database
 from dev.main import build_dev_settings
 from klimis.database import engine
+from klimis.http import admission
 from klimis.main import create_app
 from klimis.roles import Role
 from tests.support.loopback import TIMEOUT_SECONDS
@@ -30,6 +31,7 @@ def _extend_database_timeouts():
     """On a busy machine, simultaneous requests can wait longer than production allows."""
     with pytest.MonkeyPatch.context() as monkeypatch:
         monkeypatch.setattr(engine, "POOL_TIMEOUT_SECONDS", TIMEOUT_SECONDS)
+        monkeypatch.setattr(admission, "SLOT_TIMEOUT_SECONDS", TIMEOUT_SECONDS)
         monkeypatch.setitem(engine.SESSION_SETTINGS, "lock_timeout", f"{TIMEOUT_SECONDS}s")
         yield
 

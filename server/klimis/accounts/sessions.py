@@ -33,6 +33,15 @@ from klimis.staff.schemas import serialize_staff
 TOKEN_LIFETIME = timedelta(days=30)
 
 
+def encode_session_token(auth_session: AuthSession, settings: Settings) -> str:
+    return encode_access_token(
+        settings,
+        auth_session_id=auth_session.id,
+        business_id=auth_session.business_id,
+        expires_at=auth_session.expires_at,
+    )
+
+
 def issue_access_token(session: Session, *, staff: Staff, settings: Settings) -> str:
     auth_session = AuthSession(
         id=uuid4(),
@@ -41,7 +50,7 @@ def issue_access_token(session: Session, *, staff: Staff, settings: Settings) ->
         expires_at=get_current_time() + TOKEN_LIFETIME,
     )
     session.add(auth_session)
-    return encode_access_token(auth_session.id, auth_session.expires_at, settings)
+    return encode_session_token(auth_session, settings)
 
 
 def serialize_session(session: Session, *, staff: Staff, access_token: str) -> SessionRead:
@@ -137,7 +146,7 @@ def refresh_session(auth: AuthContext, *, auth_session_id: UUID) -> SessionRead:
         _, staff = lock_token_holder(session, auth_session_id)
         auth_session = session.get_one(AuthSession, auth_session_id)
         auth_session.expires_at = get_current_time() + TOKEN_LIFETIME
-        access_token = encode_access_token(auth_session.id, auth_session.expires_at, auth.settings)
+        access_token = encode_session_token(auth_session, auth.settings)
         return serialize_session(session, staff=staff, access_token=access_token)
 
 

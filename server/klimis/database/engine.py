@@ -1,11 +1,16 @@
+from psycopg import AsyncConnection
 from sqlalchemy import Engine, create_engine, make_url
 from sqlalchemy.orm import Session, sessionmaker
 
 from klimis.settings import DatabaseSettings
 
 # Both are below the app's 15 s request timeout, so that the app receives the 503.
-CONNECT_TIMEOUT_SECONDS = 5
+CONNECT_TIMEOUT_SECONDS = 4
 POOL_TIMEOUT_SECONDS = 14
+
+# Only TCP keepalives tell an idle connection that the database host is unreachable.
+KEEPALIVE_SECONDS = 10
+KEEPALIVE_COUNT = 3
 
 SESSION_SETTINGS = {
     "timezone": "UTC",
@@ -35,3 +40,16 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
 
 def create_session_factory(engine: Engine) -> sessionmaker[Session]:
     return sessionmaker(engine, expire_on_commit=False)
+
+
+async def connect_outside_pool(database_url: str, application_name: str) -> AsyncConnection:
+    libpq_url = make_url(database_url).set(drivername="postgresql")
+    return await AsyncConnection.connect(
+        libpq_url.render_as_string(hide_password=False),
+        autocommit=True,
+        application_name=application_name,
+        connect_timeout=CONNECT_TIMEOUT_SECONDS,
+        keepalives_idle=KEEPALIVE_SECONDS,
+        keepalives_interval=KEEPALIVE_SECONDS,
+        keepalives_count=KEEPALIVE_COUNT,
+    )

@@ -29,8 +29,5 @@ def export_csv(
         open_export(context, export_type=export_type, scope=scope, language=language)
     )
     file_name = f"{export_type}_{scope.from_date}_{scope.to_date}.csv"
-    headers = {
-        "Content-Disposition": f'attachment; filename="{file_name}"',
-        "Cache-Control": "no-store",
-    }
+    headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
     return CsvResponse(chunks, headers=headers)

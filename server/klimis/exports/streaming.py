@@ -1,7 +1,7 @@
 """Keeps a database snapshot open for as long as a download lasts.
 
 A slow phone can hold its connection for minutes, so exports have a small pool of their own and
-never take a connection that a sale needs.
+never take a connection that a sale needs. A business uses one of them at a time.
 """
 
 import asyncio
@@ -16,18 +16,28 @@ from starlette.types import Message, Send
 
 from klimis.database.engine import create_database_engine, create_session_factory
 from klimis.exports.errors import TooManyExportsError
+from klimis.http.admission import get_tenant_key
 from klimis.http.dependencies import CallerDatabase, Database
+from klimis.http.slots import Slots
 
-EXPORT_POOL_SIZE = 2
+EXPORT_POOL_SIZE = 6
+MAX_WAITING_COUNT = 20
 POOL_TIMEOUT_SECONDS = 5
 SEND_TIMEOUT_SECONDS = 30
+DOWNLOAD_TIMEOUT_SECONDS = 15 * 60
+
+
+def create_export_slots(slot_count: int) -> Slots:
+    return Slots(slot_count, MAX_WAITING_COUNT, POOL_TIMEOUT_SECONDS, TooManyExportsError)
 
 
 @asynccontextmanager
 async def manage_export_pool(app: FastAPI) -> AsyncIterator[None]:
     settings = app.state.settings.model_copy(update={"database_pool_size": EXPORT_POOL_SIZE})
     app.state.export_engine = create_database_engine(settings)
-    app.state.export_semaphore = asyncio.Semaphore(EXPORT_POOL_SIZE)
+    app.state.watchdog.watch_engine(app.state.export_engine)
+    app.state.business_export_slots = create_export_slots(1)
+    app.state.worker_export_slots = create_export_slots(EXPORT_POOL_SIZE)
     yield
     app.state.export_engine.dispose()
 
@@ -35,16 +45,13 @@ async def manage_export_pool(app: FastAPI) -> AsyncIterator[None]:
 async def reserve_export_connection(
     request: Request, database: Database
 ) -> AsyncIterator[CallerDatabase]:
-    """Wait on a semaphore instead of in the pool, where each waiting export would hold a thread."""
+    """Wait for a slot instead of in the pool, where each waiting export would hold a thread."""
     state = request.app.state
-    try:
-        await asyncio.wait_for(state.export_semaphore.acquire(), POOL_TIMEOUT_SECONDS)
-    except TimeoutError:
-        raise TooManyExportsError from None
-    try:
+    async with (
+        state.business_export_slots.acquire_slot(get_tenant_key(request)),
+        state.worker_export_slots.acquire_slot(),
+    ):
         yield replace(database, session_factory=create_session_factory(state.export_engine))
-    finally:
-        state.export_semaphore.release()
 
 
 ExportDatabase = Annotated[CallerDatabase, Depends(reserve_export_connection)]
@@ -63,7 +70,7 @@ ResponseStack = Annotated[ExitStack, Depends(open_response_stack)]
 
 
 class CsvResponse(StreamingResponse):
-    """Aborts the transfer when the client stays connected but stops reading."""
+    """Aborts the transfer when a connected client stops reading, or reads too slowly."""
 
     media_type = "text/csv"
 
@@ -72,4 +79,5 @@ class CsvResponse(StreamingResponse):
             async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
                 await send(message)
 
-        await super().stream_response(send_with_timeout)
+        async with asyncio.timeout(DOWNLOAD_TIMEOUT_SECONDS):
+            await super().stream_response(send_with_timeout)

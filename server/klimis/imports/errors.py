@@ -34,6 +34,16 @@ class UnpackedSizeError(ApiError):
     max_megabytes: int
 
 
+class FileTooComplexError(ApiError):
+    status_code = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+    code = "import_file_too_complex"
+
+
+class TooManyImportsError(ApiError):
+    status_code = HTTPStatus.TOO_MANY_REQUESTS
+    code = "too_many_imports"
+
+
 class UnknownColumnError(InvalidInputError):
     code = "import_column_unknown"
 

@@ -1,5 +1,6 @@
 """The text cells of a file, whatever its format."""
 
+import sys
 from collections.abc import Collection, Iterable
 from dataclasses import dataclass
 from typing import NamedTuple
@@ -36,7 +37,9 @@ def collect_filled_rows(cell_rows: Iterable[list[str]]) -> list[Row]:
     rows: list[Row] = []
     for number, cells in enumerate(cell_rows, start=1):
         if "".join(cells).strip():
-            rows.append(Row(number, tuple(map(str.strip, cells[:MAX_COLUMN_COUNT]))))
+            # Wide files repeat a few values, such as 0, in most of their cells.
+            texts = (sys.intern(cell.strip()) for cell in cells[:MAX_COLUMN_COUNT])
+            rows.append(Row(number, tuple(texts)))
         if len(rows) > MAX_FILLED_ROW_COUNT or number > MAX_ROW_NUMBER:
             raise TooManyRowsError(max_row_count=MAX_IMPORT_ROW_COUNT)
     return rows

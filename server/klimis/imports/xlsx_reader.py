@@ -9,7 +9,12 @@ from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile
 from openpyxl import load_workbook
 
 from klimis.errors import ApiError
-from klimis.imports.errors import TooManyRowsError, UnpackedSizeError, UnreadableFileError
+from klimis.imports.errors import (
+    FileTooComplexError,
+    TooManyRowsError,
+    UnpackedSizeError,
+    UnreadableFileError,
+)
 from klimis.imports.fields import ImportField, score_header
 from klimis.imports.table import (
     HEADER_SEARCH_ROW_COUNT,
@@ -22,6 +27,8 @@ from klimis.limits import MAX_IMPORT_ROW_COUNT, MAX_IMPORT_UNPACKED_BYTES, MEGAB
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 FILLED_ROW_ENDINGS = b"</v></c></row>", b"</is></c></row>"
+# A cell has up to 6 tags, so this admits at least 30 columns at the maximum row count.
+MAX_TAG_COUNT = 10_000_000
 # A quoted or escaped percent sign is only a label, and does not scale the number.
 PERCENT_FORMAT = re.compile(r'(?<![\\"])%(?!")')
 
@@ -47,6 +54,8 @@ def unpack_workbook(content: bytes) -> BytesIO:
                 member_content = member_file.read(member.file_size)
             if sum(map(member_content.count, FILLED_ROW_ENDINGS)) > MAX_FILLED_ROW_COUNT:
                 raise TooManyRowsError(max_row_count=MAX_IMPORT_ROW_COUNT)
+            if member_content.count(b"<") > MAX_TAG_COUNT:
+                raise FileTooComplexError
             unpacked_archive.writestr(member.filename, member_content)
     return unpacked_file
 
@@ -87,7 +96,7 @@ def read_xlsx_rows(content: bytes, fields: Collection[ImportField]) -> tuple[str
             sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
             best_sheet = max(sheets, key=lambda sheet: score_sheet(sheet, fields))
             return best_sheet.title, collect_filled_rows(iterate_sheet(best_sheet))
-    except ApiError:
+    except (ApiError, MemoryError):
         raise
     except Exception as error:  # zipfile and openpyxl have no common type for a corrupt file.
         raise UnreadableFileError from error

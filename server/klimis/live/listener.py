@@ -6,32 +6,18 @@ from contextlib import asynccontextmanager, suppress
 
 import psycopg
 from psycopg.sql import SQL, Identifier
-from sqlalchemy import make_url
 
 from klimis.database.changes import CHANGE_CHANNEL, parse_change
-from klimis.database.engine import CONNECT_TIMEOUT_SECONDS
+from klimis.database.engine import connect_outside_pool
 from klimis.live.subscriptions import SubscriptionRegistry
 from klimis.logs import logger
 
 APPLICATION_NAME = "klimis_listener"
 RECONNECT_DELAY_SECONDS = 2
 
-# The connection never sends, so only TCP keepalives detect a database host that is unreachable.
-KEEPALIVE_SECONDS = 10
-KEEPALIVE_COUNT = 3
-
 
 async def forward_notifications(database_url: str, registry: SubscriptionRegistry) -> None:
-    libpq_url = make_url(database_url).set(drivername="postgresql")
-    async with await psycopg.AsyncConnection.connect(
-        libpq_url.render_as_string(hide_password=False),
-        autocommit=True,
-        application_name=APPLICATION_NAME,
-        connect_timeout=CONNECT_TIMEOUT_SECONDS,
-        keepalives_idle=KEEPALIVE_SECONDS,
-        keepalives_interval=KEEPALIVE_SECONDS,
-        keepalives_count=KEEPALIVE_COUNT,
-    ) as connection:
+    async with await connect_outside_pool(database_url, APPLICATION_NAME) as connection:
         await connection.execute(SQL("LISTEN {}").format(Identifier(CHANGE_CHANNEL)))
         # PostgreSQL does not replay the notifications that were sent before LISTEN.
         registry.notify_all_subscribers()

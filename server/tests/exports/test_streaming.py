@@ -24,9 +24,14 @@ EXPORT_PARAMS = build_range("2025-03-01") | {"exportType": "customers"}
 
 
 @pytest.fixture(scope="module")
-def address(database_url):
+def served_app(database_url):
     settings = build_dev_settings(database_url).model_copy(update={"database_pool_size": 1})
-    with run_server_thread(create_app(settings)) as server_address:
+    return create_app(settings)
+
+
+@pytest.fixture(scope="module")
+def address(served_app):
+    with run_server_thread(served_app) as server_address:
         yield server_address
 
 
@@ -38,21 +43,20 @@ def http_client(address, admin):
 
 
 @pytest.fixture
-def fill_export_pool(http_client, monkeypatch):
-    """Return a function that starts an endless, unread download on every export connection."""
-    monkeypatch.setattr(streaming, "POOL_TIMEOUT_SECONDS", TIMEOUT_SECONDS)
+def start_slow_export(served_app, http_client, monkeypatch):
+    """Return a function that starts an endless, unread download."""
+    monkeypatch.setattr(served_app.state.business_export_slots, "timeout_seconds", TIMEOUT_SECONDS)
 
     with ExitStack() as downloads:
 
-        def start_downloads():
+        def start_download():
             with monkeypatch.context() as patch:
                 patch.setattr(service, "generate_csv", lambda *_: cycle(["x" * 1_000_000]))
-                for _ in range(streaming.EXPORT_POOL_SIZE):
-                    download = http_client.stream("GET", EXPORT_PATH, params=EXPORT_PARAMS)
-                    downloads.enter_context(download).raise_for_status()
+                download = http_client.stream("GET", EXPORT_PATH, params=EXPORT_PARAMS)
+                downloads.enter_context(download).raise_for_status()
             return downloads
 
-        yield start_downloads
+        yield start_download
 
 
 def add_customers(shop, row_count):
@@ -84,10 +88,10 @@ def test_ten_times_the_rows_take_about_the_same_memory(shop, http_client):
     assert large_peak_bytes < small_peak_bytes * 2
 
 
-def test_sale_succeeds_while_exports_hold_all_their_connections(
-    http_client, cashier, build_haircut_sale, fill_export_pool
+def test_sale_succeeds_during_an_export(
+    http_client, cashier, build_haircut_sale, start_slow_export
 ):
-    fill_export_pool()
+    start_slow_export()
 
     response = http_client.post(
         "/transactions",
@@ -98,17 +102,26 @@ def test_sale_succeeds_while_exports_hold_all_their_connections(
     assert response.status_code == 201
 
 
-def test_export_beyond_the_pool_is_rejected(http_client, fill_export_pool, monkeypatch):
-    fill_export_pool()
-    monkeypatch.setattr(streaming, "POOL_TIMEOUT_SECONDS", 0.01)
+def test_second_export_of_a_business_is_rejected(
+    served_app, http_client, start_slow_export, monkeypatch
+):
+    start_slow_export()
+    monkeypatch.setattr(served_app.state.business_export_slots, "timeout_seconds", 0.01)
 
     response = http_client.get(EXPORT_PATH, params=EXPORT_PARAMS)
 
     assert get_error(response) == (429, "too_many_exports")
 
 
-def test_disconnect_releases_the_connection(http_client, fill_export_pool):
-    downloads = fill_export_pool()
+def test_another_business_exports_during_an_export(address, other_shop, start_slow_export):
+    start_slow_export()
+
+    with create_http_client(address, other_shop.admin) as other_client:
+        assert other_client.get(EXPORT_PATH, params=EXPORT_PARAMS).status_code == 200
+
+
+def test_disconnect_releases_the_connection(http_client, start_slow_export):
+    downloads = start_slow_export()
 
     downloads.close()
 
@@ -116,11 +129,11 @@ def test_disconnect_releases_the_connection(http_client, fill_export_pool):
 
 
 def test_client_that_stops_reading_releases_the_connection(
-    http_client, fill_export_pool, monkeypatch
+    http_client, start_slow_export, monkeypatch
 ):
     monkeypatch.setattr(streaming, "SEND_TIMEOUT_SECONDS", 0.5)
 
-    fill_export_pool()
+    start_slow_export()
 
     assert http_client.get(EXPORT_PATH, params=EXPORT_PARAMS).status_code == 200
 

@@ -3,6 +3,7 @@
 import os
 import secrets
 import shutil
+import signal
 import subprocess
 from contextlib import contextmanager
 from pathlib import Path
@@ -13,7 +14,7 @@ import psycopg
 from tests.support.loopback import bind_loopback_socket
 
 SUPERUSER = "postgres"
-# PostgreSQL rejects to run as root.
+# PostgreSQL does not run as root.
 SYSTEM_USER = "postgres" if os.geteuid() == 0 else None
 SETTINGS = (
     "listen_addresses=127.0.0.1",
@@ -62,6 +63,20 @@ class Cluster:
     def crash(self):
         """End every process without a checkpoint, so that the next start runs crash recovery."""
         self.run_program("pg_ctl", "stop", "--mode=immediate")
+
+    @contextmanager
+    def suspend_processes(self):
+        """Pause this cluster's postmaster and its children until the block exits."""
+        postmaster_id = int((self.directory / "data" / "postmaster.pid").read_text().split()[0])
+        os.kill(postmaster_id, signal.SIGSTOP)
+        child_ids = subprocess.check_output(["pgrep", "-P", str(postmaster_id)]).split()
+        try:
+            for child_id in child_ids:
+                os.kill(int(child_id), signal.SIGSTOP)
+            yield
+        finally:
+            for process_id in (*child_ids, postmaster_id):
+                os.kill(int(process_id), signal.SIGCONT)
 
     def execute_sql(self, statement):
         with psycopg.connect(self.build_url("postgres"), autocommit=True) as connection:

@@ -1,6 +1,5 @@
 """Devices that sell at once, and resend an unacknowledged sale as the app's outbox does."""
 
-import time
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from threading import Event
@@ -8,21 +7,13 @@ from threading import Event
 import httpx2
 from pydantic_core import to_jsonable_python
 
-from tests.support.loopback import TIMEOUT_SECONDS, create_http_client
+from tests.support.loopback import create_http_client
+from tests.support.waiting import wait_until
 
 DEVICE_COUNT = 8
 MAX_SALES_PER_DEVICE = 200
-POLL_INTERVAL_SECONDS = 0.02
 # The outcome of a request that got no status code.
 CONNECTION_LOST = "connection lost"
-
-
-def wait_until(condition):
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while not condition():
-        if time.monotonic() > deadline:
-            raise TimeoutError(f"condition is false after {TIMEOUT_SECONDS} seconds")
-        time.sleep(POLL_INTERVAL_SECONDS)
 
 
 class SalesLoad:

@@ -1,8 +1,10 @@
+from contextlib import nullcontext
+
 import pytest
 from sqlalchemy import text
 
 from klimis.errors import DatabaseUnavailableError
-from klimis.imports import router, targets
+from klimis.imports import jobs, router, targets
 from klimis.imports.parsing import parse_file
 from klimis.limits import MAX_IMPORT_FILE_BYTES, MAX_IMPORT_ROW_COUNT, MEGABYTE
 from tests.support.imports import import_file, list_stored_fields, preview_file, upload_file
@@ -139,6 +141,14 @@ def test_devices_pull_created_and_updated_records(admin, customer):
     assert {record["name"] for record in pulled_customers} == {"Budi Santoso", "Yoga"}
 
 
+@pytest.fixture
+def _import_in_this_process(monkeypatch):
+    """A child process would not see the test's patches."""
+    monkeypatch.setattr(router, "run_in_child_process", lambda run_job: run_job())
+    monkeypatch.setattr(jobs, "limit_cpu_time", nullcontext)
+
+
+@pytest.mark.usefixtures("_import_in_this_process")
 def test_failure_after_the_first_statement_writes_nothing(admin, monkeypatch):
     def raise_outage(context, *, prices):
         raise DatabaseUnavailableError
@@ -150,6 +160,7 @@ def test_failure_after_the_first_statement_writes_nothing(admin, monkeypatch):
     assert list_stored_fields(admin, "/services", "name") == []
 
 
+@pytest.mark.usefixtures("_import_in_this_process")
 def test_write_lock_is_free_while_the_file_is_parsed(app, shop, admin, monkeypatch):
     lock_query = text("SELECT FROM sync_counters WHERE business_id = :id FOR UPDATE NOWAIT")
 
@@ -158,7 +169,7 @@ def test_write_lock_is_free_while_the_file_is_parsed(app, shop, admin, monkeypat
             session.execute(lock_query, {"id": shop.id})
         return parse_file(*args, **kwargs)
 
-    monkeypatch.setattr(router, "parse_file", parse_after_taking_lock)
+    monkeypatch.setattr(jobs, "parse_file", parse_after_taking_lock)
 
     assert import_file(admin, "name\nBudi").status_code == 200
 

@@ -9,8 +9,10 @@ from sqlalchemy.exc import OperationalError
 
 from dev.main import build_dev_settings
 from klimis.accounts.sessions import TOKEN_LIFETIME
+from klimis.http.dependencies import CallerDatabase
 from klimis.live import router
 from klimis.live.listener import APPLICATION_NAME
+from klimis.live.slots import MAX_TOKEN_SOCKET_COUNT
 from klimis.main import create_app
 from klimis.staff.models import Staff
 from tests.support.live import (
@@ -104,7 +106,7 @@ def test_change_during_a_listener_outage_arrives_afterwards(app, shop, admin, co
 
 def test_database_outage_closes_the_socket_with_try_again_later(address, barber, monkeypatch):
     outage_error = OperationalError(statement=None, params=None, orig=ConnectionRefusedError())
-    monkeypatch.setattr(router, "authenticate_caller", Mock(side_effect=outage_error))
+    monkeypatch.setattr(CallerDatabase, "authorize_caller", Mock(side_effect=outage_error))
 
     with open_websocket(address) as websocket:
         websocket.send(json.dumps({"accessToken": barber.access_token}))
@@ -151,3 +153,13 @@ def test_socket_that_never_authenticates_times_out(address, monkeypatch):
 
     with open_websocket(address) as websocket:
         assert receive_close_code(websocket) == 4401
+
+
+def test_socket_past_the_tokens_limit_is_closed(address, barber, connect_device):
+    for _ in range(MAX_TOKEN_SOCKET_COUNT):
+        connect_device(barber)
+
+    with open_websocket(address) as websocket:
+        websocket.send(json.dumps({"accessToken": barber.access_token}))
+
+        assert receive_close_code(websocket) == 1013
