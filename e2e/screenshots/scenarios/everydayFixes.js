@@ -9,6 +9,7 @@ import {
   tapFirstRow,
   tapLabel,
   tapText,
+  waitForLabel,
 } from '../steps';
 
 const YESTERDAY = addDaysToDate(getBusinessDate(new Date(), DEFAULT_TIME_ZONE), -1);
@@ -94,7 +95,8 @@ export const ADMIN_FIXES_SCENARIO = [
     steps: [
       signInToDemo('admin'),
       tapText('Kemang'),
-      tapLabel('customers:title'),
+      waitForLabel('pos:noShift.title'),
+      openRoute('Customers'),
       fillInput('customers:search', 'Budi'),
     ],
   },

@@ -85,7 +85,7 @@ def match_before_sorting(condition: ColumnElement[bool]) -> ColumnElement[bool]:
     """Make PostgreSQL collect the matches first.
 
     Otherwise it reads the list from the newest sale until it has a page, which scans the whole
-    history for a low counter.
+    history for a low counter or an early date.
     """
     matching_ids = select(Transaction.id).where(condition).correlate(None).scalar_subquery()
     return Transaction.id == any_(func.array(matching_ids))
@@ -98,10 +98,10 @@ def match_digits(context: RequestContext, digits: str) -> ColumnElement[bool]:
         counters = list_counters_containing(digits, width=get_max_counter_width(context))
         is_candidate = Transaction.receipt_sequence == any_(literal(counters, ARRAY(BigInteger)))
         is_in_counter = Transaction.receipt_no.like(f"%-%-%{digits}%")
-        condition = match_before_sorting(and_(is_candidate, or_(condition, is_in_counter)))
+        condition = and_(is_candidate, or_(condition, is_in_counter))
     if len(digits) == DATE_LENGTH:
         condition = or_(condition, match_date_prefix(context, digits))
-    return condition
+    return match_before_sorting(condition)
 
 
 def match_number_part(context: RequestContext, text: str) -> ColumnElement[bool]:
@@ -121,6 +121,6 @@ def match_number_part(context: RequestContext, text: str) -> ColumnElement[bool]
 
     is_date_end = match_date_suffix(context, first)
     if not second:
-        return or_(is_code_and_date, is_date_end)
+        return or_(is_code_and_date, match_before_sorting(is_date_end))
     is_date_and_counter = and_(is_date_end, match_counter_prefix(context, second), is_in_number)
     return or_(is_code_and_date, match_before_sorting(is_date_and_counter))
