@@ -3,8 +3,6 @@ import { useStore } from 'zustand';
 
 import {
   addService,
-  addTicket,
-  removeTicket,
   replaceBarber,
   restoreLine,
   selectBarber,
@@ -15,6 +13,7 @@ import {
   setVoucher,
   updatePayment,
 } from '../domain/selling/cart';
+import { addTicket, removeTicket } from '../domain/selling/cartTickets';
 import { refillCart, repeatVisit } from '../domain/selling/cartRefill';
 import { useActiveBranch } from './branches';
 import { useBusiness } from './business';

@@ -85,7 +85,7 @@ export function findLimitError(lines) {
 }
 
 /** A preselected tip recipient who has no line left gives way to the barber who has one. */
-function setLines(cart, lines) {
+export function setLines(cart, lines) {
   const { tip } = cart;
   const barberId = findFirstBarberId(lines);
   const movesTip = tip?.isPreselected && barberId && !hasBarberLine(lines, tip.barberId);
@@ -201,50 +201,4 @@ export function setPoints(cart, pointsRedeemed, { pointValue }) {
 
 export function updatePayment(cart, changes) {
   return { ...cart, payment: { ...cart.payment, ...changes } };
-}
-
-/** A ticket's customer pays, unless a sale for another customer is already in progress. */
-function selectTicketCustomer(cart, { customerId, name }) {
-  if (customerId === null || customerId === cart.customerId) return cart;
-  if (cart.customerId === null) return selectCustomer(cart, customerId);
-  if (!isCartEmpty(cart)) return cart;
-  return addNotice(selectCustomer(cart, customerId), { code: 'customer_changed', name });
-}
-
-/** Adds a queue ticket once, with its services for its barber. */
-export function addTicket(cart, ticket, catalog) {
-  const { id, number, name, customerId, barberId, serviceIds } = ticket;
-  if (cart.tickets.some((cartTicket) => cartTicket.id === id)) return cart;
-  const cartWithTicket = {
-    ...selectTicketCustomer(cart, ticket),
-    barberId,
-    tickets: [...cart.tickets, { id, number, name, customerId, barberId }],
-  };
-  return serviceIds.reduce(
-    (result, serviceId) => appendLine(result, { serviceId, barberId, ticketId: id }, catalog),
-    cartWithTicket,
-  );
-}
-
-/** The customer leaves with their ticket, or with the last contents. The next ticket's takes over. */
-function releaseTicketCustomer(cart, { customerId, number }) {
-  if (cart.customerId !== customerId && !isCartEmpty(cart)) return cart;
-  const nextTicket = cart.tickets.find((ticket) => ticket.customerId);
-  const nextCustomerId = nextTicket?.customerId ?? null;
-  if (nextCustomerId === cart.customerId) return cart;
-  const notice = nextTicket
-    ? { code: 'customer_changed', name: nextTicket.name }
-    : { code: 'ticket_customer_removed', number };
-  return addNotice(selectCustomer(cart, nextCustomerId), notice);
-}
-
-export function removeTicket(cart, ticketId) {
-  const removedTicket = cart.tickets.find((ticket) => ticket.id === ticketId);
-  if (!removedTicket) return cart;
-  const tickets = cart.tickets.filter((ticket) => ticket !== removedTicket);
-  const lines = cart.lines.filter((line) => line.ticketId !== ticketId);
-  const barberId = hasBarberLine(lines, cart.barberId)
-    ? cart.barberId
-    : findFirstBarberId([...lines, ...tickets]);
-  return releaseTicketCustomer(setLines({ ...cart, tickets, barberId }, lines), removedTicket);
 }

@@ -11,14 +11,13 @@ import {
   SHAVE,
 } from '../../test/carts';
 import {
-  addTicket,
   isSelectedBarberUncredited,
-  removeTicket,
   selectBarber,
   selectCustomer,
   setLineBarber,
   setLineQuantity,
 } from './cart';
+import { addTicket, removeTicket } from './cartTickets';
 
 describe('lines', () => {
   test('adding a service again raises its quantity', () => {

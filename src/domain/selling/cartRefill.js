@@ -2,7 +2,6 @@
 import { isKnownValue } from '../enums';
 import {
   addNotice,
-  addTicket,
   appendLine,
   createCart,
   findFirstBarberId,
@@ -10,6 +9,7 @@ import {
   isCartEmpty,
   selectCustomer,
 } from './cart';
+import { addTicket } from './cartTickets';
 import { DEFAULT_PAYMENT_INPUT } from './payment';
 
 function getSaleTip({ tipAmount, tipBarberId, lines }) {

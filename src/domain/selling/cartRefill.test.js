@@ -1,6 +1,7 @@
 import { buildQueueTicket, buildTransaction, buildVoucher } from '../../test/builders';
 import { buildCart, CATALOG, DIMAS, EMPTY_CART, HAIRCUT, RIZKY, SHAVE } from '../../test/carts';
-import { addTicket, selectBarber } from './cart';
+import { selectBarber } from './cart';
+import { addTicket } from './cartTickets';
 import { refillCart, repeatVisit } from './cartRefill';
 
 describe('refillCart', () => {

@@ -1,58 +1,12 @@
 import { findPointsError } from '../customers/points';
 import { findVoucherError } from '../customers/vouchers';
-import { isTicketFinished } from '../queue/queue';
-import { addNotice, findSellableService, reassignLines, removeTicket } from './cart';
+import { addNotice, findSellableService } from './cart';
+import { removeFinishedTickets, revalidateTicketBarbers } from './cartTickets';
 import { DEFAULT_PAYMENT_INPUT } from './payment';
 import { calculateTotals, getBranchPrice } from './pricing';
 
 // `context` is the catalog (see cart.js) plus `{customer, tickets, businessDate, isOnline}`.
 // Each step returns the same cart object when it has nothing to change.
-
-/** Returns the tickets of `cart` that have ended, each with a `status` of done or cancelled. */
-export function listFinishedTickets(cart, { tickets }) {
-  // The device drops a ticket only after it has ended.
-  const getStatus = (ticketId) => tickets.find(({ id }) => id === ticketId)?.status ?? 'done';
-  return cart.tickets
-    .map((ticket) => ({ ...ticket, status: getStatus(ticket.id) }))
-    .filter(isTicketFinished);
-}
-
-function removeFinishedTickets(cart, context) {
-  return listFinishedTickets(cart, context).reduce((result, { id, number, name, status }) => {
-    const code = status === 'cancelled' ? 'ticket_cancelled' : 'ticket_removed';
-    return removeTicket(addNotice(result, { code, number, name }), id);
-  }, cart);
-}
-
-/** Moves the previous barber's lines: the ticket's own, and those that were added by hand for it. */
-function followTicketBarber(cart, { id, number, barberId: previousBarberId }, barber) {
-  const tickets = cart.tickets.map((ticket) =>
-    ticket.id === id ? { ...ticket, barberId: barber.id } : ticket,
-  );
-  const ownsAddedLines =
-    previousBarberId !== null && tickets.every((ticket) => ticket.barberId !== previousBarberId);
-  const isTicketLine = ({ ticketId }) => ticketId === id || (ticketId === null && ownsAddedLines);
-  const barberId = cart.barberId === previousBarberId ? barber.id : cart.barberId;
-  const reassignedCart = reassignLines(
-    { ...cart, tickets, barberId },
-    (line) => line.barberId === previousBarberId && isTicketLine(line),
-    barber.id,
-  );
-  return addNotice(reassignedCart, {
-    code: 'ticket_barber_changed',
-    number,
-    barberName: barber.name,
-  });
-}
-
-function revalidateTicketBarbers(cart, { tickets, barbers }) {
-  return cart.tickets.reduce((result, cartTicket) => {
-    const barberId = tickets.find(({ id }) => id === cartTicket.id)?.barberId;
-    const barber = barbers.find(({ id }) => id === barberId);
-    const hasChanged = barber && barber.id !== cartTicket.barberId;
-    return hasChanged ? followTicketBarber(result, cartTicket, barber) : result;
-  }, cart);
-}
 
 function revalidateLine(line, { services, barbers, branchId }) {
   const { name } = line;

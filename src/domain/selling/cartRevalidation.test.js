@@ -10,7 +10,8 @@ import {
   RIZKY,
   SHAVE,
 } from '../../test/carts';
-import { addTicket, setLineBarber, updatePayment } from './cart';
+import { setLineBarber, updatePayment } from './cart';
+import { addTicket } from './cartTickets';
 import { revalidateCart } from './cartRevalidation';
 
 const VOUCHER = buildVoucher({ minSpend: 50_000 });
@@ -124,7 +125,7 @@ test('applies a new point value with a notice', () => {
 });
 
 test('removes the tip with the last line', () => {
-  const tip = { amount: 10_000, barberId: RIZKY.id, barberName: RIZKY.name };
+  const tip = { amount: 10_000, barberId: RIZKY.id, isPreselected: true };
 
   const cart = revalidateCart({ ...EMPTY_CART, tip }, CONTEXT);
 

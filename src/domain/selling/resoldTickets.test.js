@@ -1,6 +1,6 @@
 import { buildTransaction } from '../../test/builders';
 import { CATALOG, EMPTY_CART } from '../../test/carts';
-import { refillCart } from './cart';
+import { refillCart } from './cartRefill';
 import { buildSale } from './sale';
 
 test('selling a voided sale again pays its tickets', () => {

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCustomer, createErrorResponse } from '../../../../test/builders';
+import {
+  BARBER,
+  buildCustomer,
+  buildQueueTicket,
+  createErrorResponse,
+} from '../../../../test/builders';
 import { buildCart, DIMAS, HAIRCUT, SHAVE } from '../../../../test/carts';
 import { pressButton } from '../../../../test/interactions';
 import { createRecordStubs } from '../../../../test/recordStubs';
@@ -94,6 +99,24 @@ test("repeats the last visit with its barber at today's price", async () => {
   expect(getCart(runtime)).toMatchObject({
     customerId: BUDI.id,
     lines: [{ serviceId: HAIRCUT.id, barberId: DIMAS.id, unitPrice: 50_000 }],
+  });
+});
+
+test("a repeated visit pays the customer's ticket and credits its barber", async () => {
+  const { runtime, server, sync } = await renderDetail();
+  const ticket = buildQueueTicket({
+    status: 'in_service',
+    customerId: BUDI.id,
+    barberId: BARBER.id,
+  });
+  server.saveRecord('queue', ticket);
+  await sync();
+
+  await repeatLastVisit();
+
+  expect(getCart(runtime)).toMatchObject({
+    tickets: [{ id: ticket.id }],
+    lines: [{ serviceId: HAIRCUT.id, barberId: BARBER.id }],
   });
 });
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { addTicket } from '../../../../domain/selling/cart';
+import { addTicket } from '../../../../domain/selling/cartTickets';
 import {
   buildCustomer,
   buildQueueTicket,

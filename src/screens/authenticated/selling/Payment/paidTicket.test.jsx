@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { addTicket } from '../../../../domain/selling/cart';
+import { addTicket } from '../../../../domain/selling/cartTickets';
 import { buildQueueTicket } from '../../../../test/builders';
 import { CATALOG, DIMAS, EMPTY_CART, HAIRCUT, RIZKY } from '../../../../test/carts';
 import { pressButton } from '../../../../test/interactions';

@@ -2,10 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { findLimitError } from '../../../../domain/selling/cart';
-import {
-  listFinishedTickets,
-  revalidateDuringPayment,
-} from '../../../../domain/selling/cartRevalidation';
+import { revalidateDuringPayment } from '../../../../domain/selling/cartRevalidation';
+import { listFinishedTickets } from '../../../../domain/selling/cartTickets';
 import { useCartActions } from '../../../../hooks/cart';
 import { useCartMessages } from '../Cart/useCartMessages';
 import { useRevalidationContext } from '../Cart/useCartRevalidation';

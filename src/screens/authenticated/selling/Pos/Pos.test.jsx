@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 
 import * as iconTileModule from '../../../../components/atoms/IconTile/IconTile';
-import { addTicket } from '../../../../domain/selling/cart';
+import { addTicket } from '../../../../domain/selling/cartTickets';
 import {
   ADMIN,
   BRANCH,
