@@ -95,8 +95,15 @@ class Transaction(VoidableMixin, SyncedMixin, TenantModel):
             postgresql_where=text("revision > 0"),
         ),
         Index(None, "business_id", *LIST_ORDER),
-        # Without these three, a list filter that matches few sales would scan the whole history.
+        # Without these five, a list filter that matches few sales would scan the whole history.
         Index("ix_transactions_branch", "business_id", "branch_id", *LIST_ORDER),
+        Index("ix_transactions_cashier", "business_id", "cashier_id", *LIST_ORDER),
+        Index(
+            "ix_transactions_discounted",
+            "business_id",
+            *LIST_ORDER,
+            postgresql_where=text("total < subtotal"),
+        ),
         Index("ix_transactions_method", "business_id", "method", *LIST_ORDER),
         Index(
             "ix_transactions_void",
