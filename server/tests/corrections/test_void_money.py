@@ -8,7 +8,7 @@ from tests.support.corrections import (
     post_refund_void,
     refund_items,
 )
-from tests.support.reports import get_report
+from tests.support.reports import get_report, list_export_rows
 from tests.support.responses import get_error, pick_fields
 from tests.support.sales import (
     build_line,
@@ -52,6 +52,13 @@ def test_void_and_refund_movement_of_release_1_0_pay_once(
     record_cash_movement(cashier, shift, category="refund", amount=100_000)
 
     assert list_expected_cash(admin, past_shift, shift) == [200_000, 0]
+
+
+def test_shifts_export_explains_the_hand_back(shop, admin, shift, past_sale):
+    void_sale(admin, past_sale, shiftId=shift["id"])
+
+    rows = list_export_rows(shop, "shifts")
+    assert pick_fields(rows, "Cash of voided sales", "Expected cash") == [("-100000", "0")]
 
 
 def test_qris_sale_can_be_handed_back_in_cash(admin, shift, create_sale):

@@ -39,6 +39,8 @@ SHIFT_COLUMN_NAMES = (
     *FIGURE_NAMES,
     "sales_adjustment",
     "cash_adjustment",
+    "refund_total",
+    "voided_sale_cash",
     *(f"closing_{name}" for name in FIGURE_NAMES if name != "opening_cash"),
 )
 
