@@ -24,7 +24,7 @@ def build_attendance_source(scope: ReportScope) -> ExportSource:
             Attendance.corrections.any().label("corrected"),
         )
         .join_from(Attendance, Branch)
-        .join_from(Attendance, Staff)
+        .join(Staff, Staff.id == Attendance.staff_id)
         .where(scope.build_filter(Attendance))
         .order_by(Attendance.business_date, Attendance.clock_in, Attendance.id)
     )
