@@ -20,9 +20,7 @@ from klimis.accounts.schemas import (
     SessionSwitch,
 )
 from klimis.http.creation import build_duplicate_response_spec, get_creation_status
-from klimis.http.dependencies import (
-    Database,
-)
+from klimis.http.dependencies import Database
 from klimis.pagination import Page
 from klimis.roles import ADMIN_ONLY
 from klimis.staff.schemas import StaffRead, serialize_staff
