@@ -25,7 +25,7 @@ function migrateCartToVersion2({ cart }) {
 const MIGRATIONS = {
   2: [
     { keyPrefix: 'cart', migrateValue: migrateCartToVersion2 },
-    // Release 1.0 never pulled the end of an earlier date's ticket, which would now stay listed.
+    // Forces a full pull: release 1.0 stored fewer collections, and only today's tickets.
     { keyPrefix: 'klimis.snapshot', migrateValue: (snapshot) => ({ ...snapshot, cursor: null }) },
   ],
 };

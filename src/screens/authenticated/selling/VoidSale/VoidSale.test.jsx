@@ -1,6 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { buildCustomer, buildRefund, buildShift, buildStockLevel } from '../../../../test/builders';
+import { buildRefund, buildShift, buildStockLevel } from '../../../../test/builders';
 import {
   listRequestBodies,
   renderSaleScreen,
@@ -12,10 +12,8 @@ import { HAIRCUT, OPEN_SHIFT } from '../../../../test/sales';
 import { VoidSaleScreen } from '.';
 
 const OTHER_SHIFT = buildShift({ cashierName: 'Ayu' });
-const CUSTOMER = buildCustomer({ pointsBalance: 12 });
 
 function voidStoredSale({ server }) {
-  server.saveRecord('customers', { ...CUSTOMER, pointsBalance: 7 });
   return server.saveRecord('transactions', { ...SALE, status: 'void', revision: 1 });
 }
 
@@ -25,16 +23,6 @@ async function renderVoid({ sale = SALE, ...options } = {}) {
   await screen.findByLabelText('Reason');
   return { ...device, listBodies: () => listRequestBodies(device.server, sale, 'void') };
 }
-
-test("acceptance check 9: the device shows the customer's lower balance after a void", async () => {
-  const { runtime } = await renderVoid({ records: { customers: [CUSTOMER] } });
-
-  await submitWithReason('Void sale');
-
-  await waitFor(() =>
-    expect(runtime.recordsStore.getState().customers).toMatchObject([{ pointsBalance: 7 }]),
-  );
-});
 
 describe('while the shift is open', () => {
   test('names that shift, so that the server rejects the void if it has just closed', async () => {

@@ -27,13 +27,22 @@ async function closeOffline({ goOffline, runtime }) {
   await runtime.outboxActions.closeShift({ shiftId: OPEN_SHIFT.id, countedCash: 150_000 });
 }
 
-test("acceptance check 6: the summary shows the barber's commission", async () => {
-  const line = buildTransactionLine({ unitPrice: 60_000, commissionAmount: 24_000 });
-  const sale = buildTransaction({ shiftId: OPEN_SHIFT.id, total: 60_000, lines: [line] });
+test("sums a barber's commission over the paid sales", async () => {
+  const buildSale = (commissionAmount, status) =>
+    buildTransaction({
+      shiftId: OPEN_SHIFT.id,
+      status,
+      lines: [buildTransactionLine({ commissionAmount })],
+    });
+  const transactions = [
+    buildSale(24_000, 'paid'),
+    buildSale(3_750, 'paid'),
+    buildSale(9_000, 'void'),
+  ];
 
-  await renderShiftScreen(ShiftSummaryScreen, { records: { transactions: [sale] } });
+  await renderShiftScreen(ShiftSummaryScreen, { records: { transactions } });
 
-  expect(screen.getByLabelText('Agus: Rp24.000')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Agus: Rp27.750')).toBeOnTheScreen();
 });
 
 test('shows commission as pending for a shift that was closed offline', async () => {
