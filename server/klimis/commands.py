@@ -7,12 +7,12 @@ from sqlalchemy.orm import Session, sessionmaker
 
 import klimis.metadata  # noqa: F401
 from klimis.accounts.account_deletion import delete_account
-from klimis.accounts.client import Client
 from klimis.accounts.context import AuthContext
 from klimis.accounts.credentials import Credentials, find_user
 from klimis.accounts.errors import BusinessNameRequiredError
 from klimis.business.models import Business
 from klimis.database.engine import create_database_engine, create_session_factory
+from klimis.http.client import Client
 from klimis.sales_summaries.rebuild import rebuild_summaries
 from klimis.settings import DatabaseSettings, Settings
 from klimis.sync.restores import record_restores

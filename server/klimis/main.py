@@ -7,8 +7,8 @@ from fastapi import Depends, FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 import klimis.metadata  # noqa: F401
+from klimis.accounts.dependencies import create_password_slots
 from klimis.accounts.jobs import list_jobs
-from klimis.accounts.password_queue import PasswordQueue
 from klimis.accounts.router import router as accounts_router
 from klimis.administration.router import router as administration_router
 from klimis.attendance.router import router as attendance_router
@@ -101,7 +101,7 @@ def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -
     )
     app.state.settings = settings
     app.state.mailer = mailer or SmtpMailer(settings)
-    app.state.password_queue = PasswordQueue()
+    app.state.password_slots = create_password_slots()
     app.state.engine = create_database_engine(settings)
     app.state.session_factory = create_session_factory(app.state.engine)
     app.state.request_slots = RequestSlots()

@@ -2,7 +2,7 @@ from dataclasses import dataclass
 
 from sqlalchemy.orm import Session, sessionmaker
 
-from klimis.accounts.client import Client
+from klimis.http.client import Client
 from klimis.localization import Language
 from klimis.settings import Settings
 

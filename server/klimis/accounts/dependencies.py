@@ -4,15 +4,16 @@ from uuid import UUID
 
 from fastapi import Depends, Request
 
-from klimis.accounts.client import parse_client
 from klimis.accounts.context import AuthContext
-from klimis.accounts.password_queue import PasswordQueue
+from klimis.accounts.errors import PasswordQueueFullError
+from klimis.http.client import parse_client
 from klimis.http.dependencies import (
     AppSettings,
     Database,
     RequestLanguage,
     UnrestrictedSessionFactory,
 )
+from klimis.http.slots import Slots
 
 
 async def get_auth_context(
@@ -38,9 +39,13 @@ Auth = Annotated[AuthContext, Depends(get_auth_context)]
 AuthSessionId = Annotated[UUID, Depends(get_auth_session_id)]
 
 
+def create_password_slots() -> Slots:
+    """At about 0.25 s a hash, the last waiting request ends within the app's 15 s timeout."""
+    return Slots(4, max_waiting_count=36, error_class=PasswordQueueFullError)
+
+
 async def admit_password_request(request: Request, auth: Auth) -> AsyncIterator[AuthContext]:
-    password_queue: PasswordQueue = request.app.state.password_queue
-    async with password_queue.admit_request(auth.client):
+    async with request.app.state.password_slots.acquire_slot():
         yield auth
 
 

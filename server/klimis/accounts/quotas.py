@@ -2,7 +2,6 @@
 
 from datetime import timedelta
 
-from klimis.accounts.client import Client
 from klimis.accounts.errors import (
     TooManyDailyMailsError,
     TooManyMailsError,
@@ -12,6 +11,7 @@ from klimis.accounts.errors import (
 )
 from klimis.accounts.models import User
 from klimis.accounts.rate_limits import RateLimit
+from klimis.http.client import Client
 from klimis.staff.models import Staff
 
 SIGN_IN_WINDOW = timedelta(minutes=15)

@@ -8,6 +8,7 @@ from fastapi.requests import HTTPConnection
 from fastapi.security.utils import get_authorization_scheme_param
 
 from klimis.errors import UnauthenticatedError
+from klimis.http.client import parse_client
 from klimis.http.slots import Slots
 from klimis.http.tokens import decode_tenant_key
 
@@ -25,11 +26,13 @@ class RequestSlots:
         self.business_reads = Slots(3, MAX_WAITING_COUNT, SLOT_TIMEOUT_SECONDS)
         # A second write would hold a connection only to wait for the business's write lock.
         self.business_writes = Slots(1, MAX_WAITING_COUNT, SLOT_TIMEOUT_SECONDS)
-        self.address_requests = Slots(4, MAX_ADDRESS_WAITING_COUNT, SLOT_TIMEOUT_SECONDS)
+        self.address_requests = Slots(
+            4, MAX_ADDRESS_WAITING_COUNT, SLOT_TIMEOUT_SECONDS, rejection_delay_seconds=3
+        )
 
 
 def get_client_address(connection: HTTPConnection) -> str:
-    return connection.client.host if connection.client else ""
+    return parse_client(connection.client.host if connection.client else "").address
 
 
 def get_tenant_key(connection: HTTPConnection) -> UUID:

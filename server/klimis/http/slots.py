@@ -23,6 +23,8 @@ class Slots:
     max_waiting_count: int = 0
     timeout_seconds: float | None = None
     error_class: type[ApiError] = TooManyRequestsError
+    # Keeps a client that retries without pause from saturating the event loop.
+    rejection_delay_seconds: float = 0
 
     _semaphores: dict[Hashable, asyncio.Semaphore] = field(default_factory=dict, init=False)
     # The callers that hold or await a slot.
@@ -31,6 +33,7 @@ class Slots:
     @asynccontextmanager
     async def acquire_slot(self, key: Hashable = None) -> AsyncIterator[None]:
         if self._caller_counts[key] >= self.slot_count + self.max_waiting_count:
+            await asyncio.sleep(self.rejection_delay_seconds)
             raise self.error_class
         semaphore = self._semaphores.setdefault(key, asyncio.Semaphore(self.slot_count))
         self._caller_counts[key] += 1
