@@ -164,17 +164,13 @@ def test_export_equals_the_report_for_each_barber(
     assert sum_by_key(list_rows(export_type), "Barber", header) == expected
 
 
-def test_shift_export_with_its_adjustments_equals_the_report(report, list_rows):
-    rows = list_rows("shifts")
-
-    adjusted_total = sum_field(rows, "Net sales") + sum_field(rows, "Sales adjustments")
-
-    assert adjusted_total == report["salesTotal"]
+def test_shift_export_equals_the_report(report, list_rows):
+    assert sum_field(list_rows("shifts"), "Net sales") == report["salesTotal"]
 
 
 def test_shift_export_has_the_drawer_of_each_shift(month, list_rows):
     expected = [
-        (shift["summary"]["expectedCash"], sum_field(shift["adjustments"], "cashAmount"))
+        (shift["adjustedSummary"]["expectedCash"], sum_field(shift["adjustments"], "cashAmount"))
         for shift in month.shifts
     ]
 

@@ -28,7 +28,7 @@ ADMIN_HEADERS = {"Authorization": f"Bearer {DEVICES['adminAccessToken']}"}
 CASHIER_HEADERS = {"Authorization": f"Bearer {DEVICES['cashierAccessToken']}"}
 
 
-def insert_release_rows(database_url, extra_sql):
+def insert_release_rows(database_url, extra_sql=""):
     """The dump already holds the summary rows, so the triggers must not add them again."""
     with psycopg.connect(database_url) as connection:
         for table_name in TABLES_WITH_SUMMARY_TRIGGERS:
