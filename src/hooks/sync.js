@@ -85,6 +85,16 @@ export function useMergeNotice() {
   };
 }
 
+/** Returns the user's notices about dropped or changed entries, oldest first. */
+export function useEntryNotices() {
+  const { entryNoticesStore, sessionStore } = useRuntime();
+  const staff = useStore(sessionStore, (state) => state.staff);
+  const { notices, dismissNotices } = useStore(entryNoticesStore);
+  const isForUser = ({ businessId, staffId }) =>
+    businessId === staff?.businessId && (staffId === null || staffId === staff.id);
+  return { notices: notices.filter(isForUser), dismissNotices };
+}
+
 /** `count` is the number of stored entries that could not be read. */
 export function useCorruptionNotice() {
   const { outboxStore } = useRuntime();

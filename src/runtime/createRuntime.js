@@ -5,6 +5,7 @@ import { resolveLanguage } from '../i18n/languages';
 import { createAcknowledgedEntries } from '../stores/acknowledgedEntries';
 import { createCartStore } from '../stores/cartStore';
 import { createDeviceStorage } from '../stores/deviceStorage';
+import { createEntryNoticesStore } from '../stores/entryNoticesStore';
 import { createMirroredStorage } from '../stores/mirroredStorage';
 import { createOutboxStore } from '../stores/outboxStore';
 import { createPreferencesStore } from '../stores/preferencesStore';
@@ -36,6 +37,7 @@ function createState(adapters) {
     localRecordsStore: createLocalRecordsStore(sourceStores),
     acknowledgedEntries: createAcknowledgedEntries(storage),
     restoresStore: createRestoresStore(storage),
+    entryNoticesStore: createEntryNoticesStore(storage),
     clock: createClock(storage),
     queryClient: createQueryClient(),
     syncStore: createSyncStore(),
@@ -47,7 +49,11 @@ function createState(adapters) {
 /** Restores the stored state once the outbox is loaded. It needs no connection. */
 async function loadState(state) {
   const { cartStore, clock, localRecordsStore, recordsStore, restoresStore, sessionStore } = state;
-  await Promise.all([clock.load(), restoresStore.getState().load()]);
+  await Promise.all([
+    clock.load(),
+    restoresStore.getState().load(),
+    state.entryNoticesStore.getState().load(),
+  ]);
   const session = await sessionStore.getState().readSession();
   await Promise.all([cartStore.getState().load(session), recordsStore.getState().load(session)]);
 

@@ -1,6 +1,7 @@
 import { ApiError, isPermanentClientError } from '../api/errors';
 import { sendRecord } from '../api/sync';
 import { hasPermission } from '../domain/permissions';
+import { dropUnreviewableEntries, reportResponse } from './entryNotices';
 import { ENTRY_TYPES } from './entryTypes';
 import { getKnownRestoreId } from './restores';
 
@@ -71,6 +72,7 @@ async function pushEntry(context, entry) {
     const headers = { 'X-Restore-Id': getKnownRestoreId(context) };
     const record = await sendRecord(context.apiClient, { ...request, headers });
     context.markOnline();
+    await reportResponse(context, entry, record);
     await outbox.updateEntry(entry.id, { status: 'synced', record });
   } catch (error) {
     if (!(error instanceof ApiError) || error.code === 'database_restored') throw error;
@@ -110,6 +112,7 @@ async function uploadEntry({ apiClient, outboxStore, responsesStore, isCurrent }
 
 /** Uploads each failed entry that has no review yet. An Admin also uploads those of other staff. */
 export async function uploadFailedEntries(context) {
+  await dropUnreviewableEntries(context);
   const { outboxStore, recordsStore, staff, isCurrent } = context;
   const reviewedIds = new Set(recordsStore.getState().reviews.map((review) => review.clientId));
   const canUpload = (entry) =>

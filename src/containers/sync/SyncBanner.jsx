@@ -8,6 +8,7 @@ import { useHasRecords } from '../../hooks/records';
 import { useRestoreNotice } from '../../hooks/restores';
 import {
   useCorruptionNotice,
+  useEntryNotices,
   useHasSyncError,
   useIsOnline,
   useMergeNotice,
@@ -16,6 +17,8 @@ import {
 } from '../../hooks/sync';
 import { createStyles, useTheme } from '../../theme';
 import { describeSyncState } from './describeSyncState';
+
+const MAX_VISIBLE_NOTICE_COUNT = 3;
 
 const useStyles = createStyles(({ spacing }) => ({
   banner: {
@@ -69,6 +72,24 @@ function ShiftMergeBanner() {
   );
 }
 
+function EntryNoticesBanner() {
+  const { t } = useTranslation();
+  const { notices, dismissNotices } = useEntryNotices();
+  const visibleNotices = notices.slice(0, MAX_VISIBLE_NOTICE_COUNT);
+
+  if (notices.length === 0) return null;
+  return (
+    <Banner
+      tone="info"
+      icon="information-circle-outline"
+      trailingIcon="close"
+      text={visibleNotices.map((notice) => notice.message).join('\n')}
+      accessibilityHint={t('close')}
+      onPress={() => dismissNotices(visibleNotices.map((notice) => notice.id))}
+    />
+  );
+}
+
 function CorruptEntriesBanner() {
   const { t } = useTranslation('sync');
   const { count, dismissNotice } = useCorruptionNotice();
@@ -116,6 +137,7 @@ export function SyncBanner() {
     <>
       <SyncStateBanner />
       <ShiftMergeBanner />
+      <EntryNoticesBanner />
       <CorruptEntriesBanner />
     </>
   );
