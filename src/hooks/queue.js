@@ -8,6 +8,7 @@ import { useApiMutation } from './requests';
 import { useReviews } from './reviews';
 import { useRuntime } from './runtime';
 import { useOutboxEntries } from './sync';
+import { useSaveRecord } from './useSaveRecord';
 
 /** @typedef {import('../api/schema').components['schemas']['QueueTicketCreate']} QueueTicketCreate */
 /** @typedef {import('../api/schema').components['schemas']['QueueTicketUpdate']} QueueTicketUpdate */
@@ -16,14 +17,13 @@ const putTicket = (records, ticket) => records.putRecord('queue', ticket);
 
 export function useCreateTicket() {
   const { outboxActions } = useRuntime();
-  return useApiMutation({
+  return useSaveRecord('queue', undefined, {
     /** @param {QueueTicketCreate} ticket */
-    request: async (apiClient, ticket) => {
+    postRecord: async (apiClient, ticket) => {
       // A quick-added customer may still be in the outbox.
       if (ticket.customerId) await outboxActions.waitForEntry(ticket.customerId);
       return apiClient.post('/queue', ticket);
     },
-    applyResponse: putTicket,
   });
 }
 

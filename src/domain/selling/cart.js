@@ -107,13 +107,24 @@ export function setLineQuantity(cart, lineIndex, qty) {
   return setLinesWithinLimits(cart, lines);
 }
 
-/** Puts back the line that `previousCart` had at `lineIndex`, unless that sale or its ticket is gone. */
+/**
+ * Puts back the line that `previousCart` had at `lineIndex`, and the discounts and tip that its
+ * removal invalidated. Does nothing if that sale or the line's ticket is gone.
+ */
 export function restoreLine(cart, previousCart, lineIndex) {
   const line = previousCart.lines[lineIndex];
   const isTicketGone = line.ticketId && !cart.tickets.some(({ id }) => id === line.ticketId);
   if (cart.clientId !== previousCart.clientId || isTicketGone) return cart;
   const lines = [...cart.lines.slice(0, lineIndex), line, ...cart.lines.slice(lineIndex)];
-  return setLinesWithinLimits(cart, lines);
+  const restoredCart = {
+    ...cart,
+    manualDiscount: cart.manualDiscount ?? previousCart.manualDiscount,
+    voucher: cart.voucher ?? previousCart.voucher,
+    pointsRedeemed: cart.customerId === previousCart.customerId ? previousCart.pointsRedeemed : 0,
+    tip: cart.tip ?? previousCart.tip,
+    notices: previousCart.notices,
+  };
+  return setLinesWithinLimits(restoredCart, lines);
 }
 
 /** Gives the lines that satisfy `isMatch` to `barberId`. The selection leaves a barber with none. */

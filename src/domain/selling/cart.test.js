@@ -12,6 +12,7 @@ import {
 } from '../../test/carts';
 import {
   isSelectedBarberUncredited,
+  restoreLine,
   selectBarber,
   selectCustomer,
   setLineBarber,
@@ -178,4 +179,10 @@ test.each([
   const cart = buildCart(services, { tip: { amount: 5_000, barberId: DIMAS.id, isPreselected } });
 
   expect(setLineBarber(cart, 0, RIZKY.id).tip.barberId).toBe(expectedBarber.id);
+});
+
+test('a removed line is not restored into the next sale', () => {
+  const nextCart = { ...EMPTY_CART, clientId: 'next-sale' };
+
+  expect(restoreLine(nextCart, buildCart([HAIRCUT]), 0).lines).toEqual([]);
 });

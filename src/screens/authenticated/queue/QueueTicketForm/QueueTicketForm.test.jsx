@@ -1,8 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { BARBER, BRANCH, buildCustomer, createErrorResponse } from '../../../../test/builders';
-import { fillFields, pressButton, pressControl } from '../../../../test/interactions';
+import {
+  fillFields,
+  pressAndLoseResponse,
+  pressButton,
+  pressControl,
+} from '../../../../test/interactions';
 import { buildTicket, QUEUE_STUBS, STAFF_WITH_TWO_BARBERS } from '../../../../test/queue';
+import { createRecordStubs } from '../../../../test/recordStubs';
 import { renderScreen } from '../../../../test/renderScreen';
 import { HAIRCUT } from '../../../../test/sales';
 import { QueueTicketFormScreen } from '.';
@@ -13,7 +19,7 @@ function renderForm({ records, params } = {}) {
   return renderScreen(QueueTicketFormScreen, {
     role: 'cashier',
     records: { services: [HAIRCUT], customers: [CUSTOMER], ...records },
-    stubs: QUEUE_STUBS,
+    stubs: { ...QUEUE_STUBS, ...createRecordStubs('queue', buildTicket) },
     params,
   });
 }
@@ -87,4 +93,19 @@ test('sends the same id when saving again after a failure', async () => {
 
   const [firstTicket, secondTicket] = getSentTickets(server);
   expect(secondTicket.id).toBe(firstTicket.id);
+});
+
+test('stores the corrected ticket after a lost response', async () => {
+  const device = await renderForm();
+  await fillFields({ Name: 'Yog' });
+  await pressAndLoseResponse(device, 'Add ticket');
+
+  await fillFields({ Name: 'Yoga' });
+  await pressControl('checkbox', /Haircut/);
+  await pressButton('Add ticket');
+
+  await screen.findByText('Yoga has ticket 1');
+  expect(device.server.getRecords('queue')).toMatchObject([
+    { name: 'Yoga', serviceIds: [HAIRCUT.id] },
+  ]);
 });

@@ -7,13 +7,15 @@ import { useActiveBranch } from '../../../../hooks/branches';
 import { useQueueTickets } from '../../../../hooks/queue';
 import { useServices } from '../../../../hooks/services';
 import { useBarbers } from '../../../../hooks/staff';
+import { useDates } from '../../../../hooks/useDates';
 import { useWaitEstimates } from '../shared/useWaitEstimates';
 
 const createOption = ({ id, name }) => ({ value: id, label: name });
 
 function WaitNotice({ control }) {
   const { t } = useTranslation('queue');
-  const draftTicket = { ...useWatch({ control }), status: 'waiting' };
+  const { today } = useDates();
+  const draftTicket = { ...useWatch({ control }), id: 'draft', date: today, status: 'waiting' };
   const wait = useWaitEstimates([...useQueueTickets(), draftTicket]).getWait(draftTicket);
 
   return (

@@ -6,7 +6,6 @@ import { FormScreen } from '../../../../containers/forms/FormScreen';
 import { useActiveBranch } from '../../../../hooks/branches';
 import { useCustomer } from '../../../../hooks/customers';
 import { useCreateTicket } from '../../../../hooks/queue';
-import { useNewRecordId } from '../../../../hooks/useNewRecordId';
 import { useSubmit } from '../../../../hooks/useSubmit';
 import { TicketChoicesCard } from './TicketChoicesCard';
 import { TicketCustomerCard } from './TicketCustomerCard';
@@ -16,10 +15,8 @@ export function QueueTicketFormScreen({ navigation, route }) {
   const toast = useToast();
   const branchId = useActiveBranch().id;
   const createTicket = useCreateTicket();
-  const id = useNewRecordId();
   const form = useForm({
     defaultValues: {
-      id,
       name: '',
       customerId: route.params?.customerId ?? null,
       barberId: null,

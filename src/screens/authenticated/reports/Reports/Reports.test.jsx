@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { BRANCH, buildBranch, createErrorResponse } from '../../../../test/builders';
+import { BRANCH, buildBranch, buildService, createErrorResponse } from '../../../../test/builders';
 import { pressButton, pressControl } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { buildReport } from '../../../../test/reports';
@@ -34,6 +34,17 @@ async function renderReports(response = buildReport()) {
 }
 
 describe('figures', () => {
+  test('does not call a ranked product a service', async () => {
+    const pomade = buildService({ name: 'Pomade', type: 'product' });
+    const topServices = [{ serviceId: pomade.id, name: 'Pomade', qty: 2, salesTotal: 170_000 }];
+    const { server, sync } = await renderReports(buildReport({ topServices }));
+
+    server.saveRecord('services', pomade);
+    await sync();
+
+    expect(screen.getByText('Top services and products')).toBeOnTheScreen();
+  });
+
   test('shows the refunds of a period without sales', async () => {
     await renderReports(
       buildReport({

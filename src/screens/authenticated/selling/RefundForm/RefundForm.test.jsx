@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildRefund, buildShift, createErrorResponse } from '../../../../test/builders';
+import {
+  buildRefund,
+  buildShift,
+  createErrorResponse,
+  HttpResponse,
+} from '../../../../test/builders';
 import {
   listRequestBodies,
   renderSaleScreen,
@@ -84,4 +89,20 @@ test('explains that a refund needs an open shift', async () => {
   await renderRefundForm({ openShifts: [] });
 
   expect(await screen.findByText('No shift is open')).toBeOnTheScreen();
+});
+
+test('a corrected retry shows the refund that was stored', async () => {
+  const response = jest
+    .fn()
+    .mockReturnValueOnce(new HttpResponse(504, '<h1>Gateway Timeout</h1>', 'text/html'))
+    .mockReturnValue(buildRefund({ amount: 45_000, method: 'cash' }));
+  await renderRefundForm({ response });
+  await pressButton(ADD_HAIRCUT);
+  await submitWithReason('Refund Rp45.000');
+  await screen.findByText(/^The server is not available/);
+
+  await pressButton(ADD_HAIRCUT);
+  await submitWithReason(/^Refund Rp/);
+
+  expect(await screen.findByText(/a refund of Rp45\.000 \(Cash\)/)).toBeOnTheScreen();
 });

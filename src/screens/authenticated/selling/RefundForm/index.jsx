@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, ChoiceField, EmptyState, FormCard, SwitchField } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { LoadingScreen } from '../../../../containers/layout/LoadingScreen';
+import { translateEnum } from '../../../../domain/enums';
 import { formatRupiah, sumBy } from '../../../../domain/money';
 import {
   calculateRefundAmount,
@@ -39,7 +40,14 @@ function RefundForm({ sale, openShifts, navigation }) {
   const chosenLines = choices.map(({ line }) => line);
   const canRestock = hasTrackedProduct(chosenLines, services);
 
-  const submit = useSubmit(form, async ({ method, shiftId, restock, reason }) => {
+  function describeStoredRecord(refund) {
+    return t('refund.stored', {
+      amount: formatRupiah(refund.amount),
+      method: translateEnum(t, 'common:methods', refund.method),
+    });
+  }
+
+  async function saveRefund({ method, shiftId, restock, reason }) {
     const refund = await createRefund.mutateAsync({
       lines: choices.map(({ line, qty }) => ({ id: line.id, qty })),
       method,
@@ -53,7 +61,9 @@ function RefundForm({ sale, openShifts, navigation }) {
       refundId: refund.id,
       isNew: true,
     });
-  });
+  }
+
+  const submit = useSubmit(form, saveRefund, { describeStoredRecord });
 
   return (
     <SaleFormScreen

@@ -42,6 +42,14 @@ test('marks a shift without a count as "Not counted"', async () => {
   expect(await screen.findByText('Not counted')).toBeOnTheScreen();
 });
 
+test('shows the closing date of a shift of several days', async () => {
+  const times = { openedAt: '2027-01-04T02:00:00Z', closedAt: '2027-01-06T14:00:00Z' };
+
+  await renderHistory([{ ...buildShiftDetail({ countedCash: 150_000 }), ...times }]);
+
+  expect(await screen.findByText('09:00 – 6 Jan, 21:00')).toBeOnTheScreen();
+});
+
 test('opens the summary of a shift', async () => {
   const { getCurrentRoute } = await renderHistory([OPEN_SHIFT]);
 

@@ -32,13 +32,13 @@ function describeClosing(closing, adjusted, t) {
 export function ShiftRow({ shift, showBranch }) {
   const { t } = useTranslation('shifts');
   const navigation = useNavigation();
-  const { formatTime } = useDates();
+  const { formatTimeRange } = useDates();
   const branch = useRecordBranch(shift.branchId);
   const openingLabel = useOpeningLabel(shift);
   const summary = getAdjustedSummary(shift);
   const closingText = summary && describeClosing(shift.summary, summary, t);
   const period = shift.closedAt
-    ? `${formatTime(shift.openedAt, branch.timeZone)} – ${formatTime(shift.closedAt, branch.timeZone)}`
+    ? formatTimeRange(shift.openedAt, shift.closedAt, branch.timeZone)
     : openingLabel;
 
   return (

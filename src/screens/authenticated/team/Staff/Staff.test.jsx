@@ -60,6 +60,15 @@ test('marks staff whose only branch is archived', async () => {
   expect(screen.getByText('No branch')).toBeOnTheScreen();
 });
 
+test.each([
+  ['2025-03-01T00:00:00Z', 'Expired'],
+  ['2999-03-01T00:00:00Z', 'Invited'],
+])('marks an invitation that is valid until %s as %s', async (invitationExpiresAt, label) => {
+  await renderStaff([buildStaff({ invitationStatus: 'sent', invitationExpiresAt })]);
+
+  expect(screen.getByText(label)).toBeOnTheScreen();
+});
+
 test('searches by e-mail address', async () => {
   await renderStaff([BARBER, FAILED_INVITEE]);
 
