@@ -6,6 +6,7 @@ import { CORRECTIONS_SCENARIO } from './corrections';
 import { ADMIN_FIXES_SCENARIO, CASHIER_FIXES_SCENARIO } from './everydayFixes';
 import { EXTREME_CONTENT_SCENARIO } from './extremeContent';
 import { FAULT_SCENARIO } from './faults';
+import { FORMS_SCENARIO } from './forms';
 import { GUEST_SCENARIO } from './guest';
 import { LATE_SHIFT_SCENARIO } from './lateShifts';
 import { NEW_BUSINESS_SCENARIO } from './newBusiness';
@@ -28,6 +29,7 @@ export const SCENARIOS = {
   corrections: CORRECTIONS_SCENARIO,
   reviews: REVIEW_SCENARIO,
   'late-shifts': LATE_SHIFT_SCENARIO,
+  forms: FORMS_SCENARIO,
   faults: FAULT_SCENARIO,
   restore: RESTORE_SCENARIO,
   'extreme-content': EXTREME_CONTENT_SCENARIO,
