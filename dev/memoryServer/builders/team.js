@@ -10,6 +10,7 @@ export const buildStaff = defineBuilder(({ role = 'barber' }) => ({
   email: null,
   userId: null,
   commissionPct: null,
+  overrideAppliesToProducts: true,
   invitationStatus: 'none',
   invitationExpiresAt: null,
 }));

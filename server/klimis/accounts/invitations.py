@@ -64,6 +64,7 @@ def save_invitee(context: RequestContext, values: InvitationCreate) -> Staff:
         # The request comes from a blank form, whose defaults must not replace stored terms.
         if invitee.commission_pct is not None:
             staff_fields.pop("commission_pct", None)
+            staff_fields.pop("override_applies_to_products", None)
         if invitee.branch_ids:
             staff_fields.pop("branch_ids", None)
     return update_staff(context, staff_id=invitee.id, values=StaffUpdate(**staff_fields))

@@ -6,6 +6,7 @@ from klimis.accounts import staff_changes
 from klimis.administration import branches, catalog, customer_merge
 from klimis.branches.schemas import BranchRead, BranchUpdate
 from klimis.catalog.schemas import ServiceRead
+from klimis.catalog.serialization import serialize_service
 from klimis.customers.schemas import CustomerMerge, CustomerRead
 from klimis.http.dependencies import Database
 from klimis.roles import ADMIN_ONLY
@@ -35,7 +36,7 @@ def merge_customers(customer_id: UUID, body: CustomerMerge, database: Database) 
 def delete_service(service_id: UUID, database: Database) -> ServiceRead:
     """`archived` is true if the service appears in a sale and was archived instead."""
     with database.begin_write(ADMIN_ONLY) as context:
-        return ServiceRead.model_validate(catalog.delete_service(context, service_id=service_id))
+        return serialize_service(context, catalog.delete_service(context, service_id=service_id))
 
 
 @router.patch("/staff/{staff_id}", tags=["staff"])

@@ -1,8 +1,8 @@
-"""Works out which price a service had in a branch, and when."""
+"""Works out which price a service had in a branch and with a barber, and when."""
 
 from collections.abc import Collection
 from dataclasses import dataclass
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 from uuid import UUID
 
 from sqlalchemy import or_, select
@@ -10,44 +10,41 @@ from sqlalchemy import or_, select
 from klimis.catalog.models import ServicePrice
 from klimis.database.context import RequestContext
 
-# How long after its replacement an offline device may still sell at a price.
-MAX_CACHED_PRICE_AGE = timedelta(days=30)
 MIN_TIME = datetime.min.replace(tzinfo=UTC)
 MAX_TIME = datetime.max.replace(tzinfo=UTC)
 
 
 @dataclass(frozen=True)
 class PriceHistory:
-    """Every base price of one service, and every override of it in one branch."""
+    """Every base price and barber's price of one service, and its overrides in one branch."""
 
     rows: list[ServicePrice]
 
-    def get_price(self, instant: datetime) -> int:
-        """An override outranks the base price. Of two equals, the one replaced first came first."""
+    def get_price(self, instant: datetime, *, barber_id: UUID | None) -> int:
+        """A barber's price outranks the branch's, and that the base price.
+
+        Of two equals, the one replaced first came first.
+        """
         candidates = [
             row
             for row in self.rows
-            if (row.starts_at or MIN_TIME) <= instant < (row.replaced_at or MAX_TIME)
+            if row.staff_id in (None, barber_id)
+            and (row.starts_at or MIN_TIME) <= instant < (row.replaced_at or MAX_TIME)
         ]
         return min(
-            candidates, key=lambda row: (row.branch_id is None, row.replaced_at or MAX_TIME)
+            candidates,
+            key=lambda row: (
+                row.staff_id is None,
+                row.branch_id is None,
+                row.replaced_at or MAX_TIME,
+            ),
         ).price
 
-    def list_prices_since(self, instant: datetime) -> set[int]:
+    def list_prices_since(self, instant: datetime, *, barber_id: UUID | None) -> set[int]:
         """Return the price at `instant`, and each one that took effect afterwards."""
         change_times = {time for row in self.rows for time in (row.starts_at, row.replaced_at)}
         later_times = [time for time in change_times if time and time > instant]
-        return {self.get_price(time) for time in [instant, *later_times]}
-
-    def is_accepted(self, unit_price: int, *, sold_at: datetime) -> bool:
-        return unit_price in self.list_prices_since(sold_at - MAX_CACHED_PRICE_AGE)
-
-    def find_missed_price(self, unit_price: int, *, sold_at: datetime) -> int | None:
-        """Return the price that a sale at `unit_price` should have had, if that is another one.
-
-        A price that took effect after `sold_at` is no mistake: the device's clock was slow.
-        """
-        return None if unit_price in self.list_prices_since(sold_at) else self.get_price(sold_at)
+        return {self.get_price(time, barber_id=barber_id) for time in [instant, *later_times]}
 
 
 def load_price_histories(

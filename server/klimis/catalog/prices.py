@@ -1,6 +1,7 @@
 """Keeps the price history against which a sale's `unitPrice` is checked."""
 
 from collections.abc import Mapping
+from typing import Literal
 from uuid import UUID, uuid4
 
 from sqlalchemy import ARRAY, Uuid, any_, func, literal, update
@@ -25,7 +26,7 @@ def record_base_prices(context: RequestContext, *, prices: Mapping[UUID, int]) -
     context.session.execute(
         update(ServicePrice)
         .where(ServicePrice.service_id == any_(service_ids))
-        .filter_by(branch_id=None, replaced_at=None)
+        .filter_by(branch_id=None, staff_id=None, replaced_at=None)
         .values(replaced_at=REQUEST_TIME)
     )
     rows = [
@@ -35,17 +36,21 @@ def record_base_prices(context: RequestContext, *, prices: Mapping[UUID, int]) -
     context.session.execute(build_bulk_insert(context, ServicePrice, rows))
 
 
-def replace_branch_prices(
+def replace_overrides(
     context: RequestContext,
     *,
     service: Service,
-    branch_prices: list[BranchPrice],
-    is_new_service: bool = False,
+    id_column: Literal["branch_id", "staff_id"],
+    prices: Mapping[UUID, int],
+    is_new_service: bool,
 ) -> None:
-    """Make `branch_prices` the only overrides of `service`, and keep the others as history."""
-    require_known_branches(context, branch_ids=[entry.branch_id for entry in branch_prices])
-    stored_rows = {(row.branch_id, row.price): row for row in service.branch_prices}
-    requested_keys = {(entry.branch_id, entry.price) for entry in branch_prices}
+    """Make `prices` the only overrides by `id_column`, and keep the others as history."""
+    stored_rows = {
+        (owner_id, row.price): row
+        for row in service.price_overrides
+        if (owner_id := getattr(row, id_column))
+    }
+    requested_keys = set(prices.items())
     if requested_keys == stored_rows.keys():
         return
 
@@ -55,16 +60,34 @@ def replace_branch_prices(
         ServicePrice(
             business_id=context.business_id,
             service_id=service.id,
-            branch_id=branch_id,
             price=price,
             starts_at=None if is_new_service else REQUEST_TIME,
+            **{id_column: owner_id},
         )
-        for branch_id, price in requested_keys - stored_rows.keys()
+        for owner_id, price in requested_keys - stored_rows.keys()
     )
     # Devices pull overrides with the service, so its row needs a new sync version.
     flag_modified(service, "price")
     context.session.flush()
-    context.session.expire(service, ["branch_prices"])
+    context.session.expire(service, ["price_overrides"])
+
+
+def replace_branch_prices(
+    context: RequestContext,
+    *,
+    service: Service,
+    branch_prices: list[BranchPrice],
+    is_new_service: bool = False,
+) -> None:
+    prices = {entry.branch_id: entry.price for entry in branch_prices}
+    require_known_branches(context, branch_ids=prices)
+    replace_overrides(
+        context,
+        service=service,
+        id_column="branch_id",
+        prices=prices,
+        is_new_service=is_new_service,
+    )
 
 
 def change_branch_prices(

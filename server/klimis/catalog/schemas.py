@@ -10,6 +10,8 @@ from klimis.catalog.models import DEFAULT_LOW_STOCK_THRESHOLD, ServiceType
 from klimis.limits import MAX_DURATION_MIN, MAX_LOW_STOCK_THRESHOLD
 from klimis.schemas import OMITTED, Amount, ApiModel, Name, Percent, ShortText
 
+MAX_BARBER_PRICE_COUNT = 500
+
 Duration = Annotated[int, Field(strict=True, ge=0, le=MAX_DURATION_MIN)]
 LowStockThreshold = Annotated[int, Field(strict=True, ge=0, le=MAX_LOW_STOCK_THRESHOLD)]
 
@@ -42,6 +44,27 @@ BranchPriceChanges = Annotated[
 ]
 
 
+class BarberPrice(ApiModel):
+    staff_id: UUID
+    price: Amount | None = Field(default=None, description="Outranks the branch's price.")
+    commission_amount: Amount | None = Field(
+        default=None, description="Rupiah per unit. Outranks every other commission term."
+    )
+
+
+def reject_repeated_barber(barber_prices: list[BarberPrice]) -> list[BarberPrice]:
+    if len({barber_price.staff_id for barber_price in barber_prices}) < len(barber_prices):
+        raise PydanticCustomError("repeated_barber", "each staff_id must occur at most once")
+    return barber_prices
+
+
+BarberPrices = Annotated[
+    list[BarberPrice],
+    Field(max_length=MAX_BARBER_PRICE_COUNT),
+    AfterValidator(reject_repeated_barber),
+]
+
+
 class ServiceCreate(ApiModel):
     id: UUID = Field(default_factory=uuid4, description="Makes a retry safe.")
     name: Name
@@ -50,7 +73,13 @@ class ServiceCreate(ApiModel):
     price: Amount
     duration_min: Duration = 0
     commission_pct: Percent = Decimal(0)
+    commission_amount: Amount | None = Field(
+        default=None, description="Rupiah per unit, instead of `commissionPct`."
+    )
     branch_prices: BranchPrices = Field(default_factory=list)
+    barber_prices: BarberPrices = Field(default_factory=list)
+    is_open_price: bool = Field(default=False, description="The listed price is a minimum.")
+    cost: Amount | None = Field(default=None, description="Of one unit. Only a product has one.")
     track_stock: bool = False
     low_stock_threshold: LowStockThreshold = DEFAULT_LOW_STOCK_THRESHOLD
 
@@ -66,12 +95,24 @@ class ServiceUpdate(ApiModel):
     branch_price_changes: BranchPriceChanges = Field(
         default=OMITTED, description="Keeps the overrides of the other branches."
     )
+    commission_amount: Amount | None = None
+    barber_prices: BarberPrices = Field(default=OMITTED, description="Replaces every entry.")
+    barber_price_changes: BarberPrices = Field(
+        default=OMITTED, description="Keeps omitted barbers and fields. Null removes a value."
+    )
+    is_open_price: bool = OMITTED
+    cost: Amount | None = None
     track_stock: bool = OMITTED
     low_stock_threshold: LowStockThreshold = OMITTED
     archived: bool = OMITTED
 
 
 class ServiceRead(ApiModel):
+    """`cost` is null except for an Admin, and commission terms are null for a barber.
+
+    A cashier receives a barber's own commission only if they share a branch.
+    """
+
     id: UUID
     business_id: UUID
     name: str
@@ -79,8 +120,12 @@ class ServiceRead(ApiModel):
     type: ServiceType
     price: int
     duration_min: int
-    commission_pct: Percent
+    commission_pct: Percent | None
+    commission_amount: int | None
     branch_prices: list[BranchPrice]
+    barber_prices: list[BarberPrice] = Field(default_factory=list)
+    is_open_price: bool
+    cost: int | None
     track_stock: bool
     low_stock_threshold: int
     archived: bool

@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
-from decimal import Decimal
 
 from klimis.checkout import errors
 from klimis.errors import ApiError
@@ -154,14 +153,6 @@ def allocate_total(total: int, line_amounts: Sequence[int]) -> list[int]:
     for index in ranked_indexes[: total - sum(shares)]:
         shares[index] += 1
     return shares
-
-
-def select_commission_pct(
-    *, service_pct: Decimal, override_pct: Decimal | None, has_barber: bool
-) -> Decimal:
-    if not has_barber:
-        return Decimal(0)
-    return service_pct if override_pct is None else override_pct
 
 
 def calculate_points_earned(total: int, *, points_per_amount: int, has_customer: bool) -> int:

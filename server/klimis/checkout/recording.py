@@ -3,6 +3,7 @@ from datetime import datetime
 from klimis.checkout import pricing
 from klimis.checkout.errors import TotalMismatchError
 from klimis.checkout.loyalty import apply_visit
+from klimis.checkout.price_checks import validate_prices
 from klimis.checkout.references import SaleReferences, load_references
 from klimis.checkout.sale_rows import build_sale, build_tip
 from klimis.checkout.schemas import TransactionCreate
@@ -25,7 +26,8 @@ def record_sale(context: RequestContext, *, values: TransactionCreate) -> Transa
     reject_paid_tickets(context, ticket_ids=values.queue_ticket_ids, branch_id=references.branch.id)
 
     created_at = resolve_entry_time(references.shift, values.created_at)
-    validate_references(values, references, created_at)
+    validate_references(values, references)
+    validate_prices(context, values, references, created_at)
     terms = load_terms(context, references, created_at)
     totals = pricing.calculate_totals(build_pricing_input(values, references, terms, created_at))
     if totals.total != values.total:

@@ -4,10 +4,11 @@ from datetime import datetime
 from zoneinfo import ZoneInfo
 
 from klimis.checkout import pricing
+from klimis.checkout.commission import set_commission
+from klimis.checkout.price_checks import find_missed_price
 from klimis.checkout.references import SaleReferences
 from klimis.checkout.schemas import TransactionCreate, TransactionLineCreate
 from klimis.checkout.terms import SaleTerms
-from klimis.money import calculate_percentage
 from klimis.transactions.earnings import Tip
 from klimis.transactions.models import Transaction, TransactionLine
 from klimis.transactions.payments import Payment, PaymentMethod, PaymentPurpose
@@ -68,7 +69,7 @@ def build_sale(
         sale.tip_barber_id = values.tip_barber_id
         sale.tip_barber_name = terms.barbers[values.tip_barber_id].name
     sale.lines = build_lines(sale, lines=values.lines, terms=terms)
-    mark_outdated_prices(sale, references)
+    mark_outdated_prices(sale, references, terms)
     sale.payments = build_payments(sale, split_cash_amount=values.split_cash_amount)
     return sale
 
@@ -92,28 +93,33 @@ def build_line(
     terms: SaleTerms,
 ) -> TransactionLine:
     line_terms = terms.get_line_terms(service_id=line.service_id, barber_id=line.barber_id)
-    return TransactionLine(
+    row = TransactionLine(
         line_index=index,
         service_id=line.service_id,
         name=line_terms.name,
         unit_price=line.unit_price,
+        unit_cost=line_terms.unit_cost,
         qty=line.qty,
         net_amount=net_amount,
         barber_id=line.barber_id,
         barber_name=line_terms.barber_name,
-        commission_pct=line_terms.commission_pct,
-        commission_amount=calculate_percentage(net_amount, line_terms.commission_pct),
         branch_id=sale.branch_id,
         cashier_id=sale.cashier_id,
         business_date=sale.business_date,
         created_at=sale.created_at,
     )
+    set_commission(row, line_terms.commission_rate)
+    return row
 
 
-def mark_outdated_prices(sale: Transaction, references: SaleReferences) -> None:
+def mark_outdated_prices(sale: Transaction, references: SaleReferences, terms: SaleTerms) -> None:
     for line in sale.lines:
         history = references.price_histories[line.service_id]
-        line.missed_price = history.find_missed_price(line.unit_price, sold_at=sale.created_at)
+        is_open_price = (
+            terms.services[line.service_id].is_open_price
+            or references.services[line.service_id].is_open_price
+        )
+        line.missed_price = find_missed_price(line, history, is_open_price=is_open_price)
     sale.has_outdated_price = any(line.missed_price is not None for line in sale.lines)
 
 

@@ -12,8 +12,8 @@ from uuid import UUID
 from pydantic import BaseModel
 
 from klimis.business.models import Business
-from klimis.catalog.models import Service
-from klimis.checkout.pricing import select_commission_pct
+from klimis.catalog.models import Service, ServiceType
+from klimis.checkout.commission import CommissionRate
 from klimis.database.context import RequestContext
 from klimis.database.history import load_snapshot
 from klimis.staff.models import Staff
@@ -21,13 +21,19 @@ from klimis.staff.models import Staff
 
 class ServiceTerms(BaseModel):
     name: str
+    type: ServiceType
+    is_open_price: bool
+    cost: int | None
     commission_pct: Decimal
+    commission_amount: int | None
+    barber_commissions: dict[UUID, int]
     track_stock: bool
 
 
 class BarberTerms(BaseModel):
     name: str
     commission_pct: Decimal | None
+    override_applies_to_products: bool
 
 
 class LoyaltyTerms(BaseModel):
@@ -38,8 +44,9 @@ class LoyaltyTerms(BaseModel):
 @dataclass(frozen=True)
 class LineTerms:
     name: str
+    unit_cost: int | None
     barber_name: str | None
-    commission_pct: Decimal
+    commission_rate: CommissionRate
 
 
 @dataclass(frozen=True)
@@ -50,16 +57,21 @@ class SaleTerms:
 
     def get_line_terms(self, *, service_id: UUID, barber_id: UUID | None) -> LineTerms:
         service = self.services[service_id]
-        barber = self.barbers[barber_id] if barber_id else None
-        return LineTerms(
-            name=service.name,
-            barber_name=barber.name if barber else None,
-            commission_pct=select_commission_pct(
-                service_pct=service.commission_pct,
-                override_pct=barber.commission_pct if barber else None,
-                has_barber=barber is not None,
-            ),
-        )
+        if barber_id is None:
+            return LineTerms(service.name, service.cost, None, CommissionRate())
+        rate = self.select_commission_rate(service_id=service_id, barber_id=barber_id)
+        return LineTerms(service.name, service.cost, self.barbers[barber_id].name, rate)
+
+    def select_commission_rate(self, *, service_id: UUID, barber_id: UUID) -> CommissionRate:
+        service, barber = self.services[service_id], self.barbers[barber_id]
+        if barber_id in service.barber_commissions:
+            return CommissionRate(amount_per_unit=service.barber_commissions[barber_id])
+        is_covered = service.type is ServiceType.SERVICE or barber.override_applies_to_products
+        if barber.commission_pct is not None and is_covered:
+            return CommissionRate(percent=barber.commission_pct)
+        if service.commission_amount is not None:
+            return CommissionRate(amount_per_unit=service.commission_amount)
+        return CommissionRate(percent=service.commission_pct)
 
 
 def load_sale_terms(

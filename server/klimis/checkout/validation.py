@@ -1,7 +1,5 @@
 """Checks of a sale's lines and payment. Each function raises the first error that applies."""
 
-from datetime import datetime
-
 from klimis.catalog.models import ServiceType
 from klimis.checkout import errors
 from klimis.checkout.references import SaleReferences
@@ -46,9 +44,7 @@ def validate_split(
         raise errors.SplitOutOfRangeError
 
 
-def validate_references(
-    values: TransactionCreate, references: SaleReferences, sold_at: datetime
-) -> None:
+def validate_references(values: TransactionCreate, references: SaleReferences) -> None:
     """Check the rules that an Admin overrides by recording the sale from review."""
     if values.customer_id and references.customer is None:
         raise errors.SaleCustomerNotFoundError
@@ -61,5 +57,3 @@ def validate_references(
         service = references.services[line.service_id]
         if service.type is ServiceType.SERVICE and line.barber_id is None:
             raise errors.BarberRequiredError(service_name=service.name)
-        if not references.price_histories[service.id].is_accepted(line.unit_price, sold_at=sold_at):
-            raise errors.PriceMismatchError(service_name=service.name, unit_price=line.unit_price)

@@ -6,12 +6,12 @@ from sqlalchemy import select
 
 from klimis.catalog.models import Service, ServiceType
 from klimis.checkout import errors as checkout_errors
+from klimis.checkout.commission import set_commission
 from klimis.checkout.terms import load_line_terms
 from klimis.corrections.errors import SaleHasNoTipError
 from klimis.corrections.pay import correct_earning
 from klimis.corrections.proration import prorate_commission
 from klimis.database.context import RequestContext
-from klimis.money import calculate_percentage
 from klimis.payroll.models import PayCorrectionCause
 from klimis.staff.models import Staff
 from klimis.transactions.corrections import CorrectedField
@@ -72,8 +72,7 @@ def assign_line(
     )
     line.barber_id = barber_id
     line.barber_name = terms.barber_name
-    line.commission_pct = terms.commission_pct
-    line.commission_amount = calculate_percentage(line.net_amount, terms.commission_pct)
+    set_commission(line, terms.commission_rate)
 
     refund_lines = sale.list_refund_lines(line)
     for index, refund_line in enumerate(refund_lines):

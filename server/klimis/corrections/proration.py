@@ -37,6 +37,7 @@ def prorate_commission(
     refund_line.barber_id = line.barber_id
     refund_line.barber_name = line.barber_name
     refund_line.commission_pct = line.commission_pct
+    refund_line.commission_per_unit = line.commission_per_unit
     refund_line.commission_amount = calculate_share(
         line.commission_amount,
         refunded_part=refund_line.qty + sum(earlier.qty for earlier in earlier_lines),

@@ -7,7 +7,7 @@ To track another column, recreate the table's trigger with it in the condition a
 from collections import defaultdict
 from collections.abc import Collection
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import UTC, datetime
 from typing import Any, Protocol, TypeVar
 from uuid import UUID
 
@@ -65,7 +65,16 @@ def load_snapshot(
 
 def list_all_terms(context: RequestContext, record: Record, schema: type[TermsT]) -> list[TermsT]:
     """Return the current terms of `record`, followed by every earlier version of them."""
-    query = select(ReplacedVersion.column_values).filter_by(record_id=record.id)
+    return list_terms_since(context, record, schema, datetime.min.replace(tzinfo=UTC))
+
+
+def list_terms_since(
+    context: RequestContext, record: Record, schema: type[TermsT], instant: datetime
+) -> list[TermsT]:
+    """Return the current terms of `record`, followed by those replaced after `instant`."""
+    query = select(ReplacedVersion.column_values).where(
+        ReplacedVersion.record_id == record.id, ReplacedVersion.replaced_at > instant
+    )
     return [
         Snapshot({record.id: column_values}).get_terms(record, schema)
         for column_values in [{}, *context.session.scalars(query)]

@@ -40,6 +40,7 @@ class CommissionLineRead(EarningRead):
     qty: int
     net_amount: int
     commission_pct: JsonDecimal
+    commission_per_unit: int | None = Field(description="Replaces `commissionPct` if not null.")
     commission_amount: int
     is_refund: bool = Field(default=False, description="The quantity and amounts are negative.")
 

@@ -35,6 +35,7 @@ def list_contributions(sale: Transaction) -> list[Contribution]:
     contributions = [Contribution(HourlySales, hour_key, calculate_hourly_amounts(sale))]
     for line in sale.lines:
         contributions += generate_line_contributions(sale, line)
+        contributions += generate_cost_contributions(sale, line)
     if sale.tip_amount:
         barber_key = build_key(sale, barber_id=sale.tip_barber_id)
         contributions.append(
@@ -83,6 +84,19 @@ def generate_line_contributions(
             build_key(record, barber_id=line.barber_id),
             amounts | {"commission_total": line.commission_amount},
         )
+
+
+def generate_cost_contributions(sale: Transaction, line: TransactionLine) -> Iterator[Contribution]:
+    """A refund takes back the cost of its units only if they return to the shelf."""
+    if line.unit_cost is None:
+        return
+    key = build_key(sale, service_id=line.service_id)
+    yield Contribution(DailyServiceSales, key, {"cost_total": line.unit_cost * line.qty})
+    for refund in sale.paid_refunds:
+        qty = sum(each.qty for each in refund.lines if each.line_id == line.id)
+        if qty and refund.restock:
+            key = build_key(refund, service_id=line.service_id)
+            yield Contribution(DailyServiceSales, key, {"cost_total": -line.unit_cost * qty})
 
 
 def generate_refund_contributions(refund: Refund) -> Iterator[Contribution]:

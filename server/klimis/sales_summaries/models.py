@@ -65,6 +65,7 @@ class DailyServiceSales(SummaryModel):
 
     service_id: Mapped[UUID] = mapped_column(primary_key=True)
     qty: Mapped[int]
+    cost_total: Mapped[int] = mapped_column(server_default="0")
 
 
 SUMMARY_MODELS = (HourlySales, DailyBarberSales, DailyServiceSales)

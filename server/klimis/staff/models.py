@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from klimis.clock import get_current_time
@@ -35,6 +35,7 @@ class Staff(SyncedMixin, TenantModel):
     branch_ids: Mapped[list[UUID]]
     # Overrides the service's rate when not null, even at 0.
     commission_pct: Mapped[Decimal | None]
+    override_applies_to_products: Mapped[bool] = mapped_column(default=True, server_default=true())
     performs_services: Mapped[bool]
     active: Mapped[bool] = mapped_column(default=True)
     invitation_status: Mapped[InvitationStatus] = mapped_column(default=InvitationStatus.NONE)

@@ -9,10 +9,11 @@ from klimis.roles import Role
 from klimis.schemas import OMITTED, ApiModel, Name, Percent
 from klimis.staff.models import InvitationStatus, Staff
 
+COMMISSION_FIELDS = ("commission_pct", "override_applies_to_products")
 ADMIN_ONLY_FIELDS = (
     "email",
     "user_id",
-    "commission_pct",
+    *COMMISSION_FIELDS,
     "invitation_status",
     "invitation_expires_at",
 )
@@ -33,6 +34,7 @@ class StaffFields(ApiModel):
     branch_ids: BranchIds = Field(default_factory=list, description="Optional only for an Admin.")
     performs_services: bool = Field(default=False, description="Always true for a barber.")
     commission_pct: Percent | None = None
+    override_applies_to_products: bool = True
 
 
 class StaffCreate(StaffFields):
@@ -45,11 +47,15 @@ class StaffUpdate(ApiModel):
     branch_ids: BranchIds = OMITTED
     performs_services: bool = OMITTED
     commission_pct: Percent | None = None
+    override_applies_to_products: bool = OMITTED
     active: bool = OMITTED
 
 
 class StaffRead(ApiModel):
-    """`email`, `userId`, `commissionPct` and `invitation*` are null except for an Admin."""
+    """`email`, `userId`, the commission terms and `invitation*` are null except for an Admin.
+
+    `GET /sync` also gives a cashier the commission terms of those who share a branch.
+    """
 
     id: UUID
     business_id: UUID
@@ -61,6 +67,7 @@ class StaffRead(ApiModel):
     email: str | None
     user_id: UUID | None
     commission_pct: Percent | None
+    override_applies_to_products: bool | None
     invitation_status: InvitationStatus | None
     invitation_expires_at: datetime | None
 

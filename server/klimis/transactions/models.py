@@ -48,7 +48,8 @@ class TransactionLine(EarningMixin, TenantModel):
         *build_earning_indexes("transaction_lines"),
         CheckConstraint("qty > 0", name="qty_is_positive"),
         CheckConstraint(
-            "commission_amount BETWEEN 0 AND net_amount", name="commission_is_in_range"
+            "commission_amount BETWEEN 0 AND COALESCE(commission_per_unit * qty, net_amount)",
+            name="commission_is_in_range",
         ),
     )
 
@@ -59,12 +60,16 @@ class TransactionLine(EarningMixin, TenantModel):
     unit_price: Mapped[int]
     # The price that applied at the time of the sale, if `unit_price` did not.
     missed_price: Mapped[int | None]
+    # Null unless the item was a product with a cost. No response includes it.
+    unit_cost: Mapped[int | None]
     qty: Mapped[int] = mapped_column(SmallInteger)
     # The line's share of the sale's total, after discounts.
     net_amount: Mapped[int]
     barber_id: Mapped[UUID | None]
     barber_name: Mapped[str | None]
     commission_pct: Mapped[Decimal]
+    # Null if the commission is `commission_pct` of `net_amount`.
+    commission_per_unit: Mapped[int | None]
     commission_amount: Mapped[int]
     # With a server default to return, SQLAlchemy inserts all of a sale's lines in one statement.
     voided: Mapped[bool] = mapped_column(server_default=false())

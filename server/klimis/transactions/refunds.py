@@ -53,6 +53,7 @@ class RefundLine(TenantModel):
     barber_id: Mapped[UUID | None]
     barber_name: Mapped[str | None]
     commission_pct: Mapped[Decimal]
+    commission_per_unit: Mapped[int | None]
 
     # Copied from the refund, which a barber cannot read.
     branch_id: Mapped[UUID]
