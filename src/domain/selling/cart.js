@@ -108,8 +108,8 @@ export function setLineQuantity(cart, lineIndex, qty) {
 }
 
 /**
- * Puts back the line that `previousCart` had at `lineIndex`, and the discounts and tip that its
- * removal invalidated. Does nothing if that sale or the line's ticket is gone.
+ * Puts back the line that `previousCart` had at `lineIndex`, and the discounts, tip and payment
+ * that its removal invalidated. Does nothing if that sale or the line's ticket is gone.
  */
 export function restoreLine(cart, previousCart, lineIndex) {
   const line = previousCart.lines[lineIndex];
@@ -122,6 +122,7 @@ export function restoreLine(cart, previousCart, lineIndex) {
     voucher: cart.voucher ?? previousCart.voucher,
     pointsRedeemed: cart.customerId === previousCart.customerId ? previousCart.pointsRedeemed : 0,
     tip: cart.tip ?? previousCart.tip,
+    payment: cart.lines.length > 0 ? cart.payment : previousCart.payment,
     notices: previousCart.notices,
   };
   return setLinesWithinLimits(restoredCart, lines);

@@ -10,7 +10,7 @@ import {
   RIZKY,
   SHAVE,
 } from '../../test/carts';
-import { setLineBarber, updatePayment } from './cart';
+import { restoreLine, setLineBarber, setLineQuantity, updatePayment } from './cart';
 import { addTicket } from './cartTickets';
 import { revalidateCart } from './cartRevalidation';
 
@@ -136,6 +136,13 @@ test('resets the payment method with the last line', () => {
   const cart = revalidateCart(updatePayment(EMPTY_CART, { method: 'qris' }), CONTEXT);
 
   expect(cart).toMatchObject({ payment: { method: 'cash' }, notices: [{ code: 'method_reset' }] });
+});
+
+test('undoing the removal of the last line brings back the payment method', () => {
+  const cart = updatePayment(buildCart([HAIRCUT]), { method: 'qris' });
+  const emptiedCart = revalidateCart(setLineQuantity(cart, 0, 0), CONTEXT);
+
+  expect(restoreLine(emptiedCart, cart, 0).payment.method).toBe('qris');
 });
 
 test.each(paymentCases.vouchers)('uses a voucher $expectedUseCount times for $name', (testCase) => {
