@@ -29,6 +29,7 @@ function pullChanges({ server, query, staff }) {
     hasMore: false,
     serverTime: new Date().toISOString(),
     currentStaff: staff,
+    counter: null,
   };
 }
 

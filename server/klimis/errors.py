@@ -41,6 +41,20 @@ class BranchForbiddenError(ForbiddenError):
     code = "branch_forbidden"
 
 
+class CounterForbiddenError(ForbiddenError):
+    code = "counter_forbidden"
+
+
+class OperatorRequiredError(ForbiddenError):
+    code = "operator_required"
+
+
+class OperatorRejectedError(ForbiddenError):
+    """Not a 401, which tells a counter that its own token is revoked."""
+
+    code = "operator_rejected"
+
+
 class NotFoundError(ApiError):
     status_code = HTTPStatus.NOT_FOUND
     code = "not_found"

@@ -20,6 +20,7 @@ from klimis.corrections.router import router as corrections_router
 from klimis.customers.router import router as customers_router
 from klimis.database.engine import create_database_engine, create_session_factory
 from klimis.database.watchdog import DatabaseWatchdog
+from klimis.devices.router import router as devices_router
 from klimis.entries.router import router as entries_router
 from klimis.exports.router import router as exports_router
 from klimis.http.admission import RequestSlots, admit_request
@@ -56,6 +57,7 @@ ROUTERS = (
     catalog_router,
     corrections_router,
     customers_router,
+    devices_router,
     entries_router,
     exports_router,
     health_router,

@@ -9,6 +9,7 @@ import klimis.cash_movements.models
 import klimis.catalog.models
 import klimis.customers.models
 import klimis.database.history
+import klimis.devices.models
 import klimis.payroll.models
 import klimis.queue.models
 import klimis.reviews.models

@@ -21,6 +21,7 @@ from klimis.accounts.password_changes import revoke_tokens_and_reset_codes
 from klimis.accounts.schemas import AccountDelete
 from klimis.accounts.sessions import confirm_password
 from klimis.attendance.models import Attendance
+from klimis.devices.pins import delete_pin
 from klimis.staff.models import InvitationStatus, Staff
 from klimis.text import normalize_name
 
@@ -43,6 +44,7 @@ def detach_staff(session: Session, staff: Staff) -> None:
     staff.email = None
     staff.active = False
     staff.invitation_status = InvitationStatus.NONE
+    delete_pin(session, staff)
     session.execute(
         update(Attendance)
         .filter_by(business_id=staff.business_id, staff_id=staff.id)

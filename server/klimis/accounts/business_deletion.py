@@ -19,6 +19,7 @@ from klimis.branches.models import DEFAULT_TIME_ZONE
 from klimis.business.models import Business
 from klimis.clock import get_current_time
 from klimis.database.changes import lock_business
+from klimis.devices.service import revoke_all_devices
 from klimis.roles import Role
 from klimis.staff.models import InvitationStatus, Staff
 
@@ -85,6 +86,7 @@ def schedule_deletion(session: Session, auth: AuthContext, *, requester: Staff) 
     session.add(deletion)
     session.execute(delete(AuthSession).filter_by(business_id=business_id))
     session.execute(delete(Invitation).filter_by(business_id=business_id))
+    revoke_all_devices(session, business_id=business_id)
     for staff in members:
         if staff.email and is_current_or_recent_admin(staff):
             send_cancellation_link(session, auth, deletion, admin=staff, email=staff.email)

@@ -7,6 +7,7 @@ from sqlalchemy import delete, exists, select
 from klimis.accounts.models import AuthSession, Invitation
 from klimis.clock import get_current_time
 from klimis.database.context import RequestContext
+from klimis.devices.pins import delete_pin
 from klimis.roles import Role
 from klimis.staff.errors import LastAdminError
 from klimis.staff.models import InvitationStatus, Staff
@@ -22,9 +23,10 @@ def require_remaining_admin(context: RequestContext) -> None:
 
 
 def revoke_access(context: RequestContext, staff: Staff) -> None:
-    """Delete the tokens and the invitation of `staff`, so that reactivation restores neither."""
+    """Delete the tokens, invitation and PIN of `staff`, so that reactivation restores none."""
     context.session.execute(delete(AuthSession).where(AuthSession.staff_id == staff.id))
     context.session.execute(delete(Invitation).where(Invitation.staff_id == staff.id))
+    delete_pin(context.session, staff)
     if staff.user_id is None:
         staff.invitation_status = InvitationStatus.NONE
 

@@ -14,6 +14,8 @@ from klimis.errors import BranchForbiddenError, NotFoundError, UnauthenticatedEr
 from klimis.roles import Role
 
 REQUEST_ROLE = "klimis_request"
+# The `staff_id` of a caller that is not a person. Policies see NULL instead.
+NO_STAFF_ID = UUID(int=0)
 
 RecordT = TypeVar("RecordT", bound=TenantModel)
 
@@ -25,6 +27,12 @@ class Caller:
     name: str
     role: Role
     branch_ids: list[UUID]
+    # Set for a counter device. The other fields then describe its operator, if it names one.
+    device_id: UUID | None = None
+
+    @property
+    def is_counter(self) -> bool:
+        return self.device_id is not None
 
     @property
     def is_admin(self) -> bool:

@@ -26,7 +26,9 @@ def create_review(context: RequestContext, *, values: ReviewCreate) -> tuple[Rev
     """Return the review of `values.client_id`, and whether this call created it."""
     if stored_review := find_review(context, client_id=values.client_id):
         return stored_review, False
-    if not context.caller.is_admin and values.staff_id != context.caller.staff_id:
+    if context.caller.is_counter:
+        context.caller.require_branch(values.branch_id)
+    elif not context.caller.is_admin and values.staff_id != context.caller.staff_id:
         raise ForbiddenError
 
     author = context.get_record(Staff, values.staff_id)

@@ -10,7 +10,7 @@ from dataclasses import dataclass
 from typing import Annotated, cast
 from uuid import UUID
 
-from fastapi import Depends, Header
+from fastapi import Depends, Header, Request
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.orm import Session, sessionmaker
@@ -21,8 +21,14 @@ from klimis.database.context import (
     RequestContext,
     enter_token_context,
 )
-from klimis.errors import DatabaseRestoredError, ForbiddenError, UnauthenticatedError
-from klimis.http.tokens import decode_access_token
+from klimis.errors import (
+    CounterForbiddenError,
+    DatabaseRestoredError,
+    ForbiddenError,
+    UnauthenticatedError,
+)
+from klimis.http.counter_access import CounterRequest, get_counter_access
+from klimis.http.tokens import PersonalToken, decode_access_token
 from klimis.localization import Language, parse_language
 from klimis.roles import Role
 from klimis.settings import Settings
@@ -33,9 +39,16 @@ class CallerDatabase:
     """Opens transactions as the holder of an access token."""
 
     session_factory: sessionmaker[Session]
-    auth_session_id: UUID
+    identity: PersonalToken | CounterRequest
     # Sent with an outbox entry: the latest restore that the device has handled, or "none".
     known_restore_id: str | None = None
+
+    @property
+    def auth_session_id(self) -> UUID:
+        """The account routes act on this session. A counter has none."""
+        if isinstance(self.identity, CounterRequest):
+            raise CounterForbiddenError
+        return self.identity.auth_session_id
 
     @contextmanager
     def begin_read(self, allowed_roles: Collection[Role]) -> Iterator[RequestContext]:
@@ -61,13 +74,22 @@ class CallerDatabase:
                 raise DatabaseRestoredError
             yield context
 
+    @contextmanager
+    def begin_unlocked_write(self, allowed_roles: Collection[Role]) -> Iterator[RequestContext]:
+        """Open a transaction without the write lock, which cannot write a row that devices pull."""
+        with self.session_factory.begin() as session:
+            yield self._enter_context(session, allowed_roles)
+
     def authorize_caller(self, allowed_roles: Collection[Role]) -> Caller:
         """Check the token and the role before work that must not hold a connection."""
         with self.begin_read(allowed_roles) as context:
             return context.caller
 
     def _enter_context(self, session: Session, allowed_roles: Collection[Role]) -> RequestContext:
-        context = enter_token_context(session, auth_session_id=self.auth_session_id)
+        if isinstance(self.identity, CounterRequest):
+            context = self.identity.enter_context(session, allowed_roles)
+        else:
+            context = enter_token_context(session, auth_session_id=self.identity.auth_session_id)
         if context.caller.role not in allowed_roles:
             raise ForbiddenError
         return context
@@ -95,15 +117,21 @@ BearerCredentials = Annotated[
 
 
 async def get_caller_database(
+    request: Request,
     credentials: BearerCredentials,
     settings: AppSettings,
     session_factory: UnrestrictedSessionFactory,
     x_restore_id: Annotated[str | None, Header(include_in_schema=False)] = None,
+    x_operator_id: Annotated[UUID | None, Header(include_in_schema=False)] = None,
 ) -> CallerDatabase:
     if credentials is None:
         raise UnauthenticatedError
-    auth_session_id = decode_access_token(credentials.credentials, settings)
-    return CallerDatabase(session_factory, auth_session_id, known_restore_id=x_restore_id)
+    token = decode_access_token(credentials.credentials, settings)
+    if isinstance(token, PersonalToken):
+        return CallerDatabase(session_factory, token, known_restore_id=x_restore_id)
+    access = get_counter_access(request.method, request.scope["path"])
+    counter_request = CounterRequest(token, access, operator_id=x_operator_id)
+    return CallerDatabase(session_factory, counter_request, known_restore_id=x_restore_id)
 
 
 Database = Annotated[CallerDatabase, Depends(get_caller_database)]

@@ -1,5 +1,6 @@
-"""Access tokens. A token names one `AuthSession` row, so deleting that row revokes it."""
+"""Access tokens. A token names one `AuthSession` or `Device` row, through which it is revoked."""
 
+from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
 from uuid import UUID
@@ -10,6 +11,19 @@ from klimis.errors import UnauthenticatedError
 from klimis.settings import Settings
 
 TOKEN_ALGORITHM = "HS256"
+# The required claims of a personal token, and those of a device token.
+CLAIM_SETS = ({"sid", "exp"}, {"did", "bid"})
+
+
+@dataclass(frozen=True)
+class PersonalToken:
+    auth_session_id: UUID
+
+
+@dataclass(frozen=True)
+class DeviceToken:
+    business_id: UUID
+    device_id: UUID
 
 
 def encode_access_token(
@@ -19,21 +33,29 @@ def encode_access_token(
     return jwt.encode(claims, settings.jwt_secret.get_secret_value(), TOKEN_ALGORITHM)
 
 
+def encode_device_token(settings: Settings, *, business_id: UUID, device_id: UUID) -> str:
+    """The token has no expiry, because nobody at a counter has a password to sign in again."""
+    claims = {"did": str(device_id), "bid": str(business_id)}
+    return jwt.encode(claims, settings.jwt_secret.get_secret_value(), TOKEN_ALGORITHM)
+
+
 def decode_claims(access_token: str, settings: Settings) -> dict[str, Any]:
     try:
-        return jwt.decode(
-            access_token,
-            settings.jwt_secret.get_secret_value(),
-            algorithms=[TOKEN_ALGORITHM],
-            options={"require": ["sid", "exp"]},
+        claims = jwt.decode(
+            access_token, settings.jwt_secret.get_secret_value(), algorithms=[TOKEN_ALGORITHM]
         )
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError from error
+    if not any(claims.keys() >= required_claims for required_claims in CLAIM_SETS):
+        raise UnauthenticatedError
+    return claims
 
 
-def decode_access_token(access_token: str, settings: Settings) -> UUID:
-    """Verify `access_token` and return the id of its `AuthSession`."""
-    return UUID(decode_claims(access_token, settings)["sid"])
+def decode_access_token(access_token: str, settings: Settings) -> PersonalToken | DeviceToken:
+    claims = decode_claims(access_token, settings)
+    if "did" in claims:
+        return DeviceToken(business_id=UUID(claims["bid"]), device_id=UUID(claims["did"]))
+    return PersonalToken(auth_session_id=UUID(claims["sid"]))
 
 
 def decode_tenant_key(access_token: str, settings: Settings) -> UUID:
@@ -42,4 +64,4 @@ def decode_tenant_key(access_token: str, settings: Settings) -> UUID:
     That is its business, or its session if release 1.0 issued the token.
     """
     claims = decode_claims(access_token, settings)
-    return UUID(claims.get("bid", claims["sid"]))
+    return UUID(claims.get("bid") or claims["sid"])

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from klimis.database.engine import create_database_engine, create_session_factory
 from klimis.http.dependencies import CallerDatabase
+from klimis.http.tokens import PersonalToken
 from klimis.imports import service
 from klimis.imports.child_process import MAX_PARSING_CPU_SECONDS, limit_cpu_time
 from klimis.imports.fields import ColumnIndexes
@@ -54,6 +55,7 @@ class ImportJob:
     def _connect_database(self) -> Iterator[CallerDatabase]:
         engine = create_database_engine(self.settings)
         try:
-            yield CallerDatabase(create_session_factory(engine), self.auth_session_id)
+            token = PersonalToken(self.auth_session_id)
+            yield CallerDatabase(create_session_factory(engine), token)
         finally:
             engine.dispose()

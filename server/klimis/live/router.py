@@ -14,9 +14,10 @@ from sqlalchemy.orm import Session, sessionmaker
 from klimis.database.context import Caller
 from klimis.errors import UnauthenticatedError
 from klimis.http.admission import get_client_address
+from klimis.http.counter_access import CounterAccess, CounterRequest
 from klimis.http.dependencies import AppSettings, CallerDatabase, UnrestrictedSessionFactory
 from klimis.http.slots import TooManyRequestsError
-from klimis.http.tokens import decode_access_token, decode_tenant_key
+from klimis.http.tokens import DeviceToken, decode_access_token, decode_tenant_key
 from klimis.live.schemas import AuthenticationMessage
 from klimis.live.slots import SocketSlots, create_socket_slots
 from klimis.live.subscriptions import SubscriptionRegistry
@@ -83,11 +84,15 @@ async def serve_token_holder(
     websocket: WebSocket, settings: Settings, session_factory: sessionmaker[Session]
 ) -> None:
     access_token = await receive_access_token(websocket)
-    database = CallerDatabase(session_factory, decode_access_token(access_token, settings))
+    token = decode_access_token(access_token, settings)
+    database = CallerDatabase(
+        session_factory,
+        CounterRequest(token, CounterAccess.DEVICE) if isinstance(token, DeviceToken) else token,
+    )
     tenant_key = decode_tenant_key(access_token, settings)
     slots: SocketSlots = websocket.app.state.socket_slots
     async with (
-        slots.token_sockets.acquire_slot(database.auth_session_id),
+        slots.token_sockets.acquire_slot(token),
         slots.business_sockets.acquire_slot(tenant_key),
         asyncio.TaskGroup() as task_group,
     ):

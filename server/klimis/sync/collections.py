@@ -40,7 +40,7 @@ class Pull:
         """The caller's shifts that are not closed, or have changed since the device's last pull."""
         known_version = self.start_version if self.since_version is None else self.since_version
         query = select(Shift.id).where(
-            Shift.cashier_id == self.context.caller.staff_id,
+            match_caller_shifts(self),
             or_(
                 Shift.status == ShiftStatus.OPEN,
                 Shift.status == ShiftStatus.UNCOUNTED,
@@ -54,6 +54,12 @@ def match_any_row(_pull: Pull) -> ColumnElement[bool]:
     return true()
 
 
+def match_caller_shifts(pull: Pull) -> ColumnElement[bool]:
+    """A counter holds the shifts of all its operators, which a policy limits to its branch."""
+    caller = pull.context.caller
+    return true() if caller.is_counter else Shift.cashier_id == caller.staff_id
+
+
 def match_current_tickets(pull: Pull) -> ColumnElement[bool]:
     """A device shows an active ticket until it learns of its end, so it gets every change."""
     if pull.since_version is not None:
@@ -65,8 +71,13 @@ def match_current_tickets(pull: Pull) -> ColumnElement[bool]:
 
 def match_own_sales(pull: Pull) -> ColumnElement[bool]:
     """Match the sales of the caller's shifts, and revised ones, as a device keeps receipts."""
-    is_revised = and_(IS_REVISED, Transaction.cashier_id == pull.context.caller.staff_id)
-    return or_(Transaction.shift_id.in_(pull.shift_ids), is_revised)
+    caller = pull.context.caller
+    is_own_sale = (
+        Transaction.shift_id.in_(select(Shift.id))
+        if caller.is_counter
+        else Transaction.cashier_id == caller.staff_id
+    )
+    return or_(Transaction.shift_id.in_(pull.shift_ids), and_(IS_REVISED, is_own_sale))
 
 
 @dataclass(frozen=True)

@@ -56,7 +56,8 @@ class VersionHistory:
 def calculate_scope(caller: Caller, database_epoch: str) -> str:
     """Hash everything, apart from the version, on which a device's snapshot depends."""
     branch_ids = [] if caller.is_admin else sorted(caller.branch_ids)
-    scope = [database_epoch, caller.business_id, caller.staff_id, caller.role, branch_ids]
+    owner_id = caller.device_id or caller.staff_id
+    scope = [database_epoch, caller.business_id, owner_id, caller.role, branch_ids]
     return sha256(to_json(scope)).hexdigest()[:SCOPE_LENGTH]
 
 

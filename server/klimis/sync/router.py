@@ -1,5 +1,8 @@
-from fastapi import APIRouter
+from typing import Annotated
 
+from fastapi import APIRouter, Query
+
+from klimis.devices.service import record_sync
 from klimis.http.dependencies import Database, RequestLanguage
 from klimis.localization import Language
 from klimis.roles import ANY_ROLE
@@ -9,10 +12,30 @@ from klimis.sync.schemas import SyncRead
 
 router = APIRouter(prefix="/sync", tags=["sync"])
 
+UnsentCount = Annotated[
+    int,
+    Query(
+        alias="unsentCount",
+        ge=0,
+        le=1_000_000,
+        description="How many entries a counter device has not sent. `GET /devices` shows it.",
+    ),
+]
+
 
 @router.get("")
-def pull_changes(database: Database, language: RequestLanguage, since: str = "") -> SyncRead:
+def pull_changes(
+    database: Database, language: RequestLanguage, since: str = "", unsent_count: UnsentCount = 0
+) -> SyncRead:
     """Return the records that changed after the cursor `since`, or all of them without it."""
+    page = read_page_after_any_restore(database, since, language)
+    if page.counter and not page.has_more:
+        with database.begin_unlocked_write(ANY_ROLE) as context:
+            record_sync(context, unsent_count=unsent_count)
+    return page
+
+
+def read_page_after_any_restore(database: Database, since: str, language: Language) -> SyncRead:
     try:
         return read_page(database, since, language)
     except UnrecordedRestoreError:

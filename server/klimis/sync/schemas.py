@@ -8,6 +8,7 @@ from klimis.business.schemas import BusinessRead
 from klimis.cash_movements.schemas import CashMovementRead
 from klimis.catalog.schemas import ServiceRead
 from klimis.customers.schemas import CustomerRead
+from klimis.devices.schemas import CounterRead
 from klimis.queue.schemas import QueueTicketRead
 from klimis.reviews.schemas import ReviewRead
 from klimis.schemas import ApiModel
@@ -38,7 +39,8 @@ class SyncRead(ApiModel):
         "is not the last one's id, or `none` without any, gets 409 `database_restored`."
     )
     server_time: datetime
-    current_staff: StaffRead
+    current_staff: StaffRead | None = Field(description="Null only for a counter device.")
+    counter: CounterRead | None = Field(description="Null except for a counter device.")
     business: BusinessRead | None = Field(description="Null if unchanged.")
     branches: list[BranchRead]
     staff: list[StaffRead]

@@ -5,6 +5,7 @@ from sqlalchemy import bindparam, func, select
 from klimis.business.models import Business, SyncCounter
 from klimis.clock import get_current_time
 from klimis.database.context import RequestContext
+from klimis.devices.service import serialize_counter
 from klimis.localization import Language
 from klimis.staff.models import Staff
 from klimis.staff.schemas import serialize_staff
@@ -24,10 +25,9 @@ HEADER_QUERY = (
     select(
         Staff, Business, SyncCounter, func.get_database_identity(), func.pg_postmaster_start_time()
     )
-    .select_from(Staff)
-    .join(Business)
+    .select_from(Business)
     .join(SyncCounter)
-    .where(Staff.id == bindparam("staff_id"))
+    .outerjoin(Staff, Staff.id == bindparam("staff_id"))
 )
 
 
@@ -72,7 +72,8 @@ def pull_changes(context: RequestContext, *, since: str, language: Language) -> 
             "cash_movements": page.rows["cash_movements"] + page.rows["drawer_payments"],
             "tombstones": page.tombstones,
             "business": business if is_first_page and is_business_changed else None,
-            "current_staff": serialize_staff(current_staff, caller.role),
+            "current_staff": current_staff and serialize_staff(current_staff, caller.role),
+            "counter": serialize_counter(context),
             "cursor": encode_sync_cursor(next_cursor),
             "has_more": page.next_position is not None,
             "reset": is_first_page and cursor.version is None,

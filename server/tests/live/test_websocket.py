@@ -163,3 +163,20 @@ def test_socket_past_the_tokens_limit_is_closed(address, barber, connect_device)
         websocket.send(json.dumps({"accessToken": barber.access_token}))
 
         assert receive_close_code(websocket) == 1013
+
+
+def test_counter_is_notified_without_an_operator(shop, cashier, connect_device):
+    websocket = connect_device(shop.add_counter())
+
+    add_ticket(cashier, shop.branch)
+
+    assert receive_message(websocket) == CHANGED_MESSAGE
+
+
+def test_revoking_a_counter_closes_its_socket(shop, connect_device):
+    counter = shop.add_counter()
+    websocket = connect_device(counter)
+
+    shop.admin.delete(f"/devices/{counter.device['id']}")
+
+    assert receive_close_code(websocket) == router.UNAUTHENTICATED_CLOSE_CODE

@@ -6,6 +6,7 @@ from klimis.catalog.models import Service
 from klimis.clock import get_current_time
 from klimis.roles import Role
 from tests.support import attendance, auth, corrections, payroll, queue, reviews, sales
+from tests.support.counter import put_pin
 from tests.support.responses import get_success_body
 from tests.support.shop import Shop
 
@@ -19,17 +20,28 @@ class Scenario:
         self.admin = self.shop.admin
         self.cashier = self.shop.add_member(Role.CASHIER, name="Sari")
         self.barber = self.shop.add_member(Role.BARBER, name="Dimas")
+        other_branch = self.shop.add_branch()
         self.other_branch_cashier = self.shop.add_member(
-            Role.CASHIER, name="Ayu", branch_ids=[self.shop.add_branch().id]
+            Role.CASHIER, name="Ayu", branch_ids=[other_branch.id]
         )
         self.other_business_admin = Shop(client, name="Cukur Pagi").admin
         now = get_current_time()
         self.shop.insert_record(Restore, backup_at=now, restored_at=now)
 
+        self._add_counters(other_branch)
         self._add_catalog()
         self._add_sales()
         self._add_team_records()
         self._add_payslips()
+
+    def _add_counters(self, other_branch):
+        self.counter = self.shop.add_counter()
+        self.admin_operator = self.counter.select_operator(self.admin)
+        self.cashier_operator = self.counter.select_operator(self.cashier)
+        self.barber_operator = self.counter.select_operator(self.barber)
+        self.other_branch_counter = self.shop.add_counter(other_branch)
+        self.other_branch_operator = self.other_branch_counter.select_operator(self.admin)
+        put_pin(self.admin, self.barber).raise_for_status()
 
     def _add_catalog(self):
         self.product = self.shop.add_product(price=100_000, commission_pct=5, track_stock=True)

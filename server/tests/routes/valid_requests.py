@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from tests.routes.cases import (
     accounts,
     customers,
+    devices,
     files,
     payroll,
     reports,
@@ -20,6 +21,7 @@ from tests.routes.cases import (
 ROUTE_CASES = {
     **accounts.CASES,
     **customers.CASES,
+    **devices.CASES,
     **files.CASES,
     **payroll.CASES,
     **reports.CASES,
@@ -54,6 +56,7 @@ def build_path_values(scenario, route):
         "attendance_id": scenario.attendance["id"],
         "branch_id": scenario.branch.id,
         "customer_id": scenario.customer.id,
+        "device_id": scenario.counter.device["id"],
         "movement_id": scenario.cash_movement["id"],
         "payslip_id": payslip["id"],
         "refund_id": scenario.refund["id"],

@@ -8,24 +8,20 @@ from klimis.accounts.sessions import issue_access_token
 from klimis.database.context import enter_staff_context
 
 
-class Member:
-    """A staff member signed in on one device, with an HTTP client's methods."""
+class TokenHolder:
+    """Has an HTTP client's methods."""
 
-    def __init__(self, client, staff):
-        self.id = staff.id
-        self.name = staff.name
-        self.email = staff.email
-        self._business_id = staff.business_id
+    def __init__(self, client, access_token):
+        self.access_token = access_token
         self._client = client
         self._state = client.app.state
-        with self._state.session_factory.begin() as session:
-            self.access_token = issue_access_token(
-                session, staff=staff, settings=self._state.settings
-            )
+
+    def _build_headers(self):
+        return {"Authorization": f"Bearer {self.access_token}"}
 
     def send_request(self, method, path, *, json=None, headers=None, **options):
         """Send an authenticated request. `json` may hold UUIDs, dates and enums."""
-        headers = {"Authorization": f"Bearer {self.access_token}", **(headers or {})}
+        headers = self._build_headers() | (headers or {})
         if json is not None:
             # Unlike the client's encoder, this one lets a test send NaN and lone surrogates.
             options["content"] = dumps(json, default=to_jsonable_python)
@@ -37,6 +33,20 @@ class Member:
     put = partialmethod(send_request, "PUT")
     patch = partialmethod(send_request, "PATCH")
     delete = partialmethod(send_request, "DELETE")
+
+
+class Member(TokenHolder):
+    """A staff member signed in on one device."""
+
+    def __init__(self, client, staff):
+        state = client.app.state
+        with state.session_factory.begin() as session:
+            access_token = issue_access_token(session, staff=staff, settings=state.settings)
+        super().__init__(client, access_token)
+        self.id = staff.id
+        self.name = staff.name
+        self.email = staff.email
+        self._business_id = staff.business_id
 
     @contextmanager
     def open_sql_session(self):

@@ -16,7 +16,9 @@ from klimis.roles import Role
 from klimis.staff.models import InvitationStatus, Staff
 from klimis.text import normalize_name
 from klimis.vouchers.models import Voucher, VoucherKind
+from tests.support.counter import Counter, build_device
 from tests.support.member import Member
+from tests.support.responses import get_success_body
 
 PASSWORD = "gunting-dan-sisir"
 PASSWORD_HASH = bcrypt.hashpw(PASSWORD.encode(), bcrypt.gensalt(MIN_BCRYPT_ROUNDS)).decode()
@@ -87,6 +89,10 @@ class Shop:
         }
         staff = self.insert_record(Staff, role=role, name=name, **defaults | values)
         return Member(self._client, staff)
+
+    def add_counter(self, branch=None):
+        response = self.admin.post("/devices", json=build_device(branch or self.branch))
+        return Counter(self._client, get_success_body(response))
 
     def add_service(self, *, name="Haircut", price=50_000, **values):
         defaults = {"type": ServiceType.SERVICE, "duration_min": 30, "commission_pct": 40}

@@ -1,0 +1,76 @@
+"""The requests that a counter device may send. It is refused every route that is not listed.
+
+A listed route still checks its own roles, of which a counter has at most a cashier's.
+"""
+
+import re
+from collections.abc import Collection
+from dataclasses import dataclass
+from enum import Enum, auto
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from klimis.database.context import RequestContext
+from klimis.database.counter_context import enter_device_context, enter_operator_context
+from klimis.errors import CounterForbiddenError, ForbiddenError, OperatorRequiredError
+from klimis.http.tokens import DeviceToken
+from klimis.roles import Role
+
+
+class CounterAccess(Enum):
+    # Runs as the device and ignores the operator, so the result is the same for all of them.
+    DEVICE = auto()
+    # Any operator. A barber may also make the changes that otherwise need a cashier.
+    QUEUE = auto()
+    ANY_OPERATOR = auto()
+    SELLING_OPERATOR = auto()
+    NONE = auto()
+
+
+# Regular expressions for "METHOD /path".
+REQUEST_PATTERNS = {
+    CounterAccess.DEVICE: ("GET /sync", "POST /reviews"),
+    CounterAccess.QUEUE: (r"\w+ /queue(/.+)?",),
+    CounterAccess.ANY_OPERATOR: (r"\w+ /attendance(/.+)?",),
+    CounterAccess.SELLING_OPERATOR: (
+        r"\w+ /(bookings|customers|shifts|transactions)(/.+)?",
+        r"GET /(branches|services|staff|vouchers)(/[^/]+)?",
+        r"GET /(business|reviews)",
+    ),
+}
+
+
+def get_counter_access(method: str, path: str) -> CounterAccess:
+    for access, patterns in REQUEST_PATTERNS.items():
+        if any(re.fullmatch(pattern, f"{method} {path}") for pattern in patterns):
+            return access
+    return CounterAccess.NONE
+
+
+@dataclass(frozen=True)
+class CounterRequest:
+    token: DeviceToken
+    access: CounterAccess
+    operator_id: UUID | None = None
+
+    def enter_context(self, session: Session, allowed_roles: Collection[Role]) -> RequestContext:
+        device_context = enter_device_context(
+            session, business_id=self.token.business_id, device_id=self.token.device_id
+        )
+        if self.access is CounterAccess.NONE:
+            raise CounterForbiddenError
+        if self.access is CounterAccess.DEVICE:
+            return device_context
+        if self.operator_id is None:
+            raise OperatorRequiredError
+
+        is_queue_change = self.access is CounterAccess.QUEUE and Role.BARBER not in allowed_roles
+        context = enter_operator_context(
+            device_context,
+            operator_id=self.operator_id,
+            barber_role=Role.CASHIER if is_queue_change else Role.BARBER,
+        )
+        if self.access is CounterAccess.SELLING_OPERATOR and context.caller.role is Role.BARBER:
+            raise ForbiddenError
+        return context
