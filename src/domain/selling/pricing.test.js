@@ -30,7 +30,7 @@ function priceCase({ loyalty, customer, pointsRedeemed = 0, voucher, ...cart }) 
 
 describe('shared pricing cases', () => {
   test.each(pricingCases)('$name', ({ input, expected }) => {
-    // Only the server allocates the total to lines and computes commission.
+    // commission.test.js checks these two.
     const { netAmounts, commissionAmounts, ...expectedResult } = expected;
 
     expect(priceCase(input)).toEqual(expectedResult);

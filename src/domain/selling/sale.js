@@ -1,8 +1,17 @@
 import { calculatePointsEarned } from '../customers/points';
+import { addLineCommissions } from './commission';
 import { calculateTotals } from './pricing';
 
 /** Returns the body of `POST /transactions` and the record shown until the server responds. */
-export function buildSale({ cart, payment, shiftId, customer, staffList, pointsPerAmount }) {
+export function buildSale({
+  cart,
+  payment,
+  shiftId,
+  customer,
+  services = [],
+  staffList,
+  pointsPerAmount,
+}) {
   const { totalBeforePoints, ...totals } = calculateTotals(cart);
   const pointsEarned = calculatePointsEarned({ total: totals.total, customer, pointsPerAmount });
   const getStaffName = (staffId) => staffList.find(({ id }) => id === staffId)?.name ?? null;
@@ -30,7 +39,7 @@ export function buildSale({ cart, payment, shiftId, customer, staffList, pointsP
   const record = {
     ...payload,
     ...totals,
-    lines: payload.lines.map((line, index) => ({
+    lines: addLineCommissions(payload, { services, staffList }).map((line, index) => ({
       ...line,
       name: cart.lines[index].name,
       barberName: getStaffName(line.barberId),

@@ -76,12 +76,13 @@ export function calculateShiftSummary({
   };
 }
 
-/** Sums the `commissionAmount` that the server stored on each line, by barber, highest first. */
+/** Sums each line's `commissionAmount` by barber, highest first. Returns null if one is unknown. */
 function sumCommissions(sales, refunds) {
   const commissions = new Map();
   const listLines = (records) => records.filter(isPaid).flatMap((record) => record.lines);
   const negateLine = (line) => ({ ...line, commissionAmount: -line.commissionAmount });
   const lines = [...listLines(sales), ...listLines(refunds).map(negateLine)];
+  if (lines.some((line) => line.barberId && line.commissionAmount == null)) return null;
   for (const { barberId, barberName, commissionAmount } of lines) {
     if (!barberId) continue;
     const amount = (commissions.get(barberId)?.amount ?? 0) + commissionAmount;
@@ -97,7 +98,7 @@ export function getAdjustedSummary({ status, summary, adjustedSummary }) {
 
 /**
  * Builds the body of `GET /shifts/{id}` from the records on the device. Like the server, it leaves
- * failed records out of the totals. `summary.commissions` is null until the shift and its sales sync.
+ * failed records out of the totals. The summary is provisional until the shift and its sales sync.
  */
 export function buildLocalShiftDetail({ shift, sales, cashMovements, refunds = [], reviews }) {
   const countedSales = sales.filter((sale) => !isFailed(sale));
@@ -111,7 +112,8 @@ export function buildLocalShiftDetail({ shift, sales, cashMovements, refunds = [
       refunds,
       cashMovements: cashMovements.filter((movement) => !isFailed(movement)),
     }),
-    commissions: isFullySynced ? sumCommissions(countedSales, refunds) : null,
+    commissions: sumCommissions(countedSales, refunds),
+    isProvisional: !isFullySynced,
   };
   return {
     ...shift,
@@ -124,6 +126,6 @@ export function buildLocalShiftDetail({ shift, sales, cashMovements, refunds = [
   };
 }
 
-export function isSummaryProvisional(shift) {
-  return shift.status === 'closed' && !shift.summary?.commissions;
+export function isSummaryProvisional({ status, summary }) {
+  return status === 'closed' && (!summary || summary.isProvisional === true);
 }

@@ -72,8 +72,14 @@ describe('commissions', () => {
     expect(buildDetail({ sales: [sale] }).summary.commissions).toEqual([]);
   });
 
-  test('are null while a sale is pending', () => {
-    const sales = [buildTransaction({ syncStatus: 'pending' })];
+  test('include a pending sale', () => {
+    const sales = [buildCommissionSale('Agus', 20_000, { syncStatus: 'pending' })];
+
+    expect(buildDetail({ sales }).summary.commissions).toMatchObject([{ amount: 20_000 }]);
+  });
+
+  test('are null while the commission of a pending sale is unknown', () => {
+    const sales = [buildCommissionSale('Agus', null, { syncStatus: 'pending' })];
 
     expect(buildDetail({ sales }).summary.commissions).toBeNull();
   });

@@ -6,6 +6,7 @@ import { buildSale } from '../../../../domain/selling/sale';
 import { useBusiness } from '../../../../hooks/business';
 import { useCartActions, useCartCustomer } from '../../../../hooks/cart';
 import { useAdapters } from '../../../../hooks/runtime';
+import { useServices } from '../../../../hooks/services';
 import { useStaffList } from '../../../../hooks/staff';
 import { useOutboxActions } from '../../../../hooks/sync';
 
@@ -16,6 +17,7 @@ export function useCheckout({ cart, payment, shiftId }) {
   const { recordSale } = useOutboxActions();
   const { clearCart } = useCartActions();
   const customer = useCartCustomer();
+  const services = useServices();
   const staffList = useStaffList();
   const { pointsPerAmount } = useBusiness();
   const [isSaving, setIsSaving] = useState(false);
@@ -38,7 +40,9 @@ export function useCheckout({ cart, payment, shiftId }) {
     setFailure(null);
     setIsSaving(true);
     try {
-      await recordSale(buildSale({ cart, payment, shiftId, customer, staffList, pointsPerAmount }));
+      await recordSale(
+        buildSale({ cart, payment, shiftId, customer, services, staffList, pointsPerAmount }),
+      );
     } catch (error) {
       // API and storage errors have a `code`. Any other error is a defect.
       if (!error.code) crashReporter.captureError(error);

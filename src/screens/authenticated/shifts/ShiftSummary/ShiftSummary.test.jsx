@@ -45,10 +45,13 @@ test("sums a barber's commission over the paid sales", async () => {
   expect(screen.getByLabelText('Agus: Rp27.750')).toBeOnTheScreen();
 });
 
-test('shows commission as pending for a shift that was closed offline', async () => {
-  await renderShiftScreen(ShiftSummaryScreen, { prepare: closeOffline });
+test('shows commission for a shift that was closed offline', async () => {
+  const lines = [buildTransactionLine({ commissionAmount: 24_000 })];
+  const transactions = [buildTransaction({ shiftId: OPEN_SHIFT.id, lines })];
 
-  expect(screen.getByText('Pending until this shift syncs')).toBeOnTheScreen();
+  await renderShiftScreen(ShiftSummaryScreen, { records: { transactions }, prepare: closeOffline });
+
+  expect(screen.getByLabelText('Agus: Rp24.000')).toBeOnTheScreen();
 });
 
 test("replaces the provisional summary with the server's after the sync", async () => {
