@@ -62,3 +62,14 @@ test('a close is not dated before the sales that it counted', async () => {
 
   expect(closedAt).toBe(sale.createdAt);
 });
+
+test('an opening is not dated before the previous close', async () => {
+  const { outboxActions } = (await startOfflineDevice()).runtime;
+  moveDeviceClock(2 * millisecondsInHour);
+  const { closedAt } = await outboxActions.closeShift({ shiftId: OPEN_SHIFT.id, countedCash: 0 });
+  moveDeviceClock(-millisecondsInHour);
+
+  const { openedAt } = await outboxActions.openShift({ openingCash: 100_000 });
+
+  expect(openedAt).toBe(closedAt);
+});

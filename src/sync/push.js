@@ -12,14 +12,14 @@ function findFailedDependency(entry, entries) {
   return entries.find(({ id, status }) => status === 'failed' && dependencyIds.includes(id));
 }
 
-function buildReviewRequest(entry) {
+function buildReviewRequest(entry, entries) {
   const { id, type, staffId, branchId, payload, error, createdAt } = entry;
   const body = {
     clientId: id,
     entryType: type,
     staffId,
     branchId,
-    payload: ENTRY_TYPES[type]?.buildReviewPayload?.(entry) ?? payload,
+    payload: ENTRY_TYPES[type]?.buildReviewPayload?.(entry, entries) ?? payload,
     errorCode: error.code,
     errorMessage: error.message,
     createdAt,
@@ -99,7 +99,8 @@ export async function pushPendingEntries(context) {
 /** A rejected upload stays failed on the device with its `uploadError`, and blocks no other. */
 async function uploadEntry({ apiClient, outboxStore, responsesStore, isCurrent }, entry) {
   try {
-    const review = await sendRecord(apiClient, buildReviewRequest(entry));
+    const request = buildReviewRequest(entry, outboxStore.getState().entries);
+    const review = await sendRecord(apiClient, request);
     const applyResponse = (records) => records.putRecord('reviews', review);
     if (isCurrent()) responsesStore.getState().addResponse({ body: review, applyResponse });
   } catch (error) {

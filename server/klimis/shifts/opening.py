@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import ColumnElement, and_, exists, func, select
 
 from klimis.branches.models import Branch
 from klimis.clock import get_business_date, resolve_device_time
@@ -25,7 +25,7 @@ def find_open_shift(context: RequestContext, *, new_shift: Shift) -> Shift | Non
 
 
 def open_shift(context: RequestContext, *, values: ShiftOpen) -> Shift:
-    """Return the new shift, or the open shift, with another id, into which it was merged."""
+    """Return the new shift, or the shift, with another id, into which it was merged."""
     branch = context.get_record(Branch, values.branch_id)
     context.caller.require_branch(branch.id)
     if branch.archived:
@@ -33,17 +33,50 @@ def open_shift(context: RequestContext, *, values: ShiftOpen) -> Shift:
 
     new_shift = build_shift(context, values=values, cashier_id=context.caller.staff_id)
     current_shift = find_open_shift(context, new_shift=new_shift)
-    if current_shift is None or not is_mergeable(new_shift, current_shift):
-        return insert_shift(context, new_shift)
+    if current_shift is None or not is_mergeable(context, new_shift, current_shift):
+        return find_enclosing_shift(context, new_shift) or insert_shift(context, new_shift)
     if new_shift.opened_at < current_shift.opened_at:
         current_shift.opened_at = new_shift.opened_at
         current_shift.opening_cash = new_shift.opening_cash
     return current_shift
 
 
-def is_mergeable(new_shift: Shift, current_shift: Shift) -> bool:
+def is_mergeable(context: RequestContext, new_shift: Shift, current_shift: Shift) -> bool:
     is_overlapping = new_shift.closed_at is None or new_shift.closed_at > current_shift.opened_at
-    return is_overlapping and new_shift.business_date == current_shift.business_date
+    return is_overlapping and has_continuous_cash(context, new_shift, current_shift)
+
+
+def has_continuous_cash(context: RequestContext, shift: Shift, other_shift: Shift) -> bool:
+    """The drawer's cash can be replaced, with no record, overnight and after each close."""
+    if shift.business_date != other_shift.business_date:
+        return False
+    earlier_time, later_time = sorted([shift.opened_at, other_shift.opened_at])
+    is_closed_between = exists().where(
+        match_same_drawer(shift),
+        Shift.business_date == shift.business_date,
+        Shift.closed_at > earlier_time,
+        Shift.closed_at <= later_time,
+    )
+    return not context.session.scalar(select(is_closed_between))
+
+
+def find_enclosing_shift(context: RequestContext, new_shift: Shift) -> Shift | None:
+    """Return the ended shift whose count includes the cash of `new_shift`."""
+    # The response to an earlier merge may have been lost.
+    is_match = and_(
+        Shift.opened_at == new_shift.opened_at, Shift.opening_cash == new_shift.opening_cash
+    )
+    if new_shift.closed_at is None:
+        # Before an Admin's close, the cashier may have closed offline and begun the next shift.
+        is_match |= func.coalesce(Shift.closed_by_id, Shift.cashier_id) == Shift.cashier_id
+    query = select(Shift).where(
+        match_same_drawer(new_shift),
+        Shift.business_date == new_shift.business_date,
+        Shift.opened_at <= new_shift.opened_at,
+        Shift.closed_at > new_shift.opened_at,
+        is_match,
+    )
+    return context.session.scalar(query.order_by(Shift.opened_at.desc()).limit(1))
 
 
 def build_shift(context: RequestContext, *, values: ShiftOpen, cashier_id: UUID) -> Shift:
@@ -67,11 +100,12 @@ def build_shift(context: RequestContext, *, values: ShiftOpen, cashier_id: UUID)
 
 
 def insert_shift(context: RequestContext, new_shift: Shift) -> Shift:
-    """Store `new_shift` on its own. Of a drawer's two open shifts, the later date stays open."""
+    """Store `new_shift` on its own. Of a drawer's two open shifts, only one stays open."""
     current_shift = find_open_shift(context, new_shift=new_shift)
     if current_shift and new_shift.status is ShiftStatus.OPEN:
-        is_later_date = new_shift.business_date > current_shift.business_date
-        finished_shift = current_shift if is_later_date else new_shift
+        is_later = new_shift.opened_at > current_shift.opened_at
+        is_successor = is_later and not has_continuous_cash(context, new_shift, current_shift)
+        finished_shift = current_shift if is_successor else new_shift
         finished_shift.status = ShiftStatus.UNCOUNTED
         context.session.flush()
     context.session.add(new_shift)

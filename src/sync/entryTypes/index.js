@@ -23,7 +23,8 @@ import * as sale from './sale';
  * @property {Function} [isDuplicate] `(entry, storedEntry)` identifies a repeat with another id.
  * @property {Record<string, Function>} [errorHandlers] By error code, `(context, entry, error)`
  *   handles a rejection that would otherwise fail the entry.
- * @property {Function} [buildReviewPayload] `(entry)` replaces `entry.payload` in its review.
+ * @property {Function} [buildReviewPayload] `(entry, outboxEntries)` replaces `entry.payload` in
+ *   its review.
  * @property {Function} [buildResentFields] `(entry)` returns the fields that change when an
  *   acknowledged entry is sent again after a restore. `entry.record` is the server's record.
  * @property {Function} [describeRejection] `(entry, translate)` returns the notice that replaces a
