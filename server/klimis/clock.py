@@ -17,6 +17,9 @@ def get_business_date(instant: datetime, time_zone: str) -> date:
 def resolve_device_time(device_time: datetime | None) -> datetime:
     """Return `device_time` in UTC, or the current time if it is absent or impossible."""
     now = get_current_time()
-    if device_time is None or not MIN_DEVICE_TIME <= device_time <= now:
+    if device_time is None:
         return now
+    if not MIN_DEVICE_TIME <= device_time <= now:
+        # A device keeps only milliseconds, and uses the result as a lower bound for later entries.
+        return now.replace(microsecond=now.microsecond // 1_000 * 1_000)
     return device_time.astimezone(UTC)

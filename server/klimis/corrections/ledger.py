@@ -91,7 +91,9 @@ def void_payments(
     balances = Counter[PaymentKey]()
     for row in sale.payments:
         shift = context.get_record(Shift, row.shift_id)
-        balances[PaymentKey(shift, row.purpose, row.method, row.moved_at)] += row.amount
+        # With the hand-back's time, what a shift received and what it returns net to one row.
+        moved_at = hand_back.moved_at if hand_back and shift is hand_back.shift else row.moved_at
+        balances[PaymentKey(shift, row.purpose, row.method, moved_at)] += row.amount
 
     purpose = PaymentPurpose.VOIDED_SALE
     moved_amounts = Counter[PaymentKey]()

@@ -61,9 +61,7 @@ def find_hand_back(
     if values.shift_id is None and own_shift.status is not ShiftStatus.OPEN:
         return None
     shift = get_paying_shift(context, sale, shift_id=values.shift_id or sale.shift_id)
-    # With the sale's time, the hand-back cancels the receipt and leaves no row in the drawer.
-    moved_at = sale.created_at if shift is own_shift else get_current_time()
-    return HandBack(shift, split_hand_back(sale, values.method), moved_at)
+    return HandBack(shift, split_hand_back(sale, values.method), get_current_time())
 
 
 def void_earnings(context: RequestContext, sale: Transaction) -> None:

@@ -13,7 +13,7 @@ from klimis.shift_details.schemas import AdjustmentKind, ShiftAdjustmentRead
 from klimis.shifts.models import Shift
 from klimis.transactions.corrections import SaleCorrection
 from klimis.transactions.models import Transaction
-from klimis.transactions.payments import IS_REFUND_OR_VOID_CASH, Payment
+from klimis.transactions.payments import Payment, PaymentMethod
 from klimis.transactions.refunds import Refund, RefundStatus
 
 Adjustments = Iterator[ShiftAdjustmentRead]
@@ -103,14 +103,15 @@ def generate_movement_voids(context: RequestContext, shift: Shift) -> Adjustment
 
 def generate_refunds_after_count(context: RequestContext, shift: Shift) -> Adjustments:
     """An Admin can pay from a shift between its offline count and the arrival of its close."""
-    columns = (Payment.transaction_id, Payment.receipt_no, Payment.moved_at)
+    cash_amount = func.sum(Payment.amount)
     query = (
-        select(*columns, func.sum(Payment.amount))
-        .where(Payment.shift_id == shift.id, IS_REFUND_OR_VOID_CASH)
-        .group_by(*columns)
+        select(Payment.transaction_id, Payment.moved_at, func.max(Payment.receipt_no), cash_amount)
+        .filter_by(shift_id=shift.id, method=PaymentMethod.CASH)
+        .group_by(Payment.transaction_id, Payment.moved_at)
+        .having(cash_amount < 0)
     )
-    for transaction_id, receipt_no, moved_at, amount in context.session.execute(query):
-        if amount < 0 and shift.is_after_count(moved_at):
+    for transaction_id, moved_at, receipt_no, amount in context.session.execute(query):
+        if shift.is_after_count(moved_at):
             yield ShiftAdjustmentRead(
                 id=f"refund:{transaction_id}:{moved_at.isoformat()}",
                 kind=AdjustmentKind.REFUND,

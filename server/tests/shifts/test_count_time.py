@@ -1,5 +1,7 @@
 """Expected cash covers what happened up to the latest count."""
 
+from datetime import datetime
+
 import pytest
 
 from tests.support.sales import (
@@ -7,6 +9,7 @@ from tests.support.sales import (
     close_shift,
     get_shift,
     open_shift,
+    void_sale,
 )
 
 
@@ -93,3 +96,23 @@ def test_recount_adds_the_cash_that_the_closing_count_excluded(
 
     [adjustment] = get_shift(cashier, shift)["adjustments"]
     assert (adjustment["isLatestCount"], adjustment["cashAmount"]) == (True, 50_000)
+
+
+def test_hand_back_after_an_offline_count_keeps_the_difference(
+    admin, cashier, shift, create_sale, get_past_time
+):
+    void_sale(admin, create_sale(createdAt=get_past_time(10)))
+
+    closed_shift = close_shift(cashier, shift, counted_cash=150_000, closedAt=get_past_time(17))
+
+    assert closed_shift["summary"]["cashDifference"] == 0
+    assert [row["cashAfterCount"] for row in closed_shift["adjustments"]] == [-50_000]
+
+
+def test_close_at_the_replaced_time_of_a_sale_counts_it(cashier, shift, create_sale, get_past_time):
+    sale = create_sale(createdAt=get_past_time(10, days_ago=-1))
+    device_time = datetime.fromisoformat(sale["createdAt"]).isoformat(timespec="milliseconds")
+
+    closed_shift = close_shift(cashier, shift, counted_cash=150_000, closedAt=device_time)
+
+    assert closed_shift["summary"]["cashDifference"] == 0
