@@ -1,6 +1,7 @@
 // What the Admin does through the API while the devices sell.
 import { randomUUID } from 'node:crypto';
 
+import { findDeviceShift } from './cashierActions';
 import { fetchAllItems } from './shop';
 
 export function raisePrice({ shop, random }) {
@@ -32,4 +33,16 @@ export async function resolveReviews({ shop, random }) {
     if (random.getBoolean(0.8)) await shop.api.post(`/reviews/${id}/record`);
     else await shop.api.post(`/reviews/${id}/discard`, { reason: 'Entered by mistake' });
   }
+}
+
+/** Records every pending review, oldest first. */
+export async function recordReviews({ shop }) {
+  const reviews = await fetchAllItems(shop.api, '/reviews?status=pending');
+  for (const { id } of reviews.reverse()) await shop.api.post(`/reviews/${id}/record`);
+}
+
+export function closeShift({ shop, device }) {
+  const shiftId = findDeviceShift(device).id;
+  const countedCash = device.drawer.countCash({ shiftId });
+  return shop.api.post('/shifts/close', { shiftId, countedCash, reason: 'The phone is offline' });
 }

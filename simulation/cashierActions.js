@@ -1,4 +1,5 @@
-// What a cashier does on `device`. `confirmed` collects whatever the app reported as saved.
+// What a cashier does on `device`. `confirmedSales` collects what the app reported as saved.
+import { randomUUID } from 'node:crypto';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
 import { ApiError } from '../src/api/errors';
@@ -9,18 +10,21 @@ import { buildSale } from '../src/domain/selling/sale';
 import { findOpenShift, listLocalShifts } from '../src/sync/localRecords';
 
 const getCart = ({ runtime }) => runtime.cartStore.getState().cart;
-const getCashierId = ({ runtime }) => runtime.sessionStore.getState().staff.id;
 
-function findDeviceShift(device) {
+export function findDeviceShift(device) {
   const { localRecordsStore, sessionStore } = device.runtime;
   const shifts = listLocalShifts(localRecordsStore.getState().shifts);
   const branchId = sessionStore.getState().activeBranchId;
-  return findOpenShift(shifts, { staffId: getCashierId(device), branchId });
+  return findOpenShift(shifts, { staffId: device.cashierId, branchId });
 }
 
 async function ensureOpenShift({ device, random }) {
-  const openingCash = random.getInteger(0, 20) * 10_000;
-  return findDeviceShift(device) ?? device.runtime.outboxActions.openShift({ openingCash });
+  const shift = findDeviceShift(device);
+  if (shift) return shift;
+  const id = randomUUID();
+  const float = random.getInteger(5_000, 9_000) * 100;
+  const openingCash = device.drawer.openShift({ shiftId: id, float });
+  return device.runtime.outboxActions.openShift({ id, openingCash });
 }
 
 function buildRandomCart({ device, random }, { barber, customer }) {
@@ -48,7 +52,7 @@ function buildRandomCart({ device, random }, { barber, customer }) {
   return { ...cart, pointsRedeemed: isRedeeming ? pointCount : 0 };
 }
 
-async function buildRandomSale(step) {
+export async function buildRandomSale(step) {
   const { device, random } = step;
   const shift = await ensureOpenShift(step);
   const { business, customers, staff } = device.runtime.localRecordsStore.getState();
@@ -69,29 +73,42 @@ async function buildRandomSale(step) {
   return buildSale({ ...business, cart, payment, shiftId: shift.id, customer, staffList: staff });
 }
 
-export async function confirmSale(step) {
-  const { device, confirmed, countEvent } = step;
-  const sale = await buildRandomSale(step);
+/** `cashAmount` is what the customer really pays in cash, by default as `payload` says. */
+function takePayment({ device, confirmedSales }, { payload }, { cashAmount } = {}) {
+  const { clientId, shiftId, method, total, tipAmount, splitCashAmount } = payload;
+  const enteredAmount = method === 'cash' ? total + tipAmount : splitCashAmount;
+  device.drawer.moveCash(cashAmount ?? enteredAmount, { id: clientId, shiftId });
+  confirmedSales.push({ ...payload, cashierId: device.cashierId });
+}
+
+/** Returns whether the app saved `sale`. `options` go to `takePayment`. */
+export async function saveSale(step, sale, options) {
+  const { outboxActions, cartStore } = step.device.runtime;
   try {
-    await device.runtime.outboxActions.recordSale(sale);
-    confirmed.sales.push({ ...sale.payload, cashierId: getCashierId(device) });
+    await outboxActions.recordSale(sale);
+    takePayment(step, sale, options);
+    return true;
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
-    countEvent('rejectAtPayment');
+    step.countEvent('rejectAtPayment');
+    return false;
+  } finally {
+    await cartStore.getState().clearCart();
   }
-  await device.runtime.cartStore.getState().clearCart();
+}
+
+export async function confirmSale(step) {
+  await saveSale(step, await buildRandomSale(step));
 }
 
 /** After the restart, an empty cart tells the cashier that the sale was saved. */
 export async function killAppDuringConfirm(step) {
-  const { device, random, confirmed } = step;
+  const { device, random } = step;
   const sale = await buildRandomSale(step);
   Promise.allSettled([device.runtime.outboxActions.recordSale(sale)]);
   for (let count = random.getInteger(0, 3); count > 0; count -= 1) await yieldToEventLoop();
   await device.restart();
-  if (getCart(device).clientId !== sale.payload.clientId) {
-    confirmed.sales.push({ ...sale.payload, cashierId: getCashierId(device) });
-  }
+  if (getCart(device).clientId !== sale.payload.clientId) takePayment(step, sale);
 }
 
 export function createCustomer({ device, random }) {
@@ -100,22 +117,32 @@ export function createCustomer({ device, random }) {
   });
 }
 
-export async function payExpense(step) {
-  const { device, random, confirmed } = step;
-  const movement = await device.runtime.outboxActions.addCashMovement({
+export async function recordExpense(step) {
+  return step.device.runtime.outboxActions.addCashMovement({
     shiftId: (await ensureOpenShift(step)).id,
     direction: 'out',
     category: 'expense',
-    amount: random.getInteger(1_000, 30_000),
+    amount: step.random.getInteger(1_000, 30_000),
     note: 'Supplies',
   });
-  confirmed.expenses.push({ ...movement, cashierId: getCashierId(device) });
 }
 
-export async function closeShift({ device, random }) {
+export async function payExpense(step) {
+  const expense = await recordExpense(step);
+  step.device.drawer.moveCash(-expense.amount, expense);
+}
+
+/** A real shortage, such as too much change. */
+export function loseCash({ device, random }) {
+  device.drawer.moveCash(-random.getInteger(1, 50) * 1_000);
+}
+
+export async function closeShift({ device }) {
   const shift = findDeviceShift(device);
-  const countedCash = random.getInteger(0, 2_000) * 1_000;
-  if (shift) await device.runtime.outboxActions.closeShift({ shiftId: shift.id, countedCash });
+  if (!shift) return;
+  const close = { id: randomUUID(), shiftId: shift.id };
+  const countedCash = device.drawer.countCash(close);
+  await device.runtime.outboxActions.closeShift({ ...close, countedCash });
 }
 
 export async function signOutAndIn({ device, server }) {

@@ -20,9 +20,18 @@ import { CONNECTION_OPTIONS } from './connectionOptions';
 const REQUEST_FAULT_PROBABILITY = 0.06;
 const STORAGE_METHODS = ['getItem', 'setItem', 'removeItem', 'getAllKeys', 'multiGet'];
 
-const sendRequest = (config) => getAdapter('http')({ ...config, ...CONNECTION_OPTIONS });
+/**
+ * Dates a pull at its arrival. On a busy machine a device would take a slow response for a clock
+ * error of seconds, which is harmless in a shop but spans hundreds of steps here.
+ */
+async function sendRequest(config) {
+  const response = await getAdapter('http')({ ...config, ...CONNECTION_OPTIONS });
+  if (config.url !== '/sync') return response;
+  const page = { ...JSON.parse(response.data), serverTime: new Date() };
+  return { ...response, data: JSON.stringify(page) };
+}
 
-const REQUEST_FAULTS = {
+export const REQUEST_FAULTS = {
   async loseResponse(config) {
     await Promise.allSettled([sendRequest(config)]);
     throw createNetworkError(config);
@@ -58,7 +67,14 @@ function bindStorageToProcess(appProcess, storage) {
 }
 
 /** A phone that runs the app's real runtime. Its storage outlives the app's process. */
-export function createDevice({ apiUrl, credentials, random, countEvent }) {
+export function createDevice({
+  apiUrl,
+  credentials,
+  drawer,
+  hasReliableClock = true,
+  random,
+  countEvent,
+}) {
   const keyValueStorage = new FakeKeyValueStorage();
   const fileStorage = new FakeKeyValueStorage();
   const secureStorage = new FakeKeyValueStorage();
@@ -72,7 +88,19 @@ export function createDevice({ apiUrl, credentials, random, countEvent }) {
     return REQUEST_FAULTS[faultName](config);
   }
 
+  function trackMerges({ mergedShiftIds }, previous) {
+    if (mergedShiftIds === previous.mergedShiftIds) return;
+    Object.assign(device.mergedShiftIds, mergedShiftIds);
+    countEvent('mergeShift');
+  }
+
   const device = {
+    drawer,
+    hasReliableClock,
+    clockErrorMs: 0,
+    cashierId: null,
+    /** Unlike the outbox's own, this map outlives the app's process. */
+    mergedShiftIds: {},
     hasFaults: false,
     runtime: null,
     crashReporter: new FakeCrashReporter(),
@@ -95,10 +123,20 @@ export function createDevice({ apiUrl, credentials, random, countEvent }) {
         fileStorage: bindStorageToProcess(appProcess, fileStorage),
         secureStorage: bindStorageToProcess(appProcess, secureStorage),
         createId: randomUUID,
+        getDeviceTimeMs: () => Date.now() + device.clockErrorMs,
         crashReporter: device.crashReporter,
         push: new FakePush(),
       });
+      device.runtime.outboxStore.subscribe(trackMerges);
       await device.runtime.start();
+    },
+
+    async syncWithoutFaults() {
+      const { hasFaults } = device;
+      device.hasFaults = false;
+      device.network.setSwitches({ isOffline: false });
+      await device.runtime.syncEngine.syncNow();
+      device.hasFaults = hasFaults;
     },
 
     /** Signs in and pulls, over a connection without faults. */
@@ -106,6 +144,7 @@ export function createDevice({ apiUrl, credentials, random, countEvent }) {
       device.hasFaults = false;
       device.network.setSwitches({ isOffline: false });
       await device.runtime.sessionActions.signIn(credentials);
+      device.cashierId = device.runtime.sessionStore.getState().staff.id;
       await device.runtime.syncEngine.syncNow();
       device.hasFaults = true;
     },

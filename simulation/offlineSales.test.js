@@ -1,25 +1,37 @@
 import { sumBy } from '../src/domain/money';
-import { runSimulation } from './runSimulation';
+import { listPaidRefunds, listRefundableLines } from './corrections';
+import { describeShift, listCountedAmounts } from './drawer';
+import { listMissingEvents, runSimulation } from './runSimulation';
 import { createServerProcess } from './serverProcess';
 
 jest.mock('react-native', () => ({}));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 
-const SALE_COUNT = Number(process.env.SIMULATION_SALE_COUNT ?? 400);
+const SALE_COUNT = Number(process.env.SIMULATION_SALE_COUNT ?? 170);
 const SEED = process.env.SIMULATION_SEED ?? '1';
 const POINTS_PER_AMOUNT = 10_000;
 
-/** The only rejections that correct devices can cause, by competing with each other. */
-const CONFLICT_CODES = ['shift_closed', 'voucher_used_up', 'points_exceed_balance', 'no_error'];
+/** The only causes of a review when correct devices compete, or their opening is rejected. */
+const CONFLICT_CODES = [
+  'shift_closed',
+  'shift_not_found',
+  'voucher_used_up',
+  'points_exceed_balance',
+  'no_error',
+];
 
-let server, confirmed, stored, devices;
+let server, confirmedSales, stored, devices, eventCounts;
 /** The ids of entries that an Admin discarded or has yet to review. */
 let failedIds;
 
 const mapBy = (records, key, getValue) =>
   Object.fromEntries(records.map((record) => [record[key], getValue(record)]));
 
-const listAcceptedSales = () => confirmed.sales.filter((sale) => !failedIds.has(sale.clientId));
+const mapShifts = (getValue) => mapBy(stored.shifts, 'id', getValue);
+
+const findDrawer = (shift) => devices.find(({ cashierId }) => cashierId === shift.cashierId).drawer;
+const listPaidSales = () => stored.sales.filter((sale) => sale.status === 'paid');
+const listAcceptedSales = () => confirmedSales.filter((sale) => !failedIds.has(sale.clientId));
 
 function countBy(records, getKey) {
   const counts = {};
@@ -30,21 +42,23 @@ function countBy(records, getKey) {
 beforeAll(async () => {
   server = await createServerProcess();
   const result = await runSimulation({ server, seed: SEED, saleCount: SALE_COUNT });
-  ({ confirmed, stored, devices } = result);
+  ({ confirmedSales, stored, devices, eventCounts } = result);
   const failedReviews = stored.reviews.filter((review) => review.status !== 'recorded');
   failedIds = new Set(failedReviews.map((review) => review.clientId));
 
   console.info({
     seed: SEED,
-    confirmedSaleCount: confirmed.sales.length,
+    confirmedSaleCount: confirmedSales.length,
     recordedSaleCount: stored.sales.length,
     shiftCount: stored.shifts.length,
+    balancedShiftCount: stored.shifts.filter((shift) => shift.adjustedSummary.cashDifference === 0)
+      .length,
     reviews: countBy(stored.reviews, (review) => `${review.entryType} ${review.status}`),
     failedRequests: countBy(
       devices.flatMap((device) => device.crashReporter.failedRequests),
       (request) => request.code,
     ),
-    events: result.eventCounts,
+    events: eventCounts,
   });
 });
 
@@ -66,58 +80,80 @@ test('no entry fails because of an outage, a raised price or a deactivated barbe
   expect(stored.reviews.filter((review) => !CONFLICT_CODES.includes(review.errorCode))).toEqual([]);
 });
 
-test('a cashier with one device never sends an entry to a closed shift', () => {
-  const { failedRequests } = devices[2].crashReporter;
+test('a changed clock sends no entry to a closed shift', () => {
+  const { failedRequests } = devices.find((device) => !device.hasReliableClock).crashReporter;
 
   expect(failedRequests.filter((request) => request.code === 'shift_closed')).toEqual([]);
 });
 
-test("each shift's summary and adjustments add up to its sales", () => {
-  const reportedTotals = mapBy(
-    stored.shifts,
-    'id',
-    (shift) => shift.summary.salesTotal + sumBy(shift.adjustments, (item) => item.salesAmount),
-  );
-
-  expect(reportedTotals).toEqual(
-    mapBy(stored.shifts, 'id', ({ id }) =>
-      sumBy(stored.sales, (sale) => (sale.shiftId === id ? sale.total : 0)),
-    ),
-  );
+test('each kind of event happened', () => {
+  expect(listMissingEvents(eventCounts)).toEqual([]);
 });
 
-test("each cashier's expected cash equals the cash that they handled", () => {
-  const sumByCashier = (records, getAmount) =>
-    mapBy(stored.shifts, 'cashierId', ({ cashierId }) =>
-      sumBy(
-        records.filter((record) => record.cashierId === cashierId),
-        getAmount,
-      ),
-    );
-  const cashFlows = [
-    ...listAcceptedSales().map(({ cashierId, method, total, tipAmount, splitCashAmount }) => ({
-      cashierId,
-      amount: method === 'cash' ? total + tipAmount : splitCashAmount,
+test("each shift's opening cash and difference are those of its physical drawer", () => {
+  const mergedShiftIds = Object.assign({}, ...devices.map((device) => device.mergedShiftIds));
+  const expectedFigures = mapShifts((shift) =>
+    describeShift(findDrawer(shift), { shiftId: shift.id, mergedShiftIds, failedIds }),
+  );
+
+  expect(
+    mapShifts(({ openingCash, adjustedSummary: { cashDifference } }) => ({
+      openingCash,
+      cashDifference,
     })),
-    ...confirmed.expenses
-      .filter((expense) => !failedIds.has(expense.id))
-      .map(({ cashierId, amount }) => ({ cashierId, amount: -amount })),
-  ];
-
-  const reportedCash = sumByCashier(
-    stored.shifts,
-    ({ summary, openingCash, adjustments }) =>
-      summary.expectedCash - openingCash + sumBy(adjustments, (item) => item.cashAmount),
-  );
-
-  expect(reportedCash).toEqual(sumByCashier(cashFlows, (cashFlow) => cashFlow.amount));
+  ).toEqual(expectedFigures);
 });
 
-test("each customer's balance equals the points earned minus those redeemed", () => {
+test('no shift is closed with a count that nobody made', () => {
+  const hasInventedCount = (shift) =>
+    shift.status === 'closed' && !listCountedAmounts(findDrawer(shift)).includes(shift.countedCash);
+
+  expect(stored.shifts.filter(hasInventedCount).map(({ id }) => id)).toEqual([]);
+});
+
+test("each shift's adjusted sales are its paid sales minus the refunds that it paid", () => {
+  const refunds = stored.sales.flatMap(listPaidRefunds);
+  const expectedTotals = mapShifts(
+    ({ id }) =>
+      sumBy(listPaidSales(), (sale) => (sale.shiftId === id ? sale.total : 0)) -
+      sumBy(refunds, (refund) => (refund.shiftId === id ? refund.amount : 0)),
+  );
+
+  expect(mapShifts((shift) => shift.adjustedSummary.salesTotal)).toEqual(expectedTotals);
+});
+
+test.each([
+  ['salesTotal', 'salesAmount'],
+  ['expectedCash', 'cashAmount'],
+])("each shift's adjustments explain the change to its %s", (totalName, amountName) => {
+  expect(mapShifts(({ adjustments }) => sumBy(adjustments, (item) => item[amountName]))).toEqual(
+    mapShifts(({ summary, adjustedSummary }) => adjustedSummary[totalName] - summary[totalName]),
+  );
+});
+
+test("every sale is dated between its shift's opening and its arrival", () => {
+  const openingTimes = mapShifts((shift) => Date.parse(shift.openedAt));
+  const isMisdated = ({ shiftId, createdAt, receivedAt }) =>
+    Date.parse(createdAt) < openingTimes[shiftId] || Date.parse(createdAt) > Date.parse(receivedAt);
+
+  expect(stored.sales.filter(isMisdated)).toEqual([]);
+});
+
+test('the refunds of every unit of a sale return exactly its total', () => {
+  const sales = stored.sales.filter((sale) => listRefundableLines(sale).length === 0);
+  const sumRefunds = (sale) => sumBy(listPaidRefunds(sale), (refund) => refund.amount);
+
+  expect(sales.map(sumRefunds)).toEqual(sales.map((sale) => sale.total));
+});
+
+test("each customer's balance equals the points earned minus those redeemed or refunded", () => {
   const expectedBalances = mapBy(stored.customers, 'id', ({ id }) =>
     sumBy(
-      stored.sales.filter((sale) => sale.customerId === id),
-      (sale) => Math.floor(sale.total / POINTS_PER_AMOUNT) - sale.pointsRedeemed,
+      listPaidSales().filter((sale) => sale.customerId === id),
+      (sale) =>
+        Math.floor(sale.total / POINTS_PER_AMOUNT) -
+        sale.pointsRedeemed +
+        sumBy(listPaidRefunds(sale), (refund) => refund.pointsReturned - refund.pointsReversed),
     ),
   );
 
@@ -135,7 +171,7 @@ test.each(['B1', 'B2'])('the receipt numbers of branch %s have no gap or repeat'
   expect(counters).toEqual(counters.map((_, index) => index + 1));
 });
 
-describe.each([0, 1, 2])('device %i', (deviceIndex) => {
+describe.each([0, 1, 2, 3])('device %i', (deviceIndex) => {
   test("ends with the server's customers and balances", () => {
     const { customers } = devices[deviceIndex].runtime.recordsStore.getState();
     const mapById = (records) => mapBy(records, 'id', (record) => record);

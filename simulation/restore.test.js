@@ -1,7 +1,9 @@
 import { execFileSync } from 'node:child_process';
 
+import { recordReviews } from './adminActions';
 import * as cashier from './cashierActions';
 import { createDevice } from './device';
+import { createDrawer } from './drawer';
 import { createRandom } from './random';
 import { createServerProcess } from './serverProcess';
 import { createShop, fetchAllItems } from './shop';
@@ -16,7 +18,7 @@ let server, shop, salesBefore, salesAfter, shiftsBefore, shiftsAfter;
 const syncDevice = (device) => device.runtime.syncEngine.syncNow();
 
 async function startDevice(credentials) {
-  const device = createDevice({ apiUrl: server.url, credentials, random });
+  const device = createDevice({ apiUrl: server.url, credentials, drawer: createDrawer(), random });
   await device.restart();
   await device.signIn();
   device.hasFaults = false;
@@ -24,9 +26,8 @@ async function startDevice(credentials) {
 }
 
 async function runActions(device, actions) {
-  const confirmed = { sales: [], expenses: [] };
   for (const action of actions) {
-    await action({ device, random, confirmed });
+    await action({ device, random, confirmedSales: [] });
     await syncDevice(device);
   }
 }
@@ -36,11 +37,6 @@ function createBackup() {
   const database = `--dbname=${server.databaseUrl}`;
   const input = execFileSync('pg_dump', ['--format=custom', database]);
   return () => execFileSync('pg_restore', ['--clean', '--single-transaction', database], { input });
-}
-
-async function recordReviews() {
-  const reviews = await fetchAllItems(shop.api, '/reviews?status=pending');
-  for (const { id } of reviews.reverse()) await shop.api.post(`/reviews/${id}/record`);
 }
 
 // Sari sells on two phones. The one that did not open her shift notices the restore first.
@@ -65,7 +61,7 @@ beforeAll(async () => {
   await runActions(devices[1], [confirmSale]);
   devices[0].network.setSwitches({ isOffline: false });
   for (const device of devices) await syncDevice(device);
-  await recordReviews();
+  await recordReviews({ shop });
   salesAfter = await fetchAllItems(shop.api, '/transactions');
   shiftsAfter = await fetchAllItems(shop.api, '/shifts?status=closed');
   devices.forEach((device) => device.runtime.stop());

@@ -22,7 +22,14 @@ export async function fetchAllItems(api, path) {
   return items;
 }
 
-/** Creates a business with two branches and a cashier in each. `api` acts as its Admin. */
+export async function fetchShiftDetails(api) {
+  const shifts = [];
+  for (const { id } of await fetchAllItems(api, '/shifts'))
+    shifts.push(await api.get(`/shifts/${id}`));
+  return shifts;
+}
+
+/** Creates a business with two branches and three cashiers. `api` acts as its Admin. */
 export async function createShop(server) {
   const api = create({ baseURL: server.url, ...CONNECTION_OPTIONS });
   api.interceptors.response.use((response) => response.data);
@@ -45,13 +52,18 @@ export async function createShop(server) {
     return { email, password: PASSWORD };
   }
 
-  await api.post('/staff', { name: 'Dimas', role: 'barber', branchIds });
+  const barbers = [
+    await api.post('/staff', { name: 'Dimas', role: 'barber', branchIds }),
+    await api.post('/staff', { name: 'Rizky', role: 'barber', branchIds }),
+  ];
   return {
     api,
-    partTimeBarber: await api.post('/staff', { name: 'Rizky', role: 'barber', branchIds }),
+    barbers,
+    partTimeBarber: barbers[1],
     cashierCredentials: [
       await addCashier('Sari', branchIds[0]),
       await addCashier('Wati', branchIds[1]),
+      await addCashier('Yuni', branchIds[1]),
     ],
     services: await Promise.all(
       SERVICES.map((service) => api.post('/services', { ...service, category: 'Cuts' })),

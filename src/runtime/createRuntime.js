@@ -38,7 +38,7 @@ function createState(adapters) {
     acknowledgedEntries: createAcknowledgedEntries(storage),
     restoresStore: createRestoresStore(storage),
     entryNoticesStore: createEntryNoticesStore(storage),
-    clock: createClock(storage),
+    clock: createClock(storage, adapters.getDeviceTimeMs),
     queryClient: createQueryClient(),
     syncStore: createSyncStore(),
     cartStore: createCartStore({ storage, createId }),

@@ -12,12 +12,12 @@ const OFFSET_TOLERANCE_MS = 2_000;
  * The device's clock, corrected by its last known offset from the server's. Changing the clock
  * offline invalidates that offset, so the result is never before the last known server time.
  */
-export function createClock(storage) {
+export function createClock(storage, getDeviceTimeMs = () => Date.now()) {
   let offsetMs = 0;
   let lastServerTimeMs = 0;
   let cachedDate = {};
 
-  const getNow = () => new Date(Math.max(Date.now() + offsetMs, lastServerTimeMs));
+  const getNow = () => new Date(Math.max(getDeviceTimeMs() + offsetMs, lastServerTimeMs));
 
   return {
     async load() {
@@ -39,7 +39,7 @@ export function createClock(storage) {
 
     async setServerTime(serverTime) {
       lastServerTimeMs = Date.parse(serverTime);
-      const measuredOffsetMs = lastServerTimeMs - Date.now();
+      const measuredOffsetMs = lastServerTimeMs - getDeviceTimeMs();
       if (Math.abs(measuredOffsetMs - offsetMs) > OFFSET_TOLERANCE_MS) {
         offsetMs = measuredOffsetMs;
         await storage.writeValue(OFFSET_KEY, offsetMs);

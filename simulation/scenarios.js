@@ -1,0 +1,96 @@
+// Sequences that random steps would produce too rarely. Each starts from the current state.
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { millisecondsInHour } from 'date-fns/constants';
+
+import * as admin from './adminActions';
+import { closeShift, confirmSale, loseCash, payExpense } from './cashierActions';
+
+/** The product orders entries and counts by their time in milliseconds. */
+export const MIN_STEP_DELAY_MS = 2;
+
+const goOffline = ({ device }) => device.network.setSwitches({ isOffline: true });
+
+async function reconnect({ device, server }) {
+  await server.start();
+  await device.syncWithoutFaults();
+}
+
+/** Turns each queued entry into a review. */
+async function reconnectWithRejections(step) {
+  step.device.network.setSwitches({ isRejectingWrites: true });
+  await reconnect(step);
+  step.device.network.setSwitches({ isRejectingWrites: false });
+}
+
+async function runActions(step, device, actions) {
+  for (const action of actions) {
+    await action({ ...step, device });
+    await sleep(MIN_STEP_DELAY_MS);
+  }
+}
+
+/** The first pass pushes, and the second pulls what the other devices pushed. */
+export async function syncDevices(step, devices) {
+  for (const device of [...devices, ...devices]) await reconnect({ ...step, device });
+}
+
+export async function closeShifts(step, devices) {
+  await syncDevices(step, devices);
+  for (const device of devices) await runActions(step, device, [reconnect, closeShift, reconnect]);
+}
+
+export async function closeOfflineShiftAsAdmin(step) {
+  const device = step.random.pickItem(step.devices.filter((item) => item.hasReliableClock));
+  await syncDevices(
+    step,
+    step.devices.filter(({ drawer }) => drawer === device.drawer),
+  );
+  await runActions(step, device, [confirmSale, reconnect, goOffline, confirmSale, payExpense]);
+  await runActions(step, device, [admin.closeShift, confirmSale, payExpense]);
+  await runActions(step, device, [reconnect, admin.recordReviews]);
+}
+
+/** Returns the two devices that share a cashier, with no shift open. */
+async function prepareSharedDevices(step) {
+  const devices = step.devices.slice(0, 2);
+  await closeShifts(step, devices);
+  return step.random.shuffleItems(devices);
+}
+
+export async function syncFinishedShiftLate(step) {
+  const [first, second] = await prepareSharedDevices(step);
+  await runActions(step, first, [goOffline, confirmSale, payExpense, closeShift]);
+  await runActions(step, second, [confirmSale, reconnect]);
+  await runActions(step, first, [reconnect]);
+}
+
+export async function recordFinishedShiftFromReview(step) {
+  const [first, second] = await prepareSharedDevices(step);
+  await runActions(step, first, [goOffline, confirmSale, loseCash, closeShift]);
+  await runActions(step, second, [confirmSale, reconnect]);
+  await runActions(step, first, [reconnectWithRejections, admin.recordReviews, reconnect]);
+}
+
+/** The random steps that follow decide which opening arrives first, and how late the other is. */
+export async function openOnBothDevices(step) {
+  const [first, second] = await prepareSharedDevices(step);
+  await runActions(step, first, [goOffline, confirmSale, payExpense]);
+  await runActions(step, second, [goOffline, confirmSale, payExpense]);
+}
+
+const findClockDevice = ({ devices }) => devices.find((device) => !device.hasReliableClock);
+
+/** `direction` is 1 or -1. */
+export function changeClock(step, direction) {
+  const durationMs = step.random.getInteger(1, 48) * millisecondsInHour;
+  findClockDevice(step).clockErrorMs += direction * durationMs;
+}
+
+export async function correctClockOffline(step) {
+  const device = findClockDevice(step);
+  changeClock(step, step.random.pickItem([1, -1]));
+  await runActions(step, device, [reconnect, goOffline, confirmSale]);
+  device.clockErrorMs = 0;
+  await runActions(step, device, [confirmSale, payExpense, closeShift, confirmSale]);
+}
