@@ -10,7 +10,9 @@ import klimis.catalog.models
 import klimis.customers.models
 import klimis.database.history
 import klimis.devices.models
+import klimis.payroll.day_models
 import klimis.payroll.models
+import klimis.payroll.terms_models
 import klimis.queue.models
 import klimis.reviews.models
 import klimis.sales_summaries.models

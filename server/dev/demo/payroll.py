@@ -6,18 +6,20 @@ from zoneinfo import ZoneInfo
 from dev.demo.impersonation import impersonate_staff
 from dev.demo.shop import BranchTeam, DemoShop
 from klimis.clock import get_business_date
-from klimis.payroll.breakdown import calculate_breakdown
+from klimis.payroll.breakdown import calculate_draft
+from klimis.payroll.payment import pay_payslip
+from klimis.payroll.payslip_schemas import PayslipAdjustmentCreate, PayslipCreate, PayslipPayment
 from klimis.payroll.periods import Period
-from klimis.payroll.rates import set_pay_rates
-from klimis.payroll.schemas import PayRates, PayslipAdjustmentCreate, PayslipCreate
-from klimis.payroll.service import add_adjustment, create_draft, pay_payslip
+from klimis.payroll.rates import change_pay_rates
+from klimis.payroll.service import add_adjustment, create_draft
+from klimis.payroll.terms_schemas import PayRatesSet
 from klimis.roles import Role
 from klimis.staff.models import Staff
 
 PAYMENT_TIME = time(20)
 PAY_RATES = {
-    Role.CASHIER: PayRates(monthly_base_pay=2_400_000, daily_allowance=20_000),
-    Role.BARBER: PayRates(monthly_base_pay=600_000, daily_allowance=20_000),
+    Role.CASHIER: PayRatesSet(monthly_base_pay=2_400_000, daily_allowance=20_000),
+    Role.BARBER: PayRatesSet(monthly_base_pay=600_000, daily_allowance=20_000),
 }
 ADJUSTMENTS = [("Target bonus", 150_000), ("Holiday overtime", 100_000), ("Uniform", -75_000)]
 
@@ -27,14 +29,13 @@ def pay_staff(shop: DemoShop, staff: Staff, period: Period, paid_at: datetime) -
         staff_id=staff.id, period_from=period.first_date, period_to=period.last_date
     )
     with impersonate_staff(shop.session, shop.admin, paid_at) as context:
-        set_pay_rates(context, staff_id=staff.id, rates=PAY_RATES[staff.role])
         draft, _ = create_draft(context, values=values)
         if shop.random.random() < 0.4:
             label, amount = shop.random.choice(ADJUSTMENTS)
             adjustment = PayslipAdjustmentCreate(label=label, amount=amount)
             add_adjustment(context, payslip_id=draft.id, values=adjustment)
-        net_pay = calculate_breakdown(context, draft).net_pay
-        pay_payslip(context, payslip_id=draft.id, expected_net_pay=net_pay)
+        net_pay = calculate_draft(context, draft).breakdown.net_pay
+        pay_payslip(context, payslip_id=draft.id, values=PayslipPayment(expected_net_pay=net_pay))
 
 
 def list_past_months(opening_date: date, today: date) -> list[Period]:
@@ -46,6 +47,9 @@ def list_past_months(opening_date: date, today: date) -> list[Period]:
 def pay_past_months(shop: DemoShop, team: BranchTeam, opened_at: datetime, now: datetime) -> None:
     time_zone = team.branch.time_zone
     opening_date = get_business_date(opened_at, time_zone)
+    with impersonate_staff(shop.session, shop.admin, opened_at) as context:
+        for staff in (team.cashier, *team.barbers):
+            change_pay_rates(context, staff_id=staff.id, values=PAY_RATES[staff.role])
     for period in list_past_months(opening_date, get_business_date(now, time_zone)):
         paid_at = datetime.combine(period.last_date, PAYMENT_TIME, ZoneInfo(time_zone))
         for staff in (team.cashier, *team.barbers):

@@ -22,6 +22,7 @@ from klimis.accounts.schemas import AccountDelete
 from klimis.accounts.sessions import confirm_password
 from klimis.attendance.models import Attendance
 from klimis.devices.pins import delete_pin
+from klimis.payroll.employment import end_employment
 from klimis.staff.models import InvitationStatus, Staff
 from klimis.text import normalize_name
 
@@ -40,6 +41,8 @@ def require_business_names(session: Session, last_admin_rows: list[Staff], typed
 
 
 def detach_staff(session: Session, staff: Staff) -> None:
+    if staff.active:
+        end_employment(session, staff)
     staff.user_id = None
     staff.email = None
     staff.active = False

@@ -8,6 +8,7 @@ from klimis.accounts.models import AuthSession, Invitation
 from klimis.clock import get_current_time
 from klimis.database.context import RequestContext
 from klimis.devices.pins import delete_pin
+from klimis.payroll.employment import end_employment, resume_employment
 from klimis.roles import Role
 from klimis.staff.errors import LastAdminError
 from klimis.staff.models import InvitationStatus, Staff
@@ -34,8 +35,13 @@ def revoke_access(context: RequestContext, staff: Staff) -> None:
 def update_staff(context: RequestContext, *, staff_id: UUID, values: StaffUpdate) -> Staff:
     staff = context.get_record(Staff, staff_id)
     was_admin = staff.can_administer
+    was_active = staff.active
     staff.apply_changes(values.model_dump(exclude_unset=True))
     apply_role_rules(context, staff)
+    if was_active and not staff.active:
+        end_employment(context.session, staff)
+    if staff.active and not was_active:
+        resume_employment(context, staff)
     if was_admin and not staff.can_administer:
         staff.admin_removed_at = get_current_time()
     if not staff.active:

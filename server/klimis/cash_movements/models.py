@@ -23,6 +23,10 @@ class CashCategory(StrEnum):
     REFUND = auto()
     TIP_PAYOUT = auto()
     SALARY_ADVANCE = auto()
+    # A date's commission, tips and top-up. The payslip lists it as already paid.
+    WAGE_PAYOUT = auto()
+    # A payslip's net pay, which affects only the drawer.
+    PAYSLIP_PAYMENT = auto()
 
 
 class CashMovement(VoidableMixin, SyncedMixin, TenantModel):
@@ -56,6 +60,10 @@ class CashMovement(VoidableMixin, SyncedMixin, TenantModel):
             "staff_id IS NOT NULL OR category NOT IN ('tip_payout', 'salary_advance')",
             name="payout_has_recipient",
         ),
+        CheckConstraint(
+            "category <> 'wage_payout' OR (staff_id IS NOT NULL AND wage_date IS NOT NULL)",
+            name="wage_has_recipient_and_date",
+        ),
     )
 
     branch_id: Mapped[UUID]
@@ -64,8 +72,10 @@ class CashMovement(VoidableMixin, SyncedMixin, TenantModel):
     category: Mapped[CashCategory]
     amount: Mapped[int]
     note: Mapped[str] = mapped_column(default="")
-    # The recipient of a tip payout or a salary advance.
+    # The recipient of a tip payout, a wage payout or a salary advance.
     staff_id: Mapped[UUID | None]
+    # The date whose earnings a wage payout pays.
+    wage_date: Mapped[date | None]
     payslip_id: Mapped[UUID | None]
     # Recorded from review after the shift closed, so outside the shift's stored summary.
     is_adjustment: Mapped[bool] = mapped_column(default=False)

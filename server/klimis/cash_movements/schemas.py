@@ -1,11 +1,11 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import AwareDatetime, Field
 
 from klimis.cash_movements.models import CashCategory, CashDirection
-from klimis.schemas import Amount, ApiModel, LongText
+from klimis.schemas import Amount, ApiModel, BusinessDate, LongText
 
 
 class CashMovementCreate(ApiModel):
@@ -15,6 +15,9 @@ class CashMovementCreate(ApiModel):
     category: CashCategory
     note: LongText = ""
     staff_id: UUID | None = None
+    wage_date: BusinessDate | None = Field(
+        default=None, description="The date that a `wage_payout` pays. By default its own date."
+    )
     created_at: AwareDatetime | None = None
 
 
@@ -27,6 +30,7 @@ class CashMovementRead(ApiModel):
     category: CashCategory
     note: str
     staff_id: UUID | None
+    wage_date: date | None = None
     created_at: datetime
     received_at: datetime | None = None
     void_reason: str | None = None

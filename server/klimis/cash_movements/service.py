@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
 from klimis.branches.models import Branch
@@ -18,8 +18,10 @@ CATEGORY_DIRECTIONS = {
     CashCategory.REFUND: CashDirection.OUT,
     CashCategory.TIP_PAYOUT: CashDirection.OUT,
     CashCategory.SALARY_ADVANCE: CashDirection.OUT,
+    CashCategory.WAGE_PAYOUT: CashDirection.OUT,
+    CashCategory.PAYSLIP_PAYMENT: CashDirection.OUT,
 }
-PAYOUT_CATEGORIES = {CashCategory.TIP_PAYOUT, CashCategory.SALARY_ADVANCE}
+PAYOUT_CATEGORIES = {CashCategory.TIP_PAYOUT, CashCategory.SALARY_ADVANCE, CashCategory.WAGE_PAYOUT}
 
 
 def record_cash_movement(
@@ -56,6 +58,8 @@ def store_cash_movement(
         business_date=get_business_date(created_at, branch.time_zone),
         created_at=created_at,
     )
+    if movement.category is CashCategory.WAGE_PAYOUT:
+        movement.wage_date = min(values.wage_date or date.max, movement.business_date)
     context.session.add(movement)
     context.session.flush()
     return movement

@@ -9,6 +9,7 @@ from klimis.shifts.models import Shift
 PAYOUT_BALANCES = {
     CashCategory.TIP_PAYOUT: PayBalance.TIP,
     CashCategory.SALARY_ADVANCE: PayBalance.ADVANCE,
+    CashCategory.WAGE_PAYOUT: PayBalance.WAGE,
 }
 
 
@@ -19,7 +20,7 @@ def void_cash_movement(context: RequestContext, *, movement_id: UUID, reason: st
         return movement
 
     movement.mark_voided(context, reason=reason)
-    if movement.payslip_id:
+    if movement.payslip_id and movement.category in PAYOUT_BALANCES:
         context.session.add(build_repayment(movement))
     update_adjusted_summary(context, context.get_record(Shift, movement.shift_id))
     context.session.flush()

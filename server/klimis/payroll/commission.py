@@ -1,6 +1,8 @@
 """One person's commission: the lines that they sold, minus the units that were refunded."""
 
-from sqlalchemy import ColumnElement, and_, func, select, union_all
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Subquery, and_, func, select, union_all
 
 from klimis.database.context import RequestContext
 from klimis.pagination import Page, PageRequest, encode_cursor
@@ -18,25 +20,29 @@ from klimis.transactions.refunds import RefundLine
 
 
 def match_lines(
-    model: type[TransactionLine | RefundLine], payee: Staff, period: Period
+    model: type[TransactionLine | RefundLine], staff_id: UUID, period: Period
 ) -> ColumnElement[bool]:
     return and_(
-        model.barber_id == payee.id,
+        model.barber_id == staff_id,
         model.business_date.between(period.first_date, period.last_date),
         ~model.voided,
     )
 
 
+def select_net_lines(staff_id: UUID, period: Period) -> Subquery:
+    sold = select(
+        TransactionLine.business_date, TransactionLine.commission_amount, TransactionLine.qty
+    ).where(match_lines(TransactionLine, staff_id, period))
+    refunded = select(
+        RefundLine.business_date, -RefundLine.commission_amount, -RefundLine.qty
+    ).where(match_lines(RefundLine, staff_id, period))
+    return union_all(sold, refunded).subquery()
+
+
 def summarize_commission(
     context: RequestContext, *, payee: Staff, period: Period
 ) -> CommissionSummaryRead:
-    sold = select(
-        TransactionLine.business_date, TransactionLine.commission_amount, TransactionLine.qty
-    ).where(match_lines(TransactionLine, payee, period))
-    refunded = select(
-        RefundLine.business_date, -RefundLine.commission_amount, -RefundLine.qty
-    ).where(match_lines(RefundLine, payee, period))
-    lines = union_all(sold, refunded).subquery()
+    lines = select_net_lines(payee.id, period)
     query = (
         select(
             lines.c.business_date,
@@ -58,8 +64,8 @@ def list_commission_lines(
     context: RequestContext, *, payee: Staff, period: Period, page: PageRequest
 ) -> Page[CommissionLineRead]:
     """Merge a page of sold lines with a page of refunded ones. One cursor continues both."""
-    is_sold = match_lines(TransactionLine, payee, period)
-    is_refunded = match_lines(RefundLine, payee, period)
+    is_sold = match_lines(TransactionLine, payee.id, period)
+    is_refunded = match_lines(RefundLine, payee.id, period)
     sold = fetch_newest_page(
         context, TransactionLine, is_sold, schema=CommissionLineRead, page=page
     )

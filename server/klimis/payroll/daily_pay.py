@@ -1,72 +1,83 @@
 """Base pay and allowance, which are paid per date so that periods can overlap safely."""
 
-from calendar import monthrange
-from datetime import date
+from datetime import date, timedelta
+from uuid import UUID
 
-from sqlalchemy import Select, exists, or_, select
+from sqlalchemy import Select, delete, exists, select
 
 from klimis.attendance.models import Attendance
 from klimis.database.context import RequestContext
-from klimis.payroll.models import DailyPayKind, PaidDay, Payslip
-from klimis.payroll.schemas import PayRates
+from klimis.payroll.day_models import ChangedDay, DailyPayKind, PaidDay
+from klimis.payroll.models import Payslip, PayslipStatus
+from klimis.payroll.periods import Period
+from klimis.payroll.terms import PayTerms
+
+PayableDates = dict[DailyPayKind, list[date]]
 
 
-def calculate_daily_base_pay(monthly_base_pay: int, day: date) -> int:
-    """Return the share of `day` in its calendar month. A month's shares sum to exactly its pay."""
-    _, month_length = monthrange(day.year, day.month)
-
-    def prorate_half_up(day_count: int) -> int:
-        return (2 * monthly_base_pay * day_count + month_length) // (2 * month_length)
-
-    return prorate_half_up(day.day) - prorate_half_up(day.day - 1)
-
-
-def select_paid_dates(payslip: Payslip, kind: DailyPayKind) -> Select[date]:
-    return select(PaidDay.business_date).filter_by(staff_id=payslip.staff_id, kind=kind)
-
-
-def list_base_pay_dates(context: RequestContext, payslip: Payslip) -> list[date]:
-    paid_query = select_paid_dates(payslip, DailyPayKind.BASE_PAY).where(
-        PaidDay.business_date.between(payslip.period_from, payslip.period_to)
+def select_dates(
+    model: type[Attendance | ChangedDay], staff_id: UUID, period: Period
+) -> Select[date]:
+    return select(model.business_date).where(
+        model.staff_id == staff_id, model.business_date.between(period.first_date, period.last_date)
     )
-    paid_dates = set(context.session.scalars(paid_query))
-    return [day for day in payslip.period.list_dates() if day not in paid_dates]
 
 
-def list_allowance_dates(context: RequestContext, payslip: Payslip) -> list[date]:
-    """Include the dates that were attended after their own period had already been paid."""
-    is_in_paid_period = exists().where(
-        Payslip.staff_id == payslip.staff_id,
-        Payslip.breakdown["daily_allowance"].as_integer() > 0,
-        Attendance.business_date.between(Payslip.period_from, Payslip.period_to),
-    )
+def filter_attended_dates(context: RequestContext, staff_id: UUID, dates: set[date]) -> set[date]:
     query = select(Attendance.business_date).where(
-        Attendance.staff_id == payslip.staff_id,
-        Attendance.business_date <= payslip.period_to,
-        Attendance.business_date.not_in(select_paid_dates(payslip, DailyPayKind.ALLOWANCE)),
-        or_(Attendance.business_date >= payslip.period_from, is_in_paid_period),
+        Attendance.staff_id == staff_id, Attendance.business_date.in_(dates)
     )
-    return list(context.session.scalars(query.distinct()))
+    return set(context.session.scalars(query)) if dates else set()
 
 
-def list_payable_dates(
-    context: RequestContext, *, payslip: Payslip, rates: PayRates
-) -> dict[DailyPayKind, list[date]]:
+def find_allowance_dates(context: RequestContext, payslip: Payslip, terms: PayTerms) -> set[date]:
+    """Include the dates that were attended after their own period had already been paid."""
+    if not any(rates.daily_allowance for rates in terms.history):
+        return set()
+    session, staff_id = context.session, payslip.staff_id
+    is_in_paid_period = exists().where(
+        Payslip.staff_id == staff_id,
+        Payslip.status == PayslipStatus.PAID,
+        ChangedDay.business_date.between(Payslip.period_from, Payslip.period_to),
+    )
+    earlier = Period(date.min, payslip.period_from - timedelta(days=1))
+    late_query = select_dates(ChangedDay, staff_id, earlier).where(is_in_paid_period)
+    dates = filter_attended_dates(context, staff_id, set(session.scalars(late_query)))
+    dates.update(session.scalars(select_dates(Attendance, staff_id, payslip.period)))
+    return {day for day in dates if terms.get_rates(day).daily_allowance}
+
+
+def list_payable_dates(context: RequestContext, payslip: Payslip, terms: PayTerms) -> PayableDates:
     """A rate of 0 pays no dates, which leaves them payable once the rate is set."""
-    base_pay_dates = list_base_pay_dates(context, payslip) if rates.monthly_base_pay else []
-    allowance_dates = list_allowance_dates(context, payslip) if rates.daily_allowance else []
-    return {DailyPayKind.BASE_PAY: base_pay_dates, DailyPayKind.ALLOWANCE: allowance_dates}
+
+    def list_unpaid_dates(kind: DailyPayKind, dates: set[date]) -> list[date]:
+        paid_query = select(PaidDay.business_date).where(PaidDay.business_date.in_(dates))
+        paid_query = paid_query.filter_by(staff_id=payslip.staff_id, kind=kind)
+        return sorted(dates.difference(context.session.scalars(paid_query))) if dates else []
+
+    earning_dates = {
+        DailyPayKind.BASE_PAY: {
+            day for day in payslip.period.list_dates() if terms.get_rates(day).monthly_base_pay
+        },
+        DailyPayKind.ALLOWANCE: find_allowance_dates(context, payslip, terms),
+    }
+    return {kind: list_unpaid_dates(kind, dates) for kind, dates in earning_dates.items()}
 
 
-def mark_dates_paid(context: RequestContext, *, payslip: Payslip, rates: PayRates) -> None:
-    for kind, dates in list_payable_dates(context, payslip=payslip, rates=rates).items():
-        context.session.add_all(
-            PaidDay(
-                business_id=context.business_id,
-                staff_id=payslip.staff_id,
-                kind=kind,
-                business_date=business_date,
-                payslip_id=payslip.id,
-            )
-            for business_date in dates
+def mark_dates_paid(context: RequestContext, payslip: Payslip, dates: PayableDates) -> None:
+    context.session.execute(
+        delete(ChangedDay).where(
+            ChangedDay.staff_id == payslip.staff_id, ChangedDay.business_date <= payslip.period_to
         )
+    )
+    context.session.add_all(
+        PaidDay(
+            business_id=context.business_id,
+            staff_id=payslip.staff_id,
+            kind=kind,
+            business_date=business_date,
+            payslip_id=payslip.id,
+        )
+        for kind in dates
+        for business_date in dates[kind]
+    )

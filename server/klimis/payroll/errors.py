@@ -38,3 +38,18 @@ class TooManyAdjustmentsError(InvalidInputError):
     code = "too_many_adjustments"
 
     max_count: int
+
+
+class PayslipNotFirstError(InvalidInputError):
+    code = "payslip_not_first"
+    input_field = "earlierPay"
+
+
+class EmploymentDatesInvalidError(InvalidInputError):
+    code = "employment_dates_invalid"
+    input_field = "employedTo"
+
+
+class AdvanceInFutureError(InvalidInputError):
+    code = "advance_in_future"
+    input_field = "businessDate"

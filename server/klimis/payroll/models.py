@@ -3,24 +3,13 @@ from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, text
+from sqlalchemy import CheckConstraint, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from klimis.clock import get_current_time
-from klimis.database.base import Base, TenantModel, build_foreign_key, build_sparse_index
+from klimis.database.base import TenantModel, build_foreign_key, build_sparse_index
 from klimis.payroll.periods import Period
-
-
-class PaySettings(Base):
-    """Separate from `Staff`, whose rows every colleague can read."""
-
-    __tablename__ = "pay_settings"
-    __table_args__ = (build_foreign_key("staff_id", "staff"),)
-
-    business_id: Mapped[UUID] = mapped_column(primary_key=True)
-    staff_id: Mapped[UUID] = mapped_column(primary_key=True)
-    monthly_base_pay: Mapped[int]
-    daily_allowance: Mapped[int]
+from klimis.staff.models import Staff
 
 
 class PayslipAdjustment(TenantModel):
@@ -40,6 +29,16 @@ class PayslipAdjustment(TenantModel):
 class PayslipStatus(StrEnum):
     DRAFT = auto()
     PAID = auto()
+
+
+class EarlierPay(StrEnum):
+    """What became of the amounts dated before a person's first payslip."""
+
+    UNPAID = auto()
+    # Paid outside Klimis, but the advances are still owed.
+    EARNINGS_PAID = auto()
+    # Paid outside Klimis, with the advances from the drawer deducted.
+    ALL_SETTLED = auto()
 
 
 class Payslip(TenantModel):
@@ -64,22 +63,36 @@ class Payslip(TenantModel):
     )
 
     staff_id: Mapped[UUID]
-    staff_name: Mapped[str]
+    stored_staff_name: Mapped[str] = mapped_column("staff_name")
     status: Mapped[PayslipStatus] = mapped_column(default=PayslipStatus.DRAFT)
     period_from: Mapped[date]
     period_to: Mapped[date]
+    # Null until an Admin answers, which counts as unpaid.
+    earlier_pay: Mapped[EarlierPay | None]
+    # Ignores the instalment, and includes the advances dated after the period.
+    deducts_all_advances: Mapped[bool] = mapped_column(server_default=false())
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     paid_at: Mapped[datetime | None]
     paid_by_name: Mapped[str | None]
     net_pay: Mapped[int | None]
-    # Carried forward minus brought forward. Its sum over a person's payslips is what they owe.
+    # Remaining debt minus brought forward. Its sum over a person's payslips is what they owe.
     debt_delta: Mapped[int] = mapped_column(default=0)
     breakdown: Mapped[dict[str, Any] | None]
 
     adjustments: Mapped[list[PayslipAdjustment]] = relationship(
         order_by=PayslipAdjustment.created_at, cascade="all, delete-orphan"
     )
+
+    payee: Mapped[Staff] = relationship(viewonly=True, lazy="selectin")
+
+    @property
+    def staff_name(self) -> str:
+        return self.stored_staff_name if self.is_paid else self.payee.name
+
+    @property
+    def skips_earlier_earnings(self) -> bool:
+        return self.earlier_pay in (EarlierPay.EARNINGS_PAID, EarlierPay.ALL_SETTLED)
 
     @property
     def period(self) -> Period:
@@ -90,32 +103,39 @@ class Payslip(TenantModel):
         return self.status is PayslipStatus.PAID
 
 
-class DailyPayKind(StrEnum):
-    BASE_PAY = auto()
-    ALLOWANCE = auto()
+class Advance(TenantModel):
+    """An advance from outside a drawer. One from a drawer is a `salary_advance` cash movement."""
 
-
-class PaidDay(Base):
-    """A date whose base pay or allowance is paid. The primary key prevents a second payment."""
-
-    __tablename__ = "paid_days"
+    __tablename__ = "advances"
     __table_args__ = (
         build_foreign_key("staff_id", "staff"),
         build_foreign_key("payslip_id", "payslips"),
+        Index(
+            "ix_advances_recipient", "business_id", "staff_id", "business_date", "created_at", "id"
+        ),
         Index(None, "business_id", "payslip_id"),
+        CheckConstraint("amount > 0", name="amount_is_positive"),
     )
 
-    business_id: Mapped[UUID] = mapped_column(primary_key=True)
-    staff_id: Mapped[UUID] = mapped_column(primary_key=True)
-    kind: Mapped[DailyPayKind] = mapped_column(primary_key=True)
-    business_date: Mapped[date] = mapped_column(primary_key=True)
-    payslip_id: Mapped[UUID]
+    staff_id: Mapped[UUID]
+    amount: Mapped[int]
+    # As agreed with this advance. Payslips follow `PaySettings.advance_instalment`.
+    instalment: Mapped[int | None]
+    note: Mapped[str]
+    business_date: Mapped[date]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    created_by_name: Mapped[str]
+    payslip_id: Mapped[UUID | None]
+    void_reason: Mapped[str | None]
+    voided_at: Mapped[datetime | None]
+    voided_by_name: Mapped[str | None]
 
 
 class PayBalance(StrEnum):
     COMMISSION = auto()
     TIP = auto()
     ADVANCE = auto()
+    WAGE = auto()
 
 
 class PayCorrectionCause(StrEnum):
@@ -133,6 +153,12 @@ class PayCorrection(TenantModel):
         build_foreign_key("staff_id", "staff"),
         build_foreign_key("payslip_id", "payslips"),
         Index(None, "business_id", "staff_id", "created_at", "id"),
+        Index(
+            "ix_pay_corrections_unsettled",
+            "business_id",
+            "staff_id",
+            postgresql_where=text("payslip_id IS NULL"),
+        ),
         build_sparse_index("payslip_id"),
     )
 
@@ -143,7 +169,8 @@ class PayCorrection(TenantModel):
     amount: Mapped[int]
     receipt_no: Mapped[str | None]
     item_name: Mapped[str | None]
-    branch_id: Mapped[UUID]
+    # Null for an advance from outside a drawer.
+    branch_id: Mapped[UUID | None]
     # The date of the sale, refund or payout, so that a payslip that includes it includes this row.
     business_date: Mapped[date]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

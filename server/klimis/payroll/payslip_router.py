@@ -6,16 +6,19 @@ from fastapi import APIRouter, Response
 from klimis.http.creation import build_duplicate_response_spec, get_creation_status
 from klimis.http.dependencies import Database
 from klimis.pagination import Page, PageQuery
-from klimis.payroll import service
-from klimis.payroll.breakdown import build_payslip_detail
+from klimis.payroll import payment, service, team_drafts
+from klimis.payroll.details import build_payslip_detail
 from klimis.payroll.models import Payslip, PayslipStatus
-from klimis.payroll.schemas import (
+from klimis.payroll.payslip_schemas import (
+    PayPeriod,
     PayslipAdjustmentCreate,
     PayslipAdjustmentRead,
     PayslipCreate,
     PayslipDetailRead,
     PayslipPayment,
     PayslipRead,
+    PayslipUpdate,
+    TeamDraftsRead,
 )
 from klimis.roles import ADMIN_ONLY, ANY_ROLE
 
@@ -45,10 +48,24 @@ def create_payslip(
         return build_payslip_detail(context, payslip)
 
 
+@router.post("/batch")
+def create_team_payslips(body: PayPeriod, database: Database) -> TeamDraftsRead:
+    """Draft a payslip for each person who has earnings and no draft."""
+    with database.begin_write(ADMIN_ONLY) as context:
+        return team_drafts.create_team_drafts(context, values=body)
+
+
 @router.get("/{payslip_id}")
 def get_payslip(payslip_id: UUID, database: Database) -> PayslipDetailRead:
     with database.begin_read(ANY_ROLE) as context:
         return build_payslip_detail(context, context.get_record(Payslip, payslip_id))
+
+
+@router.patch("/{payslip_id}")
+def update_payslip(payslip_id: UUID, body: PayslipUpdate, database: Database) -> PayslipDetailRead:
+    with database.begin_write(ADMIN_ONLY) as context:
+        draft = service.update_draft(context, payslip_id=payslip_id, values=body)
+        return build_payslip_detail(context, draft)
 
 
 @router.delete("/{payslip_id}")
@@ -60,9 +77,7 @@ def delete_payslip(payslip_id: UUID, database: Database) -> PayslipRead:
 @router.post("/{payslip_id}/pay")
 def pay_payslip(payslip_id: UUID, body: PayslipPayment, database: Database) -> PayslipDetailRead:
     with database.begin_write(ADMIN_ONLY) as context:
-        payslip = service.pay_payslip(
-            context, payslip_id=payslip_id, expected_net_pay=body.expected_net_pay
-        )
+        payslip = payment.pay_payslip(context, payslip_id=payslip_id, values=body)
         return build_payslip_detail(context, payslip)
 
 

@@ -2,30 +2,21 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, and_, select
 
 from klimis.cash_movements.models import IS_MOVEMENT_COUNTED, CashMovement
 from klimis.cash_movements.service import PAYOUT_CATEGORIES
 from klimis.database.context import RequestContext
 from klimis.errors import ForbiddenError
 from klimis.pagination import ItemT, Page, PageRequest, SortColumns, fetch_page
-from klimis.payroll.models import PayCorrection, Payslip, PayslipStatus
-from klimis.payroll.periods import ALL_TIME
-from klimis.payroll.rates import get_pay_rates
-from klimis.payroll.schemas import (
-    PayCorrectionRead,
-    PayoutRead,
-    PaySummaryRead,
-    TipRead,
-)
-from klimis.payroll.service import find_draft_id
-from klimis.payroll.settlement import sum_unsettled_amounts
+from klimis.payroll.models import Advance, PayCorrection
+from klimis.payroll.schemas import AdvanceRead, PayCorrectionRead, PayoutRead, TipRead
 from klimis.staff.models import Staff
 from klimis.transactions.earnings import Tip
 from klimis.transactions.models import TransactionLine
 from klimis.transactions.refunds import RefundLine
 
-HistoryModel = type[TransactionLine | RefundLine | Tip | CashMovement]
+HistoryModel = type[TransactionLine | RefundLine | Tip | CashMovement | Advance]
 
 
 def get_payee(context: RequestContext, *, staff_id: UUID) -> Staff:
@@ -88,17 +79,6 @@ def list_pay_corrections(
     )
 
 
-def summarize_pay(context: RequestContext, *, payee: Staff) -> PaySummaryRead:
-    unsettled = sum_unsettled_amounts(context, staff_id=payee.id, period=ALL_TIME)
-    paid_through_query = select(func.max(Payslip.period_to)).filter_by(
-        staff_id=payee.id, status=PayslipStatus.PAID
-    )
-    return PaySummaryRead(
-        commission_balance=unsettled.commission_balance,
-        tip_balance=unsettled.tip_balance,
-        advance_balance=unsettled.advance_balance,
-        net_balance=unsettled.net_balance,
-        rates=get_pay_rates(context, staff_id=payee.id),
-        paid_through=context.session.scalar(paid_through_query),
-        draft_id=find_draft_id(context, staff_id=payee.id),
-    )
+def list_advances(context: RequestContext, *, payee: Staff, page: PageRequest) -> Page[AdvanceRead]:
+    condition = Advance.staff_id == payee.id
+    return fetch_newest_page(context, Advance, condition, schema=AdvanceRead, page=page)

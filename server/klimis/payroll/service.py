@@ -1,24 +1,26 @@
-"""The life cycle of a payslip: draft, adjustments, payment."""
+"""Lists payslips, and creates, changes and deletes drafts."""
 
 from uuid import UUID
 
 from sqlalchemy import select
 
-from klimis.clock import get_current_time
 from klimis.database.context import RequestContext
 from klimis.limits import MAX_PAYSLIP_ADJUSTMENT_COUNT, MAX_PAYSLIP_DAY_COUNT
 from klimis.pagination import Page, PageRequest, fetch_page
-from klimis.payroll.breakdown import get_breakdown
-from klimis.payroll.daily_pay import mark_dates_paid
+from klimis.payroll.earlier_pay import is_first_payslip
 from klimis.payroll.errors import (
-    NetPayChangedError,
     PayslipDraftExistsError,
+    PayslipNotFirstError,
     PayslipPaidError,
     TooManyAdjustmentsError,
 )
 from klimis.payroll.models import Payslip, PayslipAdjustment, PayslipStatus
-from klimis.payroll.schemas import PayslipAdjustmentCreate, PayslipCreate, PayslipRead
-from klimis.payroll.settlement import settle_amounts
+from klimis.payroll.payslip_schemas import (
+    PayslipAdjustmentCreate,
+    PayslipCreate,
+    PayslipRead,
+    PayslipUpdate,
+)
 from klimis.staff.models import Staff
 
 
@@ -45,8 +47,8 @@ def list_payslips(
     )
 
 
-def find_draft_id(context: RequestContext, *, staff_id: UUID) -> UUID | None:
-    query = select(Payslip.id).filter_by(staff_id=staff_id, status=PayslipStatus.DRAFT)
+def find_draft(context: RequestContext, *, staff_id: UUID) -> Payslip | None:
+    query = select(Payslip).filter_by(staff_id=staff_id, status=PayslipStatus.DRAFT)
     return context.session.scalar(query)
 
 
@@ -63,13 +65,24 @@ def create_draft(context: RequestContext, *, values: PayslipCreate) -> tuple[Pay
         return stored_payslip, False
 
     staff = context.get_record(Staff, values.staff_id)
-    draft = Payslip(business_id=context.business_id, staff_name=staff.name, **values.model_dump())
+    draft = Payslip(
+        business_id=context.business_id, stored_staff_name=staff.name, **values.model_dump()
+    )
     draft.period.validate_length(MAX_PAYSLIP_DAY_COUNT)
-    if other_draft_id := find_draft_id(context, staff_id=staff.id):
-        raise PayslipDraftExistsError(payslip_id=other_draft_id, staff_name=staff.name)
+    if other_draft := find_draft(context, staff_id=staff.id):
+        raise PayslipDraftExistsError(payslip_id=other_draft.id, staff_name=staff.name)
     context.session.add(draft)
     context.session.flush()
     return draft, True
+
+
+def update_draft(context: RequestContext, *, payslip_id: UUID, values: PayslipUpdate) -> Payslip:
+    draft = get_draft(context, payslip_id=payslip_id)
+    draft.apply_changes(values.model_dump(exclude_unset=True))
+    if draft.skips_earlier_earnings and not is_first_payslip(context, draft):
+        raise PayslipNotFirstError
+    context.session.flush()
+    return draft
 
 
 def delete_draft(context: RequestContext, *, payslip_id: UUID) -> Payslip:
@@ -100,24 +113,3 @@ def remove_adjustment(context: RequestContext, *, payslip_id: UUID, adjustment_i
     draft = get_draft(context, payslip_id=payslip_id)
     draft.adjustments = [row for row in draft.adjustments if row.id != adjustment_id]
     context.session.flush()
-
-
-def pay_payslip(context: RequestContext, *, payslip_id: UUID, expected_net_pay: int) -> Payslip:
-    """Settle and freeze a draft. A payslip that is already paid is returned unchanged."""
-    payslip = context.get_record(Payslip, payslip_id)
-    breakdown = get_breakdown(context, payslip)
-    if breakdown.net_pay != expected_net_pay:
-        raise NetPayChangedError(expected_net_pay=expected_net_pay, net_pay=breakdown.net_pay)
-    if payslip.is_paid:
-        return payslip
-
-    settle_amounts(context, payslip=payslip)
-    mark_dates_paid(context, payslip=payslip, rates=breakdown)
-    payslip.status = PayslipStatus.PAID
-    payslip.paid_at = get_current_time()
-    payslip.paid_by_name = context.caller.name
-    payslip.net_pay = breakdown.net_pay
-    payslip.debt_delta = breakdown.carried_forward - breakdown.brought_forward
-    payslip.breakdown = breakdown.model_dump()
-    context.session.flush()
-    return payslip

@@ -6,17 +6,22 @@ from fastapi import APIRouter, Depends, Query
 from klimis.http.dependencies import Database
 from klimis.limits import MAX_REPORT_DAY_COUNT
 from klimis.pagination import Page, PageQuery
-from klimis.payroll import commission, queries, rates
+from klimis.payroll import commission, employment, queries, rates, summary
 from klimis.payroll.periods import Period
 from klimis.payroll.schemas import (
     CommissionLineRead,
     CommissionSummaryRead,
     PayCorrectionRead,
     PayoutRead,
-    PayRates,
-    PayRatesUpdate,
     PaySummaryRead,
     TipRead,
+)
+from klimis.payroll.terms_schemas import (
+    PayRates,
+    PayRatesSet,
+    PayRatesUpdate,
+    PaySettingsRead,
+    PaySettingsUpdate,
 )
 from klimis.roles import ADMIN_ONLY, ANY_ROLE
 from klimis.schemas import BusinessDate
@@ -80,18 +85,27 @@ def list_pay_corrections(
 @router.get("/pay")
 def summarize_pay(staff_id: UUID, database: Database) -> PaySummaryRead:
     with database.begin_read(ANY_ROLE) as context:
-        return queries.summarize_pay(context, payee=queries.get_payee(context, staff_id=staff_id))
+        return summary.summarize_pay(context, payee=queries.get_payee(context, staff_id=staff_id))
 
 
 @router.put("/pay-rates")
-def set_pay_rates(staff_id: UUID, body: PayRates, database: Database) -> PayRates:
+def set_pay_rates(staff_id: UUID, body: PayRatesSet, database: Database) -> PayRates:
+    """Without `dailyMinimum`, which release 1.0 does not send, the minimum keeps its value."""
     with database.begin_write(ADMIN_ONLY) as context:
-        rates.set_pay_rates(context, staff_id=staff_id, rates=body)
-        return body
+        return rates.change_pay_rates(context, staff_id=staff_id, values=body)
 
 
 @router.patch("/pay-rates")
 def update_pay_rates(staff_id: UUID, body: PayRatesUpdate, database: Database) -> PayRates:
     """A rate that the body leaves out keeps its value."""
     with database.begin_write(ADMIN_ONLY) as context:
-        return rates.update_pay_rates(context, staff_id=staff_id, values=body)
+        return rates.change_pay_rates(context, staff_id=staff_id, values=body)
+
+
+@router.patch("/pay-settings")
+def update_pay_settings(
+    staff_id: UUID, body: PaySettingsUpdate, database: Database
+) -> PaySettingsRead:
+    with database.begin_write(ADMIN_ONLY) as context:
+        settings = employment.update_pay_settings(context, staff_id=staff_id, values=body)
+        return PaySettingsRead.model_validate(settings)

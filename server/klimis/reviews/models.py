@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy import Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from klimis.database.base import SyncedMixin, TenantModel, build_foreign_key
@@ -36,6 +36,11 @@ class Review(SyncedMixin, TenantModel):
         UniqueConstraint("business_id", "client_id"),
         Index(None, "business_id", "sync_version", "id"),
         Index(None, "business_id", "shift_id"),
+        Index(
+            "ix_reviews_pending_movements",
+            "business_id",
+            postgresql_where=text("status = 'pending' AND entry_type = 'cash_movement'"),
+        ),
     )
 
     client_id: Mapped[UUID]

@@ -9,6 +9,7 @@ from klimis.cash_movements.schemas import CashMovementRead
 from klimis.catalog.schemas import ServiceRead
 from klimis.customers.schemas import CustomerRead
 from klimis.devices.schemas import CounterRead
+from klimis.payroll.wage_balances import WageBalanceRead
 from klimis.queue.schemas import QueueTicketRead
 from klimis.reviews.schemas import ReviewRead
 from klimis.schemas import ApiModel
@@ -42,6 +43,9 @@ class SyncRead(ApiModel):
     current_staff: StaffRead | None = Field(description="Null only for a counter device.")
     counter: CounterRead | None = Field(description="Null except for a counter device.")
     business: BusinessRead | None = Field(description="Null if unchanged.")
+    wage_balances: list[WageBalanceRead] | None = Field(
+        default=None, description="Replaces the stored ones. Null if unchanged, or if `hasMore`."
+    )
     branches: list[BranchRead]
     staff: list[StaffRead]
     services: list[ServiceRead]

@@ -7,6 +7,7 @@ from klimis.clock import get_current_time
 from klimis.database.context import RequestContext
 from klimis.devices.service import serialize_counter
 from klimis.localization import Language
+from klimis.payroll.wage_balances import list_wage_balances
 from klimis.staff.models import Staff
 from klimis.staff.schemas import serialize_staff
 from klimis.sync.collections import Pull
@@ -66,10 +67,12 @@ def pull_changes(context: RequestContext, *, since: str, language: Language) -> 
     )
     is_first_page = cursor.position is None
     is_business_changed = cursor.version is None or business.sync_version > cursor.version
+    sends_wage_balances = not is_unchanged and page.next_position is None
     return SyncRead.model_validate(
         {
             **page.rows,
             "cash_movements": page.rows["cash_movements"] + page.rows["drawer_payments"],
+            "wage_balances": list_wage_balances(context) if sends_wage_balances else None,
             "tombstones": page.tombstones,
             "business": business if is_first_page and is_business_changed else None,
             "current_staff": current_staff and serialize_staff(current_staff, caller.role),

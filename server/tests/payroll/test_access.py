@@ -9,12 +9,21 @@ from tests.support.payroll import (
     get_payslip,
     post_adjustment,
     post_payment,
+    record_outside_advance,
     set_pay_rates,
 )
 from tests.support.responses import get_success_body
 
 PAY_RESOURCES = ["commission", "commission-lines", "tips", "payouts", "pay"]
-PAY_TABLES = ["pay_settings", "payslips", "payslip_adjustments", "paid_days", "tips"]
+PAY_TABLES = [
+    "pay_settings",
+    "pay_rate_changes",
+    "advances",
+    "payslips",
+    "payslip_adjustments",
+    "paid_days",
+    "tips",
+]
 
 
 @pytest.fixture
@@ -22,6 +31,7 @@ def payslip(admin, barber, create_tipped_sale):
     """A paid payslip of the barber, with a row in each of `PAY_TABLES`."""
     create_tipped_sale()
     set_pay_rates(admin, barber, monthly_base_pay=1_000_000)
+    record_outside_advance(admin, barber, amount=50_000, instalment=10_000)
     draft = create_draft(admin, barber)
     post_adjustment(admin, draft).raise_for_status()
     return get_success_body(post_payment(admin, get_payslip(admin, draft)))
@@ -75,7 +85,7 @@ def test_policies_hide_every_pay_table_from_a_colleague(shop, role):
 @pytest.mark.usefixtures("payslip")
 def test_policies_keep_the_owner_from_changing_their_rates(barber):
     with barber.open_sql_session() as session:
-        result = session.execute(text("UPDATE pay_settings SET monthly_base_pay = 9000000"))
+        result = session.execute(text("UPDATE pay_rate_changes SET monthly_base_pay = 9000000"))
 
         assert result.rowcount == 0
 

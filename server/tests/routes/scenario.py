@@ -71,8 +71,12 @@ class Scenario:
 
     def _add_payslips(self):
         period = (self.shop.today, self.shop.today)
-        payroll.set_pay_rates(self.admin, self.barber, daily_allowance=20_000)
+        payroll.set_pay_rates(self.admin, self.barber, daily_allowance=20_000, dailyMinimum=80_000)
+        payroll.update_pay_settings(self.admin, self.barber, isPaidDaily=True)
+        self.advance = payroll.record_outside_advance(self.admin, self.barber, amount=10_000)
         self.paid_payslip = payroll.pay_period(self.admin, self.barber, period)
+        missed_day = attendance.build_missed_day(self.barber, self.branch)
+        self.admin.post("/attendance", json=missed_day).raise_for_status()
         draft = payroll.create_draft(self.admin, self.barber, period)
         self.adjustment_id = uuid4()
         payroll.post_adjustment(self.admin, draft, id=self.adjustment_id).raise_for_status()

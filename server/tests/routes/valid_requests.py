@@ -53,6 +53,7 @@ def build_path_values(scenario, route):
     payslip = scenario.paid_payslip if route.startswith("GET") else scenario.draft_payslip
     return {
         "adjustment_id": scenario.adjustment_id,
+        "advance_id": scenario.advance["id"],
         "attendance_id": scenario.attendance["id"],
         "branch_id": scenario.branch.id,
         "customer_id": scenario.customer.id,

@@ -20,14 +20,18 @@ def get_payslip(member, payslip):
     return get_success_body(member.get(f"/payslips/{payslip['id']}"))
 
 
-def post_payment(admin, payslip):
+def post_payment(admin, payslip, **fields):
     """Confirm the net pay that `payslip` shows."""
-    body = {"expectedNetPay": payslip["breakdown"]["netPay"]}
+    body = {"expectedNetPay": payslip["breakdown"]["netPay"]} | fields
     return admin.post(f"/payslips/{payslip['id']}/pay", json=body)
 
 
-def pay_period(admin, payee, period=MARCH):
-    return get_success_body(post_payment(admin, create_draft(admin, payee, period)))
+def pay_period(admin, payee, period=MARCH, **fields):
+    return get_success_body(post_payment(admin, create_draft(admin, payee, period), **fields))
+
+
+def update_draft(admin, draft, **fields):
+    return get_success_body(admin.patch(f"/payslips/{draft['id']}", json=fields))
 
 
 def post_adjustment(admin, payslip, **fields):
@@ -35,9 +39,22 @@ def post_adjustment(admin, payslip, **fields):
     return admin.post(f"/payslips/{payslip['id']}/adjustments", json=body)
 
 
-def set_pay_rates(admin, payee, *, monthly_base_pay=0, daily_allowance=0):
-    body = {"monthlyBasePay": monthly_base_pay, "dailyAllowance": daily_allowance}
+def set_pay_rates(admin, payee, *, monthly_base_pay=0, daily_allowance=0, **fields):
+    body = {"monthlyBasePay": monthly_base_pay, "dailyAllowance": daily_allowance} | fields
     get_success_body(admin.put(f"/staff/{payee.id}/pay-rates", json=body))
+
+
+def update_pay_settings(admin, payee, **fields):
+    return get_success_body(admin.patch(f"/staff/{payee.id}/pay-settings", json=fields))
+
+
+def record_outside_advance(admin, payee, **fields):
+    return get_success_body(admin.post(f"/staff/{payee.id}/advances", json=fields))
+
+
+def void_advance(admin, advance):
+    body = {"reason": "Entered twice"}
+    return get_success_body(admin.post(f"/advances/{advance['id']}/void", json=body))
 
 
 def get_pay_summary(member, payee):
