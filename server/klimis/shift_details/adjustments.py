@@ -13,12 +13,15 @@ from klimis.shift_details.correction_adjustments import (
 from klimis.shift_details.schemas import AdjustmentKind, ShiftAdjustmentRead
 from klimis.shifts.models import Shift
 from klimis.shifts.schemas import ShiftSummaryRead
-from klimis.transactions.models import IS_PAID, Transaction
+from klimis.transactions.models import Transaction
 
 # A second device can store entries between an offline count and the arrival of its close.
 IS_LATE_SALE = or_(
     Transaction.is_adjustment,
-    and_(or_(IS_PAID, Transaction.voided_after_close), Transaction.created_at > Shift.counted_at),
+    and_(
+        or_(Transaction.was_money_received, Transaction.voided_after_close),
+        Transaction.created_at > Shift.counted_at,
+    ),
 )
 IS_LATE_MOVEMENT = or_(
     CashMovement.is_adjustment,

@@ -116,3 +116,13 @@ def test_close_at_the_replaced_time_of_a_sale_counts_it(cashier, shift, create_s
     closed_shift = close_shift(cashier, shift, counted_cash=150_000, closedAt=device_time)
 
     assert closed_shift["summary"]["cashDifference"] == 0
+
+
+def test_sale_made_and_voided_after_the_count_lists_both_moves(
+    admin, cashier, shift, create_sale, get_past_time
+):
+    void_sale(admin, create_sale(createdAt=get_past_time(18)))
+
+    closed_shift = close_shift(cashier, shift, closedAt=get_past_time(17))
+
+    assert [row["cashAfterCount"] for row in closed_shift["adjustments"]] == [50_000, -50_000]
