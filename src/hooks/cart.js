@@ -8,6 +8,7 @@ import {
   selectBarber,
   selectCustomer,
   setLineBarber,
+  setLinePrice,
   setLineQuantity,
   setPoints,
   setVoucher,
@@ -58,7 +59,8 @@ export function useCartActions() {
   return useMemo(() => {
     const { updateCart, clearCart } = cartStore.getState();
     return {
-      addService: (serviceId) => updateCart((cart) => addService(cart, serviceId, catalog)),
+      addService: (serviceId, enteredPrice) =>
+        updateCart((cart) => addService(cart, serviceId, catalog, enteredPrice)),
       addTicket: (ticket) => updateCart((cart) => addTicket(cart, ticket, catalog)),
       removeTicket: (ticketId) => updateCart((cart) => removeTicket(cart, ticketId)),
       refillCart: (sale) => updateCart((cart) => refillCart(cart, sale, catalog)),
@@ -69,6 +71,7 @@ export function useCartActions() {
       selectCustomer: (customerId) => updateCart((cart) => selectCustomer(cart, customerId)),
       setLineBarber: (index, barberId) =>
         updateCart((cart) => setLineBarber(cart, index, barberId)),
+      setLinePrice: (index, price) => updateCart((cart) => setLinePrice(cart, index, price)),
       setLineQuantity: (index, qty) => updateCart((cart) => setLineQuantity(cart, index, qty)),
       restoreLine: (previousCart, index) =>
         updateCart((cart) => restoreLine(cart, previousCart, index)),

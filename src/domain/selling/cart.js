@@ -1,7 +1,8 @@
 import { LIMITS } from '../limits';
 import { sumBy } from '../money';
+import { applyServicePrices, updateUnitPrice } from './linePrices';
 import { DEFAULT_PAYMENT_INPUT } from './payment';
-import { calculateSubtotal, getBranchPrice } from './pricing';
+import { calculateSubtotal } from './pricing';
 
 // A cart holds copies of its prices, voucher and point value, so its totals depend on nothing else.
 // `catalog` is `{branchId, services, barbers, vouchers, pointValue}`: what the branch offers now.
@@ -84,22 +85,32 @@ export function findLimitError(lines) {
   return null;
 }
 
-/** A preselected tip recipient who has no line left gives way to the barber who has one. */
+/**
+ * Each line's price follows its barber. A preselected tip recipient who has no line left gives way
+ * to the barber who has one.
+ */
 export function setLines(cart, lines) {
   const { tip } = cart;
   const barberId = findFirstBarberId(lines);
   const movesTip = tip?.isPreselected && barberId && !hasBarberLine(lines, tip.barberId);
-  return { ...cart, lines, tip: movesTip ? { ...tip, barberId } : tip };
+  return { ...cart, lines: lines.map(updateUnitPrice), tip: movesTip ? { ...tip, barberId } : tip };
 }
 
 function setLinesWithinLimits(cart, lines) {
   const code = findLimitError(lines);
-  const hasGrown = countItems(lines) > countItems(cart.lines);
+  const hasGrown = [countItems, calculateSubtotal].some(
+    (measure) => measure(lines) > measure(cart.lines),
+  );
   return code && hasGrown ? addNotice(cart, { code }) : setLines(cart, lines);
 }
 
 function patchLine(lines, lineIndex, changes) {
   return lines.map((line, index) => (index === lineIndex ? { ...line, ...changes } : line));
+}
+
+export function setLinePrice(cart, lineIndex, enteredPrice) {
+  const lines = patchLine(cart.lines, lineIndex, { enteredPrice }).map(updateUnitPrice);
+  return setLinesWithinLimits(cart, lines);
 }
 
 export function setLineQuantity(cart, lineIndex, qty) {
@@ -147,9 +158,10 @@ export function replaceBarber(cart, previousBarberId, barberId) {
   return reassignLines(cart, (line) => line.barberId === previousBarberId, barberId);
 }
 
+/** `unitPrice` counts only for a service with an open price. */
 export function appendLine(
   cart,
-  { serviceId, qty = 1, barberId = null, ticketId = null },
+  { serviceId, qty = 1, barberId = null, ticketId = null, unitPrice },
   catalog,
 ) {
   const service = findSellableService(catalog.services, serviceId);
@@ -158,22 +170,26 @@ export function appendLine(
     serviceId,
     name: service.name,
     type: service.type,
-    unitPrice: getBranchPrice(service, catalog.branchId),
+    enteredPrice: unitPrice,
     qty,
     barberId: service.type === 'service' ? resolveBarberId(barberId, catalog.barbers) : barberId,
     ticketId,
   };
-  return setLinesWithinLimits(cart, [...cart.lines, line]);
+  const pricedLine = applyServicePrices(line, service, catalog.branchId);
+  return setLinesWithinLimits(cart, [...cart.lines, pricedLine]);
 }
 
-/** Adds one unit of the service for the selected barber. */
-export function addService(cart, serviceId, catalog) {
+/** Adds one unit of the service for the selected barber, at `enteredPrice` if its price is open. */
+export function addService(cart, serviceId, catalog, enteredPrice) {
   const barberId = resolveBarberId(cart.barberId, catalog.barbers);
   const lineIndex = cart.lines.findIndex(
-    (line) => line.serviceId === serviceId && line.barberId === barberId,
+    (line) =>
+      line.serviceId === serviceId &&
+      line.barberId === barberId &&
+      line.enteredPrice === enteredPrice,
   );
   return lineIndex === -1
-    ? appendLine(cart, { serviceId, barberId }, catalog)
+    ? appendLine(cart, { serviceId, barberId, unitPrice: enteredPrice }, catalog)
     : setLineQuantity(cart, lineIndex, cart.lines[lineIndex].qty + 1);
 }
 

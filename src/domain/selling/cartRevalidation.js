@@ -1,9 +1,11 @@
+import { isSameValue } from '../changes';
 import { findPointsError } from '../customers/points';
 import { findVoucherError } from '../customers/vouchers';
 import { addNotice, findSellableService } from './cart';
 import { removeFinishedTickets, revalidateTicketBarbers } from './cartTickets';
+import { applyServicePrices } from './linePrices';
 import { DEFAULT_PAYMENT_INPUT } from './payment';
-import { calculateTotals, getBranchPrice } from './pricing';
+import { calculateTotals } from './pricing';
 
 // `context` is the catalog (see cart.js) plus `{customer, tickets, businessDate, isOnline}`.
 // Each step returns the same cart object when it has nothing to change.
@@ -13,20 +15,19 @@ function revalidateLine(line, { services, barbers, branchId }) {
   const service = findSellableService(services, line.serviceId);
   if (!service) return { line: null, notices: [{ code: 'service_removed', name }] };
 
-  const changes = {};
-  const notices = [];
-  const unitPrice = getBranchPrice(service, branchId);
-  if (unitPrice !== line.unitPrice) {
-    changes.unitPrice = unitPrice;
-    notices.push({ code: 'price_changed', name, amount: unitPrice });
-  }
-  if (line.barberId && !barbers.some((barber) => barber.id === line.barberId)) {
-    changes.barberId = null;
-    notices.push({ code: 'barber_removed', name });
-  }
-  if (service.name !== name) changes.name = service.name;
-  if (service.type !== line.type) changes.type = service.type;
-  return { line: Object.keys(changes).length > 0 ? { ...line, ...changes } : line, notices };
+  const isBarberGone = line.barberId && !barbers.some((barber) => barber.id === line.barberId);
+  const barberId = isBarberGone ? null : line.barberId;
+  const nextLine = applyServicePrices(
+    { ...line, name: service.name, type: service.type, barberId },
+    service,
+    branchId,
+  );
+  const { unitPrice } = nextLine;
+  const notices = [
+    unitPrice !== line.unitPrice && { code: 'price_changed', name, amount: unitPrice },
+    isBarberGone && { code: 'barber_removed', name },
+  ];
+  return { line: isSameValue(nextLine, line) ? line : nextLine, notices: notices.filter(Boolean) };
 }
 
 function revalidateLines(cart, context) {

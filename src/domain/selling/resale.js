@@ -5,10 +5,11 @@ import { refillCart } from './cartRefill';
 import { calculateTotals } from './pricing';
 import { describeLines } from './transactions';
 
-function describeLineChange({ serviceId, name, unitPrice }, cart, t) {
-  const cartLine = cart.lines.find((line) => line.serviceId === serviceId);
-  if (!cartLine) return t('corrections:sellAgain.unavailable', { name });
-  if (cartLine.unitPrice === unitPrice) return null;
+function describeLineChange({ serviceId, barberId, name, unitPrice }, cart, t) {
+  const cartLines = cart.lines.filter((line) => line.serviceId === serviceId);
+  if (cartLines.length === 0) return t('corrections:sellAgain.unavailable', { name });
+  if (cartLines.some((line) => line.unitPrice === unitPrice)) return null;
+  const cartLine = cartLines.find((line) => line.barberId === barberId) ?? cartLines[0];
   const prices = { from: formatRupiah(unitPrice), to: formatRupiah(cartLine.unitPrice) };
   return t('corrections:sellAgain.price', { name, ...prices });
 }

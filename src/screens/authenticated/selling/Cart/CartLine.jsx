@@ -11,11 +11,11 @@ import {
   Text,
   useToast,
 } from '../../../../components';
-import { formatRupiah } from '../../../../domain/money';
 import { needsBarber } from '../../../../domain/selling/cart';
 import { useCartActions, useCartGetter } from '../../../../hooks/cart';
 import { useBarbers } from '../../../../hooks/staff';
 import { listLineBarberOptions } from './barberOptions';
+import { LinePrice } from './LinePrice';
 import { useStyles } from './styles';
 
 export const CartLine = memo(function CartLine({ line, index }) {
@@ -40,10 +40,7 @@ export const CartLine = memo(function CartLine({ line, index }) {
       <Row>
         <Column flex gap="none">
           <Text variant="label">{line.name}</Text>
-          <Text variant="meta">
-            {line.qty > 1 && `${line.qty} × `}
-            {formatRupiah(line.unitPrice)}
-          </Text>
+          <LinePrice line={line} index={index} />
         </Column>
         <QuantityStepper value={line.qty} itemName={line.name} onChange={changeQuantity} />
       </Row>

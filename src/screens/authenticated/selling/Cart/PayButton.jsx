@@ -5,23 +5,34 @@ import { useTranslation } from 'react-i18next';
 import { Button, OptionSheet } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import { isSelectedBarberUncredited, needsBarber } from '../../../../domain/selling/cart';
+import { needsPrice } from '../../../../domain/selling/linePrices';
 import { calculateTotals } from '../../../../domain/selling/pricing';
-import { useCart, useCartActions } from '../../../../hooks/cart';
+import { useCart, useCartActions, useCartGetter } from '../../../../hooks/cart';
 import { useBarbers } from '../../../../hooks/staff';
 import { listBarberOptions } from './barberOptions';
+import { LinePriceSheet } from './OpenPriceSheet';
 import { WhoServedSheet } from './WhoServedSheet';
 
-/** Opens Payment. It first asks about a service without a barber, or a barber without a line. */
+/**
+ * Opens Payment. It first asks about a service without a barber, or a barber without a line, and
+ * then for each open price that is missing.
+ */
 export function PayButton(buttonProps) {
   const { t } = useTranslation('pos');
   const navigation = useNavigation();
   const cart = useCart();
+  const getCart = useCartGetter();
   const barbers = useBarbers();
   const { selectBarber } = useCartActions();
   const [question, setQuestion] = useState(null);
   const unassignedNames = cart.lines.filter(needsBarber).map((line) => line.name);
   const lacksBarber = unassignedNames.length > 0;
-  const openPayment = () => navigation.navigate('Payment');
+  const unpricedIndex = cart.lines.findIndex(needsPrice);
+
+  function openPayment() {
+    if (getCart().lines.some(needsPrice)) setQuestion('price');
+    else navigation.navigate('Payment');
+  }
 
   function handlePress() {
     if (lacksBarber) setQuestion('whichBarber');
@@ -52,6 +63,15 @@ export function PayButton(buttonProps) {
       />
       {question === 'whoServed' && isSelectedBarberUncredited(cart) && (
         <WhoServedSheet onAnswered={openPayment} onClose={() => setQuestion(null)} />
+      )}
+      {question === 'price' && unpricedIndex !== -1 && (
+        <LinePriceSheet
+          key={unpricedIndex}
+          line={cart.lines[unpricedIndex]}
+          index={unpricedIndex}
+          onApplied={openPayment}
+          onClose={() => setQuestion(null)}
+        />
       )}
     </>
   );

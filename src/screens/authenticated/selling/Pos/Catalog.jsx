@@ -14,13 +14,30 @@ import { useAdapters } from '../../../../hooks/runtime';
 import { useServices } from '../../../../hooks/services';
 import { useStockLevels } from '../../../../hooks/stock';
 import { usePullToRefresh } from '../../../../hooks/sync';
+import { OpenPriceSheet } from '../Cart/OpenPriceSheet';
 import { BarberStrip } from './BarberStrip';
 import { ServiceTile } from './ServiceTile';
 import { useStyles } from './styles';
 import { useCatalogFilter } from './useCatalogFilter';
+import { useItemPrice } from './useItemPrice';
 
 const MIN_COLUMN_COUNT = 2;
 const MIN_COLUMN_WIDTH = 180;
+
+function ItemPriceSheet({ item, onClose }) {
+  const { t } = useTranslation('pos');
+  const { addService } = useCartActions();
+
+  return (
+    <OpenPriceSheet
+      name={item.name}
+      minPrice={useItemPrice(item)}
+      submitLabel={t('openPrice.add')}
+      onSubmit={(price) => addService(item.id, price)}
+      onClose={onClose}
+    />
+  );
+}
 
 function ServiceGrid({ items, empty }) {
   const styles = useStyles();
@@ -28,11 +45,13 @@ function ServiceGrid({ items, empty }) {
   const { addService } = useCartActions();
   const refresh = usePullToRefresh();
   const [columnCount, setColumnCount] = useState(MIN_COLUMN_COUNT);
+  const [openPriceItem, setOpenPriceItem] = useState(null);
 
   const handlePress = useCallback(
-    (serviceId) => {
+    (item) => {
       haptics.signalSelection();
-      addService(serviceId);
+      if (item.isOpenPrice) setOpenPriceItem(item);
+      else addService(item.id);
     },
     [addService, haptics],
   );
@@ -52,6 +71,9 @@ function ServiceGrid({ items, empty }) {
         refresh={refresh}
         contentContainerStyle={styles.grid}
       />
+      {openPriceItem && (
+        <ItemPriceSheet item={openPriceItem} onClose={() => setOpenPriceItem(null)} />
+      )}
     </View>
   );
 }

@@ -9,6 +9,7 @@ import { isLowOnStock } from '../../../../domain/selling/catalog';
 import { useCart } from '../../../../hooks/cart';
 import { SERVICE_ICONS } from '../shared/serviceIcons';
 import { useStyles } from './styles';
+import { useItemPrice } from './useItemPrice';
 
 function describeItem(item, t) {
   if (item.stockCount === null) {
@@ -36,12 +37,13 @@ function QuantityBadge({ quantity }) {
   );
 }
 
-/** Subscribes to its own quantity, so a cart change re-renders only the tile that it affects. */
+/** Subscribes to its own quantity and price, so a cart change re-renders only the tiles it affects. */
 export const ServiceTile = memo(function ServiceTile({ item, onPress }) {
   const { t } = useTranslation('pos');
   const styles = useStyles();
   const quantity = useCart((cart) => countServiceItems(cart.lines, item.id));
-  const price = formatRupiah(item.price);
+  const amount = formatRupiah(useItemPrice(item));
+  const price = item.isOpenPrice ? t('openPrice.from', { amount }) : amount;
   const detail = describeItem(item, t);
   const labelParts = [item.name, price, detail, quantity > 0 && t('grid.inCart', { quantity })];
 
@@ -51,7 +53,7 @@ export const ServiceTile = memo(function ServiceTile({ item, onPress }) {
         repeatable
         selected={quantity > 0}
         accessibilityLabel={labelParts.filter(Boolean).join(', ')}
-        onPress={() => onPress(item.id)}
+        onPress={() => onPress(item)}
         style={styles.tile}
       >
         <Row align="flex-start" justify="space-between">

@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
+  ChoiceField,
   FormCard,
   IntegerField,
   MoneyField,
@@ -10,20 +11,71 @@ import {
   Row,
 } from '../../../../components';
 import { LIMITS, RULES } from '../../../../domain/limits';
-import { calculatePercentage, formatRupiah } from '../../../../domain/money';
+import { formatRupiah } from '../../../../domain/money';
+import { calculateCommission, selectItemRate } from '../../../../domain/selling/commission';
+import { getCommissionFields } from './formValues';
 
 const DURATION_RULES = { required: true, max: LIMITS.maxDurationMin };
+const COMMISSION_KINDS = {
+  percent: { Field: PercentField, name: 'commissionPct', rules: RULES.optionalPercent },
+  amount: { Field: MoneyField, name: 'commissionAmount', rules: RULES.optionalAmount },
+};
+
+function CommissionFields({ control, onSubmit }) {
+  const { t } = useTranslation('services');
+  const values = useWatch({ control });
+  const { Field, name, rules } = COMMISSION_KINDS[values.commissionKind];
+  const hasExample = values.price > 0 && values[name] > 0 && values[name] <= rules.max;
+  const rate = selectItemRate(getCommissionFields(values));
+
+  return (
+    <>
+      <ChoiceField
+        control={control}
+        name="commissionKind"
+        variant="segments"
+        label={t('form.commissionKind')}
+        options={Object.keys(COMMISSION_KINDS).map((value) => ({
+          value,
+          label: t(`form.commissionKinds.${value}`),
+        }))}
+      />
+      <Field
+        key={name}
+        control={control}
+        name={name}
+        label={t('form.commission')}
+        placeholder="0"
+        rules={rules}
+        onSubmit={onSubmit}
+      />
+      {hasExample && (
+        <Notice
+          tone="success"
+          icon="wallet-outline"
+          message={t(`form.commissionExamples.${values.commissionKind}`, {
+            amount: formatRupiah(calculateCommission(rate, { netAmount: values.price })),
+          })}
+        />
+      )}
+    </>
+  );
+}
 
 export function PriceCard({ control, type, onSubmit }) {
   const { t } = useTranslation('services');
-  const [price, commissionPct] = useWatch({ control, name: ['price', 'commissionPct'] });
-  const hasCommission = price > 0 && commissionPct > 0 && commissionPct <= 100;
 
   return (
     <FormCard icon="cash-outline" title={t('form.priceTitle')}>
-      <MoneyField control={control} name="price" label={t('form.price')} rules={RULES.amount} />
       <Row gap="md" align="flex-start">
-        {type === 'service' && (
+        <MoneyField
+          flex
+          control={control}
+          name="price"
+          label={t('form.price')}
+          rules={RULES.amount}
+        />
+        {type === 'service' ? (
           <IntegerField
             flex
             control={control}
@@ -32,26 +84,19 @@ export function PriceCard({ control, type, onSubmit }) {
             suffix={t('form.minutes')}
             rules={DURATION_RULES}
           />
+        ) : (
+          <MoneyField
+            flex
+            control={control}
+            name="cost"
+            label={t('form.cost')}
+            placeholder={t('common:optional')}
+            hint={t('form.costHint')}
+            rules={RULES.optionalAmount}
+          />
         )}
-        <PercentField
-          flex
-          control={control}
-          name="commissionPct"
-          label={t('form.commission')}
-          placeholder="0"
-          rules={RULES.optionalPercent}
-          onSubmit={onSubmit}
-        />
       </Row>
-      {hasCommission && (
-        <Notice
-          tone="success"
-          icon="wallet-outline"
-          message={t('form.commissionExample', {
-            amount: formatRupiah(calculatePercentage(price, commissionPct)),
-          })}
-        />
-      )}
+      <CommissionFields control={control} onSubmit={onSubmit} />
     </FormCard>
   );
 }

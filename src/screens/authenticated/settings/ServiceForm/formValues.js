@@ -11,13 +11,20 @@ const NEW_SERVICE = {
 };
 
 export function convertToFormValues({ service = NEW_SERVICE, branches }) {
+  // A service that release 1.0 pulled lacks these fields until the next sync.
+  const { commissionAmount = null, cost = null, isOpenPrice = false, barberPrices = [] } = service;
   return {
     type: service.type,
     name: service.name,
     category: service.category,
     price: service.price,
     durationMin: service.durationMin,
+    commissionKind: commissionAmount === null ? 'percent' : 'amount',
     commissionPct: service.commissionPct,
+    commissionAmount,
+    cost,
+    isOpenPrice,
+    barberPrices,
     trackStock: service.trackStock,
     lowStockThreshold: service.lowStockThreshold,
     pricesByBranchId: Object.fromEntries([
@@ -33,14 +40,22 @@ function resolveCategory(text, categories) {
   return categories.find((known) => known.toLowerCase() === category.toLowerCase()) ?? category;
 }
 
-export function convertToRequestBody({ pricesByBranchId, ...values }, categories) {
+/** Each kind has its own field, so switching kinds never reads rupiah as a percentage. */
+export function getCommissionFields({ commissionKind, commissionPct, commissionAmount }) {
+  return commissionKind === 'amount'
+    ? { commissionPct: undefined, commissionAmount: commissionAmount || 0 }
+    : { commissionPct: commissionPct || 0, commissionAmount: null };
+}
+
+export function convertToRequestBody({ pricesByBranchId, commissionKind, ...values }, categories) {
   const isProduct = values.type === 'product';
   const trackStock = isProduct && values.trackStock;
   return {
     ...values,
     category: resolveCategory(values.category, categories),
     durationMin: isProduct ? 0 : values.durationMin,
-    commissionPct: values.commissionPct ?? 0,
+    ...getCommissionFields({ ...values, commissionKind }),
+    cost: isProduct ? values.cost : null,
     trackStock,
     lowStockThreshold: trackStock ? values.lowStockThreshold : undefined,
     branchPrices: Object.entries(pricesByBranchId)

@@ -13,6 +13,7 @@ import { BranchPricesCard } from './BranchPricesCard';
 import { DetailsCard } from './DetailsCard';
 import { convertToFormValues, convertToRequestBody } from './formValues';
 import { PriceCard } from './PriceCard';
+import { PriceOptionsCard } from './PriceOptionsCard';
 import { ServiceActions } from './ServiceActions';
 import { StockCard } from './StockCard';
 
@@ -61,6 +62,7 @@ export function ServiceFormScreen({ route }) {
         serviceId={saveService.recordId}
       />
       <PriceCard control={control} type={type} onSubmit={submit} />
+      <PriceOptionsCard control={control} />
       {type === 'product' && <StockCard control={control} onSubmit={submit} />}
       {offersBranchPrices && <BranchPricesCard control={control} branches={branches} />}
       {service && <ServiceActions service={service} onDelete={handleDelete} />}

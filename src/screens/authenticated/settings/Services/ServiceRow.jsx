@@ -7,11 +7,18 @@ import { getServiceKind } from '../../../../domain/selling/catalog';
 import { joinDetails } from '../../../../domain/text';
 import { SERVICE_ICONS } from '../../selling/shared/serviceIcons';
 
+/** Returns null for an item that pays no commission. */
+function formatCommissionRate({ commissionAmount, commissionPct }, language) {
+  if (commissionAmount != null) return commissionAmount > 0 ? formatRupiah(commissionAmount) : null;
+  return commissionPct > 0 ? formatPercent(commissionPct, language) : null;
+}
+
 export function ServiceRow({ service, onPress }) {
   const { t, i18n } = useTranslation('services');
   const { icon, tone } = SERVICE_ICONS[getServiceKind(service)];
-  const { durationMin, commissionPct, branchPrices } = service;
-  const percent = formatPercent(commissionPct, i18n.language);
+  const { durationMin, branchPrices, barberPrices = [] } = service;
+  const rate = formatCommissionRate(service, i18n.language);
+  const amount = formatRupiah(service.price);
 
   return (
     <ListRow
@@ -21,9 +28,10 @@ export function ServiceRow({ service, onPress }) {
       subtitle={joinDetails([
         durationMin > 0 && formatDuration(durationMin, i18n.language),
         service.trackStock && t('row.stockTracked'),
-        commissionPct > 0 && t('row.commission', { percent }),
+        rate && t('row.commission', { rate }),
+        barberPrices.length > 0 && t('options.barberCount', { count: barberPrices.length }),
       ])}
-      value={formatRupiah(service.price)}
+      value={service.isOpenPrice ? t('pos:openPrice.from', { amount }) : amount}
       valueColor={service.archived ? 'textSecondary' : 'title'}
       trailing={
         branchPrices.length > 0 && (

@@ -16,18 +16,19 @@ export function CommissionRow({ line }) {
   const service = useServices().find(({ id }) => id === line.serviceId);
   const qty = Math.abs(line.qty);
   const name = qty > 1 ? `${line.name} × ${qty}` : line.name;
+  const rate =
+    line.commissionPerUnit == null
+      ? t('commission.rate', {
+          percent: formatPercent(line.commissionPct, i18n.language),
+          amount: formatRupiah(line.netAmount),
+        })
+      : t('services:perUnit', { amount: formatRupiah(line.commissionPerUnit) });
 
   return (
     <ListRow
       {...SERVICE_ICONS[service ? getServiceKind(service) : 'haircut']}
       title={line.isRefund ? t('corrections:pay.refunded', { name }) : name}
-      subtitle={joinDetails([
-        dates.formatTime(line.createdAt, branch.timeZone),
-        t('commission.rate', {
-          percent: formatPercent(line.commissionPct, i18n.language),
-          amount: formatRupiah(line.netAmount),
-        }),
-      ])}
+      subtitle={joinDetails([dates.formatTime(line.createdAt, branch.timeZone), rate])}
       value={formatRupiah(line.commissionAmount)}
       valueColor={line.isRefund ? 'danger' : 'success'}
     />

@@ -2,13 +2,19 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PercentField, SectionCard, SwitchField } from '../../../../components';
-import { RULES } from '../../../../domain/limits';
+import { LIMITS, RULES } from '../../../../domain/limits';
 import { alwaysPerformsServices } from '../../../../domain/permissions';
+import { OverrideExample } from './OverrideExample';
 
 export function CommissionCard({ control, role, onSubmit }) {
   const { t } = useTranslation('staff');
-  const performsServices = useWatch({ control, name: 'performsServices' });
+  const [performsServices, commissionPct, overrideAppliesToProducts] = useWatch({
+    control,
+    name: ['performsServices', 'commissionPct', 'overrideAppliesToProducts'],
+  });
   const isBarber = alwaysPerformsServices({ role });
+  const earnsCommission = isBarber || performsServices;
+  const hasOverride = earnsCommission && commissionPct !== null;
 
   return (
     <SectionCard icon="cash-outline" title={t('form.commissionTitle')}>
@@ -20,7 +26,7 @@ export function CommissionCard({ control, role, onSubmit }) {
           hint={t('form.performsServicesHint')}
         />
       )}
-      {(isBarber || performsServices) && (
+      {earnsCommission && (
         <PercentField
           control={control}
           name="commissionPct"
@@ -30,6 +36,17 @@ export function CommissionCard({ control, role, onSubmit }) {
           rules={RULES.optionalPercent}
           onSubmit={onSubmit}
         />
+      )}
+      {hasOverride && (
+        <SwitchField
+          control={control}
+          name="overrideAppliesToProducts"
+          label={t('form.overrideProducts')}
+          hint={t('form.overrideProductsHint')}
+        />
+      )}
+      {hasOverride && commissionPct <= LIMITS.maxPercent && (
+        <OverrideExample terms={{ commissionPct, overrideAppliesToProducts }} />
       )}
     </SectionCard>
   );

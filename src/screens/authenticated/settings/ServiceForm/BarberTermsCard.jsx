@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, SectionCard, Text } from '../../../../components';
+import { formatRupiah } from '../../../../domain/money';
+import { compareNames } from '../../../../domain/text';
+import { useStaffList } from '../../../../hooks/staff';
+import { calculateBarberExample, setBarberTerms } from './barberTerms';
+import { BarberTermsSheet } from './BarberTermsSheet';
+
+/** Shows what each barber charges and earns under the form's current values. */
+export function BarberTermsCard({ control }) {
+  const { t } = useTranslation('services');
+  const values = useWatch({ control });
+  const { field } = useController({ control, name: 'barberPrices' });
+  const [editedBarber, setEditedBarber] = useState(null);
+  const hasOwnTerms = (staff) => field.value.some(({ staffId }) => staffId === staff.id);
+  const barbers = useStaffList()
+    .filter((staff) => (staff.active && staff.performsServices) || hasOwnTerms(staff))
+    .sort(compareNames);
+
+  function renderRow(barber) {
+    const { price, commission } = calculateBarberExample(values, barber);
+    return (
+      <ListRow
+        key={barber.id}
+        name={barber.name}
+        title={barber.name}
+        subtitle={t('barberTerms.earns', { amount: formatRupiah(commission) })}
+        value={formatRupiah(price)}
+        trailing={
+          <Text variant="caption" color={hasOwnTerms(barber) ? 'primary' : 'textSecondary'}>
+            {t(hasOwnTerms(barber) ? 'barberTerms.own' : 'barberTerms.standard')}
+          </Text>
+        }
+        onPress={() => setEditedBarber(barber)}
+      />
+    );
+  }
+
+  if (barbers.length === 0) return null;
+  return (
+    <>
+      <SectionCard rows icon="people-outline" title={t('barberTerms.title')}>
+        {barbers.map(renderRow)}
+      </SectionCard>
+      {editedBarber && (
+        <BarberTermsSheet
+          barber={editedBarber}
+          serviceValues={values}
+          onApply={(terms) => field.onChange(setBarberTerms(field.value, editedBarber.id, terms))}
+          onClose={() => setEditedBarber(null)}
+        />
+      )}
+    </>
+  );
+}
