@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from klimis.clock import get_current_time
 from klimis.database.context import NO_STAFF_ID, REQUEST_ROLE, Caller, RequestContext
-from klimis.errors import OperatorRejectedError, UnauthenticatedError
+from klimis.errors import OperatorRejectedError
 from klimis.roles import Role
 
 DEVICE_QUERY = text(f"""
@@ -22,7 +22,8 @@ DEVICE_QUERY = text(f"""
         set_config('klimis.branch_ids', ARRAY[branch_id]::text, true),
         set_config('klimis.request_time', :request_time, true)
     FROM devices
-    WHERE (business_id, id) = (:business_id, :device_id) AND revoked_at IS NULL
+    WHERE (business_id, id) = (:business_id, :device_id)
+        AND (revoked_at IS NULL OR :may_be_revoked)
 """)
 OPERATOR_QUERY = text("""
     SELECT
@@ -36,16 +37,19 @@ OPERATOR_QUERY = text("""
 """)
 
 
-def enter_device_context(session: Session, *, business_id: UUID, device_id: UUID) -> RequestContext:
-    """Continue the transaction as the counter `device_id` itself, with no operator."""
+def enter_device_context(
+    session: Session, *, business_id: UUID, device_id: UUID, may_be_revoked: bool = False
+) -> RequestContext | None:
+    """Continue the transaction as the counter `device_id` with no operator, if it exists."""
     parameters = {
         "business_id": business_id,
         "device_id": device_id,
+        "may_be_revoked": may_be_revoked,
         "request_time": get_current_time().isoformat(),
     }
     row = session.execute(DEVICE_QUERY, parameters).one_or_none()
     if row is None:
-        raise UnauthenticatedError
+        return None
     caller = Caller(
         business_id=business_id,
         staff_id=NO_STAFF_ID,

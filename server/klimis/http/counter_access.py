@@ -11,10 +11,16 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from klimis.database.context import RequestContext
+from klimis.database.context import RequestContext, enter_token_context
 from klimis.database.counter_context import enter_device_context, enter_operator_context
-from klimis.errors import CounterForbiddenError, ForbiddenError, OperatorRequiredError
-from klimis.http.tokens import DeviceToken
+from klimis.errors import (
+    CounterForbiddenError,
+    ForbiddenError,
+    NotFoundError,
+    OperatorRequiredError,
+    UnauthenticatedError,
+)
+from klimis.http.tokens import DeviceToken, PersonalToken
 from klimis.roles import Role
 
 
@@ -49,15 +55,44 @@ def get_counter_access(method: str, path: str) -> CounterAccess:
 
 
 @dataclass(frozen=True)
+class AdminUpload:
+    """An Admin's token, in place of the revoked token of the counter whose entries they upload."""
+
+    token: PersonalToken
+    device_id: UUID
+
+
+def enter_upload_context(session: Session, upload: AdminUpload) -> RequestContext:
+    admin = enter_token_context(session, auth_session_id=upload.token.auth_session_id).caller
+    if not admin.is_admin:
+        raise ForbiddenError
+    context = enter_device_context(
+        session, business_id=admin.business_id, device_id=upload.device_id, may_be_revoked=True
+    )
+    if context is None:
+        raise NotFoundError
+    return context
+
+
+def enter_counter_context(session: Session, sender: DeviceToken | AdminUpload) -> RequestContext:
+    if isinstance(sender, AdminUpload):
+        return enter_upload_context(session, sender)
+    context = enter_device_context(
+        session, business_id=sender.business_id, device_id=sender.device_id
+    )
+    if context is None:
+        raise UnauthenticatedError
+    return context
+
+
+@dataclass(frozen=True)
 class CounterRequest:
-    token: DeviceToken
+    sender: DeviceToken | AdminUpload
     access: CounterAccess
     operator_id: UUID | None = None
 
     def enter_context(self, session: Session, allowed_roles: Collection[Role]) -> RequestContext:
-        device_context = enter_device_context(
-            session, business_id=self.token.business_id, device_id=self.token.device_id
-        )
+        device_context = enter_counter_context(session, self.sender)
         if self.access is CounterAccess.NONE:
             raise CounterForbiddenError
         if self.access is CounterAccess.DEVICE:

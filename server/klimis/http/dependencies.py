@@ -27,8 +27,8 @@ from klimis.errors import (
     ForbiddenError,
     UnauthenticatedError,
 )
-from klimis.http.counter_access import CounterRequest, get_counter_access
-from klimis.http.tokens import PersonalToken, decode_access_token
+from klimis.http.counter_access import AdminUpload, CounterRequest, get_counter_access
+from klimis.http.tokens import DeviceToken, PersonalToken, decode_access_token
 from klimis.localization import Language, parse_language
 from klimis.roles import Role
 from klimis.settings import Settings
@@ -123,14 +123,20 @@ async def get_caller_database(
     session_factory: UnrestrictedSessionFactory,
     x_restore_id: Annotated[str | None, Header(include_in_schema=False)] = None,
     x_operator_id: Annotated[UUID | None, Header(include_in_schema=False)] = None,
+    x_device_id: Annotated[UUID | None, Header(include_in_schema=False)] = None,
 ) -> CallerDatabase:
     if credentials is None:
         raise UnauthenticatedError
     token = decode_access_token(credentials.credentials, settings)
-    if isinstance(token, PersonalToken):
+    sender: DeviceToken | AdminUpload
+    if isinstance(token, DeviceToken):
+        sender = token
+    elif x_device_id:
+        sender = AdminUpload(token, x_device_id)
+    else:
         return CallerDatabase(session_factory, token, known_restore_id=x_restore_id)
     access = get_counter_access(request.method, request.scope["path"])
-    counter_request = CounterRequest(token, access, operator_id=x_operator_id)
+    counter_request = CounterRequest(sender, access, operator_id=x_operator_id)
     return CallerDatabase(session_factory, counter_request, known_restore_id=x_restore_id)
 
 
