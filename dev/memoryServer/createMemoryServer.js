@@ -4,6 +4,7 @@ import { createAttendanceRoutes } from './attendanceRoutes';
 import { createAuthRoutes } from './authRoutes';
 import { ADMIN, BARBER, BRANCH, BUSINESS, CASHIER } from './builders';
 import { createDatabase } from './database';
+import { createDeviceRoutes } from './deviceRoutes';
 import { createErrorResponse, HttpResponse, matchRoute, parseRequest } from './http';
 import { reportRoutes } from './reportRoutes';
 import { syncRoutes } from './syncRoutes';
@@ -14,15 +15,18 @@ import { syncRoutes } from './syncRoutes';
  *
  * @param {object} [options.records] Initial records by collection, and `business`.
  * @param {{email, password, staffId}[]} [options.accounts] Who can sign in.
+ * @param {Record<string, string>} [options.pins] The PINs for a counter, by staff id.
  */
-export function createMemoryServer({ records = {}, accounts = [] } = {}) {
+export function createMemoryServer({ records = {}, accounts = [], pins = {} } = {}) {
   const database = createDatabase();
   const defaults = { business: BUSINESS, branches: [BRANCH], staff: [ADMIN, CASHIER, BARBER] };
   for (const [collection, initialRecords] of Object.entries({ ...defaults, ...records })) {
     [initialRecords].flat().forEach((record) => database.saveRecord(collection, record));
   }
   const auth = createAuthRoutes(database, accounts);
+  const devices = createDeviceRoutes(database, pins);
   const routes = Object.entries({
+    ...devices.routes,
     ...auth.routes,
     ...syncRoutes,
     ...reportRoutes,
@@ -31,18 +35,21 @@ export function createMemoryServer({ records = {}, accounts = [] } = {}) {
   const requests = [];
 
   function handleRequest(request) {
-    const staff = auth.findStaff(request);
+    const tokenHolder = auth.findStaff(request);
+    const device = devices.findDevice(request);
     const requestLine = `${request.method} ${request.path}`;
     const [route, handler] = routes.find(([candidate]) => matchRoute(candidate, request)) ?? [];
     if (!route) throw createErrorResponse(404, 'not_found', `No route for ${requestLine}`);
-    if (!staff && !auth.isPublicRoute(route)) {
+    if (!tokenHolder && !device && !auth.isPublicRoute(route)) {
       throw createErrorResponse(401, 'not_authenticated', 'Sign in again.');
     }
     const restoreId = request.config.headers.get('X-Restore-Id');
     if (restoreId && restoreId !== database.getRestoreId()) {
       throw createErrorResponse(409, 'database_restored', 'The server was restored.');
     }
-    return handler({ ...request, params: matchRoute(route, request), staff, server });
+    const isFromCounter = device || request.headers['X-Device-Id'];
+    const staff = isFromCounter ? devices.getOperator(route, request) : tokenHolder;
+    return handler({ ...request, params: matchRoute(route, request), staff, device, server });
   }
 
   async function createResponse(request) {
@@ -57,6 +64,7 @@ export function createMemoryServer({ records = {}, accounts = [] } = {}) {
 
   const server = {
     ...database,
+    recordCounterSync: devices.recordCounterSync,
     revokeTokens: auth.revokeTokens,
     createWebSocket: (url) => new FakeWebSocket(url),
 

@@ -20,16 +20,17 @@ function defineCreation(collection, key, buildRecord) {
   };
 }
 
-function pullChanges({ server, query, staff }) {
+function pullChanges({ server, query, staff, device }) {
   const changes = server.getChanges(Number(query.since ?? 0));
-  const isOwn = (record) => record.cashierId === staff.id;
+  const isOwn = (record) =>
+    device ? record.branchId === device.branchId : record.cashierId === staff.id;
   return {
     ...changes,
     shifts: changes.shifts.filter(isOwn),
     hasMore: false,
     serverTime: new Date().toISOString(),
     currentStaff: staff,
-    counter: null,
+    counter: device ? server.recordCounterSync(device, query) : null,
   };
 }
 

@@ -32,16 +32,25 @@ function convertToApiError({ code, response }) {
  * Creates the axios instance for the API. Its requests reject with `ApiError`.
  * `onUnauthorized` receives the access token that the server rejected with 401.
  */
-export function createApiClient({ adapters, getAccessToken, getLanguage, onUnauthorized }) {
+export function createApiClient({
+  adapters,
+  getAccessToken,
+  getOperatorId,
+  getLanguage,
+  onUnauthorized,
+}) {
   const apiClient = create({
     baseURL: adapters.apiUrl,
     adapter: adapters.httpAdapter,
     timeout: REQUEST_TIMEOUT_MS,
   });
 
+  /** A request's own `Authorization` or `X-Operator-Id` is kept, and a null one is not sent. */
   function addHeaders(config) {
     const accessToken = getAccessToken();
-    if (accessToken) config.headers.set('Authorization', `Bearer ${accessToken}`);
+    if (accessToken) config.headers.set('Authorization', `Bearer ${accessToken}`, false);
+    const operatorId = getOperatorId();
+    if (operatorId) config.headers.set('X-Operator-Id', operatorId, false);
     config.headers.set('Accept-Language', getLanguage());
     return config;
   }

@@ -7,8 +7,8 @@ function requireField(body, field) {
 }
 
 /** Fetches one page of the changes after `cursor`, or of all records when `cursor` is null. */
-export async function fetchSyncPage(apiClient, cursor) {
-  const response = await apiClient.get('/sync', { params: { since: cursor } });
+export async function fetchSyncPage(apiClient, { cursor, unsentCount }) {
+  const response = await apiClient.get('/sync', { params: { since: cursor, unsentCount } });
   return requireField(response.data, 'cursor');
 }
 

@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { getBusinessId, isSessionEntry } from '../sync/entryOwnership';
 import { isUnsentEntry } from '../sync/localRecords';
 import { useLocalRecords } from './records';
 import { useRuntime } from './runtime';
@@ -18,9 +19,9 @@ export function useHasSyncError() {
 export function useRunSync() {
   const { outboxStore, sessionStore, syncEngine, syncStore } = useRuntime();
   return async () => {
-    const { staff } = sessionStore.getState();
+    const session = sessionStore.getState();
     await syncEngine.syncNow();
-    const isOwnFailure = ({ staffId, status }) => staffId === staff.id && status === 'failed';
+    const isOwnFailure = (entry) => isSessionEntry(session, entry) && entry.status === 'failed';
     const failedCount = outboxStore.getState().entries.filter(isOwnFailure).length;
     return { error: syncStore.getState().error, failedCount };
   };
@@ -34,20 +35,21 @@ export function useOutboxActions() {
   return useRuntime().outboxActions;
 }
 
-/** Returns the entries that match `predicate(entry, currentStaff)`, oldest first. */
+/** Returns the entries that match `predicate(entry, session)`, oldest first. */
 function useFilteredEntries(predicate) {
   const { outboxStore, sessionStore } = useRuntime();
   const staff = useStore(sessionStore, (state) => state.staff);
+  const counter = useStore(sessionStore, (state) => state.counter);
   return useStore(
     outboxStore,
-    useShallow(({ entries }) => entries.filter((entry) => staff && predicate(entry, staff))),
+    useShallow(({ entries }) => entries.filter((entry) => predicate(entry, { staff, counter }))),
   );
 }
 
-/** Returns the current user's pending and failed entries, oldest first. */
+/** Returns the pending and failed entries of the user, or of all a counter's operators, oldest first. */
 export function useOutboxEntries() {
   return useFilteredEntries(
-    (entry, staff) => entry.staffId === staff.id && entry.status !== 'synced',
+    (entry, session) => isSessionEntry(session, entry) && entry.status !== 'synced',
   );
 }
 
@@ -67,9 +69,9 @@ export function usePullToRefresh(refetch) {
 export function useOtherStaffEntries() {
   const reviews = useLocalRecords('reviews');
   return useFilteredEntries(
-    (entry, staff) =>
-      entry.businessId === staff.businessId &&
-      entry.staffId !== staff.id &&
+    (entry, session) =>
+      entry.businessId === getBusinessId(session) &&
+      !isSessionEntry(session, entry) &&
       isUnsentEntry(entry, reviews),
   );
 }

@@ -8,6 +8,7 @@ import { createDeviceStorage } from '../stores/deviceStorage';
 import { createEntryNoticesStore } from '../stores/entryNoticesStore';
 import { createMirroredStorage } from '../stores/mirroredStorage';
 import { createOutboxStore } from '../stores/outboxStore';
+import { createPinFailuresStore } from '../stores/pinFailuresStore';
 import { createPreferencesStore } from '../stores/preferencesStore';
 import { createRecordsStore } from '../stores/recordsStore';
 import { createResponsesStore } from '../stores/responsesStore';
@@ -18,6 +19,8 @@ import { findLocalSale } from '../sync/localRecords';
 import { createLocalRecordsStore } from '../sync/localRecordsStore';
 import { createOutboxActions } from '../sync/outboxActions';
 import { createSyncEngine, createSyncStore } from '../sync/syncEngine';
+import { bindCartToSession } from './cartOwnership';
+import { createCounterActions } from './counterActions';
 import { createSessionActions } from './sessionActions';
 
 function createState(adapters) {
@@ -42,6 +45,7 @@ function createState(adapters) {
     queryClient: createQueryClient(),
     syncStore: createSyncStore(),
     cartStore: createCartStore({ storage, createId }),
+    pinFailuresStore: createPinFailuresStore(storage),
     preferencesStore: createPreferencesStore(storage),
   };
 }
@@ -51,6 +55,7 @@ async function loadState(state) {
   const { cartStore, clock, localRecordsStore, recordsStore, restoresStore, sessionStore } = state;
   await Promise.all([
     clock.load(),
+    state.pinFailuresStore.getState().load(),
     restoresStore.getState().load(),
     state.entryNoticesStore.getState().load(),
   ]);
@@ -69,7 +74,7 @@ async function loadState(state) {
 /** Creates the state and services of one device from its `adapters`. */
 export function createRuntime(adapters) {
   const state = createState(adapters);
-  const { cartStore, outboxStore, preferencesStore, sessionStore } = state;
+  const { outboxStore, pinFailuresStore, preferencesStore, sessionStore } = state;
   const { captureError } = adapters.crashReporter;
   const getLanguage = () => resolveLanguage(preferencesStore.getState().language);
   const i18n = createI18n('en');
@@ -78,18 +83,21 @@ export function createRuntime(adapters) {
     adapters,
     getLanguage,
     getAccessToken: () => sessionStore.getState().accessToken,
+    getOperatorId() {
+      const { staff } = sessionStore.getState();
+      return staff?.isOperator ? staff.id : null;
+    },
     onUnauthorized: (accessToken) => sessionActions.expireSession(accessToken).catch(captureError),
   });
   const dependencies = { ...state, adapters, apiClient, getLanguage, translate };
   const sessionActions = createSessionActions(dependencies);
   const syncEngine = createSyncEngine({ ...dependencies, renewToken: sessionActions.renewToken });
   const outboxActions = createOutboxActions({ ...dependencies, syncEngine });
+  const counterActions = createCounterActions({ ...dependencies, sessionActions, syncEngine });
   let loading = null;
   let isStarted = false;
 
-  sessionStore.subscribe(({ staff, activeBranchId }) => {
-    if (staff) cartStore.getState().claimCart({ staffId: staff.id, branchId: activeBranchId });
-  });
+  bindCartToSession(state);
 
   /**
    * No session opens without the outbox: its sales would be missing from the shift's totals, and
@@ -117,13 +125,24 @@ export function createRuntime(adapters) {
     isStarted = true;
     loading ??= loadDevice();
     await loading;
-    if (isStarted) syncEngine.start();
+    if (!isStarted) return;
+    syncEngine.start();
+    pinFailuresStore.getState().startCountdown();
   }
 
   function stop() {
     isStarted = false;
     syncEngine.stop();
+    pinFailuresStore.getState().stopCountdown();
   }
 
-  return { ...dependencies, sessionActions, outboxActions, syncEngine, start, stop };
+  return {
+    ...dependencies,
+    sessionActions,
+    counterActions,
+    outboxActions,
+    syncEngine,
+    start,
+    stop,
+  };
 }

@@ -1,4 +1,4 @@
-import { createTransportError } from '../api/errors';
+import { readSession } from '../api/sessions';
 import { createTaskQueue } from '../stores/taskQueue';
 
 export const TOKEN_RENEWAL_INTERVAL_MS = 24 * 60 * 60 * 1000;
@@ -7,6 +7,7 @@ export const TOKEN_RENEWAL_INTERVAL_MS = 24 * 60 * 60 * 1000;
 export function createSessionActions({
   apiClient,
   cartStore,
+  pinFailuresStore,
   queryClient,
   recordsStore,
   responsesStore,
@@ -21,6 +22,7 @@ export function createSessionActions({
     await Promise.all([
       sessionStore.getState().endSession(nextState),
       recordsStore.getState().reset(null),
+      pinFailuresStore.getState().clearAllFailures(),
     ]);
   }
 
@@ -44,15 +46,18 @@ export function createSessionActions({
     if (current.staff?.id === session.staff.id) await current.replaceToken(session);
   }
 
-  async function requestSession(path, body, applySession) {
+  async function changeSession(fetchSession, applySession) {
     sessionRequestCount += 1;
     try {
-      const { data } = await apiClient.post(path, body);
-      if (!data?.accessToken) throw createTransportError('network_error');
-      await enqueueTask(() => applySession({ ...data, tokenIssuedAt: Date.now() }));
+      const session = await fetchSession();
+      await enqueueTask(() => applySession({ ...session, tokenIssuedAt: Date.now() }));
     } finally {
       sessionRequestCount -= 1;
     }
+  }
+
+  function requestSession(path, body, applySession) {
+    return changeSession(() => apiClient.post(path, body).then(readSession), applySession);
   }
 
   return {
@@ -62,10 +67,13 @@ export function createSessionActions({
     resetPassword: (body) => requestSession('/auth/reset-password', body, startSession),
     switchBusiness: (staffId) => requestSession('/auth/switch', { staffId }, startSession),
     changePassword: (body) => requestSession('/auth/change-password', body, replaceToken),
+    /** Starts the session that `fetchSession` resolves with. It may revoke the current token. */
+    replaceSession: (fetchSession) => changeSession(fetchSession, startSession),
     selectBranch: (branchId) => sessionStore.getState().selectBranch(branchId),
 
-    /** Renews the token once a day. A device clock that was set back also counts as due. */
+    /** Renews a personal token once a day. A device clock that was set back also counts as due. */
     async renewToken() {
+      if (sessionStore.getState().counter) return;
       const tokenAgeMs = Date.now() - sessionStore.getState().tokenIssuedAt;
       if (tokenAgeMs >= 0 && tokenAgeMs < TOKEN_RENEWAL_INTERVAL_MS) return;
       await requestSession('/auth/refresh', undefined, replaceToken);

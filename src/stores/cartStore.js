@@ -23,7 +23,7 @@ export function createCartStore({ storage, createId }) {
       /** Release 1.0 stored no owner. Its cart belongs to the stored `session`, or to nobody. */
       async load(session) {
         const stored = await storage.readValue(CART_KEY).catch(() => null);
-        const owner = stored?.owner ?? { staffId: session?.staff.id ?? null, branchId: null };
+        const owner = stored?.owner ?? { staffId: session?.staff?.id ?? null, branchId: null };
         set({ ...stored, owner });
         if (stored?.owner === null) saveState({ owner });
       },

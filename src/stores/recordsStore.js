@@ -11,6 +11,9 @@ const EMPTY_HEADER = { staffId: null, cursor: null, business: null, hasRecords: 
 
 const PULLED_COLLECTIONS = Object.keys(COLLECTIONS).filter((name) => name !== 'receipts');
 
+/** The header stores this as `staffId`. A counter has one snapshot for all its operators. */
+const getOwnerId = ({ staff, counter }) => (counter?.device ?? staff).id;
+
 function mapValues(object, mapValue) {
   return Object.fromEntries(
     Object.entries(object).map(([key, value]) => [key, mapValue(value, key)]),
@@ -87,7 +90,7 @@ export function createRecordsStore(storage) {
       Object.values(collections).forEach((collection) => collection.clear());
       header = EMPTY_HEADER;
       if (account) {
-        header = { ...EMPTY_HEADER, staffId: account.staff.id, business: account.business };
+        header = { ...EMPTY_HEADER, staffId: getOwnerId(account), business: account.business };
         account.branches.forEach(collections.branches.putRecord);
       }
       publishSnapshot();
@@ -100,7 +103,7 @@ export function createRecordsStore(storage) {
     async function loadSnapshot(account) {
       const storedHeader = await storage.readValue(HEADER_KEY);
       const results = await Promise.all(Object.values(collections).map(({ load }) => load()));
-      if (account && storedHeader?.staffId === account.staff.id && results.every(Boolean)) {
+      if (account && storedHeader?.staffId === getOwnerId(account) && results.every(Boolean)) {
         header = storedHeader;
         publishSnapshot();
       } else {
@@ -115,7 +118,7 @@ export function createRecordsStore(storage) {
       hasRecords: false,
 
       getCursor: () => header.cursor,
-      /** `account` is `{staff, business, branches}`, or null when nobody is signed in. */
+      /** `account` is `{staff or counter, business, branches}`, or null when nobody is signed in. */
       load: (account) => enqueueTask(() => loadSnapshot(account)),
       reset: (account) => enqueueTask(() => resetSnapshot(account)),
       applyPage: (page) => enqueueTask(() => applyPage(page)),

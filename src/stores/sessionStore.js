@@ -6,7 +6,21 @@ const TOKEN_KEY = 'klimis.accessToken';
 const SESSION_KEY = 'klimis.session';
 const BRANCH_KEY_PREFIX = 'klimis.activeBranch.';
 
-const NO_SESSION = { accessToken: null, tokenIssuedAt: null, staff: null, activeBranchId: null };
+const NO_SESSION = {
+  accessToken: null,
+  tokenIssuedAt: null,
+  staff: null,
+  activeBranchId: null,
+  /** `{device, operators}` on a counter device. `operators` is null until its first pull. */
+  counter: null,
+  isLocked: false,
+};
+
+const findOperator = (counter, staffId) => counter.operators?.find(({ id }) => id === staffId);
+
+function convertToStaff({ pinHash, ...operator }, device) {
+  return { ...operator, branchIds: [device.branchId], isOperator: true };
+}
 
 /** Returns `preferredId` if it is available, else the only branch, else null: the user must pick. */
 function chooseBranchId(staff, branches, preferredId) {
@@ -17,10 +31,10 @@ function chooseBranchId(staff, branches, preferredId) {
 
 /**
  * Who is signed in, and in which branch. `status` is `loading`, `outboxUnreadable`, `signedOut` or
- * `signedIn`.
+ * `signedIn`. On a counter, `staff` is the last person who unlocked it, also while it `isLocked`.
  */
 export function createSessionStore({ storage, secureStorage }) {
-  /** `{staff, business, branches, tokenIssuedAt}`: enough to open the app without a snapshot. */
+  /** `{staff or counter, business, branches, tokenIssuedAt}`: enough to open without a snapshot. */
   let storedAccount = null;
 
   async function writeAccount(account) {
@@ -32,6 +46,8 @@ export function createSessionStore({ storage, secureStorage }) {
     ...NO_SESSION,
     status: 'loading',
     isExpired: false,
+    /** Whether the session that expired was a counter's. */
+    wasCounter: false,
 
     /** Returns the stored session or null. The iOS keychain outlives a reinstall, so both must exist. */
     async readSession() {
@@ -49,7 +65,12 @@ export function createSessionStore({ storage, secureStorage }) {
       await writeAccount(account);
     },
 
-    async activateSession({ accessToken, tokenIssuedAt, staff, branches }) {
+    async activateSession({ accessToken, tokenIssuedAt, staff, counter, branches }) {
+      if (counter) {
+        const activeBranchId = counter.device.branchId;
+        set({ status: 'signedIn', accessToken, counter, isLocked: true, activeBranchId });
+        return;
+      }
       const rememberedId = await storage.readValue(BRANCH_KEY_PREFIX + staff.id);
       const activeBranchId = chooseBranchId(staff, branches, rememberedId);
       set({
@@ -69,7 +90,7 @@ export function createSessionStore({ storage, secureStorage }) {
     },
 
     async endSession({ status, isExpired = false }) {
-      set({ ...NO_SESSION, status, isExpired });
+      set({ ...NO_SESSION, status, isExpired, wasCounter: get().counter !== null });
       await storage.removeValue(SESSION_KEY);
       await secureStorage.removeItem(TOKEN_KEY);
     },
@@ -89,6 +110,28 @@ export function createSessionStore({ storage, secureStorage }) {
         writes.push(writeAccount({ ...storedAccount, staff, branches }));
       }
       await Promise.all(writes);
+    },
+
+    /** Applies a pull's `counter`. An operator whose PIN was changed or withdrawn is locked out. */
+    async updateCounter(counter) {
+      const { counter: previousCounter, staff } = get();
+      if (JSON.stringify(counter) === JSON.stringify(storedAccount.counter)) return;
+      const operator = findOperator(counter, staff?.id);
+      if (operator && operator.pinHash === findOperator(previousCounter, staff.id).pinHash) {
+        set({ counter, staff: convertToStaff(operator, counter.device) });
+      } else {
+        set({ counter, staff: null, isLocked: true });
+      }
+      await writeAccount({ ...storedAccount, counter });
+    },
+
+    lockCounter: () => set({ isLocked: true }),
+
+    /** Does nothing if a pull has just withdrawn the PIN of `staffId`, or revoked the device. */
+    unlockCounter(staffId) {
+      const { counter } = get();
+      const operator = counter && findOperator(counter, staffId);
+      if (operator) set({ staff: convertToStaff(operator, counter.device), isLocked: false });
     },
   }));
 }

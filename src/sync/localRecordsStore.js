@@ -2,15 +2,16 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
 import { COLLECTIONS } from '../stores/collections';
+import { isSessionEntry } from './entryOwnership';
 import { ENTRY_TYPES } from './entryTypes';
 import { createEntryEditor, createRecordEditor, mergeChanges } from './recordEditor';
 
-function collectChanges({ snapshot, responses, entries, staff }) {
+function collectChanges({ snapshot, responses, entries, session }) {
   const editor = createRecordEditor(snapshot);
   responses.forEach(({ body, applyResponse }) => applyResponse(editor, body));
   for (const entry of entries) {
     const { status } = entry;
-    const isOwnEntry = entry.staffId === staff?.id;
+    const isOwnEntry = isSessionEntry(session, entry);
     // Another user's pending entry still affects shared records, such as stock.
     if (!isOwnEntry && status !== 'pending') continue;
     ENTRY_TYPES[entry.type]?.applyEntry(createEntryEditor(editor, { status, isOwnEntry }), entry);
@@ -35,10 +36,10 @@ export function createLocalRecordsStore({
     const snapshot = recordsStore.getState();
     const { responses } = responsesStore.getState();
     const { entries } = outboxStore.getState();
-    const { staff } = sessionStore.getState();
+    const session = sessionStore.getState();
     const changes = replaceEqualDeep(
       previous.changes,
-      collectChanges({ snapshot, responses, entries, staff }),
+      collectChanges({ snapshot, responses, entries, session }),
     );
     const changedCollections = Object.keys(COLLECTIONS)
       .filter(

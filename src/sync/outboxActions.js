@@ -19,13 +19,14 @@ function waitWithTimeout(promise, timeoutMs) {
 }
 
 function buildPendingEntry(type, origin, fields) {
-  const { staff, branchId, createdAt } = origin;
+  const { staff, deviceId, branchId, createdAt } = origin;
   return {
     type,
     status: 'pending',
     businessId: staff.businessId,
     staffId: staff.id,
     staffName: staff.name,
+    deviceId,
     branchId,
     shiftId: null,
     createdAt,
@@ -61,10 +62,16 @@ export function createOutboxActions({
   }
 
   function getOrigin(entryTime) {
-    const { staff, activeBranchId } = sessionStore.getState();
+    const { staff, counter, activeBranchId } = sessionStore.getState();
     const branch = localRecordsStore.getState().branches.find(({ id }) => id === activeBranchId);
     const businessDate = getBusinessDate(entryTime, branch.timeZone);
-    return { staff, branchId: branch.id, businessDate, createdAt: entryTime.toISOString() };
+    return {
+      staff,
+      deviceId: counter?.device.id,
+      branchId: branch.id,
+      businessDate,
+      createdAt: entryTime.toISOString(),
+    };
   }
 
   function getLocalSale(clientId) {
@@ -155,6 +162,18 @@ export function createOutboxActions({
       await waitForPush(entryId, SHIFT_ENTRY_TIMEOUT_MS);
       const { entries } = outboxStore.getState();
       return entries.find(({ id }) => id === entryId) ?? { status: 'synced', error: null };
+    },
+
+    /** Sends a revoked counter's entries in their operators' names, with the Admin's token. */
+    async uploadCounterEntries() {
+      const { entries, updateEntry } = outboxStore.getState();
+      const { id: uploaderId, businessId } = sessionStore.getState().staff;
+      for (const entry of entries) {
+        if (entry.deviceId && entry.businessId === businessId)
+          await updateEntry(entry.id, { uploaderId });
+      }
+      await syncEngine.syncNow();
+      if (syncStore.getState().error) throw syncStore.getState().error;
     },
 
     /**

@@ -1,12 +1,16 @@
 import { fetchSyncPage } from '../api/sync';
+import { getBusinessId, isSessionEntry } from './entryOwnership';
 import { ENTRY_TYPES } from './entryTypes';
+import { isUnsentEntry } from './localRecords';
 import { handleRestores, keepAcknowledgedEntry } from './restores';
 
 /** Moves the acknowledged entries out of the outbox, since the stored snapshot includes them. */
 async function removeSyncedEntries(context, acknowledgedAt) {
-  const { outboxStore, recordsStore, staff } = context;
+  const { outboxStore, recordsStore, session } = context;
   const { entries, removeEntries } = outboxStore.getState();
-  const synced = entries.filter((entry) => entry.status === 'synced' && entry.staffId === staff.id);
+  const synced = entries.filter(
+    (entry) => entry.status === 'synced' && isSessionEntry(session, entry),
+  );
   if (synced.length === 0) return;
   for (const [type, { retainedCollection }] of Object.entries(ENTRY_TYPES)) {
     if (!retainedCollection) continue;
@@ -19,7 +23,7 @@ async function removeSyncedEntries(context, acknowledgedAt) {
 
 /** Deletes the failed entries that an Admin has recorded or discarded. */
 async function removeReviewedEntries(context, acknowledgedAt) {
-  const { apiClient, outboxStore, recordsStore, staff, isCurrent } = context;
+  const { apiClient, outboxStore, recordsStore, session, isCurrent } = context;
   const { entries, removeEntries } = outboxStore.getState();
   const { reviews, saveRecords } = recordsStore.getState();
   for (const entry of entries.filter(({ status }) => status === 'failed')) {
@@ -28,7 +32,7 @@ async function removeReviewedEntries(context, acknowledgedAt) {
     const { retainedCollection, fetchReviewedRecord } = ENTRY_TYPES[entry.type] ?? {};
     const reviewedRecord = await fetchReviewedRecord?.(apiClient, review);
     if (!isCurrent()) return;
-    if (reviewedRecord && entry.staffId === staff.id) {
+    if (reviewedRecord && isSessionEntry(session, entry)) {
       await saveRecords(retainedCollection, [reviewedRecord]);
     }
     if (review.status === 'recorded') {
@@ -39,6 +43,15 @@ async function removeReviewedEntries(context, acknowledgedAt) {
   }
 }
 
+/** A counter reports this with each pull, for the Admins' list of devices. */
+function countUnsentEntries({ localRecordsStore, outboxStore, session }) {
+  const { reviews } = localRecordsStore.getState();
+  const { entries } = outboxStore.getState();
+  return entries.filter(
+    (entry) => entry.businessId === getBusinessId(session) && isUnsentEntry(entry, reviews),
+  ).length;
+}
+
 /** Pulls and stores every page of changes. A page that arrives after sign-out is dropped. */
 export async function pullChanges(context) {
   const { apiClient, clock, recordsStore, responsesStore, isCurrent } = context;
@@ -47,7 +60,10 @@ export async function pullChanges(context) {
   let page;
   do {
     if (!isCurrent()) return;
-    page = await fetchSyncPage(apiClient, recordsStore.getState().getCursor());
+    page = await fetchSyncPage(apiClient, {
+      cursor: recordsStore.getState().getCursor(),
+      unsentCount: context.session.counter && countUnsentEntries(context),
+    });
     await clock.setServerTime(page.serverTime);
     if (!isCurrent()) return;
     // Before the page, so that a shift which the restore lost never leaves the screen.
@@ -59,7 +75,8 @@ export async function pullChanges(context) {
   if (!isCurrent()) return;
   removeResponses(responses);
   const { branches } = context.localRecordsStore.getState();
-  await context.sessionStore.getState().updateAccess(page.currentStaff, branches);
+  const { updateAccess, updateCounter } = context.sessionStore.getState();
+  await (page.counter ? updateCounter(page.counter) : updateAccess(page.currentStaff, branches));
   const serverTime = Date.parse(page.serverTime);
   if (isCurrent()) await removeSyncedEntries(context, serverTime);
   if (isCurrent()) await removeReviewedEntries(context, serverTime);

@@ -2,6 +2,7 @@ import { ApiError, isPermanentClientError } from '../api/errors';
 import { sendRecord } from '../api/sync';
 import { hasPermission } from '../domain/permissions';
 import { dropUnreviewableEntries, reportResponse } from './entryNotices';
+import { buildOperatorHeaders, getBusinessId, isSessionEntry } from './entryOwnership';
 import { ENTRY_TYPES } from './entryTypes';
 import { getKnownRestoreId } from './restores';
 
@@ -69,7 +70,10 @@ async function pushEntry(context, entry) {
   const outbox = context.outboxStore.getState();
   try {
     const request = ENTRY_TYPES[entry.type].buildRequest(entry, outbox.entries);
-    const headers = { 'X-Restore-Id': getKnownRestoreId(context) };
+    const headers = {
+      ...buildOperatorHeaders(context.session, entry),
+      'X-Restore-Id': getKnownRestoreId(context),
+    };
     const record = await sendRecord(context.apiClient, { ...request, headers });
     context.markOnline();
     await reportResponse(context, entry, record);
@@ -82,13 +86,13 @@ async function pushEntry(context, entry) {
 }
 
 /**
- * Sends the user's pending entries in order. Throws at the first one that must be retried. An entry
- * of a type that only a newer version of the app knows stays pending.
+ * Sends the session's pending entries in order. Throws at the first one that must be retried. An
+ * entry of a type that only a newer version of the app knows stays pending.
  */
 export async function pushPendingEntries(context) {
-  const { outboxStore, staff, isCurrent } = context;
-  const canSend = ({ type, status, staffId }) =>
-    status === 'pending' && staffId === staff.id && type in ENTRY_TYPES;
+  const { outboxStore, session, isCurrent } = context;
+  const canSend = (entry) =>
+    entry.status === 'pending' && isSessionEntry(session, entry) && entry.type in ENTRY_TYPES;
   while (isCurrent()) {
     const entry = outboxStore.getState().entries.find(canSend);
     if (!entry) return;
@@ -114,12 +118,12 @@ async function uploadEntry({ apiClient, outboxStore, responsesStore, isCurrent }
 /** Uploads each failed entry that has no review yet. An Admin also uploads those of other staff. */
 export async function uploadFailedEntries(context) {
   await dropUnreviewableEntries(context);
-  const { outboxStore, recordsStore, staff, isCurrent } = context;
+  const { outboxStore, recordsStore, session, isCurrent } = context;
   const reviewedIds = new Set(recordsStore.getState().reviews.map((review) => review.clientId));
   const canUpload = (entry) =>
-    hasPermission(staff, 'resolveReviews')
-      ? entry.businessId === staff.businessId
-      : entry.staffId === staff.id;
+    hasPermission(session.staff, 'resolveReviews')
+      ? entry.businessId === getBusinessId(session)
+      : isSessionEntry(session, entry);
   const entries = outboxStore
     .getState()
     .entries.filter((entry) => entry.status === 'failed' && !reviewedIds.has(entry.id))

@@ -1,3 +1,4 @@
+import { getBusinessId } from './entryOwnership';
 import { ENTRY_TYPES } from './entryTypes';
 
 /** Covers a difference between the clocks of the API's hosts and the database's. */
@@ -6,8 +7,8 @@ const CLOCK_TOLERANCE_MS = 60_000;
 const getLastId = (restores) => restores[restores.length - 1]?.id ?? 'none';
 
 /** Returns the `X-Restore-Id` of an entry. The server stores nothing while it is out of date. */
-export function getKnownRestoreId({ restoresStore, staff }) {
-  return getLastId(restoresStore.getState().getRestores(staff.businessId));
+export function getKnownRestoreId({ restoresStore, session }) {
+  return getLastId(restoresStore.getState().getRestores(getBusinessId(session)));
 }
 
 function mayBeLost({ acknowledgedAt }, { backupAt, restoredAt }) {
@@ -33,9 +34,9 @@ export function keepAcknowledgedEntry({ acknowledgedEntries }, entry, acknowledg
 }
 
 /** Puts the lost entries of every user of the business back, ahead of the newer ones. */
-async function requeueLostEntries({ acknowledgedEntries, outboxStore, staff }, restores) {
+async function requeueLostEntries({ acknowledgedEntries, outboxStore, session }, restores) {
   const outbox = outboxStore.getState();
-  const isOfBusiness = (entry) => entry.businessId === staff.businessId;
+  const isOfBusiness = (entry) => entry.businessId === getBusinessId(session);
   for (const entry of outbox.entries.filter(isOfBusiness)) {
     if (entry.status === 'synced') await outbox.updateEntry(entry.id, buildResentEntry(entry));
   }
@@ -52,15 +53,15 @@ async function requeueLostEntries({ acknowledgedEntries, outboxStore, staff }, r
 
 /** Acts on the `restores` of a sync page, unless the device has handled them before. */
 export async function handleRestores(context, restores = []) {
-  const { queryClient, recordsStore, restoresStore, staff } = context;
+  const { queryClient, recordsStore, restoresStore, session } = context;
   if (getLastId(restores) === getKnownRestoreId(context)) return;
 
   const { getRestores, saveRestores } = restoresStore.getState();
-  const knownIds = getRestores(staff.businessId).map(({ id }) => id);
+  const knownIds = getRestores(getBusinessId(session)).map(({ id }) => id);
   const newRestores = restores.filter(({ id }) => !knownIds.includes(id));
   await requeueLostEntries(context, newRestores);
   // A resent sale gets a new `id`, and a saved receipt may show a void that is now undone.
   await recordsStore.getState().clearCollection('receipts');
   queryClient.invalidateQueries();
-  await saveRestores(staff.businessId, restores);
+  await saveRestores(getBusinessId(session), restores);
 }

@@ -93,12 +93,12 @@ export function createSyncEngine({ adapters, syncStore, renewToken, ...dependenc
     if (!isActive()) return;
     const runSessionNumber = sessionNumber;
     const isCurrent = () => sessionNumber === runSessionNumber;
-    const { staff } = sessionStore.getState();
+    const session = sessionStore.getState();
     let runError = null;
     clearTimeout(timer);
     syncStore.setState({ isSyncing: true });
     try {
-      await pushThenPull({ ...dependencies, rejectionHandlers, staff, isCurrent, markOnline });
+      await pushThenPull({ ...dependencies, rejectionHandlers, session, isCurrent, markOnline });
       if (isCurrent()) await renewToken();
     } catch (error) {
       runError = error;

@@ -15,10 +15,10 @@ export function getCredentials(role) {
   return { email: `${role}@example.com`, password: 'correct-horse' };
 }
 
-function createServer({ records = {}, stubs = {} }) {
+function createServer({ records = {}, stubs = {}, pins }) {
   const staffList = records.staff ?? [ADMIN, CASHIER, BARBER];
   const accounts = staffList.map((staff) => ({ ...getCredentials(staff.role), staffId: staff.id }));
-  const server = createMemoryServer({ records, accounts });
+  const server = createMemoryServer({ records, accounts, pins });
   Object.entries(stubs).forEach(([route, response]) => server.stubRoute(route, response));
   return server;
 }
@@ -38,6 +38,7 @@ async function startRuntime(adapters) {
  * @param {'admin' | 'cashier' | 'barber' | null} [options.role] Null stays signed out.
  * @param {object} [options.records] The server's initial records, by collection.
  * @param {object} [options.stubs] Response bodies or handlers, by route.
+ * @param {object} [options.pins] The PINs for a counter, by staff id.
  * @param {object} [options.server] The server of another device, to share it.
  */
 export async function startDevice({ role = 'admin', ...options } = {}) {
