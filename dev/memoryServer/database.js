@@ -13,6 +13,7 @@ const COLLECTIONS = [
   'refunds',
   'stockLevels',
   'reviews',
+  'openAttendance',
 ];
 
 /** Records by collection, each stamped with the version of its last change. */
@@ -44,6 +45,7 @@ export function createDatabase() {
       restores,
       business: getRecords('business', sinceVersion)[0] ?? null,
       ...Object.fromEntries(COLLECTIONS.map((name) => [name, getRecords(name, sinceVersion)])),
+      openAttendance: getRecords('openAttendance'),
       tombstones: COLLECTIONS.flatMap((name) => listRows(name, sinceVersion))
         .filter((row) => !row.record)
         .map(({ collection, id }) => ({ collection, id })),

@@ -67,6 +67,7 @@ export const buildRefund = defineBuilder(({ amount = 50_000 }) => ({
   receiptNo: `B1-${getToday().replaceAll('-', '')}-0001`,
   branchId: BRANCH_ID,
   shiftId: createSequentialId(),
+  cashierId: CASHIER.id,
   cashierName: CASHIER.name,
   lines: [
     {

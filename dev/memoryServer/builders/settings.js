@@ -19,6 +19,7 @@ export const buildBranch = defineBuilder(() => ({
   lat: -6.2607,
   lng: 106.8137,
   attendanceRadiusM: 150,
+  sharedDrawer: false,
   archived: false,
 }));
 

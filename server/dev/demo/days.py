@@ -11,7 +11,7 @@ from dev.demo.queue import add_sale_ticket
 from dev.demo.sales import build_sale
 from dev.demo.scripted_sales import record_regular_visit, record_voucher_conflict
 from dev.demo.shop import BranchTeam, DemoShop
-from klimis.attendance.distance import Position
+from klimis.attendance.schemas import ClockRequest
 from klimis.attendance.service import record_clock_in, record_clock_out
 from klimis.cash_movements.models import CashCategory, CashDirection
 from klimis.cash_movements.schemas import CashMovementCreate
@@ -42,9 +42,10 @@ def start_day(shop: DemoShop, team: BranchTeam, opened_at: datetime) -> Shift:
     assert branch.lng is not None
     for staff in (team.cashier, *team.barbers):
         arrived_at = opened_at - timedelta(minutes=shop.random.randint(0, 20))
-        position = Position(branch.lat + shop.random.uniform(0, 0.0004), branch.lng)
+        lat = branch.lat + shop.random.uniform(0, 0.0004)
+        clock_in = ClockRequest(action="in", branch_id=branch.id, lat=lat, lng=branch.lng)
         with impersonate_staff(shop.session, staff, arrived_at) as context:
-            record_clock_in(context, branch_id=branch.id, position=position)
+            record_clock_in(context, values=clock_in)
 
     with impersonate_staff(shop.session, team.cashier, opened_at) as context:
         values = ShiftOpen(id=uuid4(), branch_id=branch.id, opening_cash=200_000)
@@ -96,7 +97,7 @@ def end_day(shop: DemoShop, team: BranchTeam, shift: Shift) -> None:
     for staff in (team.cashier, *team.barbers):
         left_at = closed_at + timedelta(minutes=shop.random.randint(0, 15))
         with impersonate_staff(shop.session, staff, left_at) as context:
-            record_clock_out(context)
+            record_clock_out(context, values=ClockRequest(action="out", branch_id=shift.branch_id))
 
 
 def receive_stock(shop: DemoShop, team: BranchTeam, received_at: datetime) -> None:

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from klimis.administration.shared_drawer import set_shared_drawer
 from klimis.branches.errors import BranchCodeFixedError, BranchHasOpenShiftError, LastBranchError
 from klimis.branches.models import Branch
 from klimis.branches.schemas import BranchUpdate
@@ -35,6 +36,8 @@ def update_branch(context: RequestContext, *, branch_id: UUID, values: BranchUpd
         require_unused_code(context, values.code)
     if values.archived and not branch.archived:
         require_archivable_branch(context, branch)
+    if "shared_drawer" in values.model_fields_set and values.shared_drawer != branch.shared_drawer:
+        set_shared_drawer(context, branch, is_shared=values.shared_drawer)
     branch.apply_changes(values.model_dump(exclude_unset=True))
     require_paired_coordinates(branch)
     context.session.flush()

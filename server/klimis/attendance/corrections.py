@@ -13,7 +13,12 @@ from klimis.attendance.errors import (
     InvalidClockInError,
     InvalidDurationError,
 )
-from klimis.attendance.models import Attendance, AttendanceCorrection, AttendanceStatus
+from klimis.attendance.models import (
+    OVERLAP_SEARCH_RANGE,
+    Attendance,
+    AttendanceCorrection,
+    AttendanceStatus,
+)
 from klimis.attendance.schemas import AttendanceCorrectionCreate, AttendanceCreate
 from klimis.branches.lookup import get_active_branch
 from klimis.branches.models import Branch
@@ -21,9 +26,6 @@ from klimis.clock import get_business_date, get_current_time
 from klimis.database.context import RequestContext
 from klimis.limits import MAX_CORRECTED_HOURS
 from klimis.staff.models import Staff
-
-# Records whose business dates are further apart cannot overlap, whatever their time zones.
-OVERLAP_SEARCH_RANGE = timedelta(days=3)
 
 
 def validate_clock_in(record: Attendance, *, clock_in: datetime, time_zone: str) -> None:

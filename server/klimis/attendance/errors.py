@@ -27,6 +27,10 @@ class AlreadyClockedInError(ConflictError):
     code = "already_clocked_in"
 
 
+class AttendanceIdTakenError(ConflictError):
+    code = "attendance_id_taken"
+
+
 class NotClockedInError(ConflictError):
     code = "not_clocked_in"
 

@@ -6,10 +6,12 @@ from sqlalchemy import CheckConstraint, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from klimis.clock import get_current_time
-from klimis.database.base import TenantModel, build_foreign_key
+from klimis.database.base import TenantModel, build_foreign_key, build_sparse_index
 
 # A record that stays open for longer is missing its clock-out.
 MAX_OPEN_DURATION = timedelta(hours=16)
+# Records whose business dates are further apart cannot overlap, whatever their time zones.
+OVERLAP_SEARCH_RANGE = timedelta(days=3)
 
 
 class AttendanceStatus(StrEnum):
@@ -33,6 +35,7 @@ class Attendance(TenantModel):
         ),
         Index(None, "business_id", "business_date", "clock_in", "id"),
         Index(None, "business_id", "staff_id", "business_date"),
+        build_sparse_index("clock_out_id"),
         CheckConstraint("clock_out >= clock_in", name="times_are_ordered"),
     )
 
@@ -43,6 +46,11 @@ class Attendance(TenantModel):
     clock_out: Mapped[datetime | None]
     # Set by the next clock-in, which releases this record from `uq_attendance_one_open`.
     missing_clock_out: Mapped[bool] = mapped_column(default=False)
+    # The id of the device's entry, which identifies a retry.
+    clock_out_id: Mapped[UUID | None]
+    # Set only if the entry was sent late, so that its time rests on the device's clock.
+    clock_in_received_at: Mapped[datetime | None]
+    clock_out_received_at: Mapped[datetime | None]
     # A clock-in has a position. A day that an Admin added has its author and reason instead.
     in_lat: Mapped[float | None]
     in_lng: Mapped[float | None]
@@ -61,6 +69,10 @@ class Attendance(TenantModel):
         if self.missing_clock_out or get_current_time() - self.clock_in > MAX_OPEN_DURATION:
             return AttendanceStatus.MISSING_CLOCK_OUT
         return AttendanceStatus.OPEN
+
+    @property
+    def is_sent_late(self) -> bool:
+        return self.clock_in_received_at is not None or self.clock_out_received_at is not None
 
     @property
     def end_time(self) -> datetime:

@@ -4,9 +4,9 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.orm import selectinload
 
+from klimis.attendance.lookup import find_open_record
 from klimis.attendance.models import MAX_OPEN_DURATION, Attendance
-from klimis.attendance.schemas import AttendanceRead, AttendanceSummaryRead
-from klimis.attendance.service import find_open_record
+from klimis.attendance.schemas import AttendanceRead, AttendanceSummaryRead, OpenAttendanceRead
 from klimis.branches.history_filter import HistoryFilter, apply_history_filter
 from klimis.branches.lookup import get_active_branch
 from klimis.clock import get_current_time
@@ -62,3 +62,10 @@ def list_clocked_in_barbers(context: RequestContext, *, branch_id: UUID) -> list
     min_clock_in = get_current_time() - MAX_OPEN_DURATION
     query = select(func.list_clocked_in_barbers(branch.id, min_clock_in))
     return list(context.session.scalars(query))
+
+
+def list_open_attendance(context: RequestContext) -> list[OpenAttendanceRead]:
+    """Return the open records of the caller, a counter's operators, and their branches' barbers."""
+    function = func.list_open_attendance(get_current_time() - MAX_OPEN_DURATION)
+    query = select(function.table_valued(*OpenAttendanceRead.model_fields))
+    return [OpenAttendanceRead.model_validate(row) for row in context.session.execute(query)]

@@ -5,8 +5,6 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Response
 
 from klimis.attendance import corrections, queries, service
-from klimis.attendance.distance import Position
-from klimis.attendance.errors import PositionRequiredError
 from klimis.attendance.schemas import (
     AttendanceCorrectionCreate,
     AttendanceCreate,
@@ -28,18 +26,12 @@ router = APIRouter(prefix="/attendance", tags=["attendance"])
 @router.post(
     "/clock",
     status_code=HTTPStatus.CREATED,
-    responses={HTTPStatus.OK: {"model": AttendanceRead, "description": "A clock-out"}},
+    responses={HTTPStatus.OK: {"model": AttendanceRead, "description": "A clock-out or a retry"}},
 )
 def clock_attendance(body: ClockRequest, database: Database, response: Response) -> AttendanceRead:
     with database.begin_write(ANY_ROLE) as context:
-        if body.action == "out":
-            response.status_code = HTTPStatus.OK
-            return AttendanceRead.model_validate(service.record_clock_out(context))
-
-        if body.lat is None or body.lng is None:
-            raise PositionRequiredError
-        position = Position(body.lat, body.lng)
-        record = service.record_clock_in(context, branch_id=body.branch_id, position=position)
+        record, is_created = service.store_clock_entry(context, values=body)
+        response.status_code = get_creation_status(is_created)
         return AttendanceRead.model_validate(record)
 
 

@@ -17,7 +17,9 @@ UtcTime = Annotated[
 
 
 class ClockRequest(ApiModel):
+    id: UUID = Field(default_factory=uuid4, description="Repeating an id returns its record.")
     action: Literal["in", "out"]
+    created_at: AwareDatetime | None = Field(default=None, description="By default, now.")
     branch_id: UUID
     lat: Latitude | None = Field(default=None, description="Required to clock in.")
     lng: Longitude | None = Field(default=None, description="Required to clock in.")
@@ -59,6 +61,9 @@ class AttendanceRead(ApiModel):
     distance_m: int | None
     added_by_id: UUID | None = Field(description="The Admin who added it, without a position.")
     reason: str | None = Field(description="Why the Admin added it.")
+    is_sent_late: bool
+    clock_in_received_at: datetime | None = Field(description="Null unless it was sent late.")
+    clock_out_received_at: datetime | None = Field(description="Null unless it was sent late.")
     status: AttendanceStatus
     worked_minutes: int = Field(description="0 until the record has a clock-out.")
     corrections: list[AttendanceCorrectionRead] = Field(description="Oldest first.")
@@ -68,6 +73,14 @@ class AttendanceSummaryRead(ApiModel):
     open_record: AttendanceRead | None = Field(description="Whatever its business date.")
     day_count: int
     worked_minutes: int
+
+
+class OpenAttendanceRead(ApiModel):
+    id: UUID
+    staff_id: UUID
+    branch_id: UUID
+    business_date: date = Field(description="For a colleague, the date of the pull.")
+    clock_in: datetime | None = Field(description="Null for a colleague, except on a counter.")
 
 
 class ClockedInBarbersRead(ApiModel):

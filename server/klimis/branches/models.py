@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import CheckConstraint, UniqueConstraint
+from sqlalchemy import CheckConstraint, UniqueConstraint, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from klimis.clock import get_current_time
@@ -26,5 +26,8 @@ class Branch(SyncedMixin, TenantModel):
     lng: Mapped[float | None]
     attendance_radius_m: Mapped[int] = mapped_column(default=DEFAULT_ATTENDANCE_RADIUS_M)
     time_zone: Mapped[str] = mapped_column(default=DEFAULT_TIME_ZONE)
+    shared_drawer: Mapped[bool] = mapped_column(default=False, server_default=false())
+    # Set when `shared_drawer` is turned off, which an offline device may not know yet.
+    was_drawer_shared: Mapped[bool] = mapped_column(default=False, server_default=false())
     archived: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

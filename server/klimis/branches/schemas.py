@@ -53,6 +53,7 @@ class BranchCreate(ApiModel):
     lng: Longitude | None = None
     attendance_radius_m: AttendanceRadius = DEFAULT_ATTENDANCE_RADIUS_M
     time_zone: TimeZone = DEFAULT_TIME_ZONE
+    shared_drawer: bool = False
 
 
 class BranchUpdate(ApiModel):
@@ -63,6 +64,7 @@ class BranchUpdate(ApiModel):
     lng: Longitude | None = None
     attendance_radius_m: AttendanceRadius = OMITTED
     time_zone: TimeZone = OMITTED
+    shared_drawer: bool = OMITTED
     archived: bool = OMITTED
 
 
@@ -76,4 +78,5 @@ class BranchRead(ApiModel):
     lng: float | None
     attendance_radius_m: int
     time_zone: str
+    shared_drawer: bool = Field(description="Whether cashiers and Admins sell in one shift.")
     archived: bool

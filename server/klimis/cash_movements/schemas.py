@@ -31,6 +31,7 @@ class CashMovementRead(ApiModel):
     note: str
     staff_id: UUID | None
     wage_date: date | None = None
+    cashier_id: UUID | None = Field(default=None, description="Who entered the movement.")
     created_at: datetime
     received_at: datetime | None = None
     void_reason: str | None = None

@@ -30,11 +30,22 @@ def record_cash_movement(
     shift = get_shift(context, shift_id=shift_id)
     require_writable_shift(context, shift)
     created_at = resolve_entry_time(shift, values.created_at)
-    return store_cash_movement(context, shift=shift, values=values, created_at=created_at)
+    return store_cash_movement(
+        context,
+        shift=shift,
+        values=values,
+        cashier_id=context.caller.staff_id,
+        created_at=created_at,
+    )
 
 
 def store_cash_movement(
-    context: RequestContext, *, shift: Shift, values: CashMovementCreate, created_at: datetime
+    context: RequestContext,
+    *,
+    shift: Shift,
+    values: CashMovementCreate,
+    cashier_id: UUID,
+    created_at: datetime,
 ) -> CashMovement:
     """Validate `values` and add the movement to `shift`, as an adjustment if that is closed."""
     if values.direction is not CATEGORY_DIRECTIONS[values.category]:
@@ -48,7 +59,7 @@ def store_cash_movement(
         id=values.id,
         branch_id=branch.id,
         shift_id=shift.id,
-        cashier_id=shift.cashier_id,
+        cashier_id=cashier_id,
         direction=values.direction,
         category=values.category,
         amount=values.amount,

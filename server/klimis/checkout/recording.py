@@ -4,7 +4,7 @@ from klimis.checkout import pricing
 from klimis.checkout.errors import TotalMismatchError
 from klimis.checkout.loyalty import apply_visit
 from klimis.checkout.price_checks import validate_prices
-from klimis.checkout.references import SaleReferences, load_references
+from klimis.checkout.references import SaleReferences, Seller, load_references
 from klimis.checkout.sale_rows import build_sale, build_tip
 from klimis.checkout.schemas import TransactionCreate
 from klimis.checkout.stock import reduce_stock
@@ -20,7 +20,8 @@ from klimis.transactions.receipt_numbers import allocate_receipt_sequence
 
 
 def record_sale(context: RequestContext, *, values: TransactionCreate) -> Transaction:
-    references = load_references(context, values)
+    seller = Seller(id=context.caller.staff_id, name=context.caller.name)
+    references = load_references(context, values, seller)
     require_writable_shift(context, references.shift)
     validate_integrity(values, references)
     reject_paid_tickets(context, ticket_ids=values.queue_ticket_ids, branch_id=references.branch.id)
@@ -43,10 +44,10 @@ def record_sale(context: RequestContext, *, values: TransactionCreate) -> Transa
 
 
 def record_reviewed_sale(
-    context: RequestContext, *, values: TransactionCreate, created_at: datetime
+    context: RequestContext, *, values: TransactionCreate, seller: Seller, created_at: datetime
 ) -> Transaction:
     """Record a rejected sale at the prices and the total that the customer paid."""
-    references = load_references(context, values)
+    references = load_references(context, values, seller)
     validate_integrity(values, references)
 
     terms = load_terms(context, references, created_at)

@@ -17,11 +17,20 @@ from klimis.vouchers.models import Voucher
 
 
 @dataclass(frozen=True)
+class Seller:
+    """Who made a sale. In a shared shift, that need not be the person who opened it."""
+
+    id: UUID
+    name: str
+
+
+@dataclass(frozen=True)
 class SaleReferences:
     """Archived, deleted and deactivated rows are included. Unknown ids are absent or None."""
 
     branch: Branch
     shift: Shift
+    seller: Seller
     customer: Customer | None
     voucher: Voucher | None
     barbers: dict[UUID, Staff]
@@ -29,11 +38,14 @@ class SaleReferences:
     price_histories: dict[UUID, PriceHistory]
 
 
-def load_references(context: RequestContext, values: TransactionCreate) -> SaleReferences:
+def load_references(
+    context: RequestContext, values: TransactionCreate, seller: Seller
+) -> SaleReferences:
     shift = get_shift(context, shift_id=values.shift_id)
     return SaleReferences(
         branch=context.get_record(Branch, shift.branch_id),
         shift=shift,
+        seller=seller,
         customer=resolve_customer(context, values.customer_id) if values.customer_id else None,
         voucher=context.find_record(Voucher, values.voucher_id) if values.voucher_id else None,
         barbers=context.find_records(Staff, values.barber_ids),

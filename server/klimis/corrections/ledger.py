@@ -56,7 +56,7 @@ def append_payment(
             amount=amount,
             is_void_reversal=is_void_reversal,
             receipt_no=sale.receipt_no,
-            cashier_id=key.shift.cashier_id,
+            cashier_id=sale.cashier_id if key.shift.is_shared else key.shift.cashier_id,
             branch_id=sale.branch_id,
             business_date=sale.business_date,
         )

@@ -54,6 +54,8 @@ def build_refund(
     created_at = get_current_time()
     branch = context.get_record(Branch, sale.branch_id)
     local_time = created_at.astimezone(ZoneInfo(branch.time_zone))
+    # A shared drawer has no single cashier, so the refund reduces the sales of whoever sold.
+    cashier_source = sale if shift.is_shared else shift
     refund = Refund(
         business_id=sale.business_id,
         id=values.id,
@@ -61,8 +63,8 @@ def build_refund(
         receipt_no=sale.receipt_no,
         branch_id=sale.branch_id,
         shift_id=shift.id,
-        cashier_id=shift.cashier_id,
-        cashier_name=shift.cashier_name,
+        cashier_id=cashier_source.cashier_id,
+        cashier_name=cashier_source.cashier_name,
         method=values.method,
         restock=values.restock,
         reason=values.reason,

@@ -12,7 +12,12 @@ from klimis.database.base import TenantModel
 from klimis.database.context import RequestContext
 from klimis.reviews.errors import EntryIdTakenError
 from klimis.reviews.models import EntryType, Review
-from klimis.reviews.resolution import find_review, mark_review_recorded, reject_discarded_entry
+from klimis.reviews.resolution import (
+    can_resolve_review,
+    find_review,
+    mark_review_recorded,
+    reject_discarded_entry,
+)
 
 RecordT = TypeVar("RecordT", bound=TenantModel)
 
@@ -35,7 +40,7 @@ def store_entry_once(
 
     review = find_review(context, client_id=entry_id)
     if review:
-        require_storable_entry(review, entry_type)
+        require_storable_entry(context, review, entry_type)
     with reject_taken_id():
         record = create_record()
     if review:
@@ -43,12 +48,12 @@ def store_entry_once(
     return record, True
 
 
-def require_storable_entry(review: Review, entry_type: EntryType) -> None:
-    """Raise if the entry's id has a discarded review, or the review of another type of entry.
+def require_storable_entry(context: RequestContext, review: Review, entry_type: EntryType) -> None:
+    """Raise if the entry's id has a discarded review, or a review of another type or author.
 
     Storing the entry would resolve that review, although its own entry was never stored.
     """
-    if review.entry_type is not entry_type:
+    if review.entry_type is not entry_type or not can_resolve_review(context, review):
         raise EntryIdTakenError
     reject_discarded_entry(review)
 

@@ -57,8 +57,10 @@ def discard_review(context: RequestContext, *, review_id: UUID, reason: str) -> 
 def list_reviews(
     context: RequestContext, *, status: ReviewStatus | None, page: PageRequest, language: Language
 ) -> Page[ReviewRead]:
-    """Return the reviews, newest first. A policy limits a non-Admin to their own."""
+    """Return the reviews, newest first. A non-Admin gets only their own."""
     query = select(Review)
+    if not context.caller.is_admin:
+        query = query.filter_by(staff_id=context.caller.staff_id)
     if status:
         query = query.where(Review.status == status)
     return fetch_page(

@@ -36,7 +36,9 @@ def pay_from_drawer(
         amount=net_pay,
     )
     now = get_current_time()
-    store_cash_movement(context, shift=shift, values=values, created_at=now).payslip_id = payslip.id
+    store_cash_movement(
+        context, cashier_id=context.caller.staff_id, shift=shift, values=values, created_at=now
+    ).payslip_id = payslip.id
 
 
 def pay_payslip(context: RequestContext, *, payslip_id: UUID, values: PayslipPayment) -> Payslip:

@@ -35,3 +35,8 @@ def mark_review_recorded(review: Review, record: TenantModel) -> None:
     review.status = ReviewStatus.RECORDED
     review.resolved_at = get_current_time()
     review.transaction_id = record.id if isinstance(record, Transaction) else None
+
+
+def can_resolve_review(context: RequestContext, review: Review) -> bool:
+    """A cashier also reads the colleagues' reviews of a shared shift, but cannot change them."""
+    return context.caller.is_admin or review.staff_id == context.caller.staff_id

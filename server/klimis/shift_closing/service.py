@@ -1,15 +1,18 @@
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import Select, func, select
 
 from klimis.cash_movements.models import CashMovement
 from klimis.clock import resolve_device_time
 from klimis.database.context import RequestContext
+from klimis.roles import ADMIN_OR_CASHIER, Role
 from klimis.shift_closing.summary import calculate_summary
 from klimis.shifts import errors
 from klimis.shifts.models import Shift, ShiftStatus
 from klimis.shifts.schemas import ShiftClose
 from klimis.shifts.service import get_shift
+from klimis.staff.models import Staff
 from klimis.transactions.models import Transaction
 
 
@@ -21,7 +24,7 @@ def close_shift(context: RequestContext, *, values: ShiftClose) -> Shift:
             raise errors.ShiftClosedError
         return shift
 
-    if shift.cashier_id != context.caller.staff_id and not values.reason:
+    if not shift.is_usable_by(context.caller.staff_id) and not values.reason:
         raise errors.CloseReasonRequiredError(cashier_name=shift.cashier_name)
     mark_shift_closed(
         context,
@@ -46,6 +49,8 @@ def mark_shift_closed(
         # The device's clock was set back, so `closed_at` cannot tell which entries were counted.
         closed_at = find_last_entry_time(context, shift)
     shift.counted_at = closed_at
+    if shift.is_shared:
+        shift.member_ids = list_member_ids(context, shift)
     # The summary's queries come first: they flush, and a closed row accepts no second closing.
     summary = calculate_summary(context, shift=shift, counted_cash=counted_cash)
     shift.closing_summary = summary.model_dump(mode="json")
@@ -55,6 +60,15 @@ def mark_shift_closed(
     shift.closed_at = shift.closed_at or closed_at
     shift.closed_by_id = context.caller.staff_id
     shift.close_reason = reason
+
+
+def list_member_ids(context: RequestContext, shift: Shift) -> list[UUID]:
+    """Return the staff who can sell in the shift's branch. On a counter, an Admin is a cashier."""
+    return [
+        staff.id
+        for staff in context.session.scalars(select(Staff).where(Staff.role.in_(ADMIN_OR_CASHIER)))
+        if staff.role is Role.ADMIN or shift.branch_id in staff.branch_ids
+    ]
 
 
 def find_last_entry_time(context: RequestContext, shift: Shift) -> datetime:

@@ -1,12 +1,12 @@
 from collections import Counter
 from datetime import datetime
 
-from sqlalchemy import func, select, union_all
+from sqlalchemy import func, literal, select, union_all
 
 from klimis.cash_movements.models import IS_MOVEMENT_COUNTED, CashDirection, CashMovement
 from klimis.database.context import RequestContext
 from klimis.shifts.models import Shift
-from klimis.shifts.schemas import CommissionTotalRead, ShiftSummaryRead
+from klimis.shifts.schemas import CashierTotalRead, CommissionTotalRead, ShiftSummaryRead
 from klimis.staff.models import Staff
 from klimis.transactions.models import IS_PAID, Transaction, TransactionLine
 from klimis.transactions.payments import Payment, PaymentMethod, PaymentPurpose
@@ -47,6 +47,7 @@ def calculate_summary(
         expected_cash=expected_cash,
         cash_difference=None if counted_cash is None else counted_cash - expected_cash,
         commissions=sum_commissions(context, shift),
+        cashier_sales=sum_cashier_sales(context, shift) if shift.is_shared else [],
     )
 
 
@@ -116,3 +117,26 @@ def sum_commissions(context: RequestContext, shift: Shift) -> list[CommissionTot
         .order_by(amount.desc(), name)
     )
     return [CommissionTotalRead.model_validate(row) for row in context.session.execute(query)]
+
+
+def sum_cashier_sales(context: RequestContext, shift: Shift) -> list[CashierTotalRead]:
+    """Return each person's sales, net of the refunds that `shift` paid, highest first."""
+    sold = select(
+        Transaction.cashier_id,
+        Transaction.cashier_name,
+        literal(1).label("sale_count"),
+        Transaction.total,
+    ).where(Transaction.shift_id == shift.id, IS_PAID)
+    refunded = select(Refund.cashier_id, Refund.cashier_name, literal(0), -Refund.amount).where(
+        Refund.shift_id == shift.id, IS_REFUND_PAID
+    )
+    rows = union_all(sold, refunded).subquery()
+    name = func.max(rows.c.cashier_name).label("name")
+    transaction_count = func.sum(rows.c.sale_count).label("transaction_count")
+    sales_total = func.sum(rows.c.total).label("sales_total")
+    query = (
+        select(rows.c.cashier_id, name, transaction_count, sales_total)
+        .group_by(rows.c.cashier_id)
+        .order_by(sales_total.desc(), name)
+    )
+    return [CashierTotalRead.model_validate(row) for row in context.session.execute(query)]

@@ -14,9 +14,14 @@ from klimis.transactions.payments import PaymentMethod
 
 
 def list_pending_reviews(context: RequestContext, shift: Shift) -> Sequence[Review]:
+    is_by_shift_user = (
+        Review.branch_id == shift.branch_id
+        if shift.is_shared
+        else Review.staff_id == shift.cashier_id
+    )
     query = select(Review).where(
         Review.shift_id == shift.id,
-        Review.staff_id == shift.cashier_id,
+        is_by_shift_user,
         Review.status == ReviewStatus.PENDING,
         # A stored entry's review stays pending if a policy hid the record from its uploader.
         ~exists().where(Transaction.client_id == Review.client_id),

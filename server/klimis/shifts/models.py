@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, text
+from sqlalchemy import CheckConstraint, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from klimis.database.base import SyncedMixin, TenantModel, build_foreign_key
@@ -31,6 +31,16 @@ class Shift(SyncedMixin, TenantModel):
             postgresql_where=text("status = 'open'"),
         ),
         Index(
+            "uq_shifts_one_shared_open",
+            "business_id",
+            "branch_id",
+            unique=True,
+            postgresql_where=text("is_shared AND status = 'open'"),
+        ),
+        Index(
+            "ix_shifts_shared", "business_id", "sync_version", postgresql_where=text("is_shared")
+        ),
+        Index(
             "ix_shifts_uncounted",
             "business_id",
             "cashier_id",
@@ -45,8 +55,12 @@ class Shift(SyncedMixin, TenantModel):
     )
 
     branch_id: Mapped[UUID]
+    # Who opened the shift.
     cashier_id: Mapped[UUID]
     cashier_name: Mapped[str]
+    is_shared: Mapped[bool] = mapped_column(default=False, server_default=false())
+    # Who could sell in a shared shift when it closed. A policy hides it from other cashiers.
+    member_ids: Mapped[list[UUID]] = mapped_column(default=list, server_default="{}")
     status: Mapped[ShiftStatus] = mapped_column(default=ShiftStatus.OPEN)
     business_date: Mapped[date]
     opened_at: Mapped[datetime]
@@ -76,6 +90,9 @@ class Shift(SyncedMixin, TenantModel):
     @property
     def latest_counted_cash(self) -> int | None:
         return self.counted_cash if self.recounted_cash is None else self.recounted_cash
+
+    def is_usable_by(self, staff_id: UUID) -> bool:
+        return self.is_shared or self.cashier_id == staff_id
 
     def is_after_count(self, entry_time: datetime) -> bool:
         return self.counted_at is not None and entry_time > self.counted_at

@@ -1,8 +1,10 @@
 """Places an opening, which can arrive days late, among the other shifts of its drawer."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, func, select
+from sqlalchemy import ColumnElement, and_, exists, func, or_, select
+from sqlalchemy.orm.attributes import flag_modified
 
 from klimis.branches.models import Branch
 from klimis.clock import get_business_date, resolve_device_time
@@ -15,13 +17,16 @@ from klimis.staff.models import Staff
 
 
 def match_same_drawer(shift: Shift) -> ColumnElement[bool]:
-    """Each cashier has one drawer in each branch."""
-    return and_(Shift.cashier_id == shift.cashier_id, Shift.branch_id == shift.branch_id)
+    """A branch has one shared drawer, and nobody opens two drawers in one branch."""
+    is_own = Shift.cashier_id == shift.cashier_id
+    is_same_drawer = or_(Shift.is_shared, is_own) if shift.is_shared else is_own
+    return and_(Shift.branch_id == shift.branch_id, is_same_drawer)
 
 
-def find_open_shift(context: RequestContext, *, new_shift: Shift) -> Shift | None:
+def list_open_shifts(context: RequestContext, *, new_shift: Shift) -> Sequence[Shift]:
+    """There are two while a shift that predates the shared drawer is open. The shared is first."""
     query = select(Shift).where(match_same_drawer(new_shift), Shift.status == ShiftStatus.OPEN)
-    return context.session.scalar(query)
+    return context.session.scalars(query.order_by(Shift.is_shared.desc())).all()
 
 
 def open_shift(context: RequestContext, *, values: ShiftOpen) -> Shift:
@@ -32,12 +37,23 @@ def open_shift(context: RequestContext, *, values: ShiftOpen) -> Shift:
         raise ShiftBranchArchivedError
 
     new_shift = build_shift(context, values=values, cashier_id=context.caller.staff_id)
-    current_shift = find_open_shift(context, new_shift=new_shift)
-    if current_shift is None or not is_mergeable(context, new_shift, current_shift):
-        return find_enclosing_shift(context, new_shift) or insert_shift(context, new_shift)
+    for current_shift in list_open_shifts(context, new_shift=new_shift):
+        if is_mergeable(context, new_shift, current_shift):
+            return merge_opening(new_shift, current_shift)
+    return (
+        find_enclosing_shift(context, new_shift)
+        or find_overlapping_shared_shift(context, new_shift)
+        or insert_shift(context, new_shift)
+    )
+
+
+def merge_opening(new_shift: Shift, current_shift: Shift) -> Shift:
     if new_shift.opened_at < current_shift.opened_at:
         current_shift.opened_at = new_shift.opened_at
         current_shift.opening_cash = new_shift.opening_cash
+    if current_shift.is_shared:
+        # A 1.0 phone must pull the shift again, to receive it as its own.
+        flag_modified(current_shift, "is_shared")
     return current_shift
 
 
@@ -53,6 +69,7 @@ def has_continuous_cash(context: RequestContext, shift: Shift, other_shift: Shif
     earlier_time, later_time = sorted([shift.opened_at, other_shift.opened_at])
     is_closed_between = exists().where(
         match_same_drawer(shift),
+        Shift.is_shared == other_shift.is_shared,
         Shift.business_date == shift.business_date,
         Shift.closed_at > earlier_time,
         Shift.closed_at <= later_time,
@@ -79,6 +96,27 @@ def find_enclosing_shift(context: RequestContext, new_shift: Shift) -> Shift | N
     return context.session.scalar(query.order_by(Shift.opened_at.desc()).limit(1))
 
 
+def find_overlapping_shared_shift(context: RequestContext, new_shift: Shift) -> Shift | None:
+    """Whoever counted a shared drawer has also counted the cash of a colleague who was offline."""
+    if not new_shift.is_shared:
+        return None
+    query = select(Shift).where(
+        Shift.is_shared,
+        Shift.branch_id == new_shift.branch_id,
+        Shift.business_date == new_shift.business_date,
+        Shift.closed_at > new_shift.opened_at,
+    )
+    shift = context.session.scalar(query.order_by(Shift.closed_at).limit(1))
+    return shift if shift and is_mergeable(context, new_shift, shift) else None
+
+
+def is_opening_shared(values: ShiftOpen, branch: Branch) -> bool:
+    """An offline device has used the drawer according to the setting that it last pulled."""
+    if values.is_shared is None:
+        return branch.shared_drawer
+    return values.is_shared and (branch.shared_drawer or branch.was_drawer_shared)
+
+
 def build_shift(context: RequestContext, *, values: ShiftOpen, cashier_id: UUID) -> Shift:
     branch = context.get_record(Branch, values.branch_id)
     opened_at = resolve_device_time(values.opened_at)
@@ -89,6 +127,7 @@ def build_shift(context: RequestContext, *, values: ShiftOpen, cashier_id: UUID)
         branch_id=branch.id,
         cashier_id=cashier_id,
         cashier_name=context.get_record(Staff, cashier_id).name,
+        is_shared=is_opening_shared(values, branch),
         status=ShiftStatus.UNCOUNTED if is_finished else ShiftStatus.OPEN,
         business_date=get_business_date(opened_at, branch.time_zone),
         opened_at=opened_at,
@@ -101,12 +140,15 @@ def build_shift(context: RequestContext, *, values: ShiftOpen, cashier_id: UUID)
 
 def insert_shift(context: RequestContext, new_shift: Shift) -> Shift:
     """Store `new_shift` on its own. Of a drawer's two open shifts, only one stays open."""
-    current_shift = find_open_shift(context, new_shift=new_shift)
-    if current_shift and new_shift.status is ShiftStatus.OPEN:
-        is_later = new_shift.opened_at > current_shift.opened_at
-        is_successor = is_later and not has_continuous_cash(context, new_shift, current_shift)
-        finished_shift = current_shift if is_successor else new_shift
-        finished_shift.status = ShiftStatus.UNCOUNTED
+    if new_shift.status is ShiftStatus.OPEN:
+        open_shifts = list_open_shifts(context, new_shift=new_shift)
+        is_successor = all(
+            new_shift.opened_at > shift.opened_at
+            and not has_continuous_cash(context, new_shift, shift)
+            for shift in open_shifts
+        )
+        for finished_shift in open_shifts if is_successor else [new_shift]:
+            finished_shift.status = ShiftStatus.UNCOUNTED
         context.session.flush()
     context.session.add(new_shift)
     context.session.flush()

@@ -15,6 +15,10 @@ class ShiftOpen(ApiModel):
     closed_at: AwareDatetime | None = Field(
         default=None, description="The time of the shift's close, if the device has queued one."
     )
+    is_shared: bool | None = Field(
+        default=None,
+        description="The branch's `sharedDrawer` as the device knew it. By default, as it is now.",
+    )
 
 
 class ShiftClose(ApiModel):
@@ -28,6 +32,13 @@ class CommissionTotalRead(ApiModel):
     barber_id: UUID
     name: str
     amount: int
+
+
+class CashierTotalRead(ApiModel):
+    cashier_id: UUID
+    name: str
+    transaction_count: int
+    sales_total: int = Field(description="Net of the shift's refunds of this person's sales.")
 
 
 class ShiftSummaryRead(ApiModel):
@@ -49,18 +60,23 @@ class ShiftSummaryRead(ApiModel):
     expected_cash: int = Field(description="Excludes the cash that moved after the count.")
     cash_difference: int | None = Field(description="Null until the drawer is counted.")
     commissions: list[CommissionTotalRead]
+    cashier_sales: list[CashierTotalRead] = Field(
+        default_factory=list, description="Highest first. Empty unless the shift is shared."
+    )
 
 
 class ShiftRead(ApiModel):
     id: UUID
     branch_id: UUID
-    cashier_id: UUID
+    cashier_id: UUID = Field(description="Who opened it. A pull can name its caller instead.")
     cashier_name: str
+    is_shared: bool
     status: ShiftStatus
     business_date: date
     opened_at: datetime
     opening_cash: int
     closed_at: datetime | None
+    closed_by_id: UUID | None
     counted_cash: int | None
     close_reason: str | None
     summary: ShiftSummaryRead | None = Field(

@@ -19,14 +19,10 @@ def get_shift(context: RequestContext, *, shift_id: UUID) -> Shift:
     return shift
 
 
-def require_shift_owner(shift: Shift, staff_id: UUID) -> None:
-    if shift.cashier_id != staff_id:
-        raise errors.ShiftNotOwnedError(cashier_name=shift.cashier_name)
-
-
 def require_writable_shift(context: RequestContext, shift: Shift) -> None:
     """Raise unless the caller may add a sale or a cash movement to `shift`."""
-    require_shift_owner(shift, context.caller.staff_id)
+    if not shift.is_usable_by(context.caller.staff_id):
+        raise errors.ShiftNotOwnedError(cashier_name=shift.cashier_name)
     context.caller.require_branch(shift.branch_id)
     if shift.is_closed:
         raise errors.ShiftClosedError
@@ -44,7 +40,7 @@ def list_shifts(
     status: ShiftStatus | None,
     page: PageRequest,
 ) -> Page[ShiftRead]:
-    """Return the matching shifts, newest first. A policy limits a cashier to their own."""
+    """Return the matching shifts, newest first. A policy limits a cashier to their drawers."""
     query = apply_history_filter(context, select(Shift), history_filter)
     if status:
         query = query.where(Shift.status == status)

@@ -57,7 +57,9 @@ def match_any_row(_pull: Pull) -> ColumnElement[bool]:
 def match_caller_shifts(pull: Pull) -> ColumnElement[bool]:
     """A counter holds the shifts of all its operators, which a policy limits to its branch."""
     caller = pull.context.caller
-    return true() if caller.is_counter else Shift.cashier_id == caller.staff_id
+    return (
+        true() if caller.is_counter else or_(Shift.cashier_id == caller.staff_id, Shift.is_shared)
+    )
 
 
 def match_current_tickets(pull: Pull) -> ColumnElement[bool]:

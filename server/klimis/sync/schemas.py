@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from klimis.attendance.schemas import OpenAttendanceRead
 from klimis.branches.schemas import BranchRead
 from klimis.business.schemas import BusinessRead
 from klimis.cash_movements.schemas import CashMovementRead
@@ -58,4 +59,7 @@ class SyncRead(ApiModel):
     refunds: list[RefundRead]
     stock_levels: list[StockLevelRead]
     reviews: list[ReviewRead]
+    open_attendance: list[OpenAttendanceRead] | None = Field(
+        description="Who is clocked in. Replaces the stored list. Null if nothing has changed."
+    )
     tombstones: list[TombstoneRead]

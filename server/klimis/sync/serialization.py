@@ -5,12 +5,14 @@ from klimis.catalog.serialization import serialize_service
 from klimis.reviews.models import Review
 from klimis.reviews.serialization import serialize_listed_review
 from klimis.schemas import ApiModel
+from klimis.shifts.models import Shift
 from klimis.staff.models import Staff
 from klimis.staff.schemas import COMMISSION_FIELDS, StaffRead, serialize_staff
 from klimis.staff.terms_access import can_receive_terms
 from klimis.sync.collections import Pull, SyncedCollection
 from klimis.sync.drawer_payments import convert_to_cash_movement
 from klimis.sync.schemas import SyncRead
+from klimis.sync.shared_shifts import serialize_pulled_shift
 from klimis.transactions.payments import Payment
 
 
@@ -30,6 +32,8 @@ def serialize_row(pull: Pull, collection: SyncedCollection, row: object) -> ApiM
         return serialize_service(pull.context, row)
     if isinstance(row, Review):
         return serialize_listed_review(row, pull.language)
+    if isinstance(row, Shift):
+        return serialize_pulled_shift(pull.context, row)
     if isinstance(row, Payment):
         return convert_to_cash_movement(row)
     schema: type[ApiModel] = get_args(SyncRead.model_fields[collection.name].annotation)[0]

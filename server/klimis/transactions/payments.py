@@ -50,7 +50,7 @@ class Payment(SyncedMixin, TenantModel):
     # Set on the rows added after the sale, which the paying cashier may be unable to read.
     receipt_no: Mapped[str | None]
 
-    # For the row policy: the shift's cashier, and the sale's branch and date.
+    # For the row policy: the shift's cashier (if shared, the sale's), and its branch and date.
     cashier_id: Mapped[UUID]
     branch_id: Mapped[UUID]
     business_date: Mapped[date]

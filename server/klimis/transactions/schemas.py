@@ -57,6 +57,7 @@ class RefundRead(ApiModel):
     receipt_no: str = Field(description="The sale's number.")
     branch_id: UUID
     shift_id: UUID
+    cashier_id: UUID = Field(description="The shift's cashier, or the sale's in a shared shift.")
     cashier_name: str
     lines: list[RefundLineRead]
     amount: int

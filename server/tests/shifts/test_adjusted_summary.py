@@ -40,6 +40,7 @@ def adjusted_shift(
 def test_adjusted_summary_includes_the_recorded_reviews(adjusted_shift, barber):
     assert adjusted_shift["adjustedSummary"] == {
         "transactionCount": 3,
+        "cashierSales": [],
         "salesTotal": 180_000,
         "cashTotal": 100_000,
         "transferTotal": 0,

@@ -54,7 +54,10 @@ def test_summary_case(shop, admin, barber, case):
     if case_input["countedCash"] is not None:
         close_shift(admin, shift, counted_cash=case_input["countedCash"])
 
-    assert get_shift(admin, shift)["summary"] == case["expected"] | {"commissions": []}
+    assert get_shift(admin, shift)["summary"] == case["expected"] | {
+        "commissions": [],
+        "cashierSales": [],
+    }
 
 
 def test_commissions_are_summed_per_barber_highest_first(

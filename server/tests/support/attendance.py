@@ -9,7 +9,7 @@ METERS_PER_DEGREE_OF_LATITUDE = 111_195
 OPENING_TIME = datetime(2025, 3, 3, 9, tzinfo=ZoneInfo("Asia/Jakarta"))
 
 
-def post_clock(member, action, branch, *, distance_m=0):
+def post_clock(member, action, branch, *, distance_m=0, **fields):
     """Clock in or out from `distance_m` meters north of `BRANCH_COORDINATES`."""
     body = {
         "action": action,
@@ -17,7 +17,7 @@ def post_clock(member, action, branch, *, distance_m=0):
         "lat": BRANCH_COORDINATES["lat"] + distance_m / METERS_PER_DEGREE_OF_LATITUDE,
         "lng": BRANCH_COORDINATES["lng"],
     }
-    return member.post("/attendance/clock", json=body)
+    return member.post("/attendance/clock", json=body | fields)
 
 
 def record_work_period(member, branch, clock, *, hours):

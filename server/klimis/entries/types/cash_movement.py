@@ -53,7 +53,9 @@ def store_reviewed_movement(context: RequestContext, review: Review) -> CashMove
     values = parse_payload(review, CashMovementCreate, {"id": review.client_id})
     shift = get_or_create_shift(context, review)
     created_at = resolve_entry_time(shift, review.created_at)
-    movement = store_cash_movement(context, shift=shift, values=values, created_at=created_at)
+    movement = store_cash_movement(
+        context, shift=shift, values=values, cashier_id=review.staff_id, created_at=created_at
+    )
     update_adjusted_summary(context, shift)
     return movement
 

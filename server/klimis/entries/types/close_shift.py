@@ -9,7 +9,7 @@ from klimis.entries.types.open_shift import get_or_create_shift
 from klimis.http.dependencies import Database
 from klimis.reviews.models import EntryType, Review, ReviewStatus
 from klimis.reviews.payloads import parse_payload
-from klimis.reviews.resolution import mark_review_recorded
+from klimis.reviews.resolution import can_resolve_review, mark_review_recorded
 from klimis.roles import ADMIN_OR_CASHIER
 from klimis.shift_closing import service
 from klimis.shift_closing.summary import update_adjusted_summary
@@ -38,7 +38,7 @@ def resolve_close_reviews(context: RequestContext, shift: Shift) -> None:
         shift_id=shift.id, entry_type=EntryType.CLOSE_SHIFT, status=ReviewStatus.PENDING
     )
     for review in context.session.scalars(query).all():
-        if is_same_close(review, shift):
+        if is_same_close(review, shift) and can_resolve_review(context, review):
             mark_review_recorded(review, shift)
 
 

@@ -2,8 +2,10 @@ from http import HTTPStatus
 from uuid import UUID
 
 from fastapi import APIRouter, Response
+from pydantic import TypeAdapter
 from sqlalchemy import func, select
 
+from klimis.branches.models import Branch
 from klimis.database.context import RequestContext
 from klimis.entries.deduplication import store_entry_once
 from klimis.entries.handler import EntryHandler
@@ -11,15 +13,17 @@ from klimis.http.creation import build_duplicate_response_spec, get_creation_sta
 from klimis.http.dependencies import Database
 from klimis.reviews.errors import ReviewPayloadInvalidError
 from klimis.reviews.models import EntryType, Review
-from klimis.reviews.payloads import parse_payload
+from klimis.reviews.payloads import parse_field, parse_payload
 from klimis.reviews.resolution import find_pending_review, mark_review_recorded
 from klimis.roles import ADMIN_OR_CASHIER
 from klimis.shift_details.schemas import ShiftDetailRead
 from klimis.shift_details.service import build_shift_detail
-from klimis.shifts import opening, service
-from klimis.shifts.errors import ShiftAlreadyOpenError
+from klimis.shifts import opening
+from klimis.shifts.errors import ShiftAlreadyOpenError, ShiftNotOwnedError
 from klimis.shifts.models import Shift, ShiftStatus
 from klimis.shifts.schemas import ShiftOpen
+
+FLAG_ADAPTER = TypeAdapter(bool)
 
 router = APIRouter(prefix="/shifts/open", tags=["shifts"])
 
@@ -63,6 +67,7 @@ def store_opening(context: RequestContext, review: Review) -> Shift:
         opening_cash=review.amount,
         opened_at=review.created_at,
         closed_at=context.session.scalar(close_time_query),
+        is_shared=parse_field(review.payload, "isShared", FLAG_ADAPTER),
     )
     shift = opening.build_shift(context, values=values, cashier_id=review.staff_id)
     return opening.insert_shift(context, shift)
@@ -98,8 +103,16 @@ def get_or_create_shift(context: RequestContext, review: Review) -> Shift:
             mark_review_recorded(opening_review, shift)
         else:
             shift = store_shift_without_opening(context, review, shift_id)
-    service.require_shift_owner(shift, review.staff_id)
+    require_author_drawer(context, shift, review)
     return shift
+
+
+def require_author_drawer(context: RequestContext, shift: Shift, review: Review) -> None:
+    """The branch's setting counts too, because a restore can undo the sharing of a shift."""
+    is_shared = shift.is_shared or context.get_record(Branch, shift.branch_id).shared_drawer
+    is_shared_with_author = is_shared and shift.branch_id == review.branch_id
+    if shift.cashier_id != review.staff_id and not is_shared_with_author:
+        raise ShiftNotOwnedError(cashier_name=shift.cashier_name)
 
 
 def replay_opening(context: RequestContext, review: Review) -> None:

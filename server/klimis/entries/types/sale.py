@@ -3,6 +3,7 @@ from http import HTTPStatus
 from fastapi import APIRouter, Response
 
 from klimis.checkout.recording import record_reviewed_sale, record_sale
+from klimis.checkout.references import Seller
 from klimis.checkout.schemas import TransactionCreate
 from klimis.checkout.tickets import reject_paid_tickets
 from klimis.database.context import RequestContext
@@ -53,7 +54,8 @@ def store_reviewed_sale(context: RequestContext, review: Review) -> Transaction:
     created_at = resolve_entry_time(shift, review.created_at)
     if values.customer_id:
         store_pending_customer(context, values.customer_id)
-    sale = record_reviewed_sale(context, values=values, created_at=created_at)
+    seller = Seller(id=review.staff_id, name=review.staff_name)
+    sale = record_reviewed_sale(context, values=values, seller=seller, created_at=created_at)
     update_adjusted_summary(context, shift)
     return sale
 

@@ -9,7 +9,7 @@ from klimis.staff.models import Staff
 
 def list_attendance_cells(row: ExportRow) -> list[object]:
     *cells, attendance = row
-    return [*cells, attendance.worked_minutes, attendance.status]
+    return [*cells, attendance.worked_minutes, attendance.status, attendance.is_sent_late]
 
 
 def build_attendance_source(scope: ReportScope) -> ExportSource:
@@ -28,5 +28,5 @@ def build_attendance_source(scope: ReportScope) -> ExportSource:
         .where(scope.build_filter(Attendance))
         .order_by(Attendance.business_date, Attendance.clock_in, Attendance.id)
     )
-    column_names = [*query.selected_columns.keys(), "worked_minutes", "status"]
+    column_names = [*query.selected_columns.keys(), "worked_minutes", "status", "sent_late"]
     return ExportSource(query.add_columns(Attendance), column_names, list_attendance_cells)

@@ -3,6 +3,7 @@
 from functools import partial
 
 from sqlalchemy import case, select
+from sqlalchemy.orm import aliased
 
 from klimis.branches.models import Branch
 from klimis.cash_movements.models import IS_MOVEMENT_COUNTED, CashDirection, CashMovement
@@ -100,12 +101,14 @@ def build_cash_movements_source(scope: ReportScope) -> ExportSource:
         (CashMovement.direction == CashDirection.IN, CashMovement.amount),
         else_=-CashMovement.amount,
     )
+    author = aliased(Staff)
+    author_name = case((author.id == Shift.cashier_id, Shift.cashier_name), else_=author.name)
     query = (
         select(
             CashMovement.business_date,
             select_branch_time(CashMovement.created_at, "created_at"),
             BRANCH_NAME,
-            Shift.cashier_name,
+            author_name.label("cashier_name"),
             CashMovement.category,
             signed_amount.label("amount"),
             Staff.name.label("recipient_name"),
@@ -113,6 +116,7 @@ def build_cash_movements_source(scope: ReportScope) -> ExportSource:
         )
         .join_from(CashMovement, Branch)
         .join_from(CashMovement, Shift)
+        .join(author, author.id == CashMovement.cashier_id)
         .outerjoin(Staff, Staff.id == CashMovement.staff_id)
         .where(scope.build_filter(CashMovement), IS_MOVEMENT_COUNTED)
         .order_by(CashMovement.business_date, CashMovement.created_at, CashMovement.id)
