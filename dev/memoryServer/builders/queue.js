@@ -14,4 +14,5 @@ export const buildQueueTicket = defineBuilder(() => ({
   calledAt: null,
   startedAt: null,
   finishedAt: null,
+  publicToken: null,
 }));

@@ -16,6 +16,7 @@ class Business(SyncedMixin, Base):
     receipt_footer: Mapped[str] = mapped_column(default="")
     points_per_amount: Mapped[int] = mapped_column(default=10_000)
     point_value: Mapped[int] = mapped_column(default=100)
+    shares_notes_with_barbers: Mapped[bool] = mapped_column(default=False, server_default="false")
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
 

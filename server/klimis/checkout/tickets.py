@@ -6,7 +6,6 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Uuid, func, literal, select
 
 from klimis.checkout.errors import TicketAlreadyPaidError
-from klimis.clock import get_current_time
 from klimis.database.context import RequestContext
 from klimis.queue.models import QueueTicket, TicketStatus
 from klimis.queue.transitions import ACTIVE_STATUSES
@@ -43,4 +42,4 @@ def complete_tickets(context: RequestContext, sale: Transaction) -> None:
         ticket.transaction_id = sale.id
         if ticket.status in ACTIVE_STATUSES:
             ticket.status = TicketStatus.DONE
-            ticket.finished_at = get_current_time()
+            ticket.finished_at = max(sale.created_at, ticket.started_at or ticket.created_at)

@@ -26,3 +26,10 @@ class TicketBarberUnavailableError(InvalidInputError):
     input_field = "barberId"
 
     barber_name: str
+
+
+@dataclass
+class ChangeOvertakenError(ConflictError):
+    code = "ticket_change_overtaken"
+
+    number: int

@@ -1,12 +1,12 @@
 from datetime import date, datetime
 from enum import StrEnum, auto
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from klimis.clock import get_current_time
-from klimis.database.base import SyncedMixin, TenantModel, build_foreign_key
+from klimis.database.base import SyncedMixin, TenantModel, build_foreign_key, build_sparse_index
 
 
 class TicketStatus(StrEnum):
@@ -26,6 +26,7 @@ class QueueTicket(SyncedMixin, TenantModel):
         build_foreign_key("transaction_id", "transactions"),
         UniqueConstraint("business_id", "branch_id", "business_date", "number"),
         Index(None, "business_id", "sync_version", "id"),
+        build_sparse_index("public_token"),
         Index(
             "ix_queue_tickets_active",
             "business_id",
@@ -47,6 +48,10 @@ class QueueTicket(SyncedMixin, TenantModel):
     called_at: Mapped[datetime | None]
     started_at: Mapped[datetime | None]
     finished_at: Mapped[datetime | None]
+    # Addresses the customer's private page. Tickets of release 1.0 have none.
+    public_token: Mapped[UUID | None] = mapped_column(default=uuid4)
+    # The outbox changes that were applied, so that a retry cannot undo a later change.
+    change_ids: Mapped[list[UUID]] = mapped_column(server_default="{}")
 
 
 # Neither done nor cancelled, as the condition of `ix_queue_tickets_active`.

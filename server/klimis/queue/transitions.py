@@ -1,6 +1,8 @@
 """The state machine of a ticket."""
 
-from klimis.clock import get_current_time
+from datetime import datetime
+
+from klimis.clock import resolve_device_time
 from klimis.queue.errors import InvalidTransitionError
 from klimis.queue.models import QueueTicket, TicketStatus
 
@@ -20,9 +22,14 @@ TIMESTAMP_ATTRIBUTES = {
 }
 
 
-def apply_transition(ticket: QueueTicket, status: TicketStatus) -> None:
+def apply_transition(
+    ticket: QueueTicket, status: TicketStatus, device_time: datetime | None = None
+) -> None:
+    """Date the step by `device_time` or else now, but never before the ticket's previous step."""
     if status not in NEXT_STATUSES.get(ticket.status, set()):
         raise InvalidTransitionError(
             number=ticket.number, current_status=ticket.status, requested_status=status
         )
-    ticket.apply_changes({"status": status, TIMESTAMP_ATTRIBUTES[status]: get_current_time()})
+    previous_step_time = ticket.started_at or ticket.called_at or ticket.created_at
+    step_time = max(resolve_device_time(device_time), previous_step_time)
+    ticket.apply_changes({"status": status, TIMESTAMP_ATTRIBUTES[status]: step_time})

@@ -1,5 +1,6 @@
 from tests.routes.route_case import ADMIN_CREATES, ADMIN_ONLY, ANY_ROLE, OWN_DATA, RouteCase
 from tests.support import attendance
+from tests.support.queue import build_change
 from tests.support.reports import build_range
 
 CASES = {
@@ -32,6 +33,14 @@ CASES = {
     ),
     "PATCH /queue/{ticket_id}": RouteCase(
         (200, 200, 403, 404, 404), build_body=lambda scenario: {"barberId": scenario.barber.id}
+    ),
+    "POST /queue/{ticket_id}/changes": RouteCase(
+        (200, 200, 403, 404, 404),
+        build_body=lambda scenario: build_change(scenario.ticket, barberId=scenario.barber.id),
+    ),
+    "GET /queue/notes": RouteCase(OWN_DATA),
+    "PUT /queue/{ticket_id}/note": RouteCase(
+        (403, 403, 200, 404, 404), build_body=lambda scenario: {"notes": "Low fade"}
     ),
     "GET /staff": RouteCase(OWN_DATA),
     "POST /staff": RouteCase(
