@@ -40,7 +40,7 @@ test('a walk-in is added, called and started', async ({ page }) => {
   await openCashierQueue(page, shop);
 
   await getButton(page, 'Add to queue').tap();
-  await fillField(page, 'Name', 'Yoga');
+  await fillField(page, 'Name (optional)', 'Yoga');
   await getButton(page, 'Add ticket').tap();
   await getButton(page, 'Call, ticket 1').tap();
   await getButton(page, 'Start, ticket 1').tap();

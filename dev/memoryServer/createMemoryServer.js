@@ -6,6 +6,7 @@ import { ADMIN, BARBER, BRANCH, BUSINESS, CASHIER } from './builders';
 import { createDatabase } from './database';
 import { createDeviceRoutes } from './deviceRoutes';
 import { createErrorResponse, HttpResponse, matchRoute, parseRequest } from './http';
+import { queueRoutes } from './queueRoutes';
 import { reportRoutes } from './reportRoutes';
 import { syncRoutes } from './syncRoutes';
 
@@ -29,6 +30,7 @@ export function createMemoryServer({ records = {}, accounts = [], pins = {} } = 
     ...devices.routes,
     ...auth.routes,
     ...syncRoutes,
+    ...queueRoutes,
     ...reportRoutes,
     ...createAttendanceRoutes(),
   });

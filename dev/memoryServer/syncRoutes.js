@@ -101,6 +101,13 @@ function updateCustomerAndVoucher(server, { sale, customer, voucher }) {
   });
 }
 
+function completeTickets(server, sale) {
+  for (const ticket of server.getRecords('queue')) {
+    if (!sale.queueTicketIds?.includes(ticket.id) || ticket.status === 'cancelled') continue;
+    server.saveRecord('queue', { ...ticket, status: 'done', finishedAt: sale.createdAt });
+  }
+}
+
 function recordSale({ server, body: { receiptNo, ...body }, staff }) {
   const [business] = server.getRecords('business');
   const customer = server.getRecord('customers', body.customerId);
@@ -136,6 +143,7 @@ function recordSale({ server, body: { receiptNo, ...body }, staff }) {
     ),
   });
   updateCustomerAndVoucher(server, { sale, customer, voucher });
+  completeTickets(server, sale);
   const counter = String(server.getRecords('transactions').length + 1).padStart(4, '0');
   return { ...sale, receiptNo: receiptNo ?? sale.receiptNo.replace(/\d+$/, counter) };
 }

@@ -4,35 +4,28 @@ import { useStore } from 'zustand';
 import { compareTickets, isTicketFinished } from '../domain/queue/queue';
 import { useActiveBranch } from './branches';
 import { useLocalRecords } from './records';
-import { useApiMutation } from './requests';
 import { useReviews } from './reviews';
 import { useRuntime } from './runtime';
 import { useOutboxEntries } from './sync';
-import { useSaveRecord } from './useSaveRecord';
 
-/** @typedef {import('../api/schema').components['schemas']['QueueTicketCreate']} QueueTicketCreate */
-/** @typedef {import('../api/schema').components['schemas']['QueueTicketUpdate']} QueueTicketUpdate */
-
-const putTicket = (records, ticket) => records.putRecord('queue', ticket);
-
+/**
+ * Returns a function that queues `{id, name, customerId, barberId, serviceIds, startsNow}`, and
+ * resolves with the numbered ticket.
+ */
 export function useCreateTicket() {
-  const { outboxActions } = useRuntime();
-  return useSaveRecord('queue', undefined, {
-    /** @param {QueueTicketCreate} ticket */
-    postRecord: async (apiClient, ticket) => {
-      // A quick-added customer may still be in the outbox.
-      if (ticket.customerId) await outboxActions.waitForEntry(ticket.customerId);
-      return apiClient.post('/queue', ticket);
-    },
-  });
+  const { adapters, localRecordsStore, outboxActions } = useRuntime();
+  return (values) =>
+    outboxActions.enqueueEntry('create_ticket', {
+      ...values,
+      publicToken: adapters.createId(),
+      queue: localRecordsStore.getState().queue,
+    });
 }
 
-export function useUpdateTicket() {
-  return useApiMutation({
-    /** @param {{ id: string } & QueueTicketUpdate} variables */
-    request: (apiClient, { id, ...changes }) => apiClient.patch(`/queue/${id}`, changes),
-    applyResponse: putTicket,
-  });
+/** Returns a function that queues a ticket's new `status`, `barberId` or both. */
+export function useChangeTicket() {
+  const { outboxActions } = useRuntime();
+  return (ticket, changes) => outboxActions.enqueueEntry('change_ticket', { ticket, changes });
 }
 
 /** Returns the active branch's tickets of today and its active earlier ones, by arrival. */

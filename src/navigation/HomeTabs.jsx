@@ -4,6 +4,7 @@ import { hasPermission } from '../domain/permissions';
 import { usePendingReviewCount } from '../hooks/reviews';
 import { useCurrentStaff } from '../hooks/session';
 import { useQueueCallNotice } from '../screens/authenticated/queue/Queue/useQueueCallNotice';
+import { useTicketAssignmentNotice } from '../screens/authenticated/queue/Queue/useTicketAssignmentNotice';
 import { TAB_SCREENS } from './routes';
 import { TabBar } from './TabBar/TabBar';
 
@@ -27,6 +28,7 @@ export function HomeTabs() {
   const reviewCount = usePendingReviewCount();
   const badgeCounts = hasPermission(staff, 'resolveReviews') ? { More: reviewCount } : {};
   useQueueCallNotice();
+  useTicketAssignmentNotice();
 
   return (
     <Tabs.Navigator

@@ -11,9 +11,4 @@ export function buildTicket(fields) {
 
 export const QUEUE_STUBS = {
   'GET /attendance/clocked-in-barbers': { barberIds: [] },
-  'POST /queue': ({ body, server }) => server.saveRecord('queue', buildQueueTicket(body)),
-  'PATCH /queue/:id': ({ body, params, server }) => {
-    const ticket = server.getRecords('queue').find(({ id }) => id === params.id);
-    return server.saveRecord('queue', { ...ticket, ...body });
-  },
 };

@@ -5,7 +5,6 @@ export const buildBusiness = defineBuilder(() => ({
   id: BUSINESS_ID,
   name: 'Pangkas Jaya',
   receiptFooter: '',
-  sharesNotesWithBarbers: false,
   pointsPerAmount: 10_000,
   pointValue: 100,
   createdAt: getTimestamp(),

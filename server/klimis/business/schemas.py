@@ -16,7 +16,7 @@ class BusinessRead(ApiModel):
     id: UUID
     name: str
     receipt_footer: str
-    shares_notes_with_barbers: bool
+    shares_notes_with_barbers: bool = False
     points_per_amount: int
     point_value: int
     created_at: datetime

@@ -4,9 +4,11 @@ from uuid import UUID, uuid4
 
 from pydantic import AwareDatetime, Field
 
-from klimis.limits import MAX_TICKET_NUMBER, MAX_TICKET_SERVICE_COUNT
+from klimis.limits import MAX_TICKET_SERVICE_COUNT
 from klimis.queue.models import TicketStatus
 from klimis.schemas import OMITTED, ApiModel, LongText, Name, ShortText
+
+MAX_TICKET_NUMBER = 99_999
 
 TicketNumber = Annotated[int, Field(strict=True, ge=1, le=MAX_TICKET_NUMBER)]
 

@@ -61,10 +61,7 @@ class Scenario:
 
     def _add_team_records(self):
         auth.invite_staff(self.shop, auth.generate_email()).raise_for_status()
-        self.admin.patch("/business", json={"sharesNotesWithBarbers": True}).raise_for_status()
-        self.ticket = queue.add_ticket(
-            self.cashier, self.branch, customerId=self.customer.id, barberId=self.barber.id
-        )
+        self.ticket = queue.add_ticket(self.cashier, self.branch)
         self.shop.update_record(Branch, self.branch.id, **attendance.BRANCH_COORDINATES)
         attendance.post_clock(self.barber, "in", self.branch).raise_for_status()
         self.attendance = attendance.post_clock(self.barber, "out", self.branch).json()

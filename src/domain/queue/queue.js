@@ -6,9 +6,21 @@ export function isTicketFinished(ticket) {
   return FINISHED_STATUSES.includes(ticket.status);
 }
 
-/** Orders tickets by arrival. Numbers restart at midnight, while active tickets stay. */
+/** Orders tickets by arrival, so that a renumbered ticket keeps its position. */
 export function compareTickets(first, second) {
-  return Date.parse(first.date) - Date.parse(second.date) || first.number - second.number;
+  return (
+    Date.parse(first.date) - Date.parse(second.date) ||
+    Date.parse(first.createdAt) - Date.parse(second.createdAt) ||
+    first.number - second.number
+  );
+}
+
+/** Returns the highest number among the `tickets` of one branch and date, or 0. */
+export function findLastNumber(tickets, { branchId, date }) {
+  const numbers = tickets
+    .filter((ticket) => ticket.branchId === branchId && ticket.date === date)
+    .map((ticket) => ticket.number);
+  return Math.max(0, ...numbers);
 }
 
 export function filterByStatus(tickets, status) {

@@ -18,12 +18,16 @@ export function listTicketsToEstimate(tickets, now, timeZone) {
   return tickets.filter((ticket) => ticket.date >= firstDate);
 }
 
-function getRemainingMinutes(ticket, services, now) {
+export function getTicketDuration(ticket, services) {
   const serviceMinutes = sumBy(
     listTicketServices(ticket, services),
     (service) => service.durationMin,
   );
-  const durationMinutes = serviceMinutes || DEFAULT_DURATION_MINUTES;
+  return serviceMinutes || DEFAULT_DURATION_MINUTES;
+}
+
+function getRemainingMinutes(ticket, services, now) {
+  const durationMinutes = getTicketDuration(ticket, services);
   if (ticket.status !== 'in_service') return durationMinutes;
   const elapsedMinutes = countElapsedMinutes(ticket.startedAt, now);
   return Math.max(durationMinutes - elapsedMinutes, MIN_REMAINING_MINUTES);

@@ -1,6 +1,8 @@
 import * as cashMovement from './cashMovement';
+import * as changeTicket from './changeTicket';
 import * as closeShift from './closeShift';
 import * as createCustomer from './createCustomer';
+import * as createTicket from './createTicket';
 import * as openShift from './openShift';
 import * as sale from './sale';
 
@@ -39,8 +41,10 @@ import * as sale from './sale';
 /** @type {Record<string, EntryType>} */
 export const ENTRY_TYPES = {
   cash_movement: cashMovement,
+  change_ticket: changeTicket,
   close_shift: closeShift,
   create_customer: createCustomer,
+  create_ticket: createTicket,
   open_shift: openShift,
   sale,
 };

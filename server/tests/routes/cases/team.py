@@ -1,7 +1,19 @@
+from klimis.business.models import Business
+from klimis.queue.models import QueueTicket
 from tests.routes.route_case import ADMIN_CREATES, ADMIN_ONLY, ANY_ROLE, OWN_DATA, RouteCase
 from tests.support import attendance
 from tests.support.queue import build_change
 from tests.support.reports import build_range
+
+
+def prepare_haircut_note(scenario):
+    """Give the barber a ticket whose note they may edit, and return the request's body."""
+    shop = scenario.shop
+    people = {"barber_id": scenario.barber.id, "customer_id": scenario.customer.id}
+    shop.update_record(Business, shop.id, shares_notes_with_barbers=True)
+    shop.update_record(QueueTicket, scenario.ticket["id"], **people)
+    return {"notes": "Low fade"}
+
 
 CASES = {
     "POST /attendance/clock": RouteCase(
@@ -40,7 +52,7 @@ CASES = {
     ),
     "GET /queue/notes": RouteCase(OWN_DATA),
     "PUT /queue/{ticket_id}/note": RouteCase(
-        (403, 403, 200, 404, 404), build_body=lambda scenario: {"notes": "Low fade"}
+        (403, 403, 200, 404, 404), build_body=prepare_haircut_note
     ),
     "GET /staff": RouteCase(OWN_DATA),
     "POST /staff": RouteCase(

@@ -3,22 +3,25 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
+import { HAIRCUT_NOTES_KEY } from '../../../../hooks/haircutNotes';
 import { useCurrentStaff } from '../../../../hooks/session';
+import { useRefetchAfterSync } from '../../../../hooks/useRefetchAfterSync';
+import { BarberTicketSheet } from './BarberTicketSheet';
 import { BarberSummary } from './QueueSummary';
-import { TicketCard } from './TicketCard';
-import { TicketList } from './TicketList';
-import { TicketSheet } from './TicketSheet';
+import { useQueueLayout } from './useQueueLayout';
 
 export function BarberQueue({ tickets, estimates, now }) {
   const { t } = useTranslation('queue');
+  const { Tickets, Ticket, screenProps } = useQueueLayout();
   const barberId = useCurrentStaff().id;
   const [selectedId, setSelectedId] = useState(null);
   const selectedTicket = tickets.find((ticket) => ticket.id === selectedId);
+  useRefetchAfterSync(HAIRCUT_NOTES_KEY);
 
   function renderTicket(ticket) {
     const isOwn = ticket.barberId === barberId;
     return (
-      <TicketCard
+      <Ticket
         ticket={ticket}
         wait={estimates.getWait(ticket)}
         now={now}
@@ -30,8 +33,8 @@ export function BarberQueue({ tickets, estimates, now }) {
   }
 
   return (
-    <AppScreen title={t('title')} scroll={false}>
-      <TicketList
+    <AppScreen title={t('title')} {...screenProps}>
+      <Tickets
         tickets={tickets}
         header={<BarberSummary tickets={tickets} estimates={estimates} />}
         empty={
@@ -44,7 +47,7 @@ export function BarberQueue({ tickets, estimates, now }) {
         renderTicket={renderTicket}
       />
       {selectedTicket && (
-        <TicketSheet ticket={selectedTicket} actions={[]} onClose={() => setSelectedId(null)} />
+        <BarberTicketSheet ticket={selectedTicket} onClose={() => setSelectedId(null)} />
       )}
     </AppScreen>
   );

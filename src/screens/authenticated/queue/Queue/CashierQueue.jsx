@@ -4,17 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
-import { useIsOnline } from '../../../../hooks/sync';
 import { CashierSummary } from './QueueSummary';
-import { TicketCard } from './TicketCard';
-import { TicketList } from './TicketList';
 import { TicketOverlay } from './TicketOverlay';
+import { useQueueLayout } from './useQueueLayout';
 import { useTicketActions } from './useTicketActions';
 
 export function CashierQueue({ tickets, estimates, now }) {
   const { t } = useTranslation('queue');
+  const { Tickets, Ticket, screenProps } = useQueueLayout();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const [overlay, setOverlay] = useState(null);
   const openOverlay = (name, ticket) => setOverlay({ name, ticketId: ticket.id });
   const { listActions, isInReview, saveChanges } = useTicketActions(openOverlay);
@@ -22,13 +20,12 @@ export function CashierQueue({ tickets, estimates, now }) {
   const addAction = {
     label: t('common:add'),
     icon: 'add',
-    disabled: !isOnline,
     onPress: () => navigation.navigate('QueueTicketForm'),
   };
 
   return (
-    <AppScreen title={t('title')} scroll={false} action={addAction}>
-      <TicketList
+    <AppScreen title={t('title')} {...screenProps} action={addAction}>
+      <Tickets
         tickets={tickets}
         header={<CashierSummary tickets={tickets} estimates={estimates} />}
         empty={
@@ -40,7 +37,7 @@ export function CashierQueue({ tickets, estimates, now }) {
           />
         }
         renderTicket={(ticket) => (
-          <TicketCard
+          <Ticket
             ticket={ticket}
             wait={estimates.getWait(ticket)}
             now={now}

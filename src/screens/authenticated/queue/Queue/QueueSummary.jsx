@@ -1,26 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
-import { Notice, OfflineNotice, StatTiles } from '../../../../components';
+import { Notice, StatTiles } from '../../../../components';
 import { filterByStatus, findNextTicket } from '../../../../domain/queue/queue';
 import { joinDetails } from '../../../../domain/text';
 import { useCurrentStaff } from '../../../../hooks/session';
-import { useIsOnline } from '../../../../hooks/sync';
 
 export function CashierSummary({ tickets, estimates }) {
   const { t } = useTranslation('queue');
-  const isOnline = useIsOnline();
 
   return (
-    <>
-      <StatTiles
-        items={[
-          { label: t('statuses.waiting'), value: filterByStatus(tickets, 'waiting').length },
-          { label: t('stats.nextWait'), value: estimates.nextWait ?? '–' },
-          { label: t('statuses.done'), value: filterByStatus(tickets, 'done').length },
-        ]}
-      />
-      {!isOnline && <OfflineNotice message={t('offline')} />}
-    </>
+    <StatTiles
+      items={[
+        { label: t('statuses.waiting'), value: filterByStatus(tickets, 'waiting').length },
+        { label: t('stats.nextWait'), value: estimates.nextWait ?? '–' },
+        { label: t('statuses.done'), value: filterByStatus(tickets, 'done').length },
+      ]}
+    />
   );
 }
 

@@ -1,9 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, ListRow, Pill } from '../../../../components';
+import { Button, Card, Column, ListRow, Notice, Pill, ProgressBar } from '../../../../components';
 import { countElapsedMinutes } from '../../../../domain/elapsedTime';
+import { listTicketServices } from '../../../../domain/queue/queue';
+import { getTicketDuration } from '../../../../domain/queue/waitEstimates';
 import { joinDetails } from '../../../../domain/text';
+import { useHaircutNote } from '../../../../hooks/haircutNotes';
+import { useServices } from '../../../../hooks/services';
 import { useDates } from '../../../../hooks/useDates';
+import { useStyles } from './styles';
 import { STATUS_TONES } from './ticketStatuses';
 import { useBarberLabel } from './useBarberLabel';
 
@@ -39,17 +44,26 @@ function ActionButton({ ticket, action }) {
       size="small"
       label={action.label}
       accessibilityLabel={t('actionLabel', { action: action.label, number: ticket.number })}
-      disabled={action.disabled}
       onPress={action.onPress}
     />
   );
 }
 
+function ServiceProgress({ ticket, now }) {
+  const durationMinutes = getTicketDuration(ticket, useServices());
+  const fraction = countElapsedMinutes(ticket.startedAt, now) / durationMinutes;
+  return <ProgressBar tone="success" fraction={fraction} />;
+}
+
+function useDateLabel(ticket) {
+  const { today, formatDay } = useDates();
+  return ticket.date !== today && formatDay(ticket.date);
+}
+
 export function TicketCard({ ticket, wait, now, action, pill, highlighted, onPress }) {
   const barberLabel = useBarberLabel(ticket);
   const timeLabel = useTimeLabel(ticket, { wait, now });
-  const { today, formatDay } = useDates();
-  const dateLabel = ticket.date !== today && formatDay(ticket.date);
+  const dateLabel = useDateLabel(ticket);
 
   return (
     <Card rows selected={highlighted}>
@@ -63,6 +77,38 @@ export function TicketCard({ ticket, wait, now, action, pill, highlighted, onPre
         action={action && <ActionButton key={ticket.id} ticket={ticket} action={action} />}
         onPress={onPress}
       />
+    </Card>
+  );
+}
+
+/** The card of a tablet's board, whose column already names the barber. */
+export function BoardTicketCard({ ticket, wait, now, action, pill, highlighted, onPress }) {
+  const timeLabel = useTimeLabel(ticket, { wait, now });
+  const dateLabel = useDateLabel(ticket);
+  const serviceNames = listTicketServices(ticket, useServices()).map((service) => service.name);
+  const notes = useHaircutNote(ticket);
+  const styles = useStyles();
+  const isInService = ticket.status === 'in_service';
+
+  return (
+    <Card rows selected={highlighted}>
+      <Column gap="none">
+        <ListRow
+          number={ticket.number}
+          tone={STATUS_TONES[ticket.status]}
+          title={ticket.name}
+          subtitle={joinDetails([dateLabel, serviceNames.join(', '), timeLabel])}
+          onPress={onPress}
+        />
+        <Column gap="sm" style={styles.boardCardDetails}>
+          {isInService && <ServiceProgress ticket={ticket} now={now} />}
+          {isInService && Boolean(notes) && (
+            <Notice tone="primary" icon="cut-outline" message={notes} />
+          )}
+          {pill && <Pill {...pill} />}
+          {action && <ActionButton ticket={ticket} action={action} />}
+        </Column>
+      </Column>
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, OptionSheet } from '../../../../components';
 import { filterByStatus } from '../../../../domain/queue/queue';
-import { useQueueTickets, useUpdateTicket } from '../../../../hooks/queue';
+import { useChangeTicket, useQueueTickets } from '../../../../hooks/queue';
 import { useBarbers } from '../../../../hooks/staff';
 import { TicketSheet } from './TicketSheet';
 import { ACTIONS } from './ticketStatuses';
@@ -55,7 +55,7 @@ const END_DIALOGS = {
 
 function EndTicketDialog({ name, ticket, onClose }) {
   const { t } = useTranslation('queue');
-  const updateTicket = useUpdateTicket();
+  const changeTicket = useChangeTicket();
   const { status, tone } = END_DIALOGS[name];
 
   return (
@@ -66,7 +66,7 @@ function EndTicketDialog({ name, ticket, onClose }) {
       message={t(`dialogs.${name}.message`, { name: ticket.name })}
       confirmLabel={t(`dialogs.${name}.confirm`)}
       cancelLabel={t('dialogs.keep')}
-      onConfirm={() => updateTicket.mutateAsync({ id: ticket.id, status })}
+      onConfirm={() => changeTicket(ticket, { status })}
       onClose={onClose}
     />
   );

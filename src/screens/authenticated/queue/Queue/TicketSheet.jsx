@@ -1,19 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  AmountRow,
-  Card,
-  ListRow,
-  Notice,
-  OfflineNotice,
-  Pill,
-  Row,
-  Sheet,
-} from '../../../../components';
+import { AmountRow, Card, ListRow, Notice, Pill, Row, Sheet } from '../../../../components';
 import { translateEnum } from '../../../../domain/enums';
 import { listTicketServices } from '../../../../domain/queue/queue';
 import { joinDetails } from '../../../../domain/text';
-import { useCustomer } from '../../../../hooks/customers';
+import { useHaircutNote } from '../../../../hooks/haircutNotes';
 import { useServices } from '../../../../hooks/services';
 import { useDates } from '../../../../hooks/useDates';
 import { STATUS_TONES } from './ticketStatuses';
@@ -21,12 +12,12 @@ import { useBarberLabel } from './useBarberLabel';
 
 const TIME_FIELDS = ['createdAt', 'calledAt', 'startedAt', 'finishedAt'];
 
-export function TicketSheet({ ticket, actions, onClose }) {
+export function TicketSheet({ ticket, actions, onClose, children }) {
   const { t } = useTranslation('queue');
   const { today, formatDay, formatTime } = useDates();
   const barberLabel = useBarberLabel(ticket);
   const services = listTicketServices(ticket, useServices());
-  const notes = useCustomer(ticket.customerId)?.notes;
+  const notes = useHaircutNote(ticket);
 
   function runAction(action) {
     onClose();
@@ -57,7 +48,6 @@ export function TicketSheet({ ticket, actions, onClose }) {
           <AmountRow key={field} label={t(`times.${field}`)} value={formatTime(ticket[field])} />
         ))}
       </Card>
-      {actions.some((action) => action.disabled) && <OfflineNotice message={t('offline')} />}
       {actions.length > 0 && (
         <Card rows>
           {actions.map((action) => (
@@ -66,12 +56,12 @@ export function TicketSheet({ ticket, actions, onClose }) {
               icon={action.icon}
               title={action.label}
               destructive={action.destructive}
-              disabled={action.disabled}
               onPress={() => runAction(action)}
             />
           ))}
         </Card>
       )}
+      {children}
     </Sheet>
   );
 }

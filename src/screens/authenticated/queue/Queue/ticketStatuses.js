@@ -18,8 +18,8 @@ export const STATUS_ACTIONS = {
 export const ACTIONS = {
   call: { icon: 'megaphone-outline' },
   start: { icon: 'play' },
-  sendToPos: { icon: 'cart-outline', isPrimary: true, worksOffline: true },
-  openCart: { icon: 'cart', worksOffline: true },
+  sendToPos: { icon: 'cart-outline', isPrimary: true },
+  openCart: { icon: 'cart' },
   changeBarber: { icon: 'cut-outline' },
   finish: { icon: 'checkmark-done-outline' },
   cancel: { icon: 'close-circle-outline', destructive: true },

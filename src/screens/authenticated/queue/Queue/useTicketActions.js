@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../../../components';
 import { isCartEmpty } from '../../../../domain/selling/cart';
 import { useCart, useCartActions } from '../../../../hooks/cart';
-import { useTicketIdsInReview, useUpdateTicket } from '../../../../hooks/queue';
+import { useChangeTicket, useTicketIdsInReview } from '../../../../hooks/queue';
 import { useBarbers } from '../../../../hooks/staff';
-import { useIsOnline } from '../../../../hooks/sync';
 import { ACTIONS, STATUS_ACTIONS } from './ticketStatuses';
 
 /** `openOverlay(name, ticket)` shows one of the sheets and dialogs of `TicketOverlay`. */
@@ -14,25 +13,23 @@ export function useTicketActions(openOverlay) {
   const { t } = useTranslation('queue');
   const navigation = useNavigation();
   const toast = useToast();
-  const isOnline = useIsOnline();
   const barbers = useBarbers();
   const cartTickets = useCart((cart) => cart.tickets);
   const hasSaleInProgress = !useCart(isCartEmpty);
   const ticketIdsInReview = useTicketIdsInReview();
   const { addTicket } = useCartActions();
-  const updateTicket = useUpdateTicket();
+  const changeTicket = useChangeTicket();
 
   function saveChanges(ticket, changes) {
-    return updateTicket.mutateAsync({ id: ticket.id, ...changes }).catch(toast.showError);
+    return changeTicket(ticket, changes).catch(toast.showError);
   }
 
   /** Resolves the barber now, so that the ticket's services reach the cart ready to pay. */
   function startTicket(ticket) {
-    if (!ticket.barberId && barbers.length > 1) return openOverlay('start', ticket);
-    return saveChanges(ticket, {
-      status: 'in_service',
-      ...(!ticket.barberId && { barberId: barbers[0]?.id }),
-    });
+    const hasBarber = barbers.some(({ id }) => id === ticket.barberId);
+    if (!hasBarber && barbers.length > 1) return openOverlay('start', ticket);
+    const barberId = hasBarber ? ticket.barberId : (barbers[0]?.id ?? null);
+    return saveChanges(ticket, { status: 'in_service', barberId });
   }
 
   function sendToPos(ticket) {
@@ -66,7 +63,6 @@ export function useTicketActions(openOverlay) {
     return listActionNames(ticket).map((name) => ({
       ...ACTIONS[name],
       label: t(`actions.${name}`),
-      disabled: !isOnline && !ACTIONS[name].worksOffline,
       onPress: () => handlers[name](ticket),
     }));
   }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, FormCard, IconButton, ListRow, NameField } from '../../../../components';
+import { LIMITS } from '../../../../domain/limits';
 import { formatPhone } from '../../../../domain/phone';
 import { CustomerPicker } from '../../customers/shared/CustomerPicker';
 
@@ -35,7 +36,8 @@ export function TicketCustomerCard({ control, customer, onCustomerChange }) {
           <NameField
             control={control}
             name="name"
-
+            label={t('form.name')}
+            rules={{ maxLength: LIMITS.maxNameLength }}
             placeholder={t('form.namePlaceholder')}
           />
           <Button

@@ -1,26 +1,28 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '../../../../components';
-import { FormScreen } from '../../../../containers/forms/FormScreen';
-import { useActiveBranch } from '../../../../hooks/branches';
+import { DiscardGuard, useToast } from '../../../../components';
+import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { useCustomer } from '../../../../hooks/customers';
 import { useCreateTicket } from '../../../../hooks/queue';
+import { useNewRecordId } from '../../../../hooks/useNewRecordId';
 import { useSubmit } from '../../../../hooks/useSubmit';
 import { TicketChoicesCard } from './TicketChoicesCard';
 import { TicketCustomerCard } from './TicketCustomerCard';
+import { TicketFooter } from './TicketFooter';
 
 export function QueueTicketFormScreen({ navigation, route }) {
   const { t } = useTranslation('queue');
   const toast = useToast();
-  const branchId = useActiveBranch().id;
   const createTicket = useCreateTicket();
+  const id = useNewRecordId();
   const form = useForm({
     defaultValues: {
       name: '',
       customerId: route.params?.customerId ?? null,
       barberId: null,
       serviceIds: [],
+      startsNow: false,
     },
   });
   const customer = useCustomer(useWatch({ control: form.control, name: 'customerId' }));
@@ -31,30 +33,39 @@ export function QueueTicketFormScreen({ navigation, route }) {
   }
 
   const submit = useSubmit(form, async (values) => {
-    const ticket = await createTicket.mutateAsync({
+    const ticket = await createTicket({
       ...values,
-      branchId,
+      id,
       customerId: customer?.id ?? null,
-      name: customer?.name ?? values.name,
+      name: customer?.name ?? (values.name.trim() || t('walkIn')),
     });
     toast.showSuccess(t('form.added', { name: ticket.name, number: ticket.number }));
-    // The user may have left during the request.
-    if (navigation.isFocused()) navigation.popTo('Home', { screen: 'Queue' });
+    navigation.popTo('Home', { screen: 'Queue' });
   });
 
+  function addTicket() {
+    form.setValue('startsNow', false);
+    return submit();
+  }
+
+  function startTicket(barberId) {
+    form.setValue('startsNow', true);
+    form.setValue('barberId', barberId);
+    return submit();
+  }
+
   return (
-    <FormScreen
+    <AppScreen
       title={t('form.title')}
-      control={form.control}
-      submitLabel={t('form.submit')}
-      onSubmit={submit}
+      footer={<TicketFooter control={form.control} onAdd={addTicket} onStart={startTicket} />}
     >
+      <DiscardGuard control={form.control} />
       <TicketCustomerCard
         control={form.control}
         customer={customer}
         onCustomerChange={changeCustomer}
       />
       <TicketChoicesCard control={form.control} />
-    </FormScreen>
+    </AppScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormCard, NameField, TextField } from '../../../../components';
+import { FormCard, NameField, SwitchField, TextField } from '../../../../components';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
 import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToast';
 import { RULES } from '../../../../domain/limits';
@@ -16,7 +16,11 @@ export function BusinessProfileScreen() {
   const business = useBusiness();
   const updateBusiness = useUpdateBusiness();
   const form = useForm({
-    defaultValues: { name: business.name, receiptFooter: business.receiptFooter },
+    defaultValues: {
+      name: business.name,
+      receiptFooter: business.receiptFooter,
+      sharesNotesWithBarbers: business.sharesNotesWithBarbers,
+    },
   });
   const { control } = form;
   const trackChanges = useChangeTracker(form.formState.defaultValues);
@@ -52,6 +56,14 @@ export function BusinessProfileScreen() {
         />
       </FormCard>
       <ReceiptSample control={control} />
+      <FormCard>
+        <SwitchField
+          control={control}
+          name="sharesNotesWithBarbers"
+          label={t('queue:note.sharing')}
+          hint={t('queue:note.sharingHint')}
+        />
+      </FormCard>
     </FormScreen>
   );
 }

@@ -11,6 +11,16 @@ const DESCRIPTIONS = {
     title: t('sync:entryTypes.create_customer', { name: payload.name ?? '' }),
     amount: null,
   }),
+  create_ticket: (payload, t) => ({
+    icon: 'ticket-outline',
+    title: t('queue:ticketNumber', { number: payload.number }),
+    amount: null,
+  }),
+  change_ticket: (_payload, t) => ({
+    icon: 'ticket-outline',
+    title: t('queue:ticketChange'),
+    amount: null,
+  }),
   sale: (payload, t) => ({
     icon: 'receipt-outline',
     title: t('sync:entryTypes.sale', { reference: getSaleReference(payload) }),

@@ -3,8 +3,8 @@
 import sqlalchemy as sa
 from alembic import op
 
-revision = "0020"
-down_revision = "0019"
+revision = "0025"
+down_revision = "0024"
 
 # The policies hide customers from barbers. These functions bypass them, so they check business,
 # permission, branch and barber themselves, and expose only the note. A ticket counts until 12 hours

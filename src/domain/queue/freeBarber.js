@@ -1,0 +1,18 @@
+import { isTicketFinished } from './queue';
+
+/**
+ * Returns the working barber without an active ticket who should take a walk-in: the user, or else
+ * the one whose last customer started longest ago. Returns null if nobody is free.
+ */
+export function findFreeBarber({ barbers, tickets, clockedInBarberIds, userId }) {
+  const listTickets = (barber) => tickets.filter((ticket) => ticket.barberId === barber.id);
+  const getLastStart = (barber) =>
+    Math.max(0, ...listTickets(barber).map((ticket) => Date.parse(ticket.startedAt) || 0));
+  const isWorking = ({ id }) =>
+    clockedInBarberIds.length === 0 || clockedInBarberIds.includes(id) || id === userId;
+
+  const freeBarbers = barbers
+    .filter((barber) => isWorking(barber) && listTickets(barber).every(isTicketFinished))
+    .sort((first, second) => getLastStart(first) - getLastStart(second));
+  return freeBarbers.find(({ id }) => id === userId) ?? freeBarbers[0] ?? null;
+}

@@ -1,0 +1,40 @@
+import { screen, within } from '@testing-library/react-native';
+
+import { BARBER } from '../../../../test/builders';
+import { pressButton } from '../../../../test/interactions';
+import { buildTicket, QUEUE_STUBS, STAFF_WITH_TWO_BARBERS } from '../../../../test/queue';
+import { renderScreen } from '../../../../test/renderScreen';
+import { QueueScreen } from '.';
+
+function renderBoard(ticketFields) {
+  const queue = [buildTicket({ name: 'Yoga', ...ticketFields })];
+  return renderScreen(QueueScreen, {
+    role: 'cashier',
+    records: { queue, staff: STAFF_WITH_TWO_BARBERS },
+    stubs: QUEUE_STUBS,
+    windowSize: { width: 1180, height: 820 },
+  });
+}
+
+const getColumn = (name) => within(screen.getByLabelText(name));
+
+test("puts a ticket in its barber's column", async () => {
+  await renderBoard({ barberId: BARBER.id });
+
+  expect(getColumn('Agus').getByText('Yoga')).toBeOnTheScreen();
+});
+
+test('puts the ticket of a barber who has left under Any barber', async () => {
+  await renderBoard({ barberId: 'former' });
+
+  expect(getColumn('Any barber').getByText('Yoga')).toBeOnTheScreen();
+});
+
+test('moves a started ticket to the column of the barber who takes it', async () => {
+  await renderBoard({ status: 'called' });
+
+  await pressButton('Start, ticket 1');
+  await pressButton(/Rizky/);
+
+  expect(getColumn('Rizky').getByText('Yoga')).toBeOnTheScreen();
+});

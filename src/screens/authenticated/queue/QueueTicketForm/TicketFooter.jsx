@@ -1,0 +1,44 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, FormError } from '../../../../components';
+import { findFreeBarber } from '../../../../domain/queue/freeBarber';
+import { useClockedInBarbers } from '../../../../hooks/attendance';
+import { useActiveBranch } from '../../../../hooks/branches';
+import { useQueueTickets } from '../../../../hooks/queue';
+import { useCurrentStaff } from '../../../../hooks/session';
+import { useBarbers } from '../../../../hooks/staff';
+
+/** Returns the chosen barber, or for "Any barber" one who is free, or null. */
+function useStartingBarber(control) {
+  const barberId = useWatch({ control, name: 'barberId' });
+  const barbers = useBarbers();
+  const freeBarber = findFreeBarber({
+    barbers,
+    tickets: useQueueTickets(),
+    clockedInBarberIds: useClockedInBarbers(useActiveBranch().id).data?.barberIds ?? [],
+    userId: useCurrentStaff().id,
+  });
+  return barbers.find(({ id }) => id === barberId) ?? freeBarber;
+}
+
+/** Start now names its barber, who earns the commission. */
+export function TicketFooter({ control, onAdd, onStart }) {
+  const { t } = useTranslation('queue');
+  const barber = useStartingBarber(control);
+
+  return (
+    <>
+      <FormError control={control} />
+      {barber && (
+        <Button
+          variant="soft"
+          icon="play"
+          label={t('form.startNow', { name: barber.name })}
+          onPress={() => onStart(barber.id)}
+        />
+      )}
+      <Button label={t('form.submit')} onPress={onAdd} />
+    </>
+  );
+}
