@@ -7,6 +7,8 @@ const COLLECTIONS = [
   'customers',
   'vouchers',
   'queue',
+  'bookings',
+  'timeOff',
   'shifts',
   'transactions',
   'cashMovements',

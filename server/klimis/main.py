@@ -13,6 +13,7 @@ from klimis.accounts.router import router as accounts_router
 from klimis.administration.router import router as administration_router
 from klimis.attendance.router import router as attendance_router
 from klimis.background import run_jobs
+from klimis.bookings.router import router as bookings_router
 from klimis.branches.router import router as branches_router
 from klimis.business.router import router as business_router
 from klimis.catalog.router import router as catalog_router
@@ -52,6 +53,7 @@ ROUTERS = (
     accounts_router,
     administration_router,
     attendance_router,
+    bookings_router,
     branches_router,
     business_router,
     catalog_router,

@@ -3,6 +3,7 @@
 # ruff: noqa: F401
 import klimis.accounts.models
 import klimis.attendance.models
+import klimis.bookings.models
 import klimis.branches.models
 import klimis.business.models
 import klimis.cash_movements.models

@@ -77,5 +77,7 @@ JsonDecimal = Annotated[
 ]
 Percent = Annotated[JsonDecimal, Field(ge=0, le=MAX_PERCENT)]
 
+Weekday = Annotated[int, Field(strict=True, ge=1, le=7, description="1 is Monday.")]
+
 # Bounded, so that date arithmetic on it cannot overflow.
 BusinessDate = Annotated[date, Field(ge=date(1970, 1, 1), le=date(2999, 12, 31))]

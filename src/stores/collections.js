@@ -11,6 +11,8 @@ export const COLLECTIONS = {
   customers: { chunkSize: 200 },
   vouchers: { chunkSize: 200 },
   queue: { chunkSize: 100 },
+  bookings: { chunkSize: 100 },
+  timeOff: { chunkSize: 200 },
   shifts: { chunkSize: 1 },
   transactions: { chunkSize: 8, getKey: (sale) => sale.clientId },
   cashMovements: { chunkSize: 200 },

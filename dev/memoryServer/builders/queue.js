@@ -11,6 +11,7 @@ export const buildQueueTicket = defineBuilder(() => ({
   status: 'waiting',
   transactionId: null,
   createdAt: getTimestamp(),
+  bookedAt: null,
   calledAt: null,
   startedAt: null,
   finishedAt: null,

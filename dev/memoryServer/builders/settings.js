@@ -20,6 +20,7 @@ export const buildBranch = defineBuilder(() => ({
   lng: 106.8137,
   attendanceRadiusM: 150,
   sharedDrawer: false,
+  openingHours: [],
   archived: false,
 }));
 

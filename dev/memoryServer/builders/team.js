@@ -7,6 +7,7 @@ export const buildStaff = defineBuilder(({ role = 'barber' }) => ({
   role,
   active: true,
   performsServices: role === 'barber',
+  daysOff: [],
   email: null,
   userId: null,
   commissionPct: null,

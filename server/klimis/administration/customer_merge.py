@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import update
 
+from klimis.bookings.models import Booking
 from klimis.customers.errors import CustomerAlreadyMergedError, SelfMergeError
 from klimis.customers.lookup import follow_merges
 from klimis.customers.models import Customer, PointsLedgerEntry
@@ -47,6 +48,7 @@ def move_history(context: RequestContext, *, duplicate: Customer, survivor: Cust
     statements = [
         update(Transaction),
         update(PointsLedgerEntry),
+        update(Booking),
         update(QueueTicket).where(IS_ACTIVE),
     ]
     for statement in statements:

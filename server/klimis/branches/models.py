@@ -1,6 +1,8 @@
 from datetime import datetime
+from typing import Any
 
 from sqlalchemy import CheckConstraint, UniqueConstraint, false
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from klimis.clock import get_current_time
@@ -29,5 +31,9 @@ class Branch(SyncedMixin, TenantModel):
     shared_drawer: Mapped[bool] = mapped_column(default=False, server_default=false())
     # Set when `shared_drawer` is turned off, which an offline device may not know yet.
     was_drawer_shared: Mapped[bool] = mapped_column(default=False, server_default=false())
+    # Each item is an `OpeningPeriod`. A branch without any takes no bookings.
+    opening_hours: Mapped[list[dict[str, Any]]] = mapped_column(
+        JSONB, default=list, server_default="[]"
+    )
     archived: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -8,6 +8,7 @@ from pydantic import AfterValidator, Field
 from pydantic_core import PydanticCustomError
 
 from klimis.branches.models import DEFAULT_ATTENDANCE_RADIUS_M, DEFAULT_TIME_ZONE
+from klimis.branches.opening_hours import OpeningHours, OpeningPeriod
 from klimis.limits import MAX_ATTENDANCE_RADIUS_M, MAX_BRANCH_CODE_LENGTH, MIN_ATTENDANCE_RADIUS_M
 from klimis.schemas import OMITTED, ApiModel, LongText, Name
 
@@ -54,6 +55,7 @@ class BranchCreate(ApiModel):
     attendance_radius_m: AttendanceRadius = DEFAULT_ATTENDANCE_RADIUS_M
     time_zone: TimeZone = DEFAULT_TIME_ZONE
     shared_drawer: bool = False
+    opening_hours: OpeningHours = Field(default_factory=list)
 
 
 class BranchUpdate(ApiModel):
@@ -65,6 +67,7 @@ class BranchUpdate(ApiModel):
     attendance_radius_m: AttendanceRadius = OMITTED
     time_zone: TimeZone = OMITTED
     shared_drawer: bool = OMITTED
+    opening_hours: OpeningHours = OMITTED
     archived: bool = OMITTED
 
 
@@ -79,4 +82,5 @@ class BranchRead(ApiModel):
     attendance_radius_m: int
     time_zone: str
     shared_drawer: bool = Field(description="Whether cashiers and Admins sell in one shift.")
+    opening_hours: list[OpeningPeriod]
     archived: bool

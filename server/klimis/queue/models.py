@@ -45,6 +45,8 @@ class QueueTicket(SyncedMixin, TenantModel):
     status: Mapped[TicketStatus] = mapped_column(default=TicketStatus.WAITING)
     transaction_id: Mapped[UUID | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    # The start of the booking that became this ticket. From then on it precedes walk-ins.
+    booked_at: Mapped[datetime | None]
     called_at: Mapped[datetime | None]
     started_at: Mapped[datetime | None]
     finished_at: Mapped[datetime | None]

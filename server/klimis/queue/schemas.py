@@ -77,6 +77,7 @@ class QueueTicketRead(ApiModel):
     status: TicketStatus
     transaction_id: UUID | None
     created_at: datetime
+    booked_at: datetime | None
     called_at: datetime | None
     started_at: datetime | None
     finished_at: datetime | None

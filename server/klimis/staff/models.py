@@ -3,7 +3,8 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint, true
+from sqlalchemy import CheckConstraint, ForeignKey, SmallInteger, UniqueConstraint, true
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from klimis.clock import get_current_time
@@ -37,6 +38,10 @@ class Staff(SyncedMixin, TenantModel):
     commission_pct: Mapped[Decimal | None]
     override_applies_to_products: Mapped[bool] = mapped_column(default=True, server_default=true())
     performs_services: Mapped[bool]
+    # The weekdays on which this person takes no bookings. 1 is Monday.
+    days_off: Mapped[list[int]] = mapped_column(
+        ARRAY(SmallInteger), default=list, server_default="{}"
+    )
     active: Mapped[bool] = mapped_column(default=True)
     invitation_status: Mapped[InvitationStatus] = mapped_column(default=InvitationStatus.NONE)
     # When this person was last demoted or deactivated while they could sign in as an Admin.

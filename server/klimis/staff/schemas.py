@@ -6,7 +6,7 @@ from pydantic import AfterValidator, Field
 
 from klimis.branches.models import MAX_BRANCH_COUNT
 from klimis.roles import Role
-from klimis.schemas import OMITTED, ApiModel, Name, Percent
+from klimis.schemas import OMITTED, ApiModel, Name, Percent, Weekday
 from klimis.staff.models import InvitationStatus, Staff
 
 COMMISSION_FIELDS = ("commission_pct", "override_applies_to_products")
@@ -46,6 +46,7 @@ class StaffUpdate(ApiModel):
     role: Role = OMITTED
     branch_ids: BranchIds = OMITTED
     performs_services: bool = OMITTED
+    days_off: list[Weekday] = Field(default=OMITTED, max_length=7)
     commission_pct: Percent | None = None
     override_applies_to_products: bool = OMITTED
     active: bool = OMITTED
@@ -63,6 +64,7 @@ class StaffRead(ApiModel):
     role: Role
     branch_ids: list[UUID]
     performs_services: bool
+    days_off: list[Weekday]
     active: bool
     email: str | None
     user_id: UUID | None

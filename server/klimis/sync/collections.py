@@ -2,16 +2,20 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
-from functools import cached_property
+from datetime import timedelta
+from functools import cached_property, partial
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, or_, select, true, tuple_
 
+from klimis.bookings.models import Booking, TimeOff
+from klimis.bookings.queries import is_former_barber
 from klimis.branches.dates import list_branch_dates
 from klimis.branches.models import Branch
 from klimis.cash_movements.models import CashMovement
 from klimis.catalog.models import Service
+from klimis.clock import get_current_time
 from klimis.customers.models import Customer
 from klimis.database.context import RequestContext
 from klimis.localization import Language
@@ -71,6 +75,13 @@ def match_current_tickets(pull: Pull) -> ColumnElement[bool]:
     return or_(is_today, IS_ACTIVE)
 
 
+def match_recent_intervals(model: type[Booking | TimeOff], pull: Pull) -> ColumnElement[bool]:
+    """A first pull reaches back over yesterday, whose opening hours may not have ended."""
+    if pull.since_version is not None:
+        return true()
+    return model.ends_at > get_current_time() - timedelta(days=2)
+
+
 def match_own_sales(pull: Pull) -> ColumnElement[bool]:
     """Match the sales of the caller's shifts, and revised ones, as a device keeps receipts."""
     caller = pull.context.caller
@@ -94,6 +105,8 @@ class SyncedCollection:
     has_tombstones: bool = False
     # Skips a query that would scan every row only for row-level security to hide them all.
     is_hidden_from_barbers: bool = False
+    # Whether the caller has lost access to a row, and so gets its tombstone.
+    is_revoked: Callable[[Pull, Any], bool] = lambda _pull, _row: False
 
     @property
     def has_condition(self) -> bool:
@@ -108,6 +121,15 @@ COLLECTIONS = (
     SyncedCollection("vouchers", Voucher, has_tombstones=True, is_hidden_from_barbers=True),
     SyncedCollection("stock_levels", StockLevel, is_hidden_from_barbers=True),
     SyncedCollection("queue", QueueTicket, match_current_tickets),
+    SyncedCollection(
+        "bookings",
+        Booking,
+        partial(match_recent_intervals, Booking),
+        is_revoked=lambda pull, booking: is_former_barber(pull.context.caller, booking),
+    ),
+    SyncedCollection(
+        "time_off", TimeOff, partial(match_recent_intervals, TimeOff), has_tombstones=True
+    ),
     # A device deletes its entry once it has the resolved review, so the entry's record follows.
     SyncedCollection("reviews", Review),
     SyncedCollection(

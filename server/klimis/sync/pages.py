@@ -36,7 +36,7 @@ class ChangePage:
 
     def add_row(self, pull: Pull, collection: SyncedCollection, row: Any) -> None:  # noqa: ANN401
         self.row_count += 1
-        if collection.has_tombstones and row.deleted:
+        if (collection.has_tombstones and row.deleted) or collection.is_revoked(pull, row):
             self.tombstones.append(TombstoneRead(collection=to_camel(collection.name), id=row.id))
         else:
             record = serialize_row(pull, collection, row)

@@ -4,6 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from klimis.attendance.schemas import OpenAttendanceRead
+from klimis.bookings.schemas import BookingRead, TimeOffRead
 from klimis.branches.schemas import BranchRead
 from klimis.business.schemas import BusinessRead
 from klimis.cash_movements.schemas import CashMovementRead
@@ -53,6 +54,8 @@ class SyncRead(ApiModel):
     customers: list[CustomerRead]
     vouchers: list[VoucherRead]
     queue: list[QueueTicketRead]
+    bookings: list[BookingRead]
+    time_off: list[TimeOffRead]
     shifts: list[ShiftRead]
     transactions: list[TransactionRead]
     cash_movements: list[CashMovementRead]

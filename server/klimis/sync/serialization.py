@@ -1,5 +1,7 @@
 from typing import get_args
 
+from klimis.bookings.models import Booking
+from klimis.bookings.schemas import serialize_booking
 from klimis.catalog.models import Service
 from klimis.catalog.serialization import serialize_service
 from klimis.reviews.models import Review
@@ -30,6 +32,8 @@ def serialize_row(pull: Pull, collection: SyncedCollection, row: object) -> ApiM
         return serialize_synced_staff(pull, row)
     if isinstance(row, Service):
         return serialize_service(pull.context, row)
+    if isinstance(row, Booking):
+        return serialize_booking(row, pull.context.caller.role)
     if isinstance(row, Review):
         return serialize_listed_review(row, pull.language)
     if isinstance(row, Shift):

@@ -59,9 +59,13 @@ def create_functions() -> None:
         CREATE FUNCTION get_device_created_version() RETURNS bigint STABLE PARALLEL SAFE
         RETURN (SELECT created_version FROM devices WHERE id = get_caller_device_id());
 
-        CREATE FUNCTION can_operate_counter(member staff) RETURNS boolean STABLE PARALLEL SAFE
-        RETURN member.active
-            AND (member.role = 'admin' OR member.branch_ids && get_caller_branch_ids());
+        -- The body is a string, because a parsed one would prevent adding columns to staff.
+        SELECT set_config('search_path', quote_ident(current_schema()) || ', pg_temp', true);
+        CREATE FUNCTION can_operate_counter(member staff) RETURNS boolean
+        LANGUAGE sql STABLE PARALLEL SAFE SET search_path FROM CURRENT AS $$
+            SELECT member.active
+                AND (member.role = 'admin' OR member.branch_ids && get_caller_branch_ids())
+        $$;
 
         -- A counter has no policy to update its row, which would let it change its own branch.
         CREATE FUNCTION record_device_sync(reported_count bigint) RETURNS void

@@ -6,6 +6,7 @@ from klimis.catalog.models import Service
 from klimis.clock import get_current_time
 from klimis.roles import Role
 from tests.support import attendance, auth, corrections, payroll, queue, reviews, sales
+from tests.support.bookings import Calendar
 from tests.support.counter import put_pin
 from tests.support.responses import get_success_body
 from tests.support.shop import Shop
@@ -32,6 +33,7 @@ class Scenario:
         self._add_catalog()
         self._add_sales()
         self._add_team_records()
+        self._add_bookings()
         self._add_payslips()
 
     def _add_counters(self, other_branch):
@@ -68,6 +70,12 @@ class Scenario:
         self.admin.post(
             f"/attendance/{self.attendance['id']}/corrections", json=self.build_correction()
         ).raise_for_status()
+
+    def _add_bookings(self):
+        self.calendar = Calendar(self.cashier, self.branch, self.shop.add_service(name="Fade"))
+        self.calendar.set_hours(self.admin, "10:00-21:00")
+        self.booking = self.calendar.add_booking("10:00", customerId=self.customer.id)
+        self.time_off = self.calendar.add_time_off(self.admin, self.barber, "13:00", "14:00")
 
     def _add_payslips(self):
         period = (self.shop.today, self.shop.today)

@@ -18,6 +18,7 @@ PERSONAL_PATHS = ("/auth", "/payslips", "/staff/{staff_id}/")
 BARBER_TABLES = {
     "attendance",
     "attendance_corrections",
+    "bookings",
     "branches",
     "businesses",
     "devices",
@@ -27,6 +28,7 @@ BARBER_TABLES = {
     "services",
     "staff",
     "sync_counters",
+    "time_off",
 }
 
 

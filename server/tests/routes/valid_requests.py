@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 from tests.routes.cases import (
     accounts,
+    bookings,
     customers,
     devices,
     files,
@@ -20,6 +21,7 @@ from tests.routes.cases import (
 # By method and path template, such as "GET /shifts/{shift_id}".
 ROUTE_CASES = {
     **accounts.CASES,
+    **bookings.CASES,
     **customers.CASES,
     **devices.CASES,
     **files.CASES,
@@ -55,6 +57,7 @@ def build_path_values(scenario, route):
         "adjustment_id": scenario.adjustment_id,
         "advance_id": scenario.advance["id"],
         "attendance_id": scenario.attendance["id"],
+        "booking_id": scenario.booking["id"],
         "branch_id": scenario.branch.id,
         "customer_id": scenario.customer.id,
         "device_id": scenario.counter.device["id"],
@@ -66,6 +69,7 @@ def build_path_values(scenario, route):
         "shift_id": scenario.shift["id"],
         "staff_id": scenario.barber.id,
         "ticket_id": scenario.ticket["id"],
+        "time_off_id": scenario.time_off["id"],
         "transaction_id": scenario.sale["id"],
         "voucher_id": scenario.voucher.id,
     }
