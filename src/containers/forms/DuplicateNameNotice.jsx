@@ -11,7 +11,7 @@ const isInUse = (record) => !record.archived && record.active !== false;
  * under `duplicate` in `namespace`. It does not block saving.
  */
 export function DuplicateNameNotice({ control, records, recordId, namespace }) {
-  const { t } = useTranslation(namespace);
+  const { t } = useTranslation();
   const name = useWatch({ control, name: 'name' });
   const matches = filterByName(records, name).filter(({ id }) => id !== recordId);
 
@@ -20,8 +20,8 @@ export function DuplicateNameNotice({ control, records, recordId, namespace }) {
     <Notice
       tone="warning"
       icon="copy-outline"
-      title={t('duplicate.title', { name: matches[0].name })}
-      message={t(matches.some(isInUse) ? 'duplicate.message' : 'duplicate.restoreHint')}
+      title={t(`${namespace}:duplicate.title`, { name: matches[0].name })}
+      message={t(`${namespace}:duplicate.${matches.some(isInUse) ? 'message' : 'restoreHint'}`)}
     />
   );
 }
