@@ -5,3 +5,8 @@ import { startOfMinute } from 'date-fns/startOfMinute';
 export function countElapsedMinutes(startInstant, endInstant) {
   return Math.max(0, differenceInMinutes(endInstant, startOfMinute(startInstant)));
 }
+
+/** Ignores seconds. Negative once `instant` has passed. */
+export function countMinutesUntil(instant, now) {
+  return differenceInMinutes(startOfMinute(instant), startOfMinute(now));
+}

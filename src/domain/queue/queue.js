@@ -15,6 +15,15 @@ export function compareTickets(first, second) {
   );
 }
 
+/** Moves the tickets whose booked time has come ahead of the others, which keep their order. */
+export function prioritizeBookedTickets(tickets, now) {
+  const isDue = ({ bookedAt }) => Boolean(bookedAt) && Date.parse(bookedAt) <= now;
+  const dueTickets = tickets
+    .filter(isDue)
+    .sort((first, second) => Date.parse(first.bookedAt) - Date.parse(second.bookedAt));
+  return [...dueTickets, ...tickets.filter((ticket) => !isDue(ticket))];
+}
+
 /** Returns the highest number among the `tickets` of one branch and date, or 0. */
 export function findLastNumber(tickets, { branchId, date }) {
   const numbers = tickets

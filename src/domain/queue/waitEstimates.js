@@ -1,8 +1,9 @@
 import { subHours } from 'date-fns/subHours';
 
 import { getBusinessDate } from '../dates';
-import { countElapsedMinutes } from '../elapsedTime';
+import { countElapsedMinutes, countMinutesUntil } from '../elapsedTime';
 import { sumBy } from '../money';
+import { isBookingExpected } from './bookings';
 import { filterByStatus, listTicketServices } from './queue';
 
 const DEFAULT_DURATION_MINUTES = 30;
@@ -46,35 +47,96 @@ function sortForScheduling(tickets) {
   ];
 }
 
+/** Returns the time that booked customers still need, in minutes from `now` and in order. */
+function listReservations({ tickets, bookings, services, now }) {
+  const expected = bookings
+    .filter((booking) => isBookingExpected(booking, now))
+    .map(({ barberId, startsAt, endsAt }) => ({
+      barberId,
+      start: countMinutesUntil(startsAt, now),
+      duration: countElapsedMinutes(startsAt, endsAt),
+    }));
+  const arrived = filterByStatus(tickets, 'waiting')
+    .filter((ticket) => ticket.bookedAt)
+    .map((ticket) => ({
+      ticket,
+      barberId: ticket.barberId,
+      start: countMinutesUntil(ticket.bookedAt, now),
+      duration: getTicketDuration(ticket, services),
+    }));
+  return [...arrived, ...expected].sort((first, second) => first.start - second.start);
+}
+
 /**
- * Assigns each ticket, in order, to its chosen barber or else to the working barber who is free
+ * Finds the first start on a barber's `timeline` that delays no reservation, apart from those after
+ * the ticket's own. Also returns the reservations that go first, with their actual starts.
+ */
+function findPlacement(timeline, { ticket, duration }) {
+  const precedingReservations = [];
+  let start = timeline.freeAt;
+  for (const reservation of ticket.status === 'waiting' ? timeline.reservations : []) {
+    if (reservation.ticket === ticket || start + duration <= reservation.start) break;
+    const reservationStart = Math.max(start, reservation.start);
+    precedingReservations.push({ ...reservation, start: reservationStart });
+    start = reservationStart + reservation.duration;
+  }
+  return { timeline, start, precedingReservations };
+}
+
+/**
+ * Assigns each ticket, in order, to its chosen barber or else to the working barber who can start
  * first. A wait is null when the ticket names no barber and the branch has none.
  *
  * @param {object[]} queue.tickets Sorted by arrival.
  * @returns {{ waitMinutesByTicketId: Map<string, number | null>, nextWaitMinutes: number | null }}
  */
-export function estimateWaits({ tickets, services, barberIds, clockedInBarberIds, now }) {
+export function estimateWaits({
+  tickets,
+  bookings = [],
+  services,
+  barberIds,
+  clockedInBarberIds,
+  now,
+}) {
   const presentIds = barberIds.filter((id) => clockedInBarberIds.includes(id));
   const workingIds = presentIds.length > 0 ? presentIds : barberIds;
-  const busyMinutesByBarberId = new Map();
+  const allReservations = listReservations({ tickets, bookings, services, now });
+  const timelinesByBarberId = {};
   const waitMinutesByTicketId = new Map();
 
-  function getWaitMinutes(barberId) {
-    return barberId ? (busyMinutesByBarberId.get(barberId) ?? 0) : null;
+  function getTimeline(barberId) {
+    timelinesByBarberId[barberId] ??= {
+      freeAt: 0,
+      reservations: allReservations.filter((reservation) => reservation.barberId === barberId),
+    };
+    return timelinesByBarberId[barberId];
   }
 
-  function findFirstFreeBarberId() {
-    const minWaitMinutes = Math.min(...workingIds.map(getWaitMinutes));
-    return workingIds.find((id) => getWaitMinutes(id) === minWaitMinutes);
+  function findEarliestPlacement(ticket, duration) {
+    return (ticket.barberId ? [ticket.barberId] : workingIds)
+      .map((barberId) => findPlacement(getTimeline(barberId), { ticket, duration }))
+      .sort((first, second) => first.start - second.start)[0];
+  }
+
+  function scheduleTicket(ticket) {
+    const duration = getRemainingMinutes(ticket, services, now);
+    const placement = findEarliestPlacement(ticket, duration);
+    waitMinutesByTicketId.set(ticket.id, placement?.start ?? null);
+    if (!placement) return;
+
+    const { timeline, start, precedingReservations } = placement;
+    for (const reservation of precedingReservations) {
+      if (reservation.ticket) waitMinutesByTicketId.set(reservation.ticket.id, reservation.start);
+    }
+    timeline.freeAt = start + duration;
+    timeline.reservations = timeline.reservations
+      .slice(precedingReservations.length)
+      .filter((reservation) => reservation.ticket !== ticket);
   }
 
   for (const ticket of sortForScheduling(tickets)) {
-    const barberId = ticket.barberId ?? findFirstFreeBarberId();
-    const waitMinutes = getWaitMinutes(barberId);
-    waitMinutesByTicketId.set(ticket.id, waitMinutes);
-    if (barberId) {
-      busyMinutesByBarberId.set(barberId, waitMinutes + getRemainingMinutes(ticket, services, now));
-    }
+    if (!waitMinutesByTicketId.has(ticket.id)) scheduleTicket(ticket);
   }
-  return { waitMinutesByTicketId, nextWaitMinutes: getWaitMinutes(findFirstFreeBarberId()) };
+  const nextPlacement = findEarliestPlacement({ status: 'waiting' }, DEFAULT_DURATION_MINUTES);
+  return { waitMinutesByTicketId, nextWaitMinutes: nextPlacement?.start ?? null };
 }
