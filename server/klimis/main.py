@@ -10,6 +10,7 @@ import klimis.metadata  # noqa: F401
 from klimis.accounts.dependencies import create_password_slots
 from klimis.accounts.jobs import list_jobs
 from klimis.accounts.router import router as accounts_router
+from klimis.activity.router import router as activity_router
 from klimis.administration.router import router as administration_router
 from klimis.attendance.router import router as attendance_router
 from klimis.background import run_jobs
@@ -51,6 +52,7 @@ from klimis.vouchers.router import router as vouchers_router
 
 ROUTERS = (
     accounts_router,
+    activity_router,
     administration_router,
     attendance_router,
     bookings_router,

@@ -2,6 +2,7 @@
 
 # ruff: noqa: F401
 import klimis.accounts.models
+import klimis.activity.models
 import klimis.attendance.models
 import klimis.bookings.models
 import klimis.branches.models
@@ -18,6 +19,7 @@ import klimis.queue.models
 import klimis.reviews.models
 import klimis.sales_summaries.models
 import klimis.shifts.models
+import klimis.staff.last_sync
 import klimis.staff.models
 import klimis.stock.models
 import klimis.transactions.models

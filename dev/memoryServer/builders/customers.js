@@ -8,6 +8,9 @@ export const buildCustomer = defineBuilder(() => ({
   pointsBalance: 0,
   visitCount: 0,
   lastVisitAt: null,
+  totalSpent: 0,
+  usedVoucherIds: [],
+  lastMessagedAt: null,
   archived: false,
   mergedIds: [],
   createdAt: getTimestamp(),
@@ -22,6 +25,7 @@ export const buildVoucher = defineBuilder(() => ({
   validFrom: '2020-01-01',
   validTo: '2099-12-31',
   maxUses: null,
+  oncePerCustomer: false,
   usedCount: 0,
   active: true,
 }));

@@ -6,6 +6,8 @@ export const buildBusiness = defineBuilder(() => ({
   name: 'Pangkas Jaya',
   receiptFooter: '',
   pointsPerAmount: 10_000,
+  discountLimitPct: 50,
+  cashOutLimit: 200_000,
   pointValue: 100,
   createdAt: getTimestamp(),
 }));

@@ -91,7 +91,11 @@ def end_day(shop: DemoShop, team: BranchTeam, shift: Shift) -> None:
     with impersonate_staff(shop.session, team.cashier, closed_at) as context:
         expected_cash = calculate_summary(context, shift=shift, counted_cash=None).expected_cash
         cash_difference = shop.random.choices([0, -5_000, 2_000], [8, 1, 1])[0]
-        values = ShiftClose(shift_id=shift.id, counted_cash=expected_cash + cash_difference)
+        values = ShiftClose(
+            shift_id=shift.id,
+            counted_cash=expected_cash + cash_difference,
+            left_cash=shift.opening_cash,
+        )
         close_shift(context, values=values)
 
     for staff in (team.cashier, *team.barbers):

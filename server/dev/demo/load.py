@@ -6,6 +6,7 @@ from datetime import timedelta
 from sqlalchemy import text
 from sqlalchemy.orm import Session
 
+from dev.demo.activity import fill_activity
 from dev.demo.days import receive_stock, record_low_stock, replay_current_day, replay_past_day
 from dev.demo.payroll import create_current_draft, pay_past_months
 from dev.demo.queue import fill_queue
@@ -43,6 +44,7 @@ def create_demo_history(session: Session, settings: Settings) -> None:
 
     first_team = shop.teams[0]
     record_low_stock(shop, first_team, now)
+    fill_activity(shop, first_team, now)
     create_current_draft(shop, first_team, now)
 
 

@@ -63,12 +63,17 @@ def move_totals(*, duplicate: Customer, survivor: Customer) -> None:
     survivor.has_sales = survivor.has_sales or duplicate.has_sales
     survivor.points_balance += duplicate.points_balance
     survivor.visit_count += duplicate.visit_count
+    survivor.total_spent += duplicate.total_spent
+    survivor.used_voucher_ids = sorted({*survivor.used_voucher_ids, *duplicate.used_voucher_ids})
+    duplicate.total_spent = 0
     duplicate.points_balance = 0
     duplicate.visit_count = 0
 
 
 def copy_details(*, duplicate: Customer, survivor: Customer) -> None:
     survivor.phone = survivor.phone or duplicate.phone
+    message_times = filter(None, [survivor.last_messaged_at, duplicate.last_messaged_at])
+    survivor.last_messaged_at = max(message_times, default=None)
     survivor.archived = survivor.archived and duplicate.archived
     survivor.created_at = min(survivor.created_at, duplicate.created_at)
     if duplicate.notes not in survivor.notes:

@@ -1,4 +1,5 @@
 from datetime import datetime
+from decimal import Decimal
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey, func
@@ -16,6 +17,9 @@ class Business(SyncedMixin, Base):
     receipt_footer: Mapped[str] = mapped_column(default="")
     points_per_amount: Mapped[int] = mapped_column(default=10_000)
     point_value: Mapped[int] = mapped_column(default=100)
+    # A manual discount or a cash out above its limit is flagged, never rejected.
+    discount_limit_pct: Mapped[Decimal] = mapped_column(server_default="50")
+    cash_out_limit: Mapped[int] = mapped_column(server_default="200000")
     shares_notes_with_barbers: Mapped[bool] = mapped_column(default=False, server_default="false")
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 

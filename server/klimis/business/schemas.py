@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from klimis.schemas import OMITTED, Amount, ApiModel, LongText, Name
+from klimis.schemas import OMITTED, Amount, ApiModel, JsonDecimal, LongText, Name, Percent
 
 
 class BusinessUpdate(ApiModel):
@@ -10,6 +10,8 @@ class BusinessUpdate(ApiModel):
     shares_notes_with_barbers: bool = OMITTED
     points_per_amount: Amount = OMITTED
     point_value: Amount = OMITTED
+    discount_limit_pct: Percent = OMITTED
+    cash_out_limit: Amount = OMITTED
 
 
 class BusinessRead(ApiModel):
@@ -19,4 +21,6 @@ class BusinessRead(ApiModel):
     shares_notes_with_barbers: bool = False
     points_per_amount: int
     point_value: int
+    discount_limit_pct: JsonDecimal
+    cash_out_limit: int
     created_at: datetime

@@ -83,6 +83,14 @@ class VoucherExpiredError(InvalidInputError):
     valid_to: date
 
 
+class VoucherRequiresCustomerError(InvalidInputError):
+    code = "voucher_requires_customer"
+
+
+class VoucherAlreadyUsedError(InvalidInputError):
+    code = "voucher_already_used"
+
+
 class VoucherUsedUpError(InvalidInputError):
     code = "voucher_used_up"
 

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import func, select
+from sqlalchemy import and_, func, select
 
 from klimis.clock import get_current_time
 from klimis.customers.models import Customer, PointsLedgerEntry, PointsReason
@@ -37,9 +37,17 @@ def add_points(
     )
 
 
+def add_spending(context: RequestContext, sale: Transaction, *, amount: int) -> None:
+    if sale.customer_id:
+        context.get_record(Customer, sale.customer_id).total_spent += amount
+
+
 def count_visit(customer: Customer, sale: Transaction) -> None:
     customer.has_sales = True
     customer.visit_count += 1
+    customer.total_spent += sale.net_total
+    if sale.voucher_id:
+        customer.used_voucher_ids = sorted({*customer.used_voucher_ids, sale.voucher_id})
     # An offline sale can arrive after a later one.
     if customer.last_visit_at is None or customer.last_visit_at < sale.created_at:
         customer.last_visit_at = sale.created_at
@@ -61,11 +69,16 @@ def reverse_visit(context: RequestContext, sale: Transaction, *, reason: PointsR
     if sale.customer_id is None:
         return
     customer = context.get_record(Customer, sale.customer_id)
-    customer.last_visit_at = context.session.scalar(
-        select(func.max(Transaction.created_at)).where(
-            Transaction.customer_id == customer.id, Transaction.id != sale.id, IS_PAID
-        )
+    is_other_visit = and_(
+        Transaction.customer_id == customer.id, Transaction.id != sale.id, IS_PAID
     )
+    customer.last_visit_at = context.session.scalar(
+        select(func.max(Transaction.created_at)).where(is_other_visit)
+    )
+    if sale.voucher_id:
+        query = select(Transaction.voucher_id).where(is_other_visit).distinct()
+        customer.used_voucher_ids = sorted(filter(None, context.session.scalars(query)))
     customer.visit_count -= 1
+    customer.total_spent -= sale.net_total
     deltas = [-sale.net_points_earned, sale.net_points_redeemed]
     add_points(context, sale, reason=reason, deltas=deltas)

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
+from uuid import UUID
 
 from klimis.checkout import errors
 from klimis.errors import ApiError
@@ -29,6 +30,8 @@ class PricingInput:
     voucher: Voucher | None
     redemption: Redemption
     business_date: date
+    # The customer's. None for a walk-in.
+    used_voucher_ids: Sequence[UUID] | None = None
 
 
 @dataclass(frozen=True)
@@ -60,6 +63,14 @@ def find_voucher_error(voucher: Voucher, *, subtotal: int, business_date: date) 
     return None
 
 
+def find_customer_limit_error(sale: PricingInput) -> ApiError | None:
+    if sale.voucher is None or not sale.voucher.once_per_customer:
+        return None
+    if sale.used_voucher_ids is None:
+        return errors.VoucherRequiresCustomerError()
+    return errors.VoucherAlreadyUsedError() if sale.voucher.id in sale.used_voucher_ids else None
+
+
 def find_redemption_error(redemption: Redemption) -> ApiError | None:
     if redemption.point_count == 0:
         return None
@@ -87,7 +98,8 @@ def calculate_totals(sale: PricingInput) -> Totals:
     voucher_error = sale.voucher and find_voucher_error(
         sale.voucher, subtotal=sale.subtotal, business_date=sale.business_date
     )
-    if error := voucher_error or find_redemption_error(sale.redemption):
+    redemption_error = find_redemption_error(sale.redemption)
+    if error := voucher_error or find_customer_limit_error(sale) or redemption_error:
         raise error
 
     manual_discount = min(sale.manual_discount, sale.subtotal)
@@ -117,7 +129,7 @@ def reconcile_totals(sale: PricingInput, *, paid_total: int) -> Totals:
     if paid_total > sale.subtotal:
         raise errors.TotalMismatchError(total=paid_total, expected_total=sale.subtotal)
 
-    voucher = sale.voucher
+    voucher = None if find_customer_limit_error(sale) else sale.voucher
     if voucher and find_voucher_error(
         voucher, subtotal=sale.subtotal, business_date=sale.business_date
     ):

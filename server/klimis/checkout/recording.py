@@ -82,6 +82,7 @@ def build_pricing_input(
             points_balance=references.customer.points_balance if references.customer else None,
         ),
         business_date=get_business_date(created_at, references.branch.time_zone),
+        used_voucher_ids=references.customer.used_voucher_ids if references.customer else None,
     )
 
 

@@ -38,6 +38,7 @@ def build_sale(
         queue_ticket_ids=values.queue_ticket_ids,
         subtotal=totals.subtotal,
         manual_discount=totals.manual_discount,
+        discount_reason=values.discount_reason or None,
         voucher_discount=totals.voucher_discount,
         points_redeemed=totals.points_redeemed,
         points_discount=totals.points_discount,

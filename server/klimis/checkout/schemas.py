@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import AwareDatetime, Field
 
 from klimis.limits import MAX_LINE_QUANTITY, MAX_SALE_LINE_COUNT
-from klimis.schemas import Amount, ApiModel
+from klimis.schemas import Amount, ApiModel, LongText
 from klimis.transactions.payments import PaymentMethod
 from klimis.transactions.receipt_numbers import RECEIPT_NUMBER_PATTERN
 
@@ -29,6 +29,7 @@ class TransactionCreate(ApiModel):
     amount_paid: Amount
     customer_id: UUID | None = None
     manual_discount: Amount = 0
+    discount_reason: LongText | None = None
     voucher_id: UUID | None = None
     points_redeemed: Amount = 0
     split_cash_amount: Amount = 0

@@ -2,7 +2,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from klimis.branches.models import Branch
-from klimis.checkout.loyalty import add_points
+from klimis.checkout.loyalty import add_points, add_spending
 from klimis.clock import get_current_time
 from klimis.corrections import proration
 from klimis.corrections.errors import RefundExceedsQuantityError
@@ -35,6 +35,7 @@ def refund_items(
         append_payment(sale, build_payment_key(context, refund), -refund.amount)
         points_deltas = [-refund.points_reversed, refund.points_returned]
         add_points(context, sale, reason=PointsReason.REFUND, deltas=points_deltas)
+        add_spending(context, sale, amount=-refund.amount)
         for line in refund.lines:
             cause = PayCorrectionCause.REFUND
             correct_earning(context, line, sale=sale, cause=cause, amount=-line.commission_amount)
@@ -117,6 +118,7 @@ def void_refund(context: RequestContext, *, refund_id: UUID, reason: str) -> Ref
         append_payment(sale, build_payment_key(context, refund), refund.amount)
         points_deltas = [refund.points_reversed, -refund.points_returned]
         add_points(context, sale, reason=PointsReason.REFUND_VOID, deltas=points_deltas)
+        add_spending(context, sale, amount=refund.amount)
         if refund.restock:
             undo_refund_restock(context, refund)
     return refund

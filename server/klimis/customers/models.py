@@ -26,6 +26,11 @@ class Customer(SyncedMixin, TenantModel):
     points_balance: Mapped[int] = mapped_column(default=0)
     visit_count: Mapped[int] = mapped_column(default=0)
     last_visit_at: Mapped[datetime | None]
+    # Of paid sales, net of refunds.
+    total_spent: Mapped[int] = mapped_column(server_default="0")
+    # Stored so that a device can check a once-per-customer voucher offline.
+    used_voucher_ids: Mapped[list[UUID]] = mapped_column(server_default="{}")
+    last_messaged_at: Mapped[datetime | None]
     # Includes voided sales. Stored because a cashier's row policy hides most past sales.
     has_sales: Mapped[bool] = mapped_column(default=False)
     archived: Mapped[bool] = mapped_column(default=False)

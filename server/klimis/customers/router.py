@@ -2,6 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
+from klimis.clock import get_current_time
 from klimis.customers import service
 from klimis.customers.schemas import (
     CustomerRead,
@@ -39,6 +40,15 @@ def delete_customer(customer_id: UUID, database: Database) -> CustomerRead:
     """Delete a customer. One who has sales or points is archived instead."""
     with database.begin_write(ADMIN_OR_CASHIER) as context:
         customer = service.delete_customer(context, customer_id=customer_id)
+        return CustomerRead.model_validate(customer)
+
+
+@router.post("/{customer_id}/messages")
+def record_message(customer_id: UUID, database: Database) -> CustomerRead:
+    """Remember that the customer was messaged just now. The phone sends the message itself."""
+    with database.begin_write(ADMIN_OR_CASHIER) as context:
+        customer = service.get_customer(context, customer_id=customer_id)
+        customer.last_messaged_at = get_current_time()
         return CustomerRead.model_validate(customer)
 
 

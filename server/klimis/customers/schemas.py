@@ -49,6 +49,9 @@ class CustomerRead(ApiModel):
     points_balance: int
     visit_count: int
     last_visit_at: datetime | None
+    total_spent: int = Field(description="Net of refunds.")
+    used_voucher_ids: list[UUID]
+    last_messaged_at: datetime | None
     archived: bool
     merged_ids: list[UUID] = Field(description="The duplicates that this customer replaces.")
     created_at: datetime

@@ -7,9 +7,11 @@ from uuid import uuid4
 
 from sqlalchemy import select, text
 
+from klimis.activity.imports import log_as_one_import
 from klimis.database.bulk import ColumnValues, build_bulk_insert
 from klimis.database.context import RequestContext
 from klimis.imports.errors import MissingColumnsError
+from klimis.imports.logged_changes import list_row_counts, list_term_changes
 from klimis.imports.parsing import MatchKey, ParsedFile, ValidRow
 from klimis.imports.targets import Change, ImportAction, ImportTarget
 
@@ -75,8 +77,11 @@ def apply_import(context: RequestContext, *, parsed_file: ParsedFile) -> Counter
     target = parsed_file.target
     changes = plan_import(context, parsed_file=parsed_file)
     action_counts: Counter[ImportAction] = Counter()
-    while batch := list(islice(changes, BATCH_ROW_COUNT)):
-        action_counts.update(change.action for change in batch)
-        if writes := [change for change in batch if change.action is not ImportAction.KEEP]:
-            write_changes(context, target, writes)
+    with log_as_one_import(context, import_type=target.model.__tablename__) as logged_changes:
+        while batch := list(islice(changes, BATCH_ROW_COUNT)):
+            action_counts.update(change.action for change in batch)
+            if writes := [change for change in batch if change.action is not ImportAction.KEEP]:
+                write_changes(context, target, writes)
+                logged_changes += list_term_changes(writes)
+        logged_changes[:0] = list_row_counts(action_counts)
     return action_counts

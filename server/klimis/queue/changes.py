@@ -53,6 +53,7 @@ def classify_change(ticket: QueueTicket, change: QueueTicketChange) -> ChangeOut
 def apply_step(context: RequestContext, ticket: QueueTicket, change: QueueTicketChange) -> None:
     """The step has already happened, so it keeps a barber who has become unavailable since."""
     apply_transition(ticket, change.status, change.changed_at)
+    ticket.finish_reason = change.reason
     barber = context.find_record(Staff, change.barber_id) if change.barber_id else None
     if barber and barber.id != change.expected_barber_id:
         ticket.barber_id = barber.id

@@ -50,6 +50,8 @@ class QueueTicket(SyncedMixin, TenantModel):
     called_at: Mapped[datetime | None]
     started_at: Mapped[datetime | None]
     finished_at: Mapped[datetime | None]
+    # Why the service ended without a sale.
+    finish_reason: Mapped[str | None]
     # Addresses the customer's private page. Tickets of release 1.0 have none.
     public_token: Mapped[UUID | None] = mapped_column(default=uuid4)
     # The outbox changes that were applied, so that a retry cannot undo a later change.

@@ -35,6 +35,7 @@ class QueueTicketCreate(ApiModel):
 
 class QueueTicketUpdate(ApiModel):
     status: TicketStatus = OMITTED
+    reason: LongText | None = Field(default=None, description="Why it ends without a sale.")
     barber_id: UUID | None = Field(default=OMITTED, description="Null means any barber.")
     name: Name = OMITTED
     customer_id: UUID | None = OMITTED
@@ -50,6 +51,7 @@ class QueueTicketChange(ApiModel):
     status: TicketStatus
     barber_id: UUID | None
     changed_at: AwareDatetime
+    reason: LongText | None = Field(default=None, description="Why it ends without a sale.")
 
 
 class HaircutNoteUpdate(ApiModel):

@@ -153,7 +153,7 @@ def update_ticket(
     context: RequestContext, *, ticket_id: UUID, values: QueueTicketUpdate
 ) -> QueueTicket:
     ticket = context.get_record(QueueTicket, ticket_id)
-    if values.model_fields_set - {"status"}:
+    if values.model_fields_set - {"status", "reason"}:
         require_active_ticket(ticket)
     if "name" in values.model_fields_set:
         ticket.name = values.name
@@ -166,6 +166,7 @@ def update_ticket(
         assign_barber(context, ticket=ticket, barber_id=values.barber_id)
     if "status" in values.model_fields_set:
         apply_transition(ticket, values.status)
+        ticket.finish_reason = values.reason
     context.session.flush()
     notify_branch(context, branch_id=ticket.branch_id)
     return ticket

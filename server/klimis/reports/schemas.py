@@ -84,6 +84,9 @@ class PeriodTotalsRead(SalesRead):
 
 class ReportRead(PeriodTotalsRead):
     previous_period: PeriodTotalsRead
+    is_previous_period_partial: bool = Field(
+        default=False, description="`previousPeriod` ends at the current time of day."
+    )
     bucket_size: BucketSize
     sales_over_time: list[TimeBucketRead]
     sales_by_hour: list[HourSalesRead]
@@ -93,3 +96,9 @@ class ReportRead(PeriodTotalsRead):
     sales_by_method: list[MethodSalesRead]
     sales_by_cashier: list[CashierSalesRead]
     cash_movements: list[CashCategoryTotalRead]
+
+
+class CustomerMixRead(ApiModel):
+    new_count: int = Field(description="Customers whose first sale is in the range.")
+    returning_count: int = Field(description="Customers with a sale in the range and before it.")
+    walk_in_count: int = Field(description="Sales without a customer.")

@@ -30,6 +30,7 @@ def close_shift(context: RequestContext, *, values: ShiftClose) -> Shift:
         context,
         shift=shift,
         counted_cash=values.counted_cash,
+        left_cash=values.left_cash,
         closed_at=resolve_device_time(values.closed_at),
         reason=values.reason or None,
     )
@@ -42,6 +43,7 @@ def mark_shift_closed(
     *,
     shift: Shift,
     counted_cash: int,
+    left_cash: int | None,
     closed_at: datetime,
     reason: str | None = None,
 ) -> None:
@@ -56,6 +58,7 @@ def mark_shift_closed(
     shift.closing_summary = summary.model_dump(mode="json")
     shift.status = ShiftStatus.CLOSED
     shift.counted_cash = counted_cash
+    shift.left_cash = None if left_cash is None else min(left_cash, counted_cash)
     # An uncounted shift may already have its closing time.
     shift.closed_at = shift.closed_at or closed_at
     shift.closed_by_id = context.caller.staff_id

@@ -6,6 +6,7 @@ from klimis.branches.history_filter import HistoryQuery
 from klimis.http.dependencies import Database
 from klimis.pagination import Page, PageQuery
 from klimis.roles import ADMIN_OR_CASHIER
+from klimis.shift_details.last_closing import LastClosingRead, find_last_closing
 from klimis.shift_details.schemas import ShiftDetailRead
 from klimis.shift_details.service import build_shift_detail
 from klimis.shifts import service
@@ -24,6 +25,13 @@ def list_shifts(
 ) -> Page[ShiftRead]:
     with database.begin_read(ADMIN_OR_CASHIER) as context:
         return service.list_shifts(context, history_filter=history_filter, status=status, page=page)
+
+
+@router.get("/last-closing")
+def get_last_closing(branch: UUID, database: Database) -> LastClosingRead | None:
+    """Return what the drawer was left with, or null before the branch's first closing."""
+    with database.begin_read(ADMIN_OR_CASHIER) as context:
+        return find_last_closing(context, branch_id=branch)
 
 
 @router.get("/{shift_id}")

@@ -47,6 +47,8 @@ class Shift(SyncedMixin, TenantModel):
             postgresql_where=text("status = 'uncounted'"),
         ),
         Index(None, "business_id", "business_date", "opened_at", "id"),
+        Index(None, "business_id", "branch_id", "opened_at"),
+        Index(None, "business_id", "branch_id", "closed_at"),
         Index(None, "business_id", "cashier_id", "sync_version"),
         CheckConstraint("opening_cash >= 0", name="opening_cash_is_not_negative"),
         CheckConstraint(
@@ -69,6 +71,8 @@ class Shift(SyncedMixin, TenantModel):
     closed_by_id: Mapped[UUID | None]
     close_reason: Mapped[str | None]
     counted_cash: Mapped[int | None]
+    # The part of `counted_cash` that stayed in the drawer. Release 1.0 does not send it.
+    left_cash: Mapped[int | None]
     # Stored once, at closing.
     closing_summary: Mapped[dict[str, Any] | None]
 

@@ -24,6 +24,9 @@ class ShiftOpen(ApiModel):
 class ShiftClose(ApiModel):
     shift_id: UUID
     counted_cash: Amount
+    left_cash: Amount | None = Field(
+        default=None, description="What stays in the drawer. It is capped at `countedCash`."
+    )
     closed_at: AwareDatetime | None = None
     reason: LongText | None = None
 
@@ -78,6 +81,7 @@ class ShiftRead(ApiModel):
     closed_at: datetime | None
     closed_by_id: UUID | None
     counted_cash: int | None
+    left_cash: int | None = None
     close_reason: str | None
     summary: ShiftSummaryRead | None = Field(
         validation_alias="closing_summary", description="As at closing. Null until then."

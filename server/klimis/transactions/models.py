@@ -153,6 +153,7 @@ class Transaction(VoidableMixin, SyncedMixin, TenantModel):
 
     subtotal: Mapped[int]
     manual_discount: Mapped[int]
+    discount_reason: Mapped[str | None]
     voucher_id: Mapped[UUID | None]
     voucher_code: Mapped[str | None]
     voucher_discount: Mapped[int]
@@ -215,6 +216,10 @@ class Transaction(VoidableMixin, SyncedMixin, TenantModel):
     @property
     def paid_refunds(self) -> list[Refund]:
         return [refund for refund in self.refunds if refund.status is RefundStatus.PAID]
+
+    @property
+    def net_total(self) -> int:
+        return self.total - sum(refund.amount for refund in self.paid_refunds)
 
     @property
     def net_points_earned(self) -> int:

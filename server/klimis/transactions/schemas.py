@@ -93,6 +93,7 @@ class TransactionRead(ApiModel):
 
     subtotal: int
     manual_discount: int
+    discount_reason: str | None = None
     voucher_id: UUID | None
     voucher_code: str | None
     voucher_discount: int

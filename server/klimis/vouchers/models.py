@@ -2,7 +2,7 @@ from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum, auto
 
-from sqlalchemy import CheckConstraint, Index, text
+from sqlalchemy import CheckConstraint, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from klimis.clock import get_current_time
@@ -30,6 +30,7 @@ class Voucher(SyncedMixin, TenantModel):
     valid_from: Mapped[date]
     valid_to: Mapped[date]
     max_uses: Mapped[int | None]
+    once_per_customer: Mapped[bool] = mapped_column(default=False, server_default=false())
     used_count: Mapped[int] = mapped_column(default=0)
     active: Mapped[bool] = mapped_column(default=True)
     deleted: Mapped[bool] = mapped_column(default=False)

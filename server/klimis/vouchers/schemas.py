@@ -22,6 +22,7 @@ class VoucherCreate(ApiModel):
     valid_from: BusinessDate
     valid_to: BusinessDate
     max_uses: UseLimit | None = None
+    once_per_customer: bool = False
     active: bool = True
 
 
@@ -33,6 +34,7 @@ class VoucherUpdate(ApiModel):
     valid_from: BusinessDate = OMITTED
     valid_to: BusinessDate = OMITTED
     max_uses: UseLimit | None = None
+    once_per_customer: bool = OMITTED
     active: bool = OMITTED
 
 
@@ -46,5 +48,6 @@ class VoucherRead(ApiModel):
     valid_from: date
     valid_to: date
     max_uses: int | None
+    once_per_customer: bool
     used_count: int
     active: bool

@@ -52,6 +52,7 @@ class Scenario:
         self.voucher = self.shop.add_voucher(value=10)
 
     def _add_sales(self):
+        self.cashier.get("/sync").raise_for_status()
         self.shift = sales.open_shift(self.cashier, self.branch)
         self.sale = get_success_body(self.cashier.post("/transactions", json=self.build_sale()))
         self.review = reviews.upload_review(self.cashier, self.branch, "sale", self.build_sale())

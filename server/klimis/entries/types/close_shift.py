@@ -53,7 +53,11 @@ def store_reviewed_close(context: RequestContext, review: Review) -> Shift:
     shift = get_or_create_shift(context, review)
     if not shift.is_closed:
         service.mark_shift_closed(
-            context, shift=shift, counted_cash=values.counted_cash, closed_at=review.created_at
+            context,
+            shift=shift,
+            counted_cash=values.counted_cash,
+            left_cash=values.left_cash,
+            closed_at=review.created_at,
         )
         resolve_close_reviews(context, shift)
     elif shift.is_after_count(review.created_at):

@@ -13,6 +13,7 @@ CASES = {
     "POST /customers/{customer_id}/merge": RouteCase(
         ADMIN_ONLY, build_body=lambda scenario: {"duplicateId": scenario.shop.add_customer().id}
     ),
+    "POST /customers/{customer_id}/messages": RouteCase(ADMIN_OR_CASHIER),
     "GET /customers/{customer_id}/visits": RouteCase(ADMIN_OR_CASHIER),
     "GET /customers/{customer_id}/points-ledger": RouteCase(ADMIN_OR_CASHIER),
 }

@@ -1,11 +1,25 @@
 from tests.routes.route_case import ADMIN_ONLY, RouteCase
+from tests.support.activity import list_activity
 from tests.support.reports import build_range
 
+
+def build_branch_query(scenario):
+    return {"branch": scenario.branch.id}
+
+
+def build_report_query(scenario):
+    return build_range(scenario.shop.today) | build_branch_query(scenario)
+
+
 CASES = {
-    "GET /reports": RouteCase(
-        ADMIN_ONLY,
-        build_query=lambda scenario: (
-            build_range(scenario.shop.today) | {"branch": scenario.branch.id}
-        ),
+    "GET /reports": RouteCase(ADMIN_ONLY, build_query=build_report_query),
+    "GET /reports/customers": RouteCase(ADMIN_ONLY, build_query=build_report_query),
+    "GET /reports/today": RouteCase(ADMIN_ONLY, build_query=build_branch_query),
+    "GET /activity": RouteCase(ADMIN_ONLY, build_query=build_report_query),
+    "POST /activity/dismissals": RouteCase(
+        (204, 403, 403, 403, 404),
+        build_body=lambda scenario: {
+            "ids": [list_activity(scenario.shop, type="pending_review")[0]["id"]]
+        },
     ),
 }

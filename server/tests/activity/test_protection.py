@@ -1,0 +1,82 @@
+import pytest
+from sqlalchemy import func, select, text
+from sqlalchemy.exc import ProgrammingError
+
+from klimis.activity.models import ActivityEvent, ActivityFlag
+from klimis.metadata import metadata
+from tests.support.activity import dismiss_flag, list_activity, list_flags
+
+# A new table needs a `log_changes` trigger, or a reason to be listed here.
+UNLOGGED_TABLES = {
+    "the log": "activity_events activity_flags",
+    "authentication": "auth_sessions business_deletions cancellation_links email_codes invitations "
+    "queued_mails rate_limit_events users",
+    "bookkeeping of the server": "receipt_counters replaced_versions restores staff_syncs "
+    "sync_counters",
+    "customers' details": "customers queue_tickets",
+    "derived from other records": "daily_barber_sales daily_service_sales hourly_sales paid_days "
+    "pay_corrections payments points_ledger refund_lines stock_levels tips transaction_lines",
+    "has its own history screen": "advances changed_days paid_top_ups payslip_adjustments payslips "
+    "shifts",
+}
+
+
+@pytest.fixture
+def flag(shop, create_sale):
+    create_sale(manualDiscount=50_000, total=0)
+    return list_flags(shop)[0]
+
+
+def test_every_table_is_logged_or_exempt(app):
+    query = text("SELECT tgrelid::regclass::text FROM pg_trigger WHERE tgname LIKE 'log\\_%'")
+
+    with app.state.engine.connect() as connection:
+        unlogged_tables = metadata.tables.keys() - set(connection.scalars(query))
+
+    assert unlogged_tables == set(" ".join(UNLOGGED_TABLES.values()).split())
+
+
+@pytest.mark.parametrize("model", [ActivityEvent, ActivityFlag])
+def test_cashier_cannot_read_their_own_event(cashier, flag, model):
+    with cashier.open_sql_session() as session:
+        assert session.scalar(select(func.count(model.id))) == 0
+
+
+@pytest.mark.parametrize(
+    "statement",
+    [
+        "UPDATE activity_events SET amount = 0",
+        "DELETE FROM activity_events",
+        "DELETE FROM activity_flags",
+        "INSERT INTO activity_events SELECT * FROM activity_events",
+        "SELECT append_activity('{}')",
+    ],
+)
+def test_admin_cannot_write_the_log(admin, statement):
+    with admin.open_sql_session() as session, pytest.raises(ProgrammingError, match="denied"):
+        session.execute(text(statement))
+
+
+@pytest.mark.parametrize(
+    "statement", ["UPDATE activity_events SET amount = 0", "DELETE FROM activity_events"]
+)
+def test_table_owner_cannot_change_an_event(shop, flag, statement):
+    with pytest.raises(ProgrammingError, match="append-only"), shop.begin_write() as session:
+        session.execute(text(f"{statement} WHERE id = :id"), {"id": flag["id"]})
+
+
+def test_dismissal_changes_only_the_flag(shop, admin, flag):
+    dismiss_flag(admin, flag)
+
+    assert list_flags(shop) == []
+    assert list_activity(shop) == [
+        flag | {"flag": {"status": "dismissed", "dismissedByName": "Raka"}}
+    ]
+
+
+def test_dismissal_can_be_undone(shop, admin, flag):
+    dismiss_flag(admin, flag)
+
+    dismiss_flag(admin, flag, isDismissed=False)
+
+    assert list_flags(shop) == [flag]
