@@ -1,4 +1,9 @@
-import { addDaysToDate, countDays } from '../../src/domain/dates';
+import {
+  addDaysToDate,
+  countDays,
+  DEFAULT_TIME_ZONE,
+  getBusinessDate,
+} from '../../src/domain/dates';
 import { sumBy } from '../../src/domain/money';
 import { HttpResponse } from './http';
 
@@ -59,6 +64,23 @@ function getReport({ server, query }) {
   };
 }
 
+function getToday({ server, query }) {
+  const asOf = new Date().toISOString();
+  const businessDate = getBusinessDate(asOf, DEFAULT_TIME_ZONE);
+  const totals = calculatePeriodTotals(server, { ...query, from: businessDate, to: businessDate });
+  return {
+    asOf,
+    businessDate,
+    salesTotal: totals.salesTotal,
+    transactionCount: totals.transactionCount,
+    lastWeekSalesTotal: 0,
+    hours: [],
+    branches: [],
+    flagCount: 0,
+    latestFlags: [],
+  };
+}
+
 function exportSales({ server, query }) {
   const rows = listSales(server, query, 'paid').map((sale) => `${sale.receiptNo},${sale.total}`);
   return new HttpResponse(200, ['Receipt,Total', ...rows].join('\r\n'), 'text/csv');
@@ -66,5 +88,6 @@ function exportSales({ server, query }) {
 
 export const reportRoutes = {
   'GET /reports': getReport,
+  'GET /reports/today': getToday,
   'GET /reports/export.csv': exportSales,
 };

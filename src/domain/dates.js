@@ -23,6 +23,7 @@ const DATE_PATTERNS = {
   month: 'MMMM yyyy',
   dayOnly: 'd',
   weekdayOnly: 'EEE',
+  weekdayName: 'EEEE',
   monthOnly: 'MMM',
   yearOnly: 'yyyy',
 };

@@ -10,3 +10,9 @@ export function useUpdateBusiness() {
 }
 
 export const useBusiness = () => useLocalRecords('business');
+
+/** A business that release 1.0 stored has the server's defaults until the next pull. */
+export function useFlagLimits() {
+  const { discountLimitPct = 50, cashOutLimit = 200_000 } = useBusiness();
+  return { discountLimitPct, cashOutLimit };
+}

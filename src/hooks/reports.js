@@ -6,6 +6,8 @@ import { useRuntime } from './runtime';
 
 /** @typedef {import('../api/schema').components['schemas']['ReportRead']} Report */
 
+export const TODAY_KEY = ['reports', 'today'];
+
 const REPORT_POLL_INTERVAL_MS = 15_000;
 const EXPORT_IDLE_TIMEOUT_MS = 30_000;
 
@@ -17,9 +19,29 @@ export function useReport({ from, to, branch }, { isScreenFocused }) {
   return useApiQuery({
     queryKey: ['reports'],
     path: '/reports',
-    params: { from, to, branch },
+    params: { from, to, branch, likeForLike: true },
     subscribed: isScreenFocused,
     refetchInterval: REPORT_POLL_INTERVAL_MS,
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useToday(branchId, { isScreenFocused }) {
+  return useApiQuery({
+    queryKey: TODAY_KEY,
+    path: '/reports/today',
+    params: { branch: branchId },
+    subscribed: isScreenFocused,
+    refetchInterval: REPORT_POLL_INTERVAL_MS,
+  });
+}
+
+/** Reads every sale of the range, so it refetches when their number changes instead of polling. */
+export function useCustomerMix({ fromDate, toDate, transactionCount }, branchId) {
+  return useApiQuery({
+    queryKey: ['reports', 'customers', transactionCount],
+    path: '/reports/customers',
+    params: { from: fromDate, to: toDate, branch: branchId },
     placeholderData: keepPreviousData,
   });
 }

@@ -5,7 +5,7 @@ import { Column } from '../../atoms/Column/Column';
 import { AmountRow } from '../../molecules/AmountRow/AmountRow';
 import { useStyles } from './styles';
 
-export function ShareBar({ items }) {
+export function ShareBar({ items, formatValue }) {
   const { tones } = useTheme();
   const styles = useStyles();
   const segments = items.filter((item) => item.value > 0);
@@ -21,7 +21,13 @@ export function ShareBar({ items }) {
         ))}
       </View>
       {items.map(({ key, label, value, tone }) => (
-        <AmountRow key={key} label={label} amount={value} dotTone={tone} />
+        <AmountRow
+          key={key}
+          label={label}
+          amount={value}
+          value={formatValue?.(value)}
+          dotTone={tone}
+        />
       ))}
     </Column>
   );

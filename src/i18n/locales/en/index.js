@@ -1,4 +1,5 @@
 import account from './account.json';
+import activity from './activity.json';
 import attendance from './attendance.json';
 import auth from './auth.json';
 import branches from './branches.json';
@@ -22,6 +23,7 @@ import vouchers from './vouchers.json';
 
 export const en = {
   account,
+  activity,
   attendance,
   auth,
   branches,

@@ -6,13 +6,14 @@ import { Column, EmptyState } from '../../../../components';
 import { BusiestHoursCard } from './BusiestHoursCard';
 import { CashierLossesCard } from './CashierLossesCard';
 import { CashMovementTotalsCard } from './CashMovementTotalsCard';
+import { CustomerMixCard } from './CustomerMixCard';
 import { PaymentMethodsCard } from './PaymentMethodsCard';
 import { BarbersCard, BranchesCard, TopServicesCard } from './RankingCards';
 import { SalesCard } from './SalesCard';
 import { useStyles } from './styles';
 import { TotalTiles } from './TotalTiles';
 
-export function ReportCards({ report }) {
+export function ReportCards({ report, branchId }) {
   const { t } = useTranslation('reports');
   const navigation = useNavigation();
   const styles = useStyles();
@@ -49,6 +50,7 @@ export function ReportCards({ report }) {
         </Column>
         <Column style={styles.column}>
           <PaymentMethodsCard methods={report.salesByMethod} tipTotal={report.tipTotal} />
+          <CustomerMixCard report={report} branchId={branchId} />
           <BusiestHoursCard hours={report.salesByHour} />
           {outflowCards}
         </Column>

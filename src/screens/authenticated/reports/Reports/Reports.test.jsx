@@ -24,8 +24,12 @@ function setAppState(appState) {
 async function renderReports(response = buildReport()) {
   AppState.addEventListener.mockClear();
   const device = await renderScreen(ReportsScreen, {
+    params: { view: 'sales' },
     records: { branches: [BRANCH, DENPASAR] },
-    stubs: { 'GET /reports': response },
+    stubs: {
+      'GET /reports': response,
+      'GET /reports/customers': { newCount: 12, returningCount: 31, walkInCount: 57 },
+    },
     prepare: ({ runtime }) => runtime.sessionActions.selectBranch(BRANCH.id),
   });
   await advanceTime(100);
@@ -63,6 +67,19 @@ describe('figures', () => {
 
     expect(screen.getByText('Rp560.000')).toBeOnTheScreen();
     expect(screen.getByLabelText('Up 12% from the previous period')).toBeOnTheScreen();
+  });
+
+  test('says when the previous period ends at the current time', async () => {
+    await renderReports(buildReport({ isPreviousPeriodPartial: true }));
+
+    expect(screen.getByText(/^vs Rp500.000 .* until the same time$/)).toBeOnTheScreen();
+  });
+
+  test('shows new against returning customers', async () => {
+    await renderReports();
+
+    expect(await screen.findByLabelText('New: 12')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Returning: 31')).toBeOnTheScreen();
   });
 
   test('shows the value of a tapped bar', async () => {
@@ -136,7 +153,12 @@ describe('filters', () => {
 
     await chooseTodayInDenpasar();
 
-    expect(listQueries().at(-1)).toEqual({ from: today, to: today, branch: DENPASAR.id });
+    expect(listQueries().at(-1)).toEqual({
+      from: today,
+      to: today,
+      branch: DENPASAR.id,
+      likeForLike: true,
+    });
   });
 
   test('opens Export with the same dates and branch', async () => {

@@ -32,7 +32,7 @@ export function SalesCard({ report }) {
         )}
         {previousPeriod.salesTotal > 0 && (
           <Text variant="meta">
-            {t('previousSales', {
+            {t(report.isPreviousPeriodPartial ? 'previousSalesByNow' : 'previousSales', {
               amount: formatRupiah(previousPeriod.salesTotal),
               period: formatDateRange(previousPeriod.fromDate, previousPeriod.toDate),
             })}

@@ -1,46 +1,25 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, DateRangeChips, QueryState, SummarySkeleton } from '../../../../components';
-import { BranchFilterScreen } from '../../../../containers/layout/BranchFilterScreen';
-import { useReport } from '../../../../hooks/reports';
-import { useDateRange } from '../../../../hooks/useDateRange';
-import { useDates } from '../../../../hooks/useDates';
-import { useRefresh } from '../../../../hooks/useRefresh';
-import { ReportCards } from './ReportCards';
-import { useStyles } from './styles';
+import { SegmentedControl } from '../../../../components';
+import { TodayView } from '../Today';
+import { SalesView } from './SalesView';
 
-export function ReportsScreen({ navigation }) {
+// A view passes its props on to ReportScreen.
+const VIEWS = { today: TodayView, sales: SalesView };
+
+export function ReportsScreen({ route }) {
   const { t } = useTranslation('reports');
-  const styles = useStyles();
-  const { today } = useDates();
-  const isScreenFocused = useIsFocused();
-  const [range, setRange] = useDateRange('last7Days');
+  const [viewName, setViewName] = useState(route.params?.view ?? 'today');
   const [branchId, setBranchId] = useState(null);
-  const query = useReport({ ...range, branch: branchId }, { isScreenFocused });
-  const refresh = useRefresh(query.refetch);
+  const ReportView = VIEWS[viewName];
+  const options = Object.keys(VIEWS).map((value) => ({ value, label: t(`views.${value}`) }));
 
   return (
-    <BranchFilterScreen
-      title={t('title')}
-      action={{
-        label: t('export.title'),
-        icon: 'download-outline',
-        onPress: () => navigation.navigate('Export', { range, branchId }),
-      }}
+    <ReportView
+      viewSwitch={<SegmentedControl options={options} value={viewName} onChange={setViewName} />}
       branchId={branchId}
       onBranchChange={setBranchId}
-      refresh={refresh}
-      toolbar={<DateRangeChips value={range} onChange={setRange} today={today} />}
-    >
-      <QueryState query={query} skeleton={<SummarySkeleton />}>
-        {(report) => (
-          <Column style={[styles.report, query.isPlaceholderData && styles.previousReport]}>
-            <ReportCards report={report} />
-          </Column>
-        )}
-      </QueryState>
-    </BranchFilterScreen>
+    />
   );
 }

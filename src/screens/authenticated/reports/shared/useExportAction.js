@@ -1,0 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+export function useExportAction({ range, branchId }) {
+  const { t } = useTranslation('reports');
+  const navigation = useNavigation();
+
+  return {
+    label: t('export.title'),
+    icon: 'download-outline',
+    onPress: () => navigation.navigate('Export', { range, branchId }),
+  };
+}
