@@ -7,8 +7,8 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects.postgresql import JSONB
 
-revision = "0026"
-down_revision = "0025"
+revision = "0027"
+down_revision = "0026"
 
 LIST_ORDER = ("business_date", "created_at", "id")
 FLAG_FILTERS = ((), ("staff_id",), ("branch_id",), ("type",))
