@@ -13,7 +13,7 @@ UNLOGGED_TABLES = {
     "queued_mails rate_limit_events users",
     "bookkeeping of the server": "receipt_counters replaced_versions restores staff_syncs "
     "sync_counters",
-    "customers' details": "customers queue_tickets",
+    "customers' details": "bookings customers queue_tickets",
     "derived from other records": "daily_barber_sales daily_service_sales hourly_sales paid_days "
     "pay_corrections payments points_ledger refund_lines stock_levels tips transaction_lines",
     "has its own history screen": "advances changed_days paid_top_ups payslip_adjustments payslips "

@@ -93,6 +93,7 @@ CALL log_changes_of(
     'staff', 'staff', '{admin_removed_at, invitation_expires_at, invitation_status, user_id}'
 );
 CALL log_changes_of('staff_pins', 'staff');
+CALL log_changes_of('time_off', 'staff');
 CALL log_changes_of('vouchers', 'voucher', '{used_count}');
 
 -- A branch's or a barber's price changes by replacing one row and adding another, so this runs at

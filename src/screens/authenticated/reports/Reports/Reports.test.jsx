@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { BRANCH, buildBranch, buildService, createErrorResponse } from '../../../../test/builders';
@@ -141,7 +141,8 @@ describe('figures', () => {
 
 describe('filters', () => {
   async function chooseTodayInDenpasar() {
-    await pressControl('radio', 'Today');
+    const [, todayChip] = screen.getAllByRole('radio', { name: 'Today' });
+    await act(async () => fireEvent.press(todayChip));
     await pressButton(/All branches/);
     await pressControl('radio', 'Denpasar');
     await advanceTime(500);
