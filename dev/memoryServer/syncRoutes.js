@@ -1,5 +1,6 @@
 import { calculatePointsEarned } from '../../src/domain/customers/points';
 import { calculateTotals } from '../../src/domain/selling/pricing';
+import { canUseShift, sumCashierSales } from '../../src/domain/shifts/sharedDrawer';
 import { calculateShiftSummary } from '../../src/domain/shifts/shiftSummary';
 import {
   buildCashMovement,
@@ -23,7 +24,7 @@ function defineCreation(collection, key, buildRecord) {
 function pullChanges({ server, query, staff, device }) {
   const changes = server.getChanges(Number(query.since ?? 0));
   const isOwn = (record) =>
-    device ? record.branchId === device.branchId : record.cashierId === staff.id;
+    device ? record.branchId === device.branchId : canUseShift(record, staff.id);
   return {
     ...changes,
     shifts: changes.shifts.filter(isOwn),
@@ -45,7 +46,8 @@ function addShiftDetails(server, shift) {
     refunds,
     cashMovements,
   });
-  const summary = { ...totals, commissions: [] };
+  const cashierSales = shift.isShared ? sumCashierSales(listOfShift('transactions'), refunds) : [];
+  const summary = { ...totals, commissions: [], cashierSales };
   return {
     ...shift,
     summary,
@@ -61,7 +63,7 @@ function addShiftDetails(server, shift) {
 function openShift({ server, body, staff }) {
   const shift = server
     .getRecords('shifts')
-    .filter(({ cashierId, branchId }) => cashierId === staff.id && branchId === body.branchId)
+    .filter((record) => canUseShift(record, staff.id) && record.branchId === body.branchId)
     .find(({ status }) => status === 'open');
   if (shift && (!body.closedAt || body.closedAt > shift.openedAt)) {
     const details = { shiftId: shift.id, openingCash: shift.openingCash };
@@ -162,7 +164,7 @@ export const syncRoutes = {
   'POST /shifts/:shiftId/cash-movements': defineCreation(
     'cashMovements',
     'id',
-    ({ body, params }) => buildCashMovement({ ...body, ...params }),
+    ({ body, params, staff }) => buildCashMovement({ ...body, ...params, cashierId: staff.id }),
   ),
   'POST /customers': defineCreation('customers', 'id', ({ body }) => buildCustomer(body)),
   'POST /transactions': defineCreation('transactions', 'clientId', recordSale),

@@ -1,11 +1,16 @@
+import { listOpenRecords } from '../domain/team/attendance';
+import { useLocalRecords } from './records';
 import { useApiMutation, useApiQuery, usePagedQuery } from './requests';
+import { useCurrentStaff } from './session';
+import { useBarbers } from './staff';
+import { useOutboxActions } from './sync';
 import { useCreateRecord } from './useCreateRecord';
+import { useDates } from './useDates';
+import { useNow } from './useNow';
 
-/** @typedef {import('../api/schema').components['schemas']['ClockRequest']} ClockRequest */
 /** @typedef {import('../api/schema').components['schemas']['AttendanceCorrectionCreate']} Correction */
 
 export const ATTENDANCE_KEY = ['attendance'];
-export const CLOCKED_IN_BARBERS_KEY = [...ATTENDANCE_KEY, 'clockedInBarbers'];
 
 /** @param {import('../api/schema').operations['list_attendance']['parameters']['query']} params */
 export function useAttendanceRecords(params) {
@@ -20,20 +25,33 @@ export function useAttendanceSummary({ from, to }) {
   });
 }
 
-export function useClockedInBarbers(branchId) {
-  return useApiQuery({
-    queryKey: CLOCKED_IN_BARBERS_KEY,
-    path: '/attendance/clocked-in-barbers',
-    params: { branch: branchId },
-  });
+function useOpenRecords() {
+  const records = useLocalRecords('openAttendance');
+  return listOpenRecords(records, { now: useNow(), today: useDates().today });
 }
 
-export function useClockAttendance() {
-  return useApiMutation({
-    /** @param {ClockRequest} body */
-    request: (apiClient, body) => apiClient.post('/attendance/clock', body),
-    invalidates: [ATTENDANCE_KEY],
-  });
+/** Returns the user's open record in any branch, or null. It needs no connection. */
+export function useOwnOpenRecord() {
+  const staffId = useCurrentStaff()?.id;
+  return useOpenRecords().find((record) => record.staffId === staffId) ?? null;
+}
+
+export function useClockedInBarberIds(branchId) {
+  const barberIds = useBarbers().map((barber) => barber.id);
+  return useOpenRecords()
+    .filter((record) => record.branchId === branchId && barberIds.includes(record.staffId))
+    .map((record) => record.staffId);
+}
+
+/** Both actions go through the outbox, and resolve with the local record. */
+export function useClockActions() {
+  const { enqueueEntry } = useOutboxActions();
+  const { formatDateTime } = useDates();
+  const enqueueClockEntry = (fields) => enqueueEntry('attendance', { ...fields, formatDateTime });
+  return {
+    recordClockIn: ({ lat, lng }) => enqueueClockEntry({ action: 'in', lat, lng }),
+    recordClockOut: (openRecord) => enqueueClockEntry({ action: 'out', openRecord }),
+  };
 }
 
 export function useAddMissedDay() {

@@ -27,6 +27,7 @@ function createState(adapters) {
   const { crashReporter, fileStorage, secureStorage, createId } = adapters;
   const storage = createDeviceStorage(adapters);
   const mirror = createDeviceStorage({ keyValueStorage: fileStorage, crashReporter });
+  const clock = createClock(storage, adapters.getDeviceTimeMs);
   const sourceStores = {
     sessionStore: createSessionStore({ storage, secureStorage }),
     recordsStore: createRecordsStore(storage),
@@ -41,10 +42,10 @@ function createState(adapters) {
     acknowledgedEntries: createAcknowledgedEntries(storage),
     restoresStore: createRestoresStore(storage),
     entryNoticesStore: createEntryNoticesStore(storage),
-    clock: createClock(storage, adapters.getDeviceTimeMs),
+    clock,
     queryClient: createQueryClient(),
     syncStore: createSyncStore(),
-    cartStore: createCartStore({ storage, createId }),
+    cartStore: createCartStore({ storage, createId, clock }),
     pinFailuresStore: createPinFailuresStore(storage),
     preferencesStore: createPreferencesStore(storage),
   };
@@ -63,10 +64,13 @@ async function loadState(state) {
   await Promise.all([cartStore.getState().load(session), recordsStore.getState().load(session)]);
 
   const records = localRecordsStore.getState();
-  const { cart, clearCart } = cartStore.getState();
-  // The app may have been killed between storing a sale and clearing its cart.
-  const isQueued = state.outboxStore.getState().entries.some(({ id }) => id === cart.clientId);
-  if (isQueued || findLocalSale(records, cart.clientId)) clearCart();
+  const { cart, clearCart, removeBills } = cartStore.getState();
+  // The app may have been killed after storing a sale, with a write of the cart outstanding.
+  const isPaid = ({ clientId }) =>
+    state.outboxStore.getState().entries.some(({ id }) => id === clientId) ||
+    findLocalSale(records, clientId) !== null;
+  if (isPaid(cart)) clearCart();
+  removeBills((bill) => isPaid(bill.cart));
   if (session)
     await sessionStore.getState().activateSession({ ...session, branches: records.branches });
 }

@@ -26,6 +26,11 @@ export function createSessionActions({
     ]);
   }
 
+  function removeBusinessBills() {
+    const branchIds = recordsStore.getState().branches.map((branch) => branch.id);
+    cartStore.getState().removeBills((bill) => branchIds.includes(bill.branchId));
+  }
+
   /** The previous session is removed first, so a crash never pairs its user with the new token. */
   async function startSession(session) {
     const { status, writeSession, activateSession } = sessionStore.getState();
@@ -91,6 +96,7 @@ export function createSessionActions({
       try {
         await apiClient.post('/auth/delete-account', body);
         cartStore.getState().clearCart();
+        if (body.businessName) removeBusinessBills();
         await enqueueTask(() => endSession({ status: 'signedOut' }));
       } finally {
         sessionRequestCount -= 1;

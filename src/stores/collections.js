@@ -2,6 +2,7 @@
  * The collections of records on the device. All but `receipts` come from `GET /sync`.
  *
  * - `chunkSize`: records per storage value, under 1 MB even if each is as large as the API allows.
+ * - `isSentWhole`: a pull replaces all of its records, or sends null to keep them.
  * - `getKey`: identifies a record whose `id` the device cannot know before a pull.
  */
 export const COLLECTIONS = {
@@ -13,6 +14,7 @@ export const COLLECTIONS = {
   queue: { chunkSize: 100 },
   bookings: { chunkSize: 100 },
   timeOff: { chunkSize: 200 },
+  openAttendance: { chunkSize: 200, isSentWhole: true },
   shifts: { chunkSize: 1 },
   transactions: { chunkSize: 8, getKey: (sale) => sale.clientId },
   cashMovements: { chunkSize: 200 },

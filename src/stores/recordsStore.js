@@ -41,8 +41,9 @@ export function createRecordsStore(storage) {
 
   function mergePage(page) {
     for (const name of PULLED_COLLECTIONS) {
-      if (page.reset || header.cursor === null) collections[name].clear();
-      page[name].forEach(collections[name].putRecord);
+      const isReplaced = COLLECTIONS[name].isSentWhole && Boolean(page[name]);
+      if (page.reset || header.cursor === null || isReplaced) collections[name].clear();
+      page[name]?.forEach(collections[name].putRecord);
     }
     // A newer server may name a collection that this version of the app does not store.
     page.tombstones.forEach(({ collection, id }) => collections[collection]?.deleteRecord(id));

@@ -1,5 +1,6 @@
 // Selectors over the state of `localRecordsStore`.
 import { sortNewestFirst } from '../domain/history';
+import { canUseShift } from '../domain/shifts/sharedDrawer';
 
 const syncedRecords = new WeakMap();
 
@@ -29,10 +30,13 @@ export function listLocalShifts(shifts) {
   return sortNewestFirst(shifts.map(addSyncStatus), 'openedAt');
 }
 
+/** A personal shift from before the drawer was shared comes first, until it is closed. */
 export function findOpenShift(localShifts, { staffId, branchId }) {
-  const isMatch = (shift) =>
-    shift.status === 'open' && shift.cashierId === staffId && shift.branchId === branchId;
-  return localShifts.find(isMatch) ?? null;
+  const openShifts = localShifts.filter(
+    (shift) =>
+      shift.status === 'open' && shift.branchId === branchId && canUseShift(shift, staffId),
+  );
+  return openShifts.find((shift) => !shift.isShared) ?? openShifts[0] ?? null;
 }
 
 /** Whether the outbox entry exists only on this device: the server has no record or review of it. */

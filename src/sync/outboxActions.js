@@ -69,6 +69,7 @@ export function createOutboxActions({
       staff,
       deviceId: counter?.device.id,
       branchId: branch.id,
+      isDrawerShared: branch.sharedDrawer,
       businessDate,
       createdAt: entryTime.toISOString(),
     };

@@ -49,7 +49,7 @@ export function createRecordEditor(snapshot) {
 
 /**
  * Returns the `records` argument of `applyEntry`. A user sees only the records that their own
- * entries insert, failed ones included. A failed entry updates no record.
+ * entries insert, failed ones included, and those of a shared shift. A failed entry updates no record.
  */
 export function createEntryEditor(editor, { status, isOwnEntry }) {
   return {
@@ -57,7 +57,8 @@ export function createEntryEditor(editor, { status, isOwnEntry }) {
 
     /** Keeps a pulled record with the same key, which also reflects later changes. */
     insertRecord(collection, record) {
-      if (!isOwnEntry || editor.findRecord(collection, getRecordKey(collection, record))) return;
+      const isVisible = isOwnEntry || editor.findRecord('shifts', record.shiftId)?.isShared;
+      if (!isVisible || editor.findRecord(collection, getRecordKey(collection, record))) return;
       editor.putRecord(collection, { ...record, syncStatus: status });
     },
 

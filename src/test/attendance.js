@@ -1,3 +1,4 @@
+import { getBusinessDate } from '../domain/dates';
 import { BARBER, BRANCH, createSequentialId } from './builders';
 import { fillFields, pressButton } from './interactions';
 
@@ -15,6 +16,9 @@ export function buildAttendance(fields) {
     distanceM: 12,
     addedById: null,
     reason: null,
+    isSentLate: false,
+    clockInReceivedAt: null,
+    clockOutReceivedAt: null,
     status: 'closed',
     workedMinutes: 554,
     corrections: [],
@@ -24,6 +28,18 @@ export function buildAttendance(fields) {
 
 export function buildUnclosedAttendance(status) {
   return buildAttendance({ status, clockOut: null, workedMinutes: 0 });
+}
+
+/** Returns a record of a pull's `openAttendance`, in which the barber has just clocked in. */
+export function buildOpenRecord(fields) {
+  return {
+    id: createSequentialId(),
+    staffId: BARBER.id,
+    branchId: BRANCH.id,
+    businessDate: getBusinessDate(new Date(), BRANCH.timeZone),
+    clockIn: new Date().toISOString(),
+    ...fields,
+  };
 }
 
 export async function chooseTime(label, time) {

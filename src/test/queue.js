@@ -8,7 +8,3 @@ export function buildTicket(fields) {
   const now = new Date().toISOString();
   return buildQueueTicket({ calledAt: now, startedAt: now, finishedAt: now, ...fields });
 }
-
-export const QUEUE_STUBS = {
-  'GET /attendance/clocked-in-barbers': { barberIds: [] },
-};

@@ -12,6 +12,7 @@ import { LATE_SHIFT_SCENARIO } from './lateShifts';
 import { NEW_BUSINESS_SCENARIO } from './newBusiness';
 import { REVIEW_SCENARIO } from './reviews';
 import { RESTORE_SCENARIO } from './restore';
+import { SHARED_DRAWER_SCENARIO } from './sharedDrawer';
 
 /**
  * A scenario loads the page once, and takes its captures in order.
@@ -29,6 +30,7 @@ export const SCENARIOS = {
   corrections: CORRECTIONS_SCENARIO,
   reviews: REVIEW_SCENARIO,
   'late-shifts': LATE_SHIFT_SCENARIO,
+  'shared-drawer': SHARED_DRAWER_SCENARIO,
   forms: FORMS_SCENARIO,
   faults: FAULT_SCENARIO,
   restore: RESTORE_SCENARIO,

@@ -1,6 +1,7 @@
 import { getSignedAmount } from './cashMovements';
 import { sumBy } from '../money';
 import { sumCashAwaitingReview } from './pendingReviews';
+import { sumCashierSales } from './sharedDrawer';
 
 const isPaid = (record) => record.status === 'paid';
 const isFailed = (record) => record.syncStatus === 'failed';
@@ -113,6 +114,7 @@ export function buildLocalShiftDetail({ shift, sales, cashMovements, refunds = [
       cashMovements: cashMovements.filter((movement) => !isFailed(movement)),
     }),
     commissions: sumCommissions(countedSales, refunds),
+    cashierSales: shift.isShared ? sumCashierSales(countedSales, refunds) : [],
     isProvisional: !isFullySynced,
   };
   return {

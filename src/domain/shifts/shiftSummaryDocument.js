@@ -27,6 +27,14 @@ function buildSalesBlocks(summary, t) {
   ];
 }
 
+function buildCashierBlocks({ cashierSales = [] }, t) {
+  if (cashierSales.length === 0) return [];
+  const rows = cashierSales.map(({ name, transactionCount, salesTotal }) =>
+    createRow(`${name} (${formatNumber(transactionCount)})`, formatNumber(salesTotal)),
+  );
+  return [createSectionTitle(t('shifts:shared.salesTitle')), ...rows];
+}
+
 function buildDrawerBlocks(shift, t) {
   const expectedCash = formatRupiah(shift.adjustedSummary.expectedCash);
   return [
@@ -91,11 +99,15 @@ export function buildShiftSummaryDocument({ shift, business, branch, t, language
     [isProvisional && createStamp(t('receipt:provisional'))],
     [
       createSectionTitle(title),
-      createRow(t('receipt:cashier'), shift.cashierName),
+      createRow(
+        t(shift.isShared ? 'shifts:shared.openedBy' : 'receipt:cashier'),
+        shift.cashierName,
+      ),
       createRow(t('receipt:shift.opened'), formatInstant(shift.openedAt)),
       shift.closedAt && createRow(t('receipt:shift.closed'), formatInstant(shift.closedAt)),
     ],
     buildSalesBlocks(summary, t),
+    buildCashierBlocks(summary, t),
     buildDrawerBlocks(shift, t),
     buildCommissionBlocks(summary.commissions, t),
     buildClosingBlocks(shift, t),

@@ -5,6 +5,22 @@ import { addDaysToDate, createInstant, formatTime, getBusinessDate } from '../da
 /** The server's `CLOCK_IN_RETRY_WINDOW`: it takes a second clock-in this soon for a retry. */
 const CLOCK_IN_RETRY_WINDOW_MS = 10 * 60_000;
 
+/** The server's `MAX_OPEN_DURATION`: after this long, a record is missing its clock-out. */
+const MAX_OPEN_DURATION_MS = 16 * 60 * 60_000;
+
+/** A colleague's record has no `clockIn`, and its `businessDate` is the date of the pull. */
+function isStillOpen({ businessDate, clockIn, clockOut }, { now, today }) {
+  if (clockOut) return false;
+  return clockIn ? now - Date.parse(clockIn) <= MAX_OPEN_DURATION_MS : businessDate === today;
+}
+
+/** Returns at most one record per person. Of the local `records`, a person's last is the newest. */
+export function listOpenRecords(records, { now, today }) {
+  const acceptedRecords = records.filter((record) => record.syncStatus !== 'failed');
+  const newestRecords = new Map(acceptedRecords.map((record) => [record.staffId, record]));
+  return [...newestRecords.values()].filter((record) => isStillOpen(record, { now, today }));
+}
+
 /** Keeps the seconds of `storedInstant` when `instant` is the start of the same minute. */
 function keepStoredSeconds(instant, storedInstant) {
   return storedInstant && isSameMinute(instant, storedInstant)

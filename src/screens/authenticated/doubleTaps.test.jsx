@@ -2,7 +2,7 @@ import { BARBER, buildCustomer } from '../../test/builders';
 import { buildCart, DIMAS, HAIRCUT, SHAVE } from '../../test/carts';
 import { doubleTapButton, fillFields, pressButton, tapControl } from '../../test/interactions';
 import { buildDraft } from '../../test/payroll';
-import { buildTicket, QUEUE_STUBS } from '../../test/queue';
+import { buildTicket } from '../../test/queue';
 import { renderScreen } from '../../test/renderScreen';
 import { renderSaleScreen } from '../../test/saleScreens';
 import { QueueScreen } from './queue/Queue';
@@ -110,7 +110,6 @@ describe('a payslip', () => {
 test('Call does not start the ticket', async () => {
   const { server } = await renderScreen(QueueScreen, {
     records: { queue: [buildTicket({ barberId: BARBER.id })] },
-    stubs: QUEUE_STUBS,
   });
 
   await doubleTapButton(/^Call\b/, /^Start\b/);

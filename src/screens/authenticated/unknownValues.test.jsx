@@ -10,7 +10,7 @@ import {
   buildStaff,
   buildTransaction,
 } from '../../test/builders';
-import { buildTicket, QUEUE_STUBS } from '../../test/queue';
+import { buildTicket } from '../../test/queue';
 import { renderScreen } from '../../test/renderScreen';
 import { buildReport } from '../../test/reports';
 import { OPEN_SHIFT } from '../../test/sales';
@@ -110,11 +110,7 @@ test.each([
       stubs: { 'GET /customers/:id/points-ledger': buildPage(LEDGER_ROW) },
     },
   ],
-  [
-    'ticket status',
-    QueueScreen,
-    { records: { queue: [buildTicket({ status: VALUE })] }, stubs: QUEUE_STUBS },
-  ],
+  ['ticket status', QueueScreen, { records: { queue: [buildTicket({ status: VALUE })] } }],
   ['service type', ServicesScreen, { records: { services: [buildService({ type: VALUE })] } }],
   ['role', StaffScreen, { records: { staff: [ADMIN, buildStaff({ role: VALUE })] } }],
   [

@@ -1,6 +1,6 @@
 export function buildEntry(origin, { shiftId, ...movement }) {
   const payload = { ...movement, createdAt: origin.createdAt };
-  const record = { ...payload, shiftId, branchId: origin.branchId };
+  const record = { ...payload, shiftId, branchId: origin.branchId, cashierId: origin.staff.id };
   return { id: movement.id, shiftId, payload, record };
 }
 

@@ -1,7 +1,13 @@
 export function buildEntry(origin, { id, shiftId, countedCash }) {
   const closedAt = origin.createdAt;
   const payload = { shiftId, countedCash, closedAt };
-  const record = { status: 'closed', countedCash, closedAt, summary: null };
+  const record = {
+    status: 'closed',
+    countedCash,
+    closedAt,
+    closedById: origin.staff.id,
+    summary: null,
+  };
   return { id, shiftId, payload, record };
 }
 

@@ -1,3 +1,4 @@
+import * as attendance from './attendance';
 import * as cashMovement from './cashMovement';
 import * as changeTicket from './changeTicket';
 import * as closeShift from './closeShift';
@@ -40,6 +41,7 @@ import * as sale from './sale';
 
 /** @type {Record<string, EntryType>} */
 export const ENTRY_TYPES = {
+  attendance,
   cash_movement: cashMovement,
   change_ticket: changeTicket,
   close_shift: closeShift,

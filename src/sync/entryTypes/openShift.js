@@ -1,5 +1,11 @@
 export function buildEntry(origin, { id, openingCash }) {
-  const payload = { id, branchId: origin.branchId, openingCash, openedAt: origin.createdAt };
+  const payload = {
+    id,
+    branchId: origin.branchId,
+    openingCash,
+    openedAt: origin.createdAt,
+    isShared: origin.isDrawerShared,
+  };
   const record = {
     ...payload,
     cashierId: origin.staff.id,

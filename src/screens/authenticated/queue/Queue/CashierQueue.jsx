@@ -15,7 +15,7 @@ export function CashierQueue({ tickets, estimates, now }) {
   const navigation = useNavigation();
   const [overlay, setOverlay] = useState(null);
   const openOverlay = (name, ticket) => setOverlay({ name, ticketId: ticket.id });
-  const { listActions, isInReview, saveChanges } = useTicketActions(openOverlay);
+  const { listActions, isInReview, saveChanges, billChoiceSheet } = useTicketActions(openOverlay);
   const overlayTicket = tickets.find((ticket) => ticket.id === overlay?.ticketId);
   const addAction = {
     label: t('common:add'),
@@ -56,6 +56,7 @@ export function CashierQueue({ tickets, estimates, now }) {
           onClose={() => setOverlay(null)}
         />
       )}
+      {billChoiceSheet}
     </AppScreen>
   );
 }

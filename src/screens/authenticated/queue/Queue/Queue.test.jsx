@@ -1,13 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildOpenRecord } from '../../../../test/attendance';
 import { BARBER, createErrorResponse } from '../../../../test/builders';
 import { pressButton, pressControl } from '../../../../test/interactions';
-import {
-  buildTicket,
-  QUEUE_STUBS,
-  SECOND_BARBER,
-  STAFF_WITH_TWO_BARBERS,
-} from '../../../../test/queue';
+import { buildTicket, SECOND_BARBER, STAFF_WITH_TWO_BARBERS } from '../../../../test/queue';
 import { renderScreen } from '../../../../test/renderScreen';
 import { HAIRCUT, OPEN_SHIFT, recordSale } from '../../../../test/sales';
 import { QueueScreen } from '.';
@@ -17,7 +13,7 @@ function renderQueue(queue, { records, stubs, ...options } = {}) {
     name: 'Queue',
     role: 'cashier',
     records: { queue, services: [HAIRCUT], shifts: [OPEN_SHIFT], ...records },
-    stubs: { ...QUEUE_STUBS, ...stubs },
+    stubs,
     ...options,
   });
 }
@@ -57,8 +53,10 @@ describe('the list', () => {
 
   test('estimates waits from the barbers who are clocked in', async () => {
     await renderQueue([buildTicket(), buildTicket({ number: 2 })], {
-      records: { staff: STAFF_WITH_TWO_BARBERS },
-      stubs: { 'GET /attendance/clocked-in-barbers': { barberIds: [BARBER.id] } },
+      records: {
+        staff: STAFF_WITH_TWO_BARBERS,
+        openAttendance: [buildOpenRecord({ clockIn: null })],
+      },
     });
 
     expect(await screen.findByText('Any barber · ~30 min')).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { BARBER } from '../../../../test/builders';
 import { pressButton } from '../../../../test/interactions';
-import { buildTicket, QUEUE_STUBS, STAFF_WITH_TWO_BARBERS } from '../../../../test/queue';
+import { buildTicket, STAFF_WITH_TWO_BARBERS } from '../../../../test/queue';
 import { renderScreen } from '../../../../test/renderScreen';
 import { QueueScreen } from '.';
 
@@ -11,7 +11,6 @@ function renderBoard(ticketFields) {
   return renderScreen(QueueScreen, {
     role: 'cashier',
     records: { queue, staff: STAFF_WITH_TWO_BARBERS },
-    stubs: QUEUE_STUBS,
     windowSize: { width: 1180, height: 820 },
   });
 }

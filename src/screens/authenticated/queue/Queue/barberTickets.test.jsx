@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { BARBER, buildCustomer, BUSINESS } from '../../../../test/builders';
 import { fillFields, pressButton } from '../../../../test/interactions';
-import { buildTicket, QUEUE_STUBS, SECOND_BARBER } from '../../../../test/queue';
+import { buildTicket, SECOND_BARBER } from '../../../../test/queue';
 import { renderApp } from '../../../../test/renderApp';
 
 const CUSTOMER = buildCustomer({ notes: 'Low fade' });
@@ -13,7 +13,6 @@ async function renderBarberQueue({ barberId, sharesNotesWithBarbers = true, cust
     role: 'barber',
     records: { business: { ...BUSINESS, sharesNotesWithBarbers }, customers, queue: [ticket] },
     stubs: {
-      ...QUEUE_STUBS,
       'GET /queue/notes': { items: [{ ticketId: ticket.id, notes: CUSTOMER.notes }] },
       'PUT /queue/:id/note': ({ body }) => ({ ticketId: ticket.id, ...body }),
     },

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { addDaysToDate } from '../../../../domain/dates';
-import { buildTicket, QUEUE_STUBS } from '../../../../test/queue';
+import { buildTicket } from '../../../../test/queue';
 import { renderScreen } from '../../../../test/renderScreen';
 import { QueueScreen } from '.';
 
@@ -10,7 +10,7 @@ const TODAYS_TICKET = buildTicket({ name: 'Andi', number: 1 });
 function renderWithEarlierTicket(ageDays, fields) {
   const date = addDaysToDate(TODAYS_TICKET.date, -ageDays);
   const queue = [TODAYS_TICKET, buildTicket({ name: 'Yoga', number: 41, date, ...fields })];
-  return renderScreen(QueueScreen, { role: 'cashier', records: { queue }, stubs: QUEUE_STUBS });
+  return renderScreen(QueueScreen, { role: 'cashier', records: { queue } });
 }
 
 test('marks an active ticket of yesterday with its date', async () => {

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { BARBER } from '../../../../test/builders';
-import { buildTicket, QUEUE_STUBS, SECOND_BARBER } from '../../../../test/queue';
+import { buildTicket, SECOND_BARBER } from '../../../../test/queue';
 import { renderApp } from '../../../../test/renderApp';
 
 const NOTICE = 'Your ticket 7 was called · Yoga';
@@ -12,7 +12,6 @@ async function renderAccountScreen(ticketFields) {
     role: 'barber',
     route: { name: 'Account' },
     records: { queue: [ticket] },
-    stubs: QUEUE_STUBS,
   });
 
   return {

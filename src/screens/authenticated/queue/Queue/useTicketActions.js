@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../../../components';
-import { isCartEmpty } from '../../../../domain/selling/cart';
-import { useCart, useCartActions } from '../../../../hooks/cart';
+import { useSendTicketToPos } from '../../../../containers/cart/useSendTicketToPos';
+import { useCart } from '../../../../hooks/cart';
 import { useChangeTicket, useTicketIdsInReview } from '../../../../hooks/queue';
 import { useBarbers } from '../../../../hooks/staff';
 import { ACTIONS, STATUS_ACTIONS } from './ticketStatuses';
@@ -15,9 +15,8 @@ export function useTicketActions(openOverlay) {
   const toast = useToast();
   const barbers = useBarbers();
   const cartTickets = useCart((cart) => cart.tickets);
-  const hasSaleInProgress = !useCart(isCartEmpty);
   const ticketIdsInReview = useTicketIdsInReview();
-  const { addTicket } = useCartActions();
+  const { sendTicket, billChoiceSheet } = useSendTicketToPos();
   const changeTicket = useChangeTicket();
 
   function saveChanges(ticket, changes) {
@@ -32,16 +31,10 @@ export function useTicketActions(openOverlay) {
     return saveChanges(ticket, { status: 'in_service', barberId });
   }
 
-  function sendToPos(ticket) {
-    if (hasSaleInProgress) toast.showInfo(t('addedToSale', { number: ticket.number }));
-    addTicket(ticket);
-    navigation.navigate('Pos');
-  }
-
   const handlers = {
     call: (ticket) => saveChanges(ticket, { status: 'called' }),
     start: startTicket,
-    sendToPos,
+    sendToPos: sendTicket,
     openCart: () => navigation.navigate('Pos'),
     changeBarber: (ticket) => openOverlay('changeBarber', ticket),
     finish: (ticket) => openOverlay('finish', ticket),
@@ -67,5 +60,5 @@ export function useTicketActions(openOverlay) {
     }));
   }
 
-  return { listActions, isInReview, saveChanges };
+  return { listActions, isInReview, saveChanges, billChoiceSheet };
 }

@@ -2,12 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { BARBER, BRANCH, buildCustomer } from '../../../../test/builders';
 import { fillFields, pressButton, pressControl } from '../../../../test/interactions';
-import {
-  buildTicket,
-  QUEUE_STUBS,
-  SECOND_BARBER,
-  STAFF_WITH_TWO_BARBERS,
-} from '../../../../test/queue';
+import { buildTicket, SECOND_BARBER, STAFF_WITH_TWO_BARBERS } from '../../../../test/queue';
 import { renderApp } from '../../../../test/renderApp';
 import { renderScreen } from '../../../../test/renderScreen';
 import { HAIRCUT, OPEN_SHIFT } from '../../../../test/sales';
@@ -19,7 +14,6 @@ function renderForm({ records, params } = {}) {
   return renderScreen(QueueTicketFormScreen, {
     role: 'cashier',
     records: { services: [HAIRCUT], customers: [CUSTOMER], ...records },
-    stubs: QUEUE_STUBS,
     params,
   });
 }
@@ -100,7 +94,6 @@ test('takes six taps from arrival to receipt, offline and with two barbers', asy
     role: 'cashier',
     route: { name: 'Home', params: { screen: 'Queue' } },
     records: { services: [HAIRCUT], shifts: [OPEN_SHIFT], staff: STAFF_WITH_TWO_BARBERS },
-    stubs: QUEUE_STUBS,
   });
   await goOffline();
 

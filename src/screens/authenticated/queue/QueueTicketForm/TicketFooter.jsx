@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, FormError } from '../../../../components';
 import { findFreeBarber } from '../../../../domain/queue/freeBarber';
-import { useClockedInBarbers } from '../../../../hooks/attendance';
+import { useClockedInBarberIds } from '../../../../hooks/attendance';
 import { useActiveBranch } from '../../../../hooks/branches';
 import { useQueueTickets } from '../../../../hooks/queue';
 import { useCurrentStaff } from '../../../../hooks/session';
@@ -16,7 +16,7 @@ function useStartingBarber(control) {
   const freeBarber = findFreeBarber({
     barbers,
     tickets: useQueueTickets(),
-    clockedInBarberIds: useClockedInBarbers(useActiveBranch().id).data?.barberIds ?? [],
+    clockedInBarberIds: useClockedInBarberIds(useActiveBranch().id),
     userId: useCurrentStaff().id,
   });
   return barbers.find(({ id }) => id === barberId) ?? freeBarber;

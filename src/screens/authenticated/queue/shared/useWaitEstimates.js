@@ -1,29 +1,27 @@
 import { useTranslation } from 'react-i18next';
 
 import { estimateWaits, listTicketsToEstimate } from '../../../../domain/queue/waitEstimates';
-import { CLOCKED_IN_BARBERS_KEY, useClockedInBarbers } from '../../../../hooks/attendance';
+import { useClockedInBarberIds } from '../../../../hooks/attendance';
 import { useActiveBranch } from '../../../../hooks/branches';
 import { useServices } from '../../../../hooks/services';
 import { useBarbers } from '../../../../hooks/staff';
 import { useDates } from '../../../../hooks/useDates';
 import { useNow } from '../../../../hooks/useNow';
-import { useRefetchAfterSync } from '../../../../hooks/useRefetchAfterSync';
 
 /** Returns the waits of `tickets` as text, or null where there is no estimate. */
 export function useWaitEstimates(tickets) {
   const { t } = useTranslation('queue');
   const { formatDuration, timeZone } = useDates();
-  const clockedInBarbers = useClockedInBarbers(useActiveBranch().id);
+  const clockedInBarberIds = useClockedInBarberIds(useActiveBranch().id);
   const barbers = useBarbers();
   const services = useServices();
   const now = useNow();
-  useRefetchAfterSync(CLOCKED_IN_BARBERS_KEY);
 
   const { waitMinutesByTicketId, nextWaitMinutes } = estimateWaits({
     tickets: listTicketsToEstimate(tickets, now, timeZone),
     services,
     barberIds: barbers.map((barber) => barber.id),
-    clockedInBarberIds: clockedInBarbers.data?.barberIds ?? [],
+    clockedInBarberIds,
     now,
   });
 

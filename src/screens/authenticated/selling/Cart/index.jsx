@@ -4,8 +4,8 @@ import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { isCartEmpty } from '../../../../domain/selling/cart';
 import { useCart } from '../../../../hooks/cart';
 import { CartContents } from './CartContents';
+import { CartFooter } from './CartFooter';
 import { ClearCartAction } from './ClearCartAction';
-import { PayButton } from './PayButton';
 
 export function CartScreen({ navigation }) {
   const { t } = useTranslation('pos');
@@ -15,7 +15,7 @@ export function CartScreen({ navigation }) {
     <AppScreen
       title={t('cart.title')}
       headerEnd={<ClearCartAction onCleared={navigation.goBack} />}
-      footer={!isEmpty && <PayButton />}
+      footer={!isEmpty && <CartFooter onHeld={navigation.goBack} />}
     >
       <CartContents emptyAction={{ label: t('cart.chooseServices'), onPress: navigation.goBack }} />
     </AppScreen>

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HeaderAction } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { useCartCustomer } from '../../../../hooks/cart';
 import { CartCustomerPicker } from '../Cart/CartCustomerPicker';
 import { CartBar } from './CartBar';
 import { Catalog } from './Catalog';
+import { HeldBillsAction } from './HeldBillsAction';
 
 export function PhonePos() {
   const { t } = useTranslation('pos');
@@ -19,7 +21,17 @@ export function PhonePos() {
   };
 
   return (
-    <AppScreen title={t('title')} scroll={false} action={customerAction} footer={<CartBar />}>
+    <AppScreen
+      title={t('title')}
+      scroll={false}
+      headerEnd={
+        <>
+          <HeldBillsAction />
+          <HeaderAction {...customerAction} />
+        </>
+      }
+      footer={<CartBar />}
+    >
       <Catalog />
       {isPickerOpen && <CartCustomerPicker onClose={() => setIsPickerOpen(false)} />}
     </AppScreen>

@@ -3,9 +3,11 @@ import { ScrollView, View } from 'react-native';
 
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { CartContents } from '../Cart/CartContents';
+import { CartFooter } from '../Cart/CartFooter';
 import { ClearCartAction } from '../Cart/ClearCartAction';
-import { PayButton } from '../Cart/PayButton';
 import { Catalog } from './Catalog';
+import { HeldBillsAction } from './HeldBillsAction';
+import { SidePanel } from './SidePanel';
 import { useStyles } from './styles';
 
 export function TabletPos() {
@@ -13,8 +15,19 @@ export function TabletPos() {
   const styles = useStyles();
 
   return (
-    <AppScreen fullWidth title={t('title')} scroll={false} headerEnd={<ClearCartAction />}>
+    <AppScreen
+      fullWidth
+      title={t('title')}
+      scroll={false}
+      headerEnd={
+        <>
+          <HeldBillsAction />
+          <ClearCartAction />
+        </>
+      }
+    >
       <View style={styles.columns}>
+        <SidePanel />
         <Catalog />
         <View style={styles.cartPanel}>
           <ScrollView
@@ -24,7 +37,7 @@ export function TabletPos() {
             <CartContents />
           </ScrollView>
           <View style={styles.cartPanelFooter}>
-            <PayButton />
+            <CartFooter />
           </View>
         </View>
       </View>

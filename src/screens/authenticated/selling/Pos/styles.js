@@ -32,6 +32,14 @@ export const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   cartDetails: { flexShrink: 1 },
   payButton: { minWidth: '39%' },
   columns: { flex: 1, flexDirection: 'row' },
+  sidePanel: {
+    flexGrow: 0,
+    flexShrink: 0,
+    width: 232,
+    borderRightWidth: 1,
+    borderRightColor: colors.border,
+  },
+  sidePanelContent: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.md },
   cartPanel: {
     width: '34%',
     minWidth: 310,

@@ -11,13 +11,14 @@ export function createFormValues(timeZone) {
     timeZone,
     coordinates: '',
     attendanceRadiusM: DEFAULT_ATTENDANCE_RADIUS_M,
+    sharedDrawer: false,
   };
 }
 
 export function convertToFormValues(branch) {
-  const { name, code, address, timeZone, attendanceRadiusM } = branch;
+  const { name, code, address, timeZone, attendanceRadiusM, sharedDrawer } = branch;
   const coordinates = branch.lat === null ? '' : formatCoordinates(branch);
-  return { name, code, address, timeZone, coordinates, attendanceRadiusM };
+  return { name, code, address, timeZone, coordinates, attendanceRadiusM, sharedDrawer };
 }
 
 /** Leaves out an empty `code`, so that the server assigns or keeps one. */

@@ -14,6 +14,7 @@ import {
 } from '../../../../hooks/branches';
 import { useSubmit } from '../../../../hooks/useSubmit';
 import { DetailsCard } from './DetailsCard';
+import { DrawerCard } from './DrawerCard';
 import { convertToFormValues, convertToRequestBody, createFormValues } from './formValues';
 import { LocationCard } from './LocationCard';
 import { UnassignedStaffNotice } from './UnassignedStaffNotice';
@@ -53,6 +54,7 @@ export function BranchFormScreen({ route }) {
       {isLocationFirst && locationCard}
       <DetailsCard control={form.control} branch={branch} branchId={saveBranch.recordId} />
       {!isLocationFirst && locationCard}
+      <DrawerCard control={form.control} branch={branch} />
       {branch && hasOtherBranch && (
         <ArchiveAction record={branch} namespace="branches" onSave={archiveBranch.mutateAsync}>
           {!branch.archived && <UnassignedStaffNotice branch={branch} />}

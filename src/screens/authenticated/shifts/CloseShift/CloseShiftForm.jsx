@@ -12,6 +12,7 @@ import { DifferenceRow } from '../shared/DifferenceRow';
 import { DrawerCard } from '../shared/DrawerCard';
 import { ReviewNotice } from '../shared/ReviewNotice';
 import { DifferenceDialog } from './DifferenceDialog';
+import { HeldBillsCard } from './HeldBillsCard';
 
 export function CloseShiftForm({ shift, isOwnShift, onSubmit }) {
   const { t } = useTranslation('shifts');
@@ -66,6 +67,14 @@ export function CloseShiftForm({ shift, isOwnShift, onSubmit }) {
           />
         )}
       </FormCard>
+      {shift.isShared && shift.status === 'open' && (
+        <Notice
+          icon="people-outline"
+          title={t('shared.closeTitle')}
+          message={t('shared.closeMessage')}
+        />
+      )}
+      <HeldBillsCard branchId={shift.branchId} />
       <ReviewNotice amount={shift.pendingReviewCash} />
       <DrawerCard shift={shift} />
       {isConfirming && (

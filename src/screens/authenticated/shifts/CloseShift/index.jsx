@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, useToast } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { LoadingScreen } from '../../../../containers/layout/LoadingScreen';
+import { canUseShift } from '../../../../domain/shifts/sharedDrawer';
 import { useCurrentStaff } from '../../../../hooks/session';
 import { SHIFTS_KEY, useCloseOtherShift, useShiftDetail } from '../../../../hooks/shifts';
 import { useOutboxActions } from '../../../../hooks/sync';
@@ -26,7 +27,7 @@ export function CloseShiftScreen({ navigation, route }) {
   if (!shift) return <LoadingScreen title={t('close.title')} query={query} />;
 
   const shiftId = shift.id;
-  const isOwnShift = shift.cashierId === staff.id;
+  const isOwnShift = canUseShift(shift, staff.id);
   // Returns to the summary if it opened this screen, and otherwise replaces this screen with it.
   const openSummary = () => navigation.popTo('ShiftSummary', { shiftId });
 

@@ -16,6 +16,7 @@ import {
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { RULES } from '../../../../domain/limits';
 import { formatNumber } from '../../../../domain/money';
+import { useActiveBranch } from '../../../../hooks/branches';
 import { useOutboxActions } from '../../../../hooks/sync';
 import { useSubmit } from '../../../../hooks/useSubmit';
 import { useShiftEntryToast } from '../shared/useShiftEntryToast';
@@ -31,6 +32,7 @@ export function OpenShiftForm(screenProps) {
   const { t } = useTranslation('shifts');
   const showOutcome = useShiftEntryToast('open_shift');
   const { openShift } = useOutboxActions();
+  const { sharedDrawer } = useActiveBranch();
   const form = useForm({ defaultValues: { openingCash: null } });
   const openingCash = useWatch({ control: form.control, name: 'openingCash' });
 
@@ -62,7 +64,7 @@ export function OpenShiftForm(screenProps) {
               <Text role="heading" variant="title">
                 {t('open.title')}
               </Text>
-              <Text variant="meta">{t('open.message')}</Text>
+              <Text variant="meta">{t(sharedDrawer ? 'shared.openMessage' : 'open.message')}</Text>
             </Column>
           </Row>
           <MoneyField

@@ -4,7 +4,7 @@ import { Card, Column, SectionLabel } from '../../../../components';
 import { hasPermission } from '../../../../domain/permissions';
 import { useActiveBranch } from '../../../../hooks/branches';
 import { useCurrentStaff } from '../../../../hooks/session';
-import { SHIFTS_KEY, useShifts } from '../../../../hooks/shifts';
+import { SHIFTS_KEY, useOpenShift, useShifts } from '../../../../hooks/shifts';
 import { useIsOnline } from '../../../../hooks/sync';
 import { useRefetchAfterSync } from '../../../../hooks/useRefetchAfterSync';
 import { ShiftRow } from '../shared/ShiftRow';
@@ -15,12 +15,17 @@ export function OtherOpenShifts() {
   const isOnline = useIsOnline();
   const staff = useCurrentStaff();
   const branch = useActiveBranch();
+  const ownShift = useOpenShift();
   const query = useShifts(
     { branch: branch.id, status: 'open' },
     { enabled: isOnline && hasPermission(staff, 'closeOtherShifts') },
   );
   useRefetchAfterSync(SHIFTS_KEY);
-  const shifts = query.items.filter((shift) => shift.cashierId !== staff.id);
+  // The shared shift is listed only while the user still sells in a personal one.
+  const hasPersonalShift = ownShift !== null && !ownShift.isShared;
+  const shifts = query.items.filter((shift) =>
+    shift.isShared ? hasPersonalShift : shift.cashierId !== staff.id,
+  );
 
   if (shifts.length === 0) return null;
   return (

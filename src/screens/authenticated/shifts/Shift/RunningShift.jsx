@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, ListRow, Row } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
+import { CashierSalesCard } from '../shared/CashierSalesCard';
 import { DrawerCard } from '../shared/DrawerCard';
 import { MovementsCard } from '../shared/MovementsCard';
 import { ReviewNotice } from '../shared/ReviewNotice';
@@ -51,6 +52,7 @@ export function RunningShift({ shift, ...screenProps }) {
           ))}
         </Row>
       </DrawerCard>
+      <CashierSalesCard shift={shift} />
       <Card rows>
         <CommissionRow commissions={shift.summary.commissions} />
         <ListRow

@@ -11,6 +11,7 @@ import { isSummaryProvisional } from '../../../../domain/shifts/shiftSummary';
 import { SHIFTS_KEY, useShiftDetail } from '../../../../hooks/shifts';
 import { usePullToRefresh } from '../../../../hooks/sync';
 import { useRefetchAfterSync } from '../../../../hooks/useRefetchAfterSync';
+import { CashierSalesCard } from '../shared/CashierSalesCard';
 import { DifferenceRow } from '../shared/DifferenceRow';
 import { DrawerCard } from '../shared/DrawerCard';
 import { MovementsCard } from '../shared/MovementsCard';
@@ -43,6 +44,7 @@ function SummaryCards({ shift }) {
           </>
         )}
       </DrawerCard>
+      <CashierSalesCard shift={shift} />
       <CommissionCard commissions={summary.commissions} />
       <RefundsCard shift={shift} />
       <MovementsCard cashMovements={shift.cashMovements} />

@@ -14,6 +14,7 @@ export function CashMovementSheet({ movement, onClose }) {
   const { formatDateTime } = useDates();
   const { timeZone } = useRecordBranch(movement.branchId);
   const recipientName = useStaffName(movement.staffId);
+  const authorName = useStaffName(movement.cashierId);
   const { voidedAt, syncStatus = 'synced' } = movement;
   const canVoid = usePermission('correctRecords') && syncStatus === 'synced' && !voidedAt;
 
@@ -33,6 +34,7 @@ export function CashMovementSheet({ movement, onClose }) {
           <AmountRow label={t('movement.recipient')} value={recipientName} />
         )}
         {Boolean(movement.note) && <AmountRow label={t('movement.note')} value={movement.note} />}
+        {Boolean(authorName) && <AmountRow label={t('movement.author')} value={authorName} />}
       </Column>
       {Boolean(voidedAt) && (
         <Notice

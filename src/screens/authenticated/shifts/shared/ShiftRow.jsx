@@ -35,6 +35,7 @@ export function ShiftRow({ shift, showBranch }) {
   const { formatTimeRange } = useDates();
   const branch = useRecordBranch(shift.branchId);
   const openingLabel = useOpeningLabel(shift);
+  const name = shift.isShared ? t('shared.title') : shift.cashierName;
   const summary = getAdjustedSummary(shift);
   const closingText = summary && describeClosing(shift.summary, summary, t);
   const period = shift.closedAt
@@ -43,8 +44,9 @@ export function ShiftRow({ shift, showBranch }) {
 
   return (
     <ListRow
-      name={shift.cashierName}
-      title={joinDetails([shift.cashierName, showBranch && branch.name])}
+      name={name}
+      icon={shift.isShared ? 'people-outline' : undefined}
+      title={joinDetails([name, showBranch && branch.name])}
       subtitle={closingText ? `${period}\n${closingText}` : period}
       value={summary && formatRupiah(summary.salesTotal)}
       trailing={

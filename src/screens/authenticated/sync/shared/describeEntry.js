@@ -31,6 +31,11 @@ const DESCRIPTIONS = {
     title: t([`sync:entryTypes.cash_${payload.direction}`, 'sync:entryTypes.cash_movement']),
     amount: payload.amount,
   }),
+  attendance: ({ action }, t) => ({
+    icon: action === 'in' ? 'log-in-outline' : 'log-out-outline',
+    title: t(action === 'in' ? 'attendance:record.clockIn' : 'attendance:record.clockOut'),
+    amount: null,
+  }),
   close_shift: (payload, t) => ({
     icon: 'lock-closed-outline',
     title: t('sync:entryTypes.close_shift'),

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Column, Divider, OfflineNotice, Pill, Text } from '../../../../components';
 import { mayBeForgotten } from '../../../../domain/team/attendance';
+import { useOwnOpenRecord } from '../../../../hooks/attendance';
 import { useIsOnline } from '../../../../hooks/sync';
 import { useDates } from '../../../../hooks/useDates';
 import { useNow } from '../../../../hooks/useNow';
@@ -13,7 +14,7 @@ import { useStyles } from './styles';
 const CLOCK_INTERVAL_MS = 5_000;
 
 /** After midnight, only the person knows whether they are on a night shift or forgot to clock out. */
-function OpenRecordControls({ record, now, isOnline }) {
+function OpenRecordControls({ record, now }) {
   const { timeZone } = useRecordDetails(record);
   const isFromEarlierDate = mayBeForgotten(record, now, timeZone);
 
@@ -21,25 +22,21 @@ function OpenRecordControls({ record, now, isOnline }) {
     <>
       {isFromEarlierDate && (
         <>
-          <ClockInControls isOnline={isOnline} unclosedRecord={record} />
+          <ClockInControls unclosedRecord={record} />
           <Divider />
         </>
       )}
-      <ClockOutControls
-        record={record}
-        now={now}
-        isOnline={isOnline}
-        isFromEarlierDate={isFromEarlierDate}
-      />
+      <ClockOutControls record={record} now={now} isFromEarlierDate={isFromEarlierDate} />
     </>
   );
 }
 
-export function ClockCard({ openRecord }) {
+export function ClockCard() {
   const { t } = useTranslation('attendance');
   const styles = useStyles();
   const dates = useDates();
   const now = useNow(CLOCK_INTERVAL_MS);
+  const openRecord = useOwnOpenRecord();
   const isOnline = useIsOnline();
 
   return (
@@ -54,11 +51,7 @@ export function ClockCard({ openRecord }) {
         <Text variant="meta">{dates.formatDate(dates.getBusinessDate(now), 'long')}</Text>
       </Column>
       {!isOnline && <OfflineNotice message={t('offline')} />}
-      {openRecord ? (
-        <OpenRecordControls record={openRecord} now={now} isOnline={isOnline} />
-      ) : (
-        <ClockInControls isOnline={isOnline} />
-      )}
+      {openRecord ? <OpenRecordControls record={openRecord} now={now} /> : <ClockInControls />}
     </Card>
   );
 }

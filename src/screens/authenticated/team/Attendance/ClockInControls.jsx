@@ -57,20 +57,18 @@ function ClockInNotice({ branch, rejection, unclosedRecord }) {
   );
 }
 
-export function ClockInControls({ isOnline, unclosedRecord }) {
+export function ClockInControls({ unclosedRecord }) {
   const { t } = useTranslation('attendance');
   const branch = useActiveBranch();
   const { clockIn, rejection } = useClockIn(branch);
 
   return (
     <>
-      {isOnline && (
-        <ClockInNotice branch={branch} rejection={rejection} unclosedRecord={unclosedRecord} />
-      )}
+      <ClockInNotice branch={branch} rejection={rejection} unclosedRecord={unclosedRecord} />
       <Button
         icon="log-in-outline"
         label={t('clockIn')}
-        disabled={!isOnline || branch.lat === null}
+        disabled={branch.lat === null}
         onPress={clockIn}
       />
     </>

@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Button, ConfirmDialog, Notice, useToast } from '../../../../components';
 import { countElapsedMinutes } from '../../../../domain/elapsedTime';
 import { joinDetails } from '../../../../domain/text';
-import { useClockAttendance } from '../../../../hooks/attendance';
+import { useClockActions } from '../../../../hooks/attendance';
 import { useDates } from '../../../../hooks/useDates';
 import { useRecordDetails } from '../shared/AttendanceRecord/useRecordDetails';
 
-export function ClockOutControls({ record, now, isOnline, isFromEarlierDate }) {
+export function ClockOutControls({ record, now, isFromEarlierDate }) {
   const { t } = useTranslation('attendance');
   const toast = useToast();
   const { formatDateTime, formatDuration } = useDates();
-  const clockAttendance = useClockAttendance();
+  const { recordClockOut } = useClockActions();
   const { branchName, timeZone, times } = useRecordDetails(record);
   const [isConfirming, setIsConfirming] = useState(false);
   const duration = formatDuration(countElapsedMinutes(record.clockIn, now));
@@ -22,11 +22,8 @@ export function ClockOutControls({ record, now, isOnline, isFromEarlierDate }) {
     : { tone: 'success', icon: 'stopwatch-outline', title: t('working.title', { duration }) };
 
   async function clockOut() {
-    const { workedMinutes } = await clockAttendance.mutateAsync({
-      action: 'out',
-      branchId: record.branchId,
-    });
-    toast.showSuccess(t('clockedOutAfter', { duration: formatDuration(workedMinutes) }));
+    await recordClockOut(record);
+    toast.showSuccess(t('clockedOutAfter', { duration }));
   }
 
   return (
@@ -39,7 +36,6 @@ export function ClockOutControls({ record, now, isOnline, isFromEarlierDate }) {
         variant="outline"
         icon="log-out-outline"
         label={t('clockOut')}
-        disabled={!isOnline}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog

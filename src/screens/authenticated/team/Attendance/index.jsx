@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryState, StatTiles, SummarySkeleton } from '../../../../components';
+import { Notice, QueryState, StatTiles } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { HistoryCard } from '../../../../containers/lists/HistoryCard';
 import { getPresetRange } from '../../../../domain/dates';
@@ -10,7 +10,7 @@ import {
   useAttendanceSummary,
 } from '../../../../hooks/attendance';
 import { useCurrentStaff } from '../../../../hooks/session';
-import { usePullToRefresh } from '../../../../hooks/sync';
+import { useIsOnline, usePullToRefresh } from '../../../../hooks/sync';
 import { useDates } from '../../../../hooks/useDates';
 import { useRefetchAfterSync } from '../../../../hooks/useRefetchAfterSync';
 import { ClockCard } from './ClockCard';
@@ -22,31 +22,36 @@ export function AttendanceScreen() {
   const summary = useAttendanceSummary(getPresetRange('thisMonth', today));
   const history = useAttendanceRecords({ staff: useCurrentStaff().id });
   const refresh = usePullToRefresh(summary.refetch);
+  const hasHistory = useIsOnline() || summary.data !== undefined;
   useRefetchAfterSync(ATTENDANCE_KEY);
 
   return (
     <AppScreen title={t('title')} refresh={refresh}>
-      <QueryState query={summary} skeleton={<SummarySkeleton />}>
-        {({ openRecord, dayCount, workedMinutes }) => (
-          <>
-            <ClockCard openRecord={openRecord} />
-            <StatTiles
-              items={[
-                { label: t('daysThisMonth'), value: dayCount },
-                { label: t('hoursThisMonth'), value: formatDuration(workedMinutes) },
-              ]}
-            />
-            <HistoryCard
-              title={t('history.title')}
-              icon="calendar-outline"
-              query={history}
-              RowComponent={DayRow}
-              emptyTitle={t('history.emptyTitle')}
-              emptyMessage={t('history.emptyMessage')}
-            />
-          </>
-        )}
-      </QueryState>
+      <ClockCard />
+      {hasHistory ? (
+        <QueryState query={summary}>
+          {({ dayCount, workedMinutes }) => (
+            <>
+              <StatTiles
+                items={[
+                  { label: t('daysThisMonth'), value: dayCount },
+                  { label: t('hoursThisMonth'), value: formatDuration(workedMinutes) },
+                ]}
+              />
+              <HistoryCard
+                title={t('history.title')}
+                icon="calendar-outline"
+                query={history}
+                RowComponent={DayRow}
+                emptyTitle={t('history.emptyTitle')}
+                emptyMessage={t('history.emptyMessage')}
+              />
+            </>
+          )}
+        </QueryState>
+      ) : (
+        <Notice tone="neutral" icon="calendar-outline" message={t('history.offline')} />
+      )}
     </AppScreen>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../../../components';
 import { calculateDistanceM } from '../../../../domain/team/distance';
-import { useClockAttendance } from '../../../../hooks/attendance';
+import { useClockActions } from '../../../../hooks/attendance';
 import { useAdapters } from '../../../../hooks/runtime';
 import { useDates } from '../../../../hooks/useDates';
 
@@ -13,7 +13,7 @@ export function useClockIn(branch) {
   const toast = useToast();
   const { formatTime } = useDates();
   const { haptics, location } = useAdapters();
-  const clockAttendance = useClockAttendance();
+  const { recordClockIn } = useClockActions();
   const [rejection, setRejection] = useState(null);
 
   function showRejection(nextRejection) {
@@ -27,12 +27,7 @@ export function useClockIn(branch) {
       showRejection({ distanceM });
       return;
     }
-    const record = await clockAttendance.mutateAsync({
-      action: 'in',
-      branchId: branch.id,
-      lat,
-      lng,
-    });
+    const record = await recordClockIn({ lat, lng });
     toast.showSuccess(t('clockedInAt', { time: formatTime(record.clockIn) }));
   }
 

@@ -22,7 +22,11 @@ function Person({ record, onPress }) {
 
   return (
     <Touchable
-      accessibilityLabel={joinDetails([staffName, t('working.since', { time: times.clockIn })])}
+      accessibilityLabel={joinDetails([
+        staffName,
+        t('working.since', { time: times.clockIn }),
+        record.isSentLate && t('sentLate'),
+      ])}
       onPress={onPress}
       style={styles.person}
     >
@@ -32,6 +36,11 @@ function Person({ record, onPress }) {
           {staffName}
         </Text>
         <Text variant="meta">{times.clockIn}</Text>
+        {record.isSentLate && (
+          <Text variant="meta" color="warning" align="center">
+            {t('sentLate')}
+          </Text>
+        )}
       </Column>
     </Touchable>
   );

@@ -21,7 +21,10 @@ export function useAccessCheck() {
     const changedStaff = { ...staff, ...changes };
     const { data } = await refetch({ throwOnError: true });
     const blockedShifts = data.pages[0].items.filter(
-      (shift) => shift.cashierId === staff.id && !canSellInBranch(changedStaff, shift.branchId),
+      (shift) =>
+        !shift.isShared &&
+        shift.cashierId === staff.id &&
+        !canSellInBranch(changedStaff, shift.branchId),
     );
     const remainsAdmin = changedStaff.active && hasPermission(changedStaff, 'manageTeam');
     const isSelfDemotion = staff.id === currentStaffId && !remainsAdmin;

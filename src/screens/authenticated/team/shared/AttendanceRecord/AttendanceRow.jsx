@@ -18,6 +18,7 @@ export function AttendanceRow({ record, showBranch, ...rowProps }) {
         formatClockTimes(times, t),
         showBranch && branchName,
         record.addedById && t('added'),
+        record.isSentLate && t('sentLate'),
         isCorrected && t('corrected'),
       ])}
       trailing={<HoursPill record={record} />}

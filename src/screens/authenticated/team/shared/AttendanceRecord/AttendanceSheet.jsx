@@ -40,6 +40,27 @@ function CorrectionCard({ correction, timeZone }) {
   );
 }
 
+function SentLateNotice({ record, timeZone }) {
+  const { t } = useTranslation('attendance');
+  const { formatDateTime } = useDates();
+  const describeArrival = (key, instant) =>
+    instant && t(key, { time: formatDateTime(instant, timeZone) });
+  const sentences = [
+    describeArrival('record.clockInReceived', record.clockInReceivedAt),
+    describeArrival('record.clockOutReceived', record.clockOutReceivedAt),
+    t('record.deviceTime'),
+  ];
+
+  return (
+    <Notice
+      tone="warning"
+      icon="cloud-upload-outline"
+      title={t('sentLate')}
+      message={sentences.filter(Boolean).join(' ')}
+    />
+  );
+}
+
 export function AttendanceSheet({ record, ...sheetProps }) {
   const { t } = useTranslation('attendance');
   const { formatDate, formatDuration } = useDates();
@@ -55,6 +76,7 @@ export function AttendanceSheet({ record, ...sheetProps }) {
       {record.status === 'missing_clock_out' && (
         <Notice tone="warning" title={t('missingClockOut')} message={t('record.countsNoHours')} />
       )}
+      {record.isSentLate && <SentLateNotice record={record} timeZone={timeZone} />}
       {record.addedById && (
         <Notice
           tone="primary"

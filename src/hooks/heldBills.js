@@ -1,0 +1,24 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { useActiveBranch } from './branches';
+import { useRuntime } from './runtime';
+
+/** Returns the bills that this device holds for the active branch, oldest first. */
+export function useHeldBills() {
+  const branchId = useActiveBranch()?.id;
+  const heldBills = useStore(useRuntime().cartStore, (state) => state.heldBills);
+  return useMemo(
+    () => heldBills.filter((bill) => bill.branchId === branchId),
+    [heldBills, branchId],
+  );
+}
+
+export function useHeldBillActions() {
+  const { holdCart, resumeBill, removeBills } = useRuntime().cartStore.getState();
+  return {
+    holdCart,
+    resumeBill: (bill) => resumeBill(bill.cart.clientId),
+    discardBill: (bill) => removeBills((other) => other === bill),
+  };
+}

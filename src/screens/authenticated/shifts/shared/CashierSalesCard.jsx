@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import { RankedBars, SectionCard } from '../../../../components';
+
+/** Shows nothing for a personal shift, whose summary lists nobody. */
+export function CashierSalesCard({ shift }) {
+  const { t } = useTranslation('shifts');
+  const { cashierSales = [] } = shift.adjustedSummary;
+  const items = cashierSales.map(({ cashierId, name, transactionCount, salesTotal }) => ({
+    key: cashierId,
+    label: name,
+    value: salesTotal,
+    detail: t('shared.saleCount', { count: transactionCount }),
+  }));
+
+  if (items.length === 0) return null;
+  return (
+    <SectionCard title={t('shared.salesTitle')} icon="people-outline">
+      <RankedBars items={items} />
+    </SectionCard>
+  );
+}
