@@ -24,6 +24,7 @@ from klimis.database.engine import create_database_engine, create_session_factor
 from klimis.database.watchdog import DatabaseWatchdog
 from klimis.devices.router import router as devices_router
 from klimis.entries.router import router as entries_router
+from klimis.expenses.router import router as expenses_router
 from klimis.exports.router import router as exports_router
 from klimis.http.admission import RequestSlots, admit_request
 from klimis.http.body_limit import BodyLimitMiddleware
@@ -40,6 +41,7 @@ from klimis.pages.rendering import static_files
 from klimis.pages.router import router as pages_router
 from klimis.payroll.router import router as payroll_router
 from klimis.queue.router import router as queue_router
+from klimis.reports.profit.router import router as profit_router
 from klimis.reports.router import router as reports_router
 from klimis.schemas import ErrorRead
 from klimis.settings import Settings
@@ -63,12 +65,14 @@ ROUTERS = (
     customers_router,
     devices_router,
     entries_router,
+    expenses_router,
     exports_router,
     health_router,
     imports_router,
     live_router,
     pages_router,
     payroll_router,
+    profit_router,
     queue_router,
     reports_router,
     shift_details_router,

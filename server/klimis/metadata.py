@@ -12,6 +12,7 @@ import klimis.catalog.models
 import klimis.customers.models
 import klimis.database.history
 import klimis.devices.models
+import klimis.expenses.models
 import klimis.payroll.day_models
 import klimis.payroll.models
 import klimis.payroll.terms_models

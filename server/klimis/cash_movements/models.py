@@ -18,6 +18,7 @@ class CashDirection(StrEnum):
 
 class CashCategory(StrEnum):
     EXPENSE = auto()
+    STOCK_PURCHASE = auto()
     BANK_DEPOSIT = auto()
     CASH_REPLENISHMENT = auto()
     REFUND = auto()

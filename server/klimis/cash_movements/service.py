@@ -14,6 +14,7 @@ from klimis.staff.models import Staff
 CATEGORY_DIRECTIONS = {
     CashCategory.CASH_REPLENISHMENT: CashDirection.IN,
     CashCategory.EXPENSE: CashDirection.OUT,
+    CashCategory.STOCK_PURCHASE: CashDirection.OUT,
     CashCategory.BANK_DEPOSIT: CashDirection.OUT,
     CashCategory.REFUND: CashDirection.OUT,
     CashCategory.TIP_PAYOUT: CashDirection.OUT,

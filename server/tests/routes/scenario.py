@@ -5,7 +5,7 @@ from klimis.business.models import Restore
 from klimis.catalog.models import Service
 from klimis.clock import get_current_time
 from klimis.roles import Role
-from tests.support import attendance, auth, corrections, payroll, queue, reviews, sales
+from tests.support import attendance, auth, corrections, payroll, profit, queue, reviews, sales
 from tests.support.bookings import Calendar
 from tests.support.counter import put_pin
 from tests.support.responses import get_success_body
@@ -35,6 +35,7 @@ class Scenario:
         self._add_team_records()
         self._add_bookings()
         self._add_payslips()
+        self._add_expenses()
 
     def _add_counters(self, other_branch):
         self.counter = self.shop.add_counter()
@@ -90,6 +91,11 @@ class Scenario:
         self.adjustment_id = uuid4()
         payroll.post_adjustment(self.admin, draft, id=self.adjustment_id).raise_for_status()
         self.draft_payslip = payroll.get_payslip(self.admin, draft)
+
+    def _add_expenses(self):
+        self.expense = profit.add_expense(self.shop)
+        profit.put_expense_category(self.admin, self.cash_movement, "supplies").raise_for_status()
+        profit.set_fee_rates(self.admin, salesTaxPct=0.5)
 
     def build_sale(self):
         return sales.build_sale(

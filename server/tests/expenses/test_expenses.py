@@ -1,0 +1,50 @@
+from uuid import uuid4
+
+from tests.support.profit import add_expense, build_expense, get_profit, list_expenses
+from tests.support.reports import build_range
+from tests.support.responses import get_success_body, list_values
+from tests.support.sales import record_cash_movement
+
+
+def test_retry_stores_one_expense(shop, admin):
+    body = build_expense(shop)
+
+    statuses = [admin.post("/expenses", json=body).status_code for _ in range(2)]
+
+    assert (statuses, get_profit(shop)["expenseTotal"]) == ([201, 200], 3_000_000)
+
+
+def test_late_retry_does_not_bring_back_a_deleted_expense(shop, admin):
+    expense = add_expense(shop)
+    admin.delete(f"/expenses/{expense['id']}").raise_for_status()
+
+    add_expense(shop, id=expense["id"])
+
+    assert list_expenses(shop) == []
+
+
+def test_expense_moves_to_another_date(shop, admin):
+    expense = add_expense(shop, date="2025-03-31")
+
+    admin.patch(f"/expenses/{expense['id']}", json={"date": "2025-04-02"}).raise_for_status()
+
+    assert list_values(list_expenses(shop, "2025-01-01", "2025-12-31"), "date") == ["2025-04-02"]
+
+
+def test_unknown_branch_is_rejected(shop, admin):
+    assert admin.post("/expenses", json=build_expense(shop, branchId=uuid4())).status_code == 404
+
+
+def test_pages_hold_each_entered_and_drawer_expense_once(shop, admin, cashier, shift):
+    for amount in (1, 2, 3):
+        add_expense(shop, amount=amount)
+        record_cash_movement(cashier, shift, amount=amount * 10)
+    params = build_range(shop.today) | {"limit": 4}
+
+    first_page = get_success_body(admin.get("/expenses", params=params))
+    last_page = get_success_body(
+        admin.get("/expenses", params=params | {"cursor": first_page["nextCursor"]})
+    )
+
+    amounts = list_values(first_page["items"] + last_page["items"], "amount")
+    assert (sorted(amounts), last_page["nextCursor"]) == ([1, 2, 3, 10, 20, 30], None)
