@@ -38,9 +38,10 @@ export function createDrawer() {
 
 /**
  * Returns the `{openingCash, cashDifference}` that the stored shift `shiftId` must report.
+ * If the drawer was counted more than once for it, `countedCash` selects the count.
  * `failedIds` holds the ids of the entries that were discarded or still await review.
  */
-export function describeShift({ events }, { shiftId, mergedShiftIds, failedIds }) {
+export function describeShift({ events }, { shiftId, countedCash, mergedShiftIds, failedIds }) {
   const isRecorded = (event) =>
     (mergedShiftIds[event.shiftId] ?? event.shiftId) === shiftId && !failedIds.has(event.id);
   const openings = events.filter((event) => event.type === 'opening' && isRecorded(event));
@@ -48,13 +49,12 @@ export function describeShift({ events }, { shiftId, mergedShiftIds, failedIds }
   const opening = openings.find((event) => event.sessionIndex === sessionIndex);
 
   const laterEvents = events.slice(events.indexOf(opening));
-  const countIndex = laterEvents.findLastIndex(
-    (event) => event.type === 'count' && isRecorded(event),
-  );
-  if (countIndex === -1) return { openingCash: opening.cash, cashDifference: null };
+  const counts = laterEvents.filter((event) => event.type === 'count' && isRecorded(event));
+  const count = counts.findLast(({ cash }) => cash === countedCash) ?? counts.at(-1);
+  if (!count) return { openingCash: opening.cash, cashDifference: null };
 
   const cashDifference = laterEvents
-    .slice(0, countIndex)
+    .slice(0, laterEvents.indexOf(count))
     .filter((event) => event.type === 'move' && !isRecorded(event))
     .reduce((sum, move) => sum + move.amount, 0);
   return { openingCash: opening.cash, cashDifference };

@@ -29,6 +29,8 @@ const mapBy = (records, key, getValue) =>
 
 const mapShifts = (getValue) => mapBy(stored.shifts, 'id', getValue);
 
+const getCountedCash = (shift) =>
+  (shift.adjustments.find((item) => item.isLatestCount) ?? shift).countedCash;
 const findDrawer = (shift) => devices.find(({ cashierId }) => cashierId === shift.cashierId).drawer;
 const listPaidSales = () => stored.sales.filter((sale) => sale.status === 'paid');
 const listAcceptedSales = () => confirmedSales.filter((sale) => !failedIds.has(sale.clientId));
@@ -93,7 +95,12 @@ test('each kind of event happened', () => {
 test("each shift's opening cash and difference are those of its physical drawer", () => {
   const mergedShiftIds = Object.assign({}, ...devices.map((device) => device.mergedShiftIds));
   const expectedFigures = mapShifts((shift) =>
-    describeShift(findDrawer(shift), { shiftId: shift.id, mergedShiftIds, failedIds }),
+    describeShift(findDrawer(shift), {
+      shiftId: shift.id,
+      countedCash: getCountedCash(shift),
+      mergedShiftIds,
+      failedIds,
+    }),
   );
 
   expect(

@@ -126,3 +126,23 @@ def test_sale_made_and_voided_after_the_count_lists_both_moves(
     closed_shift = close_shift(cashier, shift, closedAt=get_past_time(17))
 
     assert [row["cashAfterCount"] for row in closed_shift["adjustments"]] == [50_000, -50_000]
+
+
+@pytest.mark.parametrize(("closing_hour", "recount_hour"), [(14, 20), (20, 14)])
+def test_count_made_during_the_next_shift_does_not_apply(
+    shop, cashier, shift, record_entry, get_past_time, closing_hour, recount_hour
+):
+    counts = {14: 100_000, 20: 450_000}
+    close_shift(
+        shop.admin,
+        shift,
+        counted_cash=counts[closing_hour],
+        closedAt=get_past_time(closing_hour),
+        reason="The phone is offline",
+    )
+    open_shift(cashier, shop.branch, openedAt=get_past_time(15))
+    recount = {"countedCash": counts[recount_hour], "closedAt": get_past_time(recount_hour)}
+
+    record_entry("close_shift", recount | {"shiftId": shift["id"]})
+
+    assert get_shift(cashier, shift)["adjustedSummary"]["cashDifference"] == 0

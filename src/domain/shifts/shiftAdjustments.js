@@ -17,7 +17,7 @@ function describeEffect(adjustment, t) {
   const translate = (key, amount) => t(`shifts:adjustments.effects.${key}`, { amount });
   if (kind === 'recount') {
     return joinDetails([
-      translate(isLatestCount ? 'latestCount' : 'earlierCount'),
+      translate(isLatestCount ? 'latestCount' : 'unusedCount'),
       cashAmount !== 0 && translate('changed', formatSignedRupiah(cashAmount)),
     ]);
   }

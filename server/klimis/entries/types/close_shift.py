@@ -12,6 +12,7 @@ from klimis.reviews.payloads import parse_payload
 from klimis.reviews.resolution import can_resolve_review, mark_review_recorded
 from klimis.roles import ADMIN_OR_CASHIER
 from klimis.shift_closing import service
+from klimis.shift_closing.recount import should_apply_recount
 from klimis.shift_closing.summary import update_adjusted_summary
 from klimis.shift_details.schemas import ShiftDetailRead
 from klimis.shift_details.service import build_shift_detail
@@ -48,7 +49,7 @@ def find_closed_shift(context: RequestContext, review: Review) -> Shift | None:
 
 
 def store_reviewed_close(context: RequestContext, review: Review) -> Shift:
-    """On a closed shift the review is a recount, and the count that was made last applies."""
+    """On a closed shift the review is a recount."""
     values = parse_payload(review, ShiftClose, {})
     shift = get_or_create_shift(context, review)
     if not shift.is_closed:
@@ -60,7 +61,7 @@ def store_reviewed_close(context: RequestContext, review: Review) -> Shift:
             closed_at=review.created_at,
         )
         resolve_close_reviews(context, shift)
-    elif shift.is_after_count(review.created_at):
+    elif should_apply_recount(context, shift, recounted_at=review.created_at):
         shift.recounted_cash = values.counted_cash
         shift.counted_at = review.created_at
         update_adjusted_summary(context, shift)
