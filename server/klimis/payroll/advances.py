@@ -29,7 +29,7 @@ def create_advance(
     )
     if advance.business_date > today:
         raise AdvanceInFutureError
-    if advance.instalment:
+    if "instalment" in values.model_fields_set:
         get_or_create_settings(context.session, staff).advance_instalment = advance.instalment
     context.session.add(advance)
     context.session.flush()

@@ -165,13 +165,6 @@ class PayslipDetailRead(PayslipRead):
     shift_id: UUID | None = Field(default=None, description="The shift whose drawer paid it.")
 
 
-class TeamDraftRead(ApiModel):
-    id: UUID
-    staff_id: UUID
-    staff_name: str
-    net_pay: int
-
-
 class TeamDraftsRead(ApiModel):
-    items: list[TeamDraftRead] = Field(description="The drafts for the period.")
+    items: list[PayslipRead] = Field(description="The drafts for the period.")
     other_drafts: list[PayslipRead] = Field(description="Each one prevented a new draft.")

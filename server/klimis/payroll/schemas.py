@@ -79,7 +79,8 @@ class AdvanceCreate(ApiModel):
     id: UUID = Field(default_factory=uuid4)
     amount: Annotated[Amount, Field(gt=0)]
     instalment: Annotated[Amount, Field(gt=0)] | None = Field(
-        default=None, description="Becomes the person's `advanceInstalment`."
+        default=None,
+        description="If present, even as null, becomes the person's `advanceInstalment`.",
     )
     note: LongText = ""
     business_date: BusinessDate | None = Field(default=None, description="By default today.")

@@ -11,7 +11,6 @@ from klimis.payroll.payslip_schemas import (
     PayPeriod,
     PayslipCreate,
     PayslipRead,
-    TeamDraftRead,
     TeamDraftsRead,
 )
 from klimis.payroll.periods import Period
@@ -35,19 +34,15 @@ def create_team_drafts(context: RequestContext, *, values: PayPeriod) -> TeamDra
     for staff in context.session.scalars(select(Staff).order_by(Staff.name, Staff.id)).all():
         if not is_employed(context, staff, period):
             continue
-        stored_draft = find_draft(context, staff_id=staff.id)
-        if stored_draft and stored_draft.period != period:
-            result.other_drafts.append(PayslipRead.model_validate(stored_draft))
+        if stored_draft := find_draft(context, staff_id=staff.id):
+            drafts = result.items if stored_draft.period == period else result.other_drafts
+            drafts.append(PayslipRead.model_validate(stored_draft))
             continue
 
         draft_values = PayslipCreate(staff_id=staff.id, **values.model_dump())
-        draft = stored_draft or create_draft(context, values=draft_values)[0]
-        breakdown = calculate_draft(context, draft).breakdown
-        if stored_draft or breakdown.has_earnings:
-            fields = {"id": draft.id, "staff_id": staff.id, "staff_name": staff.name}
-            result.items.append(
-                TeamDraftRead.model_validate(fields | {"net_pay": breakdown.net_pay})
-            )
+        draft, _ = create_draft(context, values=draft_values)
+        if calculate_draft(context, draft).breakdown.has_earnings:
+            result.items.append(PayslipRead.model_validate(draft))
         else:
             delete_draft(context, payslip_id=draft.id)
     return result

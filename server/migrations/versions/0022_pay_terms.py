@@ -23,5 +23,5 @@ def upgrade() -> None:
             USING (business_id = (SELECT get_caller_business_id()));
             CREATE POLICY admin ON {table_name} USING ((SELECT is_admin()));
             CREATE POLICY owner_reads ON {table_name} FOR SELECT
-            USING (staff_id = (SELECT get_caller_id()));
+            USING (staff_id = (SELECT get_caller_id()) AND (SELECT NOT is_counter()));
         """)

@@ -3,7 +3,7 @@ from functools import partial
 import pytest
 import time_machine
 
-from tests.support.attendance import OPENING_TIME
+from tests.support.attendance import OPENING_TIME, add_day
 from tests.support.sales import record_cash_movement
 
 
@@ -30,3 +30,13 @@ def record_tip_payout(cashier, shift, barber):
 def create_tipped_sale(create_sale, barber):
     """Record a haircut that earns the barber 20,000 commission and a 10,000 tip."""
     return partial(create_sale, tipAmount=10_000, tipBarberId=barber.id)
+
+
+@pytest.fixture
+def record_wage_payout(cashier, shift, barber):
+    return partial(record_cash_movement, cashier, shift, category="wage_payout", staffId=barber.id)
+
+
+@pytest.fixture
+def attend_day(shop, admin, barber):
+    return partial(add_day, admin, barber, shop.branch)

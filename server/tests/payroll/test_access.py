@@ -109,3 +109,11 @@ def test_policies_reject_a_new_adjustment_of_a_paid_payslip(shop, admin, payslip
         session.add(adjustment)
         with pytest.raises(ProgrammingError, match="row-level security"):
             session.flush()
+
+
+@pytest.mark.usefixtures("payslip")
+def test_policies_hide_an_operators_own_pay_from_a_counter(shop, barber):
+    with shop.add_counter().select_operator(barber).open_sql_session() as session:
+        counts = {session.scalar(text(f"SELECT count(*) FROM {name}")) for name in PAY_TABLES}
+
+    assert counts == {0}

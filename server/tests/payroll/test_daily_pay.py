@@ -4,7 +4,16 @@ import pytest
 
 from klimis.branches.models import Branch
 from tests.support.attendance import BRANCH_COORDINATES, record_work_period
-from tests.support.payroll import APRIL, FEBRUARY, MARCH, pay_period, set_pay_rates
+from tests.support.payroll import (
+    APRIL,
+    FEBRUARY,
+    MARCH,
+    create_draft,
+    pay_period,
+    post_payment,
+    set_pay_rates,
+)
+from tests.support.statements import record_read_row_counts
 
 
 @pytest.fixture
@@ -80,3 +89,17 @@ def test_new_allowance_does_not_apply_to_earlier_periods(admin, barber, attend_d
     set_pay_rates(admin, barber, daily_allowance=25_000)
 
     assert pay_period(admin, barber, APRIL)["netPay"] == 0
+
+
+def test_payment_reads_no_attendance_of_paid_periods(app, admin, barber, attend_day):
+    set_pay_rates(admin, barber, daily_allowance=25_000, dailyMinimum=80_000)
+    for day in range(10, 20):
+        attend_day(f"2025-02-{day}")
+    pay_period(admin, barber, FEBRUARY)
+    draft = create_draft(admin, barber)
+
+    with record_read_row_counts(app, "attendance") as row_counts:
+        post_payment(admin, draft).raise_for_status()
+
+    # The planner can read a row to find the end of an index.
+    assert sum(row_counts) < 10

@@ -14,6 +14,7 @@ from hypothesis.stateful import (
 from klimis.sales_summaries.rebuild import rebuild_summaries
 from tests.support import corrections, payroll, sales
 from tests.support import shop_machine as machine
+from tests.support.pay_machine import PayMachine, payment_inputs
 from tests.support.reports import build_range, get_report, list_export_rows, sum_field
 from tests.support.shop_machine import ShopMachine
 from tests.support.summaries import read_summaries
@@ -27,7 +28,7 @@ correction_inputs = {
 }
 
 
-class CorrectionMachine(ShopMachine):
+class CorrectionMachine(PayMachine):
     @property
     def paid_sales(self):
         return [sale for sale in self.tracked_sales if not sale.is_void]
@@ -38,6 +39,11 @@ class CorrectionMachine(ShopMachine):
         first_sales = [self.record_sale(**inputs) for inputs in batch]
         for sale in first_sales[1:]:
             self.refund_items(sale, qty=1, method=data.draw(machine.methods))
+        for sale, inputs in zip(first_sales, batch, strict=True):
+            self.attend_day(sale.barber_index, inputs["age"])
+        self.record_advance(barber_index=0, amount=50_000, instalment=20_000)
+        self.pay_wages()
+        self.pay_team(**data.draw(st.fixed_dictionaries(payment_inputs)))
         self.pay_all_barbers()
         self.start_next_shift()
         for sale in first_sales[:2]:
@@ -129,7 +135,7 @@ class CorrectionMachine(ShopMachine):
         for index, barber in enumerate(self.barbers):
             outstanding = payroll.get_pay_summary(barber, barber)["netBalance"]
             earned = self.bonuses[index] + sum(sale.earnings[index] for sale in self.paid_sales)
-            assert self.paid[index] + outstanding == earned
+            assert self.paid[index] + outstanding == earned + self.sum_daily_pay(index)
 
     def check_points(self):
         for index, customer in enumerate(self.customers):

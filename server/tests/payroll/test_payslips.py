@@ -187,3 +187,20 @@ def test_list_filters_by_person_and_status(admin, barber, cashier):
     response = admin.get("/payslips", params={"staff": barber.id, "status": "paid"})
 
     assert [item["id"] for item in response.json()["items"]] == [payslip["id"]]
+
+
+def test_draft_and_its_payment_use_the_new_name(admin, barber):
+    draft = create_draft(admin, barber)
+
+    admin.patch(f"/staff/{barber.id}", json={"name": "Dimas Pratama"}).raise_for_status()
+
+    assert admin.get("/payslips").json()["items"][0]["staffName"] == "Dimas Pratama"
+    assert post_payment(admin, draft).json()["staffName"] == "Dimas Pratama"
+
+
+def test_paid_payslip_keeps_the_name_at_payment(admin, barber):
+    payslip = pay_period(admin, barber)
+
+    admin.patch(f"/staff/{barber.id}", json={"name": "Dimas Pratama"}).raise_for_status()
+
+    assert get_payslip(admin, payslip)["staffName"] == "Dimas"

@@ -41,3 +41,10 @@ def build_missed_day(member, branch, **fields):
         "clockOut": "2025-03-02T17:00:00+07:00",
         "reason": "Phone was broken",
     } | fields
+
+
+def add_day(admin, member, branch, day):
+    """Record that `member` attended on `day`, in the hour before `OPENING_TIME`'s time of day."""
+    times = {"clockIn": f"{day}T08:00:00+07:00", "clockOut": f"{day}T08:30:00+07:00"}
+    body = build_missed_day(member, branch, **times)
+    return get_success_body(admin.post("/attendance", json=body))

@@ -1,6 +1,8 @@
 from uuid import uuid4
 
+from klimis.payroll.terms import calculate_top_up
 from tests.support.responses import get_success_body
+from tests.support.sync import pull_page
 
 FEBRUARY = ("2025-02-01", "2025-02-28")
 MARCH = ("2025-03-01", "2025-03-31")
@@ -59,3 +61,19 @@ def void_advance(admin, advance):
 
 def get_pay_summary(member, payee):
     return get_success_body(member.get(f"/staff/{payee.id}/pay"))
+
+
+def create_team_drafts(admin, period=MARCH):
+    period_from, period_to = period
+    body = {"periodFrom": period_from, "periodTo": period_to}
+    return get_success_body(admin.post("/payslips/batch", json=body))
+
+
+def pull_wage_balances(member):
+    return pull_page(member)["wageBalances"]
+
+
+def calculate_due_wage(balance):
+    """Return what a device with an empty outbox offers once the barber's day has ended."""
+    top_up = calculate_top_up(balance["dailyMinimum"], balance["commission"]) - balance["paidTopUp"]
+    return max(balance["unpaidAmount"] + (top_up if balance["paysTopUp"] else 0), 0)

@@ -65,7 +65,7 @@ class ShopMachine(RuleBasedStateMachine):
         self.tracked_sales = []
         # Keyed by shift id.
         self.drawers = {}
-        # Keyed by barber index. `paid` holds payslips, tip payouts and advances.
+        # Keyed by barber index. `paid` holds payslips, payouts and advances.
         self.bonuses = Counter()
         self.paid = Counter()
         self.open_shift(openedAt=get_current_time() - MAX_AGE)
@@ -129,7 +129,7 @@ class ShopMachine(RuleBasedStateMachine):
 
     @rule(
         target=cash_movements,
-        category=st.sampled_from(["salary_advance", "tip_payout"]),
+        category=st.sampled_from(["salary_advance", "tip_payout", "wage_payout"]),
         barber_index=barber_indexes,
         amount=amounts,
         age=ages,
@@ -154,11 +154,14 @@ class ShopMachine(RuleBasedStateMachine):
         draft = payroll.create_draft(self.admin, self.barbers[barber_index], period)
         if bonus:
             payroll.post_adjustment(self.admin, draft, amount=bonus).raise_for_status()
-        response = payroll.post_payment(self.admin, payroll.get_payslip(self.admin, draft))
-        net_pay = get_success_body(response)["netPay"]
-        assert net_pay >= 0
         self.bonuses[barber_index] += bonus
+        self.pay_draft(barber_index, payroll.get_payslip(self.admin, draft))
+
+    def pay_draft(self, barber_index, draft, **fields):
+        net_pay = get_success_body(payroll.post_payment(self.admin, draft, **fields))["netPay"]
+        assert net_pay >= 0
         self.paid[barber_index] += net_pay
+        return net_pay
 
     @precondition(lambda self: len(self.drawers) < MAX_SHIFT_COUNT)
     @rule()
