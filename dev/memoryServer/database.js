@@ -16,6 +16,7 @@ const COLLECTIONS = [
   'stockLevels',
   'reviews',
   'openAttendance',
+  'wageBalances',
 ];
 
 /** Records by collection, each stamped with the version of its last change. */
@@ -48,6 +49,7 @@ export function createDatabase() {
       business: getRecords('business', sinceVersion)[0] ?? null,
       ...Object.fromEntries(COLLECTIONS.map((name) => [name, getRecords(name, sinceVersion)])),
       openAttendance: getRecords('openAttendance'),
+      wageBalances: getRecords('wageBalances'),
       tombstones: COLLECTIONS.flatMap((name) => listRows(name, sinceVersion))
         .filter((row) => !row.record)
         .map(({ collection, id }) => ({ collection, id })),

@@ -1,4 +1,5 @@
 import { useApiMutation, useApiQuery, usePagedQuery } from './requests';
+import { SHIFTS_KEY } from './shifts';
 import { useCreateRecord } from './useCreateRecord';
 
 /** @typedef {import('../api/schema').components['schemas']['PayRatesUpdate']} PayRatesUpdate */
@@ -22,8 +23,8 @@ export function useCommissionLines(staffId, { from, to }) {
   return usePagedQuery(buildQueryOptions(`/staff/${staffId}/commission-lines`, { from, to }));
 }
 
-export function usePaySummary(staffId) {
-  return useApiQuery(buildQueryOptions(`/staff/${staffId}/pay`));
+export function usePaySummary(staffId, options) {
+  return useApiQuery({ ...buildQueryOptions(`/staff/${staffId}/pay`), ...options });
 }
 
 export function useTips(staffId) {
@@ -54,6 +55,36 @@ export function useUpdatePayRates(staffId) {
   );
 }
 
+export function useUpdatePaySettings(staffId) {
+  return usePayrollMutation((apiClient, changes) =>
+    apiClient.patch(`/staff/${staffId}/pay-settings`, changes),
+  );
+}
+
+export function useAdvances(staffId) {
+  return usePagedQuery(buildQueryOptions(`/staff/${staffId}/advances`));
+}
+
+export function useCreateAdvance(staffId) {
+  return useCreateRecord(`/staff/${staffId}/advances`, { invalidates: [PAYROLL_KEY] });
+}
+
+export function useVoidAdvance(advanceId) {
+  return usePayrollMutation((apiClient, body) =>
+    apiClient.post(`/advances/${advanceId}/void`, body),
+  );
+}
+
+export function useCreateTeamPayslips() {
+  return usePayrollMutation((apiClient, period) => apiClient.post('/payslips/batch', period));
+}
+
+export function useUpdatePayslip(payslipId) {
+  return usePayrollMutation((apiClient, changes) =>
+    apiClient.patch(`/payslips/${payslipId}`, changes),
+  );
+}
+
 export function useCreatePayslip() {
   return useCreateRecord('/payslips', { invalidates: [PAYROLL_KEY] });
 }
@@ -63,10 +94,11 @@ export function useDeletePayslip(payslipId) {
 }
 
 export function usePayPayslip(payslipId) {
-  return usePayrollMutation(
+  return useApiMutation({
     /** @param {PayslipPayment} payment */
-    (apiClient, payment) => apiClient.post(`/payslips/${payslipId}/pay`, payment),
-  );
+    request: (apiClient, payment) => apiClient.post(`/payslips/${payslipId}/pay`, payment),
+    invalidates: [PAYROLL_KEY, SHIFTS_KEY],
+  });
 }
 
 export function useAddAdjustment(payslipId) {

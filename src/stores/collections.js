@@ -19,6 +19,7 @@ export const COLLECTIONS = {
   transactions: { chunkSize: 8, getKey: (sale) => sale.clientId },
   cashMovements: { chunkSize: 200 },
   refunds: { chunkSize: 8 },
+  wageBalances: { chunkSize: 10, isSentWhole: true },
   stockLevels: { chunkSize: 200, getKey: (level) => `${level.branchId}/${level.serviceId}` },
   reviews: { chunkSize: 10 },
   /** The recorded sales of this device. */

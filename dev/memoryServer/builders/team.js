@@ -1,4 +1,4 @@
-import { BRANCH_ID, BUSINESS_ID, defineBuilder } from './defaults';
+import { BRANCH_ID, BUSINESS_ID, defineBuilder, getToday } from './defaults';
 
 export const buildStaff = defineBuilder(({ role = 'barber' }) => ({
   businessId: BUSINESS_ID,
@@ -21,3 +21,19 @@ export const ADMIN = buildStaff({ name: 'Hendra', role: 'admin' });
 export const CASHIER = buildStaff({ name: 'Sari', role: 'cashier' });
 
 export const BARBER = buildStaff({ name: 'Agus', role: 'barber' });
+
+export const buildWageBalance = defineBuilder(() => ({
+  staffId: BARBER.id,
+  branchId: BRANCH_ID,
+  businessDate: getToday(),
+  serviceCount: 0,
+  tips: 0,
+  unpaidAmount: 0,
+  commission: 0,
+  dailyMinimum: 0,
+  paidTopUp: 0,
+  lastClockIn: null,
+  paysTopUp: false,
+  isClockedOut: false,
+  entryIds: [],
+}));

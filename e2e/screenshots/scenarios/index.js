@@ -10,6 +10,7 @@ import { FORMS_SCENARIO } from './forms';
 import { GUEST_SCENARIO } from './guest';
 import { LATE_SHIFT_SCENARIO } from './lateShifts';
 import { NEW_BUSINESS_SCENARIO } from './newBusiness';
+import { PAY_SCENARIO } from './pay';
 import { REVIEW_SCENARIO } from './reviews';
 import { RESTORE_SCENARIO } from './restore';
 import { SHARED_DRAWER_SCENARIO } from './sharedDrawer';
@@ -28,6 +29,7 @@ export const SCENARIOS = {
   admin: ADMIN_SCENARIO,
   'new-business': NEW_BUSINESS_SCENARIO,
   corrections: CORRECTIONS_SCENARIO,
+  'pay-rules': PAY_SCENARIO,
   reviews: REVIEW_SCENARIO,
   'late-shifts': LATE_SHIFT_SCENARIO,
   'shared-drawer': SHARED_DRAWER_SCENARIO,

@@ -9,6 +9,7 @@ import { PayslipFormScreen } from '../../screens/authenticated/team/PayslipForm'
 import { PayslipsScreen } from '../../screens/authenticated/team/Payslips';
 import { StaffScreen } from '../../screens/authenticated/team/Staff';
 import { StaffFormScreen } from '../../screens/authenticated/team/StaffForm';
+import { TeamPayslipsFormScreen } from '../../screens/authenticated/team/TeamPayslipsForm';
 
 export const TEAM_SCREENS = {
   AttendanceCorrection: AttendanceCorrectionScreen,
@@ -22,4 +23,5 @@ export const TEAM_SCREENS = {
   Payslips: PayslipsScreen,
   Staff: StaffScreen,
   StaffForm: StaffFormScreen,
+  TeamPayslipsForm: TeamPayslipsFormScreen,
 };

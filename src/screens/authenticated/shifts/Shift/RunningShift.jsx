@@ -9,6 +9,7 @@ import { DrawerCard } from '../shared/DrawerCard';
 import { MovementsCard } from '../shared/MovementsCard';
 import { ReviewNotice } from '../shared/ReviewNotice';
 import { SalesCard } from '../shared/SalesCard';
+import { useStartClosing } from '../shared/useStartClosing';
 import { CommissionRow } from './CommissionRow';
 import { OtherOpenShifts } from './OtherOpenShifts';
 
@@ -17,6 +18,7 @@ const DIRECTION_ICONS = { in: 'arrow-down', out: 'arrow-up' };
 export function RunningShift({ shift, ...screenProps }) {
   const { t } = useTranslation('shifts');
   const navigation = useNavigation();
+  const startClosing = useStartClosing();
 
   const footer = (
     <Row align="stretch">
@@ -25,7 +27,7 @@ export function RunningShift({ shift, ...screenProps }) {
         variant="outline"
         icon="lock-closed-outline"
         label={t('close.title')}
-        onPress={() => navigation.navigate('CloseShift', { shiftId: shift.id })}
+        onPress={() => startClosing(shift.id)}
       />
       {shift.summary.transactionCount === 0 && (
         <Button flex label={t('open.startSelling')} onPress={() => navigation.navigate('Pos')} />

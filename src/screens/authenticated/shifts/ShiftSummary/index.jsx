@@ -17,6 +17,7 @@ import { DrawerCard } from '../shared/DrawerCard';
 import { MovementsCard } from '../shared/MovementsCard';
 import { ReviewNotice } from '../shared/ReviewNotice';
 import { SalesCard } from '../shared/SalesCard';
+import { useStartClosing } from '../shared/useStartClosing';
 import { Adjustments } from './Adjustments';
 import { CommissionCard } from './CommissionCard';
 import { ComparisonCard } from './ComparisonCard';
@@ -53,8 +54,9 @@ function SummaryCards({ shift }) {
   );
 }
 
-function ShiftSummary({ query, navigation }) {
+function ShiftSummary({ query }) {
   const { t } = useTranslation('shifts');
+  const startClosing = useStartClosing();
   const shift = query.data;
   const subtitle = useBranchSubtitle(shift.branchId);
   const document = useShiftSummaryDocument(shift);
@@ -68,7 +70,7 @@ function ShiftSummary({ query, navigation }) {
           variant="outline"
           icon="lock-closed-outline"
           label={t(shift.status === 'open' ? 'close.title' : 'close.enterCount')}
-          onPress={() => navigation.navigate('CloseShift', { shiftId: shift.id })}
+          onPress={() => startClosing(shift.id)}
         />
       )}
     </>
@@ -81,11 +83,11 @@ function ShiftSummary({ query, navigation }) {
   );
 }
 
-export function ShiftSummaryScreen({ navigation, route }) {
+export function ShiftSummaryScreen({ route }) {
   const { t } = useTranslation('shifts');
   const query = useShiftDetail(route.params.shiftId);
   useRefetchAfterSync(SHIFTS_KEY);
 
   if (!query.data) return <LoadingScreen title={t('summary.title')} query={query} />;
-  return <ShiftSummary query={query} navigation={navigation} />;
+  return <ShiftSummary query={query} />;
 }

@@ -9,6 +9,7 @@ export function VoidMovementAction({ movement, recipientName, onVoided }) {
   const { t } = useTranslation('corrections');
   const toast = useToast();
   const voidCashMovement = useVoidCashMovement(movement.id);
+  const isPayslipPayment = movement.category === 'payslip_payment';
 
   async function confirmVoid(reason) {
     await voidCashMovement.mutateAsync({ reason });
@@ -25,7 +26,7 @@ export function VoidMovementAction({ movement, recipientName, onVoided }) {
       message={
         recipientName
           ? t('movementVoid.payoutMessage', { name: recipientName })
-          : t('movementVoid.message')
+          : t(isPayslipPayment ? 'movementVoid.payslipMessage' : 'movementVoid.message')
       }
       reasonLabel={t('common:reason')}
       cancelLabel={t('keep')}

@@ -5,4 +5,6 @@ export const CASH_CATEGORY_STYLES = {
   refund: { icon: 'arrow-undo-outline', tone: 'danger' },
   tip_payout: { icon: 'heart-outline', tone: 'primary' },
   salary_advance: { icon: 'person-outline', tone: 'primary' },
+  wage_payout: { icon: 'cut-outline', tone: 'primary' },
+  payslip_payment: { icon: 'document-text-outline', tone: 'primary' },
 };

@@ -5,7 +5,7 @@ import { formatRupiah } from '../../../../domain/money';
 
 export function BalanceCard({ summary, children }) {
   const { t } = useTranslation('payroll');
-  const { netBalance, rates } = summary;
+  const { netBalance, rates, topUpBalance, wagePayoutBalance } = summary;
   const hasRates = rates.monthlyBasePay > 0 || rates.dailyAllowance > 0;
 
   return (
@@ -19,7 +19,14 @@ export function BalanceCard({ summary, children }) {
       </Column>
       <Divider />
       <AmountRow label={t('lines.commission')} amount={summary.commissionBalance} />
-      <AmountRow label={t('pay.tipBalance')} amount={summary.tipBalance} />
+      {topUpBalance !== 0 && <AmountRow label={t('lines.topUp')} amount={topUpBalance} />}
+      <AmountRow
+        label={t(wagePayoutBalance === 0 ? 'pay.tipBalance' : 'lines.tips')}
+        amount={summary.tipBalance}
+      />
+      {wagePayoutBalance !== 0 && (
+        <AmountRow label={t('lines.wagePayouts')} amount={-wagePayoutBalance} />
+      )}
       <AmountRow label={t('pay.advanceBalance')} amount={-summary.advanceBalance} />
       {children}
     </Card>

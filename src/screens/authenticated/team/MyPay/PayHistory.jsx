@@ -1,7 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { HistoryCard } from '../../../../containers/lists/HistoryCard';
-import { usePayCorrections, usePayouts, usePayslips, useTips } from '../../../../hooks/payroll';
+import {
+  useAdvances,
+  usePayCorrections,
+  usePayouts,
+  usePayslips,
+  useTips,
+} from '../../../../hooks/payroll';
+import { AdvanceRow } from './AdvanceRow';
 import { PayCorrectionRow, PayoutRow, PayslipRow, TipRow } from './historyRows';
 
 export function PayHistory({ payee }) {
@@ -9,6 +16,7 @@ export function PayHistory({ payee }) {
   const payslips = usePayslips({ staff: payee.id });
   const tips = useTips(payee.id);
   const payouts = usePayouts(payee.id);
+  const advances = useAdvances(payee.id);
   const corrections = usePayCorrections(payee.id);
 
   return (
@@ -29,6 +37,14 @@ export function PayHistory({ payee }) {
         emptyTitle={t('list.emptyTitle')}
         emptyMessage={t('pay.noPayslipsMessage')}
       />
+      {advances.items.length > 0 && (
+        <HistoryCard
+          title={t('advance.listTitle')}
+          icon="card-outline"
+          query={advances}
+          RowComponent={AdvanceRow}
+        />
+      )}
       {(payee.performsServices || tips.items.length > 0) && (
         <HistoryCard
           title={t('lines.tips')}

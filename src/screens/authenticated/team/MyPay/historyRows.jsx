@@ -57,7 +57,7 @@ export function PayoutRow({ item: payout }) {
       icon="cash-outline"
       tone="warning"
       title={translateEnum(t, 'pay.categories', payout.category)}
-      subtitle={joinDetails([formatDay(payout.businessDate), payout.note])}
+      subtitle={joinDetails([formatDay(payout.wageDate ?? payout.businessDate), payout.note])}
       value={formatRupiah(payout.amount)}
       trailing={payout.payslipId && <SettledPill />}
     />

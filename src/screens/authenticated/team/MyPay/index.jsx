@@ -6,7 +6,10 @@ import { PAYROLL_KEY, usePaySummary } from '../../../../hooks/payroll';
 import { usePullToRefresh } from '../../../../hooks/sync';
 import { useRefetchAfterSync } from '../../../../hooks/useRefetchAfterSync';
 import { PayRatesCard } from '../shared/PayRatesCard/PayRatesCard';
+import { UnpaidPeriodsNotice } from '../shared/UnpaidPeriodsNotice';
 import { usePayee } from '../shared/usePayee';
+import { VoidedSalesCard } from '../shared/VoidedSalesCard';
+import { AdminActions } from './AdminActions';
 import { BalanceCard } from './BalanceCard';
 import { PayHistory } from './PayHistory';
 
@@ -18,7 +21,6 @@ export function MyPayScreen({ navigation, route }) {
   const refresh = usePullToRefresh(query.refetch);
   useRefetchAfterSync(PAYROLL_KEY);
 
-  const openCommission = () => navigation.navigate('Commission', { staffId: payee.id });
   const openPayslipForm = () => navigation.navigate('PayslipForm', { staffId: payee.id });
 
   return (
@@ -33,17 +35,11 @@ export function MyPayScreen({ navigation, route }) {
         {(summary) => (
           <>
             <BalanceCard summary={summary}>
-              {!isSelf && payee.performsServices && (
-                <Button
-                  size="small"
-                  variant="soft"
-                  icon="bar-chart-outline"
-                  label={t('pay.openCommission')}
-                  onPress={openCommission}
-                />
-              )}
+              {!isSelf && <AdminActions payee={payee} summary={summary} />}
             </BalanceCard>
-            <PayRatesCard staffId={payee.id} staffName={payee.name} rates={summary.rates} />
+            <UnpaidPeriodsNotice periods={summary.unpaidPeriods} />
+            <VoidedSalesCard sales={summary.voidedSales} />
+            <PayRatesCard staffId={payee.id} staffName={payee.name} summary={summary} />
             <PayHistory payee={payee} />
           </>
         )}

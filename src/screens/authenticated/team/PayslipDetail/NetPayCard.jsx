@@ -32,6 +32,7 @@ export function NetPayCard({ payslip }) {
               {t('payslip.payment', { date: formatDateTime(paidAt), name: paidByName })}
             </Text>
           )}
+          {payslip.shiftId !== null && <Text variant="meta">{t('wages.fromDrawer')}</Text>}
         </Column>
       </Column>
       {carriedForward > 0 && (

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmDialog, Notice, OfflineNotice, useToast } from '../../../../components';
-import { formatRupiah } from '../../../../domain/money';
+import { Button, Notice, OfflineNotice, useToast } from '../../../../components';
 import { usePayPayslip } from '../../../../hooks/payroll';
 import { useIsOnline } from '../../../../hooks/sync';
+import { PaymentDialog } from './PaymentDialog';
 
 const isNetPayChange = (error) => error?.code === 'net_pay_changed';
 
@@ -16,11 +16,13 @@ export function PaymentFooter({ payslip, onOutdated }) {
   // Fixed when the dialog opens, so that a refetch cannot change the amount being confirmed.
   const [expectedNetPay, setExpectedNetPay] = useState(null);
   const name = payslip.staffName;
+  const needsAnswer = payslip.earlierAmounts !== null && payslip.earlierPay === null;
 
-  async function confirmPayment() {
+  async function confirmPayment(shiftId) {
     try {
-      await payPayslip.mutateAsync({ expectedNetPay });
-      toast.showSuccess(t('payment.done', { name }));
+      const paid = await payPayslip.mutateAsync({ expectedNetPay, shiftId });
+      if (paid.shiftId === shiftId) toast.showSuccess(t('payment.done', { name }));
+      else toast.showInfo(t(paid.shiftId ? 'payment.storedDrawer' : 'payment.storedOutside'));
     } catch (error) {
       if (!isNetPayChange(error)) throw error;
       await onOutdated();
@@ -33,19 +35,17 @@ export function PaymentFooter({ payslip, onOutdated }) {
       {isNetPayChange(payPayslip.error) && (
         <Notice tone="danger" title={t('payment.rejected')} message={payPayslip.error.message} />
       )}
+      {needsAnswer && <Notice tone="warning" message={t('earlierPay.required')} />}
       <Button
         icon="checkmark-circle-outline"
         label={t('payment.button')}
-        disabled={!isOnline}
+        disabled={!isOnline || needsAnswer}
         onPress={() => setExpectedNetPay(payslip.breakdown.netPay)}
       />
       {expectedNetPay !== null && (
-        <ConfirmDialog
-          tone="success"
-          icon="cash-outline"
-          title={t('payment.title', { name, amount: formatRupiah(expectedNetPay) })}
-          message={t('payment.message')}
-          confirmLabel={t('payment.confirm')}
+        <PaymentDialog
+          payslip={payslip}
+          netPay={expectedNetPay}
           onConfirm={confirmPayment}
           onClose={() => setExpectedNetPay(null)}
         />

@@ -1,15 +1,20 @@
-import { buildCorrectionsSection } from '../../../../domain/team/payCorrections';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../../components';
 import { ConfirmedAction } from '../../../../containers/forms/ConfirmedAction';
 import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToast';
-import { buildPayslipSections } from '../../../../domain/team/payslip';
-import { useDeletePayslip } from '../../../../hooks/payroll';
+import { buildCorrectionsSection } from '../../../../domain/team/payCorrections';
+import { buildPayslipSections, listSkippedPeriods } from '../../../../domain/team/payslip';
+import { useDeletePayslip, usePaySummary } from '../../../../hooks/payroll';
+import { FuturePeriodNotice } from '../shared/FuturePeriodNotice';
 import { PayRatesCard } from '../shared/PayRatesCard/PayRatesCard';
+import { UnpaidPeriodsNotice } from '../shared/UnpaidPeriodsNotice';
+import { VoidedSalesCard } from '../shared/VoidedSalesCard';
 import { AdjustmentsCard } from './AdjustmentsCard';
+import { EarlierPayCard } from './EarlierPayCard';
 import { LinesCard } from './LinesCard';
 import { NetPayCard } from './NetPayCard';
+import { RemainingDebtCard } from './RemainingDebtCard';
 
 function DeleteDraftAction({ payslip }) {
   const { t } = useTranslation('payroll');
@@ -38,17 +43,23 @@ export function PayslipContents({ payslip }) {
   const { staffId, staffName, breakdown, adjustments } = payslip;
   const { earnings, deductions } = buildPayslipSections(breakdown, t);
   const isDraft = payslip.status === 'draft';
+  const { data: summary } = usePaySummary(staffId, { enabled: isDraft });
 
   return (
     <>
       <NetPayCard payslip={payslip} />
-      {isDraft && breakdown.earlierCommission > 0 && (
+      {isDraft && <FuturePeriodNotice period={payslip} />}
+      {isDraft && summary && <UnpaidPeriodsNotice periods={listSkippedPeriods(summary, payslip)} />}
+      {payslip.earlierAmounts && <EarlierPayCard draft={payslip} />}
+      {isDraft && !payslip.earlierAmounts && breakdown.earlierCommission > 0 && (
         <Notice message={t('payslip.earlierCommissionNotice')} />
       )}
       <LinesCard icon="trending-up-outline" section={earnings} />
       {deductions.lines.length > 0 && (
         <LinesCard icon="trending-down-outline" section={deductions} />
       )}
+      <VoidedSalesCard sales={payslip.voidedSales} />
+      {isDraft && <RemainingDebtCard draft={payslip} lastWorkDate={summary?.settings.employedTo} />}
       {payslip.corrections.length > 0 && (
         <LinesCard
           icon="create-outline"
@@ -60,7 +71,7 @@ export function PayslipContents({ payslip }) {
       )}
       {isDraft && (
         <>
-          <PayRatesCard staffId={staffId} staffName={staffName} rates={breakdown} />
+          {summary && <PayRatesCard staffId={staffId} staffName={staffName} summary={summary} />}
           <DeleteDraftAction payslip={payslip} />
         </>
       )}

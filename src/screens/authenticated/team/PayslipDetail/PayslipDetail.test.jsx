@@ -7,7 +7,12 @@ import {
   pressButton,
   pressControl,
 } from '../../../../test/interactions';
-import { buildDraft, buildPaidPayslip, PAY_CORRECTION } from '../../../../test/payroll';
+import {
+  buildDraft,
+  buildPaidPayslip,
+  buildPayslipStubs,
+  PAY_CORRECTION,
+} from '../../../../test/payroll';
 import { renderScreen } from '../../../../test/renderScreen';
 import { PayslipDetailScreen } from '.';
 
@@ -23,7 +28,7 @@ const ADJUSTED_DRAFT = buildDraft({
 async function renderPayslip(payslip = buildDraft(), options = {}) {
   const view = await renderScreen(PayslipDetailScreen, {
     params: { payslipId: payslip.id },
-    stubs: { [DETAIL_ROUTE]: payslip },
+    stubs: buildPayslipStubs(payslip),
     ...options,
   });
   await screen.findByText('Net pay');
@@ -34,7 +39,7 @@ async function renderPayslip(payslip = buildDraft(), options = {}) {
 function stubChange(server, route, nextPayslip) {
   server.stubRoute(route, () => {
     server.stubRoute(DETAIL_ROUTE, nextPayslip);
-    return {};
+    return nextPayslip;
   });
 }
 
@@ -100,7 +105,7 @@ test('confirms the amount that the dialog opened with, despite a refetch', async
   await pressButton('Mark as paid');
 
   await screen.findByText('Paid');
-  expect(server.getRequests(PAY_ROUTE)[0].body).toEqual({ expectedNetPay: 500_000 });
+  expect(server.getRequests(PAY_ROUTE)[0].body).toEqual({ expectedNetPay: 500_000, shiftId: null });
 });
 
 test('shows the new amounts when the server rejects an outdated net pay', async () => {

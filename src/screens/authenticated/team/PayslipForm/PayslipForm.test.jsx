@@ -45,3 +45,15 @@ test('offers the existing draft instead of a second one', async () => {
 
   expect(getCurrentRoute().params).toEqual({ payslipId: 'payslip-7' });
 });
+
+test('names skipped dates as unpaid, and offers them next', async () => {
+  const skipped = { periodFrom: '2025-01-01', periodTo: '2025-01-03' };
+  const { server } = await renderForm({ paidThrough: '2025-01-10', unpaidPeriods: [skipped] });
+  await screen.findByText(/Not paid yet: 1–3 Jan/);
+
+  await pressButton('Create draft');
+
+  await waitFor(() =>
+    expect(server.getRequests('POST /payslips')).toMatchObject([{ body: skipped }]),
+  );
+});

@@ -7,13 +7,16 @@ import { suggestPayPeriod } from '../../../../domain/team/payslip';
 import { useCreatePayslip } from '../../../../hooks/payroll';
 import { useDates } from '../../../../hooks/useDates';
 import { useSubmit } from '../../../../hooks/useSubmit';
-import { PeriodFields } from './PeriodFields';
+import { PeriodFields } from '../shared/PeriodFields';
+import { UnpaidPeriodsNotice } from '../shared/UnpaidPeriodsNotice';
 
-export function PeriodForm({ payee, summary: { paidThrough, draftId }, onOpenDraft }) {
+export function PeriodForm({ payee, summary, onOpenDraft }) {
   const { t } = useTranslation('payroll');
   const dates = useDates();
   const createPayslip = useCreatePayslip();
-  const { from, to } = suggestPayPeriod(paidThrough, dates.today);
+  const { paidThrough, unpaidPeriods, draftId } = summary;
+  const paidThroughKey = unpaidPeriods.length > 0 ? 'form.lastPaidDate' : 'form.paidThrough';
+  const { from, to } = suggestPayPeriod(summary, dates.today);
   const form = useForm({ defaultValues: { periodFrom: from, periodTo: to } });
   const { isSubmitting } = form.formState;
   const hasOtherDraft = draftId !== null && !isSubmitting && !createPayslip.isSuccess;
@@ -43,11 +46,12 @@ export function PeriodForm({ payee, summary: { paidThrough, draftId }, onOpenDra
           title={payee.name}
           subtitle={
             paidThrough
-              ? t('form.paidThrough', { date: dates.formatDate(paidThrough) })
+              ? t(paidThroughKey, { date: dates.formatDate(paidThrough) })
               : t('form.firstPayslip')
           }
         />
       </Card>
+      <UnpaidPeriodsNotice periods={unpaidPeriods} />
       {hasOtherDraft ? (
         <Notice tone="warning" message={t('form.draftExists', { name: payee.name })} />
       ) : (

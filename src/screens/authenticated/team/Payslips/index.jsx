@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OptionSheet, SegmentedControl } from '../../../../components';
+import { Button, OptionSheet, SegmentedControl } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { translateEnum } from '../../../../domain/enums';
 import { compareNames, joinDetails } from '../../../../domain/text';
@@ -38,6 +38,13 @@ export function PayslipsScreen({ navigation }) {
       title={t('list.title')}
       scroll={false}
       action={{ label: t('common:add'), icon: 'add', onPress: choosePayee }}
+      footer={
+        <Button
+          icon="people-outline"
+          label={t('team.button')}
+          onPress={() => navigation.navigate('TeamPayslipsForm')}
+        />
+      }
       toolbar={
         <SegmentedControl
           options={VIEWS.map((value) => ({ value, label: t(`list.views.${value}`) }))}

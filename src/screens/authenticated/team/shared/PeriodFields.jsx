@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChipRow, DateField, FormCard } from '../../../../components';
 import { getPresetRange } from '../../../../domain/dates';
 import { useDates } from '../../../../hooks/useDates';
+import { FuturePeriodNotice } from './FuturePeriodNotice';
 
 const PRESETS = ['last7Days', 'thisMonth', 'lastMonth'];
 
@@ -45,6 +46,7 @@ export function PeriodFields({ form: { control, setValue } }) {
           validate: (date, values) => date >= values.periodFrom || t('dateRange.endsBeforeStart'),
         }}
       />
+      <FuturePeriodNotice period={{ periodFrom, periodTo }} />
     </FormCard>
   );
 }
