@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 
 import {
   buildCustomerIndex,
+  compareByValue,
   getAbsenceCutoff,
   searchCustomers,
 } from '../domain/customers/customerSearch';
@@ -20,7 +21,8 @@ function getCustomerIndex(recordsStore, customers) {
 }
 
 /**
- * Searches the customers on this device. `absentDayCount` keeps those not seen for that long.
+ * Searches the customers on this device. `absentDayCount` keeps those not seen for that long,
+ * the most valuable first.
  * While `isPaused`, pulled changes are ignored, so a hidden screen adds no work to a sale.
  */
 export function useCustomerSearch({ query, archived, absentDayCount, isPaused = false }) {
@@ -32,6 +34,7 @@ export function useCustomerSearch({ query, archived, absentDayCount, isPaused = 
   return useMemo(() => {
     const lastSeenBy = absentDayCount && getAbsenceCutoff(clock.getNow(), absentDayCount);
     const index = getCustomerIndex(recordsStore, customers);
-    return searchCustomers(index, { query, archived, lastSeenBy });
+    const matches = searchCustomers(index, { query, archived, lastSeenBy });
+    return absentDayCount ? matches.sort(compareByValue) : matches;
   }, [clock, recordsStore, customers, query, archived, absentDayCount]);
 }

@@ -35,6 +35,13 @@ export function useUpdateCustomer(customerId) {
   });
 }
 
+export function useRecordMessage(customerId) {
+  return useApiMutation({
+    request: (apiClient) => apiClient.post(`/customers/${customerId}/messages`),
+    applyResponse: (records, customer) => records.putRecord('customers', customer),
+  });
+}
+
 export function useDeleteCustomer(customerId) {
   return useDeleteRecord('customers', customerId);
 }

@@ -68,3 +68,53 @@ export function buildReport(overrides) {
     ...overrides,
   };
 }
+
+/** Returns an open flag on a sale with a 40,000 discount. */
+export function buildActivityEvent(overrides) {
+  return {
+    id: 'event-1',
+    type: 'large_discount',
+    staffId: CASHIER.id,
+    staffName: CASHIER.name,
+    branchId: BRANCH.id,
+    shiftId: 'shift-1',
+    recordType: 'sale',
+    recordId: 'sale-1',
+    recordName: 'B1-20250308-0007',
+    amount: 40_000,
+    reason: null,
+    changes: [],
+    flag: { status: 'open', dismissedByName: null },
+    businessDate: '2025-03-08',
+    createdAt: '2025-03-08T07:00:00Z',
+    ...overrides,
+  };
+}
+
+/** Returns Saturday 8 March 2025 at 15:00, with one branch. */
+export function buildToday({ branch, ...overrides } = {}) {
+  const clockIn = '2025-03-08T01:55:00Z';
+  return {
+    ...SALES,
+    asOf: '2025-03-08T08:00:00Z',
+    businessDate: '2025-03-08',
+    lastWeekSalesTotal: 500_000,
+    hours: [{ hour: 14, salesTotal: SALES.salesTotal, lastWeekSalesTotal: 500_000 }],
+    branches: [
+      {
+        ...SALES,
+        branchId: BRANCH.id,
+        name: BRANCH.name,
+        presentStaff: [{ staffId: BARBER.id, name: 'Dimas', performsServices: true, clockIn }],
+        waitingCount: 2,
+        inServiceCount: 1,
+        lastSyncedAt: '2025-03-08T06:40:00Z',
+        isSyncOld: false,
+        ...branch,
+      },
+    ],
+    flagCount: 0,
+    latestFlags: [],
+    ...overrides,
+  };
+}

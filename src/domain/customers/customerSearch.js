@@ -13,7 +13,8 @@ function createEntry(customer) {
     name,
     searchText: [name, ...phones].join(' '),
     isArchived: customer.archived,
-    lastSeenTime: Date.parse(customer.lastVisitAt ?? customer.createdAt),
+    // Someone who never visited is never absent.
+    lastSeenTime: customer.lastVisitAt ? Date.parse(customer.lastVisitAt) : Infinity,
   };
 }
 
@@ -63,7 +64,11 @@ function listSpellings(word) {
   return phone ? [word, phone] : [word];
 }
 
-/** A customer without a visit counts as seen on the day of their creation. */
+/** Puts the customers who have spent the most first, and then those with the most visits. */
+export function compareByValue(first, second) {
+  return second.totalSpent - first.totalSpent || second.visitCount - first.visitCount;
+}
+
 export function getAbsenceCutoff(now, dayCount) {
   return now.getTime() - dayCount * millisecondsInDay;
 }

@@ -18,11 +18,19 @@ export function getVoucherStatus(voucher, businessDate) {
   return 'active';
 }
 
+function findCustomerLimitError(voucher, customer) {
+  if (!voucher.oncePerCustomer) return null;
+  if (!customer) return 'voucher_requires_customer';
+  // A customer who is still in the outbox has no `usedVoucherIds`.
+  return customer.usedVoucherIds?.includes(voucher.id) ? 'voucher_already_used' : null;
+}
+
 /** Returns the code of the rule that forbids `voucher` on this sale, or null. */
-export function findVoucherError(voucher, { subtotal, businessDate }) {
+export function findVoucherError(voucher, { subtotal, businessDate, customer }) {
   if (!voucher) return 'voucher_not_found';
   if (!isKnownValue('VoucherKind', voucher.kind)) return 'voucher_unsupported';
   const status = getVoucherStatus(voucher, businessDate);
   if (status !== 'active') return `voucher_${status}`;
-  return subtotal < voucher.minSpend ? 'subtotal_below_min_spend' : null;
+  if (subtotal < voucher.minSpend) return 'subtotal_below_min_spend';
+  return findCustomerLimitError(voucher, customer);
 }

@@ -27,13 +27,14 @@ function getSalePayment({ method, splitCashAmount }) {
 /** Replaces the cart's contents with those of `sale`. */
 export function refillCart(cart, sale, catalog) {
   const { customerId = null, lines, manualDiscount, voucherId, pointsRedeemed = 0 } = sale;
+  const reason = sale.discountReason ?? undefined;
   const voucher = catalog.vouchers.find(({ id }) => id === voucherId) ?? null;
   const refilledCart = lines.reduce((result, line) => appendLine(result, line, catalog), {
     ...createCart(cart.clientId),
     barberId: findFirstBarberId(lines),
     customerId,
     resoldTicketIds: sale.queueTicketIds ?? [],
-    manualDiscount: manualDiscount > 0 ? { kind: 'amount', value: manualDiscount } : null,
+    manualDiscount: manualDiscount > 0 ? { kind: 'amount', value: manualDiscount, reason } : null,
     voucher,
     pointsRedeemed,
     pointValue: catalog.pointValue,

@@ -78,17 +78,17 @@ function revalidateCustomer(cart, { customer }) {
 }
 
 /** Returns the code of the rule that keeps `voucher` off `cart`, or null. */
-export function findCartVoucherError(cart, voucher, businessDate) {
+export function findCartVoucherError(cart, voucher, { businessDate, customer }) {
   const { subtotal, voucherDiscount } = calculateTotals({ ...cart, voucher });
-  const error = findVoucherError(voucher, { subtotal, businessDate });
+  const error = findVoucherError(voucher, { subtotal, businessDate, customer });
   return error ?? (voucherDiscount === 0 ? 'voucher_no_discount' : null);
 }
 
-function revalidateVoucher(cart, { vouchers, businessDate }) {
+function revalidateVoucher(cart, { vouchers, businessDate, customer }) {
   if (!cart.voucher) return cart;
   const name = cart.voucher.code;
   const voucher = vouchers.find(({ id }) => id === cart.voucher.id);
-  const reason = findCartVoucherError(cart, voucher, businessDate);
+  const reason = findCartVoucherError(cart, voucher, { businessDate, customer });
   if (reason) {
     const notice = { code: 'voucher_removed', name, reason, voucher };
     return addNotice({ ...cart, voucher: null }, notice);

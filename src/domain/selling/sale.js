@@ -27,6 +27,7 @@ export function buildSale({
       barberId,
     })),
     manualDiscount: totals.manualDiscount,
+    discountReason: cart.manualDiscount?.reason,
     voucherId: cart.voucher?.id ?? null,
     pointsRedeemed: cart.pointsRedeemed,
     total: totals.total,

@@ -43,6 +43,12 @@ export function applyEntry(records, { id, branchId, payload, record }) {
     ...voucher,
     usedCount: voucher.usedCount + 1,
   }));
+  if (payload.voucherId) {
+    records.updateRecord('customers', payload.customerId, (customer) => ({
+      ...customer,
+      usedVoucherIds: [...(customer.usedVoucherIds ?? []), payload.voucherId],
+    }));
+  }
   // Spent points go at once, so that they are not offered again. Earned ones wait for the server.
   if (payload.pointsRedeemed > 0) {
     records.updateRecord('customers', payload.customerId, (customer) => ({

@@ -2,7 +2,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RULES } from '../../../domain/limits';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { Button } from '../../atoms/Button/Button';
 import { Column } from '../../atoms/Column/Column';
@@ -10,7 +9,7 @@ import { IconTile } from '../../atoms/IconTile/IconTile';
 import { Row } from '../../atoms/Row/Row';
 import { Text } from '../../atoms/Text/Text';
 import { FormError } from '../../forms/FormError';
-import { TextField } from '../../forms/textFields';
+import { ReasonField } from '../../forms/ReasonField';
 import { TONE_ICONS } from '../Notice/Notice';
 import { Overlay } from '../Overlay/Overlay';
 import { OverlayScrollView } from '../Overlay/OverlayScrollView';
@@ -24,6 +23,7 @@ function OpenDialog({
   confirmLabel,
   cancelLabel,
   reasonLabel,
+  reasonSuggestions,
   onConfirm,
   onClose,
   children,
@@ -61,12 +61,11 @@ function OpenDialog({
           </Column>
           {children}
           {reasonLabel && (
-            <TextField
-              control={form.control}
+            <ReasonField
+              form={form}
               name="reason"
               label={reasonLabel}
-              icon="create-outline"
-              rules={RULES.reason}
+              suggestions={reasonSuggestions}
               onSubmit={submit}
             />
           )}
@@ -95,7 +94,7 @@ function OpenDialog({
 
 /**
  * Awaits `onConfirm(reason)` and then calls `onClose`. After a rejection the dialog stays open and
- * shows the error. `reasonLabel` adds a required text field.
+ * shows the error. `reasonLabel` adds a required text field, with `reasonSuggestions` as chips.
  */
 export function ConfirmDialog({ visible = true, ...dialogProps }) {
   return visible ? <OpenDialog {...dialogProps} /> : null;

@@ -1,21 +1,27 @@
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../../../components';
+import { formatRupiah } from '../../../../domain/money';
 import { useDates } from '../../../../hooks/useDates';
 import { CustomerRow } from '../shared/CustomerRow';
 
-export function AbsentCustomerRow({ customer, isMessaged, onMessage, onPress }) {
+export function AbsentCustomerRow({ customer, onMessage, onPress }) {
   const { t } = useTranslation('customers');
   const dates = useDates();
-  const { name, lastVisitAt } = customer;
-  const subtitle = lastVisitAt
-    ? t('lastVisit', { date: dates.formatDate(dates.getBusinessDate(lastVisitAt)) })
-    : t('noVisits');
+  const { name, lastVisitAt, lastMessagedAt, totalSpent } = customer;
+  const formatDate = (instant) => dates.formatDate(dates.getBusinessDate(instant));
+  // A message from before the last visit has done its job.
+  const isMessaged = Date.parse(lastMessagedAt) > Date.parse(lastVisitAt);
+  const details = [
+    t('lastVisit', { date: formatDate(lastVisitAt) }),
+    totalSpent > 0 && t('totalSpent', { amount: formatRupiah(totalSpent) }),
+    isMessaged && t('message.sentOn', { date: formatDate(lastMessagedAt) }),
+  ];
 
   return (
     <CustomerRow
       customer={customer}
-      subtitle={subtitle}
+      subtitle={details.filter(Boolean).join('\n')}
       trailing={null}
       onPress={onPress}
       action={

@@ -19,6 +19,7 @@ function renderCustomers({ role = 'cashier', ...records } = {}) {
   return renderScreen(CustomersScreen, {
     role,
     records: { customers: [BUDI, YOGA, FAJAR], ...records },
+    stubs: { [`POST /customers/${BUDI.id}/messages`]: { ...BUDI, lastMessagedAt: getPastTime(0) } },
   });
 }
 
@@ -125,11 +126,33 @@ test('does not offer an expired voucher', async () => {
   expect(screen.queryByText('HEMAT10')).toBeNull();
 });
 
-test('marks a customer whose draft was opened', async () => {
-  await renderCustomers();
+test('tells the server whose draft was opened', async () => {
+  const { server, sync } = await renderCustomers();
   await openDraftForBudi();
 
   await pressButton('Open in WhatsApp');
+  await sync();
 
-  expect(screen.getByLabelText('Message Budi Santoso again')).toBeOnTheScreen();
+  expect(server.getRequests(`POST /customers/${BUDI.id}/messages`)).toHaveLength(1);
+});
+
+test.each([
+  [3, 'Message Budi Santoso again'],
+  [50, 'Message Budi Santoso'],
+])('remembers only a message since the last visit (%i days ago)', async (dayCount, expected) => {
+  await renderCustomers({ customers: [{ ...BUDI, lastMessagedAt: getPastTime(dayCount) }] });
+
+  await pressControl('radio', 'Not seen 30 days');
+
+  expect(screen.getByLabelText(expected)).toBeOnTheScreen();
+});
+
+test('lists the absent customers who spent the most first', async () => {
+  const zaki = buildCustomer({ name: 'Zaki', totalSpent: 900_000, lastVisitAt: getPastTime(40) });
+  await renderCustomers({ customers: [{ ...BUDI, totalSpent: 450_000 }, zaki] });
+
+  await pressControl('radio', 'Not seen 30 days');
+
+  const labels = screen.getAllByLabelText(/^Message /).map(({ props }) => props.accessibilityLabel);
+  expect(labels).toEqual(['Message Zaki', 'Message Budi Santoso']);
 });

@@ -23,7 +23,6 @@ export function CustomersScreen({ navigation }) {
   const [query, setQuery] = useState('');
   const [filterName, setFilterName] = useState('all');
   const [recipient, setRecipient] = useState(null);
-  const [messagedIds, setMessagedIds] = useState([]);
   const filter = FILTERS[filterName];
   const customers = useCustomerSearch({ query, ...filter, isPaused: !isFocused });
   const listRef = useScrollReset(`${filterName} ${query}`);
@@ -40,7 +39,6 @@ export function CustomersScreen({ navigation }) {
     return (
       <AbsentCustomerRow
         customer={customer}
-        isMessaged={messagedIds.includes(customer.id)}
         onMessage={() => setRecipient(customer)}
         onPress={openDetail}
       />
@@ -95,11 +93,7 @@ export function CustomersScreen({ navigation }) {
         empty={renderEmptyState()}
       />
       {recipient && (
-        <CustomerMessageSheet
-          customer={recipient}
-          onDraftOpened={() => setMessagedIds([...messagedIds, recipient.id])}
-          onClose={() => setRecipient(null)}
-        />
+        <CustomerMessageSheet customer={recipient} onClose={() => setRecipient(null)} />
       )}
     </AppScreen>
   );

@@ -107,6 +107,12 @@ export function ValidityFields({ control, usedCount, onSubmit }) {
       />
       <SwitchField
         control={control}
+        name="oncePerCustomer"
+        label={t('oncePerCustomer')}
+        hint={t('form.oncePerCustomerHint')}
+      />
+      <SwitchField
+        control={control}
         name="active"
         label={t('common:active')}
         hint={t('form.activeHint')}

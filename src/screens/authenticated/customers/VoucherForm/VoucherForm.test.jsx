@@ -40,6 +40,7 @@ test('creates a percent voucher without limits', async () => {
     value: 12.5,
     minSpend: 0,
     maxUses: null,
+    oncePerCustomer: false,
   });
 });
 

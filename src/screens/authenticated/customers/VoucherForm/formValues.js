@@ -15,6 +15,7 @@ export function createFormValues(today) {
     validFrom: today,
     validTo: addDaysToDate(today, DEFAULT_VALIDITY_DAYS),
     maxUses: null,
+    oncePerCustomer: false,
     active: true,
   };
 }
@@ -27,6 +28,7 @@ export function convertToFormValues({
   validFrom,
   validTo,
   maxUses,
+  oncePerCustomer,
   active,
 }) {
   return {
@@ -38,6 +40,7 @@ export function convertToFormValues({
     validFrom,
     validTo,
     maxUses,
+    oncePerCustomer,
     active,
   };
 }

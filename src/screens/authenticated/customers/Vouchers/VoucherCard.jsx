@@ -35,6 +35,7 @@ export function VoucherCard({ voucher, onPress }) {
   const terms = joinDetails([
     t('discount', { discount: formatVoucherValue(voucher, i18n.language) }),
     minSpend > 0 && t('minSpend', { amount: formatRupiah(minSpend) }),
+    voucher.oncePerCustomer && t('oncePerCustomer'),
   ]);
   const validity =
     status === 'not_started'

@@ -10,12 +10,14 @@ import {
   FormSheet,
   Notice,
   TextField,
+  useToast,
 } from '../../../../components';
 import { getVoucherStatus } from '../../../../domain/customers/vouchers';
 import { RULES } from '../../../../domain/limits';
 import { formatRupiah } from '../../../../domain/money';
 import { formatPhone } from '../../../../domain/phone';
 import { useBusiness } from '../../../../hooks/business';
+import { useRecordMessage } from '../../../../hooks/customers';
 import { useAdapters } from '../../../../hooks/runtime';
 import { useDates } from '../../../../hooks/useDates';
 import { useSubmit } from '../../../../hooks/useSubmit';
@@ -36,9 +38,11 @@ function useOfferText(voucher) {
 }
 
 /** Drafts a WhatsApp message. The voucher's sentence is separate, so changing it keeps any edits. */
-export function CustomerMessageSheet({ customer, onDraftOpened, onClose }) {
+export function CustomerMessageSheet({ customer, onClose }) {
   const { t } = useTranslation('customers');
   const { sharing } = useAdapters();
+  const toast = useToast();
+  const recordMessage = useRecordMessage(customer.id);
   const { today } = useDates();
   const business = useBusiness();
   const vouchers = useVouchers().filter((voucher) => getVoucherStatus(voucher, today) === 'active');
@@ -52,7 +56,7 @@ export function CustomerMessageSheet({ customer, onDraftOpened, onClose }) {
   const submit = useSubmit(form, async ({ message }) => {
     const text = [message.trim(), offerText].filter(Boolean).join('\n\n');
     await sharing.openWhatsAppDraft({ phone, text });
-    onDraftOpened?.();
+    recordMessage.mutateAsync().catch(() => toast.showError(t('message.notRecorded', { name })));
     onClose();
   });
 

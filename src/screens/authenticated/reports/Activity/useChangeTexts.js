@@ -35,6 +35,7 @@ export function useChangeTexts(event) {
   }
 
   function formatNumberValue(field, value) {
+    if (field === 'daysOff') return t(`weekdays.${value}`);
     if (PERCENT_FIELD.test(field)) return formatPercent(value, i18n.language);
     if (RUPIAH_FIELD.test(field)) return formatRupiah(value);
     return Number.isInteger(value) ? formatNumber(value) : String(value);

@@ -8,11 +8,15 @@ import {
   Divider,
   MoneyField,
   PercentField,
+  ReasonField,
 } from '../../../../components';
 import { RULES } from '../../../../domain/limits';
 import { formatNumber, formatPercent, formatRupiah } from '../../../../domain/money';
+import { exceedsDiscountLimit } from '../../../../domain/selling/discountLimit';
 import { calculateTotals } from '../../../../domain/selling/pricing';
+import { useFlagLimits } from '../../../../hooks/business';
 import { useCart, useCartActions } from '../../../../hooks/cart';
+import { useReasonSuggestions } from '../../../../hooks/useReasonSuggestions';
 import { AdjustmentSheet } from './AdjustmentSheet';
 
 const DISCOUNT_KINDS = {
@@ -22,21 +26,23 @@ const DISCOUNT_KINDS = {
 
 /** Each kind has its own field, so switching kinds never reads rupiah as a percentage. */
 function getDefaultValues(discount) {
-  const { kind, value } = discount ?? { kind: 'amount', value: null };
-  return { kind, amount: null, percent: null, [kind]: value };
+  const { kind, value, reason = '' } = discount ?? { kind: 'amount', value: null };
+  return { kind, amount: null, percent: null, [kind]: value, reason };
 }
 
 export function DiscountSheet({ onClose }) {
   const { t, i18n } = useTranslation('pos');
   const cart = useCart();
   const { setManualDiscount } = useCartActions();
-  const { control, handleSubmit, setValue } = useForm({
-    defaultValues: getDefaultValues(cart.manualDiscount),
-  });
+  const { discountLimitPct } = useFlagLimits();
+  const reasons = useReasonSuggestions('discount');
+  const form = useForm({ defaultValues: getDefaultValues(cart.manualDiscount) });
+  const { control, handleSubmit, setValue } = form;
   const values = useWatch({ control });
   const { kind } = values;
   const { Field, presets, format } = DISCOUNT_KINDS[kind];
   const totals = calculateTotals({ ...cart, manualDiscount: { kind, value: values[kind] || 0 } });
+  const needsReason = exceedsDiscountLimit(totals, discountLimitPct);
   const subtotalText = formatRupiah(totals.subtotal);
   const aboveSubtotalMessage = t('discount.aboveSubtotal', { amount: subtotalText });
   const rules = {
@@ -45,7 +51,8 @@ export function DiscountSheet({ onClose }) {
   };
 
   function applyDiscount(value) {
-    setManualDiscount(value > 0 ? { kind, value } : null);
+    const reason = needsReason ? values.reason.trim() : undefined;
+    setManualDiscount(value > 0 ? { kind, value, reason } : null);
     onClose();
   }
 
@@ -86,6 +93,15 @@ export function DiscountSheet({ onClose }) {
         value={values[kind]}
         onChange={(value) => setValue(kind, value, { shouldValidate: true })}
       />
+      {needsReason && (
+        <ReasonField
+          form={form}
+          name="reason"
+          label={t('common:reason')}
+          suggestions={reasons}
+          onSubmit={submit}
+        />
+      )}
       <Divider />
       <AmountRow total label={t('discount.newTotal')} amount={totals.total} />
     </AdjustmentSheet>

@@ -5,17 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { Button, OptionSheet } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import { isSelectedBarberUncredited, needsBarber } from '../../../../domain/selling/cart';
+import { lacksDiscountReason } from '../../../../domain/selling/discountLimit';
 import { needsPrice } from '../../../../domain/selling/linePrices';
 import { calculateTotals } from '../../../../domain/selling/pricing';
+import { useFlagLimits } from '../../../../hooks/business';
 import { useCart, useCartActions, useCartGetter } from '../../../../hooks/cart';
 import { useBarbers } from '../../../../hooks/staff';
 import { listBarberOptions } from './barberOptions';
+import { DiscountReasonDialog } from './DiscountReasonDialog';
 import { LinePriceSheet } from './OpenPriceSheet';
 import { WhoServedSheet } from './WhoServedSheet';
 
 /**
  * Opens Payment. It first asks about a service without a barber, or a barber without a line, and
- * then for each open price that is missing.
+ * then for each open price and discount reason that is missing.
  */
 export function PayButton(buttonProps) {
   const { t } = useTranslation('pos');
@@ -24,6 +27,7 @@ export function PayButton(buttonProps) {
   const getCart = useCartGetter();
   const barbers = useBarbers();
   const { selectBarber } = useCartActions();
+  const { discountLimitPct } = useFlagLimits();
   const [question, setQuestion] = useState(null);
   const unassignedNames = cart.lines.filter(needsBarber).map((line) => line.name);
   const lacksBarber = unassignedNames.length > 0;
@@ -31,6 +35,7 @@ export function PayButton(buttonProps) {
 
   function openPayment() {
     if (getCart().lines.some(needsPrice)) setQuestion('price');
+    else if (lacksDiscountReason(getCart(), discountLimitPct)) setQuestion('discountReason');
     else navigation.navigate('Payment');
   }
 
@@ -72,6 +77,9 @@ export function PayButton(buttonProps) {
           onApplied={openPayment}
           onClose={() => setQuestion(null)}
         />
+      )}
+      {question === 'discountReason' && cart.manualDiscount && (
+        <DiscountReasonDialog onAnswered={openPayment} onClose={() => setQuestion(null)} />
       )}
     </>
   );

@@ -12,14 +12,14 @@ import { useRevalidationContext } from './useCartRevalidation';
 export function VoucherSheet({ onClose }) {
   const { t } = useTranslation('pos');
   const cart = useCart();
-  const { vouchers, businessDate, isOnline } = useRevalidationContext();
+  const { vouchers, businessDate, customer, isOnline } = useRevalidationContext();
   const { setVoucher } = useCartActions();
   const { describeReason } = useCartMessages();
   const { control, handleSubmit } = useForm({ defaultValues: { code: cart.voucher?.code ?? '' } });
 
   function validateCode(code) {
     const voucher = findVoucherByCode(vouchers, code);
-    const reason = findCartVoucherError(cart, voucher, businessDate);
+    const reason = findCartVoucherError(cart, voucher, { businessDate, customer });
     return reason === null || describeReason(reason, { voucher });
   }
 

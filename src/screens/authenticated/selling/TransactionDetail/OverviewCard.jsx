@@ -47,6 +47,9 @@ export function OverviewCard({ sale }) {
       <AmountRow label={t('detail.time')} value={formatInstant(sale.createdAt)} />
       <AmountRow label={t('receipt:customer')} value={sale.customerName ?? t('common:walkIn')} />
       <AmountRow label={t('receipt:cashier')} value={sale.cashierName} />
+      {sale.discountReason && (
+        <AmountRow label={t('activity:discountReason.label')} value={sale.discountReason} />
+      )}
       <AmountRow label={t('detail.reference')} value={getSaleReference(sale)} />
     </Card>
   );

@@ -37,6 +37,21 @@ test('saves an expense offline and sends it after reconnecting', async () => {
   ]);
 });
 
+test('an expense needs a reason', async () => {
+  const device = await renderForm('out');
+
+  expect(await saveMovement(device)).toEqual([]);
+  expect(screen.getByText('Say what the money was for.')).toBeOnTheScreen();
+});
+
+test("a chip fills in an expense's reason", async () => {
+  const device = await renderForm('out');
+
+  await pressControl('radio', 'Laundry');
+
+  expect(await saveMovement(device)).toMatchObject([{ note: 'Laundry' }]);
+});
+
 test.each(['Tip payout', 'Salary advance'])('requires a recipient for %s', async (category) => {
   const device = await renderForm('out');
 
@@ -60,7 +75,7 @@ test('drops the recipient when the category no longer takes one', async () => {
   await pressControl('radio', 'Salary advance');
   await pressControl('radio', BARBER.name);
 
-  await pressControl('radio', 'Expense');
+  await pressControl('radio', 'Bank deposit');
 
   expect(await saveMovement(device)).toMatchObject([{ staffId: null }]);
 });
@@ -70,7 +85,7 @@ test('stops requiring a recipient when the category no longer takes one', async 
   await pressControl('radio', 'Salary advance');
   await pressButton('Save');
 
-  await pressControl('radio', 'Expense');
+  await pressControl('radio', 'Bank deposit');
 
   expect(await saveMovement(device)).toHaveLength(1);
 });

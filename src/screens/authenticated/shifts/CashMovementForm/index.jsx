@@ -1,7 +1,7 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, FormCard, MoneyField, Notice, TextField } from '../../../../components';
+import { EmptyState, FormCard, MoneyField, Notice } from '../../../../components';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
 import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToast';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
@@ -13,6 +13,7 @@ import { useOutboxActions } from '../../../../hooks/sync';
 import { useNewRecordId } from '../../../../hooks/useNewRecordId';
 import { useSubmit } from '../../../../hooks/useSubmit';
 import { CategoryFields } from './CategoryFields';
+import { NoteField } from './NoteField';
 
 function CashMovementForm({ shift, direction }) {
   const { t } = useTranslation('shifts');
@@ -64,15 +65,7 @@ function CashMovementForm({ shift, direction }) {
         />
         {exceedsDrawer && <Notice tone="warning" message={t('movement.exceedsDrawer')} />}
         <CategoryFields control={control} direction={direction} />
-        <TextField
-          control={control}
-          name="note"
-          label={t('common:note')}
-          placeholder={t('common:optional')}
-          icon="create-outline"
-          rules={RULES.note}
-          onSubmit={submit}
-        />
+        <NoteField form={form} onSubmit={submit} />
       </FormCard>
     </FormScreen>
   );

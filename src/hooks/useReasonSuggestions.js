@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+
+/** Returns the usual reasons for a `discount`, an `expense`, or a `ticket` that ends unpaid. */
+export function useReasonSuggestions(subject) {
+  const { t } = useTranslation('activity');
+  return Object.values(t(`reasons.${subject}`, { returnObjects: true }));
+}
