@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import { sortNewestFirst } from '../domain/history';
 import { buildLocalShiftDetail } from '../domain/shifts/shiftSummary';
 import { findOpenShift, listLocalCashMovements, listLocalShifts } from '../sync/localRecords';
 import { useActiveBranch } from './branches';
@@ -57,6 +58,21 @@ export function useOpenShift() {
   const staffId = useCurrentStaff()?.id;
   const branchId = useActiveBranch()?.id;
   return findOpenShift(useLocalShifts(), { staffId, branchId });
+}
+
+/** Returns what the active branch's last closing left in the drawer, or null if that is unknown. */
+export function useLeftCash() {
+  const branchId = useActiveBranch().id;
+  const { data: serverClosing } = useApiQuery({
+    queryKey: [...SHIFTS_KEY, 'lastClosing'],
+    path: '/shifts/last-closing',
+    params: { branch: branchId },
+  });
+  const localShifts = useLocalShifts().filter((shift) => shift.branchId === branchId);
+  const closings = [serverClosing, ...localShifts].filter((each) =>
+    Number.isFinite(each?.leftCash),
+  );
+  return sortNewestFirst(closings, 'closedAt')[0]?.leftCash ?? null;
 }
 
 export function useLocalShift(shiftId) {

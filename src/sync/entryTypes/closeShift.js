@@ -1,9 +1,10 @@
-export function buildEntry(origin, { id, shiftId, countedCash }) {
+export function buildEntry(origin, { id, shiftId, countedCash, leftCash }) {
   const closedAt = origin.createdAt;
-  const payload = { shiftId, countedCash, closedAt };
+  const payload = { shiftId, countedCash, leftCash, closedAt };
   const record = {
     status: 'closed',
     countedCash,
+    leftCash,
     closedAt,
     closedById: origin.staff.id,
     summary: null,

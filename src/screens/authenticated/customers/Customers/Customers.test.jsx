@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 
+import { List } from '../../../../components';
 import { buildCustomer, buildVoucher } from '../../../../test/builders';
 import { fillFields, pressButton, pressControl } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
@@ -153,6 +154,7 @@ test('lists the absent customers who spent the most first', async () => {
 
   await pressControl('radio', 'Not seen 30 days');
 
-  const labels = screen.getAllByLabelText(/^Message /).map(({ props }) => props.accessibilityLabel);
-  expect(labels).toEqual(['Message Zaki', 'Message Budi Santoso']);
+  // The list recycles its rows, so their order in the tree is not their order on the screen.
+  const { data } = screen.UNSAFE_getByType(List).props;
+  expect(data.map(({ name }) => name)).toEqual(['Zaki', 'Budi Santoso']);
 });

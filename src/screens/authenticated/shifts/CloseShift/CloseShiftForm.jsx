@@ -13,12 +13,15 @@ import { DrawerCard } from '../shared/DrawerCard';
 import { ReviewNotice } from '../shared/ReviewNotice';
 import { DifferenceDialog } from './DifferenceDialog';
 import { HeldBillsCard } from './HeldBillsCard';
+import { LeftCashField } from './LeftCashField';
 
 export function CloseShiftForm({ shift, isOwnShift, onSubmit }) {
   const { t } = useTranslation('shifts');
   const subtitle = useBranchSubtitle(shift.branchId);
   const [differenceToConfirm, setDifferenceToConfirm] = useState(null);
-  const form = useForm({ defaultValues: { countedCash: null, reason: '' } });
+  const form = useForm({
+    defaultValues: { countedCash: null, leftCash: shift.openingCash, reason: '' },
+  });
   const { control } = form;
   const countedCash = useWatch({ control, name: 'countedCash' });
   const cashDifference = calculateCashDifference(countedCash, shift.summary.expectedCash);
@@ -56,6 +59,7 @@ export function CloseShiftForm({ shift, isOwnShift, onSubmit }) {
           onSubmit={isOwnShift ? submit : undefined}
         />
         {cashDifference !== null && <DifferenceRow cashDifference={cashDifference} />}
+        <LeftCashField form={form} openingCash={shift.openingCash} />
         {!isOwnShift && (
           <TextField
             control={control}

@@ -31,11 +31,11 @@ export function CloseShiftScreen({ navigation, route }) {
   // Returns to the summary if it opened this screen, and otherwise replaces this screen with it.
   const openSummary = () => navigation.popTo('ShiftSummary', { shiftId });
 
-  async function closeShift({ countedCash, reason }) {
+  async function closeShift({ reason, ...amounts }) {
     setIsClosing(true);
     try {
-      if (isOwnShift) await outboxActions.closeShift({ shiftId, countedCash });
-      else await closeOtherShift.mutateAsync({ shiftId, countedCash, reason: reason.trim() });
+      if (isOwnShift) await outboxActions.closeShift({ shiftId, ...amounts });
+      else await closeOtherShift.mutateAsync({ shiftId, ...amounts, reason: reason.trim() });
     } catch (error) {
       setIsClosing(false);
       throw error;

@@ -15,8 +15,9 @@ import {
 } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { RULES } from '../../../../domain/limits';
-import { formatNumber } from '../../../../domain/money';
+import { formatNumber, formatRupiah } from '../../../../domain/money';
 import { useActiveBranch } from '../../../../hooks/branches';
+import { useLeftCash } from '../../../../hooks/shifts';
 import { useOutboxActions } from '../../../../hooks/sync';
 import { useSubmit } from '../../../../hooks/useSubmit';
 import { useShiftEntryToast } from '../shared/useShiftEntryToast';
@@ -33,7 +34,11 @@ export function OpenShiftForm(screenProps) {
   const showOutcome = useShiftEntryToast('open_shift');
   const { openShift } = useOutboxActions();
   const { sharedDrawer } = useActiveBranch();
-  const form = useForm({ defaultValues: { openingCash: null } });
+  const leftCash = useLeftCash();
+  const form = useForm({
+    values: { openingCash: leftCash },
+    resetOptions: { keepDirtyValues: true },
+  });
   const openingCash = useWatch({ control: form.control, name: 'openingCash' });
 
   const submit = useSubmit(form, async (values) => {
@@ -43,7 +48,7 @@ export function OpenShiftForm(screenProps) {
 
   function selectSuggestion(amount) {
     Keyboard.dismiss();
-    form.setValue('openingCash', amount, { shouldValidate: true });
+    form.setValue('openingCash', amount, { shouldDirty: true, shouldValidate: true });
   }
 
   return (
@@ -72,6 +77,10 @@ export function OpenShiftForm(screenProps) {
             control={form.control}
             name="openingCash"
             label={t('drawer.openingCash')}
+            hint={
+              leftCash !== null &&
+              t('activity:leftCash.openingHint', { amount: formatRupiah(leftCash) })
+            }
             rules={RULES.amount}
             onSubmit={submit}
           />

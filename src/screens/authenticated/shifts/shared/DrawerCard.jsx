@@ -16,6 +16,9 @@ export function DrawerCard({ shift, children }) {
       <Divider />
       <AmountRow total label={t('drawer.expectedCash')} amount={expectedCash} />
       {children}
+      {Number.isFinite(shift.leftCash) && (
+        <AmountRow label={t('activity:leftCash.summary')} amount={shift.leftCash} />
+      )}
     </SectionCard>
   );
 }
