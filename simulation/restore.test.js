@@ -45,6 +45,8 @@ beforeAll(async () => {
   server = await createServerProcess();
   await server.start();
   shop = await createShop(server);
+  // A sale that redeems points is rejected at Payment while its shift is lost, and is not queued.
+  await shop.api.patch('/business', { pointValue: 0 });
   const [sari, wati] = shop.cashierCredentials;
   const devices = [await startDevice(sari), await startDevice(sari), await startDevice(wati)];
   const restoreBackup = createBackup();
