@@ -36,7 +36,13 @@ from klimis.vouchers.service import create_voucher
 ACCOUNTS_PATH = SERVER_DIRECTORY.parent / "dev" / "demo-accounts.json"
 ACCOUNTS = {Role(account["role"]): account for account in json.loads(ACCOUNTS_PATH.read_bytes())}
 
-KEMANG = BranchUpdate(address="Jl. Kemang Raya 12, Jakarta", lat=-6.2607, lng=106.8137)
+KEMANG = BranchUpdate(
+    address="Jl. Kemang Raya 12, Jakarta",
+    lat=-6.2607,
+    lng=106.8137,
+    public_slug="pangkas-senja-kemang",
+    allows_online_booking=True,
+)
 DENPASAR = BranchCreate(
     name="Denpasar",
     address="Jl. Teuku Umar 88, Denpasar",

@@ -1,9 +1,15 @@
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.exc import IntegrityError
 
 from klimis.administration.shared_drawer import set_shared_drawer
-from klimis.branches.errors import BranchCodeFixedError, BranchHasOpenShiftError, LastBranchError
+from klimis.branches.errors import (
+    BranchCodeFixedError,
+    BranchHasOpenShiftError,
+    LastBranchError,
+    SlugTakenError,
+)
 from klimis.branches.models import Branch
 from klimis.branches.schemas import BranchUpdate
 from klimis.branches.service import require_paired_coordinates, require_unused_code
@@ -40,5 +46,8 @@ def update_branch(context: RequestContext, *, branch_id: UUID, values: BranchUpd
         set_shared_drawer(context, branch, is_shared=values.shared_drawer)
     branch.apply_changes(values.model_dump(exclude_unset=True))
     require_paired_coordinates(branch)
-    context.session.flush()
+    try:
+        context.session.flush()
+    except IntegrityError as error:  # The policies hide other businesses' slugs from a query.
+        raise SlugTakenError from error
     return branch

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from klimis.branches.opening_hours import Interval
@@ -24,6 +24,7 @@ class Booking(SyncedMixin, TenantModel):
         build_foreign_key("customer_id", "customers"),
         build_foreign_key("barber_id", "staff"),
         build_sparse_index("customer_id"),
+        build_sparse_index("public_token"),
         UniqueConstraint("business_id", "ticket_id"),
         Index(None, "business_id", "sync_version", "id"),
         Index(None, "business_id", "ends_at"),
@@ -51,6 +52,12 @@ class Booking(SyncedMixin, TenantModel):
     # Assigned before the ticket exists, so that offline devices all create the same ticket.
     ticket_id: Mapped[UUID] = mapped_column(default=uuid4)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    # Addresses the private page of a booking that a visitor made. Null if staff made it.
+    public_token: Mapped[UUID | None] = mapped_column(server_default=func.get_visitor_token())
+
+    @property
+    def is_online(self) -> bool:
+        return self.public_token is not None
 
     @property
     def interval(self) -> Interval:

@@ -69,6 +69,7 @@ class BookingRead(ApiModel):
     service_ids: list[UUID]
     status: BookingStatus
     ticket_id: UUID = Field(description="The id that the booking's ticket has, or will have.")
+    is_online: bool = Field(default=False, description="Whether it was made on the shop's page.")
     created_at: datetime
 
 

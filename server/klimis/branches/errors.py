@@ -16,6 +16,11 @@ class BranchCodeFixedError(ConflictError):
     input_field = "code"
 
 
+class SlugTakenError(ConflictError):
+    code = "slug_taken"
+    input_field = "publicSlug"
+
+
 class UnpairedCoordinatesError(InvalidInputError):
     code = "unpaired_coordinates"
 

@@ -35,5 +35,8 @@ class Branch(SyncedMixin, TenantModel):
     opening_hours: Mapped[list[dict[str, Any]]] = mapped_column(
         JSONB, default=list, server_default="[]"
     )
+    # The address of the customer pages, across all businesses. Null until they are published.
+    public_slug: Mapped[str | None] = mapped_column(unique=True)
+    allows_online_booking: Mapped[bool] = mapped_column(default=False, server_default=false())
     archived: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

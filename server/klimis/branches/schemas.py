@@ -9,8 +9,15 @@ from pydantic_core import PydanticCustomError
 
 from klimis.branches.models import DEFAULT_ATTENDANCE_RADIUS_M, DEFAULT_TIME_ZONE
 from klimis.branches.opening_hours import OpeningHours, OpeningPeriod
-from klimis.limits import MAX_ATTENDANCE_RADIUS_M, MAX_BRANCH_CODE_LENGTH, MIN_ATTENDANCE_RADIUS_M
+from klimis.limits import (
+    MAX_ATTENDANCE_RADIUS_M,
+    MAX_BRANCH_CODE_LENGTH,
+    MAX_SLUG_LENGTH,
+    MIN_ATTENDANCE_RADIUS_M,
+)
 from klimis.schemas import OMITTED, ApiModel, LongText, Name
+
+SLUG_PATTERN = "[a-z0-9]+(-[a-z0-9]+)*"
 
 
 def normalize_branch_code(text: str) -> str:
@@ -22,6 +29,17 @@ def normalize_branch_code(text: str) -> str:
             {"max_length": MAX_BRANCH_CODE_LENGTH},
         )
     return code
+
+
+def normalize_slug(text: str) -> str:
+    slug = "-".join(text.lower().replace("-", " ").split())
+    if len(slug) > MAX_SLUG_LENGTH or not re.fullmatch(SLUG_PATTERN, slug):
+        raise PydanticCustomError(
+            "slug",
+            "public_slug must be 1 to {max_length} ASCII letters, digits or hyphens",
+            {"max_length": MAX_SLUG_LENGTH},
+        )
+    return slug
 
 
 @cache
@@ -37,6 +55,7 @@ def reject_unknown_time_zone(time_zone: str) -> str:
 
 
 BranchCode = Annotated[str, AfterValidator(normalize_branch_code)]
+Slug = Annotated[str, AfterValidator(normalize_slug)]
 TimeZone = Annotated[str, AfterValidator(reject_unknown_time_zone)]
 Latitude = Annotated[float, Field(strict=True, ge=-90, le=90)]
 Longitude = Annotated[float, Field(strict=True, ge=-180, le=180)]
@@ -68,6 +87,8 @@ class BranchUpdate(ApiModel):
     time_zone: TimeZone = OMITTED
     shared_drawer: bool = OMITTED
     opening_hours: OpeningHours = OMITTED
+    public_slug: Slug | None = Field(default=None, description="Null unpublishes the branch.")
+    allows_online_booking: bool = OMITTED
     archived: bool = OMITTED
 
 
@@ -84,3 +105,5 @@ class BranchRead(ApiModel):
     shared_drawer: bool = Field(description="Whether cashiers and Admins sell in one shift.")
     opening_hours: list[OpeningPeriod]
     archived: bool
+    public_slug: str | None = Field(default=None, description="Its pages are at /shop/{slug}.")
+    allows_online_booking: bool = False

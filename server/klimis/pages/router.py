@@ -8,10 +8,13 @@ from klimis.accounts import business_deletion
 from klimis.accounts.dependencies import Auth
 from klimis.http.dependencies import AppSettings
 from klimis.localization import Language
+from klimis.pages import queue_router, shop_router
 from klimis.pages.rendering import PageLanguage, render_page
 from klimis.settings import Settings
 
 router = APIRouter(include_in_schema=False)
+router.include_router(queue_router.router)
+router.include_router(shop_router.router)
 
 
 def render_document(name: str, language: Language, settings: Settings) -> HTMLResponse:

@@ -28,6 +28,8 @@
   --success-soft: #e5f6ec;
   --warning: #935400;
   --warning-soft: #fff3dd;
+  --danger: #c02f36;
+  --danger-soft: #fdecec;
 }
 
 @media (prefers-color-scheme: dark) {
@@ -45,6 +47,8 @@
     --success-soft: #14301f;
     --warning: #f7b23f;
     --warning-soft: #3a2b0e;
+    --danger: #ff8488;
+    --danger-soft: #3d1b20;
   }
 }
 
@@ -173,7 +177,25 @@ li::marker {
   color: var(--warning);
 }
 
-button {
+.notice.danger,
+button.danger {
+  background: var(--danger-soft);
+  color: var(--danger);
+}
+
+button.soft {
+  background: var(--primary-soft);
+  color: var(--primary);
+}
+
+.button {
+  display: grid;
+  place-items: center;
+  text-decoration: none;
+}
+
+button,
+.button {
   min-height: 52px;
   padding-inline: 16px;
   border: 0;

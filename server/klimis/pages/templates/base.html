@@ -9,7 +9,8 @@
     <link rel="stylesheet" href="/static/pages.css" />
     {% block head %}{% endblock %}
   </head>
-  <body>
+  <body class="{% block body_class %}{% endblock %}">
+    {% block body %}
     <header>
       <div class="column">
         <div class="brand">
@@ -29,5 +30,6 @@
       <a href="/privacy?lang={{ language }}">{{ t("page.privacy") }}</a>
       <a href="/account-deletion?lang={{ language }}">{{ t("page.account_deletion") }}</a>
     </footer>
+    {% endblock %}
   </body>
 </html>

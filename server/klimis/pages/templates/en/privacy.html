@@ -16,9 +16,9 @@
     <dt>Your position</dt>
     <dd>Only at the moment you clock in, to check that you are at the branch, or when you set a branch's location. Never in the background.</dd>
     <dt>Customers</dt>
-    <dd>The names, phone numbers, notes, visits and points that the barbershop enters.</dd>
+    <dd>The names, phone numbers, notes, visits and points that the barbershop enters, and the name and phone number that you give when you book on its page.</dd>
     <dt>Technical data</dt>
-    <dd>A hash of your network address for about an hour, to limit abuse. If crash reporting is on, Sentry receives errors and the type of phone, without customer names or phone numbers.</dd>
+    <dd>A hash of your network address for about an hour, or a day after a booking, to limit abuse. If crash reporting is on, Sentry receives errors and the type of phone, without customer names or phone numbers.</dd>
   </dl>
   <p>Bluetooth is used only to reach the receipt printer.</p>
 </section>

@@ -16,9 +16,9 @@
     <dt>Posisi Anda</dt>
     <dd>Hanya saat absen masuk, untuk memastikan Anda berada di cabang, atau saat Anda mengatur lokasi cabang. Tidak pernah di latar belakang.</dd>
     <dt>Pelanggan</dt>
-    <dd>Nama, nomor telepon, catatan, kunjungan, dan poin yang dimasukkan oleh barbershop.</dd>
+    <dd>Nama, nomor telepon, catatan, kunjungan, dan poin yang dimasukkan oleh barbershop, serta nama dan nomor telepon yang Anda isi saat booking di halamannya.</dd>
     <dt>Data teknis</dt>
-    <dd>Hash alamat jaringan Anda selama sekitar satu jam, untuk membatasi penyalahgunaan. Jika laporan error aktif, Sentry menerima error dan jenis ponsel, tanpa nama atau nomor telepon pelanggan.</dd>
+    <dd>Hash alamat jaringan Anda selama sekitar satu jam, atau sehari setelah booking, untuk membatasi penyalahgunaan. Jika laporan error aktif, Sentry menerima error dan jenis ponsel, tanpa nama atau nomor telepon pelanggan.</dd>
   </dl>
   <p>Bluetooth hanya dipakai untuk menghubungi printer struk.</p>
 </section>

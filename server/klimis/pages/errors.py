@@ -1,0 +1,18 @@
+from klimis.accounts.errors import RateLimitError
+from klimis.errors import ConflictError
+
+
+class PageNotFoundError(Exception):
+    """No published branch has the slug, or no booking has the token. It is answered in HTML."""
+
+
+class OnlineBookingClosedError(ConflictError):
+    code = "online_booking_closed"
+
+
+class TooManyVisitorBookingsError(RateLimitError):
+    code = "too_many_visitor_bookings"
+
+
+class TooManyBranchBookingsError(RateLimitError):
+    code = "too_many_branch_bookings"
