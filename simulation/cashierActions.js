@@ -55,7 +55,7 @@ function buildRandomCart({ device, random }, { barber, customer }) {
 export async function buildRandomSale(step) {
   const { device, random } = step;
   const shift = await ensureOpenShift(step);
-  const { business, customers, staff } = device.runtime.localRecordsStore.getState();
+  const { business, customers, services, staff } = device.runtime.localRecordsStore.getState();
   const barber = random.pickItem(
     staff.filter((member) => member.active && member.performsServices),
   );
@@ -70,7 +70,15 @@ export async function buildRandomSale(step) {
     splitCashAmount: 10_000,
     tip: random.getBoolean(0.1) ? { amount: 5_000, barberId: barber.id } : null,
   });
-  return buildSale({ ...business, cart, payment, shiftId: shift.id, customer, staffList: staff });
+  return buildSale({
+    ...business,
+    cart,
+    payment,
+    shiftId: shift.id,
+    customer,
+    services,
+    staffList: staff,
+  });
 }
 
 /** `cashAmount` is what the customer really pays in cash, by default as `payload` says. */

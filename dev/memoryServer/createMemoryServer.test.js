@@ -66,6 +66,7 @@ test.each([
 test.each([
   ['/sync', {}],
   ['/reports', MARCH],
+  ['/reports/profit', MARCH],
 ])('GET %s responds as openapi.json describes', async (path, params) => {
   const apiClient = await startClient();
 

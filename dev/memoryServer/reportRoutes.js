@@ -81,6 +81,27 @@ function getToday({ server, query }) {
   };
 }
 
+/** Subtracts only commission, since this server stores no other cost. */
+function getProfit({ server, query }) {
+  const totals = calculatePeriodTotals(server, query);
+  const { fromDate, toDate, salesTotal, discountTotal, refundTotal, commissionTotal } = totals;
+  const noCosts = { teamPayTotal: 0, productCostTotal: 0, expenseTotal: 0, feeTotal: 0 };
+  return {
+    ...noCosts,
+    fromDate,
+    toDate,
+    salesTotal,
+    teamPayTotal: commissionTotal,
+    profit: salesTotal - commissionTotal,
+    shared: { ...noCosts, salesTotal: 0, profit: 0 },
+    salesAndFees: { salesTotal, discountTotal, refundTotal, qrisTotal: 0, salesTax: 0, qrisFee: 0 },
+    branches: [],
+    teamPay: [],
+    productCosts: [],
+    expenses: [],
+  };
+}
+
 function exportSales({ server, query }) {
   const rows = listSales(server, query, 'paid').map((sale) => `${sale.receiptNo},${sale.total}`);
   return new HttpResponse(200, ['Receipt,Total', ...rows].join('\r\n'), 'text/csv');
@@ -89,5 +110,6 @@ function exportSales({ server, query }) {
 export const reportRoutes = {
   'GET /reports': getReport,
   'GET /reports/today': getToday,
+  'GET /reports/profit': getProfit,
   'GET /reports/export.csv': exportSales,
 };

@@ -14,12 +14,14 @@ import { useNewRecordId } from './useNewRecordId';
  *   only the changed fields, and so keeps another device's edits of the others.
  * @param {Function} [options.pickChanges] Replaces `pickChangedFields`, for nested values.
  * @param {Function} [options.postRecord] `(apiClient, body)` replaces `POST /<collection>`.
+ * @param {object} [options.updateParams] The query parameters of an update.
  * @returns The mutation, and `recordId`, which a new record has even before it is stored.
  */
 export function useSaveRecord(collection, recordId, options = {}) {
   const {
     initialValues,
     pickChanges,
+    updateParams,
     postRecord = (apiClient, body) => apiClient.post(`/${collection}`, body),
     ...mutationOptions
   } = options;
@@ -28,7 +30,7 @@ export function useSaveRecord(collection, recordId, options = {}) {
 
   function updateRecord(apiClient, values) {
     const changes = initialValues ? trackChanges(values) : values;
-    return apiClient.patch(`/${collection}/${recordId}`, changes);
+    return apiClient.patch(`/${collection}/${recordId}`, changes, { params: updateParams });
   }
 
   async function createRecord(apiClient, values) {

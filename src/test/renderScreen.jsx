@@ -6,7 +6,7 @@ import { renderDevice } from './renderDevice';
 const Stack = createNativeStackNavigator();
 
 const ROUTE_NAMES = `
-  Activity FlagLimits
+  Activity FlagLimits ExpenseForm
   Home Pos Queue Customers Shift Reports Settings More Attendance MyCommission Cart Payment Receipt
   Printer CustomerDetail CustomerForm Vouchers VoucherForm Loyalty Transactions TransactionDetail
   CloseShift ShiftSummary ShiftHistory CashMovementForm SyncStatus Reviews ReviewDetail Services

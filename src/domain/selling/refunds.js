@@ -43,6 +43,11 @@ export function hasTrackedProduct(lines, services) {
   return lines.some((line) => services.find(({ id }) => id === line.serviceId)?.trackStock);
 }
 
+/** Whether a return changes the profit, even if the product's stock is not tracked. */
+export function hasProductCost(lines, services) {
+  return lines.some((line) => services.find(({ id }) => id === line.serviceId)?.cost > 0);
+}
+
 /** Returns the sale's own shift, or else the only open one. Otherwise the Admin has to choose. */
 export function findDefaultPayingShift(sale, openShifts) {
   const ownShift = openShifts.find((shift) => shift.id === sale.shiftId);

@@ -7,7 +7,7 @@ test('selling a voided sale again pays its tickets', () => {
   const voidedSale = buildTransaction({ status: 'void', queueTicketIds: ['ticket-7'] });
   const cart = refillCart(EMPTY_CART, voidedSale, CATALOG);
 
-  const { payload } = buildSale({ cart, payment: { method: 'cash' }, staffList: [] });
+  const { payload } = buildSale({ cart, payment: { method: 'cash' }, services: [], staffList: [] });
 
   expect(payload.queueTicketIds).toEqual(['ticket-7']);
 });

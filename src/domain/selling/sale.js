@@ -8,7 +8,7 @@ export function buildSale({
   payment,
   shiftId,
   customer,
-  services = [],
+  services,
   staffList,
   pointsPerAmount,
 }) {

@@ -1,6 +1,6 @@
 export const CASH_CATEGORIES = {
   in: ['cash_replenishment'],
-  out: ['expense', 'bank_deposit', 'refund', 'tip_payout', 'salary_advance'],
+  out: ['expense', 'stock_purchase', 'bank_deposit', 'refund', 'tip_payout', 'salary_advance'],
 };
 
 export function requiresRecipient(category) {

@@ -5,7 +5,8 @@ import { Column } from '../../atoms/Column/Column';
 import { AmountRow } from '../../molecules/AmountRow/AmountRow';
 import { useStyles } from './styles';
 
-export function ShareBar({ items, formatValue }) {
+/** `children` replace the legend. */
+export function ShareBar({ items, formatValue, children }) {
   const { tones } = useTheme();
   const styles = useStyles();
   const segments = items.filter((item) => item.value > 0);
@@ -20,15 +21,16 @@ export function ShareBar({ items, formatValue }) {
           />
         ))}
       </View>
-      {items.map(({ key, label, value, tone }) => (
-        <AmountRow
-          key={key}
-          label={label}
-          amount={value}
-          value={formatValue?.(value)}
-          dotTone={tone}
-        />
-      ))}
+      {children ??
+        items.map(({ key, label, value, tone }) => (
+          <AmountRow
+            key={key}
+            label={label}
+            amount={value}
+            value={formatValue?.(value)}
+            dotTone={tone}
+          />
+        ))}
     </Column>
   );
 }

@@ -9,6 +9,7 @@ import { formatRupiah, sumBy } from '../../../../domain/money';
 import {
   calculateRefundAmount,
   findDefaultPayingShift,
+  hasProductCost,
   hasTrackedProduct,
 } from '../../../../domain/selling/refunds';
 import { useCreateRefund } from '../../../../hooks/corrections';
@@ -38,7 +39,8 @@ function RefundForm({ sale, openShifts, navigation }) {
     .filter(({ qty }) => qty > 0);
   const amount = sumBy(choices, ({ line, qty }) => calculateRefundAmount(sale, line, qty));
   const chosenLines = choices.map(({ line }) => line);
-  const canRestock = hasTrackedProduct(chosenLines, services);
+  const canRestock =
+    hasTrackedProduct(chosenLines, services) || hasProductCost(chosenLines, services);
 
   function describeStoredRecord(refund) {
     return t('refund.stored', {
