@@ -7,6 +7,7 @@ import { OverlayHost, ToastProvider } from './components';
 import { LanguageProvider } from './i18n/LanguageProvider';
 import { ThemedNavigationContainer } from './navigation/ThemedNavigationContainer';
 import { RuntimeProvider } from './runtime/RuntimeContext';
+import { CounterLock } from './screens/CounterLock';
 import { ErrorBoundary } from './screens/ErrorBoundary';
 import { ThemeProvider } from './theme';
 
@@ -29,7 +30,7 @@ export function AppProviders({ runtime, children }) {
                 <ToastProvider haptics={runtime.adapters.haptics}>
                   <ErrorBoundary onError={runtime.adapters.crashReporter.captureError}>
                     <ThemedNavigationContainer key={sessionKey}>
-                      <OverlayHost>{children}</OverlayHost>
+                      <CounterLock><OverlayHost>{children}</OverlayHost></CounterLock>
                     </ThemedNavigationContainer>
                   </ErrorBoundary>
                 </ToastProvider>

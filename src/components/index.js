@@ -47,6 +47,7 @@ export { OfflineNotice } from './molecules/Notice/OfflineNotice';
 export { OptionSheet } from './molecules/OptionSheet/OptionSheet';
 export { OptionTiles } from './molecules/OptionTiles/OptionTiles';
 export { OverlayHost } from './molecules/Overlay/OverlayHost';
+export { PinPad } from './molecules/PinPad/PinPad';
 export { QuantityStepper } from './molecules/QuantityStepper/QuantityStepper';
 export { QueryState } from './molecules/QueryState/QueryState';
 export { RadioRow } from './molecules/RadioRow/RadioRow';

@@ -76,6 +76,22 @@ export function useOtherStaffEntries() {
   );
 }
 
+/** Returns everyone's unsent entries that belong to this business's other branches. */
+export function useUnsentEntriesOutsideBranch(branchId) {
+  const reviews = useLocalRecords('reviews');
+  return useFilteredEntries(
+    (entry, session) =>
+      entry.businessId === getBusinessId(session) &&
+      entry.branchId !== branchId &&
+      isUnsentEntry(entry, reviews),
+  );
+}
+
+/** Returns the pending entries that were made while the device was a counter. */
+export function usePendingCounterEntries() {
+  return useFilteredEntries((entry) => entry.deviceId && entry.status === 'pending');
+}
+
 /** `notice` is set after the user's offline shift was merged into one that was already open. */
 export function useMergeNotice() {
   const { outboxStore, sessionStore } = useRuntime();

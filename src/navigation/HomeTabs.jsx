@@ -11,7 +11,10 @@ import { TabBar } from './TabBar/TabBar';
 const Tabs = createBottomTabNavigator();
 
 function listTabNames(staff) {
-  if (!hasPermission(staff, 'sell')) return ['Queue', 'Attendance', 'MyCommission'];
+  if (!hasPermission(staff, 'sell')) {
+ const payTabNames = hasPermission(staff, 'viewOwnPay') ? ['MyCommission'] : [];
+ return ['Queue', 'Attendance', ...payTabNames];
+ }
   return [
     'Pos',
     'Queue',

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useActiveBranch } from '../hooks/branches';
+import { useCounter } from '../hooks/devices';
 import { useHasRecords } from '../hooks/records';
 import { useCurrentStaff } from '../hooks/session';
 import { BranchPickerScreen } from '../screens/authenticated/settings/BranchPicker';
@@ -16,6 +17,10 @@ import { STACK_SCREENS } from './routes';
 
 const Stack = createNativeStackNavigator();
 
+function BlankScreen() {
+  return null;
+}
+
 /** The screens that exist at each stage of a session. A stage opens on its first screen. */
 const SCREENS_BY_STAGE = {
   signedOut: {
@@ -25,14 +30,16 @@ const SCREENS_BY_STAGE = {
     ForgotPassword: ForgotPasswordScreen,
     ResetPassword: ResetPasswordScreen,
   },
+  // `CounterLock` covers this stage.
+  awaitingOperator: { NoOperator: BlankScreen },
   choosingBranch: { FirstBranchPicker: BranchPickerScreen },
   syncing: { FirstSync: FirstSyncScreen },
   ready: { Home: HomeTabs, ...STACK_SCREENS },
 };
 
-function getStage({ staff, branch, hasRecords }) {
+function getStage({ staff, counter, branch, hasRecords }) {
   if (!staff) {
-    return 'signedOut';
+    return counter ? 'awaitingOperator' : 'signedOut';
   }
   if (!branch) {
     return 'choosingBranch';
@@ -43,9 +50,10 @@ function getStage({ staff, branch, hasRecords }) {
 export function RootNavigator() {
   const { isTablet } = useTheme();
   const staff = useCurrentStaff();
+  const counter = useCounter();
   const branch = useActiveBranch();
   const hasRecords = useHasRecords();
-  const screens = SCREENS_BY_STAGE[getStage({ staff, branch, hasRecords })];
+  const screens = SCREENS_BY_STAGE[getStage({ staff, counter, branch, hasRecords })];
   // On a phone in landscape, the header, footer and tab bar would leave no room for the content.
   const orientation = isTablet ? 'default' : 'portrait_up';
 

@@ -4,13 +4,15 @@ import { Screen } from '../../components';
 import { hasPermission } from '../../domain/permissions';
 import { useActiveBranch, useAvailableBranches } from '../../hooks/branches';
 import { useBusiness } from '../../hooks/business';
+import { useCounterActions } from '../../hooks/devices';
 import { useCurrentStaff } from '../../hooks/session';
 import { SyncBanner } from '../sync/SyncBanner';
 import { AccountButton } from './AccountButton';
 
 /**
  * The Screen of a signed-in user: back arrow, business and branch, and the sync banner.
- * `businessWide` omits the branch, for content that applies to all branches.
+ * `businessWide` omits the branch, for content that applies to all branches. A counter's tabs
+ * name the branch and the operator, and a tap there locks the counter for the next one.
  */
 export function AppScreen({ subtitle, onSubtitlePress, hideBack, businessWide, ...screenProps }) {
   const navigation = useNavigation();
@@ -19,15 +21,24 @@ export function AppScreen({ subtitle, onSubtitlePress, hideBack, businessWide, .
   const branch = useActiveBranch();
   const branches = useAvailableBranches();
   const isTab = navigation.getState().type === 'tab';
-  // Switching closes every stacked screen, so only a tab offers it.
-  const canSwitchBranch = isTab && subtitle === undefined && branches.length > 1;
+  const { lockCounter } = useCounterActions();
+
+  function getSubtitleProps() {
+    if (subtitle != null) return { subtitle, onSubtitlePress };
+    if (isTab && staff?.isOperator) {
+      return { subtitle: [branch?.name, staff.name], onSubtitlePress: lockCounter };
+    }
+    // Switching closes every stacked screen, so only a tab offers it.
+    const canSwitchBranch = isTab && branches.length > 1;
+    return {
+      subtitle: [business?.name, !businessWide && branch?.name],
+      onSubtitlePress: canSwitchBranch ? () => navigation.navigate('BranchPicker') : onSubtitlePress,
+    };
+  }
 
   return (
     <Screen
-      subtitle={subtitle ?? [business?.name, !businessWide && branch?.name]}
-      onSubtitlePress={
-        canSwitchBranch ? () => navigation.navigate('BranchPicker') : onSubtitlePress
-      }
+      {...getSubtitleProps()}
       onBack={isTab || hideBack ? undefined : () => navigation.goBack()}
       headerEnd={isTab && staff && !hasPermission(staff, 'sell') && <AccountButton />}
       banner={<SyncBanner />}

@@ -7,6 +7,10 @@ export const PIN_LENGTH = 4;
 export const MAX_PIN_ATTEMPT_COUNT = 5;
 const MAX_LOCKOUT_MINUTES = 60;
 
+export function isValidPin(text) {
+  return text.length === PIN_LENGTH && /^\d+$/.test(text);
+}
+
 /** `pinHash` is the server's `pbkdf2-sha256$<iterations>$<salt in hex>$<key in hex>`. */
 export function verifyPin(pin, pinHash) {
   const [, iterationCount, salt, key] = pinHash.split('$');

@@ -4,7 +4,10 @@ import { BranchPickerScreen } from '../../screens/authenticated/settings/BranchP
 import { BusinessProfileScreen } from '../../screens/authenticated/settings/BusinessProfile';
 import { ChangeEmailScreen } from '../../screens/authenticated/settings/ChangeEmail';
 import { ChangePasswordScreen } from '../../screens/authenticated/settings/ChangePassword';
+import { CounterSetupScreen } from '../../screens/authenticated/settings/CounterSetup';
 import { DeleteAccountScreen } from '../../screens/authenticated/settings/DeleteAccount';
+import { DeviceFormScreen } from '../../screens/authenticated/settings/DeviceForm';
+import { DevicesScreen } from '../../screens/authenticated/settings/Devices';
 import { ImportScreen } from '../../screens/authenticated/settings/Import';
 import { MoreScreen } from '../../screens/authenticated/settings/More';
 import { PrinterScreen } from '../../screens/authenticated/settings/Printer';
@@ -22,7 +25,10 @@ export const SETTINGS_SCREENS = {
   BusinessProfile: BusinessProfileScreen,
   ChangeEmail: ChangeEmailScreen,
   ChangePassword: ChangePasswordScreen,
+  CounterSetup: CounterSetupScreen,
   DeleteAccount: DeleteAccountScreen,
+  DeviceForm: DeviceFormScreen,
+  Devices: DevicesScreen,
   Import: ImportScreen,
   Printer: PrinterScreen,
   ServiceForm: ServiceFormScreen,

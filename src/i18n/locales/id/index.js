@@ -5,6 +5,7 @@ import auth from './auth.json';
 import branches from './branches.json';
 import common from './common.json';
 import corrections from './corrections.json';
+import counter from './counter.json';
 import customers from './customers.json';
 import imports from './imports.json';
 import payroll from './payroll.json';
@@ -29,6 +30,7 @@ export const id = {
   branches,
   common,
   corrections,
+  counter,
   customers,
   imports,
   payroll,

@@ -8,14 +8,14 @@ import {
   Button,
   EmailField,
   FormError,
-  Notice,
   PasswordField,
   Row,
   Text,
 } from '../../../components';
-import { useIsSessionExpired, useSessionActions } from '../../../hooks/session';
+import { useSessionActions } from '../../../hooks/session';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { BrandHeader } from './BrandHeader';
+import { SessionEndNotice } from './SessionEndNotice';
 import { useStyles } from './styles';
 
 /** The distance from the password's caret to the end of the Sign in button, which stays visible. */
@@ -25,7 +25,6 @@ export function SignInScreen({ navigation }) {
   const { t } = useTranslation('auth');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isSessionExpired = useIsSessionExpired();
   const { signIn } = useSessionActions();
   const form = useForm({ defaultValues: { email: '', password: '' } });
   const { control, formState } = form;
@@ -49,7 +48,7 @@ export function SignInScreen({ navigation }) {
             <Text role="heading" variant="heading">
               {t('signIn.title')}
             </Text>
-            {isSessionExpired && <Notice message={t('signIn.expired')} />}
+            <SessionEndNotice />
             <EmailField control={control} name="email" />
             <PasswordField
               control={control}

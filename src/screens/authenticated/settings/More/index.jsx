@@ -5,17 +5,18 @@ import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { hasPermission } from '../../../../domain/permissions';
 import { useAccount } from '../../../../hooks/account';
 import { useActiveBranch } from '../../../../hooks/branches';
+import { useCounter } from '../../../../hooks/devices';
 import { usePendingReviewCount } from '../../../../hooks/reviews';
 import { useCurrentStaff } from '../../../../hooks/session';
 import { MenuRow } from '../shared/MenuRow';
 import { SignOutButton } from '../shared/SignOutButton';
+import { CounterMenu } from './CounterMenu';
 import { DeviceSection } from './DeviceSection';
 import { PrivacySection } from './PrivacySection';
 import { ProfileCard } from './ProfileCard';
 import { VerificationNotice } from './VerificationNotice';
 
-/** The More tab. Barbers have no such tab, and open it from the header as the Account route. */
-export function MoreScreen() {
+function PersonalMenu() {
   const { t } = useTranslation('account');
   const staff = useCurrentStaff();
   const account = useAccount().data;
@@ -57,4 +58,10 @@ export function MoreScreen() {
       <SignOutButton />
     </AppScreen>
   );
+}
+
+/** The More tab. Barbers have no such tab, and open it from the header as the Account route. */
+export function MoreScreen() {
+  const counter = useCounter();
+  return counter ? <CounterMenu device={counter.device} /> : <PersonalMenu />;
 }

@@ -6,6 +6,7 @@ import { ListRow, Notice } from '../../../../components';
 import { SyncPill } from '../../../../containers/sync/SyncPill';
 import { formatRupiah } from '../../../../domain/money';
 import { getReviewCause } from '../../../../domain/sync/reviews';
+import { joinDetails } from '../../../../domain/text';
 import { useReviews } from '../../../../hooks/reviews';
 import { usePermission } from '../../../../hooks/session';
 import { useDates } from '../../../../hooks/useDates';
@@ -56,7 +57,7 @@ export function EntryRow({ entry }) {
       <ListRow
         icon={icon}
         title={title}
-        subtitle={`${day} · ${dates.formatTime(entry.createdAt)}`}
+        subtitle={joinDetails([day, dates.formatTime(entry.createdAt), entry.deviceId && entry.staffName])}
         value={amount == null ? null : formatRupiah(amount)}
         trailing={<SyncPill status={entry.status} />}
         onPress={entry.type === 'sale' ? openSale : undefined}

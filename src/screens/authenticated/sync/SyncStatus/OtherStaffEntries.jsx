@@ -11,6 +11,7 @@ import {
 } from '../../../../components';
 import { formatRupiah, sumBy } from '../../../../domain/money';
 import { useIsOnline, useOutboxActions } from '../../../../hooks/sync';
+import { CounterEntriesCard } from './CounterEntriesCard';
 
 function groupByStaff(entries) {
   const staffIds = [...new Set(entries.map((entry) => entry.staffId))];
@@ -25,13 +26,15 @@ function groupByStaff(entries) {
   });
 }
 
-/** One card for each person who signed out with pending `entries`. */
+/** One card for each person who signed out with pending `entries`, and one for a revoked counter. */
 export function OtherStaffEntries({ entries, canSendToReview }) {
   const { t } = useTranslation('sync');
   const toast = useToast();
   const isOnline = useIsOnline();
   const { sendEntriesToReview } = useOutboxActions();
   const [selectedGroup, setSelectedGroup] = useState(null);
+  const counterGroups = groupByStaff(entries.filter((entry) => entry.deviceId));
+  const personalGroups = groupByStaff(entries.filter((entry) => !entry.deviceId));
 
   async function sendToReview() {
     await sendEntriesToReview(selectedGroup.staffId);
@@ -40,7 +43,8 @@ export function OtherStaffEntries({ entries, canSendToReview }) {
 
   return (
     <>
-      {groupByStaff(entries).map((group) => (
+      {counterGroups.length > 0 && <CounterEntriesCard groups={counterGroups} canUpload={canSendToReview} />}
+{personalGroups.map((group) => (
         <SectionCard key={group.staffId} title={t('otherStaff.title')} icon="people-outline">
           <ListRow
             name={group.name}
