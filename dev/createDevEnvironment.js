@@ -6,6 +6,7 @@ import { createFakeAdapters } from './adapters/createFakeAdapters';
 import { createPlatformAdapters } from './adapters/platformAdapters';
 import { createMemoryServerAdapters, createRealServerAdapters } from './adapters/serverAdapters';
 import { createNetwork } from './network/createNetwork';
+import { openDemoCounter } from './openDemoCounter';
 
 const SERVER_ADAPTER_FACTORIES = {
   real: createRealServerAdapters,
@@ -25,12 +26,14 @@ export function createDevEnvironment(serverType) {
     ...createPlatformAdapters(network.adapters.httpAdapter),
     createId: randomUUID,
   });
+  const runtime = createRuntime(adapters);
 
   return {
     serverType,
     adapters,
     network,
-    runtime: createRuntime(adapters),
+    runtime,
+    openDemoCounter: () => openDemoCounter(runtime),
     navigationRef: createNavigationContainerRef(),
   };
 }

@@ -30,7 +30,9 @@ export function AppProviders({ runtime, children }) {
                 <ToastProvider haptics={runtime.adapters.haptics}>
                   <ErrorBoundary onError={runtime.adapters.crashReporter.captureError}>
                     <ThemedNavigationContainer key={sessionKey}>
-                      <CounterLock><OverlayHost>{children}</OverlayHost></CounterLock>
+                      <CounterLock>
+                        <OverlayHost>{children}</OverlayHost>
+                      </CounterLock>
                     </ThemedNavigationContainer>
                   </ErrorBoundary>
                 </ToastProvider>

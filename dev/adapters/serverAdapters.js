@@ -7,6 +7,7 @@ import { createConnectivity } from '../../src/adapters/connectivity';
 import { fileStorage } from '../../src/adapters/fileStorage';
 import { secureStorage } from '../../src/adapters/secureStorage';
 import demoAccounts from '../demo-accounts.json';
+import demoCounter from '../demo-counter.json';
 import { buildCustomer, buildService, buildStaff, buildVoucher } from '../memoryServer/builders';
 import { createMemoryServer } from '../memoryServer/createMemoryServer';
 import { FakeConnectivity } from './FakeConnectivity';
@@ -39,6 +40,7 @@ export function createMemoryServerAdapters() {
   const staff = demoAccounts.map(({ name, role }) => buildStaff({ name, role }));
   const { httpAdapter, createWebSocket } = createMemoryServer({
     accounts: demoAccounts.map((account, index) => ({ ...account, staffId: staff[index].id })),
+    pins: Object.fromEntries(staff.map(({ id, name }) => [id, demoCounter.pins[name]])),
     records: {
       staff,
       services: [buildService(), buildService({ name: 'Shave', price: 30_000 })],

@@ -2,6 +2,8 @@ import { useState } from 'react';
 
 import { ListRow, Notice, SectionCard } from '../../src/components';
 import demoAccounts from '../demo-accounts.json';
+import demoCounter from '../demo-counter.json';
+import { openDemoCounter } from '../openDemoCounter';
 
 export function AccountSection({ runtime, onSignedIn }) {
   const [error, setError] = useState(null);
@@ -23,6 +25,14 @@ export function AccountSection({ runtime, onSignedIn }) {
             onPress={() => signIn(account)}
           />
         ))}
+        <ListRow
+          icon="keypad-outline"
+          title={demoCounter.name}
+          subtitle={Object.entries(demoCounter.pins)
+            .map((pair) => pair.join(' '))
+            .join(' · ')}
+          onPress={() => openDemoCounter(runtime).then(onSignedIn, setError)}
+        />
       </SectionCard>
     </>
   );

@@ -21,7 +21,9 @@ export const useCounterActions = () => useRuntime().counterActions;
 
 /** Returns `{failureCount, lockoutMs}`. */
 export function usePinFailures(operator) {
-  return useStore(useRuntime().pinFailuresStore, (state) => getPinFailures(state, operator?.pinHash));
+  return useStore(useRuntime().pinFailuresStore, (state) =>
+    getPinFailures(state, operator?.pinHash),
+  );
 }
 
 export function useDevices() {

@@ -12,6 +12,8 @@ import { useSaveRecord } from './useSaveRecord';
 /** @typedef {import('../api/schema').components['schemas']['StaffUpdate']} StaffValues */
 /** @typedef {import('../api/schema').components['schemas']['InvitationCreate']} InvitationValues */
 
+const STAFF_TONES = ['primary', 'warning', 'success', 'danger', 'info'];
+
 /**
  * A new staff member with an `email` is invited in the same request. An update ignores `email`.
  * @returns {import('@tanstack/react-query').UseMutationResult<Staff, Error, StaffValues>}
@@ -50,6 +52,17 @@ export function useBranchBarbers(branchId) {
 
 export function useBarbers() {
   return useBranchBarbers(useActiveBranch()?.id);
+}
+
+/** Returns each person's tone by staff id. It is the same on every screen and device. */
+export function useStaffTones() {
+  const staffList = useStaffList();
+  return useMemo(() => {
+    const staffIds = staffList.map(({ id }) => id).sort();
+    return Object.fromEntries(
+      staffIds.map((id, index) => [id, STAFF_TONES[index % STAFF_TONES.length]]),
+    );
+  }, [staffList]);
 }
 
 export function useStaffName(staffId) {

@@ -12,9 +12,9 @@ const Tabs = createBottomTabNavigator();
 
 function listTabNames(staff) {
   if (!hasPermission(staff, 'sell')) {
- const payTabNames = hasPermission(staff, 'viewOwnPay') ? ['MyCommission'] : [];
- return ['Queue', 'Attendance', ...payTabNames];
- }
+    const payTabNames = hasPermission(staff, 'viewOwnPay') ? ['MyCommission'] : [];
+    return ['Queue', 'Attendance', ...payTabNames];
+  }
   return [
     'Pos',
     'Queue',

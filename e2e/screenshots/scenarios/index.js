@@ -3,6 +3,7 @@ import { ADMIN_SCENARIO } from './admin';
 import { BARBER_SCENARIO } from './barber';
 import { CASHIER_SCENARIO } from './cashier';
 import { CORRECTIONS_SCENARIO } from './corrections';
+import { COUNTER_SCENARIO, COUNTER_SETUP_SCENARIO } from './counter';
 import { ADMIN_FIXES_SCENARIO, CASHIER_FIXES_SCENARIO } from './everydayFixes';
 import { EXTREME_CONTENT_SCENARIO } from './extremeContent';
 import { FAULT_SCENARIO } from './faults';
@@ -30,6 +31,8 @@ export const SCENARIOS = {
   'new-business': NEW_BUSINESS_SCENARIO,
   corrections: CORRECTIONS_SCENARIO,
   'pay-rules': PAY_SCENARIO,
+  counter: COUNTER_SCENARIO,
+  'counter-setup': COUNTER_SETUP_SCENARIO,
   reviews: REVIEW_SCENARIO,
   'late-shifts': LATE_SHIFT_SCENARIO,
   'shared-drawer': SHARED_DRAWER_SCENARIO,

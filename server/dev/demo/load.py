@@ -7,6 +7,7 @@ from sqlalchemy import text
 from sqlalchemy.orm import Session
 
 from dev.demo.activity import fill_activity
+from dev.demo.counter import create_counter
 from dev.demo.days import receive_stock, record_low_stock, replay_current_day, replay_past_day
 from dev.demo.payroll import create_current_draft, pay_past_months
 from dev.demo.queue import fill_queue
@@ -43,6 +44,7 @@ def create_demo_history(session: Session, settings: Settings) -> None:
         fill_queue(shop, team, now)
 
     first_team = shop.teams[0]
+    create_counter(shop, first_team, now)
     record_low_stock(shop, first_team, now)
     fill_activity(shop, first_team, now)
     create_current_draft(shop, first_team, now)

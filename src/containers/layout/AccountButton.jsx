@@ -12,7 +12,13 @@ export function AccountButton() {
   const { lockCounter } = useCounterActions();
 
   if (counter) {
-    return <HeaderAction icon="lock-closed-outline" accessibilityLabel={t('counter:lock.action')} onPress={lockCounter} />;
+    return (
+      <HeaderAction
+        icon="lock-closed-outline"
+        accessibilityLabel={t('counter:lock.action')}
+        onPress={lockCounter}
+      />
+    );
   }
   return (
     <HeaderAction

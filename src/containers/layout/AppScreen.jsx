@@ -32,7 +32,9 @@ export function AppScreen({ subtitle, onSubtitlePress, hideBack, businessWide, .
     const canSwitchBranch = isTab && branches.length > 1;
     return {
       subtitle: [business?.name, !businessWide && branch?.name],
-      onSubtitlePress: canSwitchBranch ? () => navigation.navigate('BranchPicker') : onSubtitlePress,
+      onSubtitlePress: canSwitchBranch
+        ? () => navigation.navigate('BranchPicker')
+        : onSubtitlePress,
     };
   }
 

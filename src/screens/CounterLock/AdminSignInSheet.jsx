@@ -15,12 +15,19 @@ export function AdminSignInSheet({ onClose }) {
   return (
     <Sheet
       title={t('adminSignIn.title')}
-      footer={<SaveFooter control={control} submitLabel={t('auth:signIn.title')} onSubmit={submit} />}
+      footer={
+        <SaveFooter control={control} submitLabel={t('auth:signIn.title')} onSubmit={submit} />
+      }
       onClose={onClose}
     >
       <Notice tone="warning" message={t('adminSignIn.message')} />
       <EmailField control={control} name="email" />
-      <PasswordField control={control} name="password" label={t('auth:password')} onSubmit={submit} />
+      <PasswordField
+        control={control}
+        name="password"
+        label={t('auth:password')}
+        onSubmit={submit}
+      />
     </Sheet>
   );
 }

@@ -56,7 +56,11 @@ export function LockScreen() {
         <OperatorPicker operators={operators} selectedId={operator?.id} onSelect={setSelectedId} />
       </Gradient>
       <View
-        style={[styles.panel, isLandscape && styles.landscapePanel, { paddingBottom: insets.bottom }]}
+        style={[
+          styles.panel,
+          isLandscape && styles.landscapePanel,
+          { paddingBottom: insets.bottom },
+        ]}
       >
         <View style={styles.panelContent}>
           {operators.length > 0 ? (

@@ -52,7 +52,13 @@ export function PinEntry({ operator }) {
             <View key={index} style={[styles.dot, index < pin.length && styles.filledDot]} />
           ))}
         </View>
-        <Text aria-live="polite" variant="meta" weight="semiBold" color="danger" style={styles.failure}>
+        <Text
+          aria-live="polite"
+          variant="meta"
+          weight="semiBold"
+          color="danger"
+          style={styles.failure}
+        >
           {describeFailures(failures, t)}
         </Text>
       </Column>

@@ -12,7 +12,9 @@ export function SessionEndNotice() {
   const count = usePendingCounterEntries().length;
 
   if (count > 0) {
-    return <Notice tone="warning" title={t('revoked.title')} message={t('revoked.entries', { count })} />;
+    return (
+      <Notice tone="warning" title={t('revoked.title')} message={t('revoked.entries', { count })} />
+    );
   }
   if (!isExpired) return null;
   if (wasCounter) return <Notice title={t('revoked.title')} message={t('revoked.message')} />;

@@ -4,14 +4,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import {
-  Button,
-  EmailField,
-  FormError,
-  PasswordField,
-  Row,
-  Text,
-} from '../../../components';
+import { Button, EmailField, FormError, PasswordField, Row, Text } from '../../../components';
 import { useSessionActions } from '../../../hooks/session';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { BrandHeader } from './BrandHeader';

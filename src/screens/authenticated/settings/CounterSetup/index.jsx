@@ -56,8 +56,16 @@ export function CounterSetupScreen() {
   }
 
   return (
-    <FormScreen title={t('setup.title')} control={control} submitLabel={t('setup.submit')} onSubmit={submit}>
-      <Notice icon="tablet-landscape-outline" message={t('setup.message', { branch: branch.name })} />
+    <FormScreen
+      title={t('setup.title')}
+      control={control}
+      submitLabel={t('setup.submit')}
+      onSubmit={submit}
+    >
+      <Notice
+        icon="tablet-landscape-outline"
+        message={t('setup.message', { branch: branch.name })}
+      />
       <FormCard>
         <DeviceFields control={control} />
         <SwitchField

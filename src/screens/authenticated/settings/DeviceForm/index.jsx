@@ -48,7 +48,9 @@ export function DeviceFormScreen({ route }) {
         message={t('revoke.message')}
         onConfirm={removeDevice}
       >
-        {unsentCount > 0 && <Notice tone="warning" message={t('revoke.unsent', { count: unsentCount })} />}
+        {unsentCount > 0 && (
+          <Notice tone="warning" message={t('revoke.unsent', { count: unsentCount })} />
+        )}
       </ConfirmedAction>
     </FormScreen>
   );

@@ -9,7 +9,8 @@ function SyncPills({ device: { lastSyncedAt, unsentCount } }) {
   const { t } = useTranslation('counter');
   const dates = useDates();
 
-  if (!lastSyncedAt) return <Pill tone="warning" icon="time-outline" label={t('devices.neverSynced')} />;
+  if (!lastSyncedAt)
+    return <Pill tone="warning" icon="time-outline" label={t('devices.neverSynced')} />;
   const day = dates.formatDay(dates.getBusinessDate(lastSyncedAt));
   const time = dates.formatTime(lastSyncedAt);
   return (

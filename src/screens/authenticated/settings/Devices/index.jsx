@@ -13,7 +13,9 @@ export function DevicesScreen({ navigation }) {
   const staffList = useStaffList();
   const devicesQuery = useDevices();
   const pinsQuery = usePinHolderIds();
-  const refresh = usePullToRefresh(() => Promise.all([devicesQuery.refetch(), pinsQuery.refetch()]));
+  const refresh = usePullToRefresh(() =>
+    Promise.all([devicesQuery.refetch(), pinsQuery.refetch()]),
+  );
 
   return (
     <AppScreen

@@ -18,7 +18,7 @@ export function SettingsScreen() {
         <MenuRow routeName="BusinessProfile" />
         <MenuRow routeName="Branches" />
         <MenuRow routeName="Staff" />
-<MenuRow routeName="Devices" />
+        <MenuRow routeName="Devices" />
       </SectionCard>
       <SectionCard rows icon="pricetags-outline" title={t('sections.selling')}>
         <MenuRow routeName="Services" />

@@ -8,13 +8,21 @@ const IDLE_LOCK_MINUTES = [1, 5, 15, 60];
 export function DeviceFields({ control }) {
   const { t } = useTranslation('counter');
   const idleLockOptions = [
-    ...IDLE_LOCK_MINUTES.map((minutes) => ({ value: minutes, label: t('form.minutes', { minutes }) })),
+    ...IDLE_LOCK_MINUTES.map((minutes) => ({
+      value: minutes,
+      label: t('form.minutes', { minutes }),
+    })),
     { value: null, label: t('form.never') },
   ];
 
   return (
     <>
-      <NameField control={control} name="name" label={t('form.name')} icon="tablet-landscape-outline" />
+      <NameField
+        control={control}
+        name="name"
+        label={t('form.name')}
+        icon="tablet-landscape-outline"
+      />
       <ChoiceField
         control={control}
         name="idleLockMinutes"

@@ -30,7 +30,12 @@ export function PinSheet({ staff, hasPin, onClose }) {
   }
 
   return (
-    <SaveSheet title={t('pins.sheetTitle', { name })} control={form.control} onSubmit={submit} onClose={onClose}>
+    <SaveSheet
+      title={t('pins.sheetTitle', { name })}
+      control={form.control}
+      onSubmit={submit}
+      onClose={onClose}
+    >
       <TextField
         autoFocus
         control={form.control}

@@ -37,7 +37,11 @@ export function PinsCard({ staffList, pinHolderIds }) {
         ))}
       </SectionCard>
       {selectedStaff && (
-        <PinSheet staff={selectedStaff} hasPin={hasPin(selectedStaff)} onClose={() => setSelectedStaff(null)} />
+        <PinSheet
+          staff={selectedStaff}
+          hasPin={hasPin(selectedStaff)}
+          onClose={() => setSelectedStaff(null)}
+        />
       )}
     </>
   );

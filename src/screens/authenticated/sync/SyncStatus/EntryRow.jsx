@@ -57,7 +57,11 @@ export function EntryRow({ entry }) {
       <ListRow
         icon={icon}
         title={title}
-        subtitle={joinDetails([day, dates.formatTime(entry.createdAt), entry.deviceId && entry.staffName])}
+        subtitle={joinDetails([
+          day,
+          dates.formatTime(entry.createdAt),
+          entry.deviceId && entry.staffName,
+        ])}
         value={amount == null ? null : formatRupiah(amount)}
         trailing={<SyncPill status={entry.status} />}
         onPress={entry.type === 'sale' ? openSale : undefined}

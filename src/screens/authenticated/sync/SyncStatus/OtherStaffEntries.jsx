@@ -43,8 +43,10 @@ export function OtherStaffEntries({ entries, canSendToReview }) {
 
   return (
     <>
-      {counterGroups.length > 0 && <CounterEntriesCard groups={counterGroups} canUpload={canSendToReview} />}
-{personalGroups.map((group) => (
+      {counterGroups.length > 0 && (
+        <CounterEntriesCard groups={counterGroups} canUpload={canSendToReview} />
+      )}
+      {personalGroups.map((group) => (
         <SectionCard key={group.staffId} title={t('otherStaff.title')} icon="people-outline">
           <ListRow
             name={group.name}
