@@ -9,6 +9,7 @@ const TRANSPILED_PACKAGE_PREFIXES = [
   '@sentry/react-native',
   '@shopify/flash-list',
   '@point-of-sale',
+  '@noble',
 ];
 
 /** The tests of the source files that branch on `Platform.OS`. They run under both presets. */
