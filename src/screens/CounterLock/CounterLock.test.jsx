@@ -27,9 +27,24 @@ async function signInAs(role) {
 }
 
 const listTabNames = ({ navigationRef }) => navigationRef.getRootState().routes[0].state.routeNames;
-const advanceMinutes = (minutes) =>
-  act(() => jest.advanceTimersByTimeAsync(minutes * millisecondsInMinute));
 
+function advanceMinutes(minutes) {
+  return act(async () => jest.advanceTimersByTime(minutes * millisecondsInMinute));
+}
+
+// Only the clock and intervals are fake, so that a minute does not also run a minute of animations.
+const REAL_TIMERS = [
+  'setTimeout',
+  'clearTimeout',
+  'setImmediate',
+  'clearImmediate',
+  'nextTick',
+  'queueMicrotask',
+  'requestAnimationFrame',
+  'cancelAnimationFrame',
+];
+
+beforeEach(() => jest.useFakeTimers({ doNotFake: REAL_TIMERS }));
 afterEach(() => jest.useRealTimers());
 
 test("an Admin's PIN opens a cashier's tabs", async () => {
@@ -68,7 +83,6 @@ test('a wrong PIN says how many tries are left', async () => {
 });
 
 test('the fifth wrong PIN disables the keypad and shows the wait', async () => {
-  jest.useFakeTimers();
   await renderCounter();
 
   await enterPin(CASHIER, WRONG_PIN.repeat(5));
@@ -90,7 +104,6 @@ test("the header's name locks the counter, which shows the unsent sales", async 
 });
 
 test('an idle lock during Payment hides it, and the same operator returns to it', async () => {
-  jest.useFakeTimers();
   await renderCounter({ settings: { idleLockMinutes: 1 } });
   await enterPin(CASHIER);
   await pressButton(/^Haircut, /);
@@ -104,7 +117,6 @@ test('an idle lock during Payment hides it, and the same operator returns to it'
 });
 
 test('a touch restarts the idle time', async () => {
-  jest.useFakeTimers();
   await renderCounter({ settings: { idleLockMinutes: 1 } });
   await enterPin(CASHIER);
   await advanceMinutes(0.75);
