@@ -62,10 +62,7 @@ export function CounterSetupScreen() {
       submitLabel={t('setup.submit')}
       onSubmit={submit}
     >
-      <Notice
-        icon="tablet-landscape-outline"
-        message={t('setup.message', { branch: branch.name })}
-      />
+      <Notice icon="calculator-outline" message={t('setup.message', { branch: branch.name })} />
       <FormCard>
         <DeviceFields control={control} />
         <SwitchField
@@ -81,7 +78,7 @@ export function CounterSetupScreen() {
       <ConfirmDialog
         visible={isConfirming}
         tone="primary"
-        icon="tablet-landscape-outline"
+        icon="calculator-outline"
         title={t('setup.confirmTitle', { branch: branch.name })}
         message={t('setup.confirmMessage')}
         confirmLabel={t('setup.confirm')}

@@ -31,7 +31,7 @@ export function DeviceCard({ device, onPress }) {
     <Card onPress={onPress}>
       <Column>
         <Row gap="md">
-          <IconTile icon="tablet-landscape-outline" size={46} />
+          <IconTile icon="calculator-outline" size={46} />
           <Column flex gap="xs">
             <Text variant="label">{device.name}</Text>
             <Text variant="meta">{branch.name}</Text>

@@ -24,7 +24,7 @@ export function DevicesScreen({ navigation }) {
       refresh={refresh}
       footer={
         <Button
-          icon="tablet-landscape-outline"
+          icon="calculator-outline"
           label={t('devices.useThisDevice')}
           onPress={() => navigation.navigate('CounterSetup')}
         />
@@ -44,7 +44,7 @@ export function DevicesScreen({ navigation }) {
               <Card>
                 <EmptyState
                   compact
-                  icon="tablet-landscape-outline"
+                  icon="calculator-outline"
                   title={t('devices.emptyTitle')}
                   message={t('devices.emptyMessage')}
                 />

@@ -23,7 +23,7 @@ export function CounterMenu({ device }) {
         <MenuRow routeName="MyAttendance" />
       </SectionCard>
       <DeviceSection canSell />
-      <Notice icon="tablet-landscape-outline" title={device.name} message={t('menu.message')} />
+      <Notice icon="calculator-outline" title={device.name} message={t('menu.message')} />
     </AppScreen>
   );
 }

@@ -17,12 +17,7 @@ export function DeviceFields({ control }) {
 
   return (
     <>
-      <NameField
-        control={control}
-        name="name"
-        label={t('form.name')}
-        icon="tablet-landscape-outline"
-      />
+      <NameField control={control} name="name" label={t('form.name')} icon="calculator-outline" />
       <ChoiceField
         control={control}
         name="idleLockMinutes"

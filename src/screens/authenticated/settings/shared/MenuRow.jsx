@@ -11,7 +11,7 @@ const DESTINATIONS = {
   ChangePassword: { icon: 'key-outline', tone: 'warning' },
   Commission: { icon: 'cut-outline', tone: 'success' },
   DeleteAccount: { icon: 'trash-outline', tone: 'danger' },
-  Devices: { icon: 'tablet-landscape-outline', tone: 'warning' },
+  Devices: { icon: 'calculator-outline', tone: 'warning' },
   Export: { icon: 'download-outline', tone: 'success' },
   Import: { icon: 'document-attach-outline', tone: 'success' },
   Loyalty: { icon: 'star-outline', tone: 'warning' },

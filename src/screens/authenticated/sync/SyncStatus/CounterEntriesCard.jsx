@@ -22,7 +22,7 @@ export function CounterEntriesCard({ groups, canUpload }) {
   }
 
   return (
-    <SectionCard title={t('upload.title')} icon="tablet-landscape-outline">
+    <SectionCard title={t('upload.title')} icon="calculator-outline">
       {groups.map((group) => (
         <ListRow
           key={group.staffId}
