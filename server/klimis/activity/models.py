@@ -24,6 +24,7 @@ class ActivityType(StrEnum):
     RATE_CHANGE = auto()
     ROLE_CHANGE = auto()
     SETTINGS_CHANGE = auto()
+    EXPENSE_CHANGE = auto()
     IMPORT = auto()
 
     # An event of the remaining types has a flag.

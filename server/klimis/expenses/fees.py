@@ -33,7 +33,7 @@ def set_fee_rates(context: RequestContext, *, values: FeeRatesSet) -> FeeRates:
     change = FeeRateChange(business_id=context.business_id, **values.model_dump())
     change.effective_from = values.effective_from or EARLIEST_DATE
     context.session.execute(
-        delete(FeeRateChange).where(FeeRateChange.effective_from >= change.effective_from)
+        delete(FeeRateChange).where(FeeRateChange.effective_from > change.effective_from)
     )
-    context.session.add(change)
+    context.session.merge(change)
     return FeeRates.model_validate(change)

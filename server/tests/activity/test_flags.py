@@ -36,6 +36,17 @@ def test_ticket_finished_offline_is_flagged_with_its_reason(shop, cashier, barbe
     assert [flag["reason"] for flag in list_flags(shop)] == ["Free redo"]
 
 
+@pytest.mark.parametrize(("minutes", "expected"), [(29, []), (31, ["ticket_without_sale"])])
+def test_ticket_that_a_barber_finished_waits_for_the_cashier(
+    shop, barber, time_machine, minutes, expected
+):
+    serve_ticket(shop.add_counter().select_operator(barber), shop.branch)
+
+    time_machine.move_to(get_current_time() + timedelta(minutes=minutes))
+
+    assert list_flag_types(shop) == expected
+
+
 def test_ticket_cancelled_in_service_is_flagged(shop, cashier):
     serve_ticket(cashier, shop.branch, final_status="cancelled")
 

@@ -3,6 +3,7 @@ from sqlalchemy import func, select, text
 from sqlalchemy.exc import ProgrammingError
 
 from klimis.activity.models import ActivityEvent, ActivityFlag
+from klimis.devices.models import Device
 from klimis.metadata import metadata
 from tests.support.activity import dismiss_flag, list_activity, list_flags
 
@@ -34,6 +35,21 @@ def test_every_table_is_logged_or_exempt(app):
         unlogged_tables = metadata.tables.keys() - set(connection.scalars(query))
 
     assert unlogged_tables == set(" ".join(UNLOGGED_TABLES.values()).split())
+
+
+def test_column_of_a_later_migration_is_logged(app, shop):
+    with app.state.session_factory() as session:
+        session.execute(text("ALTER TABLE devices ADD COLUMN volume integer"))
+        device = Device(
+            business_id=shop.id, branch_id=shop.branch.id, name="Tablet", created_version=1
+        )
+        session.add(device)
+        session.flush()
+
+        session.execute(text("UPDATE devices SET volume = 3 WHERE id = :id"), {"id": device.id})
+
+        changes = session.scalar(select(ActivityEvent.changes).filter_by(record_id=device.id))
+    assert changes == [{"field": "volume", "old_value": None, "new_value": 3}]
 
 
 @pytest.mark.parametrize("model", [ActivityEvent, ActivityFlag])

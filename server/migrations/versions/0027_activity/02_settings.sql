@@ -2,7 +2,8 @@
 
 CREATE FUNCTION classify_change(table_name text, column_name text) RETURNS text IMMUTABLE
 RETURN CASE
-    WHEN table_name ~ '^pay_' OR column_name ~ 'commission|override' THEN 'rate_change'
+    WHEN table_name = 'expenses' THEN 'expense_change'
+    WHEN table_name ~ '^(fee|pay)_' OR column_name ~ 'commission|override' THEN 'rate_change'
     WHEN column_name ~ 'price|cost' THEN 'price_change'
     WHEN table_name = 'staff' AND column_name IN ('role', 'branch_ids', 'active') THEN 'role_change'
     ELSE 'settings_change'
@@ -137,6 +138,13 @@ WHEN (
 )
 EXECUTE FUNCTION log_price_override();
 
+-- A rate that takes effect on the earliest date applies to all dates.
+CREATE FUNCTION describe_effective_date(effective_from date) RETURNS jsonb STABLE
+RETURN CASE
+    WHEN effective_from <= '1970-01-01' THEN '[]'
+    ELSE jsonb_build_array(build_change('effective_from', NULL, effective_from))
+END;
+
 -- A new row replaces the rates of the latest earlier row that set them.
 CREATE FUNCTION log_pay_rate_change() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path FROM CURRENT AS $$
@@ -145,10 +153,8 @@ BEGIN
         'business_id', NEW.business_id, 'type', 'rate_change',
         'record_type', 'staff', 'record_id', NEW.staff_id,
         'record_name', find_record_name(NEW.business_id, NEW.staff_id),
-        'changes', jsonb_agg(build_change(rate.key, old_value, rate.value)) || CASE
-            WHEN NEW.effective_from = '1970-01-01' THEN '[]'
-            ELSE jsonb_build_array(build_change('effective_from', NULL, NEW.effective_from))
-        END
+        'changes', jsonb_agg(build_change(rate.key, old_value, rate.value))
+            || describe_effective_date(NEW.effective_from)
     ))
     FROM
         jsonb_each(

@@ -23,6 +23,7 @@ const LOG_STYLES = {
   rate_change: { icon: 'cash-outline', tone: 'primary' },
   role_change: { icon: 'people-outline', tone: 'primary' },
   settings_change: { icon: 'settings-outline', tone: 'neutral' },
+  expense_change: { icon: 'receipt-outline', tone: 'neutral' },
   import: { icon: 'cloud-upload-outline', tone: 'neutral' },
 };
 

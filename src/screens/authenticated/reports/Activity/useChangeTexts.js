@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { translateEnum } from '../../../../domain/enums';
 import { formatNumber, formatPercent, formatRupiah } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
 import { useBranches } from '../../../../hooks/branches';
@@ -45,8 +46,10 @@ export function useChangeTexts(event) {
     if (PERCENT_FIELD.test(field) || RUPIAH_FIELD.test(field)) {
       return formatNumberValue(field, Number(value));
     }
-    if (field in ENUM_KEY_PATHS)
-      return t([`${ENUM_KEY_PATHS[field]}.${value}`, 'common:unknownValue']);
+    if (field in ENUM_KEY_PATHS) return translateEnum(t, ENUM_KEY_PATHS[field], value);
+    if (field === 'category' && event.type === 'expense_change') {
+      return translateEnum(t, 'expenseCategories', value);
+    }
     if (/Ids?$/.test(field)) return getRecordName(value);
     if (INSTANT_FIELD.test(field)) return formatMoment(value);
     return DATE_FIELD.test(field) && ISO_DATE.test(value) ? formatDate(value) : value;
