@@ -71,6 +71,7 @@ test('one offline sale pays for two tickets', async ({ page, context }) => {
   await getButton(page, 'Send to POS, ticket 1').tap();
   await openTab(page, 'Queue');
   await getButton(page, 'Send to POS, ticket 2').tap();
+  await getButton(page, /^Same bill/).tap();
   await payExactCash(page);
   await context.setOffline(false);
 

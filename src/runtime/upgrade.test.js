@@ -32,10 +32,12 @@ test.each(expected.shifts)(
       return useLocalShiftDetail(shift.id);
     });
 
+    // Release 1.0 showed no commission until the shift had synced.
+    const { commissions, ...totals } = shift.summary;
     expect(values.at(-1)).toMatchObject({
       status: shift.status,
       syncStatus: shift.syncStatus,
-      summary: shift.summary,
+      summary: commissions ? shift.summary : totals,
     });
   },
 );

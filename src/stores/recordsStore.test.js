@@ -76,6 +76,7 @@ test('rewrites one chunk and then the cursor when one of many customers changes'
   await device.sync();
 
   expect(setItem.mock.calls.map(([key]) => key)).toEqual([
+    'klimis.lastServerTimeMs',
     'klimis.records.customers.2',
     'klimis.snapshot',
   ]);

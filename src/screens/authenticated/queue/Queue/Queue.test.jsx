@@ -179,6 +179,7 @@ describe('Send to POS', () => {
     await navigate('Queue');
 
     await pressButton('Send to POS, ticket 2');
+    await pressButton(/^Same bill/);
 
     expect(runtime.cartStore.getState().cart.tickets).toMatchObject([{ number: 1 }, { number: 2 }]);
   });

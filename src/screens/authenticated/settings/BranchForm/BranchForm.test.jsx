@@ -54,6 +54,7 @@ test('creates a branch and leaves its code to the server', async () => {
     lat: -8.65,
     lng: 115.22,
     attendanceRadiusM: 150,
+    sharedDrawer: false,
   });
 });
 
