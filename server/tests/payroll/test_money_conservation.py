@@ -11,10 +11,12 @@ from hypothesis.stateful import (
     run_state_machine_as_test,
 )
 
+from klimis.payroll.periods import Period
 from klimis.sales_summaries.rebuild import rebuild_summaries
 from tests.support import corrections, payroll, sales
 from tests.support import shop_machine as machine
 from tests.support.pay_machine import PayMachine, payment_inputs
+from tests.support.profit import get_profit
 from tests.support.reports import build_range, get_report, list_export_rows, sum_field
 from tests.support.shop_machine import ShopMachine
 from tests.support.summaries import read_summaries
@@ -79,7 +81,7 @@ class CorrectionMachine(PayMachine):
         if qty == 0:
             return
         record = corrections.refund_items(
-            self.admin, sale.record, qty=qty, method=method, shiftId=self.shift["id"]
+            self.admin, sale.record, qty=qty, method=method, shiftId=self.shift["id"], restock=True
         )
         old_net_total = sale.net_total
         refund = TrackedRefund(record, qty, record["amount"] if method == "cash" else 0)
@@ -150,6 +152,14 @@ class CorrectionMachine(PayMachine):
         assert get_report(self.shop, **period)["salesTotal"] == expected
         assert sum_field(list_export_rows(self.shop, "sales", **period), "Total") == expected
 
+    def check_profit_counts_each_cost_once(self):
+        period = Period(self.shop.today - machine.MAX_AGE, self.shop.today)
+        report = get_profit(self.shop, period.first_date, period.last_date)
+        commission = sum(sale.net_commission for sale in self.paid_sales)
+        daily_pay = sum(self.sum_earned_daily_pay(index, period.list_dates()) for index in (0, 1))
+        assert report["teamPayTotal"] == commission + daily_pay + self.bonuses.total()
+        assert report["productCostTotal"] == sum(sale.net_cost for sale in self.paid_sales)
+
     def check_rebuilt_summaries_equal_maintained_ones(self):
         maintained = read_summaries(self.app, self.shop.id)
         rebuild_summaries(self.app.state.session_factory, business_id=self.shop.id)
@@ -161,6 +171,7 @@ class CorrectionMachine(PayMachine):
         self.check_paid_plus_outstanding_equals_earned()
         self.check_points()
         self.check_report_and_export_totals()
+        self.check_profit_counts_each_cost_once()
         self.check_rebuilt_summaries_equal_maintained_ones()
 
 

@@ -60,6 +60,13 @@ class PayMachine(ShopMachine):
 
     def sum_daily_pay(self, index):
         """Top-ups are owed at once. Base pay and allowance count once a payslip covers them."""
+        return self.sum_dated_pay(index, self.covered_dates[index], self.allowance_dates[index])
+
+    def sum_earned_daily_pay(self, index, dates):
+        """`dates` must include every attended date."""
+        return self.sum_dated_pay(index, dates, self.attended_dates[index])
+
+    def sum_dated_pay(self, index, base_pay_dates, allowance_dates):
         commissions = self.sum_commission_by_date(index)
         top_ups = sum(
             max(self.get_rate(index, day, "dailyMinimum") - commissions[day], 0)
@@ -67,11 +74,9 @@ class PayMachine(ShopMachine):
         )
         base_pay = sum(
             self.get_rate(index, day, "monthlyBasePay") // MONTH_LENGTHS[day.month]
-            for day in self.covered_dates[index]
+            for day in base_pay_dates
         )
-        allowance = sum(
-            self.get_rate(index, day, "dailyAllowance") for day in self.allowance_dates[index]
-        )
+        allowance = sum(self.get_rate(index, day, "dailyAllowance") for day in allowance_dates)
         return top_ups + base_pay + allowance
 
     def pay_draft(self, barber_index, draft, **fields):

@@ -12,12 +12,13 @@ from hypothesis.stateful import (
     rule,
 )
 
+from klimis.catalog.schemas import ServiceRead
 from klimis.clock import get_current_time
 from klimis.roles import Role
 from tests.support import payroll, sales
 from tests.support.responses import get_success_body
 from tests.support.shop import Shop
-from tests.support.tracked_sales import COMMISSION_PERCENTS, PRICE, TrackedSale
+from tests.support.tracked_sales import ITEMS, OVERRIDE_PERCENT, TrackedSale
 
 OPENING_CASH = 50_000_000
 MAX_SHIFT_COUNT = 3
@@ -31,6 +32,7 @@ methods = st.sampled_from(["cash", "transfer", "qris"])
 # Entries are backdated as an offline device's are, so they can land in a period already paid.
 ages = st.integers(0, MAX_AGE.days).map(lambda day_count: timedelta(days=day_count))
 sale_inputs = {
+    "item_name": st.sampled_from(list(ITEMS)),
     "barber_index": barber_indexes,
     "tip_barber_index": barber_indexes,
     "customer_index": customer_indexes,
@@ -58,10 +60,15 @@ class ShopMachine(RuleBasedStateMachine):
         self.cashier = self.shop.add_member(Role.CASHIER, name="Sari")
         self.barbers = [
             self.shop.add_member(Role.BARBER, name="Dimas"),
-            self.shop.add_member(Role.BARBER, name="Rizky", commission_pct=COMMISSION_PERCENTS[1]),
+            self.shop.add_member(
+                Role.BARBER,
+                name="Rizky",
+                commission_pct=OVERRIDE_PERCENT,
+                override_applies_to_products=False,
+            ),
         ]
         self.customers = [self.shop.add_customer(name=name) for name in ("Budi", "Andi")]
-        self.haircut = self.shop.add_service(price=PRICE, commission_pct=COMMISSION_PERCENTS[0])
+        self.services = {name: self.add_item(name, item) for name, item in ITEMS.items()}
         self.tracked_sales = []
         # Keyed by shift id.
         self.drawers = {}
@@ -69,6 +76,11 @@ class ShopMachine(RuleBasedStateMachine):
         self.bonuses = Counter()
         self.paid = Counter()
         self.open_shift(openedAt=get_current_time() - MAX_AGE)
+
+    def add_item(self, name, item):
+        barber_prices = [{"staffId": self.barbers[1].id, **item.own_terms}]
+        body = {"name": name, "barberPrices": barber_prices, **item.fields}
+        return ServiceRead(**get_success_body(self.admin.post("/services", json=body)))
 
     def open_shift(self, **fields):
         branch = self.shop.branch
@@ -86,19 +98,26 @@ class ShopMachine(RuleBasedStateMachine):
     def record_sales(self, batch):
         return multiple(*(self.record_sale(**inputs) for inputs in batch))
 
-    def record_sale(self, discount, cash_amount, age, **facts):
+    def record_sale(self, item_name, discount, cash_amount, age, **facts):
         """`cash_amount` is the change of a cash sale, and the cash part of any other."""
         is_cash = facts["method"] == "cash"
+        item, barber = ITEMS[item_name], self.barbers[facts["barber_index"]]
+        unit_price = item.prices[facts["barber_index"]]
         sale = TrackedSale(
             record={},
-            total=PRICE * facts["qty"] - discount,
+            item=item,
+            total=unit_price * facts["qty"] - discount,
             split_cash_amount=0 if is_cash else cash_amount,
             **facts,
         )
         sale.record = sales.record_sale(
             self.cashier,
             self.shift,
-            [sales.build_line(self.haircut, self.barbers[sale.barber_index], qty=sale.qty)],
+            [
+                sales.build_line(
+                    self.services[item_name], barber, unitPrice=unit_price, qty=sale.qty
+                )
+            ],
             total=sale.total,
             manualDiscount=discount,
             customerId=self.get_customer_id(sale.customer_index),

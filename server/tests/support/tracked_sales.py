@@ -3,14 +3,52 @@
 from collections import Counter
 from dataclasses import dataclass, field
 
-PRICE = 47_500
-# By barber index: the service's rate, and an override.
-COMMISSION_PERCENTS = (35, 45)
+# The second barber's override, which leaves products out.
+OVERRIDE_PERCENT = 45
 POINTS_PER_AMOUNT = 10_000
 
 
 def divide_half_up(dividend, divisor):
     return (2 * dividend + divisor) // (2 * divisor)
+
+
+@dataclass(frozen=True)
+class TrackedItem:
+    """`fields` and the second barber's `own_terms` set it up. The pairs are by barber index."""
+
+    fields: dict
+    prices: tuple[int, int]
+    percents: tuple[int, int] = (0, 0)
+    amounts_per_unit: tuple[int, int] = (0, 0)
+    own_terms: dict = field(default_factory=dict)
+
+
+ITEMS = {
+    "Haircut": TrackedItem(
+        {"price": 47_500, "commissionPct": 35},
+        own_terms={"price": 62_500},
+        prices=(47_500, 62_500),
+        percents=(35, OVERRIDE_PERCENT),
+    ),
+    # A discount can leave less than these commissions.
+    "Shave": TrackedItem(
+        {"price": 41_000, "commissionAmount": 30_000},
+        own_terms={"commissionAmount": 40_001},
+        prices=(41_000, 41_000),
+        amounts_per_unit=(30_000, 40_001),
+    ),
+    "Colour": TrackedItem(
+        {"price": 120_000, "isOpenPrice": True, "commissionAmount": 33_333},
+        prices=(120_000, 177_777),
+        amounts_per_unit=(33_333, 0),
+        percents=(0, OVERRIDE_PERCENT),
+    ),
+    "Pomade": TrackedItem(
+        {"type": "product", "price": 84_999, "commissionPct": 10, "cost": 51_000},
+        prices=(84_999, 84_999),
+        percents=(10, 10),
+    ),
+}
 
 
 @dataclass
@@ -23,6 +61,7 @@ class TrackedRefund:
 @dataclass
 class TrackedSale:
     record: dict
+    item: TrackedItem
     qty: int
     total: int
     tip: int
@@ -51,10 +90,19 @@ class TrackedSale:
         return self.subtract_refunds(self.total // POINTS_PER_AMOUNT)
 
     @property
+    def net_cost(self):
+        return self.subtract_refunds(self.item.fields.get("cost", 0) * self.qty)
+
+    @property
+    def net_commission(self):
+        percentage = divide_half_up(self.total * self.item.percents[self.barber_index], 100)
+        fixed_amount = self.qty * self.item.amounts_per_unit[self.barber_index]
+        return self.subtract_refunds(percentage + fixed_amount)
+
+    @property
     def earnings(self):
         """By barber index."""
-        commission = divide_half_up(self.total * COMMISSION_PERCENTS[self.barber_index], 100)
-        earnings = Counter({self.barber_index: self.subtract_refunds(commission)})
+        earnings = Counter({self.barber_index: self.net_commission})
         earnings[self.tip_barber_index] += self.tip
         return earnings
 
