@@ -5,9 +5,14 @@ from uuid import UUID
 from sqlalchemy import update
 
 from klimis.bookings.models import Booking
-from klimis.customers.errors import CustomerAlreadyMergedError, SelfMergeError
+from klimis.customers.errors import (
+    CustomerAlreadyMergedError,
+    MergedNotesTooLongError,
+    SelfMergeError,
+)
 from klimis.customers.lookup import follow_merges
 from klimis.customers.models import Customer, PointsLedgerEntry
+from klimis.customers.phone import format_phone
 from klimis.database.context import RequestContext
 from klimis.errors import NotFoundError
 from klimis.limits import MAX_NOTE_LENGTH
@@ -71,10 +76,21 @@ def move_totals(*, duplicate: Customer, survivor: Customer) -> None:
 
 
 def copy_details(*, duplicate: Customer, survivor: Customer) -> None:
+    survivor.notes = combine_notes(duplicate=duplicate, survivor=survivor)
     survivor.phone = survivor.phone or duplicate.phone
     message_times = filter(None, [survivor.last_messaged_at, duplicate.last_messaged_at])
     survivor.last_messaged_at = max(message_times, default=None)
     survivor.archived = survivor.archived and duplicate.archived
     survivor.created_at = min(survivor.created_at, duplicate.created_at)
-    if duplicate.notes not in survivor.notes:
-        survivor.notes = f"{survivor.notes}\n{duplicate.notes}".strip()[:MAX_NOTE_LENGTH]
+
+
+def combine_notes(*, duplicate: Customer, survivor: Customer) -> str:
+    """A customer has one phone field, so a second number is kept in the notes."""
+    additions = [duplicate.notes]
+    if survivor.phone and duplicate.phone and duplicate.phone != survivor.phone:
+        additions.append(format_phone(duplicate.phone))
+    lines = [survivor.notes, *(text for text in additions if text not in survivor.notes)]
+    notes = "\n".join(lines).strip()
+    if len(notes) > MAX_NOTE_LENGTH:
+        raise MergedNotesTooLongError(max_length=MAX_NOTE_LENGTH)
+    return notes

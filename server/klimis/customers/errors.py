@@ -14,3 +14,10 @@ class CustomerAlreadyMergedError(ConflictError):
 
     duplicate_name: str
     survivor_name: str
+
+
+@dataclass
+class MergedNotesTooLongError(InvalidInputError):
+    code = "merged_notes_too_long"
+
+    max_length: int

@@ -63,6 +63,18 @@ def test_survivor_gets_a_missing_phone_and_both_notes(admin, survivor, duplicate
     assert (merged["phone"], merged["notes"]) == ("+6281200000001", "Low fade\nNo gel")
 
 
+def test_second_phone_is_kept_in_the_notes(shop, admin, duplicate):
+    merged = merge_customers(admin, shop.add_customer(phone="+6281200000002"), duplicate)
+
+    assert (merged["phone"], merged["notes"]) == ("+6281200000002", "No gel\n0812-0000-0001")
+
+
+def test_merge_that_would_cut_a_note_is_rejected(shop, admin, duplicate):
+    response = post_merge(admin, shop.add_customer(notes="x" * 500), duplicate)
+
+    assert get_error(response) == (422, "merged_notes_too_long")
+
+
 def test_active_duplicate_restores_an_archived_survivor(shop, admin, duplicate):
     assert not merge_customers(admin, shop.add_customer(archived=True), duplicate)["archived"]
 
