@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, func, select
 from sqlalchemy.orm import selectinload
 
 from klimis.attendance.lookup import find_open_record
@@ -14,6 +14,14 @@ from klimis.database.context import RequestContext
 from klimis.pagination import Page, PageRequest, fetch_page
 
 
+def select_records(context: RequestContext) -> Select[Attendance]:
+    """Limit a counter to its branch. No policy does, since a clock-in must check every branch."""
+    query = select(Attendance)
+    if context.caller.is_counter:
+        return query.where(Attendance.branch_id.in_(context.caller.branch_ids))
+    return query
+
+
 def list_attendance(
     context: RequestContext,
     *,
@@ -23,7 +31,7 @@ def list_attendance(
     page: PageRequest,
 ) -> Page[AttendanceRead]:
     """Return the matching records, newest first. Policies limit a non-Admin to their own."""
-    query = select(Attendance).options(selectinload(Attendance.corrections))
+    query = select_records(context).options(selectinload(Attendance.corrections))
     query = apply_history_filter(context, query, history_filter)
     if staff_id:
         query = query.where(Attendance.staff_id == staff_id)
@@ -44,7 +52,7 @@ def list_attendance(
 def summarize_own_attendance(
     context: RequestContext, *, from_date: date, to_date: date
 ) -> AttendanceSummaryRead:
-    query = select(Attendance).where(
+    query = select_records(context).where(
         Attendance.staff_id == context.caller.staff_id,
         Attendance.business_date.between(from_date, to_date),
     )

@@ -1,6 +1,6 @@
 from klimis.roles import Role
 from klimis.staff.models import Staff
-from tests.support import reviews, sales
+from tests.support import attendance, reviews, sales
 from tests.support.responses import get_error, list_all_items
 
 
@@ -61,6 +61,13 @@ def test_operator_cannot_read_their_own_records_of_another_branch(shop, admin, c
 
     assert list_all_items(operator, "/shifts") == []
     assert operator.get(f"/transactions/{sale['id']}").status_code == 404
+
+
+def test_operator_cannot_list_their_attendance_at_another_branch(shop, admin, counter):
+    other_branch = shop.add_branch(**attendance.BRANCH_COORDINATES)
+    attendance.post_clock(admin, "in", other_branch).raise_for_status()
+
+    assert attendance.list_records(counter.select_operator(admin)) == []
 
 
 def test_deactivated_operators_sale_is_recorded_from_review(

@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Column, SectionLabel } from '../../../../components';
 import { sortNewestFirst } from '../../../../domain/history';
+import { canUseShift } from '../../../../domain/shifts/sharedDrawer';
 import { useActiveBranch } from '../../../../hooks/branches';
+import { useCurrentStaff } from '../../../../hooks/session';
 import { SHIFTS_KEY, useLocalShifts, useShifts } from '../../../../hooks/shifts';
 import { useIsOnline } from '../../../../hooks/sync';
 import { useDates } from '../../../../hooks/useDates';
@@ -15,11 +17,13 @@ export function LastShift() {
   const { formatDay } = useDates();
   const isOnline = useIsOnline();
   const branch = useActiveBranch();
+  const staff = useCurrentStaff();
   const query = useShifts({ branch: branch.id, status: 'closed', limit: 1 }, { enabled: isOnline });
   useRefetchAfterSync(SHIFTS_KEY);
-  const localShifts = useLocalShifts().filter(
-    ({ status, branchId }) => status === 'closed' && branchId === branch.id,
-  );
+  // A counter also holds the shifts of its other operators.
+  const localShifts = useLocalShifts()
+    .filter(({ status, branchId }) => status === 'closed' && branchId === branch.id)
+    .filter((shift) => canUseShift(shift, staff.id));
   const [shift] = sortNewestFirst([...localShifts, ...query.items], 'closedAt');
 
   if (!shift) return null;
