@@ -127,9 +127,9 @@ export function createSyncEngine({ adapters, syncStore, renewToken, ...dependenc
     clearTimeout(timer);
     liveConnection.disconnect();
     // Without a session, no run could correct the result of the last one.
-    syncStore.setState({ isOnline: hasNetwork });
+    syncStore.setState({ isOnline: hasNetwork, isSyncing: false });
     if (!isActive()) return;
-    syncStore.setState({ isSyncing: false, isLive: false, lastSyncedAt: null, error: null });
+    syncStore.setState({ isLive: false, lastSyncedAt: null, error: null });
     adapters.push.register();
     liveConnection.connect();
     syncNow();

@@ -56,7 +56,7 @@ export const COUNTER_SCENARIO = [
   },
   {
     route: 'Devices',
-    steps: [signInToDemo('admin'), waitForLabel('common:tabs.Settings'), openRoute('Devices')],
+    steps: [signInToDemo('admin'), waitForLabel('pos:noShift.title'), openRoute('Devices')],
   },
   { route: 'DeviceForm', steps: [tapText(demoCounter.name)] },
   { route: 'DeviceForm', state: 'remove', steps: [tapButton('counter:revoke.action')] },

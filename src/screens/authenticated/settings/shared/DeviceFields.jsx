@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceField, NameField } from '../../../../components';
 
-const IDLE_LOCK_MINUTES = [1, 5, 15, 60];
+const IDLE_LOCK_MINUTES = [1, 5, 15];
 
 /** The `name` and `idleLockMinutes` of a counter device. */
 export function DeviceFields({ control }) {
