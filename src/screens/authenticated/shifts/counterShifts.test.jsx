@@ -39,5 +39,5 @@ test.each([
 ])('the last closed shift %s', async (_name, operator, expectedCount) => {
   await renderShiftTab(operator, CLOSED_SHIFT);
 
-  expect(screen.queryAllByText('Last shift')).toHaveLength(expectedCount);
+  expect(screen.queryAllByText('Last closed shift')).toHaveLength(expectedCount);
 });
