@@ -147,6 +147,7 @@ test('a Saturday on one tablet with no connection reaches the server to the rupi
     await openTab(page, 'Shift');
     await getButton(page, 'Cash out').tap();
     await fillField(page, 'Amount', '15500');
+    await fillField(page, 'Note', 'Drinking water');
     await saveForm(page);
   });
 
