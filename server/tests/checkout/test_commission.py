@@ -3,6 +3,7 @@ import pytest
 from klimis.clock import get_current_time
 from klimis.roles import Role
 from tests.support.corrections import change_barber, refund_items
+from tests.support.reports import list_export_rows
 from tests.support.sales import backdate_shift, build_line
 from tests.support.terms import set_barber_terms, update_service
 
@@ -64,3 +65,11 @@ def test_refund_takes_back_the_amount_per_unit(admin, haircut, barber, create_sa
     refunds = [refund_items(admin, sale, qty=qty) for qty in (1, 2)]
 
     assert list(map(get_commission, refunds)) == [15_000, 30_000]
+
+
+def test_export_gives_a_rupiah_commission_no_percentage(shop, create_sale):
+    create_sale()
+
+    [row] = list_export_rows(shop, "sale_lines")
+
+    assert (row["Commission"], row["Commission rate"]) == ("15000", "")

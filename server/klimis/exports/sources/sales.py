@@ -121,6 +121,6 @@ def add_line_columns(
         (model.qty * sign).label("qty"),
         (model.net_amount * sign).label("sales_total"),
         model.barber_name,
-        model.commission_pct,
+        case((model.commission_per_unit.is_(None), model.commission_pct)).label("commission_pct"),
         (model.commission_amount * sign).label("commission_total"),
     )
