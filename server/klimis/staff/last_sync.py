@@ -7,7 +7,7 @@ from sqlalchemy.orm import Mapped
 
 from klimis.clock import get_current_time
 from klimis.database.base import TenantModel, build_foreign_key
-from klimis.database.context import RequestContext
+from klimis.database.context import Caller, RequestContext
 from klimis.roles import ADMIN_OR_CASHIER
 
 # Most pulls fall within this interval of the recorded one, and stay read-only.
@@ -23,11 +23,9 @@ class StaffSync(TenantModel):
     synced_at: Mapped[datetime]
 
 
-def is_staff_sync_outdated(context: RequestContext) -> bool:
-    caller = context.caller
+def is_staff_sync_outdated(caller: Caller, last_sync: StaffSync | None) -> bool:
     if caller.is_counter or caller.role not in ADMIN_OR_CASHIER:
         return False
-    last_sync = context.find_record(StaffSync, caller.staff_id)
     return last_sync is None or get_current_time() - last_sync.synced_at > RECORDING_INTERVAL
 
 

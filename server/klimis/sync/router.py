@@ -6,7 +6,7 @@ from klimis.devices.service import record_sync
 from klimis.http.dependencies import Database, RequestLanguage
 from klimis.localization import Language
 from klimis.roles import ANY_ROLE
-from klimis.staff.last_sync import is_staff_sync_outdated, record_staff_sync
+from klimis.staff.last_sync import record_staff_sync
 from klimis.sync import service
 from klimis.sync.restores import UnrecordedRestoreError
 from klimis.sync.schemas import SyncRead
@@ -47,8 +47,7 @@ def read_page_after_any_restore(database: Database, since: str, language: Langua
 
 def read_page(database: Database, since: str, language: Language) -> SyncRead:
     with database.begin_read(ANY_ROLE) as context:
-        page = service.pull_changes(context, since=since, language=language)
-        is_sync_outdated = is_staff_sync_outdated(context)
+        page, is_sync_outdated = service.pull_changes(context, since=since, language=language)
     if is_sync_outdated:
         with database.begin_unlocked_write(ANY_ROLE) as context:
             record_staff_sync(context)

@@ -9,6 +9,7 @@ from klimis.database.context import RequestContext
 from klimis.devices.service import serialize_counter
 from klimis.localization import Language
 from klimis.payroll.wage_balances import list_wage_balances
+from klimis.staff.last_sync import StaffSync, is_staff_sync_outdated
 from klimis.staff.models import Staff
 from klimis.staff.schemas import serialize_staff
 from klimis.sync.collections import Pull
@@ -25,11 +26,17 @@ from klimis.sync.schemas import SyncRead
 
 HEADER_QUERY = (
     select(
-        Staff, Business, SyncCounter, func.get_database_identity(), func.pg_postmaster_start_time()
+        Staff,
+        Business,
+        SyncCounter,
+        func.get_database_identity(),
+        func.pg_postmaster_start_time(),
+        StaffSync,
     )
     .select_from(Business)
     .join(SyncCounter)
     .outerjoin(Staff, Staff.id == bindparam("staff_id"))
+    .outerjoin(StaffSync, StaffSync.id == Staff.id)
 )
 
 
@@ -42,12 +49,16 @@ def build_history(counter: SyncCounter, startup_time: datetime) -> VersionHistor
     )
 
 
-def pull_changes(context: RequestContext, *, since: str, language: Language) -> SyncRead:
-    """Return one page of the changes after the cursor `since`. Needs a single-snapshot read."""
+def pull_changes(
+    context: RequestContext, *, since: str, language: Language
+) -> tuple[SyncRead, bool]:
+    """Return one page of the changes after the cursor `since`, and whether to record this sync.
+
+    Needs a single-snapshot read.
+    """
     caller = context.caller
-    current_staff, business, counter, database_identity, startup_time = context.session.execute(
-        HEADER_QUERY, {"staff_id": caller.staff_id}
-    ).one()
+    header = context.session.execute(HEADER_QUERY, {"staff_id": caller.staff_id}).one()
+    current_staff, business, counter, database_identity, startup_time, last_sync = header
     if counter.database_identity != database_identity:
         raise UnrecordedRestoreError
     # After a restore, versions are issued a second time, so earlier cursors must stop matching.
@@ -69,7 +80,7 @@ def pull_changes(context: RequestContext, *, since: str, language: Language) -> 
     is_first_page = cursor.position is None
     is_business_changed = cursor.version is None or business.sync_version > cursor.version
     sends_wage_balances = not is_unchanged and page.next_position is None
-    return SyncRead.model_validate(
+    response = SyncRead.model_validate(
         {
             **page.rows,
             "cash_movements": page.rows["cash_movements"] + page.rows["drawer_payments"],
@@ -86,3 +97,4 @@ def pull_changes(context: RequestContext, *, since: str, language: Language) -> 
             "server_time": get_current_time(),
         }
     )
+    return response, is_staff_sync_outdated(caller, last_sync)
