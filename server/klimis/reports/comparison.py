@@ -28,7 +28,7 @@ class Comparison:
 def list_branches(context: RequestContext, branch_id: UUID | None) -> list[Branch]:
     if branch_id:
         return [context.get_record(Branch, branch_id)]
-    return list(context.session.scalars(select(Branch).order_by(Branch.created_at, Branch.code)))
+    return list(context.session.scalars(select(Branch).order_by(Branch.code)))
 
 
 def get_local_times(branches: list[Branch]) -> dict[UUID, datetime]:

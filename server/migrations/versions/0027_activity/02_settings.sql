@@ -86,7 +86,7 @@ END
 $$;
 
 CALL log_changes_of('businesses', 'business');
-CALL log_changes_of('branches', 'branch');
+CALL log_changes_of('branches', 'branch', '{was_drawer_shared}');
 CALL log_changes_of('devices', 'device', '{created_version, last_synced_at, unsent_count}');
 CALL log_changes_of('pay_settings', 'staff');
 CALL log_changes_of('services', 'service', '{normalized_name}');

@@ -12,6 +12,7 @@ import {
   TextField,
   useToast,
 } from '../../../../components';
+import { isOnServer } from '../../../../domain/customers/customers';
 import { getVoucherStatus } from '../../../../domain/customers/vouchers';
 import { RULES } from '../../../../domain/limits';
 import { formatRupiah } from '../../../../domain/money';
@@ -56,7 +57,9 @@ export function CustomerMessageSheet({ customer, onClose }) {
   const submit = useSubmit(form, async ({ message }) => {
     const text = [message.trim(), offerText].filter(Boolean).join('\n\n');
     await sharing.openWhatsAppDraft({ phone, text });
-    recordMessage.mutateAsync().catch(() => toast.showError(t('message.notRecorded', { name })));
+    if (isOnServer(customer)) {
+      recordMessage.mutateAsync().catch(() => toast.showError(t('message.notRecorded', { name })));
+    }
     onClose();
   });
 

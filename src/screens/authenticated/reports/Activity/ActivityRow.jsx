@@ -1,12 +1,23 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../../components';
+import { formatRupiah } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
 import { useBranches } from '../../../../hooks/branches';
 import { useBranchTime } from '../shared/useBranchTime';
 import { describeEvent } from './describeEvent';
 import { FlagPill } from './FlagPill';
 import { useChangeTexts } from './useChangeTexts';
+
+const MAX_LABEL_COUNT = 3;
+
+function summarizeEvent({ type, amount, flag }, changes) {
+  if (type === 'pending_review' || type === 'late_entry') return amount && formatRupiah(amount);
+  if (flag || type === 'void' || type === 'refund') return null;
+  if (changes.length === 1 && type !== 'settings_change') return changes[0].text;
+  const labels = changes.slice(0, MAX_LABEL_COUNT).map(({ label }) => label);
+  return labels.join(', ') + (changes.length > MAX_LABEL_COUNT ? '…' : '');
+}
 
 export function ActivityRow({ event, showDay, onPress }) {
   const { t } = useTranslation('activity');
@@ -15,8 +26,7 @@ export function ActivityRow({ event, showDay, onPress }) {
   const changes = useChangeTexts(event);
   const { icon, tone, title, recordName } = describeEvent(event, t);
   const { flag, createdAt } = event;
-  const isSingleEdit = event.amount === null && changes.length === 1;
-  const subject = joinDetails([recordName, isSingleEdit && changes[0].text]);
+  const subject = joinDetails([recordName, summarizeEvent(event, changes)]);
   const origin = joinDetails([
     event.staffName,
     branches.length > 1 && branches.find(({ id }) => id === event.branchId)?.name,

@@ -26,7 +26,7 @@ export function TodaySalesCard({ today }) {
           </Text>
           <ChangePill value={today.salesTotal} previousValue={today.lastWeekSalesTotal} />
         </Row>
-        <Text variant="display">{formatRupiah(today.salesTotal)}</Text>
+        <Text variant="amount">{formatRupiah(today.salesTotal)}</Text>
         <Text variant="meta">
           {t('today.lastWeek', {
             weekday: dates.formatDate(today.businessDate, 'weekdayName'),
