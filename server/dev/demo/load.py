@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 from dev.demo.activity import fill_activity
 from dev.demo.counter import create_counter
 from dev.demo.days import receive_stock, record_low_stock, replay_current_day, replay_past_day
-from dev.demo.payroll import create_current_draft, pay_past_months
+from dev.demo.payroll import create_current_draft, pay_past_months, start_daily_pay
 from dev.demo.queue import fill_queue
 from dev.demo.shop import ACCOUNTS, create_shop
 from dev.main import build_dev_settings
@@ -48,6 +48,7 @@ def create_demo_history(session: Session, settings: Settings) -> None:
     record_low_stock(shop, first_team, now)
     fill_activity(shop, first_team, now)
     create_current_draft(shop, first_team, now)
+    start_daily_pay(shop, shop.teams[-1], now)
 
 
 def load_demo_data(database_url: str) -> None:

@@ -6,13 +6,16 @@ from zoneinfo import ZoneInfo
 from dev.demo.impersonation import impersonate_staff
 from dev.demo.shop import BranchTeam, DemoShop
 from klimis.clock import get_business_date
+from klimis.payroll.advances import create_advance
 from klimis.payroll.breakdown import calculate_draft
+from klimis.payroll.employment import update_pay_settings
 from klimis.payroll.payment import pay_payslip
 from klimis.payroll.payslip_schemas import PayslipAdjustmentCreate, PayslipCreate, PayslipPayment
 from klimis.payroll.periods import Period
 from klimis.payroll.rates import change_pay_rates
+from klimis.payroll.schemas import AdvanceCreate
 from klimis.payroll.service import add_adjustment, create_draft
-from klimis.payroll.terms_schemas import PayRatesSet
+from klimis.payroll.terms_schemas import PayRatesSet, PayRatesUpdate, PaySettingsUpdate
 from klimis.roles import Role
 from klimis.staff.models import Staff
 
@@ -62,4 +65,16 @@ def create_current_draft(shop: DemoShop, team: BranchTeam, now: datetime) -> Non
         staff_id=team.barbers[-1].id, period_from=today.replace(day=1), period_to=today
     )
     with impersonate_staff(shop.session, shop.admin, now) as context:
+        advance = AdvanceCreate(amount=2_000_000, instalment=500_000, note="Motorbike repair")
+        create_advance(context, staff_id=values.staff_id, values=advance)
         create_draft(context, values=values)
+
+
+def start_daily_pay(shop: DemoShop, team: BranchTeam, now: datetime) -> None:
+    """From today, the closing of the team's branch starts with Pay barbers."""
+    settings = PaySettingsUpdate(is_paid_daily=True)
+    rates = PayRatesUpdate(daily_minimum=80_000)
+    with impersonate_staff(shop.session, shop.admin, now) as context:
+        for barber in team.barbers:
+            update_pay_settings(context, staff_id=barber.id, values=settings)
+            change_pay_rates(context, staff_id=barber.id, values=rates)

@@ -8,6 +8,7 @@ from klimis.staff.models import Staff
 from tests.support import corrections, payroll, sales
 from tests.support.attendance import BRANCH_COORDINATES, post_clock
 from tests.support.reviews import record_review, upload_review
+from tests.support.statements import record_read_row_counts
 from tests.support.sync import pull_page
 
 
@@ -115,6 +116,16 @@ def test_balance_stays_available_after_midnight(cashier, clock, create_sale):
     clock.shift(timedelta(hours=16))
 
     assert get_due_wage(cashier) == 20_000
+
+
+def test_pull_reads_no_lines_of_earlier_dates(app, admin, barber, haircut, clock, create_sale):
+    create_sale(lines=[sales.build_line(haircut, barber)] * 30)
+    clock.shift(timedelta(days=4))
+
+    with record_read_row_counts(app, "transaction_lines") as row_counts:
+        pull_page(admin)
+
+    assert sum(row_counts) < 30
 
 
 def test_locked_counter_receives_the_balance(shop, create_sale):

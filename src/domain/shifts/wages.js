@@ -21,7 +21,10 @@ export function calculateTopUp(dailyMinimum, commission) {
 
 /** Returns one person's balances from `firstDate` to `today`. Those after the last pull are empty. */
 function listDays(balances, { firstDate, today }) {
-  const latest = balances.reduce((a, b) => (a.businessDate > b.businessDate ? a : b));
+  const pulledDays = [...balances].sort((first, second) =>
+    first.businessDate.localeCompare(second.businessDate),
+  );
+  const latest = pulledDays.at(-1);
   const laterDays = Array.from(
     { length: countDays(latest.businessDate, today) - 1 },
     (_, index) => ({
@@ -30,9 +33,7 @@ function listDays(balances, { firstDate, today }) {
       businessDate: addDaysToDate(latest.businessDate, index + 1),
     }),
   );
-  return [...balances, ...laterDays]
-    .filter((day) => day.businessDate >= firstDate)
-    .sort((first, second) => first.businessDate.localeCompare(second.businessDate));
+  return [...pulledDays, ...laterDays].filter((day) => day.businessDate >= firstDate);
 }
 
 function addSales(day, { sales, services }) {

@@ -1,8 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, Icon, ListRow, Row, SwitchRow, Text } from '../../../../components';
+import {
+  Card,
+  Column,
+  Icon,
+  IconTile,
+  ListRow,
+  Row,
+  SwitchRow,
+  Text,
+  Touchable,
+} from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
+import { useStyles } from './styles';
 
 function describeWage(wage, t) {
   const hasTopUp = wage.includedTopUp > 0 || (wage.addsTopUp && wage.optionalTopUp > 0);
@@ -16,31 +27,51 @@ function describeWage(wage, t) {
   ]);
 }
 
-export function WageCard({ wage, onChange }) {
+function WageCheckbox({ wage, isSelected, onPress }) {
   const { t } = useTranslation('payroll');
-  const { name, dueAmount, payoutAmount, optionalTopUp } = wage;
-  const isSelected = payoutAmount > 0;
-  const checkboxProps = dueAmount > 0 && {
-    role: 'checkbox',
-    'aria-checked': isSelected,
-    onPress: () => onChange({ isSkipped: isSelected, maxAmount: null }),
-    trailing: (
-      <Row>
-        <Text variant="label" color={isSelected ? 'title' : 'textSecondary'}>
-          {formatRupiah(isSelected ? payoutAmount : dueAmount)}
-        </Text>
+  const styles = useStyles();
+
+  return (
+    <Touchable role="checkbox" aria-checked={isSelected} style={styles.checkbox} onPress={onPress}>
+      <Row gap="md">
+        <IconTile name={wage.name} size={40} />
+        <Column flex gap="none">
+          <Row wrap style={styles.heading}>
+            <Text variant="label" style={styles.name}>
+              {wage.name}
+            </Text>
+            <Text variant="label" color={isSelected ? 'title' : 'textSecondary'}>
+              {formatRupiah(isSelected ? wage.payoutAmount : wage.dueAmount)}
+            </Text>
+          </Row>
+          <Text variant="meta">{describeWage(wage, t)}</Text>
+        </Column>
         <Icon
           size={24}
           name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
           color={isSelected ? 'primary' : 'inputBorder'}
         />
       </Row>
-    ),
-  };
+    </Touchable>
+  );
+}
+
+export function WageCard({ wage, onChange }) {
+  const { t } = useTranslation('payroll');
+  const { name, optionalTopUp } = wage;
+  const isSelected = wage.payoutAmount > 0;
 
   return (
     <Card rows selected={isSelected}>
-      <ListRow name={name} title={name} subtitle={describeWage(wage, t)} {...checkboxProps} />
+      {wage.dueAmount > 0 ? (
+        <WageCheckbox
+          wage={wage}
+          isSelected={isSelected}
+          onPress={() => onChange({ isSkipped: isSelected, maxAmount: null })}
+        />
+      ) : (
+        <ListRow name={name} title={name} subtitle={describeWage(wage, t)} />
+      )}
       {optionalTopUp > 0 && (
         <SwitchRow
           title={t('wages.endsDay', { name })}

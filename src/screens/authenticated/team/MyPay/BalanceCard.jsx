@@ -6,6 +6,7 @@ import { formatRupiah } from '../../../../domain/money';
 export function BalanceCard({ summary, children }) {
   const { t } = useTranslation('payroll');
   const { netBalance, rates, topUpBalance, wagePayoutBalance } = summary;
+  const { advanceInstalment } = summary.settings;
   const hasRates = rates.monthlyBasePay > 0 || rates.dailyAllowance > 0;
 
   return (
@@ -28,6 +29,11 @@ export function BalanceCard({ summary, children }) {
         <AmountRow label={t('lines.wagePayouts')} amount={-wagePayoutBalance} />
       )}
       <AmountRow label={t('pay.advanceBalance')} amount={-summary.advanceBalance} />
+      {advanceInstalment !== null && summary.advanceBalance > advanceInstalment && (
+        <Text variant="meta">
+          {t('pay.instalmentHint', { amount: formatRupiah(advanceInstalment) })}
+        </Text>
+      )}
       {children}
     </Card>
   );
