@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { BARBER, buildWageBalance } from '../../../../test/builders';
+import { BARBER, buildWageBalance, CASHIER } from '../../../../test/builders';
+import { startCounter, unlockCounter } from '../../../../test/counter';
 import { fillFields, pressButton, pressControl, setSwitch } from '../../../../test/interactions';
 import { getEntries } from '../../../../test/sales';
 import { renderShiftScreen } from '../../../../test/shifts';
@@ -69,7 +70,7 @@ test('offers nothing after going back from the count', async () => {
 
   await pressButton('Back');
 
-  expect(await screen.findByText(/nothing to pay/)).toBeOnTheScreen();
+  expect(await screen.findByText(/nothing left to pay/)).toBeOnTheScreen();
 });
 
 test('is skipped when going back from the summary', async () => {
@@ -124,4 +125,16 @@ test('pays nothing when another phone has just paid', async () => {
 
   expect(await screen.findByText(/amounts have just changed/)).toBeOnTheScreen();
   expect(device.server.getRecords('cashMovements')).toEqual([]);
+});
+
+test('a counter keeps the balances that it pulled while locked, across an offline restart', async () => {
+  const counter = await startCounter();
+  counter.server.saveRecord('wageBalances', BALANCE);
+  await counter.sync();
+  await counter.goOffline();
+
+  await counter.restart();
+  await unlockCounter(counter, CASHIER);
+
+  expect(counter.runtime.localRecordsStore.getState().wageBalances).toEqual([BALANCE]);
 });
