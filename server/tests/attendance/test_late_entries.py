@@ -133,3 +133,12 @@ def test_pull_after_a_clock_out_empties_the_list(cashier, post_entry):
     post_entry("out")
 
     assert pull_page(cashier, first_page)["openAttendance"] == []
+
+
+def test_counter_pulls_an_operators_record_with_its_time(shop, cashier, branch):
+    counter = shop.add_counter()
+    record = post_clock(counter.select_operator(cashier), "in", branch).json()
+
+    [open_record] = pull_page(counter)["openAttendance"]
+
+    assert record == record | open_record

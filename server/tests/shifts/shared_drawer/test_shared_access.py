@@ -86,3 +86,13 @@ def test_release_1_0_joins_only_after_closing_its_personal_shift(shared_branch, 
 
     assert list_own_shift_ids(first_page) == [personal_shift["id"]]
     assert list_own_shift_ids(pull_page(colleague, first_page)) == [shared_shift["id"]]
+
+
+def test_admin_closes_the_shared_shift_on_a_counter(shop, admin, cashier, shared_shift, lines):
+    counter = shop.add_counter()
+    record_sale(counter.select_operator(cashier), shared_shift, lines)
+
+    shift = close_shift(counter.select_operator(admin), shared_shift, counted_cash=150_000)
+
+    assert shift["summary"]["cashDifference"] == 0
+    assert get_read_status(cashier, shared_shift) == 200
