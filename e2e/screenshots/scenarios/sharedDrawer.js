@@ -91,7 +91,7 @@ export const SHARED_DRAWER_SCENARIO = [
   {
     route: 'BranchForm',
     state: 'drawer',
-    steps: [openBranchForm, tapLabel('branches:drawer.label'), scrollToEnd()],
+    steps: [openBranchForm, scrollToEnd()],
   },
   { route: 'AttendanceLog', state: 'sent-late' },
   { route: 'AttendanceLog', state: 'sent-late-record', steps: [tapFirstRow(/^Dimas · /)] },
