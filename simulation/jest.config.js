@@ -5,4 +5,6 @@ module.exports = {
   roots: ['<rootDir>/simulation'],
   testEnvironment: 'node',
   testTimeout: ONE_HOUR_MS,
+  // @noble/hashes ships only ES modules.
+  transformIgnorePatterns: ['/node_modules/(?!@noble/)'],
 };
