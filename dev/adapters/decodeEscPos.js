@@ -14,12 +14,23 @@ const PARAMETER_COUNTS = {
   'GS V': 1, // Cut paper
 };
 
+const QR_STORE_FUNCTION = 0x50;
+
+/** `GS ( k` has a 16-bit length, a symbol type, a function, and that function's parameters. */
+function readQrCommand(bytes, index) {
+  const byteCount = 5 + bytes[index + 3] + 256 * bytes[index + 4];
+  const content = String.fromCharCode(...bytes.slice(index + 8, index + byteCount));
+  const text = bytes[index + 6] === QR_STORE_FUNCTION ? `[QR ${content}]` : '';
+  return { name: 'GS ( k', byteCount, text };
+}
+
 function readCommand(bytes, index) {
   const name = `${COMMAND_PREFIXES[bytes[index]]} ${String.fromCharCode(bytes[index + 1])}`;
+  if (name === 'GS (') return readQrCommand(bytes, index);
   if (!(name in PARAMETER_COUNTS)) {
     throw new Error(`Unsupported ESC/POS command=${name} at index=${index}`);
   }
-  return { name, byteCount: 2 + PARAMETER_COUNTS[name] };
+  return { name, byteCount: 2 + PARAMETER_COUNTS[name], text: '' };
 }
 
 /**
@@ -35,6 +46,7 @@ export function decodeEscPos(bytes) {
     if (byte in COMMAND_PREFIXES) {
       const command = readCommand(bytes, index);
       commands.push(command.name);
+      text += command.text;
       index += command.byteCount;
       continue;
     }

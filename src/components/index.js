@@ -11,6 +11,7 @@ export { IconTile } from './atoms/IconTile/IconTile';
 export { NumberInput } from './atoms/Input/NumberInput';
 export { Pill } from './atoms/Pill/Pill';
 export { ProgressBar } from './atoms/ProgressBar/ProgressBar';
+export { QrCode } from './atoms/QrCode/QrCode';
 export { Row } from './atoms/Row/Row';
 export { SectionLabel } from './atoms/SectionLabel/SectionLabel';
 export { Skeleton } from './atoms/Skeleton/Skeleton';

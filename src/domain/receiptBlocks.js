@@ -2,7 +2,7 @@
  * The document model behind the preview, the thermal printer, the PDF and WhatsApp.
  *
  * @typedef {object} Block
- * @property {'centered' | 'row' | 'divider'} type
+ * @property {'centered' | 'row' | 'divider' | 'qrCode'} type
  * @property {string} [text]
  * @property {string} [value] The right-aligned part of a row.
  * @property {boolean} [isBold]
@@ -29,6 +29,10 @@ export function createCenteredText(text) {
 
 export function createStamp(text) {
   return { type: 'centered', text: `[ ${text.toUpperCase()} ]`, isBold: true };
+}
+
+export function createQrCodeBlock(url) {
+  return { type: 'qrCode', text: url };
 }
 
 export function createRow(label, value, { isBold = false } = {}) {

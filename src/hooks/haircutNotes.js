@@ -22,7 +22,7 @@ export function useHaircutNote(ticket) {
 
   if (canReadCustomers) return localNote;
   if (!isShared) return null;
-  return data?.items.find(({ ticketId }) => ticketId === ticket.id)?.notes ?? localNote;
+  return localNote ?? data?.items.find(({ ticketId }) => ticketId === ticket.id)?.notes ?? null;
 }
 
 export function useSaveHaircutNote(ticketId) {

@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { hasPermission } from '../domain/permissions';
 import { usePendingReviewCount } from '../hooks/reviews';
 import { useCurrentStaff } from '../hooks/session';
+import { useOnlineBookingNotice } from '../screens/authenticated/queue/Queue/useOnlineBookingNotice';
 import { useQueueCallNotice } from '../screens/authenticated/queue/Queue/useQueueCallNotice';
 import { useTicketAssignmentNotice } from '../screens/authenticated/queue/Queue/useTicketAssignmentNotice';
 import { TAB_SCREENS } from './routes';
@@ -30,6 +31,7 @@ export function HomeTabs() {
   const staff = useCurrentStaff();
   const reviewCount = usePendingReviewCount();
   const badgeCounts = hasPermission(staff, 'resolveReviews') ? { More: reviewCount } : {};
+  useOnlineBookingNotice();
   useQueueCallNotice();
   useTicketAssignmentNotice();
 

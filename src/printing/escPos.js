@@ -6,6 +6,9 @@ const COLUMN_COUNTS_BY_PAPER_WIDTH_MM = { 58: 32, 80: 48 };
 /** Moves the last printed line past the tear bar or cutter. */
 const FEED_LINE_COUNT = 4;
 
+/** A code of up to 200 characters then fits the 384 dots of 58 mm paper. */
+const QR_MODULE_DOT_COUNT = 6;
+
 const ASCII_REPLACEMENTS = [
   [/[‘’]/g, "'"],
   [/[“”]/g, '"'],
@@ -50,6 +53,10 @@ export function encodeEscPos(document, paperWidthMm) {
     newline: '\n',
   }).initialize();
   for (const line of layOutBlocks(asciiBlocks, columnCount)) {
+    if (line.isQrCode) {
+      encoder.align('center').qrcode(line.text, { size: QR_MODULE_DOT_COUNT }).align('left');
+      continue;
+    }
     encoder
       .bold(line.isBold)
       .height(line.isLarge ? 2 : 1)

@@ -130,3 +130,11 @@ test('sends no command for control characters in a name or footer', () => {
 test('cuts the paper last', () => {
   expect(printDocument(buildReceipt()).commands.at(-1)).toBe('GS V');
 });
+
+test('sends a QR code whole, even if it is longer than a line', () => {
+  const url = 'https://api.example.com/shop/senja/ticket/0b8f6f0e-5a35-4b0c-9c59-0f0c5b1f7a11';
+
+  const { lines } = decodeEscPos(encodeEscPos({ blocks: [{ type: 'qrCode', text: url }] }, 58));
+
+  expect(lines).toEqual([`[QR ${url}]`]);
+});

@@ -7,6 +7,7 @@ const INDENT = '  ';
  * @property {boolean} [isCentered]
  * @property {boolean} [isBold]
  * @property {boolean} [isLarge]
+ * @property {boolean} [isQrCode] `text` is the code's content, of any length.
  */
 
 function splitLongWord(word, columnCount) {
@@ -65,6 +66,7 @@ const LAYOUTS_BY_BLOCK_TYPE = {
   row: layOutRow,
   centered: layOutCenteredText,
   divider: layOutDivider,
+  qrCode: ({ text }) => [{ text, value: '', isQrCode: true }],
 };
 
 /**

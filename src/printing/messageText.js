@@ -2,6 +2,7 @@ const FORMATTERS_BY_BLOCK_TYPE = {
   centered: ({ text }) => text,
   row: ({ text, value }) => (value ? `${text}: ${value}` : text),
   divider: () => '',
+  qrCode: ({ text }) => text,
 };
 
 /**

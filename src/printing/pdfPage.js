@@ -1,8 +1,11 @@
+import { sumBy } from '../domain/money';
+import { createQrCodeUri } from '../domain/qrCode';
 import { layOutBlocks } from './layout';
 
 const PAGE_WIDTH_PT = 227; // 80 mm
 const COLUMN_COUNT = 32;
 const LINE_HEIGHT_PX = 19;
+const QR_CODE_SIZE_PX = 200;
 const PADDING_PX = 24;
 /** Android prints a CSS pixel as 0.75 pt and iOS as 0.8 pt. The larger keeps both on one page. */
 const POINTS_PER_PIXEL = 0.8;
@@ -16,6 +19,7 @@ const STYLES = `
     font: 13px/${LINE_HEIGHT_PX}px Menlo, 'Droid Sans Mono', monospace;
   }
   p { display: flex; height: ${LINE_HEIGHT_PX}px; margin: 0; white-space: pre; }
+  img { display: block; width: ${QR_CODE_SIZE_PX}px; margin: 0 auto; }
   .row { justify-content: space-between; }
   .centered { justify-content: center; }
   .bold { font-weight: bold; }
@@ -23,11 +27,12 @@ const STYLES = `
 
 const HTML_ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
 
-function escapeHtml(text) {
+export function escapeHtml(text) {
   return text.replace(/[&<>"']/g, (character) => HTML_ENTITIES[character]);
 }
 
-function renderLine({ text, value, isCentered, isBold }) {
+function renderLine({ text, value, isCentered, isBold, isQrCode }) {
+  if (isQrCode) return `<img src="${createQrCodeUri(text)}" alt="">`;
   const className = `${isCentered ? 'centered' : 'row'}${isBold ? ' bold' : ''}`;
   return `<p class="${className}"><span>${escapeHtml(text)}</span><span>${escapeHtml(value)}</span></p>`;
 }
@@ -39,6 +44,9 @@ function renderLine({ text, value, isCentered, isBold }) {
  */
 export function buildPdfPage(document) {
   const lines = layOutBlocks(document.blocks, COLUMN_COUNT);
+  const contentHeightPx = sumBy(lines, (line) =>
+    line.isQrCode ? QR_CODE_SIZE_PX : LINE_HEIGHT_PX,
+  );
   const html = `<!DOCTYPE html>
 <html>
 <head>
@@ -57,6 +65,6 @@ ${lines.map(renderLine).join('\n')}
     // A file name can contain a person's name, and with it a path separator.
     fileName: `${document.fileName.replace(/[^\w-]+/g, '-')}.pdf`,
     widthPt: PAGE_WIDTH_PT,
-    heightPt: Math.ceil((lines.length * LINE_HEIGHT_PX + 2 * PADDING_PX) * POINTS_PER_PIXEL),
+    heightPt: Math.ceil((contentHeightPx + 2 * PADDING_PX) * POINTS_PER_PIXEL),
   };
 }

@@ -4,6 +4,7 @@ import { BARBER_SCENARIO } from './barber';
 import { CASHIER_SCENARIO } from './cashier';
 import { CORRECTIONS_SCENARIO } from './corrections';
 import { COUNTER_SCENARIO, COUNTER_SETUP_SCENARIO } from './counter';
+import { CUSTOMER_PAGES_SCENARIO } from './customerPages';
 import { ADMIN_FIXES_SCENARIO, CASHIER_FIXES_SCENARIO } from './everydayFixes';
 import { EXTREME_CONTENT_SCENARIO } from './extremeContent';
 import { FAULT_SCENARIO } from './faults';
@@ -28,6 +29,7 @@ export const SCENARIOS = {
   'admin-fixes': ADMIN_FIXES_SCENARIO,
   barber: BARBER_SCENARIO,
   admin: ADMIN_SCENARIO,
+  'customer-pages': CUSTOMER_PAGES_SCENARIO,
   'new-business': NEW_BUSINESS_SCENARIO,
   corrections: CORRECTIONS_SCENARIO,
   'pay-rules': PAY_SCENARIO,

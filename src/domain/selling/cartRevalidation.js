@@ -2,7 +2,7 @@ import { isSameValue } from '../changes';
 import { findPointsError } from '../customers/points';
 import { findVoucherError } from '../customers/vouchers';
 import { addNotice, findSellableService } from './cart';
-import { removeFinishedTickets, revalidateTicketBarbers } from './cartTickets';
+import { followTicketNumbers, removeFinishedTickets, revalidateTicketBarbers } from './cartTickets';
 import { applyServicePrices } from './linePrices';
 import { DEFAULT_PAYMENT_INPUT } from './payment';
 import { calculateTotals } from './pricing';
@@ -125,6 +125,7 @@ export function revalidateDuringPayment(cart, context) {
 const REVALIDATION_STEPS = [
   revalidateCustomer,
   removeFinishedTickets,
+  followTicketNumbers,
   revalidateTicketBarbers,
   revalidateLines,
   removeUnusedDiscounts,

@@ -174,6 +174,12 @@ describe("another phone's change to a ticket", () => {
   const ticketCart = addTicket(EMPTY_CART, ticket, CATALOG);
   const reassignedTicket = { ...ticket, barberId: RIZKY.id };
 
+  test('a new number replaces the one in the cart', () => {
+    const cart = revalidateWith(ticketCart, { tickets: [{ ...ticket, number: 8 }] });
+
+    expect(cart.tickets).toMatchObject([{ number: 8 }]);
+  });
+
   test('a new barber gets its lines and those added by hand', () => {
     const cart = revalidateWith(addServices(ticketCart, [SHAVE]), { tickets: [reassignedTicket] });
 

@@ -102,3 +102,14 @@ export function revalidateTicketBarbers(cart, { tickets, barbers }) {
     return hasChanged ? followTicketBarber(result, cartTicket, barber) : result;
   }, cart);
 }
+
+/** The server can renumber a ticket that was made offline. */
+export function followTicketNumbers(cart, { tickets }) {
+  const getNumber = ({ id, number }) =>
+    tickets.find((ticket) => ticket.id === id)?.number ?? number;
+  if (cart.tickets.every((ticket) => ticket.number === getNumber(ticket))) return cart;
+  return {
+    ...cart,
+    tickets: cart.tickets.map((ticket) => ({ ...ticket, number: getNumber(ticket) })),
+  };
+}

@@ -5,6 +5,7 @@ import { BusinessProfileScreen } from '../../screens/authenticated/settings/Busi
 import { ChangeEmailScreen } from '../../screens/authenticated/settings/ChangeEmail';
 import { ChangePasswordScreen } from '../../screens/authenticated/settings/ChangePassword';
 import { CounterSetupScreen } from '../../screens/authenticated/settings/CounterSetup';
+import { CustomerPageScreen } from '../../screens/authenticated/settings/CustomerPage';
 import { DeleteAccountScreen } from '../../screens/authenticated/settings/DeleteAccount';
 import { DeviceFormScreen } from '../../screens/authenticated/settings/DeviceForm';
 import { DevicesScreen } from '../../screens/authenticated/settings/Devices';
@@ -26,6 +27,7 @@ export const SETTINGS_SCREENS = {
   ChangeEmail: ChangeEmailScreen,
   ChangePassword: ChangePasswordScreen,
   CounterSetup: CounterSetupScreen,
+  CustomerPage: CustomerPageScreen,
   DeleteAccount: DeleteAccountScreen,
   DeviceForm: DeviceFormScreen,
   Devices: DevicesScreen,

@@ -1,6 +1,6 @@
 import { useWindowDimensions, View } from 'react-native';
 
-import { Text } from '../../../components';
+import { QrCode, Text } from '../../../components';
 import { useStyles } from './styles';
 
 const PAPER_WIDTH = 304;
@@ -42,7 +42,12 @@ function DividerBlock() {
   );
 }
 
-const COMPONENTS_BY_BLOCK_TYPE = { centered: CenteredBlock, row: RowBlock, divider: DividerBlock };
+const COMPONENTS_BY_BLOCK_TYPE = {
+  centered: CenteredBlock,
+  row: RowBlock,
+  divider: DividerBlock,
+  qrCode: QrCode,
+};
 
 /** Shows `document` as it looks on thermal paper. */
 export function DocumentPreview({ document }) {

@@ -8,6 +8,7 @@ import corrections from './corrections.json';
 import counter from './counter.json';
 import customers from './customers.json';
 import imports from './imports.json';
+import pages from './pages.json';
 import payroll from './payroll.json';
 import pos from './pos.json';
 import printer from './printer.json';
@@ -33,6 +34,7 @@ export const en = {
   counter,
   customers,
   imports,
+  pages,
   payroll,
   pos,
   printer,

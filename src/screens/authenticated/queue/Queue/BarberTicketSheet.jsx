@@ -37,8 +37,8 @@ function NoteSheet({ ticket, notes, onClose }) {
   );
 }
 
-/** A barber's only action on a ticket is to edit its haircut note. */
-export function BarberTicketSheet({ ticket, onClose }) {
+/** Adds the haircut note's form, since a barber cannot open the customer's record. */
+export function BarberTicketSheet({ ticket, actions = [], onClose }) {
   const { t } = useTranslation('queue');
   const notes = useHaircutNote(ticket);
   const [isEditing, setIsEditing] = useState(false);
@@ -47,7 +47,7 @@ export function BarberTicketSheet({ ticket, onClose }) {
     return <NoteSheet ticket={ticket} notes={notes} onClose={() => setIsEditing(false)} />;
   }
   return (
-    <TicketSheet ticket={ticket} actions={[]} onClose={onClose}>
+    <TicketSheet ticket={ticket} actions={actions} onClose={onClose}>
       {notes !== null && (
         <Button
           variant="soft"

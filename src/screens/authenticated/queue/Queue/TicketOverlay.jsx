@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, OptionSheet } from '../../../../components';
 import { filterByStatus } from '../../../../domain/queue/queue';
 import { useChangeTicket, useQueueTickets } from '../../../../hooks/queue';
+import { usePermission } from '../../../../hooks/session';
 import { useBarbers } from '../../../../hooks/staff';
+import { BarberTicketSheet } from './BarberTicketSheet';
+import { ShareTicketSheet } from './ShareTicketSheet';
 import { TicketSheet } from './TicketSheet';
 import { ACTIONS } from './ticketStatuses';
 
@@ -72,8 +75,13 @@ function EndTicketDialog({ name, ticket, onClose }) {
   );
 }
 
+function DetailsSheet(props) {
+  return usePermission('sell') ? <TicketSheet {...props} /> : <BarberTicketSheet {...props} />;
+}
+
 const OVERLAYS = {
-  details: TicketSheet,
+  details: DetailsSheet,
+  share: ShareTicketSheet,
   start: StartSheet,
   changeBarber: ChangeBarberSheet,
   finish: EndTicketDialog,

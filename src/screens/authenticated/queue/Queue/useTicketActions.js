@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../../../components';
 import { useSendTicketToPos } from '../../../../containers/cart/useSendTicketToPos';
+import { useActiveBranch } from '../../../../hooks/branches';
 import { useCart } from '../../../../hooks/cart';
 import { useChangeTicket, useTicketIdsInReview } from '../../../../hooks/queue';
+import { usePermission } from '../../../../hooks/session';
 import { useBarbers } from '../../../../hooks/staff';
 import { ACTIONS, STATUS_ACTIONS } from './ticketStatuses';
 
@@ -13,6 +15,8 @@ export function useTicketActions(openOverlay) {
   const { t } = useTranslation('queue');
   const navigation = useNavigation();
   const toast = useToast();
+  const { publicSlug } = useActiveBranch();
+  const canSell = usePermission('sell');
   const barbers = useBarbers();
   const cartTickets = useCart((cart) => cart.tickets);
   const ticketIdsInReview = useTicketIdsInReview();
@@ -36,6 +40,7 @@ export function useTicketActions(openOverlay) {
     start: startTicket,
     sendToPos: sendTicket,
     openCart: () => navigation.navigate('Pos'),
+    share: (ticket) => openOverlay('share', ticket),
     changeBarber: (ticket) => openOverlay('changeBarber', ticket),
     finish: (ticket) => openOverlay('finish', ticket),
     cancel: (ticket) => openOverlay('cancel', ticket),
@@ -53,7 +58,11 @@ export function useTicketActions(openOverlay) {
   }
 
   function listActions(ticket) {
-    return listActionNames(ticket).map((name) => ({
+    const hasPage = Boolean(publicSlug && ticket.publicToken);
+    const names = listActionNames(ticket)
+      .filter((name) => name !== 'share' || hasPage)
+      .filter((name) => !ACTIONS[name].requiresSeller || canSell);
+    return names.map((name) => ({
       ...ACTIONS[name],
       label: t(`actions.${name}`),
       onPress: () => handlers[name](ticket),

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, FormCard, IconButton, ListRow, NameField } from '../../../../components';
 import { LIMITS } from '../../../../domain/limits';
 import { formatPhone } from '../../../../domain/phone';
+import { usePermission } from '../../../../hooks/session';
 import { CustomerPicker } from '../../customers/shared/CustomerPicker';
 
 /** Takes either a registered `customer` or the form's `name`. */
 export function TicketCustomerCard({ control, customer, onCustomerChange }) {
   const { t } = useTranslation('queue');
+  const canReadCustomers = usePermission('sell');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const openPicker = () => setIsPickerOpen(true);
 
@@ -40,13 +42,15 @@ export function TicketCustomerCard({ control, customer, onCustomerChange }) {
             rules={{ maxLength: LIMITS.maxNameLength }}
             placeholder={t('form.namePlaceholder')}
           />
-          <Button
-            variant="soft"
-            size="small"
-            icon="search-outline"
-            label={t('form.chooseCustomer')}
-            onPress={openPicker}
-          />
+          {canReadCustomers && (
+            <Button
+              variant="soft"
+              size="small"
+              icon="search-outline"
+              label={t('form.chooseCustomer')}
+              onPress={openPicker}
+            />
+          )}
         </FormCard>
       )}
       <CustomerPicker

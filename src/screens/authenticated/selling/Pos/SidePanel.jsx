@@ -3,7 +3,14 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { Card, ListRow, SectionLabel } from '../../../../components';
 import { useBillDescription } from '../../../../containers/cart/useBillDescription';
+import { useSendTicketToPos } from '../../../../containers/cart/useSendTicketToPos';
+import { filterByStatus } from '../../../../domain/queue/queue';
+import { findTicketBill } from '../../../../domain/selling/heldBills';
+import { joinDetails } from '../../../../domain/text';
+import { useCart } from '../../../../hooks/cart';
 import { useHeldBillActions, useHeldBills } from '../../../../hooks/heldBills';
+import { useQueueTickets, useTicketIdsInReview } from '../../../../hooks/queue';
+import { useStaffName } from '../../../../hooks/staff';
 import { useStyles } from './styles';
 
 /** In a narrower window, the panel would leave the grid less than two columns. */
@@ -25,20 +32,50 @@ function HeldBillCard({ bill }) {
   );
 }
 
-/** The bills that a tablet offers beside the grid. */
+function TicketCard({ ticket, onPress }) {
+  const barberName = useStaffName(ticket.barberId);
+  const isInCart = useCart((cart) => cart.tickets.some(({ id }) => id === ticket.id));
+
+  return (
+    <Card rows selected={isInCart} onPress={onPress}>
+      <ListRow number={ticket.number} tone="success" title={ticket.name} subtitle={barberName} />
+    </Card>
+  );
+}
+
+/** Leaves out a ticket whose bill is held, or whose sale awaits review. */
+function useTicketsToCharge(heldBills) {
+  const ticketIdsInReview = useTicketIdsInReview();
+  return filterByStatus(useQueueTickets(), 'in_service').filter(
+    ({ id }) => !ticketIdsInReview.includes(id) && !findTicketBill(heldBills, id),
+  );
+}
+
+/** The tickets in service and the held bills that a tablet offers beside the grid. */
 export function SidePanel() {
   const { t } = useTranslation('pos');
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const heldBills = useHeldBills();
+  const tickets = useTicketsToCharge(heldBills);
+  const { sendTicket, billChoiceSheet } = useSendTicketToPos();
 
-  if (width < MIN_WINDOW_WIDTH || heldBills.length === 0) return null;
+  if (width < MIN_WINDOW_WIDTH || tickets.length + heldBills.length === 0) return null;
   return (
     <ScrollView style={styles.sidePanel} contentContainerStyle={styles.sidePanelContent}>
-      <SectionLabel>{t('held.section', { number: heldBills.length })}</SectionLabel>
+      {tickets.length > 0 && (
+        <SectionLabel>{joinDetails([t('queue:statuses.in_service'), tickets.length])}</SectionLabel>
+      )}
+      {tickets.map((ticket) => (
+        <TicketCard key={ticket.id} ticket={ticket} onPress={() => sendTicket(ticket)} />
+      ))}
+      {heldBills.length > 0 && (
+        <SectionLabel>{t('held.section', { number: heldBills.length })}</SectionLabel>
+      )}
       {heldBills.map((bill) => (
         <HeldBillCard key={bill.cart.clientId} bill={bill} />
       ))}
+      {billChoiceSheet}
     </ScrollView>
   );
 }

@@ -25,6 +25,7 @@ export function SettingsScreen() {
         <MenuRow routeName="Stock" />
         <MenuRow routeName="Vouchers" />
         <MenuRow routeName="Loyalty" />
+        <MenuRow routeName="CustomerPage" />
       </SectionCard>
       <SectionCard rows icon="construct-outline" title={t('sections.tools')}>
         <MenuRow routeName="Import" />

@@ -10,6 +10,7 @@ const DESTINATIONS = {
   BusinessProfile: { icon: 'business-outline', tone: 'primary' },
   ChangePassword: { icon: 'key-outline', tone: 'warning' },
   Commission: { icon: 'cut-outline', tone: 'success' },
+  CustomerPage: { icon: 'globe-outline', tone: 'primary' },
   DeleteAccount: { icon: 'trash-outline', tone: 'danger' },
   Devices: { icon: 'calculator-outline', tone: 'warning' },
   Export: { icon: 'download-outline', tone: 'success' },

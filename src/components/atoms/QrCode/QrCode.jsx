@@ -1,0 +1,21 @@
+import { Image } from 'expo-image';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createQrCodeUri } from '../../../domain/qrCode';
+import { useTheme } from '../../../theme';
+
+export function QrCode({ text, size = 200 }) {
+  const { t } = useTranslation('pages');
+  const { radius } = useTheme();
+  const uri = useMemo(() => createQrCodeUri(text), [text]);
+
+  return (
+    <Image
+      accessible
+      accessibilityLabel={t('qrCode')}
+      source={{ uri }}
+      style={{ width: size, height: size, alignSelf: 'center', borderRadius: radius.control }}
+    />
+  );
+}
