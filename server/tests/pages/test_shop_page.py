@@ -8,7 +8,7 @@ from tests.support.queue import add_ticket
 
 def list_offered_times(site, haircut, **query):
     page = site.get_page(service=str(haircut.id), date=str(site.calendar.get_date()), **query)
-    return re.findall(r'class="chip">(\d\d:\d\d)<', page.text)
+    return re.findall("<time>(.+?)</time>", page.text)
 
 
 def test_lists_hours_with_breaks_and_closed_days(admin, site):
@@ -52,6 +52,14 @@ def test_offers_only_free_times(admin, site, haircut):
     site.calendar.add_booking("10:30")
 
     assert list_offered_times(site, haircut) == ["10:00", "11:00"]
+
+
+def test_time_after_midnight_names_its_weekday(admin, site, haircut):
+    site.calendar.set_hours(admin, "23:30-00:30")
+
+    text = site.get_text(service=str(haircut.id), date=str(site.calendar.get_date()))
+
+    assert f"23:45 00:00 {site.calendar.get_date(days_ahead=2):%A}" in text
 
 
 def test_offers_no_times_unless_the_owner_allows_booking(site, haircut):

@@ -284,6 +284,11 @@ fieldset {
   font-size: 1rem;
 }
 
+.field input:focus {
+  outline: 2px solid var(--primary);
+  outline-offset: -1px;
+}
+
 .field [aria-invalid] {
   border-color: var(--danger);
 }

@@ -82,7 +82,11 @@
       {% for time in form.free_times %}
       <label>
         <input type="radio" name="startsAt" value="{{ time.isoformat() }}" required {{ "checked" if time.isoformat() == entered_values.get("startsAt") else "" }} />
-        <span class="chip">{{ shop.format_time(time) }}</span>
+        {% set calendar_day = shop.localize_time(time).date() %}
+        <span class="chip">
+          <time>{{ shop.format_time(time) }}</time>
+          {% if calendar_day != form.day %}<small>{{ t("shop.weekday.%d" % calendar_day.isoweekday()) }}</small>{% endif %}
+        </span>
       </label>
       {% endfor %}
     </div>
