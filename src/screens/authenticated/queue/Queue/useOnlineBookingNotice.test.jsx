@@ -1,7 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildBooking } from '../../../../test/builders';
+import { BRANCH } from '../../../../test/builders';
 import { renderApp } from '../../../../test/renderApp';
+
+const BOOKING = {
+  id: 'booking',
+  branchId: BRANCH.id,
+  name: 'Fajar',
+  status: 'booked',
+  startsAt: '2099-01-09T09:00:00Z',
+  endsAt: '2099-01-09T09:30:00Z',
+  isOnline: true,
+};
 
 async function receiveBooking(booking, knownBookings = []) {
   const { server, sync } = await renderApp({
@@ -13,21 +23,19 @@ async function receiveBooking(booking, knownBookings = []) {
 }
 
 test("announces a booking from the shop's page", async () => {
-  await receiveBooking(buildBooking({ name: 'Fajar', isOnline: true }));
+  await receiveBooking(BOOKING);
 
   expect(screen.getByText(/^New online booking · Fajar/)).toBeOnTheScreen();
 });
 
 test('announces its cancellation', async () => {
-  const booking = buildBooking({ name: 'Fajar', isOnline: true });
-
-  await receiveBooking({ ...booking, status: 'cancelled' }, [booking]);
+  await receiveBooking({ ...BOOKING, status: 'cancelled' }, [BOOKING]);
 
   expect(screen.getByText(/^Booking cancelled · Fajar/)).toBeOnTheScreen();
 });
 
 test('does not announce a booking that staff made', async () => {
-  await receiveBooking(buildBooking({ isOnline: false }));
+  await receiveBooking({ ...BOOKING, isOnline: false });
 
   expect(screen.queryByText(/New online booking/)).toBeNull();
 });
