@@ -14,7 +14,7 @@ from klimis.accounts.invitations import send_invitation
 from klimis.accounts.mail_queue import enqueue_mail
 from klimis.accounts.mails import build_mail
 from klimis.accounts.memberships import get_business_name
-from klimis.accounts.models import AuthSession, BusinessDeletion, CancellationLink, Invitation
+from klimis.accounts.models import AuthSession, BusinessDeletion, CancellationLink, Invitation, User
 from klimis.branches.models import DEFAULT_TIME_ZONE
 from klimis.business.models import Business
 from klimis.clock import get_current_time
@@ -51,6 +51,15 @@ def is_current_or_recent_admin(staff: Staff) -> bool:
     return removed_at is not None and get_current_time() - removed_at <= RECENT_REMOVAL_WINDOW
 
 
+def get_server_url(
+    session: Session, auth: AuthContext, deletion: BusinessDeletion, *, recipient: Staff
+) -> str:
+    """The requester controls the Host header, so it never starts another Admin's link."""
+    if auth.settings.public_url or recipient.id == deletion.requester_id:
+        return auth.public_url
+    return session.scalar(select(User.server_url).filter_by(id=recipient.user_id)) or ""
+
+
 def send_cancellation_link(
     session: Session, auth: AuthContext, deletion: BusinessDeletion, *, admin: Staff, email: str
 ) -> None:
@@ -58,6 +67,7 @@ def send_cancellation_link(
     session.add(
         CancellationLink(token_hash=hash_token(token), deletion=deletion, staff_id=admin.id)
     )
+    server_url = get_server_url(session, auth, deletion, recipient=admin)
     mail = build_mail(
         auth.language,
         "business_deletion",
@@ -66,7 +76,8 @@ def send_cancellation_link(
         requester_name=session.get_one(Staff, (admin.business_id, deletion.requester_id)).name,
         business_name=get_business_name(session, admin),
         deadline=format_deadline(deletion),
-        url=f"{auth.public_url}/cancel-deletion/{token}?lang={auth.language}",
+        url=f"{server_url}/cancel-deletion/{token}?lang={auth.language}",
+        operator_email=auth.settings.operator.email,
     )
     enqueue_mail(session, mail, settings=auth.settings, expires_at=deletion.erase_at)
 

@@ -19,5 +19,5 @@ class AuthContext:
     settings: Settings
     language: Language
     client: Client
-    # The start of a link in a mail, without a trailing slash.
+    # PUBLIC_URL, or else the address that the request names. It has no trailing slash.
     public_url: str

@@ -151,4 +151,4 @@ def accept_invitation(auth: AuthContext, *, values: InvitationAccept) -> Session
         staff = session.get_one(Staff, (invitation.business_id, invitation.staff_id))
         staff.user_id = user.id
         staff.invitation_status = InvitationStatus.ACCEPTED
-        return start_session(session, user=user, staff=staff, settings=auth.settings)
+        return start_session(session, auth, user=user, staff=staff)

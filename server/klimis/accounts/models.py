@@ -23,6 +23,8 @@ class User(Base):
     password_hash: Mapped[str]
     # The user's Staff rows, the most recently used first.
     recent_staff_ids: Mapped[list[UUID]] = mapped_column(default=list)
+    # The server's address in the user's own latest sign-in or token renewal. Empty before that.
+    server_url: Mapped[str] = mapped_column(server_default="")
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     @property

@@ -117,4 +117,4 @@ def change_password(
         user = lock_user(session, credentials)
         user.password_hash = password_hash
         revoke_tokens_and_reset_codes(session, user)
-        return start_session(session, user=user, staff=staff, settings=auth.settings)
+        return start_session(session, auth, user=user, staff=staff)

@@ -49,7 +49,7 @@ def save_registration(auth: AuthContext, values: RegistrationCreate) -> SessionR
         if not user.email_verified:
             with suppress(RateLimitError):
                 send_verification_code(session, auth, user)
-        return start_session(session, user=user, staff=new_business.admin, settings=auth.settings)
+        return start_session(session, auth, user=user, staff=new_business.admin)
 
 
 def register_business(auth: AuthContext, *, values: RegistrationCreate) -> SessionRead:

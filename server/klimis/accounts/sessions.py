@@ -69,16 +69,17 @@ def serialize_session(session: Session, *, staff: Staff, access_token: str) -> S
     )
 
 
-def start_session(session: Session, *, user: User, staff: Staff, settings: Settings) -> SessionRead:
+def start_session(session: Session, auth: AuthContext, *, user: User, staff: Staff) -> SessionRead:
     """Issue a token for `staff`, and make it the membership that `user`'s next sign-in takes."""
     earlier_staff_ids = [staff_id for staff_id in user.recent_staff_ids if staff_id != staff.id]
     user.recent_staff_ids = [staff.id, *earlier_staff_ids]
+    user.server_url = auth.public_url
     session.execute(
         delete(AuthSession)
         .filter_by(business_id=staff.business_id, staff_id=staff.id)
         .where(AuthSession.expires_at <= get_current_time())
     )
-    access_token = issue_access_token(session, staff=staff, settings=settings)
+    access_token = issue_access_token(session, staff=staff, settings=auth.settings)
     return serialize_session(session, staff=staff, access_token=access_token)
 
 
@@ -101,7 +102,7 @@ def start_most_recent_session(auth: AuthContext, credentials: Credentials) -> Se
         ).first()
         if staff is None:
             raise build_no_access_error(session, user)
-        return start_session(session, user=user, staff=staff, settings=auth.settings)
+        return start_session(session, auth, user=user, staff=staff)
 
 
 def sign_in(auth: AuthContext, *, values: SessionCreate) -> SessionRead:
@@ -143,7 +144,8 @@ def confirm_password(auth: AuthContext, *, auth_session_id: UUID, password: str)
 def refresh_session(auth: AuthContext, *, auth_session_id: UUID) -> SessionRead:
     """Extend the session. Its earlier tokens stay valid, in case the response is lost."""
     with auth.session_factory.begin() as session:
-        _, staff = lock_token_holder(session, auth_session_id)
+        user, staff = lock_token_holder(session, auth_session_id)
+        user.server_url = auth.public_url
         auth_session = session.get_one(AuthSession, auth_session_id)
         auth_session.expires_at = get_current_time() + TOKEN_LIFETIME
         access_token = encode_session_token(auth_session, auth.settings)
@@ -174,4 +176,4 @@ def switch_business(auth: AuthContext, *, auth_session_id: UUID, staff_id: UUID)
         staff = session.scalar(select(Staff).filter_by(id=staff_id, user_id=user.id, active=True))
         if staff is None:
             raise NotFoundError
-        return start_session(session, user=user, staff=staff, settings=auth.settings)
+        return start_session(session, auth, user=user, staff=staff)

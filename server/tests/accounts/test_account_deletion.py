@@ -65,6 +65,15 @@ def test_attendance_stays_without_its_position(shop, admin, barber):
     assert (record["inLat"], record["inLng"]) == (None, None)
 
 
+def test_deletion_removes_the_pin(admin, barber, cashier):
+    for member in (barber, cashier):
+        admin.put(f"/staff/{member.id}/pin", json={"pin": "4827"}).raise_for_status()
+
+    delete_account(barber)
+
+    assert [pin["staffId"] for pin in admin.get("/pins").json()["items"]] == [str(cashier.id)]
+
+
 def test_business_keeps_the_staff_row_deactivated(admin, barber):
     delete_account(barber)
 

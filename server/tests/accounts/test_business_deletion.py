@@ -7,15 +7,17 @@ from pydantic import HttpUrl
 from klimis.clock import get_current_time
 from klimis.roles import Role
 from klimis.staff.models import Staff
-from tests.support.auth import accept_invitation, invite_staff, read_last_code, sign_in
+from tests.support.auth import PASSWORD, accept_invitation, invite_staff, read_last_code, sign_in
 from tests.support.concurrency import run_concurrently
 from tests.support.deletion import delete_business, read_cancellation_url
 from tests.support.responses import get_error
 
 
 @pytest.fixture
-def second_admin(shop):
-    return shop.add_member(Role.ADMIN, name="Eko")
+def second_admin(client, shop):
+    member = shop.add_member(Role.ADMIN, name="Eko")
+    sign_in(client, member.email).raise_for_status()
+    return member
 
 
 @pytest.fixture
@@ -77,6 +79,16 @@ def test_link_starts_with_the_public_url(app, shop, admin, mailer, monkeypatch):
 
     url = read_cancellation_url(mailer, admin.email)
     assert url.startswith("https://klimis.example.com/cancel-deletion/")
+
+
+def test_host_header_does_not_change_another_admins_link(shop, admin, second_admin, mailer):
+    admin.patch(f"/staff/{second_admin.id}", json={"active": False})
+    body = {"password": PASSWORD, "businessName": shop.business.name}
+
+    admin.post("/auth/delete-account", json=body, headers={"Host": "other.invalid"})
+
+    url = read_cancellation_url(mailer, second_admin.email)
+    assert url.startswith("http://testserver/cancel-deletion/")
 
 
 def test_opening_the_link_cancels_nothing(client, cashier, cancellation_url):
