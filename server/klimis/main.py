@@ -32,6 +32,7 @@ from klimis.http.cache_control import NoStoreMiddleware
 from klimis.http.error_handlers import register_error_handlers
 from klimis.http.health import router as health_router
 from klimis.http.request_log import RequestLogMiddleware
+from klimis.http.upload_limit import UploadLimitMiddleware
 from klimis.imports.router import router as imports_router
 from klimis.live.listener import listen_for_changes
 from klimis.live.router import router as live_router
@@ -120,6 +121,7 @@ def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -
 
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(UploadLimitMiddleware, slots=app.state.request_slots)
     app.add_middleware(GZipMiddleware, minimum_size=2048, compresslevel=3)
     app.add_middleware(RequestLogMiddleware)
     app.add_middleware(NoStoreMiddleware)

@@ -1,7 +1,8 @@
 """Keeps one business or client address from taking all of a worker's threads and connections."""
 
+import asyncio
 from collections.abc import AsyncIterator
-from contextlib import AbstractAsyncContextManager, nullcontext
+from contextlib import AbstractAsyncContextManager, AsyncExitStack
 from uuid import UUID
 
 from fastapi.requests import HTTPConnection
@@ -9,7 +10,7 @@ from fastapi.security.utils import get_authorization_scheme_param
 
 from klimis.errors import UnauthenticatedError
 from klimis.http.client import parse_client
-from klimis.http.slots import Slots
+from klimis.http.slots import Slots, TooManyRequestsError
 from klimis.http.tokens import decode_tenant_key
 
 # Below the app's 15 s request timeout, so that the app receives the 429.
@@ -18,17 +19,19 @@ MAX_WAITING_COUNT = 200
 MAX_ADDRESS_WAITING_COUNT = 50
 
 # These routes are slow, so they have slots and connections of their own.
-SELF_LIMITED_PATHS = ("/imports", "/live", "/reports/export")
+SELF_LIMITED_PATHS = ("/imports", "/reports/export")
 
 
 class RequestSlots:
     def __init__(self) -> None:
-        self.business_reads = Slots(3, MAX_WAITING_COUNT, SLOT_TIMEOUT_SECONDS)
+        self.business_reads = Slots(3, MAX_WAITING_COUNT)
         # A second write would hold a connection only to wait for the business's write lock.
-        self.business_writes = Slots(1, MAX_WAITING_COUNT, SLOT_TIMEOUT_SECONDS)
-        self.address_requests = Slots(
-            4, MAX_ADDRESS_WAITING_COUNT, SLOT_TIMEOUT_SECONDS, rejection_delay_seconds=3
-        )
+        self.business_writes = Slots(1, MAX_WAITING_COUNT)
+        # Per client address. A revoked token is rejected only after admission, and must not be
+        # able to fill its business's queue.
+        self.business_queue_entries = Slots(3, MAX_WAITING_COUNT)
+        self.address_requests = Slots(4, MAX_ADDRESS_WAITING_COUNT, rejection_delay_seconds=3)
+        self.address_uploads = Slots(16)
 
 
 def get_client_address(connection: HTTPConnection) -> str:
@@ -40,24 +43,37 @@ def get_tenant_key(connection: HTTPConnection) -> UUID:
     return decode_tenant_key(access_token, connection.app.state.settings)
 
 
-def select_slot(connection: HTTPConnection) -> AbstractAsyncContextManager[None]:
+def list_slots(connection: HTTPConnection) -> list[AbstractAsyncContextManager[None]]:
+    """Return the slots that the request needs, in the order in which it must acquire them."""
+    if connection.scope["type"] == "websocket":
+        return []
     path = connection.scope["path"]
-    if path.startswith(SELF_LIMITED_PATHS):
-        return nullcontext()
     slots: RequestSlots = connection.app.state.request_slots
-    address_slot = slots.address_requests.acquire_slot(get_client_address(connection))
+    address = get_client_address(connection)
+    address_slot = slots.address_requests.acquire_slot(address)
     # An account request can wait for a password hash, which must not delay the business's sales.
     if path.startswith("/auth"):
-        return address_slot
+        return [address_slot]
     try:
         tenant_key = get_tenant_key(connection)
     except UnauthenticatedError:
-        return address_slot
+        return [address_slot]
+    if path.startswith(SELF_LIMITED_PATHS):
+        return [slots.business_queue_entries.acquire_slot((tenant_key, path, address))]
     is_read = connection.scope["method"] == "GET"
-    return (slots.business_reads if is_read else slots.business_writes).acquire_slot(tenant_key)
+    return [
+        slots.business_queue_entries.acquire_slot((tenant_key, is_read, address)),
+        (slots.business_reads if is_read else slots.business_writes).acquire_slot(tenant_key),
+    ]
 
 
 async def admit_request(connection: HTTPConnection) -> AsyncIterator[None]:
-    """Hold a slot while the endpoint runs, but not while a slow client sends or receives."""
-    async with select_slot(connection):
+    """Hold the slots while the endpoint runs, but not while a slow client sends or receives."""
+    async with AsyncExitStack() as stack:
+        try:
+            async with asyncio.timeout(SLOT_TIMEOUT_SECONDS):
+                for slot in list_slots(connection):
+                    await stack.enter_async_context(slot)
+        except TimeoutError:
+            raise TooManyRequestsError from None
         yield
