@@ -77,17 +77,17 @@ class DatabaseWatchdog:
         while True:
             try:
                 connection = await connect_outside_pool(self._database_url, APPLICATION_NAME)
+                await self._probe_until_error(connection)
             except psycopg.errors.ConnectionTimeout:
                 continue
-            except psycopg.Error:  # An error is a response, and requests receive it as quickly.
+            # Requests receive such an error as quickly. OSError is a lack of file descriptors.
+            except (psycopg.Error, OSError):
                 self._silent_interval_count = 0
                 await asyncio.sleep(PROBE_INTERVAL_SECONDS)
-            else:
-                await self._probe_until_error(connection)
 
     async def _probe_until_error(self, connection: psycopg.AsyncConnection) -> None:
-        self._add_socket(connection)
         try:
+            self._add_socket(connection)
             with suppress(psycopg.Error):
                 while True:
                     self._silent_interval_count = 0
