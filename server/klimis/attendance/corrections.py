@@ -81,10 +81,18 @@ def add_missed_day(context: RequestContext, *, values: AttendanceCreate) -> tupl
     return record, True
 
 
+def is_repeated_correction(record: Attendance, values: AttendanceCorrectionCreate) -> bool:
+    last_reason = record.corrections[-1].reason if record.corrections else None
+    stored_values = (record.clock_in, record.clock_out, last_reason)
+    return stored_values == (values.clock_in, values.clock_out, values.reason)
+
+
 def correct_attendance(
     context: RequestContext, *, attendance_id: UUID, values: AttendanceCorrectionCreate
 ) -> Attendance:
     record = context.get_record(Attendance, attendance_id)
+    if is_repeated_correction(record, values):
+        return record
     branch = context.get_record(Branch, record.branch_id)
     validate_clock_in(record, clock_in=values.clock_in, time_zone=branch.time_zone)
     if values.clock_out:

@@ -46,6 +46,14 @@ def test_second_correction_keeps_the_first(admin, closed_record, clock):
     assert [correction["reason"] for correction in record["corrections"]] == ["First", "Second"]
 
 
+def test_retried_correction_is_stored_once(admin, closed_record):
+    post_correction(admin, closed_record, clockOut=OPENING_TIME + HOUR)
+
+    record = post_correction(admin, closed_record, clockOut=OPENING_TIME + HOUR).json()
+
+    assert len(record["corrections"]) == 1
+
+
 def test_correction_gives_hours_to_a_missing_clock_out(admin, barber, branch, clock):
     forgotten_record = post_clock(barber, "in", branch).json()
     clock.shift(24 * HOUR)
