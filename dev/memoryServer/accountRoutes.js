@@ -60,6 +60,7 @@ export function createAccountRoutes({ database, accounts, mailedCode, revokeStaf
 
   return {
     'GET /auth/account': getAccount,
+    'GET /auth/memberships': ({ staff }) => ({ items: [{ staffId: staff.id, role: staff.role }] }),
     'POST /auth/send-verification': () => undefined,
     'POST /auth/verify-email': verifyEmail,
     'POST /auth/change-email': changeEmail,

@@ -1,12 +1,15 @@
 import { readSession } from '../api/sessions';
 import { createTaskQueue } from '../stores/taskQueue';
+import { removePersonalEntries } from './personalEntries';
 
 export const TOKEN_RENEWAL_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
-/** Signs in and out, and keeps one user's data from reaching the next. The outbox is never cleared. */
+/** Signs in and out, and keeps one user's data from reaching the next. The outbox survives both. */
 export function createSessionActions({
+  acknowledgedEntries,
   apiClient,
   cartStore,
+  outboxStore,
   pinFailuresStore,
   queryClient,
   recordsStore,
@@ -94,10 +97,13 @@ export function createSessionActions({
     async deleteAccount(body) {
       sessionRequestCount += 1;
       try {
+        const { data: memberships } = await apiClient.get('/auth/memberships');
+        const staffIds = memberships.items.map((membership) => membership.staffId);
         await apiClient.post('/auth/delete-account', body);
         cartStore.getState().clearCart();
         if (body.businessName) removeBusinessBills();
         await enqueueTask(() => endSession({ status: 'signedOut' }));
+        await removePersonalEntries({ acknowledgedEntries, outboxStore }, staffIds);
       } finally {
         sessionRequestCount -= 1;
       }
