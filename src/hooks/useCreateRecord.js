@@ -23,5 +23,5 @@ export function useCreateRecord(path, mutationOptions) {
       : response;
   }
 
-  return useApiMutation({ request: createRecord, ...mutationOptions });
+  return { ...useApiMutation({ request: createRecord, ...mutationOptions }), recordId: id };
 }

@@ -11,7 +11,7 @@ const VALUE_FORMATTERS = {
   customer: (name, t) => name ?? t('common:walkIn'),
 };
 
-function describeChange({ field, itemName, oldValue, newValue }, t) {
+export function describeChange({ field, itemName, oldValue, newValue }, t) {
   const formatValue = VALUE_FORMATTERS[field];
   if (!formatValue) return t('corrections:saved');
   return t(`corrections:history.changes.${field}`, {

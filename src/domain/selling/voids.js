@@ -46,3 +46,13 @@ export function wasCountedSinceSale(sale, stockLevels) {
       Date.parse(countedAt) > Date.parse(sale.createdAt),
   );
 }
+
+/** Returns whether the voided `sale` moved its money as `handBack`, which is null if none was received. */
+export function matchesHandBack(sale, handBack) {
+  if (handBack === null) return !sale.wasMoneyReceived;
+  return (
+    sale.wasMoneyReceived &&
+    (sale.handBackCashAmount ?? 0) === handBack.cashAmount &&
+    sale.handBackCashierName === (handBack.shift?.cashierName ?? null)
+  );
+}

@@ -81,6 +81,25 @@ test('sends the new customer', async () => {
   expect(listBodies()).toMatchObject([{ customerId: CUSTOMER.id }]);
 });
 
+test('shows what was stored when a retry has another method', async () => {
+  let storedSale = null;
+  function storeFirstCorrection({ body: { id, method, reason } }) {
+    const changes = [{ field: 'method', oldValue: SALE.method, newValue: method }];
+    storedSale ??= { ...SALE, method, corrections: [{ id, reason, changes }] };
+    return storedSale;
+  }
+  const { network } = await renderCorrection('payment', { response: storeFirstCorrection });
+  network.setSwitches({ isLosingResponses: true });
+  await pressControl('radio', 'QRIS');
+  await submitWithReason('Save');
+  network.setSwitches({ isLosingResponses: false });
+
+  await pressControl('radio', /transfer/i);
+  await pressButton('Save');
+
+  expect(await screen.findByText(/saved instead: .*Cash.*QRIS/)).toBeOnTheScreen();
+});
+
 test('requires a reason', async () => {
   await renderCorrection('payment');
 

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToast';
+import { describeChange } from '../../../../domain/selling/saleHistory';
+import { joinDetails } from '../../../../domain/text';
 import { useCorrectTransaction } from '../../../../hooks/corrections';
 import { useSubmit } from '../../../../hooks/useSubmit';
 
@@ -10,8 +12,16 @@ export function useSubmitCorrection(form, sale, buildFields) {
   const closeWithToast = useCloseWithToast();
   const correctTransaction = useCorrectTransaction(sale.id);
 
-  return useSubmit(form, async (values) => {
+  function describeStoredRecord({ corrections }) {
+    const { changes, reason } = corrections.find(({ id }) => id === correctTransaction.recordId);
+    const descriptions = changes.map((change) => describeChange(change, t));
+    return t('stored', { changes: joinDetails(descriptions), reason });
+  }
+
+  async function saveCorrection(values) {
     await correctTransaction.mutateAsync({ ...buildFields(values), reason: values.reason.trim() });
     closeWithToast(t('saved'));
-  });
+  }
+
+  return useSubmit(form, saveCorrection, { describeStoredRecord });
 }

@@ -13,8 +13,16 @@ import { VoidSaleScreen } from '.';
 
 const OTHER_SHIFT = buildShift({ cashierName: 'Ayu' });
 
+/** Whatever the request says, as if an earlier one had handed the cash back from the open shift. */
 function voidStoredSale({ server }) {
-  return server.saveRecord('transactions', { ...SALE, status: 'void', revision: 1 });
+  return server.saveRecord('transactions', {
+    ...SALE,
+    status: 'void',
+    revision: 1,
+    wasMoneyReceived: true,
+    handBackCashAmount: SALE.total,
+    handBackCashierName: OPEN_SHIFT.cashierName,
+  });
 }
 
 async function renderVoid({ sale = SALE, ...options } = {}) {
@@ -33,6 +41,14 @@ describe('while the shift is open', () => {
     expect(listBodies()).toEqual([
       { reason: 'Mistake', wasMoneyReceived: true, shiftId: OPEN_SHIFT.id },
     ]);
+  });
+
+  test('confirms a void that was stored as chosen', async () => {
+    await renderVoid();
+
+    await submitWithReason('Void sale');
+
+    expect(await screen.findByText('Sale voided')).toBeOnTheScreen();
   });
 
   test('hands back only what no refund has paid', async () => {
@@ -64,6 +80,16 @@ describe('after the shift has closed', () => {
     await submitWithReason('Void sale');
 
     expect(listBodies()).toEqual([{ reason: 'Mistake', wasMoneyReceived: false }]);
+  });
+
+  test('shows the stored hand-back when the void had been stored with another', async () => {
+    await renderVoid({ openShifts: [OTHER_SHIFT] });
+
+    await pressControl('radio', /never paid/);
+    await submitWithReason('Void sale');
+
+    expect(await screen.findByText(/Rp90.000 was handed back/)).toBeOnTheScreen();
+    expect(screen.queryByText('Sale voided')).not.toBeOnTheScreen();
   });
 
   test('hands back cash from the chosen drawer', async () => {

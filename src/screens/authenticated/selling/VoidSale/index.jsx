@@ -1,11 +1,16 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { AlreadySavedError } from '../../../../api/errors';
 import { Card, Notice, SwitchField } from '../../../../components';
 import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToast';
 import { LoadingScreen } from '../../../../containers/layout/LoadingScreen';
 import { hasTrackedProduct, listRefundableLines } from '../../../../domain/selling/refunds';
-import { listHandBackOptions, wasCountedSinceSale } from '../../../../domain/selling/voids';
+import {
+  listHandBackOptions,
+  matchesHandBack,
+  wasCountedSinceSale,
+} from '../../../../domain/selling/voids';
 import { useVoidTransaction } from '../../../../hooks/corrections';
 import { useLocalRecords } from '../../../../hooks/records';
 import { useServices } from '../../../../hooks/services';
@@ -39,12 +44,16 @@ function VoidForm({ sale, openShifts }) {
   const asksRestock = hasProducts && wasMoneyReceived;
 
   const submit = useSubmit(form, async ({ restock, reason }) => {
-    await voidTransaction.mutateAsync({
+    const voidedSale = await voidTransaction.mutateAsync({
       reason: reason.trim(),
       wasMoneyReceived,
       ...(wasMoneyReceived && handBack.body),
       ...(asksRestock && { restock }),
     });
+    // The server keeps the first void, whether an earlier attempt or another Admin made it.
+    if (!matchesHandBack(voidedSale, wasMoneyReceived ? handBack : null)) {
+      throw new AlreadySavedError(voidedSale);
+    }
     closeWithToast(t('void.done'));
   });
 

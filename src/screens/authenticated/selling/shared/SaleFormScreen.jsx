@@ -6,6 +6,7 @@ import { EmptyState, FormCard, TextField } from '../../../../components';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { RULES } from '../../../../domain/limits';
+import { describeVoidedMoney } from '../../../../domain/selling/saleHistory';
 
 /** The form of an Admin's change to `sale`. It ends with the required `reason` field. */
 export function SaleFormScreen({ sale, title, control, onSubmit, children, ...screenProps }) {
@@ -20,7 +21,10 @@ export function SaleFormScreen({ sale, title, control, onSubmit, children, ...sc
         <EmptyState
           icon="ban-outline"
           title={t('alreadyVoid.title')}
-          message={t('alreadyVoid.message', { name: sale.voidedByName })}
+          message={t('alreadyVoid.message', {
+            name: sale.voidedByName,
+            money: describeVoidedMoney(sale, t) ?? t('alreadyVoid.noCash'),
+          })}
           action={{ label: t('backToSale'), onPress: () => navigation.goBack() }}
         />
       </AppScreen>
