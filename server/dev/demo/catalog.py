@@ -24,7 +24,10 @@ SERVICES = (
     ("Hair colour", "Colour", 120_000, 60),
     ("Face mask", "Treatment", 35_000, 20),
 )
-PRODUCTS = (("Matte pomade", 85_000), ("Hair tonic", 45_000))
+OPEN_PRICE_SERVICES = {"Hair colour"}
+COMMISSION_AMOUNTS = {"Buzz cut": 15_000}
+# Name, price and cost.
+PRODUCTS = (("Matte pomade", 85_000, 52_000), ("Hair tonic", 45_000, 26_000))
 
 FIRST_NAMES = (
     "Adit Aldo Andi Arif Bagas Bima Candra Dani Dedi Eko Fajar Farhan Gilang Hadi Hendra Ilham "
@@ -43,6 +46,8 @@ def build_services() -> list[ServiceCreate]:
             price=price,
             duration_min=minutes,
             commission_pct=Decimal(40),
+            commission_amount=COMMISSION_AMOUNTS.get(name),
+            is_open_price=name in OPEN_PRICE_SERVICES,
         )
         for name, category, price, minutes in SERVICES
     ]
@@ -55,10 +60,11 @@ def build_products() -> list[ServiceCreate]:
             category="Products",
             type=ServiceType.PRODUCT,
             price=price,
+            cost=cost,
             commission_pct=Decimal(10),
             track_stock=True,
         )
-        for name, price in PRODUCTS
+        for name, price, cost in PRODUCTS
     ]
 
 

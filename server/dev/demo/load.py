@@ -7,6 +7,7 @@ from sqlalchemy import text
 from sqlalchemy.orm import Session
 
 from dev.demo.activity import fill_activity
+from dev.demo.costs import add_expenses, set_senior_terms
 from dev.demo.counter import create_counter
 from dev.demo.days import receive_stock, record_low_stock, replay_current_day, replay_past_day
 from dev.demo.payroll import create_current_draft, pay_past_months, start_daily_pay
@@ -27,6 +28,8 @@ def create_demo_history(session: Session, settings: Settings) -> None:
     now = get_current_time()
     created_at = now - timedelta(days=PAST_DAY_COUNT + 1)
     shop = create_shop(session, settings, created_at)
+    set_senior_terms(shop, created_at)
+    add_expenses(shop, created_at)
     for team in shop.teams:
         receive_stock(shop, team, created_at)
 

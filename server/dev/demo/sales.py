@@ -37,7 +37,10 @@ def build_lines(shop: DemoShop, team: BranchTeam) -> list[TransactionLineCreate]
     barber = random.choice(team.barbers)
     return [
         TransactionLineCreate(
-            service_id=service.id, unit_price=service.price, qty=1, barber_id=barber.id
+            service_id=service.id,
+            unit_price=service.prices_by_barber.get(barber.id, service.price),
+            qty=1,
+            barber_id=barber.id,
         )
         for service in services
     ]
