@@ -32,7 +32,7 @@ class DeliveryResult(Enum):
 
 
 def classify_failure(error: OSError) -> DeliveryResult:
-    """Only a refused recipient is permanent. The operator can correct any other cause."""
+    """Only a rejected recipient is permanent. The operator can correct any other cause."""
     if isinstance(error, smtplib.SMTPRecipientsRefused) and all(
         reply_code >= MIN_PERMANENT_REPLY_CODE for reply_code, _ in error.recipients.values()
     ):

@@ -7,7 +7,7 @@ export const HAIRCUT_NOTES_KEY = ['haircutNotes'];
 
 /**
  * Returns the note of the ticket's customer, or null if the user may not read it. A barber's phone
- * holds no customers and asks the server, while a counter device has them offline too.
+ * holds no customers and queries the server, while a counter device has them offline too.
  */
 export function useHaircutNote(ticket) {
   const canReadCustomers = usePermission('sell');

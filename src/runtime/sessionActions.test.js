@@ -117,7 +117,7 @@ describe('sign-out', () => {
     expect(runtime.queryClient.getQueryData(['reports'])).toBeUndefined();
   });
 
-  test('asks the server to revoke the token', async () => {
+  test('requests the revocation of the token', async () => {
     const device = await startDevice();
     const { accessToken } = getSession(device);
 

@@ -100,7 +100,7 @@ class PasswordResetConfirm(ApiModel):
     business_confirmed: bool | None = Field(
         default=None,
         description="Whether the user has said that they registered the business of an "
-        "unverified account. If false, such an account answers `business_unconfirmed`.",
+        "unverified account. If false, such an account gets `business_unconfirmed`.",
     )
 
 

@@ -3,7 +3,7 @@ from klimis.errors import ConflictError
 
 
 class PageNotFoundError(Exception):
-    """No published branch has the slug, or no booking has the token. It is answered in HTML."""
+    """No published branch has the slug, or no booking has the token. The response is HTML."""
 
 
 class OnlineBookingClosedError(ConflictError):

@@ -87,7 +87,7 @@ def render_page(
 
 
 class PageRoute(APIRoute):
-    """Answers `PageNotFoundError` with a page."""
+    """Responds to `PageNotFoundError` with a page."""
 
     def get_route_handler(self) -> Callable[[Request], Coroutine[None, None, Response]]:
         handle_request = super().get_route_handler()

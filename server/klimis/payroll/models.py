@@ -67,7 +67,7 @@ class Payslip(TenantModel):
     status: Mapped[PayslipStatus] = mapped_column(default=PayslipStatus.DRAFT)
     period_from: Mapped[date]
     period_to: Mapped[date]
-    # Null until an Admin answers, which counts as unpaid.
+    # Null until an Admin sets it, which counts as unpaid.
     earlier_pay: Mapped[EarlierPay | None]
     # Ignores the instalment, and includes the advances dated after the period.
     deducts_all_advances: Mapped[bool] = mapped_column(server_default=false())

@@ -70,7 +70,7 @@ export function findSellableService(services, serviceId) {
   return services.find((service) => service.id === serviceId && !service.archived);
 }
 
-/** Adds `{code, name?, ...values}` for the cashier to read, replacing one about the same thing. */
+/** Adds `{code, name?, ...values}` for the cashier to read, replacing one with the same subject. */
 export function addNotice(cart, notice) {
   const otherNotices = cart.notices.filter((other) =>
     ['code', 'name', 'number'].some((field) => other[field] !== notice[field]),

@@ -70,7 +70,7 @@ test('Pay asks for the reason of a discount that passed the limit later', async 
 test.each([
   [null, 'This voucher is once per customer. Choose the customer first.'],
   [PAST_USER.id, 'This customer has already used this voucher.'],
-])('a once-per-customer voucher is refused (%#)', async (customerId, expected) => {
+])('a once-per-customer voucher is rejected (%#)', async (customerId, expected) => {
   await renderCart({ customerId });
 
   await pressButton(/Voucher/);

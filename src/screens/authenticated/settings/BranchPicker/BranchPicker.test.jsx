@@ -27,7 +27,7 @@ test('makes the chosen branch active', async () => {
   expect(runtime.sessionStore.getState().activeBranchId).toBe(DENPASAR.id);
 });
 
-test('asks the server to switch to another business after a confirmation', async () => {
+test('requests a switch to another business after a confirmation', async () => {
   const { server } = await renderScreen(BranchPickerScreen, { stubs });
 
   await pressButton('Cukur Asgar');
