@@ -1,7 +1,7 @@
-from datetime import timedelta
+from datetime import date, timedelta
 from decimal import Decimal
 
-from sqlalchemy import delete, select
+from sqlalchemy import select, update
 
 from klimis.database.context import RequestContext
 from klimis.expenses.models import FeeRateChange
@@ -29,11 +29,21 @@ def get_latest_fee_rates(context: RequestContext) -> FeeRates:
     return rates
 
 
-def set_fee_rates(context: RequestContext, *, values: FeeRatesSet) -> FeeRates:
-    change = FeeRateChange(business_id=context.business_id, **values.model_dump())
-    change.effective_from = values.effective_from or EARLIEST_DATE
-    context.session.execute(
-        delete(FeeRateChange).where(FeeRateChange.effective_from > change.effective_from)
+def split_fee_period(context: RequestContext, day: date, changes: dict[str, Decimal]) -> None:
+    """Start a period on `day`, with `changes` applied to the rates of that day."""
+    rates = next(rates for period, rates in list_fee_periods(context) if day <= period.last_date)
+    context.session.merge(
+        FeeRateChange(
+            business_id=context.business_id, effective_from=day, **rates.model_dump() | changes
+        )
     )
-    context.session.merge(change)
-    return FeeRates.model_validate(change)
+
+
+def set_fee_rates(context: RequestContext, *, values: FeeRatesSet) -> FeeRates:
+    if changes := values.model_dump(exclude_unset=True, exclude={"effective_from"}):
+        first_date = values.effective_from or EARLIEST_DATE
+        split_fee_period(context, first_date, changes)
+        context.session.execute(
+            update(FeeRateChange).where(FeeRateChange.effective_from >= first_date).values(changes)
+        )
+    return get_latest_fee_rates(context)

@@ -52,7 +52,11 @@ class FeeRates(ApiModel):
     qris_fee_pct: Percent = Field(description="Of the net sales that were paid by QRIS.")
 
 
-class FeeRatesSet(FeeRates):
+class FeeRatesSet(ApiModel):
+    """An omitted rate keeps its value on every date."""
+
+    sales_tax_pct: Percent = OMITTED
+    qris_fee_pct: Percent = OMITTED
     effective_from: BusinessDate | None = Field(
         default=None, description="Replaces the rates from this date on. Null for all dates."
     )

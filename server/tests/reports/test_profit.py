@@ -147,3 +147,11 @@ def test_fee_rate_for_all_dates_replaces_every_change(shop, admin, create_sale):
     set_fee_rates(admin, salesTaxPct=0.5)
 
     assert get_profit(shop)["feeTotal"] == 250
+
+
+def test_omitted_fee_rate_keeps_its_value(shop, admin):
+    set_fee_rates(admin, salesTaxPct=10, effectiveFrom=shop.today)
+
+    admin.put("/fee-rates", json={"qrisFeePct": 0.3})
+
+    assert admin.get("/fee-rates").json() == {"salesTaxPct": 10, "qrisFeePct": 0.3}
