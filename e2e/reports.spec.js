@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { getButton, getText, openTab, signIn } from './support/app';
+import { getButton, getText, signIn } from './support/app';
 import { createShop, openShift, recordSale } from './support/shop';
 
 /** Records a cash sale, a QRIS sale with 20,000 in cash, and a voided sale. */
@@ -14,7 +14,7 @@ async function openReportsWithSales(page) {
   const voidedSale = await recordSale(shop, { shift });
   await shop.admin.api.post(`/transactions/${voidedSale.id}/void`, { reason: 'Entered twice' });
   await signIn(page, shop.admin);
-  await openTab(page, 'Reports');
+  await page.getByRole('radio', { name: 'Sales' }).tap();
   return paidSales;
 }
 
@@ -32,7 +32,7 @@ test('acceptance check 12: a barber has no Reports tab and gets no report', asyn
 test('an Admin reads the report of today', async ({ page }) => {
   await openReportsWithSales(page);
 
-  await page.getByRole('radio', { name: 'Today' }).tap();
+  await page.getByRole('radio', { name: 'Today' }).last().tap();
 
   await expect(getText(page, 'Haircut · 2')).toBeVisible();
   await expect(getText(page, 'Commission Rp40.000')).toBeVisible();

@@ -8,6 +8,7 @@ import { useQueueCallNotice } from '../screens/authenticated/queue/Queue/useQueu
 import { useTicketAssignmentNotice } from '../screens/authenticated/queue/Queue/useTicketAssignmentNotice';
 import { TAB_SCREENS } from './routes';
 import { TabBar } from './TabBar/TabBar';
+import { useInitialTabName } from './useInitialTabName';
 
 const Tabs = createBottomTabNavigator();
 
@@ -29,6 +30,7 @@ function listTabNames(staff) {
 
 export function HomeTabs() {
   const staff = useCurrentStaff();
+  const initialTabName = useInitialTabName();
   const reviewCount = usePendingReviewCount();
   const badgeCounts = hasPermission(staff, 'resolveReviews') ? { More: reviewCount } : {};
   useOnlineBookingNotice();
@@ -37,6 +39,8 @@ export function HomeTabs() {
 
   return (
     <Tabs.Navigator
+      initialRouteName={initialTabName}
+      backBehavior="initialRoute"
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
       screenOptions={{ headerShown: false }}
     >

@@ -11,13 +11,16 @@ import {
 
 const REPORTS = [
   { route: 'FirstBranchPicker', steps: [signInToDemo('admin')] },
-  { route: 'Pos', state: 'no-shift', steps: [tapText('Kemang')] },
-  { route: 'Reports' },
+  { route: 'Reports', steps: [tapText('Kemang'), tapLabel('reports:views.sales')] },
   { route: 'Reports', state: 'end', steps: [scrollToEnd()] },
   {
     route: 'Reports',
     state: 'today',
-    steps: [openRoute('Reports'), tapLabel('dateRange.presets.today')],
+    steps: [
+      openRoute('Reports'),
+      tapLabel('reports:views.sales'),
+      tapLabel('dateRange.presets.today'),
+    ],
   },
   { route: 'Reports', state: 'custom-range', steps: [tapLabel('dateRange.custom')] },
   {
@@ -26,6 +29,7 @@ const REPORTS = [
     steps: [tapButton('close'), tapFirstRow(/^Pangkas Senja/)],
   },
   { route: 'Export' },
+  { route: 'Pos', state: 'no-shift' },
 ];
 
 const SALES = [

@@ -69,7 +69,7 @@ function chooseAction(name) {
 }
 
 export const CORRECTIONS_SCENARIO = [
-  { route: 'Pos', steps: [signInToShop] },
+  { route: 'Reports', steps: [signInToShop] },
   {
     route: 'TransactionDetail',
     state: 'actions',

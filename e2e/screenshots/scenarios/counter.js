@@ -56,7 +56,7 @@ export const COUNTER_SCENARIO = [
   },
   {
     route: 'Devices',
-    steps: [signInToDemo('admin'), waitForLabel('pos:noShift.title'), openRoute('Devices')],
+    steps: [signInToDemo('admin'), waitForLabel('reports:views.sales'), openRoute('Devices')],
   },
   { route: 'DeviceForm', steps: [tapText(demoCounter.name)] },
   { route: 'DeviceForm', state: 'remove', steps: [tapButton('counter:revoke.action')] },
@@ -66,7 +66,7 @@ export const COUNTER_SETUP_SCENARIO = [
   {
     route: 'Devices',
     state: 'empty',
-    steps: [signInToNewShop, waitForLabel('account:setup.title'), openRoute('Devices')],
+    steps: [signInToNewShop, waitForLabel('reports:views.sales'), openRoute('Devices')],
   },
   { route: 'CounterSetup', steps: [tapButton('counter:devices.useThisDevice')] },
   {
@@ -108,7 +108,7 @@ export const COUNTER_SETUP_SCENARIO = [
     state: 'counter-entries',
     steps: [
       (app) => signInWith(shop.admin)(app),
-      waitForLabel('account:setup.title'),
+      waitForLabel('reports:views.sales'),
       openRoute('SyncStatus'),
     ],
   },

@@ -95,7 +95,7 @@ export const ADMIN_FIXES_SCENARIO = [
     steps: [
       signInToDemo('admin'),
       tapText('Kemang'),
-      waitForLabel('pos:noShift.title'),
+      waitForLabel('reports:views.sales'),
       openRoute('Customers'),
       fillInput('customers:search', 'Budi'),
     ],

@@ -78,7 +78,7 @@ async function signInToShop(app) {
 }
 
 export const LATE_SHIFT_SCENARIO = [
-  { route: 'Pos', steps: [signInToShop] },
+  { route: 'Reports', steps: [signInToShop] },
   { route: 'ShiftHistory' },
   { route: 'ShiftSummary', state: 'adjusted', steps: [tapFirstRow(/Rp180.000/)] },
   { route: 'ShiftSummary', state: 'movement', steps: [tapFirstRow(/Water/)] },

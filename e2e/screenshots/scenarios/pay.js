@@ -84,7 +84,7 @@ const openDraft = (name) => (app) =>
   openRoute('PayslipDetail', { payslipId: app.pay[name].id })(app);
 
 export const PAY_SCENARIO = [
-  { route: 'Pos', steps: [signInToShop] },
+  { route: 'Reports', steps: [signInToShop] },
   { route: 'MyPay', steps: [openPay] },
   { route: 'MyPay', state: 'voided-sale', steps: [tapFirstRow(/B1-/)] },
   {

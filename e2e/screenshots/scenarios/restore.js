@@ -36,7 +36,7 @@ export const RESTORE_SCENARIO = [
     state: 'nothing-to-send',
     steps: [
       signInToNewShop,
-      waitForLabel('account:setup.title'),
+      waitForLabel('activity:noFlags.title'),
       setNetwork({ isOffline: true }),
       openRoute('SyncStatus'),
     ],

@@ -50,7 +50,7 @@ async function signInToShopWithReviews(app) {
 }
 
 export const REVIEW_SCENARIO = [
-  { route: 'Pos', steps: [signInToShopWithReviews] },
+  { route: 'Reports', steps: [signInToShopWithReviews] },
   { route: 'Transactions', state: 'old-price' },
   { route: 'TransactionDetail', state: 'old-price', steps: [tapFirstRow(/Rp\d/)] },
   { route: 'Reviews' },

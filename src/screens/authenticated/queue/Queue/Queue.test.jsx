@@ -120,9 +120,10 @@ describe('a ticket', () => {
 
     await pressButton(/Yoga/);
     await pressButton(actionName);
+    await pressControl('radio', 'Free redo');
     await pressButton(confirmLabel);
 
-    expect(getSentChanges(server)).toMatchObject([{ status }]);
+    expect(getSentChanges(server)).toMatchObject([{ status, reason: 'Free redo' }]);
   });
 
   test('whose barber has left asks who takes it at Start', async () => {

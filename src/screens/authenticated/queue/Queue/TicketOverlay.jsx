@@ -7,6 +7,7 @@ import { usePermission } from '../../../../hooks/session';
 import { useBarbers } from '../../../../hooks/staff';
 import { BarberTicketSheet } from './BarberTicketSheet';
 import { ShareTicketSheet } from './ShareTicketSheet';
+import { useReasonSuggestions } from '../../../../hooks/useReasonSuggestions';
 import { TicketSheet } from './TicketSheet';
 import { ACTIONS } from './ticketStatuses';
 
@@ -59,6 +60,7 @@ const END_DIALOGS = {
 function EndTicketDialog({ name, ticket, onClose }) {
   const { t } = useTranslation('queue');
   const changeTicket = useChangeTicket();
+  const reasons = useReasonSuggestions('ticket');
   const { status, tone } = END_DIALOGS[name];
 
   return (
@@ -69,7 +71,9 @@ function EndTicketDialog({ name, ticket, onClose }) {
       message={t(`dialogs.${name}.message`, { name: ticket.name })}
       confirmLabel={t(`dialogs.${name}.confirm`)}
       cancelLabel={t('dialogs.keep')}
-      onConfirm={() => changeTicket(ticket, { status })}
+      reasonLabel={ticket.status === 'in_service' ? t('common:reason') : undefined}
+      reasonSuggestions={reasons}
+      onConfirm={(reason) => changeTicket(ticket, { status, reason })}
       onClose={onClose}
     />
   );

@@ -26,6 +26,7 @@ export function SettingsScreen() {
         <MenuRow routeName="Vouchers" />
         <MenuRow routeName="Loyalty" />
         <MenuRow routeName="CustomerPage" />
+        <MenuRow routeName="FlagLimits" />
       </SectionCard>
       <SectionCard rows icon="construct-outline" title={t('sections.tools')}>
         <MenuRow routeName="Import" />

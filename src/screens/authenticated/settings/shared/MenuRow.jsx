@@ -14,6 +14,7 @@ const DESTINATIONS = {
   DeleteAccount: { icon: 'trash-outline', tone: 'danger' },
   Devices: { icon: 'calculator-outline', tone: 'warning' },
   Export: { icon: 'download-outline', tone: 'success' },
+  FlagLimits: { icon: 'alert-circle-outline', tone: 'warning' },
   Import: { icon: 'document-attach-outline', tone: 'success' },
   Loyalty: { icon: 'star-outline', tone: 'warning' },
   MyAttendance: { icon: 'time-outline', tone: 'primary' },
