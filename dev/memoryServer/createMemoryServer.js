@@ -2,6 +2,7 @@ import { FakeWebSocket } from '../adapters/FakeWebSocket';
 import { settleResponse } from '../network/httpResponses';
 import { createAttendanceRoutes } from './attendanceRoutes';
 import { createAuthRoutes } from './authRoutes';
+import { bookingRoutes } from './bookingRoutes';
 import { ADMIN, BARBER, BRANCH, BUSINESS, CASHIER } from './builders';
 import { createDatabase } from './database';
 import { createDeviceRoutes } from './deviceRoutes';
@@ -31,6 +32,7 @@ export function createMemoryServer({ records = {}, accounts = [], pins = {} } = 
     ...auth.routes,
     ...syncRoutes,
     ...queueRoutes,
+    ...bookingRoutes,
     ...reportRoutes,
     ...createAttendanceRoutes(),
   });

@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
+import { getISODay } from 'date-fns/getISODay';
 import { enUS } from 'date-fns/locale/en-US';
 import { id } from 'date-fns/locale/id';
 import { parseISO } from 'date-fns/parseISO';
@@ -12,6 +13,11 @@ import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
 export const DEFAULT_TIME_ZONE = 'Asia/Jakarta';
 export const ISO_DATE_PATTERN = 'yyyy-MM-dd';
 export const TIME_PATTERN = 'HH:mm';
+
+/** 1 is Monday. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+/** The dates of one arbitrary week, from Monday. */
+export const WEEK_DATES = WEEKDAYS.map((weekday) => `2024-01-0${weekday}`);
 
 const LOCALES = { en: enUS, id };
 
@@ -51,6 +57,10 @@ export function countDays(from, to) {
   return differenceInCalendarDays(parseISO(to), parseISO(from)) + 1;
 }
 
+export function getWeekday(isoDate) {
+  return getISODay(parseISO(isoDate));
+}
+
 export function getMonthStart(isoDate) {
   return `${isoDate.slice(0, 7)}-01`;
 }
@@ -86,6 +96,10 @@ export function getPresetRange(preset, today) {
 
 export function formatDate(isoDate, language, style = 'medium') {
   return format(parseISO(isoDate), DATE_PATTERNS[style], { locale: LOCALES[language] });
+}
+
+export function formatWeekday(weekday, language) {
+  return formatDate(WEEK_DATES[weekday - 1], language, 'weekdayName');
 }
 
 export function formatTime(instant, timeZone) {

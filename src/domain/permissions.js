@@ -3,6 +3,7 @@ const ROLES_BY_PERMISSION = {
   accessAllBranches: ['admin'],
   closeOtherShifts: ['admin'],
   correctRecords: ['admin'],
+  manageBookings: ['admin', 'cashier'],
   manageQueue: ['admin', 'cashier'],
   manageSettings: ['admin'],
   manageTeam: ['admin'],

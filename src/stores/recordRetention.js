@@ -5,11 +5,11 @@ export const MAX_RECEIPT_COUNT = 500;
 export const MAX_CLOSED_SHIFT_COUNT = 3;
 
 /** Two days cover "today" in every time zone. */
-const TICKET_RETENTION_MS = 2 * 24 * 60 * 60 * 1000;
+const QUEUE_RETENTION_MS = 2 * 24 * 60 * 60 * 1000;
 
 /** Returns, by collection, the records that the server no longer updates and no screen needs. */
 export function findExpiredRecords(
-  { shifts, transactions, cashMovements, refunds, queue, receipts },
+  { shifts, transactions, cashMovements, refunds, queue, bookings, timeOff, receipts },
   now,
 ) {
   const closedShifts = shifts.filter((shift) => shift.status === 'closed');
@@ -18,6 +18,7 @@ export function findExpiredRecords(
     shifts.filter((shift) => !expiredShifts.includes(shift)).map((shift) => shift.id),
   );
   const hasNoShift = (record) => !keptShiftIds.has(record.shiftId);
+  const hasExpired = ({ endsAt }) => now - Date.parse(endsAt) > QUEUE_RETENTION_MS;
   return {
     shifts: expiredShifts,
     transactions: transactions.filter(hasNoShift),
@@ -25,8 +26,10 @@ export function findExpiredRecords(
     refunds: refunds.filter(hasNoShift),
     queue: queue.filter(
       (ticket) =>
-        isTicketFinished(ticket) && now - Date.parse(ticket.finishedAt) > TICKET_RETENTION_MS,
+        isTicketFinished(ticket) && now - Date.parse(ticket.finishedAt) > QUEUE_RETENTION_MS,
     ),
+    bookings: bookings.filter(hasExpired),
+    timeOff: timeOff.filter(hasExpired),
     receipts:
       receipts.length > MAX_RECEIPT_COUNT ? sortNewestFirst(receipts).slice(MAX_RECEIPT_COUNT) : [],
   };

@@ -37,7 +37,7 @@ class CounterAccess(Enum):
 # Regular expressions for "METHOD /path".
 REQUEST_PATTERNS = {
     CounterAccess.DEVICE: ("GET /sync", "POST /reviews"),
-    CounterAccess.QUEUE: (r"\w+ /queue(/.+)?",),
+    CounterAccess.QUEUE: (r"\w+ /queue(/.+)?", "POST /bookings/arrivals"),
     CounterAccess.ANY_OPERATOR: (r"\w+ /attendance(/.+)?",),
     CounterAccess.SELLING_OPERATOR: (
         r"\w+ /(bookings|customers|shifts|transactions)(/.+)?",

@@ -1,6 +1,10 @@
+from datetime import date, datetime
+
 import pytest
 
+from klimis.branches.opening_hours import OpeningPeriod, OpeningSchedule
 from tests.support.bookings import build_hours
+from tests.support.cases import load_cases, parametrize_cases
 from tests.support.responses import get_error
 
 
@@ -37,3 +41,13 @@ def test_overlapping_periods_are_rejected(shop, hours):
 )
 def test_impossible_time_or_weekday_is_rejected(shop, hours):
     assert get_error(patch_hours(shop, hours)) == (422, "invalid_input")
+
+
+@parametrize_cases(load_cases("opening-hours-cases.json"))
+def test_intervals_match_the_shared_cases(case):
+    periods = list(map(OpeningPeriod.model_validate, case["openingHours"]))
+    schedule = OpeningSchedule(periods, case["timeZone"])
+
+    intervals = schedule.list_intervals(date.fromisoformat(case["date"]))
+
+    assert intervals == [tuple(map(datetime.fromisoformat, pair)) for pair in case["expected"]]

@@ -42,7 +42,7 @@ def get_status(route, caller_name):
 
 def get_barber_operator_status(route):
     barber_status = get_status(route, "barber")
-    if has_path(route, "/queue"):
+    if has_path(route, ("/queue", "/bookings/arrivals")):
         return get_status(route, "cashier") if barber_status == 403 else barber_status
     return barber_status if has_path(route, "/attendance") else 403
 

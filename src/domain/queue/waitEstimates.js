@@ -6,7 +6,7 @@ import { sumBy } from '../money';
 import { isBookingExpected } from './bookings';
 import { filterByStatus, listTicketServices } from './queue';
 
-const DEFAULT_DURATION_MINUTES = 30;
+export const DEFAULT_DURATION_MINUTES = 30;
 
 /** A ticket in service holds its barber at least this much longer, also when it runs late. */
 const MIN_REMAINING_MINUTES = 5;

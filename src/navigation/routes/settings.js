@@ -1,3 +1,4 @@
+import { BookingSettingsScreen } from '../../screens/authenticated/settings/BookingSettings';
 import { BranchesScreen } from '../../screens/authenticated/settings/Branches';
 import { BranchFormScreen } from '../../screens/authenticated/settings/BranchForm';
 import { BranchPickerScreen } from '../../screens/authenticated/settings/BranchPicker';
@@ -11,6 +12,7 @@ import { DeviceFormScreen } from '../../screens/authenticated/settings/DeviceFor
 import { DevicesScreen } from '../../screens/authenticated/settings/Devices';
 import { ImportScreen } from '../../screens/authenticated/settings/Import';
 import { MoreScreen } from '../../screens/authenticated/settings/More';
+import { OpeningHoursScreen } from '../../screens/authenticated/settings/OpeningHours';
 import { PrinterScreen } from '../../screens/authenticated/settings/Printer';
 import { ServiceFormScreen } from '../../screens/authenticated/settings/ServiceForm';
 import { ServicesScreen } from '../../screens/authenticated/settings/Services';
@@ -20,6 +22,7 @@ import { VerifyEmailScreen } from '../../screens/authenticated/settings/VerifyEm
 
 export const SETTINGS_SCREENS = {
   Account: MoreScreen,
+  BookingSettings: BookingSettingsScreen,
   Branches: BranchesScreen,
   BranchForm: BranchFormScreen,
   BranchPicker: BranchPickerScreen,
@@ -32,6 +35,7 @@ export const SETTINGS_SCREENS = {
   DeviceForm: DeviceFormScreen,
   Devices: DevicesScreen,
   Import: ImportScreen,
+  OpeningHours: OpeningHoursScreen,
   Printer: PrinterScreen,
   ServiceForm: ServiceFormScreen,
   Services: ServicesScreen,

@@ -9,6 +9,7 @@ import { PayslipFormScreen } from '../../screens/authenticated/team/PayslipForm'
 import { PayslipsScreen } from '../../screens/authenticated/team/Payslips';
 import { StaffScreen } from '../../screens/authenticated/team/Staff';
 import { StaffFormScreen } from '../../screens/authenticated/team/StaffForm';
+import { StaffScheduleScreen } from '../../screens/authenticated/team/StaffSchedule';
 import { TeamPayslipsFormScreen } from '../../screens/authenticated/team/TeamPayslipsForm';
 
 export const TEAM_SCREENS = {
@@ -23,5 +24,6 @@ export const TEAM_SCREENS = {
   Payslips: PayslipsScreen,
   Staff: StaffScreen,
   StaffForm: StaffFormScreen,
+  StaffSchedule: StaffScheduleScreen,
   TeamPayslipsForm: TeamPayslipsFormScreen,
 };

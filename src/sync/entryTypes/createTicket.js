@@ -1,6 +1,9 @@
 import { findLastNumber } from '../../domain/queue/queue';
 
-/** `queue` is the device's tickets, which determine the next number. */
+/**
+ * `queue` is the device's tickets, which determine the next number. The ticket of a booking also has
+ * `bookingId` and `bookedAt`.
+ */
 export function buildEntry({ branchId, businessDate: date, createdAt }, fields) {
   const { queue, startsNow = false, ...values } = fields;
   const number = findLastNumber(queue, { branchId, date }) + 1;
@@ -20,7 +23,7 @@ export function buildEntry({ branchId, businessDate: date, createdAt }, fields) 
 export function buildRequest({ type, payload, record }, outboxEntries) {
   const tickets = outboxEntries.filter((entry) => entry.type === type).map((entry) => entry.record);
   return {
-    path: '/queue',
+    path: payload.bookingId ? '/bookings/arrivals' : '/queue',
     body: { ...payload, lastIssuedNumber: findLastNumber(tickets, record) },
   };
 }
@@ -30,8 +33,12 @@ export function listDependencyIds() {
   return [];
 }
 
-export function applyEntry(records, { record }) {
+export function applyEntry(records, { payload, record }) {
   records.insertRecord('queue', record);
+  // A booking that has moved to another date has a new `ticketId`, and stays booked.
+  records.updateRecord('bookings', payload.bookingId, (booking) =>
+    booking.ticketId === record.id ? { ...booking, status: 'arrived' } : booking,
+  );
 }
 
 /** The customer has been told the server's number by now. */

@@ -46,10 +46,12 @@ function Subtitle({ subtitle, onPress }) {
   );
 }
 
+/** `action` has the props of one `HeaderAction`, or is an array of them. */
 export function ScreenHeader({ title, subtitle, onSubtitlePress, onBack, action, headerEnd }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const actions = [action].flat().filter(Boolean);
 
   return (
     <Gradient
@@ -70,7 +72,9 @@ export function ScreenHeader({ title, subtitle, onSubtitlePress, onBack, action,
           </Text>
           {Boolean(subtitle) && <Subtitle subtitle={subtitle} onPress={onSubtitlePress} />}
         </View>
-        {action && <HeaderAction {...action} />}
+        {actions.map((props, index) => (
+          <HeaderAction key={index} {...props} />
+        ))}
         {headerEnd}
       </Row>
     </Gradient>

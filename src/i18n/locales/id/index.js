@@ -2,6 +2,7 @@ import account from './account.json';
 import activity from './activity.json';
 import attendance from './attendance.json';
 import auth from './auth.json';
+import bookings from './bookings.json';
 import branches from './branches.json';
 import common from './common.json';
 import corrections from './corrections.json';
@@ -28,6 +29,7 @@ export const id = {
   activity,
   attendance,
   auth,
+  bookings,
   branches,
   common,
   corrections,

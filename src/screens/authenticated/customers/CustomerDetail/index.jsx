@@ -4,9 +4,11 @@ import { EmptyState, Notice } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { HistoryCard } from '../../../../containers/lists/HistoryCard';
 import { isOnServer } from '../../../../domain/customers/customers';
+import { useShowsBookings } from '../../../../hooks/bookings';
 import { usePointsLedger, useResolvedCustomer, useVisits } from '../../../../hooks/customers';
 import { usePermission } from '../../../../hooks/session';
 import { usePullToRefresh } from '../../../../hooks/sync';
+import { BookingsCard } from './BookingsCard';
 import { CustomerStats } from './CustomerStats';
 import { LedgerRow, VisitRow } from './historyRows';
 import { MergeAction } from './MergeAction';
@@ -17,6 +19,7 @@ import { SaleActions } from './SaleActions';
 function CustomerDetail({ customer, onEdit }) {
   const { t } = useTranslation('customers');
   const canMerge = usePermission('mergeCustomers');
+  const showsBookings = useShowsBookings();
   const isSynced = isOnServer(customer);
   const visits = useVisits(customer, { enabled: isSynced });
   const ledger = usePointsLedger(customer, { enabled: isSynced });
@@ -44,6 +47,7 @@ function CustomerDetail({ customer, onEdit }) {
       <ProfileCard customer={customer} />
       <CustomerStats customer={customer} />
       {customer.pointsBalance < 0 && <Notice message={t('detail.negativeBalanceNotice')} />}
+      {showsBookings && <BookingsCard customer={customer} />}
       <HistoryCard
         title={t('visits.title')}
         icon="time-outline"

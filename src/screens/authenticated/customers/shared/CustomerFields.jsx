@@ -10,7 +10,14 @@ import { useCustomers } from '../../../../hooks/customers';
  * The name and phone fields. If another customer has the phone, a notice names them and offers
  * `getMatchAction(customer)`. A match does not block saving, because families share a phone.
  */
-export function CustomerFields({ control, customerId, autoFocus, getMatchAction, onSubmit }) {
+export function CustomerFields({
+  control,
+  customerId,
+  autoFocus,
+  phoneHint,
+  getMatchAction,
+  onSubmit,
+}) {
   const { t } = useTranslation('customers');
   const phoneText = useWatch({ control, name: 'phone' });
   const match = findCustomerByPhone(useCustomers(), phoneText, customerId);
@@ -33,7 +40,7 @@ export function CustomerFields({ control, customerId, autoFocus, getMatchAction,
         control={control}
         name="phone"
         label={t('form.phone')}
-        hint={t('form.phoneHint')}
+        hint={phoneHint ?? t('form.phoneHint')}
         placeholder="08…"
         icon="call-outline"
         rules={{ validate: validatePhone }}

@@ -10,7 +10,7 @@ import { BarberTicketSheet } from './BarberTicketSheet';
 import { BarberSummary } from './QueueSummary';
 import { useQueueLayout } from './useQueueLayout';
 
-export function BarberQueue({ tickets, estimates, now }) {
+export function BarberQueue({ tickets, bookings, estimates, now, viewSwitch }) {
   const { t } = useTranslation('queue');
   const { Tickets, Ticket, screenProps } = useQueueLayout();
   const barberId = useCurrentStaff().id;
@@ -33,9 +33,10 @@ export function BarberQueue({ tickets, estimates, now }) {
   }
 
   return (
-    <AppScreen title={t('title')} {...screenProps}>
+    <AppScreen title={t('title')} {...screenProps} toolbar={viewSwitch}>
       <Tickets
         tickets={tickets}
+        bookings={bookings}
         header={<BarberSummary tickets={tickets} estimates={estimates} />}
         empty={
           <EmptyState

@@ -3,13 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../../components';
+import { useBookAction } from '../../../../containers/bookings/useBookAction';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
+import { useTheme } from '../../../../theme';
 import { CashierSummary } from './QueueSummary';
 import { TicketOverlay } from './TicketOverlay';
 import { useQueueLayout } from './useQueueLayout';
 import { useTicketActions } from './useTicketActions';
 
-export function CashierQueue({ tickets, estimates, now }) {
+export function CashierQueue({ tickets, bookings, estimates, now, viewSwitch }) {
   const { t } = useTranslation('queue');
   const { Tickets, Ticket, screenProps } = useQueueLayout();
   const navigation = useNavigation();
@@ -17,6 +19,8 @@ export function CashierQueue({ tickets, estimates, now }) {
   const openOverlay = (name, ticket) => setOverlay({ name, ticketId: ticket.id });
   const { listActions, isInReview, saveChanges, billChoiceSheet } = useTicketActions(openOverlay);
   const overlayTicket = tickets.find((ticket) => ticket.id === overlay?.ticketId);
+  const { isTablet } = useTheme();
+  const bookAction = useBookAction();
   const addAction = {
     label: t('common:add'),
     icon: 'add',
@@ -24,10 +28,16 @@ export function CashierQueue({ tickets, estimates, now }) {
   };
 
   return (
-    <AppScreen title={t('title')} {...screenProps} action={addAction}>
+    <AppScreen
+      title={t('title')}
+      {...screenProps}
+      toolbar={viewSwitch}
+      action={[isTablet && viewSwitch && bookAction, addAction]}
+    >
       <Tickets
         tickets={tickets}
-        header={<CashierSummary tickets={tickets} estimates={estimates} />}
+        bookings={bookings}
+        header={<CashierSummary tickets={tickets} bookings={bookings} estimates={estimates} />}
         empty={
           <EmptyState
             icon="ticket-outline"

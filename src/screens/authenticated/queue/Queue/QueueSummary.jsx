@@ -4,15 +4,22 @@ import { Notice, StatTiles } from '../../../../components';
 import { filterByStatus, findNextTicket } from '../../../../domain/queue/queue';
 import { joinDetails } from '../../../../domain/text';
 import { useCurrentStaff } from '../../../../hooks/session';
+import { useTheme } from '../../../../theme';
 
-export function CashierSummary({ tickets, estimates }) {
+export function CashierSummary({ tickets, bookings, estimates }) {
   const { t } = useTranslation('queue');
+  const hasBookingsTile = useTheme().isTablet && bookings.length > 0;
+  const bookingsTile = {
+    label: t('bookings:queue.today'),
+    value: t('bookings:queue.toCome', { bookingCount: bookings.length }),
+  };
 
   return (
     <StatTiles
       items={[
         { label: t('statuses.waiting'), value: filterByStatus(tickets, 'waiting').length },
         { label: t('stats.nextWait'), value: estimates.nextWait ?? '–' },
+        ...(hasBookingsTile ? [bookingsTile] : []),
         { label: t('statuses.done'), value: filterByStatus(tickets, 'done').length },
       ]}
     />

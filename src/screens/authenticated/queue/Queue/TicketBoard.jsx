@@ -3,16 +3,35 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { Column, ListRow } from '../../../../components';
+import { countMinutesUntil } from '../../../../domain/elapsedTime';
+import { isBookingDue } from '../../../../domain/queue/bookings';
 import { filterByStatus, isTicketFinished } from '../../../../domain/queue/queue';
 import { useBarbers } from '../../../../hooks/staff';
+import { useDates } from '../../../../hooks/useDates';
+import { useNow } from '../../../../hooks/useNow';
 import { useTheme } from '../../../../theme';
+import { BookingCard } from './BookingCard';
 import { useStyles } from './styles';
 import { useVisibleStatuses } from './useVisibleStatuses';
 
 const MIN_COLUMN_WIDTH = 216;
 
-function ColumnHeader({ barber, tickets }) {
+function useFreeLabel(bookings) {
   const { t } = useTranslation('queue');
+  const { formatDuration } = useDates();
+  const now = useNow();
+  const minutes = bookings
+    .filter((booking) => isBookingDue(booking, now))
+    .map(({ startsAt }) => countMinutesUntil(startsAt, now))
+    .find((minutesUntilStart) => minutesUntilStart > 0);
+  return minutes
+    ? t('bookings:queue.bookedIn', { duration: formatDuration(minutes) })
+    : t('board.free');
+}
+
+function ColumnHeader({ barber, tickets, bookings }) {
+  const { t } = useTranslation('queue');
+  const freeLabel = useFreeLabel(bookings);
   const [ticketInService] = filterByStatus(tickets, 'in_service');
   const activeCount = tickets.filter((ticket) => !isTicketFinished(ticket)).length;
   const waitingLabel = t('board.waiting', { waitingCount: activeCount });
@@ -20,7 +39,7 @@ function ColumnHeader({ barber, tickets }) {
   if (!barber) {
     return <ListRow icon="people-outline" title={t('anyBarber')} subtitle={waitingLabel} />;
   }
-  const idleLabel = activeCount > 0 ? waitingLabel : t('board.free');
+  const idleLabel = activeCount > 0 ? waitingLabel : freeLabel;
   const subtitle = ticketInService
     ? t('barberBusy', { number: ticketInService.number })
     : idleLabel;
@@ -28,7 +47,7 @@ function ColumnHeader({ barber, tickets }) {
 }
 
 /** A column per barber. The first holds the tickets that name no available barber. */
-export function TicketBoard({ tickets, header, empty, renderTicket }) {
+export function TicketBoard({ tickets, bookings, header, empty, renderTicket }) {
   const { t } = useTranslation('queue');
   const { spacing } = useTheme();
   const styles = useStyles();
@@ -41,6 +60,7 @@ export function TicketBoard({ tickets, header, empty, renderTicket }) {
 
   function renderColumn(barber) {
     const columnTickets = visibleTickets.filter((ticket) => findBarber(ticket) === barber);
+    const columnBookings = bookings.filter((booking) => findBarber(booking) === barber);
     return (
       <Column
         key={barber?.id ?? 'any'}
@@ -49,9 +69,12 @@ export function TicketBoard({ tickets, header, empty, renderTicket }) {
         accessibilityLabel={barber?.name ?? t('anyBarber')}
         style={{ width }}
       >
-        <ColumnHeader barber={barber} tickets={columnTickets} />
+        <ColumnHeader barber={barber} tickets={columnTickets} bookings={columnBookings} />
         {columnTickets.map((ticket) => (
           <Fragment key={ticket.id}>{renderTicket(ticket)}</Fragment>
+        ))}
+        {columnBookings.map((booking) => (
+          <BookingCard key={booking.id} onBoard booking={booking} />
         ))}
       </Column>
     );
@@ -63,7 +86,7 @@ export function TicketBoard({ tickets, header, empty, renderTicket }) {
       <ScrollView horizontal style={styles.board} contentContainerStyle={styles.boardColumns}>
         {[null, ...barbers].map(renderColumn)}
       </ScrollView>
-      {visibleTickets.length === 0 && empty}
+      {visibleTickets.length === 0 && bookings.length === 0 && empty}
       {toggle}
     </>
   );

@@ -18,7 +18,10 @@ function useTimeLabel(ticket, { wait, now }) {
 
   switch (ticket.status) {
     case 'waiting':
-      return wait;
+      return joinDetails([
+        wait,
+        ticket.bookedAt && t('bookings:queue.bookedAt', { time: formatTime(ticket.bookedAt) }),
+      ]);
     case 'called': {
       const minutes = countElapsedMinutes(ticket.calledAt, now);
       return minutes === 0 ? t('justNow') : t('timeAgo', { duration: formatDuration(minutes) });

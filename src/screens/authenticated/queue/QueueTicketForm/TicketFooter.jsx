@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Button, FormError } from '../../../../components';
 import { findFreeBarber } from '../../../../domain/queue/freeBarber';
 import { useClockedInBarberIds } from '../../../../hooks/attendance';
+import { useBranchBookings } from '../../../../hooks/bookings';
 import { useActiveBranch } from '../../../../hooks/branches';
 import { useQueueTickets } from '../../../../hooks/queue';
 import { useCurrentStaff } from '../../../../hooks/session';
 import { useBarbers } from '../../../../hooks/staff';
+import { useNow } from '../../../../hooks/useNow';
 
 /** Returns the chosen barber, or for "Any barber" one who is free, or null. */
 function useStartingBarber(control) {
@@ -16,6 +18,8 @@ function useStartingBarber(control) {
   const freeBarber = findFreeBarber({
     barbers,
     tickets: useQueueTickets(),
+    bookings: useBranchBookings(),
+    now: useNow(),
     clockedInBarberIds: useClockedInBarberIds(useActiveBranch().id),
     userId: useCurrentStaff().id,
   });

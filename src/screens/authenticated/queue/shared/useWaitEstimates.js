@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { estimateWaits, listTicketsToEstimate } from '../../../../domain/queue/waitEstimates';
 import { useClockedInBarberIds } from '../../../../hooks/attendance';
+import { useBranchBookings } from '../../../../hooks/bookings';
 import { useActiveBranch } from '../../../../hooks/branches';
 import { useServices } from '../../../../hooks/services';
 import { useBarbers } from '../../../../hooks/staff';
@@ -14,11 +15,13 @@ export function useWaitEstimates(tickets) {
   const { formatDuration, timeZone } = useDates();
   const clockedInBarberIds = useClockedInBarberIds(useActiveBranch().id);
   const barbers = useBarbers();
+  const bookings = useBranchBookings();
   const services = useServices();
   const now = useNow();
 
   const { waitMinutesByTicketId, nextWaitMinutes } = estimateWaits({
     tickets: listTicketsToEstimate(tickets, now, timeZone),
+    bookings,
     services,
     barberIds: barbers.map((barber) => barber.id),
     clockedInBarberIds,

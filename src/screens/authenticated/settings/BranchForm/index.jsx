@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../../../components';
+import { Card, Notice } from '../../../../components';
+import { useCloseWithConflicts } from '../../../../containers/bookings/useCloseWithConflicts';
 import { ArchiveAction } from '../../../../containers/forms/ArchiveAction';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
-import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToast';
 import {
   useActiveBranch,
   useAvailableBranches,
@@ -13,6 +13,7 @@ import {
   useSaveBranch,
 } from '../../../../hooks/branches';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { OpeningHoursRow } from '../shared/OpeningHoursRow';
 import { DetailsCard } from './DetailsCard';
 import { DrawerCard } from './DrawerCard';
 import { convertToFormValues, convertToRequestBody, createFormValues } from './formValues';
@@ -21,7 +22,6 @@ import { UnassignedStaffNotice } from './UnassignedStaffNotice';
 
 export function BranchFormScreen({ route }) {
   const { t } = useTranslation('branches');
-  const closeWithToast = useCloseWithToast();
   const branchId = route.params?.branchId;
   const branch = useBranches().find(({ id }) => id === branchId);
   const hasOtherBranch = useAvailableBranches().some(({ id }) => id !== branchId);
@@ -30,6 +30,7 @@ export function BranchFormScreen({ route }) {
     ? convertToFormValues(branch)
     : createFormValues(activeBranch.timeZone);
   const saveBranch = useSaveBranch(branchId, convertToRequestBody(defaultValues));
+  const closeWithConflicts = useCloseWithConflicts({ branch: saveBranch.recordId });
   const archiveBranch = useSaveBranch(branchId);
 
   // Fixed at mount, so that saving the location does not reorder the cards.
@@ -37,7 +38,7 @@ export function BranchFormScreen({ route }) {
   const form = useForm({ defaultValues });
   const submit = useSubmit(form, async (values) => {
     const { name } = await saveBranch.mutateAsync(convertToRequestBody(values));
-    closeWithToast(t('form.saved', { name }));
+    await closeWithConflicts(t('form.saved', { name }));
   });
   const locationCard = <LocationCard form={form} onSubmit={submit} />;
 
@@ -55,6 +56,11 @@ export function BranchFormScreen({ route }) {
       <DetailsCard control={form.control} branch={branch} branchId={saveBranch.recordId} />
       {!isLocationFirst && locationCard}
       <DrawerCard control={form.control} branch={branch} />
+      {branch && (
+        <Card rows>
+          <OpeningHoursRow branch={branch} />
+        </Card>
+      )}
       {branch && hasOtherBranch && (
         <ArchiveAction record={branch} namespace="branches" onSave={archiveBranch.mutateAsync}>
           {!branch.archived && <UnassignedStaffNotice branch={branch} />}

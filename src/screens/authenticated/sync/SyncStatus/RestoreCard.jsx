@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmDialog, ListRow, Notice, SectionCard, Text } from '../../../../components';
+import { takesBookings } from '../../../../domain/queue/openingHours';
+import { useBranches } from '../../../../hooks/branches';
 import { useDates } from '../../../../hooks/useDates';
 
 const TASKS = [
@@ -11,12 +13,14 @@ const TASKS = [
   { name: 'access', icon: 'key-outline', tone: 'danger' },
   { name: 'settings', icon: 'pricetags-outline', tone: 'warning' },
 ];
+const BOOKINGS_TASK = { name: 'bookings', icon: 'calendar-outline', tone: 'info' };
 
 /** Tells an Admin what a restore undid, and what to repeat. */
 export function RestoreCard({ notice }) {
   const { t } = useTranslation('sync');
   const dates = useDates();
   const [isConfirming, setIsConfirming] = useState(false);
+  const tasks = useBranches().some(takesBookings) ? [...TASKS, BOOKINGS_TASK] : TASKS;
   const times = {
     backupTime: dates.formatDateTime(notice.backupAt),
     restoreTime: dates.formatDateTime(notice.restoredAt),
@@ -31,7 +35,7 @@ export function RestoreCard({ notice }) {
         message={t('restore.message', times)}
       />
       <Text variant="meta">{t('restore.resent')}</Text>
-      {TASKS.map(({ name, icon, tone }) => (
+      {tasks.map(({ name, icon, tone }) => (
         <ListRow
           key={name}
           icon={icon}

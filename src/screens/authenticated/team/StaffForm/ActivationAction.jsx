@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCloseWithConflicts } from '../../../../containers/bookings/useCloseWithConflicts';
 import { ConfirmedAction } from '../../../../containers/forms/ConfirmedAction';
-import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToast';
 import { useSaveStaff } from '../../../../hooks/staff';
 import { AccessLossNotices } from './AccessLossNotices';
 import { useAccessCheck } from './useAccessCheck';
@@ -16,7 +16,7 @@ export function ActivationAction({ staff }) {
   const { id, name, active } = staff;
   const actionName = active ? 'deactivate' : 'reactivate';
   const { t } = useTranslation('staff');
-  const closeWithToast = useCloseWithToast();
+  const closeWithConflicts = useCloseWithConflicts({ barberId: id });
   const saveStaff = useSaveStaff(id);
   const findAccessLoss = useAccessCheck();
   const [accessLoss, setAccessLoss] = useState(null);
@@ -27,7 +27,7 @@ export function ActivationAction({ staff }) {
 
   async function handleConfirm() {
     await saveStaff.mutateAsync({ active: !active });
-    closeWithToast(t(`${actionName}.done`, { name }));
+    await closeWithConflicts(t(`${actionName}.done`, { name }));
   }
 
   return (

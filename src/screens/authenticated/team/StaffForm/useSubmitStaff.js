@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCloseWithConflicts } from '../../../../containers/bookings/useCloseWithConflicts';
 import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToast';
 import { pickChangedFields } from '../../../../domain/changes';
 import { findPossibleInvitee, isNewEmail } from '../../../../domain/team/invitations';
@@ -16,6 +17,7 @@ import { useAccessCheck } from './useAccessCheck';
 export function useSubmitStaff(form, staff) {
   const { t } = useTranslation('staff');
   const closeWithToast = useCloseWithToast();
+  const closeWithConflicts = useCloseWithConflicts({ barberId: staff?.id });
   const { defaultValues } = form.formState;
   const saveStaff = useSaveStaff(staff?.id, convertToRequestBody(defaultValues));
   const inviteStaff = useInviteStaff();
@@ -34,7 +36,8 @@ export function useSubmitStaff(form, staff) {
     const email = isNewEmail(values.email, defaultValues) ? values.email : undefined;
     const saved = await saveStaff.mutateAsync({ ...convertToRequestBody(values), email });
     if (!email) {
-      closeWithToast(t('form.saved', { name: saved.name }));
+      const closeForm = staff ? closeWithConflicts : closeWithToast;
+      await closeForm(t('form.saved', { name: saved.name }));
     } else if (isNewEmail(email, saved)) {
       await sendInvitation(saved, { email });
     } else {

@@ -30,7 +30,7 @@ function NoCustomers({ query, onClear }) {
   );
 }
 
-function PickerSheet({ onSelect, onClose }) {
+function PickerSheet({ noCustomerRow, onSelect, onClose }) {
   const { t } = useTranslation('customers');
   const [searchText, setSearchText] = useState('');
   const [isAdding, setIsAdding] = useState(false);
@@ -64,6 +64,7 @@ function PickerSheet({ onSelect, onClose }) {
                 tone="neutral"
                 title={t('common:walkIn')}
                 subtitle={t('picker.walkInHint')}
+                {...noCustomerRow}
                 onPress={() => onSelect(null)}
               />
             )}
@@ -94,12 +95,17 @@ function PickerSheet({ onSelect, onClose }) {
   );
 }
 
-/** A choice calls `onClose`, then `onSelect` with the customer, or with null for a walk-in. */
-export function CustomerPicker({ visible = true, onSelect, onClose }) {
+/**
+ * A choice calls `onClose`, then `onSelect` with the customer, or with null for a walk-in.
+ * `noCustomerRow` has `ListRow` props that relabel the walk-in choice.
+ */
+export function CustomerPicker({ visible = true, noCustomerRow, onSelect, onClose }) {
   function handleSelect(customer) {
     onClose();
     onSelect(customer);
   }
 
-  return visible ? <PickerSheet onSelect={handleSelect} onClose={onClose} /> : null;
+  return visible ? (
+    <PickerSheet noCustomerRow={noCustomerRow} onSelect={handleSelect} onClose={onClose} />
+  ) : null;
 }

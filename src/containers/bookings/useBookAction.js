@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '../../components';
+import { usePermission } from '../../hooks/session';
+import { useIsOnline } from '../../hooks/sync';
+
+/** Returns the action whose `onPress(params)` opens a new booking, or null for a barber. */
+export function useBookAction(defaultParams) {
+  const { t } = useTranslation('bookings');
+  const navigation = useNavigation();
+  const toast = useToast();
+  const isOnline = useIsOnline();
+
+  function openForm(params) {
+    if (isOnline) navigation.navigate('BookingForm', { ...defaultParams, ...params });
+    else toast.showInfo(t('needsConnection'));
+  }
+
+  const action = { label: t('actions.book'), icon: 'calendar-outline', onPress: openForm };
+  return usePermission('manageBookings') ? action : null;
+}
