@@ -1,5 +1,6 @@
 import { sumBy } from '../domain/money';
 import { createQrCodeUri } from '../domain/qrCode';
+import { buildHtmlFile, escapeHtml } from './html';
 import { layOutBlocks } from './layout';
 
 const PAGE_WIDTH_PT = 227; // 80 mm
@@ -25,12 +26,6 @@ const STYLES = `
   .bold { font-weight: bold; }
 `;
 
-const HTML_ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
-
-export function escapeHtml(text) {
-  return text.replace(/[&<>"']/g, (character) => HTML_ENTITIES[character]);
-}
-
 function renderLine({ text, value, isCentered, isBold, isQrCode }) {
   if (isQrCode) return `<img src="${createQrCodeUri(text)}" alt="">`;
   const className = `${isCentered ? 'centered' : 'row'}${isBold ? ' bold' : ''}`;
@@ -47,23 +42,11 @@ export function buildPdfPage(document) {
   const contentHeightPx = sumBy(lines, (line) =>
     line.isQrCode ? QR_CODE_SIZE_PX : LINE_HEIGHT_PX,
   );
-  const html = `<!DOCTYPE html>
-<html>
-<head>
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${escapeHtml(document.title)}</title>
-<style>${STYLES}</style>
-</head>
-<body>
-${lines.map(renderLine).join('\n')}
-</body>
-</html>`;
+  const { title, fileName } = document;
+  const body = lines.map(renderLine).join('\n');
 
   return {
-    html,
-    // A file name can contain a person's name, and with it a path separator.
-    fileName: `${document.fileName.replace(/[^\w-]+/g, '-')}.pdf`,
+    ...buildHtmlFile({ title, fileName, styles: STYLES, body }),
     widthPt: PAGE_WIDTH_PT,
     heightPt: Math.ceil((contentHeightPx + 2 * PADDING_PX) * POINTS_PER_PIXEL),
   };

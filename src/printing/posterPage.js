@@ -1,5 +1,5 @@
 import { createQrCodeUri } from '../domain/qrCode';
-import { escapeHtml } from './pdfPage';
+import { escapeHtml } from './html';
 
 const A4_SIZE_PT = { widthPt: 595, heightPt: 842 };
 

@@ -13,6 +13,8 @@ import { GUEST_SCENARIO } from './guest';
 import { LATE_SHIFT_SCENARIO } from './lateShifts';
 import { NEW_BUSINESS_SCENARIO } from './newBusiness';
 import { PAY_SCENARIO } from './pay';
+import { PRICES_SCENARIO, TERMS_SCENARIO } from './prices';
+import { PROFIT_SCENARIO } from './profit';
 import { REVIEW_SCENARIO } from './reviews';
 import { RESTORE_SCENARIO } from './restore';
 import { SHARED_DRAWER_SCENARIO } from './sharedDrawer';
@@ -39,6 +41,9 @@ export const SCENARIOS = {
   'late-shifts': LATE_SHIFT_SCENARIO,
   'shared-drawer': SHARED_DRAWER_SCENARIO,
   forms: FORMS_SCENARIO,
+  prices: PRICES_SCENARIO,
+  'price-terms': TERMS_SCENARIO,
+  profit: PROFIT_SCENARIO,
   faults: FAULT_SCENARIO,
   restore: RESTORE_SCENARIO,
   'extreme-content': EXTREME_CONTENT_SCENARIO,

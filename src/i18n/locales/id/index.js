@@ -13,6 +13,7 @@ import pages from './pages.json';
 import payroll from './payroll.json';
 import pos from './pos.json';
 import printer from './printer.json';
+import profit from './profit.json';
 import queue from './queue.json';
 import receipt from './receipt.json';
 import reports from './reports.json';
@@ -40,6 +41,7 @@ export const id = {
   payroll,
   pos,
   printer,
+  profit,
   queue,
   receipt,
   reports,

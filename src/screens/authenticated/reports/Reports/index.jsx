@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '../../../../components';
+import { ProfitView } from '../Profit';
 import { TodayView } from '../Today';
 import { SalesView } from './SalesView';
 
 // A view passes its props on to ReportScreen.
-const VIEWS = { today: TodayView, sales: SalesView };
+const VIEWS = { today: TodayView, sales: SalesView, profit: ProfitView };
 
 export function ReportsScreen({ route }) {
   const { t } = useTranslation('reports');

@@ -11,7 +11,9 @@ export function setBarberTerms(barberPrices, staffId, terms) {
 
 /** Returns what `barber` charges and earns for one unit under the form's `values`. */
 export function calculateBarberExample(values, barber) {
-  const price = getBarberTerms(values, barber.id).price ?? (values.price || 0);
+  const { branchIds } = barber;
+  const branchPrice = branchIds.length === 1 ? values.pricesByBranchId[branchIds[0]] : null;
+  const price = (getBarberTerms(values, barber.id).price ?? branchPrice ?? values.price) || 0;
   const rate = selectCommissionRate({ ...values, ...getCommissionFields(values) }, barber);
   return { price, commission: calculateCommission(rate, { netAmount: price }) };
 }

@@ -1,0 +1,71 @@
+import {
+  fillInput,
+  openRoute,
+  scrollToEnd,
+  signInToDemo,
+  tapButton,
+  tapFirstRow,
+  tapLabel,
+  tapText,
+} from '../steps';
+
+export const SIGN_IN_AS_ADMIN = [
+  signInToDemo('admin'),
+  tapText('Kemang'),
+  ({ page }) => page.getByRole('tablist').waitFor(),
+];
+
+/** Fills a cart, and sells nothing. */
+export const PRICES_SCENARIO = [
+  {
+    route: 'Pos',
+    state: 'senior',
+    steps: [signInToDemo('cashier'), openRoute('Pos'), tapText('Rizky')],
+  },
+  {
+    route: 'Pos',
+    state: 'open-price',
+    steps: [
+      fillInput('pos:grid.search', 'colour'),
+      tapFirstRow(/^Hair colour/),
+      tapText('170.000'),
+    ],
+  },
+  {
+    route: 'Cart',
+    state: 'open-price',
+    steps: [tapButton('pos:openPrice.add'), openRoute('Cart')],
+  },
+];
+
+/** Opens the forms, and saves nothing. */
+export const TERMS_SCENARIO = [
+  {
+    route: 'Services',
+    state: 'terms',
+    steps: [...SIGN_IN_AS_ADMIN, openRoute('Services')],
+  },
+  { route: 'ServiceForm', state: 'rupiah', steps: [tapText('Buzz cut')] },
+  {
+    route: 'ServiceForm',
+    state: 'per-barber',
+    steps: [
+      openRoute('Services'),
+      fillInput('services:search', 'fade'),
+      tapText('Skin fade'),
+      tapLabel('services:options.title'),
+      scrollToEnd(),
+    ],
+  },
+  { route: 'ServiceForm', state: 'barber-terms', steps: [tapText('Rizky')] },
+  {
+    route: 'ServiceForm',
+    state: 'cost',
+    steps: [openRoute('Services'), fillInput('services:search', 'pomade'), tapText('Matte pomade')],
+  },
+  {
+    route: 'StaffForm',
+    state: 'override',
+    steps: [openRoute('Staff'), tapText('Rizky'), scrollToEnd()],
+  },
+];
