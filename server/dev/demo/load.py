@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 from dev.demo.activity import fill_activity
 from dev.demo.costs import add_expenses, set_senior_terms
 from dev.demo.counter import create_counter
+from dev.demo.bookings import add_bookings
 from dev.demo.days import receive_stock, record_low_stock, replay_current_day, replay_past_day
 from dev.demo.payroll import create_current_draft, pay_past_months, start_daily_pay
 from dev.demo.queue import fill_queue
@@ -45,6 +46,8 @@ def create_demo_history(session: Session, settings: Settings) -> None:
         pay_past_months(shop, team, created_at, now)
         replay_current_day(shop, team, now)
         fill_queue(shop, team, now)
+    for team in shop.teams:
+        add_bookings(shop, team, now)
 
     first_team = shop.teams[0]
     create_counter(shop, first_team, now)

@@ -17,6 +17,7 @@ export function SettingsScreen() {
       <SectionCard rows icon="business-outline" title={t('sections.business')}>
         <MenuRow routeName="BusinessProfile" />
         <MenuRow routeName="Branches" />
+        <MenuRow routeName="BookingSettings" />
         <MenuRow routeName="Staff" />
         <MenuRow routeName="Devices" />
       </SectionCard>
