@@ -12,6 +12,7 @@ import { FORMS_SCENARIO } from './forms';
 import { GUEST_SCENARIO } from './guest';
 import { LATE_SHIFT_SCENARIO } from './lateShifts';
 import { NEW_BUSINESS_SCENARIO } from './newBusiness';
+import { OWNER_SCENARIO, REASONS_SCENARIO } from './owner';
 import { PAY_SCENARIO } from './pay';
 import { PRICES_SCENARIO, TERMS_SCENARIO } from './prices';
 import { PROFIT_SCENARIO } from './profit';
@@ -31,6 +32,8 @@ export const SCENARIOS = {
   'admin-fixes': ADMIN_FIXES_SCENARIO,
   barber: BARBER_SCENARIO,
   admin: ADMIN_SCENARIO,
+  'owner-today': OWNER_SCENARIO,
+  'owner-reasons': REASONS_SCENARIO,
   'customer-pages': CUSTOMER_PAGES_SCENARIO,
   'new-business': NEW_BUSINESS_SCENARIO,
   corrections: CORRECTIONS_SCENARIO,
