@@ -1,6 +1,7 @@
 import { ACCOUNT_SCENARIO } from './account';
 import { ADMIN_SCENARIO } from './admin';
 import { BARBER_SCENARIO } from './barber';
+import { BOOKING_CHANGES_SCENARIO, BOOKINGS_SCENARIO } from './bookings';
 import { CASHIER_SCENARIO } from './cashier';
 import { CORRECTIONS_SCENARIO } from './corrections';
 import { COUNTER_SCENARIO, COUNTER_SETUP_SCENARIO } from './counter';
@@ -31,6 +32,8 @@ export const SCENARIOS = {
   'cashier-fixes': CASHIER_FIXES_SCENARIO,
   'admin-fixes': ADMIN_FIXES_SCENARIO,
   barber: BARBER_SCENARIO,
+  bookings: BOOKINGS_SCENARIO,
+  'booking-changes': BOOKING_CHANGES_SCENARIO,
   admin: ADMIN_SCENARIO,
   'owner-today': OWNER_SCENARIO,
   'owner-reasons': REASONS_SCENARIO,

@@ -5,6 +5,7 @@ import { ListRow } from '../../../../components';
 
 const DESTINATIONS = {
   AttendanceLog: { icon: 'calendar-outline', tone: 'info' },
+  BookingSettings: { icon: 'calendar-outline', tone: 'warning' },
   Branches: { icon: 'storefront-outline', tone: 'info' },
   BranchPicker: { icon: 'storefront-outline', tone: 'info' },
   BusinessProfile: { icon: 'business-outline', tone: 'primary' },
