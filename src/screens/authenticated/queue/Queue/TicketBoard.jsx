@@ -6,7 +6,7 @@ import { Column, ListRow } from '../../../../components';
 import { countMinutesUntil } from '../../../../domain/elapsedTime';
 import { isBookingDue } from '../../../../domain/queue/bookings';
 import { filterByStatus, isTicketFinished } from '../../../../domain/queue/queue';
-import { useBarbers } from '../../../../hooks/staff';
+import { useBarbers, useStaffTones } from '../../../../hooks/staff';
 import { useDates } from '../../../../hooks/useDates';
 import { useNow } from '../../../../hooks/useNow';
 import { useTheme } from '../../../../theme';
@@ -32,6 +32,7 @@ function useFreeLabel(bookings) {
 function ColumnHeader({ barber, tickets, bookings }) {
   const { t } = useTranslation('queue');
   const freeLabel = useFreeLabel(bookings);
+  const staffTones = useStaffTones();
   const [ticketInService] = filterByStatus(tickets, 'in_service');
   const activeCount = tickets.filter((ticket) => !isTicketFinished(ticket)).length;
   const waitingLabel = t('board.waiting', { waitingCount: activeCount });
@@ -43,7 +44,14 @@ function ColumnHeader({ barber, tickets, bookings }) {
   const subtitle = ticketInService
     ? t('barberBusy', { number: ticketInService.number })
     : idleLabel;
-  return <ListRow name={barber.name} title={barber.name} subtitle={subtitle} />;
+  return (
+    <ListRow
+      tone={staffTones[barber.id]}
+      name={barber.name}
+      title={barber.name}
+      subtitle={subtitle}
+    />
+  );
 }
 
 /** A column per barber. The first holds the tickets that name no available barber. */
