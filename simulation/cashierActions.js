@@ -27,12 +27,13 @@ async function ensureOpenShift({ device, random }) {
   return device.runtime.outboxActions.openShift({ id, openingCash });
 }
 
-function buildRandomCart({ device, random }, { barber, customer }) {
+function buildRandomCart({ device, random }, { barber, customer, tickets }) {
   const { business, services, vouchers } = device.runtime.recordsStore.getState();
   const usableVouchers = vouchers.filter((voucher) => voucher.usedCount < voucher.maxUses);
   const cart = {
     ...getCart(device),
     customerId: customer?.id ?? null,
+    tickets,
     lines: Array.from({ length: random.getInteger(1, 3) }, () => {
       const { id, name, price } = random.pickItem(services);
       return {
@@ -52,7 +53,7 @@ function buildRandomCart({ device, random }, { barber, customer }) {
   return { ...cart, pointsRedeemed: isRedeeming ? pointCount : 0 };
 }
 
-export async function buildRandomSale(step) {
+export async function buildRandomSale(step, { tickets = [] } = {}) {
   const { device, random } = step;
   const shift = await ensureOpenShift(step);
   const { business, customers, services, staff } = device.runtime.localRecordsStore.getState();
@@ -60,7 +61,7 @@ export async function buildRandomSale(step) {
     staff.filter((member) => member.active && member.performsServices),
   );
   const customer = random.getBoolean(0.6) ? random.pickItem(customers) : null;
-  const cart = buildRandomCart(step, { barber, customer });
+  const cart = buildRandomCart(step, { barber, customer, tickets });
   const { total } = calculateTotals(cart);
   const payment = calculatePayment(total, {
     ...DEFAULT_PAYMENT_INPUT,

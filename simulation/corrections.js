@@ -1,6 +1,8 @@
 // The Admin's changes to sales that were entered as they happened.
 import { randomUUID } from 'node:crypto';
 
+import { findShiftDevice } from './device';
+
 const REASON = 'The customer complained';
 const PAYOUT_METHODS = ['cash', 'cash', 'transfer'];
 
@@ -31,10 +33,9 @@ async function pickRecentSale({ shop, random, mistakes }, isEligible = () => tru
  */
 async function postFromOpenShift({ shop, random, devices }, { sale, path, body }) {
   const { items } = await shop.api.get('/shifts', { params: { status: 'open' } });
-  const findDevice = (shift) =>
-    devices.find((device) => device.cashierId === shift.cashierId && device.hasReliableClock);
+  const findDevice = (shift) => findShiftDevice(devices, shift);
   const shift = random.pickItem(
-    items.filter((item) => item.branchId === sale.branchId && findDevice(item)),
+    items.filter((item) => item.branchId === sale.branchId && findDevice(item).hasReliableClock),
   );
   if (!shift) return {};
   try {

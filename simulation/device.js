@@ -66,6 +66,13 @@ function bindStorageToProcess(appProcess, storage) {
   );
 }
 
+/** Returns a device that stands at the drawer of `shift`. */
+export function findShiftDevice(devices, shift) {
+  return devices.find((device) =>
+    shift.isShared ? device.isCounter : device.cashierId === shift.cashierId,
+  );
+}
+
 /** A phone that runs the app's real runtime. Its storage outlives the app's process. */
 export function createDevice({
   apiUrl,
@@ -91,12 +98,13 @@ export function createDevice({
   function trackMerges({ mergedShiftIds }, previous) {
     if (mergedShiftIds === previous.mergedShiftIds) return;
     Object.assign(device.mergedShiftIds, mergedShiftIds);
-    countEvent('mergeShift');
+    countEvent(drawer.isShared ? 'mergeSharedShift' : 'mergeShift');
   }
 
   const device = {
     drawer,
     hasReliableClock,
+    isCounter: false,
     clockErrorMs: 0,
     cashierId: null,
     /** Unlike the outbox's own, this map outlives the app's process. */

@@ -2,7 +2,7 @@
 // shift's difference is the cash that moved while it ran and that none of its records explains.
 
 /** `events` is in real order, whatever any clock says. A session lasts from a float to its count. */
-export function createDrawer() {
+export function createDrawer({ isShared = false } = {}) {
   const events = [];
   let cash = 0;
   let sessionIndex = 0;
@@ -17,6 +17,7 @@ export function createDrawer() {
   }
 
   return {
+    isShared,
     events,
     moveCash,
 

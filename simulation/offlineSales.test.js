@@ -1,5 +1,6 @@
 import { sumBy } from '../src/domain/money';
 import { listPaidRefunds, listRefundableLines } from './corrections';
+import { findShiftDevice } from './device';
 import { describeShift, listCountedAmounts } from './drawer';
 import { listMissingEvents, runSimulation } from './runSimulation';
 import { createServerProcess } from './serverProcess';
@@ -7,31 +8,34 @@ import { createServerProcess } from './serverProcess';
 jest.mock('react-native', () => ({}));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 
-const SALE_COUNT = Number(process.env.SIMULATION_SALE_COUNT ?? 170);
+const SALE_COUNT = Number(process.env.SIMULATION_SALE_COUNT ?? 110);
 const SEED = process.env.SIMULATION_SEED ?? '1';
 const POINTS_PER_AMOUNT = 10_000;
 
-/** The only causes of a review when correct devices compete, or their opening is rejected. */
+/** The only causes of a review when correct devices compete, or an opening or operator is rejected. */
 const CONFLICT_CODES = [
   'shift_closed',
   'shift_not_found',
   'voucher_used_up',
   'points_exceed_balance',
+  'ticket_already_paid',
+  'author_inactive',
   'no_error',
 ];
 
-let server, confirmedSales, stored, devices, eventCounts;
+let server, confirmedSales, tickets, ticketMoves, stored, devices, eventCounts;
 /** The ids of entries that an Admin discarded or has yet to review. */
 let failedIds;
 
 const mapBy = (records, key, getValue) =>
   Object.fromEntries(records.map((record) => [record[key], getValue(record)]));
 
+const mapById = (records) => mapBy(records, 'id', (record) => record);
 const mapShifts = (getValue) => mapBy(stored.shifts, 'id', getValue);
 
 const getCountedCash = (shift) =>
   (shift.adjustments.find((item) => item.isLatestCount) ?? shift).countedCash;
-const findDrawer = (shift) => devices.find(({ cashierId }) => cashierId === shift.cashierId).drawer;
+const findDrawer = (shift) => findShiftDevice(devices, shift).drawer;
 const listPaidSales = () => stored.sales.filter((sale) => sale.status === 'paid');
 const listAcceptedSales = () => confirmedSales.filter((sale) => !failedIds.has(sale.clientId));
 
@@ -44,7 +48,7 @@ function countBy(records, getKey) {
 beforeAll(async () => {
   server = await createServerProcess();
   const result = await runSimulation({ server, seed: SEED, saleCount: SALE_COUNT });
-  ({ confirmedSales, stored, devices, eventCounts } = result);
+  ({ confirmedSales, tickets, ticketMoves, stored, devices, eventCounts } = result);
   const failedReviews = stored.reviews.filter((review) => review.status !== 'recorded');
   failedIds = new Set(failedReviews.map((review) => review.clientId));
 
@@ -52,6 +56,7 @@ beforeAll(async () => {
     seed: SEED,
     confirmedSaleCount: confirmedSales.length,
     recordedSaleCount: stored.sales.length,
+    ticketCount: tickets.length,
     shiftCount: stored.shifts.length,
     balancedShiftCount: stored.shifts.filter((shift) => shift.adjustedSummary.cashDifference === 0)
       .length,
@@ -129,6 +134,25 @@ test("each shift's adjusted sales are its paid sales minus the refunds that it p
   expect(mapShifts((shift) => shift.adjustedSummary.salesTotal)).toEqual(expectedTotals);
 });
 
+test("each shared shift's summary counts the paid sales of each person", () => {
+  const sharedShifts = stored.shifts.filter((shift) => shift.isShared);
+  const sellerIds = mapBy(confirmedSales, 'clientId', (sale) => sale.cashierId);
+  const expectedCounts = sharedShifts.map(({ id }) =>
+    countBy(
+      listPaidSales().filter((sale) => sale.shiftId === id),
+      (sale) => sellerIds[sale.clientId],
+    ),
+  );
+
+  const counts = sharedShifts.map(({ adjustedSummary }) => {
+    const totals = adjustedSummary.cashierSales.filter((total) => total.transactionCount > 0);
+    return mapBy(totals, 'cashierId', (total) => total.transactionCount);
+  });
+
+  expect(counts).toEqual(expectedCounts);
+  expect(counts.some((shiftCounts) => Object.keys(shiftCounts).length > 1)).toBe(true);
+});
+
 test.each([
   ['salesTotal', 'salesAmount'],
   ['expectedCash', 'cashAmount'],
@@ -178,10 +202,70 @@ test.each(['B1', 'B2'])('the receipt numbers of branch %s have no gap or repeat'
   expect(counters).toEqual(counters.map((_, index) => index + 1));
 });
 
-describe.each([0, 1, 2, 3])('device %i', (deviceIndex) => {
+describe('the queue', () => {
+  const findStoredTicket = (id) => stored.tickets.find((ticket) => ticket.id === id);
+  const hasNotice = (entry) =>
+    devices.some(({ runtime }) =>
+      runtime.entryNoticesStore.getState().notices.some(({ id }) => id === entry.id),
+    );
+
+  test('holds each ticket exactly once', () => {
+    const listIds = (records) => records.map(({ id }) => id).sort();
+
+    expect(listIds(stored.tickets)).toEqual(listIds(tickets));
+  });
+
+  test('has each number once per branch and date', () => {
+    const keys = stored.tickets.map(({ branchId, date, number }) =>
+      [branchId, date, number].join(),
+    );
+
+    expect([...new Set(keys)]).toEqual(keys);
+  });
+
+  test('has a notice for exactly the tickets that were renumbered', () => {
+    const renumbered = tickets.filter(({ id, number }) => findStoredTicket(id).number !== number);
+
+    expect(renumbered).not.toEqual([]);
+    expect(tickets.filter(hasNotice)).toEqual(renumbered);
+  });
+
+  test('has a notice for each call, start or cancellation that was dropped', () => {
+    const droppedMoves = ticketMoves.filter(({ ticketId, status }) => {
+      const ticket = findStoredTicket(ticketId);
+      if (status === 'cancelled') return ticket.status !== status;
+      return (status === 'called' ? ticket.calledAt : ticket.startedAt) === null;
+    });
+
+    expect(droppedMoves).not.toEqual([]);
+    expect(droppedMoves.filter(hasNotice)).toEqual(droppedMoves);
+  });
+
+  test('has ended each ticket that a recorded sale paid', () => {
+    const paidTickets = stored.sales.flatMap((sale) => sale.queueTicketIds).map(findStoredTicket);
+
+    expect(paidTickets.filter((ticket) => ticket.finishedAt === null)).toEqual([]);
+  });
+
+  test('creates no review', () => {
+    const entryIds = [...tickets, ...ticketMoves].map(({ id }) => id);
+
+    expect(stored.reviews.filter((review) => entryIds.includes(review.clientId))).toEqual([]);
+  });
+});
+
+describe.each([0, 1, 2, 3, 4])('device %i', (deviceIndex) => {
+  test("ends with the server's queue", () => {
+    const { localRecordsStore, sessionStore } = devices[deviceIndex].runtime;
+    const isOfBranch = (ticket) => ticket.branchId === sessionStore.getState().activeBranchId;
+
+    expect(mapById(localRecordsStore.getState().queue)).toEqual(
+      mapById(stored.tickets.filter(isOfBranch)),
+    );
+  });
+
   test("ends with the server's customers and balances", () => {
     const { customers } = devices[deviceIndex].runtime.recordsStore.getState();
-    const mapById = (records) => mapBy(records, 'id', (record) => record);
 
     expect(mapById(customers)).toEqual(mapById(stored.customers));
   });

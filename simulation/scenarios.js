@@ -5,13 +5,15 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import * as admin from './adminActions';
 import { closeShift, confirmSale, loseCash, payExpense } from './cashierActions';
+import { enterDuplicateSale, fixMistakes } from './mistakes';
+import { addTicket, changeTicket, payTicket } from './queueActions';
 
 /** The product orders entries and counts by their time in milliseconds. */
 export const MIN_STEP_DELAY_MS = 2;
 
-const goOffline = ({ device }) => device.network.setSwitches({ isOffline: true });
+export const goOffline = ({ device }) => device.network.setSwitches({ isOffline: true });
 
-async function reconnect({ device, server }) {
+export async function reconnect({ device, server }) {
   await server.start();
   await device.syncWithoutFaults();
 }
@@ -23,12 +25,15 @@ async function reconnectWithRejections(step) {
   step.device.network.setSwitches({ isRejectingWrites: false });
 }
 
-async function runActions(step, device, actions) {
+export async function runActions(step, device, actions) {
   for (const action of actions) {
     await action({ ...step, device });
     await sleep(MIN_STEP_DELAY_MS);
   }
 }
+
+export const listDrawerDevices = ({ devices, device }) =>
+  devices.filter(({ drawer }) => drawer === device.drawer);
 
 /** The first pass pushes, and the second pulls what the other devices pushed. */
 export async function syncDevices(step, devices) {
@@ -40,20 +45,22 @@ export async function closeShifts(step, devices) {
   for (const device of devices) await runActions(step, device, [reconnect, closeShift, reconnect]);
 }
 
+export async function voidDuplicateBeforeClose(step) {
+  await syncDevices(step, listDrawerDevices(step));
+  await runActions(step, step.device, [enterDuplicateSale, reconnect, fixMistakes]);
+}
+
 export async function closeOfflineShiftAsAdmin(step) {
-  const device = step.random.pickItem(step.devices.filter((item) => item.hasReliableClock));
-  await syncDevices(
-    step,
-    step.devices.filter(({ drawer }) => drawer === device.drawer),
-  );
+  const { device } = step;
+  await syncDevices(step, listDrawerDevices(step));
   await runActions(step, device, [confirmSale, reconnect, goOffline, confirmSale, payExpense]);
   await runActions(step, device, [admin.closeShift, confirmSale, payExpense]);
   await runActions(step, device, [reconnect, admin.recordReviews]);
 }
 
-/** Returns the two devices that share a cashier, with no shift open. */
+/** Returns the two devices at the drawer of `step.device`, with no shift open. */
 async function prepareSharedDevices(step) {
-  const devices = step.devices.slice(0, 2);
+  const devices = listDrawerDevices(step);
   await closeShifts(step, devices);
   return step.random.shuffleItems(devices);
 }
@@ -79,16 +86,32 @@ export async function openOnBothDevices(step) {
   await runActions(step, second, [goOffline, confirmSale, payExpense]);
 }
 
-const findClockDevice = ({ devices }) => devices.find((device) => !device.hasReliableClock);
+/** Two offline devices issue one number, charge one ticket, and disagree about another. */
+export async function changeQueueOnBothDevices(step) {
+  const devices = step.random.shuffleItems(listDrawerDevices(step));
+  const [first, second] = devices.map((device) => ({ ...step, device }));
+  const waitingTicket = await addTicket(first);
+  const startedTicket = await addTicket(first, { startsNow: true });
+  await syncDevices(step, devices);
+  for (const device of devices)
+    await runActions(step, device, [
+      goOffline,
+      addTicket,
+      (each) => payTicket(each, startedTicket),
+    ]);
+  await changeTicket(first, waitingTicket, { status: 'cancelled' });
+  await changeTicket(second, waitingTicket, { status: 'called' });
+  await reconnect(first);
+}
 
 /** `direction` is 1 or -1. */
 export function changeClock(step, direction) {
   const durationMs = step.random.getInteger(1, 48) * millisecondsInHour;
-  findClockDevice(step).clockErrorMs += direction * durationMs;
+  step.device.clockErrorMs += direction * durationMs;
 }
 
 export async function correctClockOffline(step) {
-  const device = findClockDevice(step);
+  const { device } = step;
   changeClock(step, step.random.pickItem([1, -1]));
   await runActions(step, device, [reconnect, goOffline, confirmSale]);
   device.clockErrorMs = 0;

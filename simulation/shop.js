@@ -2,7 +2,9 @@ import { create } from 'axios';
 
 import { CONNECTION_OPTIONS } from './connectionOptions';
 
+export const PIN = '2468';
 const PASSWORD = 'gunting-dan-sisir';
+const ADMIN_CREDENTIALS = { email: 'raka@example.com', password: PASSWORD };
 
 const SERVICES = [
   { name: 'Haircut', type: 'service', price: 50_000, durationMin: 30, commissionPct: 35 },
@@ -29,13 +31,23 @@ export async function fetchShiftDetails(api) {
   return shifts;
 }
 
-/** Creates a business with two branches and three cashiers. `api` acts as its Admin. */
+export async function fetchTickets({ api, branchIds }) {
+  const lists = await Promise.all(branchIds.map((id) => fetchAllItems(api, `/queue?branch=${id}`)));
+  return lists.flat();
+}
+
+/** Returns the time zone in which it is now noon, so that no run crosses the shop's midnight. */
+function getNoonTimeZone() {
+  const hoursBehindUtc = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+}
+
+/** Creates a business with two branches. The second shares its drawer. `api` acts as the Admin. */
 export async function createShop(server) {
   const api = create({ baseURL: server.url, ...CONNECTION_OPTIONS });
   api.interceptors.response.use((response) => response.data);
   const session = await api.post('/auth/register', {
-    email: 'raka@example.com',
-    password: PASSWORD,
+    ...ADMIN_CREDENTIALS,
     name: 'Raka',
     businessName: 'Pangkas Senja',
     branchName: 'Kemang',
@@ -43,6 +55,9 @@ export async function createShop(server) {
   api.defaults.headers.common.Authorization = `Bearer ${session.accessToken}`;
   const branches = [session.branches[0], await api.post('/branches', { name: 'Tebet' })];
   const branchIds = branches.map((branch) => branch.id);
+  const timeZone = getNoonTimeZone();
+  await api.patch(`/branches/${branchIds[0]}`, { timeZone });
+  await api.patch(`/branches/${branchIds[1]}`, { timeZone, sharedDrawer: true });
 
   async function addCashier(name, branchId) {
     const email = `${name.toLowerCase()}@example.com`;
@@ -56,14 +71,30 @@ export async function createShop(server) {
     await api.post('/staff', { name: 'Dimas', role: 'barber', branchIds }),
     await api.post('/staff', { name: 'Rizky', role: 'barber', branchIds }),
   ];
+  const lina = await api.post('/staff', {
+    name: 'Lina',
+    role: 'cashier',
+    branchIds: [branchIds[1]],
+  });
+  const tono = await api.post('/staff', { name: 'Tono', role: 'cashier', branchIds });
+  const sellerIds = [lina.id, tono.id, session.staff.id];
+  for (const id of [...sellerIds, barbers[0].id]) await api.put(`/staff/${id}/pin`, { pin: PIN });
+
   return {
     api,
+    branchIds,
+    counter: {
+      setup: { credentials: ADMIN_CREDENTIALS, branchId: branchIds[1], operatorId: tono.id },
+      sellerIds,
+      partTimeCashierId: lina.id,
+      barberId: barbers[0].id,
+    },
     barbers,
     partTimeBarber: barbers[1],
     cashierCredentials: [
       await addCashier('Sari', branchIds[0]),
       await addCashier('Wati', branchIds[1]),
-      await addCashier('Yuni', branchIds[1]),
+      await addCashier('Yuni', branchIds[0]),
     ],
     services: await Promise.all(
       SERVICES.map((service) => api.post('/services', { ...service, category: 'Cuts' })),
