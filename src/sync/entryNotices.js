@@ -3,7 +3,7 @@ import { ENTRY_TYPES } from './entryTypes';
 async function addNotice({ entryNoticesStore }, entry, message) {
   if (!message) return;
   const { id, type, businessId } = entry;
-  const staffId = ENTRY_TYPES[type].hasPrivateNotices ? entry.staffId : null;
+  const staffId = ENTRY_TYPES[type].isNoticePrivate?.(entry) ? entry.staffId : null;
   await entryNoticesStore.getState().addNotice({ id, businessId, staffId, message });
 }
 

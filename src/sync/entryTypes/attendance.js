@@ -27,11 +27,17 @@ export function applyEntry(records, { payload, record }) {
   else records.updateRecord('openAttendance', record.id, () => record);
 }
 
-export function describeRejection({ payload, timeLabel, error }, translate) {
-  return translate(`attendance:rejected.${payload.action}`, {
+/** Someone who can no longer unlock the counter would never see a notice of their own. */
+export function isNoticePrivate({ error }) {
+  return error.code !== 'operator_rejected';
+}
+
+export function describeRejection(entry, translate) {
+  const { payload, staffName, timeLabel, error } = entry;
+  const group = isNoticePrivate(entry) ? 'rejected' : 'rejectedOperator';
+  return translate(`attendance:${group}.${payload.action}`, {
+    name: staffName,
     time: timeLabel,
     reason: error.message,
   });
 }
-
-export const hasPrivateNotices = true;

@@ -93,4 +93,16 @@ describe('on a counter', () => {
     ]);
     expect([...getEntries(device), ...device.server.getRecords('reviews')]).toEqual([]);
   });
+
+  test("a deactivated operator's rejection becomes a notice for everyone", async () => {
+    const device = await clockInBarberThenSwitch();
+    device.server.saveRecord('staff', { ...BARBER, active: false });
+
+    await device.goOnline();
+    await device.sync();
+
+    expect(device.runtime.entryNoticesStore.getState().notices).toMatchObject([
+      { staffId: null, message: expect.stringContaining(`${BARBER.name} no longer works`) },
+    ]);
+  });
 });

@@ -33,7 +33,7 @@ import * as sale from './sale';
  * @property {Function} [describeRejection] `(entry, translate)` returns the notice that replaces a
  *   failed entry, whose `error` is `{code, message}`. A type that has it creates no review.
  * @property {Function} [describeResponse] `(entry, storedRecord, translate)` returns a notice or null.
- * @property {boolean} [hasPrivateNotices] Shows its notices only to the entry's author.
+ * @property {Function} [isNoticePrivate] `(entry)` returns whether only its author sees its notice.
  * @property {string} [retainedCollection] Receives the server's record when the entry is deleted.
  * @property {Function} [fetchReviewedRecord] `(apiClient, review)` resolves with the record for
  *   `retainedCollection` that an Admin recorded, or with null.
