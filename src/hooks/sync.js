@@ -11,6 +11,14 @@ export function useIsOnline() {
   return useStore(useRuntime().syncStore, (state) => state.isOnline);
 }
 
+/** Returns `online`, `offline`, or `serverUnavailable` when only the API's proxy responds. */
+export function useConnectionStatus() {
+  return useStore(useRuntime().syncStore, ({ isOnline, error }) => {
+    if (isOnline) return 'online';
+    return error?.code === 'server_unavailable' ? 'serverUnavailable' : 'offline';
+  });
+}
+
 export function useHasSyncError() {
   return useStore(useRuntime().syncStore, (state) => state.error !== null);
 }

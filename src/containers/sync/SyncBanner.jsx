@@ -7,10 +7,10 @@ import { useActiveBranch } from '../../hooks/branches';
 import { useHasRecords } from '../../hooks/records';
 import { useRestoreNotice } from '../../hooks/restores';
 import {
+  useConnectionStatus,
   useCorruptionNotice,
   useEntryNotices,
   useHasSyncError,
-  useIsOnline,
   useMergeNotice,
   useOtherStaffEntries,
   useOutboxEntries,
@@ -114,7 +114,7 @@ function SyncStateBanner() {
   const branch = useActiveBranch();
   const hasRecords = useHasRecords();
   const description = describeSyncState(t, {
-    isOnline: useIsOnline(),
+    connectionStatus: useConnectionStatus(),
     hasError: useHasSyncError(),
     entries: useOutboxEntries(),
     otherStaffEntries: useOtherStaffEntries(),

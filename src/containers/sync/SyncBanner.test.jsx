@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildShift } from '../../test/builders';
+import { buildShift, HttpResponse } from '../../test/builders';
 import { holdRoute } from '../../test/holdRoute';
 import { renderScreen } from '../../test/renderScreen';
 import { OPEN_SHIFT, recordSale } from '../../test/sales';
@@ -19,6 +19,15 @@ test('counts the sales that wait while offline', async () => {
   });
 
   expect(screen.getByText('Offline · 2 sales waiting to sync')).toBeOnTheScreen();
+});
+
+test("names the server for a proxy's 502", async () => {
+  await renderBanner(async ({ runtime, server }) => {
+    server.stubRoute('.*', new HttpResponse(502, '<h1>Bad Gateway</h1>', 'text/html'));
+    await runtime.syncEngine.syncNow();
+  });
+
+  expect(screen.getByRole('button', { name: 'Server unavailable' })).toBeOnTheScreen();
 });
 
 test('opens the sync status', async () => {

@@ -1,6 +1,12 @@
 import { joinDetails } from '../../domain/text';
 import { SYNC_STATUS_STYLES } from './SyncPill';
 
+export const CONNECTION_STYLES = {
+  online: { icon: 'wifi', tone: 'success' },
+  offline: { icon: 'cloud-offline-outline', tone: 'warning' },
+  serverUnavailable: { icon: 'server-outline', tone: 'warning' },
+};
+
 /** Counts the sales among `entries`, or all of them when none is a sale. */
 function describeCount(t, status, entries) {
   const saleCount = entries.filter((entry) => entry.type === 'sale').length;
@@ -12,15 +18,15 @@ function describeCount(t, status, entries) {
 /** Returns the banner's `{text, tone, icon}`, or null when nothing needs the user's attention. */
 export function describeSyncState(
   t,
-  { isOnline, hasError, entries, otherStaffEntries, hasRestoreNotice },
+  { connectionStatus, hasError, entries, otherStaffEntries, hasRestoreNotice },
 ) {
   const pending = entries.filter((entry) => entry.status === 'pending');
   const failed = entries.filter((entry) => entry.status === 'failed');
   const pendingText = pending.length > 0 && describeCount(t, 'pending', pending);
 
-  if (!isOnline) {
-    const text = joinDetails([t('offline'), pendingText]);
-    return { text, tone: 'warning', icon: 'cloud-offline-outline' };
+  if (connectionStatus !== 'online') {
+    const text = joinDetails([t(connectionStatus), pendingText]);
+    return { text, ...CONNECTION_STYLES[connectionStatus] };
   }
   // One entry in flight is normal. A banner for it would shift the layout after every sale.
   if (pending.length > 1 || (pendingText && hasError)) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Column, Pill, Row } from '../../components';
 import { describeSyncState } from '../../containers/sync/describeSyncState';
-import { useHasSyncError, useIsOnline, useOutboxEntries } from '../../hooks/sync';
+import { useConnectionStatus, useHasSyncError, useOutboxEntries } from '../../hooks/sync';
 import { AdminSignInSheet } from './AdminSignInSheet';
 import { useStyles } from './styles';
 
@@ -12,7 +12,7 @@ export function LockFooter() {
   const styles = useStyles();
   const [isSigningIn, setIsSigningIn] = useState(false);
   const syncState = describeSyncState(t, {
-    isOnline: useIsOnline(),
+    connectionStatus: useConnectionStatus(),
     hasError: useHasSyncError(),
     entries: useOutboxEntries(),
     otherStaffEntries: [],

@@ -23,6 +23,7 @@ import { useAdapters } from '../../../../hooks/runtime';
 import { useDates } from '../../../../hooks/useDates';
 import { useSubmit } from '../../../../hooks/useSubmit';
 import { useVouchers } from '../../../../hooks/vouchers';
+import { getErrorMessage } from '../../../../i18n/errorMessages';
 import { formatVoucherValue } from './formatVoucherValue';
 
 function useOfferText(voucher) {
@@ -58,7 +59,9 @@ export function CustomerMessageSheet({ customer, onClose }) {
     const text = [message.trim(), offerText].filter(Boolean).join('\n\n');
     await sharing.openWhatsAppDraft({ phone, text });
     if (isOnServer(customer)) {
-      recordMessage.mutateAsync().catch(() => toast.showError(t('message.notRecorded', { name })));
+      recordMessage.mutateAsync().catch((error) => {
+        toast.showError(t('message.notRecorded', { name, reason: getErrorMessage(error, t) }));
+      });
     }
     onClose();
   });

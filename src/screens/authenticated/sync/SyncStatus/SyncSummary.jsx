@@ -1,15 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, ListRow, Notice, Pill, Row, Text } from '../../../../components';
+import { CONNECTION_STYLES } from '../../../../containers/sync/describeSyncState';
 import { formatRupiah, sumBy } from '../../../../domain/money';
-import { useOutboxEntries, useSyncState } from '../../../../hooks/sync';
+import { useConnectionStatus, useOutboxEntries, useSyncState } from '../../../../hooks/sync';
 import { useDates } from '../../../../hooks/useDates';
 import { getErrorMessage } from '../../../../i18n/errorMessages';
-
-const CONNECTION_STYLES = {
-  online: { icon: 'wifi', tone: 'success' },
-  offline: { icon: 'cloud-offline-outline', tone: 'warning' },
-};
 
 export function SyncSummary() {
   const { t } = useTranslation('sync');
@@ -18,7 +14,7 @@ export function SyncSummary() {
   const sales = useOutboxEntries().filter(
     ({ type, status }) => type === 'sale' && status === 'pending',
   );
-  const connection = isOnline ? 'online' : 'offline';
+  const connection = useConnectionStatus();
   const lastSyncText =
     lastSyncedAt && t('status.lastSynced', { time: dates.formatDateTime(lastSyncedAt) });
 
