@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 
 import { List } from '../../../../components';
-import { buildCustomer, buildVoucher } from '../../../../test/builders';
+import { buildCustomer, buildVoucher, createErrorResponse } from '../../../../test/builders';
 import { fillFields, pressButton, pressControl } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { CustomersScreen } from '.';
@@ -125,6 +125,17 @@ test('does not offer an expired voucher', async () => {
   await openDraftForBudi();
 
   expect(screen.queryByText('HEMAT10')).toBeNull();
+});
+
+test("shows the server's cause when the message cannot be recorded", async () => {
+  const { server } = await renderCustomers();
+  const outage = createErrorResponse(503, 'database_unavailable', 'The server is busy.');
+  server.stubRoute(`POST /customers/${BUDI.id}/messages`, outage);
+  await openDraftForBudi();
+
+  await pressButton('Open in WhatsApp');
+
+  expect(await screen.findByText(/marked as messaged. The server is busy.$/)).toBeOnTheScreen();
 });
 
 test('tells the server whose draft was opened', async () => {

@@ -7,6 +7,7 @@ import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToas
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { RULES } from '../../../../domain/limits';
 import { useFeeRates, useSetFeeRates } from '../../../../hooks/profit';
+import { useChangeTracker } from '../../../../hooks/useChangeTracker';
 import { useDates } from '../../../../hooks/useDates';
 import { useSubmit } from '../../../../hooks/useSubmit';
 
@@ -24,11 +25,15 @@ function FeeRatesForm({ rates }) {
     },
   });
   const { control } = form;
+  const { isDirty } = form.formState;
+  const trackChanges = useChangeTracker(rates);
   const coversAllDates = useWatch({ control, name: 'coversAllDates' });
   const submit = useSubmit(form, async (values) => {
+    const newRates = { salesTaxPct: values.salesTaxPct ?? 0, qrisFeePct: values.qrisFeePct ?? 0 };
+    const changes = trackChanges(newRates);
+    const changesOnlyDate = isDirty && Object.keys(changes).length === 0;
     await setFeeRates.mutateAsync({
-      salesTaxPct: values.salesTaxPct ?? 0,
-      qrisFeePct: values.qrisFeePct ?? 0,
+      ...(changesOnlyDate ? newRates : changes),
       effectiveFrom: values.coversAllDates ? null : values.effectiveFrom,
     });
     closeWithToast(t('fees.saved'));

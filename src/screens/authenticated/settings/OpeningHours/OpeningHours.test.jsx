@@ -40,6 +40,15 @@ test("copies one day's hours to all days", async () => {
   expect((await saveHours(server)).map(({ opensAt }) => opensAt)).toEqual(Array(7).fill('10:00'));
 });
 
+test("keeps another phone's change to an untouched day", async () => {
+  const { server, sync } = await renderWithOpenMonday();
+  const tuesday = { weekday: 2, opensAt: '11:00', closesAt: '18:00' };
+  server.saveRecord('branches', { ...BRANCH, openingHours: [tuesday] });
+  await sync();
+
+  expect(await saveHours(server)).toMatchObject([{ weekday: 1 }, tuesday]);
+});
+
 test('a break splits the day into two periods', async () => {
   const { server } = await renderWithOpenMonday();
 

@@ -8,9 +8,16 @@ import { formatWeekday, WEEKDAYS } from '../../../../domain/dates';
 import { hasOverlap } from '../../../../domain/queue/openingHours';
 import { formatTimeZone } from '../../../../domain/timeZones';
 import { useRecordBranch, useSaveBranch } from '../../../../hooks/branches';
+import { useChangeTracker } from '../../../../hooks/useChangeTracker';
 import { useSubmit } from '../../../../hooks/useSubmit';
 import { DayCard } from './DayCard';
 import { replacePeriods } from './periods';
+
+function groupByWeekday(periods) {
+  return Object.fromEntries(
+    WEEKDAYS.map((weekday) => [weekday, periods.filter((period) => period.weekday === weekday)]),
+  );
+}
 
 export function OpeningHoursScreen({ route }) {
   const { t, i18n } = useTranslation('bookings');
@@ -18,7 +25,9 @@ export function OpeningHoursScreen({ route }) {
   const branch = useRecordBranch(route.params?.branchId);
   const saveBranch = useSaveBranch(branch.id);
   const closeWithConflicts = useCloseWithConflicts({ branch: branch.id });
-  const form = useForm({ defaultValues: { periods: branch.openingHours ?? [] } });
+  const storedHours = branch.openingHours ?? [];
+  const trackChanges = useChangeTracker(groupByWeekday(storedHours));
+  const form = useForm({ defaultValues: { periods: storedHours } });
   const { value: openingHours, onChange } = useController({
     control: form.control,
     name: 'periods',
@@ -37,7 +46,9 @@ export function OpeningHoursScreen({ route }) {
   const submit = useSubmit(form, async () => {
     const message = WEEKDAYS.map(describeOverlap).find(Boolean);
     if (message) return form.setError('root.submission', { message });
-    await saveBranch.mutateAsync({ openingHours });
+    // An untouched day keeps what another device has saved since this form opened.
+    const days = { ...groupByWeekday(storedHours), ...trackChanges(groupByWeekday(openingHours)) };
+    await saveBranch.mutateAsync({ openingHours: Object.values(days).flat() });
     return closeWithConflicts(t('hours.saved'));
   });
 
