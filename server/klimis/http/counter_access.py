@@ -1,4 +1,4 @@
-"""The requests that a counter device may send. It is refused every route that is not listed.
+"""The requests that a counter device may send. A route that is not listed rejects it.
 
 A listed route still checks its own roles, of which a counter has at most a cashier's.
 """
