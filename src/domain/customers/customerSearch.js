@@ -60,7 +60,7 @@ function splitQuery(query) {
 
 /** Returns `word`, and its stored form if it is a phone number in any spelling. */
 function listSpellings(word) {
-  const phone = normalizePhone(word.replace(/^00/, '+'));
+  const phone = normalizePhone(word);
   return phone ? [word, phone] : [word];
 }
 
