@@ -65,6 +65,8 @@ def move_history(context: RequestContext, *, duplicate: Customer, survivor: Cust
 def move_totals(*, duplicate: Customer, survivor: Customer) -> None:
     visit_times = filter(None, [survivor.last_visit_at, duplicate.last_visit_at])
     survivor.last_visit_at = max(visit_times, default=None)
+    imported_times = [survivor.imported_last_visit_at, duplicate.imported_last_visit_at]
+    survivor.imported_last_visit_at = max(filter(None, imported_times), default=None)
     survivor.has_sales = survivor.has_sales or duplicate.has_sales
     survivor.points_balance += duplicate.points_balance
     survivor.visit_count += duplicate.visit_count

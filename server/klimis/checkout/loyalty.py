@@ -72,9 +72,8 @@ def reverse_visit(context: RequestContext, sale: Transaction, *, reason: PointsR
     is_other_visit = and_(
         Transaction.customer_id == customer.id, Transaction.id != sale.id, IS_PAID
     )
-    customer.last_visit_at = context.session.scalar(
-        select(func.max(Transaction.created_at)).where(is_other_visit)
-    )
+    last_visit_at = func.greatest(func.max(Transaction.created_at), customer.imported_last_visit_at)
+    customer.last_visit_at = context.session.scalar(select(last_visit_at).where(is_other_visit))
     if sale.voucher_id:
         query = select(Transaction.voucher_id).where(is_other_visit).distinct()
         customer.used_voucher_ids = sorted(filter(None, context.session.scalars(query)))

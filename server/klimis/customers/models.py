@@ -16,6 +16,8 @@ class Customer(SyncedMixin, TenantModel):
         build_sparse_index("merged_into_id"),
         Index(None, "business_id", "sync_version", "id"),
         Index(None, "business_id", "normalized_name", "id"),
+        Index(None, "business_id", "phone", "normalized_name"),
+        Index(None, "business_id", "import_key"),
     )
 
     name: Mapped[str]
@@ -40,6 +42,12 @@ class Customer(SyncedMixin, TenantModel):
     merged_into_id: Mapped[UUID | None]
     # Every duplicate that led to this customer. Devices keep no tombstones, so they read this.
     merged_ids: Mapped[list[UUID]] = mapped_column(server_default="{}")
+    # The name and phone at the time of the import, by which the same row matches after any edit.
+    import_key: Mapped[str | None]
+    # The last notes that an import wrote. While `notes` differs, imports leave it alone.
+    imported_notes: Mapped[str] = mapped_column(server_default="")
+    # What `last_visit_at` returns to when every later sale is voided.
+    imported_last_visit_at: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
 

@@ -1,14 +1,20 @@
 import csv
 import re
-from collections.abc import Collection, Iterator
+from collections.abc import Iterator
 from io import StringIO
 from itertools import islice
 
 import charset_normalizer
 
 from klimis.imports.errors import MalformedCsvError, UnreadableFileError
-from klimis.imports.fields import ImportField, score_header
-from klimis.imports.table import HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT, Row, collect_filled_rows
+from klimis.imports.fields import ImportType
+from klimis.imports.table import (
+    HEADER_SEARCH_ROW_COUNT,
+    MAX_COLUMN_COUNT,
+    Sheet,
+    collect_filled_rows,
+)
+from klimis.imports.vocabulary import score_header
 
 # What spreadsheets write in Indonesian and English locales. A few accented names are too little
 # evidence to choose between more single-byte code pages.
@@ -27,12 +33,12 @@ def decode_text(content: bytes) -> str:
     return str(match)
 
 
-def detect_delimiter(text: str, fields: Collection[ImportField]) -> str:
+def detect_delimiter(text: str, import_type: ImportType) -> str:
     """Sniff the header line alone, since titles, decimal commas and notes mislead the sniffer."""
     lines = islice(filter(str.strip, StringIO(text, newline=None)), HEADER_SEARCH_ROW_COUNT)
     header_line = max(
         (line.rstrip("\n") for line in lines),
-        key=lambda line: score_header(ANY_DELIMITER.split(line, MAX_COLUMN_COUNT), fields),
+        key=lambda line: score_header(ANY_DELIMITER.split(line, MAX_COLUMN_COUNT), import_type),
         default="",
     )
     sniffer = csv.Sniffer()
@@ -55,6 +61,5 @@ def split_records(text: str, delimiter: str) -> Iterator[list[str]]:
         raise MalformedCsvError(row_number=row_number) from error
 
 
-def read_csv_rows(content: bytes, fields: Collection[ImportField]) -> list[Row]:
-    text = decode_text(content)
-    return collect_filled_rows(split_records(text, detect_delimiter(text, fields)))
+def read_csv_sheet(text: str, import_type: ImportType) -> Sheet:
+    return Sheet(collect_filled_rows(split_records(text, detect_delimiter(text, import_type))))

@@ -44,6 +44,14 @@ class TooManyImportsError(ApiError):
     code = "too_many_imports"
 
 
+class UnknownSheetError(InvalidInputError):
+    code = "import_sheet_unknown"
+
+
+class UnknownHeaderRowError(InvalidInputError):
+    code = "import_header_row_unknown"
+
+
 class UnknownColumnError(InvalidInputError):
     code = "import_column_unknown"
 
@@ -56,7 +64,7 @@ class MissingColumnsError(InvalidInputError):
 
 
 class RowError(ValueError):
-    """Skips one row. The user's message is `import_row.<code>`, filled with `values`."""
+    """Rejects a row or a cell. The user's message is `import_row.<code>`, filled with `values`."""
 
     def __init__(self, code: str, **values: object) -> None:
         super().__init__(code)

@@ -8,11 +8,10 @@ from klimis.http.dependencies import CallerDatabase
 from klimis.http.tokens import PersonalToken
 from klimis.imports import service
 from klimis.imports.child_process import MAX_PARSING_CPU_SECONDS, limit_cpu_time
-from klimis.imports.fields import ColumnIndexes
+from klimis.imports.options import ImportOptions
 from klimis.imports.parsing import ParsedFile, parse_file
 from klimis.imports.responses import build_preview, build_result
 from klimis.imports.schemas import ImportPreviewRead, ImportResultRead
-from klimis.imports.targets import IMPORT_TARGETS, ImportType
 from klimis.localization import Language
 from klimis.roles import ADMIN_ONLY
 from klimis.settings import DatabaseSettings
@@ -26,9 +25,7 @@ class ImportJob:
     auth_session_id: UUID
     language: Language
     content: bytes
-    import_type: ImportType
-    column_indexes: ColumnIndexes | None
-    has_header: bool
+    options: ImportOptions
 
     def preview_file(self) -> ImportPreviewRead:
         parsed_file = self._parse_content()
@@ -43,13 +40,10 @@ class ImportJob:
         return build_result(parsed_file, action_counts, self.language)
 
     def _parse_content(self) -> ParsedFile:
+        with self._connect_database() as database, database.begin_read(ADMIN_ONLY) as context:
+            branches = service.list_target_branches(context, branch_id=self.options.branch_id)
         with limit_cpu_time(MAX_PARSING_CPU_SECONDS):
-            return parse_file(
-                self.content,
-                target=IMPORT_TARGETS[self.import_type],
-                column_indexes=self.column_indexes,
-                has_header=self.has_header,
-            )
+            return parse_file(self.content, options=self.options, branches=branches)
 
     @contextmanager
     def _connect_database(self) -> Iterator[CallerDatabase]:

@@ -1,127 +1,136 @@
-"""Turns a file into valid and skipped rows. Nothing here uses the database."""
+"""Turns a file into valid rows and findings. Nothing here uses the database."""
 
-from dataclasses import dataclass
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
 from typing import NamedTuple
+from uuid import UUID
+from zoneinfo import ZoneInfo
 
-from klimis.database.bulk import ColumnValues
-from klimis.imports.cells import clean_cell, parse_cell
-from klimis.imports.csv_reader import read_csv_rows
-from klimis.imports.errors import RowError, UnknownColumnError
-from klimis.imports.fields import REQUIRED_FIELDS, ColumnIndexes, ImportField, detect_columns
-from klimis.imports.table import Row, Table, build_table
-from klimis.imports.targets import ImportTarget
-from klimis.imports.xlsx_reader import ZIP_SIGNATURE, read_xlsx_rows
-from klimis.text import normalize_name
-
-MAX_EXCERPT_LENGTH = 40
-
-MatchKey = tuple[str, object]
-
-
-class ValidRow(NamedTuple):
-    number: int
-    match_key: MatchKey
-    # Has no entry for a blank cell.
-    values: ColumnValues
+from klimis.imports.blocks import Block, split_blocks
+from klimis.imports.columns import detect_columns, names_branch
+from klimis.imports.csv_reader import decode_text, read_csv_sheet
+from klimis.imports.customers.parsing import parse_customers
+from klimis.imports.errors import TooManyRowsError, UnknownColumnError
+from klimis.imports.fields import FIELDS_BY_TYPE, REQUIRED_FIELDS, ImportField, ImportType
+from klimis.imports.findings import Findings
+from klimis.imports.items.parsing import parse_items
+from klimis.imports.layout import FileLayout, describe_layout
+from klimis.imports.options import ImportOptions
+from klimis.imports.rows import MappedBlock, ValidRow
+from klimis.imports.table import Sheet
+from klimis.imports.vcard_reader import VCARD_HEADERS, is_vcard_file, read_vcard_rows
+from klimis.imports.vocabulary import detect_format
+from klimis.imports.xlsx_reader import ZIP_SIGNATURE, read_xlsx_sheet
+from klimis.limits import MAX_IMPORT_ROW_COUNT
 
 
-class SkippedRow(NamedTuple):
-    number: int
-    code: str
-    message_values: dict[str, object]
+class TargetBranch(NamedTuple):
+    id: UUID
+    name: str
+    time_zone: str
 
 
 @dataclass(frozen=True)
 class ParsedFile:
-    target: ImportTarget
-    table: Table
-    column_indexes: ColumnIndexes
+    options: ImportOptions
+    layout: FileLayout
+    # Receives the stock, and gives dates their time zone.
+    branch: TargetBranch
     # Required fields without a column. While there is one, no row is parsed.
     missing_fields: list[str]
     valid_rows: list[ValidRow]
-    skipped_rows: list[SkippedRow]
+    findings: Findings
 
 
-def create_excerpt(text: str) -> str:
-    return text if len(text) <= MAX_EXCERPT_LENGTH else f"{text[:MAX_EXCERPT_LENGTH]}…"
+def widen_header(block: Block) -> Block:
+    """In a workbook, a column without a header can still be chosen."""
+    width = max((len(row.cells) for row in block.rows), default=0)
+    return block._replace(headers=block.headers + ("",) * (width - len(block.headers)))
 
 
-def read_table(content: bytes, target: ImportTarget, *, has_header: bool) -> Table:
+def read_blocks(
+    content: bytes, options: ImportOptions, findings: Findings
+) -> tuple[Sheet, list[Block]]:
     """Choose the format from the content, since phones report file names and types unreliably."""
-    sheet_name = None
     if content.startswith(ZIP_SIGNATURE):
-        sheet_name, rows = read_xlsx_rows(content, target.fields)
-    else:
-        rows = read_csv_rows(content, target.fields)
-    return build_table(rows, fields=target.fields, has_header=has_header, sheet_name=sheet_name)
+        sheet = read_xlsx_sheet(content, options.import_type, options.sheet_name)
+        return sheet, list(map(widen_header, split_blocks(sheet.rows, options, findings)))
+    text = decode_text(content)
+    if is_vcard_file(text):
+        return Sheet([]), [Block(None, VCARD_HEADERS, read_vcard_rows(text, findings))]
+    sheet = read_csv_sheet(text, options.import_type)
+    return sheet, split_blocks(sheet.rows, options, findings)
 
 
-def join_name_parts(name: str, *later_parts: str) -> str:
-    """Append the parts that `name` lacks. Some contact exports have a full name and its parts."""
-    missing_parts = [part for part in later_parts if part and f" {part} " not in f"{name} "]
-    return " ".join([name, *missing_parts]).strip()
+def apply_chosen_columns(blocks: list[MappedBlock], options: ImportOptions) -> list[MappedBlock]:
+    """The choice applies to the first block, and to those with the same header."""
+    if options.column_indexes is None:
+        return blocks
+    headers = blocks[0].block.headers
+    for field, index in options.column_indexes.items():
+        if field not in FIELDS_BY_TYPE[options.import_type] or index not in range(len(headers)):
+            raise UnknownColumnError
+    return [
+        replace(mapped_block, column_indexes=options.column_indexes)
+        if mapped_block.block.headers == headers
+        else mapped_block
+        for mapped_block in blocks
+    ]
 
 
-def parse_row(row: Row, column_indexes: ColumnIndexes, target: ImportTarget) -> ValidRow:
-    texts = {field: clean_cell(row.get_cell(index)) for field, index in column_indexes.items()}
-    texts[ImportField.NAME] = join_name_parts(
-        texts[ImportField.NAME],
-        texts.pop(ImportField.MIDDLE_NAME, ""),
-        texts.pop(ImportField.LAST_NAME, ""),
-    )
-
-    values: ColumnValues = {}
-    for field, text in texts.items():
-        if text:
-            try:
-                values[str(field)] = parse_cell(field, text)
-            except RowError as error:
-                raise RowError(error.code, text=create_excerpt(text), **error.values) from error
-        elif field in REQUIRED_FIELDS:
-            raise RowError(f"missing_{field}")
-
-    values["normalized_name"] = normalize_name(values["name"])
-    match_value = values.get(target.match_column, target.defaults[target.match_column])
-    return ValidRow(row.number, (values["normalized_name"], match_value), values)
+def list_missing_fields(block: MappedBlock, import_type: ImportType) -> list[str]:
+    required_fields = REQUIRED_FIELDS.intersection(FIELDS_BY_TYPE[import_type])
+    return sorted(required_fields.difference(block.column_indexes))
 
 
-def reject_extra_cells(row: Row, table: Table) -> None:
-    """In a CSV file, a cell past the header means that an unquoted delimiter shifted the row."""
-    if table.sheet_name is None and any(row.cells[len(table.headers) :]):
-        raise RowError("extra_cells")
+def choose_branch(block: MappedBlock, branches: Sequence[TargetBranch]) -> TargetBranch:
+    """Prefer the branch that the stock column names, as in "In stock [Kemang]"."""
+    index = block.column_indexes.get(ImportField.STOCK)
+    header = "" if index is None else block.block.headers[index]
+    return next((branch for branch in branches if names_branch(header, branch.name)), branches[0])
 
 
 def parse_rows(
-    table: Table, column_indexes: ColumnIndexes, target: ImportTarget
-) -> tuple[list[ValidRow], list[SkippedRow]]:
-    valid_rows: dict[MatchKey, ValidRow] = {}
-    skipped_rows = []
-    for row in table.rows:
-        try:
-            reject_extra_cells(row, table)
-            valid_row = parse_row(row, column_indexes, target)
-            first_row = valid_rows.setdefault(valid_row.match_key, valid_row)
-            if first_row is not valid_row:
-                raise RowError("duplicate", first_row_number=first_row.number)
-        except RowError as error:
-            skipped_rows.append(SkippedRow(row.number, error.code, error.values))
-    return list(valid_rows.values()), skipped_rows
+    blocks: list[MappedBlock], options: ImportOptions, branch: TargetBranch, findings: Findings
+) -> list[ValidRow]:
+    complete_blocks = []
+    for mapped_block in blocks:
+        if list_missing_fields(mapped_block, options.import_type):
+            for row in mapped_block.block.rows:
+                header_number = mapped_block.block.header_number
+                findings.skip_row(row.number, "unclear_header", header_row_number=header_number)
+        else:
+            complete_blocks.append(mapped_block)
+    if options.import_type is ImportType.SERVICES:
+        return parse_items(complete_blocks, findings)
+    time_zone = ZoneInfo(branch.time_zone)
+    return parse_customers(
+        complete_blocks, date_order=options.date_order, time_zone=time_zone, findings=findings
+    )
 
 
 def parse_file(
-    content: bytes, *, target: ImportTarget, column_indexes: ColumnIndexes | None, has_header: bool
+    content: bytes, *, options: ImportOptions, branches: Sequence[TargetBranch]
 ) -> ParsedFile:
-    """Parse a CSV or XLSX file. With `column_indexes` None, the columns are detected."""
-    table = read_table(content, target, has_header=has_header)
-    if column_indexes is None:
-        column_indexes = detect_columns(table.headers, target.fields)
-    for field, index in column_indexes.items():
-        if field not in target.fields or index not in range(len(table.headers)):
-            raise UnknownColumnError
+    """Parse a CSV, XLSX or vCard file. The first of `branches` is the default."""
+    findings = Findings()
+    sheet, blocks = read_blocks(content, options, findings)
+    if sum(len(block.rows) for block in blocks) > MAX_IMPORT_ROW_COUNT:
+        raise TooManyRowsError(max_row_count=MAX_IMPORT_ROW_COUNT)
 
-    required_fields = REQUIRED_FIELDS.intersection(target.fields)
-    missing_fields: list[str] = sorted(required_fields.difference(column_indexes))
-    valid_rows, skipped_rows = (
-        ([], []) if missing_fields else parse_rows(table, column_indexes, target)
-    )
-    return ParsedFile(target, table, column_indexes, missing_fields, valid_rows, skipped_rows)
+    branch_names = [branch.name for branch in branches]
+    detected_blocks = [
+        MappedBlock(
+            block,
+            column_indexes=detect_columns(block, options.import_type, branch_names),
+            file_format=detect_format(block.headers),
+            is_delimited=sheet.name is None,
+        )
+        for block in blocks
+    ]
+    mapped_blocks = apply_chosen_columns(detected_blocks, options)
+    layout = describe_layout(sheet, mapped_blocks, outside_row_count=len(findings.skipped_rows))
+    branch = choose_branch(mapped_blocks[0], branches)
+    missing_fields = list_missing_fields(mapped_blocks[0], options.import_type)
+    valid_rows = [] if missing_fields else parse_rows(mapped_blocks, options, branch, findings)
+    return ParsedFile(options, layout, branch, missing_fields, valid_rows, findings)

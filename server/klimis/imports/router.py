@@ -10,6 +10,7 @@ from klimis.http.slots import Slots
 from klimis.imports.child_process import run_in_child_process
 from klimis.imports.errors import TooManyImportsError
 from klimis.imports.jobs import ImportJob
+from klimis.imports.options import ImportOptions
 from klimis.imports.schemas import ImportPreviewRead, ImportResultRead, ImportUpload
 from klimis.localization import Language
 from klimis.roles import ADMIN_ONLY
@@ -59,9 +60,7 @@ def build_job(
         auth_session_id=database.auth_session_id,
         language=language,
         content=upload.file.file.read(),
-        import_type=upload.import_type,
-        column_indexes=upload.column_indexes,
-        has_header=upload.has_header,
+        options=ImportOptions.model_construct(**dict(upload)),
     )
 
 

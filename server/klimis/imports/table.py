@@ -1,12 +1,11 @@
 """The text cells of a file, whatever its format."""
 
 import sys
-from collections.abc import Collection, Iterable
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from typing import NamedTuple
 
-from klimis.imports.errors import EmptyFileError, TooManyRowsError
-from klimis.imports.fields import ImportField, score_header
+from klimis.imports.errors import TooManyRowsError
 from klimis.limits import MAX_IMPORT_ROW_COUNT
 
 HEADER_SEARCH_ROW_COUNT = 30
@@ -26,11 +25,11 @@ class Row(NamedTuple):
 
 
 @dataclass(frozen=True)
-class Table:
-    headers: tuple[str, ...]
+class Sheet:
     rows: list[Row]
-    # None for a CSV file.
-    sheet_name: str | None
+    # Only a workbook has names.
+    name: str | None = None
+    all_names: Sequence[str] = ()
 
 
 def collect_filled_rows(cell_rows: Iterable[list[str]]) -> list[Row]:
@@ -43,20 +42,3 @@ def collect_filled_rows(cell_rows: Iterable[list[str]]) -> list[Row]:
         if len(rows) > MAX_FILLED_ROW_COUNT or number > MAX_ROW_NUMBER:
             raise TooManyRowsError(max_row_count=MAX_IMPORT_ROW_COUNT)
     return rows
-
-
-def build_table(
-    rows: list[Row], *, fields: Collection[ImportField], has_header: bool, sheet_name: str | None
-) -> Table:
-    """Split off the header. Titles above it and its repeats on later pages are dropped."""
-    if not rows:
-        raise EmptyFileError
-    if has_header:
-        candidates = rows[:HEADER_SEARCH_ROW_COUNT]
-        header_number, headers = max(candidates, key=lambda row: score_header(row.cells, fields))
-        rows = [row for row in rows if row.number > header_number and row.cells != headers]
-    else:
-        headers = ("",) * max(len(row.cells) for row in rows)
-    if len(rows) > MAX_IMPORT_ROW_COUNT:
-        raise TooManyRowsError(max_row_count=MAX_IMPORT_ROW_COUNT)
-    return Table(headers, rows, sheet_name)

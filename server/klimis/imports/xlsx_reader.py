@@ -1,5 +1,5 @@
 import re
-from collections.abc import Collection, Iterator
+from collections.abc import Iterator
 from contextlib import closing
 from io import BytesIO
 from itertools import islice
@@ -12,17 +12,19 @@ from klimis.errors import ApiError
 from klimis.imports.errors import (
     FileTooComplexError,
     TooManyRowsError,
+    UnknownSheetError,
     UnpackedSizeError,
     UnreadableFileError,
 )
-from klimis.imports.fields import ImportField, score_header
+from klimis.imports.fields import ImportType
 from klimis.imports.table import (
     HEADER_SEARCH_ROW_COUNT,
     MAX_COLUMN_COUNT,
     MAX_FILLED_ROW_COUNT,
-    Row,
+    Sheet,
     collect_filled_rows,
 )
+from klimis.imports.vocabulary import SHEET_WORDS, score_header
 from klimis.limits import MAX_IMPORT_ROW_COUNT, MAX_IMPORT_UNPACKED_BYTES, MEGABYTE
 
 ZIP_SIGNATURE = b"PK\x03\x04"
@@ -83,19 +85,51 @@ def iterate_sheet(sheet: ReadOnlySheet) -> Iterator[list[str]]:
         yield [format_cell(cell) for cell in cells[:MAX_COLUMN_COUNT]]
 
 
-def score_sheet(sheet: ReadOnlySheet, fields: Collection[ImportField]) -> tuple[int, int]:
+def score_sheet_name(name: str, import_type: ImportType) -> int:
+    """Return 1 for a name that suggests `import_type`, and -1 for one that suggests other data."""
+    subjects = [
+        subject
+        for subject, words in SHEET_WORDS.items()
+        if any(word in name.lower() for word in words)
+    ]
+    if not subjects:
+        return 0
+    return 1 if import_type in subjects else -1
+
+
+def score_sheet(sheet: ReadOnlySheet, import_type: ImportType) -> tuple[bool, int, int, int]:
     first_rows = islice(iterate_sheet(sheet), HEADER_SEARCH_ROW_COUNT)
-    return max((score_header(cells, fields) for cells in first_rows), default=(0, 0))
+    field_count, cell_count = max(
+        (score_header(cells, import_type) for cells in first_rows), default=(0, 0)
+    )
+    relevance = score_sheet_name(sheet.title, import_type) + (field_count > 1)
+    return cell_count > 0, relevance, field_count, cell_count
 
 
-def read_xlsx_rows(content: bytes, fields: Collection[ImportField]) -> tuple[str, list[Row]]:
-    """Return the name and the rows of the visible sheet whose header names the most `fields`."""
+def choose_sheet(
+    sheets: dict[str, ReadOnlySheet], import_type: ImportType, sheet_name: str | None
+) -> ReadOnlySheet:
+    if sheet_name is None:
+        return max(sheets.values(), key=lambda sheet: score_sheet(sheet, import_type))
+    if sheet_name not in sheets:
+        raise UnknownSheetError
+    return sheets[sheet_name]
+
+
+def read_xlsx_sheet(content: bytes, import_type: ImportType, sheet_name: str | None) -> Sheet:
+    """Read the visible sheet `sheet_name`, or the one that best fits `import_type`."""
     try:
-        unpacked_file = unpack_workbook(content)
-        with closing(load_workbook(unpacked_file, read_only=True, data_only=True)) as workbook:
-            sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
-            best_sheet = max(sheets, key=lambda sheet: score_sheet(sheet, fields))
-            return best_sheet.title, collect_filled_rows(iterate_sheet(best_sheet))
+        with (
+            unpack_workbook(content) as unpacked_file,
+            closing(load_workbook(unpacked_file, read_only=True, data_only=True)) as workbook,
+        ):
+            sheets = {
+                sheet.title: sheet
+                for sheet in workbook.worksheets
+                if sheet.sheet_state == "visible"
+            }
+            sheet = choose_sheet(sheets, import_type, sheet_name)
+            return Sheet(collect_filled_rows(iterate_sheet(sheet)), sheet.title, list(sheets))
     except (ApiError, MemoryError):
         raise
     except Exception as error:  # zipfile and openpyxl have no common type for a corrupt file.

@@ -12,10 +12,14 @@ from klimis.imports.errors import (
     UnpackedSizeError,
     UnreadableFileError,
 )
-from klimis.imports.parsing import parse_file
-from klimis.imports.targets import IMPORT_TARGETS
 from klimis.limits import MAX_IMPORT_ROW_COUNT, MAX_IMPORT_UNPACKED_BYTES
-from tests.support.imports import build_workbook, serialize_workbook
+from tests.support.imports import (
+    build_workbook,
+    list_parsed_values,
+    list_skipped_rows,
+    parse_content,
+    serialize_workbook,
+)
 
 CLEAN_FILE = "name,phone\nAndré Wijaya,081200000002\n"
 EXPECTED_CUSTOMERS = [("André Wijaya", "+6281200000002")]
@@ -33,19 +37,6 @@ CSV_VARIANTS = {
     "decomposed accents": CLEAN_FILE.replace("é", "e\u0301"),
     "a full name and its parts": "Name,Family Name,Phone\nAndré Wijaya,Wijaya,081200000002",
 }
-
-
-def parse_content(content, import_type="customers"):
-    target = IMPORT_TARGETS[import_type]
-    return parse_file(content, target=target, column_indexes=None, has_header=True)
-
-
-def list_parsed_values(parsed_file, *names):
-    return [tuple(row.values.get(name) for name in names) for row in parsed_file.valid_rows]
-
-
-def list_skipped_rows(parsed_file):
-    return [(row.number, row.code) for row in parsed_file.skipped_rows]
 
 
 def build_archive(sheet_content, compression=ZIP_DEFLATED):
@@ -131,7 +122,7 @@ def test_xlsx_fraction_is_not_read_as_thousands():
 def test_xlsx_sheet_is_chosen_by_its_header():
     workbook = build_workbook(Pelanggan=[["Nama", "HP"]], Layanan=[["Nama", "Harga"]])
 
-    assert parse_content(serialize_workbook(workbook), "services").table.sheet_name == "Layanan"
+    assert parse_content(serialize_workbook(workbook), "services").layout.sheet_name == "Layanan"
 
 
 @pytest.mark.parametrize("content", [b"", b"\n;;\n;;\n"])

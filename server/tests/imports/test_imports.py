@@ -4,16 +4,18 @@ import pytest
 from sqlalchemy import text
 
 from klimis.errors import DatabaseUnavailableError
-from klimis.imports import jobs, router, targets
+from klimis.imports import jobs, router
+from klimis.imports.items import writing
 from klimis.imports.parsing import parse_file
 from klimis.limits import MAX_IMPORT_FILE_BYTES, MAX_IMPORT_ROW_COUNT, MEGABYTE
-from tests.support.imports import import_file, list_stored_fields, preview_file, upload_file
+from tests.support.imports import (
+    get_counts,
+    import_file,
+    list_stored_fields,
+    preview_file,
+    upload_file,
+)
 from tests.support.sales import build_line
-
-
-def get_counts(response):
-    result = response.json()
-    return result["createdCount"], result["updatedCount"], result["unchangedCount"]
 
 
 def test_preview_writes_nothing(admin):
@@ -86,46 +88,6 @@ def test_points_become_an_opening_balance(admin):
     assert list_stored_fields(admin, ledger_path, "reason", "delta") == [("opening_balance", 24)]
 
 
-def test_matched_customer_takes_the_notes_but_not_the_points(shop, admin):
-    shop.add_customer(name="André", phone="+6281200000002", points_balance=3)
-
-    import_file(admin, "name,phone,points,notes\nANDRE,0812-0000-0002,24,Low fade")
-
-    customers = list_stored_fields(admin, "/customers", "name", "pointsBalance", "notes")
-    assert customers == [("André", 3, "Low fade")]
-
-
-def test_same_name_with_another_phone_is_a_new_customer(shop, admin):
-    shop.add_customer(name="Budi", phone="+6281200000001")
-
-    assert get_counts(import_file(admin, "name,phone\nBudi,081200000002")) == (1, 0, 0)
-
-
-def test_deleted_customer_is_not_matched(shop, admin):
-    shop.add_customer(name="Budi", deleted=True)
-
-    assert get_counts(import_file(admin, "name\nBudi")) == (1, 0, 0)
-
-
-def test_customer_of_another_business_is_not_matched(admin, other_shop):
-    other_shop.add_customer(name="Budi")
-
-    assert get_counts(import_file(admin, "name\nBudi")) == (1, 0, 0)
-
-
-def test_matched_service_keeps_the_values_of_blank_cells(admin, haircut):
-    import_file(admin, "name,price,commission\nhaircut,60000,", "services")
-
-    services = list_stored_fields(admin, "/services", "name", "price", "commissionPct")
-    assert services == [("Haircut", 60_000, 40)]
-
-
-def test_same_name_with_another_type_is_a_new_service(admin, haircut):
-    response = import_file(admin, "name,price,type\nHaircut,50000,Product", "services")
-
-    assert get_counts(response) == (1, 0, 0)
-
-
 def test_imported_price_is_accepted_in_a_sale(admin, barber, haircut, post_sale):
     import_file(admin, "name,price\nHaircut,60000", "services")
 
@@ -153,7 +115,7 @@ def test_failure_after_the_first_statement_writes_nothing(admin, monkeypatch):
     def raise_outage(context, *, prices):
         raise DatabaseUnavailableError
 
-    monkeypatch.setattr(targets, "record_base_prices", raise_outage)
+    monkeypatch.setattr(writing, "record_base_prices", raise_outage)
 
     import_file(admin, "name,price\nHaircut,50000", "services")
 
