@@ -37,13 +37,14 @@ def format_rows(rows: Iterable[Iterable[object]], language: Language) -> str:
     return output.getvalue()
 
 
+def translate_headers(column_names: Sequence[str], language: Language) -> list[str]:
+    return [translate_message(language, f"export.column.{name}") for name in column_names]
+
+
 def generate_csv(
-    column_names: Sequence[str],
-    row_batches: Iterable[Iterable[Iterable[object]]],
-    language: Language,
+    headers: Sequence[str], row_batches: Iterable[Iterable[Iterable[object]]], language: Language
 ) -> Iterator[str]:
     """Yield the header, then one chunk per batch."""
-    headers = [translate_message(language, f"export.column.{name}") for name in column_names]
     yield BYTE_ORDER_MARK + format_rows([headers], language)
     for rows in row_batches:
         yield format_rows(rows, language)

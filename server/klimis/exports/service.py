@@ -1,15 +1,17 @@
-from collections.abc import Callable, Iterator
-from contextlib import contextmanager
+from collections.abc import Callable, Generator, Iterator, Sequence
+from contextlib import AbstractContextManager, contextmanager
+from datetime import date
 from enum import StrEnum, auto
 
 from klimis.database.context import RequestContext
-from klimis.exports.csv_writer import generate_csv
+from klimis.exports.csv_writer import generate_csv, translate_headers
 from klimis.exports.source import ExportSource
-from klimis.exports.sources import attendance, importable, sales, shifts, totals
+from klimis.exports.sources import attendance, importable, records, sales, shifts, totals
 from klimis.localization import Language
-from klimis.reports.scope import ReportScope, validate_scope
+from klimis.reports.scope import ReportScope
 
 BATCH_ROW_COUNT = 500
+UNLIMITED_SCOPE = ReportScope(from_date=date.min, to_date=date.max, branch_id=None)
 
 
 class ExportType(StrEnum):
@@ -42,13 +44,34 @@ def build_source(
 
 
 @contextmanager
-def open_export(
-    context: RequestContext, *, export_type: ExportType, scope: ReportScope, language: Language
+def open_csv(
+    context: RequestContext, source: ExportSource, *, headers: Sequence[str], language: Language
 ) -> Iterator[Iterator[str]]:
     """Open a server-side cursor, and yield an iterator that reads one batch per CSV chunk."""
-    validate_scope(context, scope)
-    source = build_source(context, export_type, scope)
     query = source.query.execution_options(yield_per=BATCH_ROW_COUNT)
     with context.session.execute(query) as result:
         row_batches = (map(source.list_cells, rows) for rows in result.partitions())
-        yield generate_csv(source.column_names, row_batches, language)
+        yield generate_csv(headers, row_batches, language)
+
+
+def open_export(
+    context: RequestContext, *, export_type: ExportType, scope: ReportScope, language: Language
+) -> AbstractContextManager[Iterator[str]]:
+    source = build_source(context, export_type, scope)
+    headers = translate_headers(source.column_names, language)
+    return open_csv(context, source, headers=headers, language=language)
+
+
+def generate_all_files(
+    context: RequestContext, *, language: Language
+) -> Generator[tuple[str, Iterator[str]], None, None]:
+    """Yield each file's name and chunks. Its cursor stays open until the next file or `close`."""
+    for export_type in ExportType:
+        with open_export(
+            context, export_type=export_type, scope=UNLIMITED_SCOPE, language=language
+        ) as chunks:
+            yield f"{export_type}.csv", chunks
+    for table_name, file_name in records.RECORD_FILE_NAMES.items():
+        source = records.build_records_source(table_name)
+        with open_csv(context, source, headers=source.column_names, language=language) as chunks:
+            yield f"records/{file_name}.csv", chunks

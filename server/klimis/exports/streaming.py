@@ -69,10 +69,12 @@ def open_response_stack(_database: ExportDatabase) -> Iterator[ExitStack]:
 ResponseStack = Annotated[ExitStack, Depends(open_response_stack)]
 
 
-class CsvResponse(StreamingResponse):
+class DownloadResponse(StreamingResponse):
     """Aborts the transfer when a connected client stops reading, or reads too slowly."""
 
-    media_type = "text/csv"
+    def __init__(self, chunks: Iterator[str | bytes], *, media_type: str, file_name: str) -> None:
+        headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
+        super().__init__(chunks, headers=headers, media_type=media_type)
 
     async def stream_response(self, send: Send) -> None:
         async def send_with_timeout(message: Message) -> None:

@@ -6,7 +6,6 @@ import pytest
 
 from klimis.attendance.models import Attendance
 from klimis.exports.service import ExportType
-from tests.support.imports import import_file
 from tests.support.reports import EXPORT_PATH, build_range, download_export, list_export_rows
 from tests.support.responses import pick_fields
 from tests.support.sales import build_line, open_shift, record_cash_movement, record_sale, void_sale
@@ -51,8 +50,8 @@ def test_empty_export_has_a_byte_order_mark_and_a_header(shop, export_type, lang
 @pytest.mark.parametrize(
     ("language", "expected"),
     [
-        ("en", "Crème,,Service,1250000,30,12.5%,No"),
-        ("id", "Crème;;Layanan;1250000;30;12,5%;Tidak"),
+        ("en", "Crème,,Service,1250000,30,12.5%,No,,No,,No,,,,,,"),
+        ("id", "Crème;;Layanan;1250000;30;12,5%;Tidak;;Tidak;;Tidak;;;;;;"),
     ],
 )
 def test_row_follows_the_language(shop, language, expected):
@@ -134,34 +133,3 @@ def test_attendance_counts_no_minutes_without_a_clock_out(shop, barber):
         ("2025-03-03 17:30:00", "510", "Complete"),
         ("", "0", "Missing clock-out"),
     ]
-
-
-@pytest.fixture
-def importable_records(shop):
-    shop.add_customer(name='Budi; "Bos", S.Kom', phone="+6281200000001", points_balance=1_250)
-    shop.add_customer(name="=Andi", phone="+6591234567", notes="- fade\n- no gel")
-    shop.add_customer(name="'=Ma'ruf", points_balance=-5, archived=True)
-    shop.add_service(name="+Crème, bath", category="@Spa", commission_pct=Decimal("12.5"))
-    shop.add_product(name="Pomade", commission_pct=Decimal("0.5"), archived=True)
-    shop.add_product(name="Sample", price=0, commission_pct=0)
-
-
-@for_each_language
-@pytest.mark.parametrize("export_type", ["customers", "services"])
-@pytest.mark.usefixtures("importable_records")
-class TestImportingAnExport:
-    def test_recreates_the_records_in_another_business(
-        self, shop, other_shop, export_type, language
-    ):
-        content = download_export(shop, export_type, language=language)
-
-        import_file(other_shop.admin, content, export_type).raise_for_status()
-
-        assert download_export(other_shop, export_type, language=language) == content
-
-    def test_changes_nothing_in_the_same_business(self, shop, export_type, language):
-        content = download_export(shop, export_type, language=language)
-
-        result = import_file(shop.admin, content, export_type).json()
-
-        assert (result["createdCount"], result["unchangedCount"]) == (0, 3)

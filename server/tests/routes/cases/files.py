@@ -20,4 +20,5 @@ CASES = {
             build_range(scenario.shop.today) | {"branch": scenario.branch.id}
         ),
     ),
+    "GET /reports/export.zip": RouteCase(ADMIN_ONLY),
 }
