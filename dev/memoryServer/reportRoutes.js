@@ -107,9 +107,12 @@ function exportSales({ server, query }) {
   return new HttpResponse(200, ['Receipt,Total', ...rows].join('\r\n'), 'text/csv');
 }
 
+const EMPTY_ARCHIVE = `PK\x05\x06${'\0'.repeat(18)}`;
+
 export const reportRoutes = {
   'GET /reports': getReport,
   'GET /reports/today': getToday,
   'GET /reports/profit': getProfit,
   'GET /reports/export.csv': exportSales,
+  'GET /reports/export.zip': () => new HttpResponse(200, EMPTY_ARCHIVE, 'application/zip'),
 };

@@ -8,12 +8,14 @@ import { useApiClient } from './runtime';
 // Uploading 10 MB over a mobile connection takes longer than the default timeout.
 const UPLOAD_TIMEOUT_MS = 120_000;
 
-/** Without `columnIndexes`, the server detects the columns. */
-function postFile(apiClient, path, { document, importType, hasHeader, columnIndexes }, config) {
+/** The server detects whatever `options` leave out. */
+function postFile(apiClient, path, { document, ...options }, config) {
   const formData = new FormData();
-  formData.append('importType', importType);
-  formData.append('hasHeader', String(hasHeader));
-  if (columnIndexes) formData.append('columnIndexes', JSON.stringify(columnIndexes));
+  for (const [name, value] of Object.entries(options)) {
+    if (value !== null && value !== undefined) {
+      formData.append(name, typeof value === 'string' ? value : JSON.stringify(value));
+    }
+  }
   formData.append('file', document.formDataPart);
   return apiClient.post(path, formData, {
     headers: { 'Content-Type': 'multipart/form-data' },

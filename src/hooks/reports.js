@@ -53,9 +53,9 @@ export function useCustomerMix({ fromDate, toDate, transactionCount }, branchId)
 export function useShareExport() {
   const { adapters, apiClient, sessionStore, syncEngine, getLanguage } = useRuntime();
   return useMutation({
-    mutationFn: async ({ params, fileName, title }) => {
+    mutationFn: async ({ path, params, fileName, mimeType, title }) => {
       const download = {
-        url: apiClient.getUri({ url: '/reports/export.csv', params }),
+        url: apiClient.getUri({ url: path, params }),
         headers: {
           Authorization: `Bearer ${sessionStore.getState().accessToken}`,
           'Accept-Language': getLanguage(),
@@ -66,7 +66,7 @@ export function useShareExport() {
         (options) => adapters.files.downloadToCache({ ...download, ...options }),
         EXPORT_IDLE_TIMEOUT_MS,
       );
-      await adapters.sharing.shareFile({ uri, mimeType: 'text/csv', title });
+      await adapters.sharing.shareFile({ uri, mimeType, title });
     },
     // A failed download has no status. A sync detects a lost connection or an ended session.
     onError: () => {

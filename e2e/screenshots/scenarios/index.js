@@ -11,6 +11,7 @@ import { EXTREME_CONTENT_SCENARIO } from './extremeContent';
 import { FAULT_SCENARIO } from './faults';
 import { FORMS_SCENARIO } from './forms';
 import { GUEST_SCENARIO } from './guest';
+import { IMPORT_SCENARIO } from './imports';
 import { LATE_SHIFT_SCENARIO } from './lateShifts';
 import { NEW_BUSINESS_SCENARIO } from './newBusiness';
 import { OWNER_SCENARIO, REASONS_SCENARIO } from './owner';
@@ -39,6 +40,7 @@ export const SCENARIOS = {
   'owner-reasons': REASONS_SCENARIO,
   'customer-pages': CUSTOMER_PAGES_SCENARIO,
   'new-business': NEW_BUSINESS_SCENARIO,
+  imports: IMPORT_SCENARIO,
   corrections: CORRECTIONS_SCENARIO,
   'pay-rules': PAY_SCENARIO,
   counter: COUNTER_SCENARIO,

@@ -107,7 +107,7 @@ export const NEW_BUSINESS_SCENARIO = [
     route: 'Import',
     state: 'result',
     steps: [
-      tapButton('imports:customers.confirm', { count: 2, formattedCount: '2' }),
+      tapButton('imports:customers.confirm', { count: 3, formattedCount: '3' }),
       waitForLabel('imports:result.title'),
     ],
   },

@@ -38,6 +38,18 @@ test('shares the chosen file for the dates and branch', async () => {
   });
 });
 
+test('shares everything as one ZIP file', async () => {
+  const { adapters } = await renderExport();
+
+  await pressControl('radio', /^Everything/);
+  await pressButton('Export everything');
+
+  expect(await waitForSharedFile(adapters)).toMatchObject({
+    uri: 'file:///cache/klimis_everything.zip',
+    mimeType: 'application/zip',
+  });
+});
+
 test("defaults to this month's sales of all branches", async () => {
   const { adapters } = await renderExport({ params: undefined });
 

@@ -12,11 +12,29 @@ export const PERIOD_EXPORT_ICONS = {
 export const BUSINESS_EXPORT_ICONS = {
   customers: 'people-outline',
   services: 'pricetags-outline',
+  everything: 'archive-outline',
 };
 
-/** Returns, for example, `klimis_daily-totals_B1_2027-01-01_2027-01-31.csv`. */
-export function buildExportFileName({ exportType, title, range, branch }) {
-  const scopeParts = exportType in PERIOD_EXPORT_ICONS ? [branch?.code, range.from, range.to] : [];
-  const parts = ['klimis', title.toLowerCase().replace(/\W+/g, '-'), ...scopeParts];
-  return `${parts.filter(Boolean).join('_')}.csv`;
+const CSV_FORMAT = { path: '/reports/export.csv', mimeType: 'text/csv', extension: 'csv' };
+const ZIP_FORMAT = { path: '/reports/export.zip', mimeType: 'application/zip', extension: 'zip' };
+
+/** A file name is, for example, `klimis_daily-totals_B1_2027-01-01_2027-01-31.csv`. */
+export function buildExportRequest({
+  exportType,
+  title,
+  range: { from, to },
+  branchId,
+  branchCode,
+}) {
+  const isEverything = exportType === 'everything';
+  const { path, mimeType, extension } = isEverything ? ZIP_FORMAT : CSV_FORMAT;
+  const scopeParts = exportType in PERIOD_EXPORT_ICONS ? [branchCode, from, to] : [];
+  const nameParts = ['klimis', title.toLowerCase().replace(/\W+/g, '-'), ...scopeParts];
+  return {
+    path,
+    params: isEverything ? {} : { from, to, branch: branchId, exportType },
+    fileName: `${nameParts.filter(Boolean).join('_')}.${extension}`,
+    mimeType,
+    title,
+  };
 }

@@ -10,7 +10,7 @@ import { useIsOnline } from '../../../../hooks/sync';
 import { useDateRange } from '../../../../hooks/useDateRange';
 import { useDates } from '../../../../hooks/useDates';
 import { ExportTypeGroup } from './ExportTypeGroup';
-import { buildExportFileName, BUSINESS_EXPORT_ICONS, PERIOD_EXPORT_ICONS } from './exportTypes';
+import { buildExportRequest, BUSINESS_EXPORT_ICONS, PERIOD_EXPORT_ICONS } from './exportTypes';
 
 export function ExportScreen({ route }) {
   const { t } = useTranslation('reports');
@@ -18,7 +18,7 @@ export function ExportScreen({ route }) {
   const branches = useBranches();
   const isOnline = useIsOnline();
   const shareExport = useShareExport();
-  const [exportType, setExportType] = useState('sales');
+  const [exportType, setExportType] = useState(route.params?.exportType ?? 'sales');
   const [branchId, setBranchId] = useState(route.params?.branchId ?? null);
   const [range, setRange] = useDateRange('thisMonth', route.params?.range);
   const errorKey =
@@ -26,12 +26,8 @@ export function ExportScreen({ route }) {
 
   function startExport() {
     const title = t(`export.types.${exportType}.title`);
-    const branch = branches.find(({ id }) => id === branchId);
-    shareExport.mutate({
-      params: { from: range.from, to: range.to, branch: branchId, exportType },
-      fileName: buildExportFileName({ exportType, title, range, branch }),
-      title,
-    });
+    const branchCode = branches.find(({ id }) => id === branchId)?.code;
+    shareExport.mutate(buildExportRequest({ exportType, title, range, branchId, branchCode }));
   }
 
   return (
@@ -46,7 +42,7 @@ export function ExportScreen({ route }) {
           {isOnline && shareExport.isError && <Notice tone="danger" message={t(errorKey)} />}
           <Button
             icon="share-outline"
-            label={t('export.submit')}
+            label={t(exportType === 'everything' ? 'export.submitEverything' : 'export.submit')}
             loading={shareExport.isPending}
             disabled={!isOnline}
             onPress={startExport}

@@ -53,7 +53,7 @@ export function BusinessConsequences({ businessNames }) {
             tone="success"
             title={t('deletion.export')}
             subtitle={t('deletion.exportData')}
-            onPress={() => navigation.navigate('Export')}
+            onPress={() => navigation.navigate('Export', { exportType: 'everything' })}
           />
         )}
         {businessNames.some((name) => name !== currentName) && (

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListRow, OptionSheet, SectionCard, SwitchRow } from '../../../../components';
+import { Button, ListRow, Notice, OptionSheet, SectionCard } from '../../../../components';
 import { translateEnum } from '../../../../domain/enums';
 import { joinDetails } from '../../../../domain/text';
+import { SelectRow } from './SelectRow';
 
 export const isMissingColumn = (field) => field.isRequired && field.columnIndex === null;
 
@@ -13,15 +14,31 @@ function getFieldTile(field) {
   return { icon: 'checkmark', tone: 'success' };
 }
 
-export function ColumnsCard({
-  preview: { columns, fields },
-  hasHeader,
-  disabled,
-  onChooseColumn,
-  onChangeHasHeader,
-}) {
+function HeaderRowSelect({ preview: { headerRowNumbers, headerCandidates }, ...selectProps }) {
   const { t } = useTranslation('imports');
-  const [isExpanded, setIsExpanded] = useState(fields.some(isMissingColumn));
+  const describeRow = (rowNumber) => t('rowNumber', { rowNumber });
+  const rowOptions = headerCandidates.map(({ rowNumber, text }) => ({
+    value: rowNumber,
+    label: text,
+    subtitle: describeRow(rowNumber),
+  }));
+
+  return (
+    <SelectRow
+      icon="reorder-four-outline"
+      title={t('columns.headerRow')}
+      subtitle={joinDetails(headerRowNumbers.map(describeRow)) || t('columns.noHeader')}
+      options={[{ value: null, label: t('columns.noHeader') }, ...rowOptions]}
+      value={headerRowNumbers[0]}
+      {...selectProps}
+    />
+  );
+}
+
+export function ColumnsCard({ preview, disabled, onChooseColumn, onChooseHeaderRow }) {
+  const { t } = useTranslation('imports');
+  const { columns, fields, headerCandidates, unusedColumns } = preview;
+  const [isExpanded, setIsExpanded] = useState(false);
   const [editedField, setEditedField] = useState(null);
   const shownFields = fields.filter(
     (field) => isExpanded || field.isRequired || field.columnIndex !== null,
@@ -43,14 +60,8 @@ export function ColumnsCard({
   return (
     <>
       <SectionCard rows title={t('columns.title')} icon="grid-outline">
-        {isExpanded && (
-          <SwitchRow
-            title={t('columns.hasHeader')}
-            subtitle={t('columns.hasHeaderHint')}
-            value={hasHeader}
-            disabled={disabled}
-            onChange={onChangeHasHeader}
-          />
+        {headerCandidates.length > 0 && (
+          <HeaderRowSelect preview={preview} disabled={disabled} onSelect={onChooseHeaderRow} />
         )}
         {shownFields.map((field) => (
           <ListRow
@@ -72,6 +83,12 @@ export function ColumnsCard({
           />
         )}
       </SectionCard>
+      {unusedColumns.length > 0 && (
+        <Notice
+          title={t('columns.unused')}
+          message={unusedColumns.map(({ header, example }) => header || `“${example}”`).join(', ')}
+        />
+      )}
       {editedField && (
         <OptionSheet
           title={t('columns.choose', { field: translateEnum(t, 'fields', editedField.field) })}

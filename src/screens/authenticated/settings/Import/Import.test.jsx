@@ -4,51 +4,13 @@ import { LIMITS } from '../../../../domain/limits';
 import { createErrorResponse } from '../../../../test/builders';
 import { holdRoute } from '../../../../test/holdRoute';
 import { pressButton, pressControl } from '../../../../test/interactions';
-import { renderScreen } from '../../../../test/renderScreen';
-import { ImportScreen } from '.';
-
-const RESULT = {
-  createdCount: 1,
-  updatedCount: 0,
-  unchangedCount: 0,
-  skippedRows: [{ rowNumber: 3, code: 'missing_name', message: 'The name is empty.' }],
-};
-const PREVIEW = {
-  ...RESULT,
-  sheetName: null,
-  rowCount: 2,
-  columns: [
-    { header: 'Nama', example: 'Budi' },
-    { header: 'HP', example: '81200000001' },
-    { header: 'Rumah', example: '0215550100' },
-  ],
-  fields: [
-    { field: 'name', columnIndex: 0, isRequired: true },
-    { field: 'phone', columnIndex: 1, isRequired: false },
-  ],
-  rows: [
-    { rowNumber: 2, action: 'create', name: 'Budi', phone: '+6281200000001', pointsBalance: 24 },
-  ],
-};
-
-async function renderImport({ preview = PREVIEW, content = 'Nama;HP;Rumah' } = {}) {
-  const device = await renderScreen(ImportScreen, {
-    stubs: { 'POST /imports/preview': preview, 'POST /imports': RESULT },
-  });
-  device.adapters.files.nextDocument = { name: 'pelanggan.csv', content };
-  return device;
-}
-
-async function renderPreview(options) {
-  const device = await renderImport(options);
-  await pressButton('Choose file');
-  await screen.findByText('pelanggan.csv');
-  return device;
-}
-
-function getFormField(server, route, name) {
-  return server.getRequests(route).at(-1).body.getAll(name)[0];
-}
+import {
+  confirmImport,
+  getFormField,
+  renderImport,
+  renderPreview,
+  RESULT,
+} from '../../../../test/imports';
 
 test('previews the parsed values', async () => {
   await renderPreview();
@@ -73,7 +35,7 @@ test('previews services after that type is chosen', async () => {
     durationMin: 30,
     commissionPct: 12.5,
   };
-  const { server } = await renderImport({ preview: { ...PREVIEW, rows: [row] } });
+  const { server } = await renderImport({ preview: { rows: [row] } });
 
   await pressControl('radio', /Services/);
   await pressButton('Choose file');
@@ -90,9 +52,7 @@ test.each([
 
   await pressButton(/Phone/);
   await pressControl('radio', option);
-  await screen.findByText('Import 1 customer');
-  await pressButton('Import 1 customer');
-  await screen.findByText('Import finished');
+  await confirmImport();
 
   expect(JSON.parse(getFormField(server, 'POST /imports', 'columnIndexes'))).toEqual(
     expectedIndexes,
@@ -102,13 +62,13 @@ test.each([
 test('blocks the import until a required column is chosen', async () => {
   const fields = [{ field: 'name', columnIndex: null, isRequired: true }];
 
-  await renderPreview({ preview: { ...PREVIEW, fields, createdCount: 0, rows: [] } });
+  await renderPreview({ preview: { fields, createdCount: 0, rows: [] } });
 
   expect(screen.getByRole('button', { name: 'Choose the columns first' })).toBeDisabled();
 });
 
 test('blocks a file that would change nothing', async () => {
-  await renderPreview({ preview: { ...PREVIEW, createdCount: 0, unchangedCount: 1 } });
+  await renderPreview({ preview: { createdCount: 0, unchangedCount: 1 } });
 
   expect(screen.getByRole('button', { name: 'Nothing new to import' })).toBeDisabled();
 });
@@ -138,7 +98,13 @@ test('retries an import whose response was lost', async () => {
 
 test('shows why the server rejected a file', async () => {
   await renderImport({
-    preview: createErrorResponse(422, 'import_file_empty', 'This file has no rows.'),
+    stubs: {
+      'POST /imports/preview': createErrorResponse(
+        422,
+        'import_file_empty',
+        'This file has no rows.',
+      ),
+    },
   });
 
   await pressButton('Choose file');

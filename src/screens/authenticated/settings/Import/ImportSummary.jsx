@@ -6,22 +6,21 @@ import { formatNumber } from '../../../../domain/money';
 
 export const getRowKey = (row) => String(row.rowNumber);
 
-function SkippedRow({ item: { rowNumber, message } }) {
+function SkippedRow({ item: { rowNumber, message }, icon = 'warning-outline', tone = 'warning' }) {
   const { t } = useTranslation('imports');
 
   return (
-    <ListRow
-      icon="warning-outline"
-      tone="warning"
-      title={t('rowNumber', { rowNumber })}
-      subtitle={message}
-    />
+    <ListRow icon={icon} tone={tone} title={t('rowNumber', { rowNumber })} subtitle={message} />
   );
 }
 
-/** Shows the counts and the skipped rows of a preview or of a finished import. */
+function WarningRow({ item }) {
+  return <SkippedRow item={item} icon="information-circle-outline" tone="info" />;
+}
+
+/** Shows the counts, skipped rows and omitted values of a preview or of a finished import. */
 export function ImportSummary({
-  result: { createdCount, updatedCount, unchangedCount, skippedRows },
+  result: { createdCount, updatedCount, unchangedCount, skippedRows, warnings, warningCount },
 }) {
   const { t } = useTranslation('imports');
 
@@ -44,6 +43,14 @@ export function ImportSummary({
           items={skippedRows}
           keyExtractor={getRowKey}
           RowComponent={SkippedRow}
+        />
+      )}
+      {warnings.length > 0 && (
+        <ExcerptCard
+          title={t('warnings', { count: warningCount, formattedCount: formatNumber(warningCount) })}
+          icon="information-circle-outline"
+          items={warnings.map((warning, index) => ({ ...warning, id: String(index) }))}
+          RowComponent={WarningRow}
         />
       )}
     </>

@@ -1,21 +1,23 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, ListRow, Notice } from '../../../../components';
+import { Notice } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { ExcerptCard } from '../../../../containers/lists/ExcerptCard';
-import { formatNumber } from '../../../../domain/money';
-import { joinDetails } from '../../../../domain/text';
 import { useIsOnline } from '../../../../hooks/sync';
+import { CategoriesCard } from './CategoriesCard';
 import { ColumnsCard, isMissingColumn } from './ColumnsCard';
 import { ConfirmFooter } from './ConfirmFooter';
+import { FileCard } from './FileCard';
 import { getRowKey, ImportSummary } from './ImportSummary';
 import { PREVIEW_ROW_COMPONENTS } from './previewRows';
+import { QuestionsCard } from './QuestionsCard';
+import { UpdatedRow } from './UpdatedRow';
 
 export function PreviewStep({ flow }) {
   const { t } = useTranslation('imports');
   const isOnline = useIsOnline();
   const { upload, preview } = flow.draft;
-  const { rowCount, sheetName, rows } = preview;
+  const { rowCount, rows, updatedRows, categories } = preview;
   const isLocked = !isOnline || flow.isPreviewing || flow.isImporting;
 
   return (
@@ -24,37 +26,38 @@ export function PreviewStep({ flow }) {
       title={t(`${upload.importType}.previewTitle`)}
       footer={<ConfirmFooter flow={flow} />}
     >
-      <Card rows>
-        <ListRow
-          icon="document-text-outline"
-          title={upload.document.name}
-          subtitle={joinDetails([
-            t('rowCount', { count: rowCount, formattedCount: formatNumber(rowCount) }),
-            sheetName && t('sheet', { sheetName }),
-          ])}
-          action={
-            <Button
-              variant="soft"
-              size="small"
-              label={t('changeFile')}
-              disabled={isLocked}
-              onPress={() => flow.chooseFile(upload.importType)}
-            />
-          }
-        />
-      </Card>
+      <FileCard flow={flow} disabled={isLocked} />
       {preview.fields.some(isMissingColumn) && (
         <Notice tone="warning" message={t('columns.missingNotice')} />
       )}
       {rowCount === 0 && <Notice tone="warning" message={t('noRows')} />}
+      <QuestionsCard flow={flow} disabled={isLocked} />
+      {categories.length > 0 && (
+        <CategoriesCard
+          categories={categories}
+          settings={upload.categorySettings}
+          disabled={isLocked}
+          onChange={(categorySettings) => flow.changeOptions({ categorySettings })}
+        />
+      )}
       <ColumnsCard
         preview={preview}
-        hasHeader={upload.hasHeader}
         disabled={isLocked}
         onChooseColumn={flow.chooseColumn}
-        onChangeHasHeader={flow.setHasHeader}
+        onChooseHeaderRow={(headerRowNumber) =>
+          flow.changeLayout({ headerRowNumber, hasHeader: headerRowNumber !== null })
+        }
       />
       <ImportSummary result={preview} />
+      {updatedRows.length > 0 && (
+        <ExcerptCard
+          title={t('updatedRows')}
+          icon="swap-horizontal-outline"
+          items={updatedRows}
+          keyExtractor={getRowKey}
+          RowComponent={UpdatedRow}
+        />
+      )}
       {rows.length > 0 && (
         <ExcerptCard
           title={t('previewRows')}

@@ -6,9 +6,10 @@ import { LIMITS } from '../../../../domain/limits';
 import { useImportFile, usePreviewImport } from '../../../../hooks/imports';
 import { useAdapters } from '../../../../hooks/runtime';
 
-// Android apps report a CSV file under any of these types.
+// Android apps report a CSV or vCard file under any of these types.
 const MIME_TYPES = [
   'text/*',
+  'text/vcard',
   'application/csv',
   'application/octet-stream',
   'application/vnd.ms-excel',
@@ -48,12 +49,21 @@ export function useImportFlow() {
       toast.showError(t('fileTooLarge'));
       return;
     }
-    requestPreview({ document, importType, hasHeader: true });
+    requestPreview({ document, importType });
+  }
+
+  function changeOptions(options) {
+    requestPreview({ ...draft.upload, ...options });
+  }
+
+  /** Drops the choices that refer to the previous sheet's or header's columns and rows. */
+  function changeLayout(options) {
+    const { document, importType, sheetName, branchId, categorySettings } = draft.upload;
+    requestPreview({ document, importType, sheetName, branchId, categorySettings, ...options });
   }
 
   function chooseColumn(field, columnIndex) {
-    const columnIndexes = assignColumn(draft.preview.fields, field, columnIndex);
-    requestPreview({ ...draft.upload, columnIndexes });
+    changeOptions({ columnIndexes: assignColumn(draft.preview.fields, field, columnIndex) });
   }
 
   function confirmImport() {
@@ -76,7 +86,8 @@ export function useImportFlow() {
     uploadedFraction,
     chooseFile,
     chooseColumn,
-    setHasHeader: (hasHeader) => requestPreview({ ...draft.upload, hasHeader }),
+    changeOptions,
+    changeLayout,
     confirmImport,
     retryRequest: importMutation.isError
       ? confirmImport
