@@ -230,8 +230,9 @@ describe('Send to POS', () => {
 
 describe('a barber', () => {
   function renderBarberQueue() {
+    const firstTicket = buildTicket();
     const ownTicket = buildTicket({ number: 2, name: 'Yoga', barberId: BARBER.id });
-    return renderQueue([buildTicket(), ownTicket], { role: 'barber' });
+    return renderQueue([firstTicket, ownTicket], { role: 'barber' });
   }
 
   test('has no actions', async () => {

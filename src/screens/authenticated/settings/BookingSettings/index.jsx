@@ -22,7 +22,7 @@ export function BookingSettingsScreen({ navigation }) {
   }
 
   return (
-    <AppScreen businessWide title={t('settingsTitle')}>
+    <AppScreen businessWide title={t('account:menu.BookingSettings.title')}>
       <ConflictNotice />
       <Notice message={t('hours.introduction')} />
       <SectionCard rows icon="time-outline" title={t('hours.title')}>
