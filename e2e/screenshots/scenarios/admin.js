@@ -29,7 +29,6 @@ const REPORTS = [
     steps: [tapButton('close'), tapFirstRow(/^Pangkas Senja/)],
   },
   { route: 'Export' },
-  { route: 'Pos', state: 'no-shift' },
 ];
 
 const SALES = [
@@ -40,7 +39,6 @@ const SALES = [
   { route: 'Reviews' },
   { route: 'ReviewDetail', steps: [tapFirstRow(/Rp\d/)] },
   { route: 'ReviewDetail', state: 'record', steps: [tapButton('sync:detail.record')] },
-  { route: 'Shift', state: 'closed' },
   { route: 'ShiftHistory' },
   { route: 'ShiftSummary', steps: [tapFirstRow(/\d\s?–\s?\d/)] },
 ];
@@ -95,4 +93,19 @@ const SETTINGS = [
   { route: 'Loyalty' },
 ];
 
-export const ADMIN_SCENARIO = [...REPORTS, ...SALES, ...TEAM, ...SETTINGS];
+/** Unlike Kemang, Denpasar shares no drawer, so the Admin has no shift there. */
+const NO_SHIFT = [
+  {
+    route: 'Pos',
+    state: 'no-shift',
+    steps: [
+      openRoute('BranchPicker'),
+      tapText('Denpasar'),
+      openRoute('Pos'),
+      waitForLabel('pos:noShift.title'),
+    ],
+  },
+  { route: 'Shift', state: 'closed' },
+];
+
+export const ADMIN_SCENARIO = [...REPORTS, ...SALES, ...TEAM, ...SETTINGS, ...NO_SHIFT];

@@ -48,7 +48,20 @@ export const COUNTER_SCENARIO = [
   { route: 'NoOperator', state: 'locked-out', steps: [enterPin('Agus', WRONG_PIN.repeat(5))] },
   { route: 'Pos', steps: [enterPin('Sari')] },
   { route: 'More' },
-  { route: 'Queue', state: 'barber', steps: [tapButton('counter:lock.action'), enterPin('Dimas')] },
+  {
+    route: 'Shift',
+    steps: [
+      tapButton('counter:lock.action'),
+      enterPin('Raka Pratama'),
+      waitForLabel('common:tabs.Shift'),
+      openRoute('Shift'),
+    ],
+  },
+  {
+    route: 'Queue',
+    state: 'barber',
+    steps: [openRoute('More'), tapButton('counter:lock.action'), enterPin('Dimas')],
+  },
   { route: 'Attendance' },
   {
     state: 'admin-sign-in',
