@@ -31,7 +31,7 @@ export async function deactivateOperator(step) {
   await runActions(step, device, [confirmSale, reconnect, goOffline]);
   await device.unlock(shop.counter.partTimeCashierId);
   await shop.api.patch(staffPath, { active: false });
-  await runActions(step, device, [confirmSale, payExpense, reconnect]);
+  await runActions(step, device, [confirmSale, payExpense, addTicket, reconnect]);
   await shop.api.patch(staffPath, { active: true });
   await shop.api.put(`${staffPath}/pin`, { pin: PIN });
   await runActions(step, device, [reconnect, changeOperator]);

@@ -6,7 +6,7 @@ import { canWorkInBranch } from '../../src/domain/team/staffBranches';
 import { createSequentialId } from './builders';
 import { createErrorResponse, HttpResponse } from './http';
 
-const ROUTES_WITHOUT_OPERATOR = ['GET /sync', 'POST /reviews'];
+const ROUTES_WITHOUT_OPERATOR = ['GET /sync', 'POST /reviews', 'POST /queue'];
 
 const getDeviceToken = (device) => `device-${device.id}`;
 

@@ -36,7 +36,8 @@ class CounterAccess(Enum):
 
 # Regular expressions for "METHOD /path".
 REQUEST_PATTERNS = {
-    CounterAccess.DEVICE: ("GET /sync", "POST /reviews"),
+    # A ticket has no author, and its customer still waits after its operator is deactivated.
+    CounterAccess.DEVICE: ("GET /sync", "POST /reviews", "POST /queue"),
     CounterAccess.QUEUE: (r"\w+ /queue(/.+)?", "POST /bookings/arrivals"),
     CounterAccess.ANY_OPERATOR: (r"\w+ /attendance(/.+)?",),
     CounterAccess.SELLING_OPERATOR: (

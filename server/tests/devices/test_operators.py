@@ -1,6 +1,6 @@
 from klimis.roles import Role
 from klimis.staff.models import Staff
-from tests.support import attendance, reviews, sales
+from tests.support import attendance, queue, reviews, sales
 from tests.support.responses import get_error, list_all_items
 
 
@@ -80,6 +80,18 @@ def test_deactivated_operators_sale_is_recorded_from_review(
 
     assert review["errorCode"] == "author_inactive"
     assert reviews.record_sale_review(admin, review)["cashierId"] == str(cashier.id)
+
+
+def test_deactivated_operators_ticket_is_stored(shop, admin, cashier, operator):
+    deactivate_staff(admin, cashier)
+
+    assert queue.post_ticket(operator, shop.branch).status_code == 201
+
+
+def test_counter_adds_no_ticket_to_another_branch(shop, admin, counter):
+    response = queue.post_ticket(counter.select_operator(admin), shop.add_branch())
+
+    assert get_error(response) == (403, "branch_forbidden")
 
 
 def test_review_of_a_stored_sale_is_resolved_at_once(

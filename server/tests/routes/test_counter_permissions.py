@@ -8,7 +8,7 @@ from tests.routes.test_permissions import BRANCH_READ_ROUTES, READ_ROUTES, list_
 from tests.routes.test_tenant_isolation import TENANT_TABLES
 from tests.routes.valid_requests import ROUTE_CASES, build_valid_request
 
-DEVICE_ROUTES = ("GET /sync", "POST /reviews")
+DEVICE_ROUTES = ("GET /sync", "POST /reviews", "POST /queue")
 OPERATOR_ROUTES = [
     route for route, case in ROUTE_CASES.items() if case.statuses and route not in DEVICE_ROUTES
 ]
@@ -62,7 +62,7 @@ def assert_status(request):
 
 
 @pytest.mark.parametrize("route", DEVICE_ROUTES)
-def test_counter_syncs_and_uploads_reviews_without_an_operator(assert_status, route):
+def test_device_route_needs_no_operator(assert_status, route):
     assert_status(route, "counter", get_status(route, "cashier"))
 
 
