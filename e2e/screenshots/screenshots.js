@@ -42,5 +42,6 @@ for (const [scenarioName, captures] of Object.entries(SCENARIOS)) {
         expect.soft(await listUncapturedRoutes(page), 'routes without a capture').toEqual([]);
       });
     }
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
   });
 }

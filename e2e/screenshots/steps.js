@@ -6,6 +6,7 @@ import { expect } from '@playwright/test';
 
 import demoAccounts from '../../dev/demo-accounts.json';
 import { fillField, getButton, getText } from '../support/app';
+import { createShop } from '../support/shop';
 
 export function signInWith({ email, password }) {
   return ({ page }) =>
@@ -17,6 +18,32 @@ export function signInWith({ email, password }) {
 
 export function signInToDemo(role) {
   return signInWith(demoAccounts.find((account) => account.role === role));
+}
+
+export function waitForTabs() {
+  return ({ page }) => page.getByRole('tablist').waitFor();
+}
+
+/** The demo Admin has two branches, and chooses Kemang. */
+export function signInAsDemoAdmin() {
+  return async (app) => {
+    await signInToDemo('admin')(app);
+    await tapText('Kemang')(app);
+    await waitForTabs()(app);
+  };
+}
+
+/** Signs in as the Admin of the shop that `arrangeShop` returns. Later steps get it as `shop`. */
+export function signInToNewShop(arrangeShop = createShop) {
+  return async (app) => {
+    app.shop = await arrangeShop();
+    await signInWith(app.shop.admin)(app);
+    await waitForTabs()(app);
+  };
+}
+
+export function syncNow() {
+  return ({ page }) => page.evaluate(() => globalThis.klimisDev.runtime.syncEngine.syncNow());
 }
 
 /** Opens a tab or a stacked screen in its initial state, and closes every other screen. */
@@ -91,6 +118,19 @@ export function chooseCsvFile(name, lines) {
 export function setNetwork(switches) {
   return ({ page }) =>
     page.evaluate((values) => globalThis.klimisDev.network.setSwitches(values), switches);
+}
+
+/** Adds the fields that `getChanges(body)` returns to each response of `GET pathname`. */
+export function changeResponses(pathname, getChanges) {
+  return ({ page }) =>
+    page.route(
+      (url) => url.pathname === pathname,
+      async (route) => {
+        const response = await route.fetch();
+        const body = await response.json();
+        await route.fulfill({ response, json: { ...body, ...getChanges(body) } });
+      },
+    );
 }
 
 /** Sets fields of a stand-in, such as the `errorCode` of `printer` or `location`. */

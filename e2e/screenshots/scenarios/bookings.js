@@ -13,11 +13,12 @@ import {
   scrollToEnd,
   setNetwork,
   signInToDemo,
-  signInWith,
+  signInToNewShop,
   tapButton,
   tapFirstRow,
   tapLabel,
   tapText,
+  waitForTabs,
 } from '../steps';
 
 function tapRadio(name) {
@@ -36,7 +37,7 @@ export const BOOKINGS_SCENARIO = [
   {
     route: 'Queue',
     state: 'day',
-    steps: [signInToDemo('cashier'), tapLabel('common:tabs.Queue'), showBookings, tapTomorrow],
+    steps: [signInToDemo('cashier'), waitForTabs(), openRoute('Queue'), showBookings, tapTomorrow],
   },
   { route: 'BookingForm', state: 'customer', steps: [tapButton('bookings:actions.book')] },
   {
@@ -52,7 +53,7 @@ export const BOOKINGS_SCENARIO = [
 ];
 
 /** Creates a shop that is open now, whatever the time, with bookings in its next free times. */
-async function signInToOpenShop(app) {
+async function arrangeOpenShop() {
   const shop = await createShop();
   const { admin, branch, barber, secondBarber, haircut } = shop;
   const fade = await addService(shop, { name: 'Skin fade', price: 65_000, durationMin: 45 });
@@ -75,12 +76,11 @@ async function signInToOpenShop(app) {
     const values = { name, barberId, customerId: customer.id, serviceIds: [serviceId] };
     await admin.api.post('/bookings', { ...values, ...items[slotIndex], branchId: branch.id });
   }
-  await signInWith(admin)(app);
-  await app.page.getByRole('tab').first().waitFor();
+  return shop;
 }
 
 export const BOOKING_CHANGES_SCENARIO = [
-  { route: 'Queue', state: 'now', steps: [signInToOpenShop, openRoute('Queue')] },
+  { route: 'Queue', state: 'now', steps: [signInToNewShop(arrangeOpenShop), openRoute('Queue')] },
   { route: 'BookingDetail', steps: [tapText('Fajar Nugroho')] },
   { route: 'BookingDetail', state: 'offline', steps: [setNetwork({ isOffline: true })] },
   {

@@ -5,7 +5,7 @@ import {
   fillInput,
   openRoute,
   scrollToEnd,
-  signInWith,
+  signInToNewShop,
   tapButton,
   tapFirstRow,
   tapLabel,
@@ -20,7 +20,7 @@ async function payBarber({ admin, barber }, date) {
 }
 
 /** Arranges a paid-out sale in a closed shift, and an open shift with an advance. */
-async function signInToShop(app) {
+async function arrangeShop() {
   const shop = await createShop();
   const { admin, cashier, barber, haircut } = shop;
   const product = { type: 'product', durationMin: 0, commissionPct: 10, trackStock: true };
@@ -49,16 +49,16 @@ async function signInToShop(app) {
     staffId: barber.id,
     amount: 50_000,
   });
-  app.paramsByRoute = {
+  const paramsByRoute = {
     TransactionDetail: { transactionId: sale.id },
     ShiftSummary: { shiftId: shift.id },
     PayslipDetail: { payslipId: draft.id },
     MyPay: { staffId: barber.id },
   };
-  await signInWith(admin)(app);
+  return { ...shop, paramsByRoute };
 }
 
-const openRecord = (route) => (app) => openRoute(route, app.paramsByRoute[route])(app);
+const openRecord = (route) => (app) => openRoute(route, app.shop.paramsByRoute[route])(app);
 
 function chooseAction(name) {
   return [
@@ -69,7 +69,7 @@ function chooseAction(name) {
 }
 
 export const CORRECTIONS_SCENARIO = [
-  { route: 'Reports', steps: [signInToShop] },
+  { route: 'Reports', steps: [signInToNewShop(arrangeShop)] },
   {
     route: 'TransactionDetail',
     state: 'actions',

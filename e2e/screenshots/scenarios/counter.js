@@ -1,30 +1,24 @@
 /** A counter device: the demo shop's, and one from its setup until after it is revoked. */
 import demoCounter from '../../../dev/demo-counter.json';
 import { typePin, unlockCounter } from '../../support/counter';
-import { createShop } from '../../support/shop';
 import {
   fillInput,
   openRoute,
   scrollToEnd,
   setNetwork,
   signInToDemo,
+  signInToNewShop,
   signInWith,
   tapButton,
   tapText,
   waitForLabel,
+  waitForTabs,
 } from '../steps';
 
 const PIN = '2580';
 const WRONG_PIN = '0000';
 
-let shop;
-
-async function signInToNewShop(app) {
-  shop = await createShop();
-  await signInWith(shop.admin)(app);
-}
-
-async function revokeDevice() {
+async function revokeDevice({ shop }) {
   const [device] = (await shop.admin.api.get('/devices')).items;
   await shop.admin.api.delete(`/devices/${device.id}`);
 }
@@ -53,7 +47,7 @@ export const COUNTER_SCENARIO = [
     steps: [
       tapButton('counter:lock.action'),
       enterPin('Raka Pratama'),
-      waitForLabel('common:tabs.Shift'),
+      waitForTabs(),
       openRoute('Shift'),
     ],
   },
@@ -69,7 +63,7 @@ export const COUNTER_SCENARIO = [
   },
   {
     route: 'Devices',
-    steps: [signInToDemo('admin'), waitForLabel('reports:views.sales'), openRoute('Devices')],
+    steps: [signInToDemo('admin'), waitForTabs(), openRoute('Devices')],
   },
   { route: 'DeviceForm', steps: [tapText(demoCounter.name)] },
   { route: 'DeviceForm', state: 'remove', steps: [tapButton('counter:revoke.action')] },
@@ -79,7 +73,7 @@ export const COUNTER_SETUP_SCENARIO = [
   {
     route: 'Devices',
     state: 'empty',
-    steps: [signInToNewShop, waitForLabel('reports:views.sales'), openRoute('Devices')],
+    steps: [signInToNewShop(), openRoute('Devices')],
   },
   { route: 'CounterSetup', steps: [tapButton('counter:devices.useThisDevice')] },
   {
@@ -106,7 +100,7 @@ export const COUNTER_SETUP_SCENARIO = [
     steps: [
       tapButton('counter:setup.confirm'),
       enterPin('Sari', PIN),
-      waitForLabel('common:tabs.Shift'),
+      waitForTabs(),
       setNetwork({ isOffline: true }),
       openRoute('Shift'),
       fillInput('shifts:drawer.openingCash', '100000'),
@@ -119,10 +113,6 @@ export const COUNTER_SETUP_SCENARIO = [
   {
     route: 'SyncStatus',
     state: 'counter-entries',
-    steps: [
-      (app) => signInWith(shop.admin)(app),
-      waitForLabel('reports:views.sales'),
-      openRoute('SyncStatus'),
-    ],
+    steps: [(app) => signInWith(app.shop.admin)(app), waitForTabs(), openRoute('SyncStatus')],
   },
 ];

@@ -5,6 +5,7 @@ import {
   openRoute,
   scrollToEnd,
   setNetwork,
+  signInToNewShop,
   signInWith,
   tapButton,
   tapFirstRow,
@@ -18,7 +19,7 @@ function buildCurrentHours() {
   return { opensAt: formatHour(-6), closesAt: formatHour(4) };
 }
 
-async function arrangeShop(app) {
+async function arrangeShop() {
   const shop = await createShop();
   const { admin, branch, barber, secondBarber, haircut } = shop;
   const fade = await addService(shop, { name: 'Skin fade', price: 65_000, durationMin: 45 });
@@ -44,7 +45,7 @@ async function arrangeShop(app) {
   await admin.api.patch('/business', { sharesNotesWithBarbers: true });
   await openShift({ cashier: admin, branch });
   const url = await publishBranch(shop, { ...buildCurrentHours(), address: 'Jl. Kemang Raya 12' });
-  app.shop = { ...shop, url, addTicket, calledTicket, waitingTicket };
+  return { ...shop, url, addTicket, calledTicket, waitingTicket };
 }
 
 function signInAs(role) {
@@ -71,7 +72,7 @@ function submitBooking(phone) {
 const capturePage = (state, ...steps) => ({ isPage: true, state, steps });
 
 export const CUSTOMER_PAGES_SCENARIO = [
-  { route: 'Pos', steps: [arrangeShop, (app) => signInWith(app.shop.admin)(app)] },
+  { route: 'Pos', steps: [signInToNewShop(arrangeShop)] },
   { route: 'Queue' },
   {
     route: 'Queue',

@@ -3,7 +3,7 @@ import { addService, openShift, recordSale, registerBusiness } from '../../suppo
 import {
   confirmPayment,
   scrollToEnd,
-  signInWith,
+  signInToNewShop,
   tapButton,
   tapFirstRow,
   tapLabel,
@@ -22,7 +22,7 @@ function addBarbers({ admin, branch }) {
   );
 }
 
-async function signInToExtremeShop(app) {
+async function arrangeShop() {
   const business = await registerBusiness();
   const { admin, branch } = business;
   await admin.api.patch('/business', { name: BUSINESS_NAME });
@@ -39,11 +39,11 @@ async function signInToExtremeShop(app) {
   });
   const shop = { branch, cashier: admin, barber };
   await recordSale(shop, { shift: await openShift(shop, 0), service, customerId: customer.id });
-  await signInWith(admin)(app);
+  return business;
 }
 
 export const EXTREME_CONTENT_SCENARIO = [
-  { route: 'Pos', state: 'empty-cart', steps: [signInToExtremeShop] },
+  { route: 'Pos', state: 'empty-cart', steps: [signInToNewShop(arrangeShop)] },
   { route: 'QueueTicketForm' },
   { route: 'Queue' },
   {
@@ -62,6 +62,7 @@ export const EXTREME_CONTENT_SCENARIO = [
   { route: 'Shift' },
   { route: 'CloseShift', steps: [tapButton('shifts:close.title')] },
   { route: 'Reports' },
+  { route: 'Reports', state: 'sales', steps: [tapLabel('reports:views.sales')] },
   { route: 'Reports', state: 'end', steps: [scrollToEnd()] },
   { route: 'Transactions' },
   { route: 'TransactionDetail', steps: [tapFirstRow(/Rp\d/)] },

@@ -5,7 +5,7 @@ import {
   openRoute,
   scrollToEnd,
   setNetwork,
-  signInWith,
+  signInToNewShop,
   tapButton,
   tapFirstRow,
   tapLabel,
@@ -18,7 +18,7 @@ const DISCARD_STEPS = [
   tapButton('common:discard.confirm'),
 ];
 
-async function signInToShop(app) {
+async function arrangeShop() {
   const shop = await createShop();
   const { admin } = shop;
   await admin.api.patch('/business', {
@@ -32,17 +32,19 @@ async function signInToShop(app) {
     periodFrom: '2025-03-01',
     periodTo: '2025-03-31',
   });
-  await signInWith(admin)(app);
-  await tapFirstRow(/^Haircut, /)(app);
-  await openRoute('PayslipDetail', { payslipId: payslip.id })(app);
+  return { ...shop, payslip };
 }
+
+const openPayslip = (app) => openRoute('PayslipDetail', { payslipId: app.shop.payslip.id })(app);
 
 export const FORMS_SCENARIO = [
   {
     route: 'PayslipDetail',
     state: 'earlier-attempt-saved',
     steps: [
-      signInToShop,
+      signInToNewShop(arrangeShop),
+      tapFirstRow(/^Haircut, /),
+      openPayslip,
       tapButton('common:add'),
       fillInput('payroll:adjustment.label', 'Seragam'),
       fillInput('payroll:adjustment.amount', '500000'),

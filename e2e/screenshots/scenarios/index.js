@@ -3,10 +3,10 @@ import { ADMIN_SCENARIO } from './admin';
 import { BARBER_SCENARIO } from './barber';
 import { BOOKING_CHANGES_SCENARIO, BOOKINGS_SCENARIO } from './bookings';
 import { CASHIER_SCENARIO } from './cashier';
+import { CHECKOUT_SCENARIO } from './checkout';
 import { CORRECTIONS_SCENARIO } from './corrections';
 import { COUNTER_SCENARIO, COUNTER_SETUP_SCENARIO } from './counter';
 import { CUSTOMER_PAGES_SCENARIO } from './customerPages';
-import { ADMIN_FIXES_SCENARIO, CASHIER_FIXES_SCENARIO } from './everydayFixes';
 import { EXTREME_CONTENT_SCENARIO } from './extremeContent';
 import { FAULT_SCENARIO } from './faults';
 import { FORMS_SCENARIO } from './forms';
@@ -14,10 +14,12 @@ import { GUEST_SCENARIO } from './guest';
 import { IMPORT_SCENARIO } from './imports';
 import { LATE_SHIFT_SCENARIO } from './lateShifts';
 import { NEW_BUSINESS_SCENARIO } from './newBusiness';
+import { OVERNIGHT_SCENARIO } from './overnight';
 import { OWNER_SCENARIO, REASONS_SCENARIO } from './owner';
 import { PAY_SCENARIO } from './pay';
 import { PRICES_SCENARIO, TERMS_SCENARIO } from './prices';
 import { PROFIT_SCENARIO } from './profit';
+import { RECORDS_SCENARIO } from './records';
 import { REVIEW_SCENARIO } from './reviews';
 import { RESTORE_SCENARIO } from './restore';
 import { SHARED_DRAWER_SCENARIO } from './sharedDrawer';
@@ -30,12 +32,13 @@ export const SCENARIOS = {
   guest: GUEST_SCENARIO,
   account: ACCOUNT_SCENARIO,
   cashier: CASHIER_SCENARIO,
-  'cashier-fixes': CASHIER_FIXES_SCENARIO,
-  'admin-fixes': ADMIN_FIXES_SCENARIO,
+  checkout: CHECKOUT_SCENARIO,
+  overnight: OVERNIGHT_SCENARIO,
   barber: BARBER_SCENARIO,
   bookings: BOOKINGS_SCENARIO,
   'booking-changes': BOOKING_CHANGES_SCENARIO,
   admin: ADMIN_SCENARIO,
+  records: RECORDS_SCENARIO,
   'owner-today': OWNER_SCENARIO,
   'owner-reasons': REASONS_SCENARIO,
   'customer-pages': CUSTOMER_PAGES_SCENARIO,

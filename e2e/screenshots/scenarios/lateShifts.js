@@ -4,7 +4,14 @@ import { randomUUID } from 'node:crypto';
 import { subHours } from 'date-fns/subHours';
 
 import { addService, createShop, recordSale } from '../../support/shop';
-import { openRoute, scrollToEnd, signInWith, tapButton, tapFirstRow, tapLabel } from '../steps';
+import {
+  openRoute,
+  scrollToEnd,
+  signInToNewShop,
+  tapButton,
+  tapFirstRow,
+  tapLabel,
+} from '../steps';
 
 const getPastTime = (hourCount) => subHours(new Date(), hourCount).toISOString();
 
@@ -69,16 +76,16 @@ async function addRecountedShift(shop) {
   await uploadEntry(shop, 'sale', buildHaircutSale(31));
 }
 
-async function signInToShop(app) {
+async function arrangeShop() {
   const shop = await createShop();
   await openPastShift(shop, { openedAt: getPastTime(62), closedAt: getPastTime(54) });
   await addRecountedShift(shop);
   await addAdjustedShift(shop);
-  await signInWith(shop.admin)(app);
+  return shop;
 }
 
 export const LATE_SHIFT_SCENARIO = [
-  { route: 'Reports', steps: [signInToShop] },
+  { route: 'Reports', steps: [signInToNewShop(arrangeShop)] },
   { route: 'ShiftHistory' },
   { route: 'ShiftSummary', state: 'adjusted', steps: [tapFirstRow(/Rp180.000/)] },
   { route: 'ShiftSummary', state: 'movement', steps: [tapFirstRow(/Water/)] },

@@ -5,7 +5,7 @@ import {
   confirmPayment,
   fillInput,
   openRoute,
-  signInWith,
+  signInToNewShop,
   tapButton,
   tapFirstRow,
   tapLabel,
@@ -37,13 +37,8 @@ const CUSTOMER_FILE = [
   'Eko Saputra,12,0',
 ];
 
-async function signInToNewBusiness(app) {
-  const { admin } = await registerBusiness();
-  await signInWith(admin)(app);
-}
-
 export const NEW_BUSINESS_SCENARIO = [
-  { route: 'Pos', state: 'setup', steps: [signInToNewBusiness] },
+  { route: 'Pos', state: 'setup', steps: [signInToNewShop(registerBusiness)] },
   ...LIST_ROUTES.map((route) => ({ route, state: 'empty' })),
   {
     route: 'ServiceForm',

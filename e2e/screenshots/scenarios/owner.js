@@ -8,15 +8,16 @@ import {
   fillInput,
   openRoute,
   scrollToEnd,
-  signInToDemo,
-  signInWith,
+  signInAsDemoAdmin,
+  signInToNewShop,
+  syncNow,
   tapButton,
   tapFirstRow,
   tapLabel,
   tapText,
 } from '../steps';
 
-async function signInToShop(app) {
+async function arrangeShop() {
   const shop = await createShop();
   const sellingShop = { ...shop, cashier: shop.admin };
   await recordSale(sellingShop, { shift: await openShift(sellingShop, 200_000) });
@@ -27,11 +28,10 @@ async function signInToShop(app) {
     barberId: shop.barber.id,
     startsNow: true,
   });
-  app.shop = shop;
-  await signInWith(shop.admin)(app);
+  return shop;
 }
 
-async function addAbsentCustomers({ page, shop }) {
+async function addAbsentCustomers({ shop }) {
   const { api } = shop.cashier;
   const createdAt = subDays(new Date(), 45);
   const opening = { id: randomUUID(), branchId: shop.branch.id, openingCash: 0 };
@@ -43,11 +43,10 @@ async function addAbsentCustomers({ page, shop }) {
     await recordSale(shop, { shift, createdAt, customerId: customer.id });
   }
   await api.post(`/customers/${andi.id}/messages`);
-  await page.evaluate(() => globalThis.klimisDev.runtime.syncEngine.syncNow());
 }
 
 export const OWNER_SCENARIO = [
-  { route: 'Reports', state: 'today', steps: [signInToDemo('admin'), tapText('Kemang')] },
+  { route: 'Reports', state: 'today', steps: [signInAsDemoAdmin()] },
   { route: 'Reports', state: 'today-end', steps: [scrollToEnd()] },
   { route: 'Reports', state: 'branch', steps: [tapText('Denpasar')] },
   { route: 'Activity', state: 'flags', steps: [tapButton('close'), tapButton('activity:seeAll')] },
@@ -77,7 +76,7 @@ export const REASONS_SCENARIO = [
     route: 'Cart',
     state: 'discount-reason',
     steps: [
-      signInToShop,
+      signInToNewShop(arrangeShop),
       tapFirstRow(/^Haircut, /),
       openRoute('Cart'),
       tapLabel('pos:discount.title'),
@@ -108,6 +107,7 @@ export const REASONS_SCENARIO = [
     state: 'not-seen',
     steps: [
       addAbsentCustomers,
+      syncNow(),
       openRoute('Customers'),
       tapLabel('customers:filters.absent', { dayCount: 30 }),
     ],

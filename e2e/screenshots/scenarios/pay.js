@@ -5,7 +5,7 @@ import {
   openRoute,
   scrollToEnd,
   setNetwork,
-  signInWith,
+  signInToNewShop,
   tapButton,
   tapFirstRow,
   tapLabel,
@@ -70,21 +70,20 @@ async function arrangePayslips(shop, shift) {
   };
 }
 
-async function signInToShop(app) {
+async function arrangeShop() {
   const members = await createShop();
   const shop = { ...members, cashier: members.admin };
   const shift = await openShift(shop, 400_000);
   await arrangeWages(shop, shift);
-  app.pay = await arrangePayslips(shop, shift);
-  await signInWith(shop.admin)(app);
+  return { ...shop, ...(await arrangePayslips(shop, shift)) };
 }
 
-const openPay = (app) => openRoute('MyPay', { staffId: app.pay.staffId })(app);
+const openPay = (app) => openRoute('MyPay', { staffId: app.shop.staffId })(app);
 const openDraft = (name) => (app) =>
-  openRoute('PayslipDetail', { payslipId: app.pay[name].id })(app);
+  openRoute('PayslipDetail', { payslipId: app.shop[name].id })(app);
 
 export const PAY_SCENARIO = [
-  { route: 'Reports', steps: [signInToShop] },
+  { route: 'Reports', steps: [signInToNewShop(arrangeShop)] },
   { route: 'MyPay', steps: [openPay] },
   { route: 'MyPay', state: 'voided-sale', steps: [tapFirstRow(/B1-/)] },
   {

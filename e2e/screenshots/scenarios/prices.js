@@ -2,6 +2,7 @@ import {
   fillInput,
   openRoute,
   scrollToEnd,
+  signInAsDemoAdmin,
   signInToDemo,
   tapButton,
   tapFirstRow,
@@ -9,18 +10,12 @@ import {
   tapText,
 } from '../steps';
 
-export const SIGN_IN_AS_ADMIN = [
-  signInToDemo('admin'),
-  tapText('Kemang'),
-  ({ page }) => page.getByRole('tablist').waitFor(),
-];
-
 /** Fills a cart, and sells nothing. */
 export const PRICES_SCENARIO = [
   {
     route: 'Pos',
     state: 'senior',
-    steps: [signInToDemo('cashier'), openRoute('Pos'), tapText('Rizky')],
+    steps: [signInToDemo('cashier'), tapText('Rizky')],
   },
   {
     route: 'Pos',
@@ -43,7 +38,7 @@ export const TERMS_SCENARIO = [
   {
     route: 'Services',
     state: 'terms',
-    steps: [...SIGN_IN_AS_ADMIN, openRoute('Services')],
+    steps: [signInAsDemoAdmin(), openRoute('Services')],
   },
   { route: 'ServiceForm', state: 'rupiah', steps: [tapText('Buzz cut')] },
   {

@@ -1,5 +1,11 @@
-import { openRoute, scrollToEnd, tapButton, tapFirstRow, tapLabel } from '../steps';
-import { SIGN_IN_AS_ADMIN } from './prices';
+import {
+  openRoute,
+  scrollToEnd,
+  signInAsDemoAdmin,
+  tapButton,
+  tapFirstRow,
+  tapLabel,
+} from '../steps';
 
 const openLine = (line) => (app) =>
   tapFirstRow(new RegExp(`^${app.t(`profit:lines.${line}`)}: `))(app);
@@ -10,7 +16,7 @@ export const PROFIT_SCENARIO = [
   {
     route: 'Reports',
     state: 'profit',
-    steps: [...SIGN_IN_AS_ADMIN, openRoute('Reports'), tapLabel('reports:views.profit')],
+    steps: [signInAsDemoAdmin(), tapLabel('reports:views.profit')],
   },
   { route: 'Reports', state: 'profit-end', steps: [scrollToEnd()] },
   { route: 'Reports', state: 'team-pay', steps: [openLine('teamPayTotal')] },

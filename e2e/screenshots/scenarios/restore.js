@@ -1,14 +1,21 @@
 /** What an Admin sees after a restore from a backup, and the sync states around a rejection. */
-import { API_URL } from '../../support/addresses';
-import { createShop } from '../../support/shop';
-import { openRoute, scrollToEnd, setNetwork, signInWith, tapButton, waitForLabel } from '../steps';
+import {
+  changeResponses,
+  openRoute,
+  scrollToEnd,
+  setNetwork,
+  signInToNewShop,
+  syncNow,
+  tapButton,
+  waitForLabel,
+} from '../steps';
 
 const HOUR_MS = 3_600_000;
-
-async function signInToNewShop(app) {
-  const { admin } = await createShop();
-  await signInWith(admin)(app);
-}
+const RESTORE = {
+  id: crypto.randomUUID(),
+  backupAt: new Date(Date.now() - 9 * HOUR_MS),
+  restoredAt: new Date(Date.now() - HOUR_MS),
+};
 
 function addCustomer({ page }) {
   return page.evaluate(() =>
@@ -17,29 +24,13 @@ function addCustomer({ page }) {
 }
 
 /** Other scenarios share the database, so the restore is only added to this page's responses. */
-async function reportRestore({ page }) {
-  const restore = {
-    id: crypto.randomUUID(),
-    backupAt: new Date(Date.now() - 9 * HOUR_MS),
-    restoredAt: new Date(Date.now() - HOUR_MS),
-  };
-  await page.route(`${API_URL}/sync*`, async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, json: { ...(await response.json()), restores: [restore] } });
-  });
-  await page.evaluate(() => globalThis.klimisDev.runtime.syncEngine.syncNow());
-}
+const reportRestore = changeResponses('/sync', () => ({ restores: [RESTORE] }));
 
 export const RESTORE_SCENARIO = [
   {
     route: 'SyncStatus',
     state: 'nothing-to-send',
-    steps: [
-      signInToNewShop,
-      waitForLabel('activity:noFlags.title'),
-      setNetwork({ isOffline: true }),
-      openRoute('SyncStatus'),
-    ],
+    steps: [signInToNewShop(), setNetwork({ isOffline: true }), openRoute('SyncStatus')],
   },
   {
     route: 'More',
@@ -52,7 +43,7 @@ export const RESTORE_SCENARIO = [
       tapButton('account:signOut.action'),
     ],
   },
-  { route: 'Queue', state: 'restored', steps: [reportRestore, openRoute('Queue')] },
+  { route: 'Queue', state: 'restored', steps: [reportRestore, syncNow(), openRoute('Queue')] },
   { route: 'SyncStatus', state: 'restored' },
   { route: 'SyncStatus', state: 'restored-end', steps: [scrollToEnd()] },
 ];

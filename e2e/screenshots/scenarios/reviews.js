@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { addService, openShift, recordSale, registerBusiness } from '../../support/shop';
-import { signInWith, tapButton, tapFirstRow, tapLabel, waitForLabel } from '../steps';
+import { signInToNewShop, tapButton, tapFirstRow, tapLabel, waitForLabel } from '../steps';
 
 function uploadReview({ admin, branch }, entryType, payload) {
   const id = randomUUID();
@@ -33,7 +33,7 @@ async function uploadLateEntries(shop, { shift, ticket }) {
   await uploadReview(shop, 'create_customer', { name: 'Fajar', phone: '12' });
 }
 
-async function signInToShopWithReviews(app) {
+async function arrangeShop() {
   const business = await registerBusiness();
   const { admin, branch } = business;
   const barber = await admin.api.post('/staff', { name: 'Dimas', branchIds: [branch.id] });
@@ -46,11 +46,11 @@ async function signInToShopWithReviews(app) {
   await recordSale(shop, { shift });
   await admin.api.post('/shifts/close', { shiftId: shift.id, countedCash: 200_000 });
   await uploadLateEntries(shop, { shift, ticket });
-  await signInWith(admin)(app);
+  return shop;
 }
 
 export const REVIEW_SCENARIO = [
-  { route: 'Reports', steps: [signInToShopWithReviews] },
+  { route: 'Reports', steps: [signInToNewShop(arrangeShop)] },
   { route: 'Transactions', state: 'old-price' },
   { route: 'TransactionDetail', state: 'old-price', steps: [tapFirstRow(/Rp\d/)] },
   { route: 'Reviews' },

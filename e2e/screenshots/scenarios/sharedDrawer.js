@@ -8,7 +8,7 @@ import {
   openRoute,
   scrollToEnd,
   setNetwork,
-  signInWith,
+  signInToNewShop,
   tapButton,
   tapFirstRow,
   tapLabel,
@@ -29,7 +29,7 @@ async function startTicket({ cashier, branch, barber }, name, services) {
   await cashier.api.patch(`/queue/${ticket.id}`, { status: 'in_service' });
 }
 
-async function signInToShop(app) {
+async function arrangeShop() {
   const shop = await createShop();
   const branchId = shop.branch.id;
   await shop.admin.api.patch(`/branches/${branchId}`, { ...POSITION, sharedDrawer: true });
@@ -52,15 +52,10 @@ async function signInToShop(app) {
     ...POSITION,
     createdAt,
   });
-  await signInWith(shop.admin)(app);
+  return shop;
 }
 
-async function openBranchForm(app) {
-  const branchId = await app.page.evaluate(
-    () => globalThis.klimisDev.runtime.sessionStore.getState().activeBranchId,
-  );
-  await openRoute('BranchForm', { branchId })(app);
-}
+const openBranchForm = (app) => openRoute('BranchForm', { branchId: app.shop.branch.id })(app);
 
 function moveToBranch({ page }) {
   return page.evaluate(
@@ -73,7 +68,7 @@ const sendFirstTicket = (app) =>
   tapFirstRow(new RegExp(`^${app.t('queue:actions.sendToPos')}`))(app);
 
 export const SHARED_DRAWER_SCENARIO = [
-  { route: 'Pos', steps: [signInToShop] },
+  { route: 'Reports', steps: [signInToNewShop(arrangeShop)] },
   {
     route: 'Queue',
     state: 'bill-choice',
