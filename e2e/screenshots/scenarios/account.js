@@ -86,7 +86,7 @@ export const ACCOUNT_SCENARIO = [
     state: 'deletion-cancelled',
     steps: [({ page }) => page.getByRole('button').tap()],
   },
-  { isPage: true, state: 'invalid-link', steps: [openCancellationLink] },
+  { isPage: true, state: 'invalid-link', steps: [({ page }) => page.goto(page.url())] },
   { isPage: true, state: 'privacy', steps: [openPage('/privacy')] },
   { isPage: true, state: 'account-deletion', steps: [openPage('/account-deletion')] },
 ];
