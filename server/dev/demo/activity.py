@@ -2,7 +2,7 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from dev.demo.impersonation import impersonate_staff
 from dev.demo.sales import add_payment
@@ -55,8 +55,10 @@ def raise_product_price(shop: DemoShop, changed_at: datetime) -> None:
 
 
 def dismiss_old_flags(shop: DemoShop, now: datetime) -> None:
+    """Leave only the flags of the open shifts, as an owner who checks every evening would."""
+    first_opening = select(func.min(Shift.opened_at)).where(Shift.status == ShiftStatus.OPEN)
     query = select(ActivityFlag.id).where(
-        IS_FLAG_OPEN, ActivityFlag.created_at < now - timedelta(days=5)
+        IS_FLAG_OPEN, ActivityFlag.created_at < first_opening.scalar_subquery()
     )
     with impersonate_staff(shop.session, shop.admin, now) as context:
         for flag_id in context.session.scalars(query).all():
