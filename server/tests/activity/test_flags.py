@@ -7,7 +7,26 @@ from klimis.clock import get_current_time
 from tests.support import corrections, payroll, reviews
 from tests.support.activity import get_changes, list_flag_types, list_flags, serve_ticket
 from tests.support.queue import add_ticket
-from tests.support.sales import backdate_shift, build_line, record_cash_movement, void_sale
+from tests.support.sales import (
+    backdate_shift,
+    build_line,
+    close_shift,
+    open_shift,
+    record_cash_movement,
+    void_sale,
+)
+
+
+def test_ordinary_day_raises_no_flag(shop, cashier, barber, shift, create_sale):
+    ticket = add_ticket(cashier, shop.branch, barberId=barber.id, startsNow=True)
+    create_sale(queueTicketIds=[ticket["id"]])
+    create_sale(manualDiscount=10_000, total=40_000)
+    record_cash_movement(cashier, shift, amount=20_000)
+    close_shift(cashier, shift, counted_cash=170_000, leftCash=100_000)
+
+    open_shift(cashier, shop.branch, opening_cash=100_000)
+
+    assert list_flags(shop) == []
 
 
 def test_ticket_finished_without_a_sale_is_flagged(shop, cashier):
