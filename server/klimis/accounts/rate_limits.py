@@ -3,7 +3,7 @@
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from hashlib import sha256
 from math import ceil
 
@@ -15,6 +15,17 @@ from klimis.accounts.errors import RateLimitError
 from klimis.accounts.models import RateLimitEvent
 from klimis.clock import get_current_time
 from klimis.errors import ApiError
+
+
+def require_count_below(
+    max_count: int, expiry_times: Sequence[datetime], error_class: type[RateLimitError]
+) -> None:
+    """Each of `expiry_times` is when one event stops counting."""
+    if len(expiry_times) >= max_count:
+        delay = min(expiry_times) - get_current_time()
+        raise error_class(
+            max_count=max_count, retry_after_minutes=ceil(delay / timedelta(minutes=1))
+        )
 
 
 @dataclass(frozen=True)
@@ -37,11 +48,7 @@ class RateLimit:
                 RateLimitEvent.key_hash == self.key_hash, RateLimitEvent.expires_at > now
             )
         ).all()
-        if len(expiry_times) >= self.max_count:
-            raise self.error_class(
-                max_count=self.max_count,
-                retry_after_minutes=ceil((min(expiry_times) - now) / timedelta(minutes=1)),
-            )
+        require_count_below(self.max_count, expiry_times, self.error_class)
 
     def record_event(self, session: Session) -> RateLimitEvent:
         delete_expired_events(session)

@@ -1,3 +1,5 @@
+from dataclasses import dataclass
+
 from klimis.accounts.errors import RateLimitError
 from klimis.errors import ConflictError
 
@@ -8,6 +10,13 @@ class PageNotFoundError(Exception):
 
 class OnlineBookingClosedError(ConflictError):
     code = "online_booking_closed"
+
+
+@dataclass
+class OnlineBookingTooLongError(ConflictError):
+    code = "online_booking_too_long"
+
+    max_hours: int
 
 
 class TooManyVisitorBookingsError(RateLimitError):

@@ -8,12 +8,13 @@ from pydantic import AfterValidator, Field
 from sqlalchemy import select
 from sqlalchemy.orm import Session, sessionmaker
 
-from klimis.accounts.rate_limits import RateLimit, consume_capacity
-from klimis.bookings.availability import SlotRequest, find_slot
+from klimis.accounts.rate_limits import RateLimit, consume_capacity, require_count_below
+from klimis.bookings.availability import SlotRequest, calculate_duration, find_slot
 from klimis.bookings.errors import SlotUnavailableError
 from klimis.bookings.models import Booking, BookingStatus
 from klimis.bookings.schemas import BookingCreate, BookingUpdate, Instant, ServiceIds
 from klimis.bookings.service import create_booking, update_booking
+from klimis.branches.models import Branch
 from klimis.clock import get_current_time
 from klimis.customers.schemas import OptionalPhone
 from klimis.database.changes import lock_business
@@ -21,6 +22,7 @@ from klimis.errors import ApiError
 from klimis.http.client import Client
 from klimis.pages.errors import (
     OnlineBookingClosedError,
+    OnlineBookingTooLongError,
     PageNotFoundError,
     TooManyBranchBookingsError,
     TooManyVisitorBookingsError,
@@ -32,6 +34,8 @@ LIMIT_WINDOW = timedelta(days=1)
 MAX_PHONE_BOOKING_COUNT = 3
 MAX_ADDRESS_BOOKING_COUNT = 10
 MAX_BRANCH_BOOKING_COUNT = 100
+MAX_BRANCH_SUBMISSION_COUNT = 1_000
+MAX_BOOKING_HOURS = 4
 
 
 class BookingSubmission(ApiModel):
@@ -49,18 +53,47 @@ class BookingSubmission(ApiModel):
         return uuid5(self.nonce, self.model_dump_json())
 
 
-def list_limits(branch_id: UUID, submission: BookingSubmission, client: Client) -> list[RateLimit]:
+def list_limits(branch_id: UUID, client: Client) -> list[RateLimit]:
+    """These limits also count the bookings that have been cancelled."""
     key = f"booking {branch_id}"
-    max_counts = {f"{key} {submission.phone}": MAX_PHONE_BOOKING_COUNT}
-    if client.is_remote:
-        max_counts[f"{key} {client.address}"] = MAX_ADDRESS_BOOKING_COUNT
-    return [
-        RateLimit(key, MAX_BRANCH_BOOKING_COUNT, LIMIT_WINDOW, TooManyBranchBookingsError),
-        *(
-            RateLimit(visitor_key, max_count, LIMIT_WINDOW, TooManyVisitorBookingsError)
-            for visitor_key, max_count in max_counts.items()
-        ),
-    ]
+    branch_limit = RateLimit(
+        key, MAX_BRANCH_SUBMISSION_COUNT, LIMIT_WINDOW, TooManyBranchBookingsError
+    )
+    address_limit = RateLimit(
+        f"{key} {client.address}",
+        MAX_ADDRESS_BOOKING_COUNT,
+        LIMIT_WINDOW,
+        TooManyVisitorBookingsError,
+    )
+    return [branch_limit, address_limit] if client.is_remote else [branch_limit]
+
+
+def require_booking_capacity(session: Session, branch: Branch, phone: str | None) -> None:
+    """Ignore cancelled bookings, so that a shop lifts a block by cancelling a stranger's."""
+    window_start = get_current_time() - LIMIT_WINDOW
+    branch_query = select(Booking.created_at + LIMIT_WINDOW).where(
+        Booking.business_id == branch.business_id,
+        Booking.branch_id == branch.id,
+        Booking.public_token.is_not(None),
+        Booking.status != BookingStatus.CANCELLED,
+        Booking.created_at > window_start,
+        # Follows from the previous condition, and has an index.
+        Booking.ends_at > window_start,
+    )
+    phone_query = branch_query.where(Booking.phone == phone)
+    require_count_below(
+        MAX_BRANCH_BOOKING_COUNT, session.scalars(branch_query).all(), TooManyBranchBookingsError
+    )
+    require_count_below(
+        MAX_PHONE_BOOKING_COUNT, session.scalars(phone_query).all(), TooManyVisitorBookingsError
+    )
+
+
+def require_allowed_duration(context: VisitorContext, request: SlotRequest) -> None:
+    """Keep one booking from taking a barber's whole day. A single service can have any duration."""
+    is_too_long = calculate_duration(context, request) > timedelta(hours=MAX_BOOKING_HOURS)
+    if is_too_long and len(request.service_ids) > 1:
+        raise OnlineBookingTooLongError(max_hours=MAX_BOOKING_HOURS)
 
 
 def find_own_booking(context: VisitorContext, token: UUID) -> Booking | None:
@@ -83,12 +116,15 @@ def store_booking(
         if not branch.allows_online_booking:
             raise OnlineBookingClosedError
         request = SlotRequest(branch, submission.service_ids, submission.barber_id)
+        require_allowed_duration(context, request)
         find_slot(context, request, submission.starts_at)
 
     with session_factory.begin() as session:
         # A visitor has no access to the limits' table. A rejection below rolls the count back.
-        consume_capacity(session, list_limits(branch.id, submission, client))
+        consume_capacity(session, list_limits(branch.id, client))
         session.flush()
+        # The branch's limit stays locked, so no other visitor books between count and commit.
+        require_booking_capacity(session, branch, submission.phone)
         context = enter_visitor_context(session, slug, submission.token)
         lock_business(session, context.business_id, notify=False)
         if find_own_booking(context, submission.token):
