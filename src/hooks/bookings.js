@@ -117,6 +117,8 @@ export function useRecordArrival() {
   return ({ id, ticketId, startsAt, name, customerId, barberId, serviceIds }) =>
     createTicket({
       id: ticketId,
+      // Random, yet the same on every device, so the slip of a second arrival has a working link.
+      publicToken: ticketId,
       bookingId: id,
       bookedAt: startsAt,
       name,

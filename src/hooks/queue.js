@@ -16,8 +16,8 @@ export function useCreateTicket() {
   const { adapters, localRecordsStore, outboxActions } = useRuntime();
   return (values) =>
     outboxActions.enqueueEntry('create_ticket', {
-      ...values,
       publicToken: adapters.createId(),
+      ...values,
       queue: localRecordsStore.getState().queue,
     });
 }

@@ -46,6 +46,7 @@ def mark_arrived(context: RequestContext, booking: Booking) -> None:
         raise BookingCancelledError
     values = ArrivalCreate(
         id=booking.ticket_id,
+        public_token=booking.ticket_id,
         branch_id=booking.branch_id,
         name=booking.name,
         customer_id=booking.customer_id,

@@ -77,6 +77,16 @@ test("the ticket has the booking's ticket id, so that no device can create a sec
   expect(body.id).toBe(server.getRecords('bookings')[0].ticketId);
 });
 
+test("the ticket's link is the same whichever device records the arrival", async () => {
+  const { server, sync } = await renderQueue('11:00');
+
+  await pressButton('Arrived, Rudi');
+  await sync();
+
+  const [{ body }] = server.getRequests('POST /bookings/arrivals');
+  expect(body.publicToken).toBe(server.getRecords('bookings')[0].ticketId);
+});
+
 test("a tablet shows a booking in its barber's column", async () => {
   await renderQueue('11:15', { windowSize: { width: 1180, height: 820 } });
 
