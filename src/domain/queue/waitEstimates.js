@@ -27,7 +27,7 @@ export function getTicketDuration(ticket, services) {
   return serviceMinutes || DEFAULT_DURATION_MINUTES;
 }
 
-function getRemainingMinutes(ticket, services, now) {
+export function getRemainingMinutes(ticket, services, now) {
   const durationMinutes = getTicketDuration(ticket, services);
   if (ticket.status !== 'in_service') return durationMinutes;
   const elapsedMinutes = countElapsedMinutes(ticket.startedAt, now);

@@ -4,8 +4,11 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { Column, ListRow } from '../../../../components';
 import { countMinutesUntil } from '../../../../domain/elapsedTime';
+import { sumBy } from '../../../../domain/money';
 import { isBookingDue } from '../../../../domain/queue/bookings';
 import { filterByStatus, isTicketFinished } from '../../../../domain/queue/queue';
+import { getRemainingMinutes } from '../../../../domain/queue/waitEstimates';
+import { useServices } from '../../../../hooks/services';
 import { useBarbers, useStaffTones } from '../../../../hooks/staff';
 import { useDates } from '../../../../hooks/useDates';
 import { useNow } from '../../../../hooks/useNow';
@@ -29,11 +32,23 @@ function useFreeLabel(bookings) {
     : t('board.free');
 }
 
+/** Returns null unless one of `tickets` is in service. */
+function useBusyLabel(tickets) {
+  const { t } = useTranslation('queue');
+  const { formatDuration } = useDates();
+  const services = useServices();
+  const now = useNow();
+  const minutes = sumBy(filterByStatus(tickets, 'in_service'), (ticket) =>
+    getRemainingMinutes(ticket, services, now),
+  );
+  return minutes > 0 ? t('board.freeIn', { duration: formatDuration(minutes) }) : null;
+}
+
 function ColumnHeader({ barber, tickets, bookings }) {
   const { t } = useTranslation('queue');
   const freeLabel = useFreeLabel(bookings);
+  const busyLabel = useBusyLabel(tickets);
   const staffTones = useStaffTones();
-  const [ticketInService] = filterByStatus(tickets, 'in_service');
   const activeCount = tickets.filter((ticket) => !isTicketFinished(ticket)).length;
   const waitingLabel = t('board.waiting', { waitingCount: activeCount });
 
@@ -41,15 +56,12 @@ function ColumnHeader({ barber, tickets, bookings }) {
     return <ListRow icon="people-outline" title={t('anyBarber')} subtitle={waitingLabel} />;
   }
   const idleLabel = activeCount > 0 ? waitingLabel : freeLabel;
-  const subtitle = ticketInService
-    ? t('barberBusy', { number: ticketInService.number })
-    : idleLabel;
   return (
     <ListRow
       tone={staffTones[barber.id]}
       name={barber.name}
       title={barber.name}
-      subtitle={subtitle}
+      subtitle={busyLabel ?? idleLabel}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
+import { subMinutes } from 'date-fns/subMinutes';
 
 import { BARBER } from '../../../../test/builders';
 import { pressButton } from '../../../../test/interactions';
@@ -36,4 +37,15 @@ test('moves a started ticket to the column of the barber who takes it', async ()
   await pressButton(/Rizky/);
 
   expect(getColumn('Rizky').getByText('Yoga')).toBeOnTheScreen();
+});
+
+test.each([
+  [10, 'Free in ~20 min'],
+  [45, 'Free in ~5 min'],
+])('%i minutes into a 30-minute service, the column says "%s"', async (minutes, expected) => {
+  const startedAt = subMinutes(Date.now(), minutes).toISOString();
+
+  await renderBoard({ barberId: BARBER.id, status: 'in_service', serviceIds: [], startedAt });
+
+  expect(getColumn('Agus').getByText(expected)).toBeOnTheScreen();
 });
