@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { pickChangedFields } from '../domain/changes';
 import { canWorkInBranch } from '../domain/team/staffBranches';
+import { assignStaffTones } from '../domain/team/staffTones';
 import { compareNames } from '../domain/text';
 import { useActiveBranch } from './branches';
 import { useLocalRecords } from './records';
@@ -11,8 +12,6 @@ import { useSaveRecord } from './useSaveRecord';
 /** @typedef {import('../api/schema').components['schemas']['StaffRead']} Staff */
 /** @typedef {import('../api/schema').components['schemas']['StaffUpdate']} StaffValues */
 /** @typedef {import('../api/schema').components['schemas']['InvitationCreate']} InvitationValues */
-
-const STAFF_TONES = ['primary', 'warning', 'success', 'danger', 'info'];
 
 /**
  * A new staff member with an `email` is invited in the same request. An update ignores `email`.
@@ -57,12 +56,7 @@ export function useBarbers() {
 /** Returns each person's tone by staff id. It is the same on every screen and device. */
 export function useStaffTones() {
   const staffList = useStaffList();
-  return useMemo(() => {
-    const staffIds = staffList.map(({ id }) => id).sort();
-    return Object.fromEntries(
-      staffIds.map((id, index) => [id, STAFF_TONES[index % STAFF_TONES.length]]),
-    );
-  }, [staffList]);
+  return useMemo(() => assignStaffTones(staffList), [staffList]);
 }
 
 export function useStaffName(staffId) {

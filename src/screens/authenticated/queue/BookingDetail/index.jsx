@@ -12,6 +12,7 @@ import { useBusiness } from '../../../../hooks/business';
 import { useResolvedCustomer } from '../../../../hooks/customers';
 import { useQueueTickets } from '../../../../hooks/queue';
 import { usePermission } from '../../../../hooks/session';
+import { useStaffTones } from '../../../../hooks/staff';
 import { useIsOnline } from '../../../../hooks/sync';
 import { useDates } from '../../../../hooks/useDates';
 import { useNow } from '../../../../hooks/useNow';
@@ -24,6 +25,7 @@ function DetailsCard({ booking, labels, note }) {
   const { t } = useTranslation('bookings');
   const { formatDuration } = useDates();
   const ticket = useQueueTickets().find(({ id }) => id === booking.ticketId);
+  const staffTones = useStaffTones();
 
   return (
     <Card rows>
@@ -41,6 +43,7 @@ function DetailsCard({ booking, labels, note }) {
       />
       <ListRow
         name={labels.barberName}
+        tone={staffTones[booking.barberId]}
         title={labels.barberName}
         subtitle={t('common:roles.barber')}
       />

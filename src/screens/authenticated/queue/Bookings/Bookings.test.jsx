@@ -1,4 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   buildBookingAt,
@@ -25,6 +26,8 @@ function buildSaturdayBranch(...periods) {
   return { ...OPEN_BRANCH, openingHours };
 }
 
+const getAvatar = (initials) => screen.getByText(initials, { includeHiddenElements: true });
+
 function listGapTimes() {
   const gaps = screen.queryAllByLabelText(/^Book Agus at/);
   return gaps.map((gap) => gap.props.accessibilityLabel.slice(-5));
@@ -40,6 +43,17 @@ test("shows a booking in its barber's column", async () => {
   await renderDay({ bookings: [buildBookingAt('11:30', { barberId: SECOND_BARBER.id })] });
 
   expect(within(screen.getByLabelText('Rizky')).getByText('Rudi')).toBeOnTheScreen();
+});
+
+test('a barber has the same color in the calendar and on the queue board', async () => {
+  const otherBranchBarber = { ...SECOND_BARBER, id: '0', branchIds: [] };
+  const staff = [ADMIN, CASHIER, BARBER, otherBranchBarber];
+  await renderDay({ staff }, { windowSize: { width: 1180, height: 820 } });
+  const { color } = StyleSheet.flatten(getAvatar('A').props.style);
+
+  await pressControl('radio', 'Now');
+
+  expect(getAvatar('A')).toHaveStyle({ color });
 });
 
 test("labels the times with the branch's zone", async () => {

@@ -6,6 +6,7 @@ import { Card, IconTile, Row, Text } from '../../../../components';
 import { getWeekday } from '../../../../domain/dates';
 import { listHours } from '../../../../domain/queue/dayGrid';
 import { formatTimeZone } from '../../../../domain/timeZones';
+import { useStaffTones } from '../../../../hooks/staff';
 import { useDates } from '../../../../hooks/useDates';
 import { useNow } from '../../../../hooks/useNow';
 import { BarberColumn } from './BarberColumn';
@@ -13,9 +14,6 @@ import { getOffset, HOUR_HEIGHT, TIME_AXIS_WIDTH, useStyles } from './styles';
 
 // On a phone this cuts off the third column, which shows that the grid scrolls sideways.
 const MIN_COLUMN_WIDTH = 116;
-const BARBER_TONES = ['warning', 'success', 'primary', 'info'];
-
-const getTone = (index) => BARBER_TONES[index % BARBER_TONES.length];
 
 function AxisLabel({ style, children }) {
   return (
@@ -52,6 +50,7 @@ export function DayGrid({ day, barbers, onGapPress }) {
   const headerRef = useRef(null);
   const bodyRef = useRef(null);
   const [gridWidth, setGridWidth] = useState(0);
+  const staffTones = useStaffTones();
   const width = Math.max(MIN_COLUMN_WIDTH, (gridWidth - TIME_AXIS_WIDTH) / barbers.length);
   const showsNow = day.range.start <= now && now < day.range.end;
   const nowOffset = getOffset(now, day.range);
@@ -78,12 +77,12 @@ export function DayGrid({ day, barbers, onGapPress }) {
           scrollEnabled={false}
           showsHorizontalScrollIndicator={false}
         >
-          {barbers.map((barber, index) => (
+          {barbers.map((barber) => (
             <ColumnHeader
               key={barber.id}
               barber={barber}
               date={day.date}
-              tone={getTone(index)}
+              tone={staffTones[barber.id]}
               width={width}
             />
           ))}
@@ -99,12 +98,12 @@ export function DayGrid({ day, barbers, onGapPress }) {
             ))}
           </View>
           <ScrollView horizontal bounces={false} scrollEventThrottle={16} onScroll={scrollHeader}>
-            {barbers.map((barber, index) => (
+            {barbers.map((barber) => (
               <BarberColumn
                 key={barber.id}
                 barber={barber}
                 day={day}
-                tone={getTone(index)}
+                tone={staffTones[barber.id]}
                 width={width}
                 now={now}
                 onGapPress={onGapPress}

@@ -4,7 +4,7 @@ import { ConfirmDialog, OptionSheet } from '../../../../components';
 import { filterByStatus } from '../../../../domain/queue/queue';
 import { useChangeTicket, useQueueTickets } from '../../../../hooks/queue';
 import { usePermission } from '../../../../hooks/session';
-import { useBarbers } from '../../../../hooks/staff';
+import { useBarbers, useStaffTones } from '../../../../hooks/staff';
 import { BarberTicketSheet } from './BarberTicketSheet';
 import { ShareTicketSheet } from './ShareTicketSheet';
 import { useReasonSuggestions } from '../../../../hooks/useReasonSuggestions';
@@ -13,12 +13,13 @@ import { ACTIONS } from './ticketStatuses';
 
 function useBarberOptions() {
   const { t } = useTranslation('queue');
+  const staffTones = useStaffTones();
   const ticketsInService = filterByStatus(useQueueTickets(), 'in_service');
 
   return useBarbers().map(({ id, name }) => {
     const ticket = ticketsInService.find(({ barberId }) => barberId === id);
     const subtitle = ticket ? t('barberBusy', { number: ticket.number }) : t('barberFree');
-    return { value: id, label: name, name, subtitle };
+    return { value: id, label: name, name, tone: staffTones[id], subtitle };
   });
 }
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AmountRow, Divider, IconTile, Row, SectionCard, Text } from '../../../../components';
 import { formatNumber } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
+import { useStaffTones } from '../../../../hooks/staff';
 import { formatReceiptCount } from './formatReceiptCount';
 
 function LossRow({ label, count, amount }) {
@@ -18,6 +19,7 @@ function LossRow({ label, count, amount }) {
 
 export function CashierLossesCard({ cashiers }) {
   const { t } = useTranslation('reports');
+  const staffTones = useStaffTones();
 
   return (
     <SectionCard title={t('cashiers.title')} icon="alert-circle-outline">
@@ -25,7 +27,7 @@ export function CashierLossesCard({ cashiers }) {
         <Fragment key={cashier.cashierId}>
           {index > 0 && <Divider />}
           <Row>
-            <IconTile name={cashier.name} size={32} />
+            <IconTile name={cashier.name} tone={staffTones[cashier.cashierId]} size={32} />
             <Text flex variant="label">
               {cashier.name}
             </Text>

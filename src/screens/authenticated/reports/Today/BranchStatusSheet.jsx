@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Card, ListRow, Notice, SectionLabel, Sheet, StatTiles } from '../../../../components';
 import { formatNumber, formatRupiah } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
+import { useStaffTones } from '../../../../hooks/staff';
 import { formatReceiptCount } from '../Reports/formatReceiptCount';
 import { useBranchTime } from '../shared/useBranchTime';
 
 export function BranchStatusSheet({ status, onClose }) {
   const { t } = useTranslation('reports');
   const { formatMoment } = useBranchTime(status.branchId);
+  const staffTones = useStaffTones();
   const sales = [formatRupiah(status.salesTotal), formatReceiptCount(status.transactionCount, t)];
 
   return (
@@ -33,6 +35,7 @@ export function BranchStatusSheet({ status, onClose }) {
           <ListRow
             key={staffId}
             name={name}
+            tone={staffTones[staffId]}
             title={name}
             subtitle={t('today.since', { time: formatMoment(clockIn) })}
           />

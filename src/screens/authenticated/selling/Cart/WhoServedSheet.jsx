@@ -4,7 +4,7 @@ import { OptionSheet } from '../../../../components';
 import { findFirstBarberId, getLineBarbers } from '../../../../domain/selling/cart';
 import { describeLines } from '../../../../domain/selling/transactions';
 import { useCart, useCartActions } from '../../../../hooks/cart';
-import { useBarbers, useStaffName } from '../../../../hooks/staff';
+import { useBarbers, useStaffName, useStaffTones } from '../../../../hooks/staff';
 
 /** Asks whether the selected barber, who has no line, replaces a barber who has. */
 export function WhoServedSheet({ onAnswered, onClose }) {
@@ -12,11 +12,13 @@ export function WhoServedSheet({ onAnswered, onClose }) {
   const { barberId, lines } = useCart();
   const { replaceBarber, selectBarber } = useCartActions();
   const name = useStaffName(barberId);
+  const staffTones = useStaffTones();
   const creditedBarbers = getLineBarbers(lines, useBarbers());
   const creditedNames = creditedBarbers.map((barber) => barber.name).join(', ');
   const replaceOptions = creditedBarbers.map((barber) => ({
     value: barber.id,
     name,
+    tone: staffTones[barberId],
     label: name,
     subtitle: t('whoServed.replace', {
       items: describeLines(lines.filter((line) => line.barberId === barber.id)),
@@ -26,6 +28,7 @@ export function WhoServedSheet({ onAnswered, onClose }) {
   const keepOption = {
     value: null,
     name: creditedNames,
+    tone: staffTones[findFirstBarberId(lines)],
     label: creditedNames,
     subtitle: t('whoServed.keep'),
   };

@@ -6,7 +6,7 @@ import { ListRow, Notice, OptionSheet, SectionCard } from '../../../../component
 import { formatRupiah } from '../../../../domain/money';
 import { describeLines } from '../../../../domain/selling/transactions';
 import { useServices } from '../../../../hooks/services';
-import { useBranchBarbers } from '../../../../hooks/staff';
+import { useBranchBarbers, useStaffTones } from '../../../../hooks/staff';
 import { SaleFormScreen } from '../shared/SaleFormScreen';
 import { useSubmitCorrection } from './useSubmitCorrection';
 
@@ -14,16 +14,22 @@ import { useSubmitCorrection } from './useSubmitCorrection';
 function BarberRow({ title, barbers, recorded, barberId = recorded.id, isOptional, onSelect }) {
   const { t } = useTranslation('corrections');
   const [isChoosing, setIsChoosing] = useState(false);
+  const staffTones = useStaffTones();
   const getName = (id) =>
     [recorded, ...barbers].find((barber) => barber.id === id)?.name ?? t('barber.none');
-  const options = barbers.map(({ id, name }) => ({ value: id, label: name, name }));
+  const options = barbers.map(({ id, name }) => ({
+    value: id,
+    label: name,
+    name,
+    tone: staffTones[id],
+  }));
   const noBarberOption = { value: null, label: t('barber.none'), icon: 'remove', tone: 'neutral' };
   const name = getName(barberId);
 
   return (
     <>
       <ListRow
-        {...(barberId ? { name } : { icon: 'remove', tone: 'neutral' })}
+        {...(barberId ? { name, tone: staffTones[barberId] } : { icon: 'remove', tone: 'neutral' })}
         title={title}
         subtitle={
           barberId === recorded.id

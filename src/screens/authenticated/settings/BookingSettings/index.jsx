@@ -6,12 +6,13 @@ import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { formatWeekday } from '../../../../domain/dates';
 import { compareNames } from '../../../../domain/text';
 import { useAvailableBranches } from '../../../../hooks/branches';
-import { useStaffList } from '../../../../hooks/staff';
+import { useStaffList, useStaffTones } from '../../../../hooks/staff';
 import { OpeningHoursRow } from '../shared/OpeningHoursRow';
 
 export function BookingSettingsScreen({ navigation }) {
   const { t, i18n } = useTranslation('bookings');
   const branches = useAvailableBranches();
+  const staffTones = useStaffTones();
   const barbers = useStaffList()
     .filter((staff) => staff.active && staff.performsServices)
     .sort(compareNames);
@@ -36,6 +37,7 @@ export function BookingSettingsScreen({ navigation }) {
             <ListRow
               key={barber.id}
               name={barber.name}
+              tone={staffTones[barber.id]}
               title={barber.name}
               subtitle={describeDaysOff(barber)}
               onPress={() => navigation.navigate('StaffSchedule', { staffId: barber.id })}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, SectionCard, Text } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import { compareNames } from '../../../../domain/text';
-import { useStaffList } from '../../../../hooks/staff';
+import { useStaffList, useStaffTones } from '../../../../hooks/staff';
 import { calculateBarberExample, setBarberTerms } from './barberTerms';
 import { BarberTermsSheet } from './BarberTermsSheet';
 
@@ -15,6 +15,7 @@ export function BarberTermsCard({ control }) {
   const values = useWatch({ control });
   const { field } = useController({ control, name: 'barberPrices' });
   const [editedBarber, setEditedBarber] = useState(null);
+  const staffTones = useStaffTones();
   const hasOwnTerms = (staff) => field.value.some(({ staffId }) => staffId === staff.id);
   const barbers = useStaffList()
     .filter((staff) => (staff.active && staff.performsServices) || hasOwnTerms(staff))
@@ -26,6 +27,7 @@ export function BarberTermsCard({ control }) {
       <ListRow
         key={barber.id}
         name={barber.name}
+        tone={staffTones[barber.id]}
         title={barber.name}
         subtitle={t('barberTerms.earns', { amount: formatRupiah(commission) })}
         value={formatRupiah(price)}

@@ -13,6 +13,7 @@ import {
 } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
+import { useStaffTones } from '../../../../hooks/staff';
 import { useStyles } from './styles';
 
 function describeWage(wage, t) {
@@ -30,11 +31,12 @@ function describeWage(wage, t) {
 function WageCheckbox({ wage, isSelected, onPress }) {
   const { t } = useTranslation('payroll');
   const styles = useStyles();
+  const staffTones = useStaffTones();
 
   return (
     <Touchable role="checkbox" aria-checked={isSelected} style={styles.checkbox} onPress={onPress}>
       <Row gap="md">
-        <IconTile name={wage.name} size={40} />
+        <IconTile name={wage.name} tone={staffTones[wage.staffId]} size={40} />
         <Column flex gap="none">
           <Row wrap style={styles.heading}>
             <Text variant="label" style={styles.name}>
@@ -58,6 +60,7 @@ function WageCheckbox({ wage, isSelected, onPress }) {
 
 export function WageCard({ wage, onChange }) {
   const { t } = useTranslation('payroll');
+  const staffTones = useStaffTones();
   const { name, optionalTopUp } = wage;
   const isSelected = wage.payoutAmount > 0;
 
@@ -70,7 +73,12 @@ export function WageCard({ wage, onChange }) {
           onPress={() => onChange({ isSkipped: isSelected, maxAmount: null })}
         />
       ) : (
-        <ListRow name={name} title={name} subtitle={describeWage(wage, t)} />
+        <ListRow
+          name={name}
+          tone={staffTones[wage.staffId]}
+          title={name}
+          subtitle={describeWage(wage, t)}
+        />
       )}
       {optionalTopUp > 0 && (
         <SwitchRow

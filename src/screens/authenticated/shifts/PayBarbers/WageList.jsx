@@ -5,7 +5,7 @@ import { Button, Card, Column, ListRow, Notice, Text, useToast } from '../../../
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { formatRupiah, sumBy } from '../../../../domain/money';
 import { compareNames, joinDetails } from '../../../../domain/text';
-import { useBarbers, useStaffList } from '../../../../hooks/staff';
+import { useBarbers, useStaffList, useStaffTones } from '../../../../hooks/staff';
 import { useIsOnline, usePullToRefresh } from '../../../../hooks/sync';
 import { useDates } from '../../../../hooks/useDates';
 import { AmountsSheet } from './AmountsSheet';
@@ -39,6 +39,7 @@ export function WageList({ shift, onContinue }) {
   const staffList = useStaffList();
   const payment = useWagePayment(shift);
   const [isEditing, setIsEditing] = useState(false);
+  const staffTones = useStaffTones();
   const wages = payment.wages
     .map((wage) => ({ ...wage, name: staffList.find(({ id }) => id === wage.staffId).name }))
     .sort(compareNames);
@@ -96,7 +97,13 @@ export function WageList({ shift, onContinue }) {
       {otherBarbers.length > 0 && (
         <Card rows>
           {otherBarbers.map(({ id, name }) => (
-            <ListRow key={id} name={name} title={name} subtitle={t('wages.paidByPayslip')} />
+            <ListRow
+              key={id}
+              name={name}
+              tone={staffTones[id]}
+              title={name}
+              subtitle={t('wages.paidByPayslip')}
+            />
           ))}
         </Card>
       )}

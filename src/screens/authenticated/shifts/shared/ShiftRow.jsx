@@ -7,6 +7,7 @@ import { describeCashDifference } from '../../../../domain/shifts/shiftFigures';
 import { classifyCashDifference, getAdjustedSummary } from '../../../../domain/shifts/shiftSummary';
 import { joinDetails } from '../../../../domain/text';
 import { useRecordBranch } from '../../../../hooks/branches';
+import { useStaffTones } from '../../../../hooks/staff';
 import { useDates } from '../../../../hooks/useDates';
 import { ShiftStatusPill } from './ShiftStatusPill';
 import { DIFFERENCE_TONES } from './shiftStyles';
@@ -35,6 +36,7 @@ export function ShiftRow({ shift, showBranch }) {
   const { formatTimeRange } = useDates();
   const branch = useRecordBranch(shift.branchId);
   const openingLabel = useOpeningLabel(shift);
+  const staffTones = useStaffTones();
   const name = shift.isShared ? t('shared.title') : shift.cashierName;
   const summary = getAdjustedSummary(shift);
   const closingText = summary && describeClosing(shift.summary, summary, t);
@@ -45,6 +47,7 @@ export function ShiftRow({ shift, showBranch }) {
   return (
     <ListRow
       name={name}
+      tone={shift.isShared ? 'info' : staffTones[shift.cashierId]}
       icon={shift.isShared ? 'people-outline' : undefined}
       title={joinDetails([name, showBranch && branch.name])}
       subtitle={closingText ? `${period}\n${closingText}` : period}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ListRow, SectionCard, Text, useToast } from '../../../../components';
 import { ConfirmedAction } from '../../../../containers/forms/ConfirmedAction';
 import { formatRupiah } from '../../../../domain/money';
+import { useStaffTones } from '../../../../hooks/staff';
 import { useIsOnline, useOutboxActions } from '../../../../hooks/sync';
 
 /** The unsent entries of a revoked counter. `groups` has one item for each operator. */
@@ -11,6 +12,7 @@ export function CounterEntriesCard({ groups, canUpload }) {
   const toast = useToast();
   const isOnline = useIsOnline();
   const { sendEntriesToReview, uploadCounterEntries } = useOutboxActions();
+  const staffTones = useStaffTones();
 
   function uploadEntries() {
     return uploadCounterEntries().then(() => toast.showSuccess(t('upload.done')), toast.showError);
@@ -27,6 +29,7 @@ export function CounterEntriesCard({ groups, canUpload }) {
         <ListRow
           key={group.staffId}
           name={group.name}
+          tone={staffTones[group.staffId]}
           title={group.name}
           subtitle={t('sync:banner.pendingEntries', group)}
           value={formatRupiah(group.salesTotal)}

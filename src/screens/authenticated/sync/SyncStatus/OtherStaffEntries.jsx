@@ -10,6 +10,7 @@ import {
   useToast,
 } from '../../../../components';
 import { formatRupiah, sumBy } from '../../../../domain/money';
+import { useStaffTones } from '../../../../hooks/staff';
 import { useIsOnline, useOutboxActions } from '../../../../hooks/sync';
 import { CounterEntriesCard } from './CounterEntriesCard';
 
@@ -33,6 +34,7 @@ export function OtherStaffEntries({ entries, canSendToReview }) {
   const isOnline = useIsOnline();
   const { sendEntriesToReview } = useOutboxActions();
   const [selectedGroup, setSelectedGroup] = useState(null);
+  const staffTones = useStaffTones();
   const counterGroups = groupByStaff(entries.filter((entry) => entry.deviceId));
   const personalGroups = groupByStaff(entries.filter((entry) => !entry.deviceId));
 
@@ -50,6 +52,7 @@ export function OtherStaffEntries({ entries, canSendToReview }) {
         <SectionCard key={group.staffId} title={t('otherStaff.title')} icon="people-outline">
           <ListRow
             name={group.name}
+            tone={staffTones[group.staffId]}
             title={group.name}
             subtitle={t('banner.pendingEntries', group)}
             value={formatRupiah(group.salesTotal)}

@@ -12,6 +12,7 @@ import {
 import { LIMITS } from '../../../../domain/limits';
 import { joinDetails } from '../../../../domain/text';
 import { useAttendanceRecords } from '../../../../hooks/attendance';
+import { useStaffTones } from '../../../../hooks/staff';
 import { useRecordDetails } from '../shared/AttendanceRecord/useRecordDetails';
 import { useStyles } from './styles';
 
@@ -19,6 +20,7 @@ function Person({ record, onPress }) {
   const { t } = useTranslation('attendance');
   const styles = useStyles();
   const { staffName, times } = useRecordDetails(record);
+  const staffTones = useStaffTones();
 
   return (
     <Touchable
@@ -31,7 +33,7 @@ function Person({ record, onPress }) {
       style={styles.person}
     >
       <Column gap="none" align="center">
-        <IconTile name={staffName} tone="success" />
+        <IconTile name={staffName} tone={staffTones[record.staffId]} />
         <Text variant="meta" weight="bold" color="title" numberOfLines={1} style={styles.name}>
           {staffName}
         </Text>

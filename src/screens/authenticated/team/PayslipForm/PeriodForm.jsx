@@ -5,6 +5,7 @@ import { Card, ListRow, Notice } from '../../../../components';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
 import { suggestPayPeriod } from '../../../../domain/team/payslip';
 import { useCreatePayslip } from '../../../../hooks/payroll';
+import { useStaffTones } from '../../../../hooks/staff';
 import { useDates } from '../../../../hooks/useDates';
 import { useSubmit } from '../../../../hooks/useSubmit';
 import { PeriodFields } from '../shared/PeriodFields';
@@ -14,6 +15,7 @@ export function PeriodForm({ payee, summary, onOpenDraft }) {
   const { t } = useTranslation('payroll');
   const dates = useDates();
   const createPayslip = useCreatePayslip();
+  const staffTones = useStaffTones();
   const { paidThrough, unpaidPeriods, draftId } = summary;
   const paidThroughKey = unpaidPeriods.length > 0 ? 'form.lastPaidDate' : 'form.paidThrough';
   const { from, to } = suggestPayPeriod(summary, dates.today);
@@ -43,6 +45,7 @@ export function PeriodForm({ payee, summary, onOpenDraft }) {
       <Card rows>
         <ListRow
           name={payee.name}
+          tone={staffTones[payee.id]}
           title={payee.name}
           subtitle={
             paidThrough

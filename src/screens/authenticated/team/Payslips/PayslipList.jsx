@@ -6,6 +6,7 @@ import { PagedDayList } from '../../../../containers/lists/PagedDayList';
 import { getMonthStart } from '../../../../domain/dates';
 import { formatRupiah } from '../../../../domain/money';
 import { PAYROLL_KEY, usePayslips } from '../../../../hooks/payroll';
+import { useStaffTones } from '../../../../hooks/staff';
 import { useDates } from '../../../../hooks/useDates';
 import { useRefetchAfterSync } from '../../../../hooks/useRefetchAfterSync';
 import { PayslipStatusPill } from '../shared/PayslipStatusPill';
@@ -15,11 +16,13 @@ export function PayslipList({ onCreate }) {
   const navigation = useNavigation();
   const dates = useDates();
   const query = usePayslips();
+  const staffTones = useStaffTones();
   useRefetchAfterSync(PAYROLL_KEY);
 
-  const renderPayslip = ({ id, staffName, periodFrom, periodTo, netPay, status }) => (
+  const renderPayslip = ({ id, staffId, staffName, periodFrom, periodTo, netPay, status }) => (
     <ListRow
       name={staffName}
+      tone={staffTones[staffId]}
       title={staffName}
       subtitle={dates.formatDateRange(periodFrom, periodTo)}
       value={netPay === null ? null : formatRupiah(netPay)}

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../../components';
 import { RecordSections } from '../../../../containers/lists/RecordSections';
 import { translateEnum } from '../../../../domain/enums';
-import { useStaffList } from '../../../../hooks/staff';
+import { useStaffList, useStaffTones } from '../../../../hooks/staff';
 
 export function TeamList() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const staffList = useStaffList();
+  const staffTones = useStaffTones();
 
   return (
     <RecordSections
@@ -21,6 +22,7 @@ export function TeamList() {
       renderRecord={({ id, name, role }) => (
         <ListRow
           name={name}
+          tone={staffTones[id]}
           title={name}
           subtitle={translateEnum(t, 'roles', role)}
           onPress={() => navigation.navigate('MyPay', { staffId: id })}

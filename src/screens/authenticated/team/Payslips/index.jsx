@@ -5,19 +5,20 @@ import { Button, OptionSheet, SegmentedControl } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { translateEnum } from '../../../../domain/enums';
 import { compareNames, joinDetails } from '../../../../domain/text';
-import { useStaffList } from '../../../../hooks/staff';
+import { useStaffList, useStaffTones } from '../../../../hooks/staff';
 import { PayslipList } from './PayslipList';
 import { TeamList } from './TeamList';
 
 const VIEWS = ['payslips', 'team'];
 
-function listPayeeOptions(staffList, t) {
+function listPayeeOptions(staffList, staffTones, t) {
   return [...staffList]
     .sort((first, second) => second.active - first.active || compareNames(first, second))
     .map(({ id, name, role, active }) => ({
       value: id,
       label: name,
       name,
+      tone: staffTones[id],
       subtitle: joinDetails([
         translateEnum(t, 'common:roles', role),
         !active && t('common:inactive'),
@@ -30,6 +31,7 @@ export function PayslipsScreen({ navigation }) {
   const staffList = useStaffList();
   const [view, setView] = useState('payslips');
   const [isChoosingPayee, setIsChoosingPayee] = useState(false);
+  const staffTones = useStaffTones();
   const choosePayee = () => setIsChoosingPayee(true);
 
   return (
@@ -57,7 +59,7 @@ export function PayslipsScreen({ navigation }) {
       <OptionSheet
         visible={isChoosingPayee}
         title={t('list.choosePayee')}
-        options={listPayeeOptions(staffList, t)}
+        options={listPayeeOptions(staffList, staffTones, t)}
         onSelect={(staffId) => navigation.navigate('PayslipForm', { staffId })}
         onClose={() => setIsChoosingPayee(false)}
       />

@@ -9,9 +9,9 @@ import { listAvailableBranches } from '../../../../domain/team/staffBranches';
 import { joinDetails } from '../../../../domain/text';
 import { useAvailableBranches } from '../../../../hooks/branches';
 import { useCurrentStaff } from '../../../../hooks/session';
+import { useStaffTones } from '../../../../hooks/staff';
 import { useNow } from '../../../../hooks/useNow';
 
-const ROLE_TONES = { admin: 'warning', cashier: 'success', barber: 'primary' };
 const STATUS_TONES = {
   current: 'primary',
   noBranch: 'warning',
@@ -32,6 +32,7 @@ function getStatus(staff, { currentStaffId, branchCount, now }) {
 
 export function StaffRow({ staff, onPress }) {
   const { t, i18n } = useTranslation('staff');
+  const staffTones = useStaffTones();
   const currentStaffId = useCurrentStaff().id;
   const now = useNow();
   const branches = listAvailableBranches(staff, useAvailableBranches());
@@ -43,7 +44,7 @@ export function StaffRow({ staff, onPress }) {
   return (
     <ListRow
       name={staff.name}
-      tone={staff.active ? ROLE_TONES[staff.role] : 'neutral'}
+      tone={staff.active ? staffTones[staff.id] : 'neutral'}
       title={staff.name}
       subtitle={joinDetails([
         !staff.active && translateEnum(t, 'common:roles', staff.role),

@@ -6,6 +6,7 @@ import { FormScreen } from '../../../../containers/forms/FormScreen';
 import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToast';
 import { suggestTeamPeriod } from '../../../../domain/team/payslip';
 import { useCreateTeamPayslips } from '../../../../hooks/payroll';
+import { useStaffTones } from '../../../../hooks/staff';
 import { useDates } from '../../../../hooks/useDates';
 import { useSubmit } from '../../../../hooks/useSubmit';
 import { PeriodFields } from '../shared/PeriodFields';
@@ -15,6 +16,7 @@ export function TeamPayslipsFormScreen({ navigation }) {
   const dates = useDates();
   const closeWithToast = useCloseWithToast();
   const createPayslips = useCreateTeamPayslips();
+  const staffTones = useStaffTones();
   const { from, to } = suggestTeamPeriod(dates.today);
   const form = useForm({ defaultValues: { periodFrom: from, periodTo: to } });
   const result = createPayslips.data;
@@ -44,10 +46,11 @@ export function TeamPayslipsFormScreen({ navigation }) {
       )}
       {result?.otherDrafts.length > 0 && (
         <SectionCard rows title={t('team.otherDrafts')} icon="document-text-outline">
-          {result.otherDrafts.map(({ id, staffName, periodFrom, periodTo }) => (
+          {result.otherDrafts.map(({ id, staffId, staffName, periodFrom, periodTo }) => (
             <ListRow
               key={id}
               name={staffName}
+              tone={staffTones[staffId]}
               title={staffName}
               subtitle={dates.formatDateRange(periodFrom, periodTo)}
               onPress={() => navigation.replace('PayslipDetail', { payslipId: id })}
