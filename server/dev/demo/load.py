@@ -7,9 +7,9 @@ from sqlalchemy import text
 from sqlalchemy.orm import Session
 
 from dev.demo.activity import fill_activity
+from dev.demo.bookings import add_bookings
 from dev.demo.costs import add_expenses, set_senior_terms
 from dev.demo.counter import create_counter
-from dev.demo.bookings import add_bookings
 from dev.demo.days import receive_stock, record_low_stock, replay_current_day, replay_past_day
 from dev.demo.payroll import create_current_draft, pay_past_months, start_daily_pay
 from dev.demo.queue import fill_queue

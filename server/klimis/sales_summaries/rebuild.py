@@ -4,7 +4,7 @@ from datetime import date
 from uuid import UUID
 
 from sqlalchemy import delete, insert, select, union
-from sqlalchemy.orm import Session, sessionmaker
+from sqlalchemy.orm import Session, lazyload, sessionmaker, subqueryload
 
 from klimis.database.changes import lock_business
 from klimis.sales_summaries.contributions import list_contributions
@@ -37,7 +37,13 @@ def list_business_dates(session: Session, *, business_id: UUID) -> list[date]:
 def rebuild_date(session: Session, *, business_id: UUID, business_date: date) -> None:
     date_key = {"business_id": business_id, "business_date": business_date}
     refunded_ids = select(Refund.transaction_id).filter_by(**date_key)
-    query = select(Transaction).filter_by(business_id=business_id)
+    # The default loader lists every sale's key, which PostgreSQL plans slowly for a whole date.
+    loaders = map(subqueryload, (Transaction.lines, Transaction.payments, Transaction.refunds))
+    query = (
+        select(Transaction)
+        .filter_by(business_id=business_id)
+        .options(*loaders, lazyload(Transaction.corrections))
+    )
     sales = {
         *session.scalars(query.filter_by(business_date=business_date)),
         *session.scalars(query.where(Transaction.id.in_(refunded_ids))),
