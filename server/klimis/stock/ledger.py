@@ -1,14 +1,14 @@
 """The only writer of stock levels, which keeps each level equal to the sum of its movements."""
 
 from collections.abc import Collection, Mapping, Sequence
-from dataclasses import asdict, dataclass, field
+from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import func, select
-from sqlalchemy.dialects.postgresql import insert
 
 from klimis.clock import get_current_time
+from klimis.database.bulk import build_bulk_insert
 from klimis.database.context import RequestContext
 from klimis.stock.models import StockLevel, StockMovement, StockReason
 
@@ -92,13 +92,12 @@ def insert_movements(
     created_at: datetime,
 ) -> None:
     shared_values = {
-        "business_id": context.business_id,
         "branch_id": branch_id,
         "staff_id": context.caller.staff_id,
         "created_at": created_at,
     }
-    movements = [shared_values | asdict(change) for change in changes]
-    context.session.execute(insert(StockMovement).values(movements))
+    movements = [shared_values | vars(change) for change in changes]
+    context.session.execute(build_bulk_insert(context, StockMovement, movements))
 
 
 def add_to_levels(
@@ -110,7 +109,7 @@ def add_to_levels(
 ) -> None:
     first_levels = [
         {
-            "business_id": context.business_id,
+            "id": uuid4(),
             "branch_id": branch_id,
             "service_id": change.service_id,
             "quantity": change.delta,
@@ -118,7 +117,7 @@ def add_to_levels(
         }
         for change in changes
     ]
-    statement = insert(StockLevel).values(first_levels)
+    statement = build_bulk_insert(context, StockLevel, first_levels)
     context.session.execute(
         statement.on_conflict_do_update(
             index_elements=["business_id", "branch_id", "service_id"],
