@@ -54,9 +54,9 @@ def update_customer(
 
 
 def delete_customer(context: RequestContext, *, customer_id: UUID) -> Customer:
-    """Archive a customer who has sales or points, and turn any other into a tombstone."""
+    """Archive a customer who has sales, visits or points, and turn any other into a tombstone."""
     customer = get_customer(context, customer_id=customer_id)
-    if customer.has_sales or customer.points_balance != 0:
+    if customer.has_sales or customer.visit_count > 0 or customer.points_balance != 0:
         customer.archived = True
     else:
         customer.deleted = True

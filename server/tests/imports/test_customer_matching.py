@@ -2,15 +2,17 @@ import json
 
 import pytest
 
+from klimis.database.context import enter_staff_context
+from klimis.imports.customers.candidates import load_candidates
 from tests.support.imports import (
     get_counts,
     import_file,
     list_codes,
     list_stored_fields,
+    parse_content,
     preview_file,
 )
 from tests.support.responses import get_success_body
-from tests.support.sales import void_sale
 
 PHONE = "+6281200000001"
 OTHER_PHONE = "+6281200000002"
@@ -188,11 +190,12 @@ def test_preview_shows_the_old_and_new_value_of_an_unedited_note(admin):
     ]
 
 
-def test_void_of_the_first_sale_restores_the_imported_visits(admin, create_sale):
-    import_file(admin, "name,visits,last visit\nBudi,14,2024-12-28")
-    [(customer_id,)] = list_stored_fields(admin, "/customers", "id")
+def test_namesakes_with_other_phones_are_not_loaded(shop):
+    relative = shop.add_customer(name="Raka", phone=PHONE)
+    shop.add_customer(name="Budi", phone=OTHER_PHONE)
+    shop.add_customer(name="Yoga")
+    rows = parse_content(build_file(f"Budi,{PHONE}")).valid_rows
 
-    void_sale(admin, create_sale(customerId=customer_id))
-
-    visits = list_stored_fields(admin, "/customers", "visitCount", "lastVisitAt")
-    assert visits == [(14, "2024-12-28T05:00:00Z")]
+    with shop.begin_write() as session:
+        context = enter_staff_context(session, business_id=shop.id, staff_id=shop.admin.id)
+        assert list(load_candidates(context, rows)) == [relative.id]

@@ -5,6 +5,7 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import text
 
+from klimis.imports.customers.parsing import build_import_key
 from tests.support.release import (
     ADMIN_HEADERS,
     CASHIER_HEADERS,
@@ -74,3 +75,10 @@ def test_cashier_demoted_without_a_history_can_upload_a_review(upgraded_client):
     }
 
     assert upgraded_client.post("/reviews", json=body, headers=CASHIER_HEADERS).status_code == 201
+
+
+def test_stored_customer_has_the_key_by_which_an_import_finds_them(upgraded_client):
+    customers = run_sql(upgraded_client, "SELECT * FROM customers").mappings().all()
+
+    assert customers
+    assert [row["import_key"] for row in customers] == list(map(build_import_key, customers))
