@@ -51,6 +51,5 @@ def export_everything(
     """Stream every export for all dates, and every record of the business, from one snapshot."""
     context = response_stack.enter_context(database.begin_read(ADMIN_ONLY))
     files = response_stack.enter_context(closing(generate_all_files(context, language=language)))
-    return DownloadResponse(
-        generate_zip(files), media_type="application/zip", file_name="klimis.zip"
-    )
+    chunks = response_stack.enter_context(closing(generate_zip(files)))
+    return DownloadResponse(chunks, media_type="application/zip", file_name="klimis.zip")

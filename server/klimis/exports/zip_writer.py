@@ -1,4 +1,4 @@
-from collections.abc import Iterable, Iterator
+from collections.abc import Generator, Iterable
 from io import RawIOBase
 from typing import Any
 from zipfile import ZIP_DEFLATED, ZipFile
@@ -20,7 +20,7 @@ class ChunkBuffer(RawIOBase):
         return content
 
 
-def generate_zip(files: Iterable[tuple[str, Iterable[str]]]) -> Iterator[bytes]:
+def generate_zip(files: Iterable[tuple[str, Iterable[str]]]) -> Generator[bytes, None, None]:
     """Yield an archive of `files`, each a name and its chunks of text, as the chunks arrive."""
     buffer = ChunkBuffer()
     with ZipFile(buffer, "w", ZIP_DEFLATED, compresslevel=1) as archive:

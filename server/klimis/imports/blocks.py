@@ -5,12 +5,13 @@ from collections.abc import Sequence
 from typing import NamedTuple
 
 from klimis.imports.errors import EmptyFileError, UnknownHeaderRowError
-from klimis.imports.fields import FIELDS_BY_TYPE, REQUIRED_FIELDS, ImportType
+from klimis.imports.fields import FIELDS_BY_TYPE, REQUIRED_FIELDS, ImportField, ImportType
 from klimis.imports.findings import Findings
 from klimis.imports.options import ImportOptions
 from klimis.imports.table import HEADER_SEARCH_ROW_COUNT, Row
 from klimis.imports.vocabulary import list_named_fields
 
+NAME_WORD = re.compile(r"\bnam[ae]\b", re.IGNORECASE)
 # A phone, an amount or a date.
 NUMBER_CELL = re.compile(r"""(?:rp\.?|idr)?[\s'="+(]*\d[\d\s.,:/()%"-]*""", re.IGNORECASE)
 
@@ -53,6 +54,12 @@ def has_data_rows(rows: Sequence[Row]) -> bool:
     return sum(map(is_data_row, rows)) > max(1, len(rows) / 2)
 
 
+def labels_numbers(row: Row, data_row: Row) -> bool:
+    """Tell a header from a customer without a phone, who has no text above the last number."""
+    indexes = [index for index, cell in enumerate(data_row.cells) if NUMBER_CELL.fullmatch(cell)]
+    return has_several_cells(row) and bool(row.get_cell(indexes[-1]))
+
+
 def guess_header(rows: Sequence[Row], import_type: ImportType) -> Row | None:
     """Choose among unfamiliar rows. Only one above the first row of data can be the header."""
     data_indexes = (index for index, row in enumerate(rows) if is_data_row(row))
@@ -64,7 +71,7 @@ def guess_header(rows: Sequence[Row], import_type: ImportType) -> Row | None:
         return max(named_rows, key=lambda row: len(list_named_fields(row.cells, import_type)))
     if data_index is None:
         return rows[0]
-    return next(filter(has_several_cells, candidates), None)
+    return next((row for row in candidates if labels_numbers(row, rows[data_index])), None)
 
 
 def find_first_header(rows: Sequence[Row], options: ImportOptions) -> Row | None:
@@ -85,8 +92,15 @@ def find_first_header(rows: Sequence[Row], options: ImportOptions) -> Row | None
 
 
 def starts_block(row: Row, block: Block, import_type: ImportType) -> bool:
+    """After an empty row, one word is enough. So is a price header, which no item's row has."""
+    if has_number(row) or not has_several_cells(row):
+        return False
     follows_gap = bool(block.rows) and row.number > block.rows[-1].number + 1
-    return not has_number(row) and is_header(row, import_type, needs_second_field=not follows_gap)
+    if follows_gap and NAME_WORD.match(next(filter(None, row.cells))):
+        return True
+    if ImportField.PRICE in list_named_fields(row.cells, import_type):
+        return True
+    return is_header(row, import_type, needs_second_field=not follows_gap)
 
 
 def split_blocks(rows: Sequence[Row], options: ImportOptions, findings: Findings) -> list[Block]:

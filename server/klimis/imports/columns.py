@@ -1,10 +1,9 @@
 """Decides which column of a block supplies each field."""
 
-import re
 from collections.abc import Callable, Sequence
 
 from klimis.customers.phone import is_mobile_phone
-from klimis.imports.blocks import NUMBER_CELL, Block
+from klimis.imports.blocks import NAME_WORD, NUMBER_CELL, Block
 from klimis.imports.cells import parse_cell
 from klimis.imports.errors import RowError
 from klimis.imports.fields import (
@@ -19,7 +18,6 @@ from klimis.imports.vocabulary import FIELD_BY_KEY, get_header_key
 from klimis.text import normalize_name
 
 SAMPLE_ROW_COUNT = 20
-NAME_WORD = re.compile(r"\bnam[ae]\b", re.IGNORECASE)
 KEY_RANKS = {key: rank for rank, key in enumerate(FIELD_BY_KEY)}
 
 

@@ -1,4 +1,5 @@
 import re
+from io import StringIO
 
 import vobject
 from vobject.base import Component
@@ -36,7 +37,9 @@ def list_card_cells(card: Component) -> tuple[str, ...]:
 
 def read_vcard_rows(text: str, findings: Findings) -> list[Row]:
     """Return a row per card. Each is parsed alone, so that a damaged card costs no other."""
-    card_texts = CARD_START.split(text.lstrip())[1:]
+    # vobject would read a line of spaces as the continuation of the previous one.
+    lines = (line if line.strip() else "\n" for line in StringIO(text, newline=None))
+    card_texts = CARD_START.split("".join(lines).lstrip())[1:]
     if len(card_texts) > MAX_IMPORT_ROW_COUNT:
         raise TooManyRowsError(max_row_count=MAX_IMPORT_ROW_COUNT)
     rows = []

@@ -135,6 +135,13 @@ def test_contact_card(card):
     assert list_parsed_values(parse_content(card), "name", "phone") == [("André", "+6281200000001")]
 
 
+@pytest.mark.parametrize("line_ending", ["\n", "\r", "\r\n   \r\n"])
+def test_contact_cards_with_other_line_endings(line_ending):
+    content = (build_card("FN:Budi") + build_card("FN:Yoga")).replace("\r\n", line_ending)
+
+    assert list_parsed_values(parse_content(content), "name") == [("Budi",), ("Yoga",)]
+
+
 def test_contact_card_keeps_its_note():
     parsed_file = parse_content(build_card("FN:Budi", r"NOTE:Fade\, no gel\nGuard 2"))
 

@@ -29,6 +29,23 @@ def test_file_that_starts_with_data_keeps_its_first_row():
     assert list_parsed_values(parsed_file, "name") == [("Budi",), ("Yoga",)]
 
 
+def test_first_customer_without_a_phone_is_not_a_header():
+    parsed_file = parse_content("Budi,,P01\nYoga,081200000002,P02")
+
+    assert list_parsed_values(parsed_file, "name") == [("Budi",), ("Yoga",)]
+
+
+@pytest.mark.parametrize(
+    ("import_type", "content"),
+    [
+        ("customers", "Nama,HP\nA,081200000001\n\nNama Tamu,Nomor\nB,081200000002"),
+        ("services", "Layanan,Harga\nA,50000\nHarga,Dagangan\n60000,B"),
+    ],
+)
+def test_second_block_can_have_an_unknown_header(import_type, content):
+    assert list_parsed_values(parse_content(content, import_type), "name") == [("A",), ("B",)]
+
+
 def test_customer_named_like_a_header_is_a_customer():
     parsed_file = parse_content("Tamu,Nomor\nBudi,081200000001\nPelanggan,081200000002")
 

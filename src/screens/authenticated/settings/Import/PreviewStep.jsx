@@ -40,14 +40,6 @@ export function PreviewStep({ flow }) {
           onChange={(categorySettings) => flow.changeOptions({ categorySettings })}
         />
       )}
-      <ColumnsCard
-        preview={preview}
-        disabled={isLocked}
-        onChooseColumn={flow.chooseColumn}
-        onChooseHeaderRow={(headerRowNumber) =>
-          flow.changeLayout({ headerRowNumber, hasHeader: headerRowNumber !== null })
-        }
-      />
       <ImportSummary result={preview} />
       {updatedRows.length > 0 && (
         <ExcerptCard
@@ -58,6 +50,14 @@ export function PreviewStep({ flow }) {
           RowComponent={UpdatedRow}
         />
       )}
+      <ColumnsCard
+        preview={preview}
+        disabled={isLocked}
+        onChooseColumn={flow.chooseColumn}
+        onChooseHeaderRow={(headerRowNumber) =>
+          flow.changeLayout({ headerRowNumber, hasHeader: headerRowNumber !== null })
+        }
+      />
       {rows.length > 0 && (
         <ExcerptCard
           title={t('previewRows')}
