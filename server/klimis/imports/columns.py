@@ -76,6 +76,15 @@ def match_headers(
     return columns
 
 
+def list_name_columns(block: Block, *, first_known_index: int) -> list[int]:
+    """Names come first. A text column further right is more likely a brand or an address."""
+    indexes = list_unknown_columns(block, is_name_cell)
+    if len(block.headers) == 2:
+        return indexes
+    labelled_indexes = [index for index in indexes if NAME_WORD.match(block.headers[index])]
+    return labelled_indexes or [index for index in indexes if index < first_known_index]
+
+
 def detect_columns(
     block: Block, import_type: ImportType, branch_names: Sequence[str]
 ) -> ColumnIndexes:
@@ -86,8 +95,7 @@ def detect_columns(
 
     has_values = ImportField.PHONE in columns or ImportField.PRICE in columns
     if has_values and ImportField.NAME not in columns:
-        indexes = list_unknown_columns(block, is_name_cell)
-        labelled_indexes = [index for index in indexes if NAME_WORD.search(block.headers[index])]
-        if len(candidates := labelled_indexes or indexes) == 1:
-            columns[ImportField.NAME] = candidates[0]
+        indexes = list_name_columns(block, first_known_index=min(columns.values()))
+        if len(indexes) == 1:
+            columns[ImportField.NAME] = indexes[0]
     return columns

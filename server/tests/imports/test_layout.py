@@ -75,8 +75,16 @@ def test_letterhead_with_a_phone_is_not_a_customer():
     assert list_parsed_values(parsed_file, "name") == [("Yoga",)]
 
 
-def test_two_unknown_text_columns_are_left_to_the_user():
-    assert parse_content("A,B,C\nDepok,Budi,081200000001").missing_fields == ["name"]
+@pytest.mark.parametrize(
+    ("import_type", "content"),
+    [
+        ("customers", "A,B,C\nDepok,Budi,081200000001"),
+        ("customers", "Phone,Sex,Visits\n081200000001,Male,9"),
+        ("services", "Category,Brand Name,Price\nRetail,Smith,85000"),
+    ],
+)
+def test_unclear_name_column_is_left_to_the_user(import_type, content):
+    assert parse_content(content, import_type).missing_fields == ["name"]
 
 
 def test_block_with_two_prices_lists_its_rows():
