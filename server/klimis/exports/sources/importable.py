@@ -49,7 +49,9 @@ def select_named_amounts(
 ) -> Select[Any]:
     """Aggregate rows into one text, such as "Dimas: 60000; Rizky: 70000"."""
     entry = func.concat(name, ": ", amount)
-    return select(func.string_agg(entry, aggregate_order_by(literal("; "), name)))
+    return select(
+        func.string_agg(entry, aggregate_order_by(literal("; "), name)).label("named_amounts")
+    )
 
 
 def select_price_overrides(owner: type[Branch | Staff]) -> Select[Any]:
@@ -61,14 +63,16 @@ def select_price_overrides(owner: type[Branch | Staff]) -> Select[Any]:
 
 
 def build_services_source() -> ExportSource:
-    is_own_level = StockLevel.service_id == Service.id
-    stock = select(sum_column(StockLevel.quantity)).where(is_own_level).scalar_subquery()
-    branch_count = select(func.count(Branch.id)).correlate(None).scalar_subquery()
-    branch_stock = (
+    # Grouped once, since no index finds one product's levels in every branch.
+    levels = (
         select_named_amounts(Branch.name, StockLevel.quantity)
+        .add_columns(StockLevel.service_id, sum_column(StockLevel.quantity))
         .join_from(StockLevel, Branch)
-        .where(is_own_level, StockLevel.quantity != 0, Service.track_stock, branch_count > 1)
+        .group_by(StockLevel.service_id)
+        .subquery()
     )
+    branch_count = select(func.count(Branch.id)).scalar_subquery()
+    branch_stock = case((Service.track_stock & (branch_count > 1), levels.c.named_amounts))
     commission = Service.barber_commissions[cast(Staff.id, Text)].astext
     commissions = select_named_amounts(Staff.name, commission).where(commission.is_not(None))
     query = (
@@ -84,13 +88,14 @@ def build_services_source() -> ExportSource:
             Service.is_open_price,
             Service.cost,
             Service.track_stock,
-            case((Service.track_stock, stock)).label("stock"),
+            case((Service.track_stock, func.coalesce(levels.c.quantity, 0))).label("stock"),
             case((Service.track_stock, Service.low_stock_threshold)).label("low_stock_threshold"),
             branch_stock.label("branch_stock"),
             select_price_overrides(Branch).label("branch_prices"),
             select_price_overrides(Staff).label("barber_prices"),
             commissions.label("barber_commissions"),
         )
+        .outerjoin_from(Service, levels, levels.c.service_id == Service.id)
         .where(~Service.deleted)
         .order_by(Service.normalized_name, Service.id)
     )

@@ -20,5 +20,5 @@ CASES = {
             build_range(scenario.shop.today) | {"branch": scenario.branch.id}
         ),
     ),
-    "GET /reports/export.zip": RouteCase(ADMIN_ONLY),
+    "GET /reports/export.zip": RouteCase((200, 403, 403, 403, 200)),
 }
