@@ -6,7 +6,7 @@ from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import Executable, select, text
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, lazyload
 
 from klimis.clock import get_current_time
 from klimis.database.base import TenantModel
@@ -68,8 +68,8 @@ class RequestContext:
         self, model: type[RecordT], record_ids: Collection[UUID]
     ) -> dict[UUID, RecordT]:
         """Return the rows that `find_record` would, by id, in one query."""
-        records = self.session.scalars(select(model).where(model.id.in_(record_ids)))
-        return {record.id: record for record in records}
+        query = select(model).where(model.id.in_(record_ids)).options(lazyload("*"))
+        return {record.id: record for record in self.session.scalars(query)}
 
 
 # One round trip reads the caller, switches role, and sets what the policies read. The third

@@ -1,4 +1,9 @@
-"""A report's queries. Each sums before it joins, so it looks up a name once per result row."""
+"""A report's queries. Each sums before it joins, so it looks up a name once per result row.
+
+They are cached, because Reports polls one scope, and a short range runs faster than it builds.
+"""
+
+from functools import lru_cache
 
 from sqlalchemy import func, or_, select
 
@@ -14,6 +19,7 @@ TOP_SERVICE_COUNT = 20
 BARBER_AMOUNT_NAMES = ("qty", "sales_total", "commission_total", "tip_total")
 
 
+@lru_cache
 def select_totals(scope: ReportScope) -> ReportQuery:
     commission_total = select_sums(scope, DailyBarberSales, "commission_total")
     return select_sums(
@@ -32,12 +38,14 @@ def select_totals(scope: ReportScope) -> ReportQuery:
     ).add_columns(commission_total.label("commission_total"))
 
 
+@lru_cache
 def select_sales_by(scope: ReportScope, column_name: str) -> ReportQuery:
     return select_sums(
         scope, HourlySales, "sales_total", "transaction_count", group_by=[column_name]
     )
 
 
+@lru_cache
 def select_top_services(scope: ReportScope) -> ReportQuery:
     sums = select_sums(
         scope, DailyServiceSales, "qty", "sales_total", group_by=["service_id"]
@@ -51,6 +59,7 @@ def select_top_services(scope: ReportScope) -> ReportQuery:
     )
 
 
+@lru_cache
 def select_barbers(scope: ReportScope) -> ReportQuery:
     sums = select_sums(
         scope, DailyBarberSales, *BARBER_AMOUNT_NAMES, group_by=["barber_id"]
@@ -63,6 +72,7 @@ def select_barbers(scope: ReportScope) -> ReportQuery:
     )
 
 
+@lru_cache
 def select_branches(scope: ReportScope) -> ReportQuery:
     """Include a branch without sales, unless it is archived."""
     sums = select_sales_by(scope, "branch_id").subquery()
@@ -77,6 +87,7 @@ def select_branches(scope: ReportScope) -> ReportQuery:
     return query.where(Branch.id == scope.branch_id) if scope.branch_id else query
 
 
+@lru_cache
 def select_cashiers(scope: ReportScope) -> ReportQuery:
     """Rank the cashiers by their manual discounts plus voids."""
     sums = select_sums(
@@ -97,6 +108,7 @@ def select_cashiers(scope: ReportScope) -> ReportQuery:
     )
 
 
+@lru_cache
 def select_cash_movements(scope: ReportScope) -> ReportQuery:
     sums = select_sums(scope, CashMovement, "amount", group_by=["category", "direction"])
     return (
