@@ -2,7 +2,17 @@
 
 from typing import Any
 
-from sqlalchemy import Select, SQLColumnExpression, Text, case, cast, func, literal, select
+from sqlalchemy import (
+    BigInteger,
+    Select,
+    SQLColumnExpression,
+    Text,
+    case,
+    cast,
+    func,
+    literal,
+    select,
+)
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from klimis.branches.models import Branch
@@ -11,7 +21,6 @@ from klimis.customers.models import Customer
 from klimis.customers.phone import format_phone
 from klimis.exports.source import ExportRow, ExportSource, select_branch_time
 from klimis.imports.service import BRANCH_ORDER
-from klimis.reports.aggregates import sum_column
 from klimis.staff.models import Staff
 from klimis.stock.models import StockLevel
 
@@ -49,9 +58,7 @@ def select_named_amounts(
 ) -> Select[Any]:
     """Aggregate rows into one text, such as "Dimas: 60000; Rizky: 70000"."""
     entry = func.concat(name, ": ", amount)
-    return select(
-        func.string_agg(entry, aggregate_order_by(literal("; "), name)).label("named_amounts")
-    )
+    return select(func.string_agg(entry, aggregate_order_by(literal("; "), name)))
 
 
 def select_price_overrides(owner: type[Branch | Staff]) -> Select[Any]:
@@ -63,16 +70,18 @@ def select_price_overrides(owner: type[Branch | Staff]) -> Select[Any]:
 
 
 def build_services_source() -> ExportSource:
-    # Grouped once, since no index finds one product's levels in every branch.
-    levels = (
-        select_named_amounts(Branch.name, StockLevel.quantity)
-        .add_columns(StockLevel.service_id, sum_column(StockLevel.quantity))
-        .join_from(StockLevel, Branch)
-        .group_by(StockLevel.service_id)
-        .subquery()
+    # A lookup by the whole unique key stays fast when an import has outdated the statistics.
+    level = (
+        select(StockLevel.quantity)
+        .where(StockLevel.branch_id == Branch.id, StockLevel.service_id == Service.id)
+        .correlate(Branch, Service)
+        .scalar_subquery()
     )
-    branch_count = select(func.count(Branch.id)).scalar_subquery()
-    branch_stock = case((Service.track_stock & (branch_count > 1), levels.c.named_amounts))
+    stock = select(cast(func.coalesce(func.sum(level), 0), BigInteger)).select_from(Branch)
+    branch_count = select(func.count(Branch.id)).correlate(None).scalar_subquery()
+    branch_stock = select_named_amounts(Branch.name, level).where(
+        Service.track_stock, branch_count > 1, level != 0
+    )
     commission = Service.barber_commissions[cast(Staff.id, Text)].astext
     commissions = select_named_amounts(Staff.name, commission).where(commission.is_not(None))
     query = (
@@ -88,14 +97,13 @@ def build_services_source() -> ExportSource:
             Service.is_open_price,
             Service.cost,
             Service.track_stock,
-            case((Service.track_stock, func.coalesce(levels.c.quantity, 0))).label("stock"),
+            case((Service.track_stock, stock.scalar_subquery())).label("stock"),
             case((Service.track_stock, Service.low_stock_threshold)).label("low_stock_threshold"),
             branch_stock.label("branch_stock"),
             select_price_overrides(Branch).label("branch_prices"),
             select_price_overrides(Staff).label("barber_prices"),
             commissions.label("barber_commissions"),
         )
-        .outerjoin_from(Service, levels, levels.c.service_id == Service.id)
         .where(~Service.deleted)
         .order_by(Service.normalized_name, Service.id)
     )
