@@ -83,7 +83,7 @@ const openDraft = (name) => (app) =>
   openRoute('PayslipDetail', { payslipId: app.shop[name].id })(app);
 
 export const PAY_SCENARIO = [
-  { route: 'Reports', steps: [signInToNewShop(arrangeShop)] },
+  { route: 'Pos', steps: [signInToNewShop(arrangeShop)] },
   { route: 'MyPay', steps: [openPay] },
   { route: 'MyPay', state: 'voided-sale', steps: [tapFirstRow(/B1-/)] },
   {

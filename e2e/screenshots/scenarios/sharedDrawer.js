@@ -68,7 +68,7 @@ const sendFirstTicket = (app) =>
   tapFirstRow(new RegExp(`^${app.t('queue:actions.sendToPos')}`))(app);
 
 export const SHARED_DRAWER_SCENARIO = [
-  { route: 'Reports', steps: [signInToNewShop(arrangeShop)] },
+  { route: 'Pos', steps: [signInToNewShop(arrangeShop)] },
   {
     route: 'Queue',
     state: 'bill-choice',
