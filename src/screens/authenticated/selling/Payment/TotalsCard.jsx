@@ -42,8 +42,12 @@ export function TotalsCard({ cart, totals, payment }) {
           <PaymentLine key={index} line={line} index={index} />
         ))}
       </Column>
-      <Divider />
-      <AmountRow label={t('payment.subtotal')} amount={totals.subtotal} />
+      {totals.total < totals.subtotal && (
+        <>
+          <Divider />
+          <AmountRow label={t('payment.subtotal')} amount={totals.subtotal} />
+        </>
+      )}
       {totals.manualDiscount > 0 && (
         <AmountRow label={t('discount.title')} amount={-totals.manualDiscount} />
       )}
