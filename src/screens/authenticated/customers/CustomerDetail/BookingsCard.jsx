@@ -34,8 +34,8 @@ function CountsRow({ query: { data, error, isLoading } }) {
       icon={noShowCount > 0 ? 'alert-circle-outline' : 'calendar-outline'}
       tone={noShowCount > 0 ? 'warning' : 'info'}
       title={joinDetails([
-        t('customer.bookingCount', { count: bookingCount }),
-        t('customer.noShowCount', { count: noShowCount }),
+        bookingCount > 0 ? t('customer.bookingCount', { count: bookingCount }) : t('customer.none'),
+        noShowCount > 0 && t('customer.noShowCount', { count: noShowCount }),
       ])}
     />
   );

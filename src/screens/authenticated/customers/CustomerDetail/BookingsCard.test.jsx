@@ -23,6 +23,12 @@ test('counts bookings and no-shows', async () => {
   expect(await screen.findByText('2 bookings · 1 no-show')).toBeOnTheScreen();
 });
 
+test('says that a customer has no bookings', async () => {
+  await renderCustomer({ bookings: [] });
+
+  expect(await screen.findByText('No bookings yet')).toBeOnTheScreen();
+});
+
 test('offline, lists the bookings on the device', async () => {
   await renderCustomer({ bookings: BOOKINGS }, { prepare: (device) => device.goOffline() });
 
