@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipRow, DayStrip, FieldFrame, TextField, useToast } from '../../../../components';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
+import { useBranchSubtitle } from '../../../../containers/layout/useBranchSubtitle';
 import { LIMITS } from '../../../../domain/limits';
 import { listCatalogItems } from '../../../../domain/selling/catalog';
 import { useBookings, useFreeTimes, useSaveBooking } from '../../../../hooks/bookings';
@@ -54,6 +55,7 @@ function BookingForm({ source }) {
   const { waitForEntry } = useOutboxActions();
   const isNew = !source.id;
   const branch = useRecordBranch(source.branchId);
+  const subtitle = useBranchSubtitle(branch.id);
   const dates = useBookingDates(branch);
   const offer = useOffer(branch.id);
   const form = useForm({ defaultValues: createFormValues(source, dates[0]) });
@@ -93,7 +95,7 @@ function BookingForm({ source }) {
   return (
     <FormScreen
       title={t(isNew ? 'form.newTitle' : 'form.editTitle')}
-      subtitle={branch.name}
+      subtitle={subtitle}
       control={control}
       submitLabel={submitLabel}
       onSubmit={submit}

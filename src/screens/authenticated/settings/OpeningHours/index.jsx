@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice, useToast } from '../../../../components';
 import { useCloseWithConflicts } from '../../../../containers/bookings/useCloseWithConflicts';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
+import { useBranchSubtitle } from '../../../../containers/layout/useBranchSubtitle';
 import { formatWeekday, WEEKDAYS } from '../../../../domain/dates';
 import { hasOverlap } from '../../../../domain/queue/openingHours';
 import { formatTimeZone } from '../../../../domain/timeZones';
@@ -23,6 +24,7 @@ export function OpeningHoursScreen({ route }) {
   const { t, i18n } = useTranslation('bookings');
   const toast = useToast();
   const branch = useRecordBranch(route.params?.branchId);
+  const subtitle = useBranchSubtitle(branch.id);
   const saveBranch = useSaveBranch(branch.id);
   const closeWithConflicts = useCloseWithConflicts({ branch: branch.id });
   const storedHours = branch.openingHours ?? [];
@@ -69,7 +71,7 @@ export function OpeningHoursScreen({ route }) {
   return (
     <FormScreen
       title={t('hours.title')}
-      subtitle={branch.name}
+      subtitle={subtitle}
       control={form.control}
       onSubmit={submit}
     >

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceField, DateField, FormCard, TextField } from '../../../../components';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
+import { useBranchSubtitle } from '../../../../containers/layout/useBranchSubtitle';
 import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToast';
 import { addDaysToDate } from '../../../../domain/dates';
 import { RULES } from '../../../../domain/limits';
@@ -40,7 +41,8 @@ export function AttendanceFormScreen({ route: { params } }) {
   });
   const { control } = form;
   const [branchId, businessDate] = useWatch({ control, name: ['branchId', 'businessDate'] });
-  const { name: branchName, timeZone } = useRecordBranch(branchId);
+  const { timeZone } = useRecordBranch(branchId);
+  const subtitle = useBranchSubtitle(branchId);
 
   async function saveDay({ staffId, clockIn, clockOut, reason }) {
     const times = resolveClockTimes({ businessDate }, { clockIn, clockOut }, timeZone);
@@ -61,7 +63,7 @@ export function AttendanceFormScreen({ route: { params } }) {
   return (
     <FormScreen
       title={t('missedDay.title')}
-      subtitle={branchName}
+      subtitle={subtitle}
       control={control}
       onSubmit={submit}
     >
