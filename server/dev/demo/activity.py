@@ -8,6 +8,7 @@ from dev.demo.impersonation import impersonate_staff
 from dev.demo.sales import add_payment
 from dev.demo.scripted_sales import build_haircut_sale
 from dev.demo.shop import BranchTeam, DemoShop
+from dev.demo.times import subtract_within_day
 from klimis.activity.models import IS_FLAG_OPEN, ActivityFlag
 from klimis.activity.schemas import FlagDismissal
 from klimis.activity.service import dismiss_flags
@@ -28,7 +29,7 @@ def serve_without_sale(shop: DemoShop, team: BranchTeam, finished_at: datetime) 
         service_ids=[shop.services[0].id],
         starts_now=True,
     )
-    started_at = finished_at - timedelta(minutes=30)
+    started_at = subtract_within_day(finished_at, team.branch, minutes=30)
     with impersonate_staff(shop.session, team.cashier, started_at) as context:
         ticket, _ = create_ticket(context, values=values)
     with impersonate_staff(shop.session, team.cashier, finished_at) as context:
@@ -66,8 +67,8 @@ def dismiss_old_flags(shop: DemoShop, now: datetime) -> None:
 
 
 def fill_activity(shop: DemoShop, team: BranchTeam, now: datetime) -> None:
-    give_large_discount(shop, team, now - timedelta(minutes=95))
-    serve_without_sale(shop, team, now - timedelta(minutes=50))
+    give_large_discount(shop, team, subtract_within_day(now, team.branch, minutes=95))
+    serve_without_sale(shop, team, subtract_within_day(now, team.branch, minutes=50))
     raise_product_price(shop, now)
     dismiss_old_flags(shop, now)
     last_sync_time = now - timedelta(minutes=40)

@@ -11,6 +11,7 @@ from dev.demo.queue import add_sale_ticket
 from dev.demo.sales import build_sale
 from dev.demo.scripted_sales import record_regular_visit, record_voucher_conflict
 from dev.demo.shop import BranchTeam, DemoShop
+from dev.demo.times import subtract_within_day
 from klimis.attendance.schemas import ClockRequest
 from klimis.attendance.service import record_clock_in, record_clock_out
 from klimis.cash_movements.models import CashCategory, CashDirection
@@ -33,6 +34,8 @@ OPEN_DURATION = timedelta(hours=10)
 # Monday to Sunday.
 SALES_PER_BARBER = (3.6, 3.2, 3.5, 4.0, 5.0, 7.0, 6.0)
 DAILY_GROWTH = 1.013
+# The beta distribution of a day's sales over `OPEN_DURATION`, which peaks in the late afternoon.
+DAY_SHAPE = (1.25, 1.1)
 RESTOCK_INTERVAL_DAYS = 21
 
 
@@ -41,7 +44,7 @@ def start_day(shop: DemoShop, team: BranchTeam, opened_at: datetime) -> Shift:
     assert branch.lat is not None
     assert branch.lng is not None
     for staff in (team.cashier, *team.barbers):
-        arrived_at = opened_at - timedelta(minutes=shop.random.randint(0, 20))
+        arrived_at = subtract_within_day(opened_at, branch, minutes=shop.random.randint(0, 20))
         lat = branch.lat + shop.random.uniform(0, 0.0004)
         clock_in = ClockRequest(action="in", branch_id=branch.id, lat=lat, lng=branch.lng)
         with impersonate_staff(shop.session, staff, arrived_at) as context:
@@ -52,15 +55,16 @@ def start_day(shop: DemoShop, team: BranchTeam, opened_at: datetime) -> Shift:
         return open_shift(context, values=values)
 
 
-def record_sales(
-    shop: DemoShop, team: BranchTeam, shift: Shift, duration: timedelta, *, with_tickets: bool
-) -> None:
+def record_sales(shop: DemoShop, team: BranchTeam, shift: Shift, *, with_tickets: bool) -> None:
     random = shop.random
     mean_count = SALES_PER_BARBER[shift.business_date.weekday()] * len(team.barbers)
-    age_days = (get_current_time() - shift.opened_at).days
+    now = get_current_time()
+    age_days = (now - shift.opened_at).days
     sale_count = round(mean_count / DAILY_GROWTH**age_days * random.uniform(0.9, 1.1))
-    for day_fraction in sorted(random.triangular(0, 1, 0.75) for _ in range(sale_count)):
-        sold_at = shift.opened_at + duration * day_fraction
+    for day_fraction in sorted(random.betavariate(*DAY_SHAPE) for _ in range(sale_count)):
+        sold_at = shift.opened_at + OPEN_DURATION * day_fraction
+        if sold_at > now:
+            break
         values = build_sale(shop, team, shift)
         if with_tickets:
             add_sale_ticket(shop, team, values, sold_at)
@@ -130,7 +134,7 @@ def replay_past_day(shop: DemoShop, team: BranchTeam, day: date) -> None:
     if day.toordinal() % RESTOCK_INTERVAL_DAYS == 0:
         receive_stock(shop, team, opened_at)
     shift = start_day(shop, team, opened_at)
-    record_sales(shop, team, shift, OPEN_DURATION, with_tickets=False)
+    record_sales(shop, team, shift, with_tickets=False)
     if team is shop.teams[0] and day.weekday() == SATURDAY:
         record_regular_visit(shop, team, shift)
     record_cash_out(shop, team, shift, opened_at + OPEN_DURATION / 2)
@@ -141,9 +145,9 @@ def replay_current_day(shop: DemoShop, team: BranchTeam, now: datetime) -> None:
     """Leave a shift open with sales. In the morning, it opens early to make time for them."""
     local_now = now.astimezone(ZoneInfo(team.branch.time_zone))
     usual_opening = datetime.combine(local_now.date(), OPENING_TIME, local_now.tzinfo)
-    opened_at = min(usual_opening, now - timedelta(hours=3))
+    opened_at = min(usual_opening, subtract_within_day(now, team.branch, minutes=180))
     shift = start_day(shop, team, opened_at)
-    record_sales(shop, team, shift, now - opened_at, with_tickets=True)
+    record_sales(shop, team, shift, with_tickets=True)
     if team is shop.teams[-1]:
         record_voucher_conflict(shop, team, shift, now)
-    record_cash_out(shop, team, shift, now - timedelta(hours=1))
+    record_cash_out(shop, team, shift, subtract_within_day(now, team.branch, minutes=60))

@@ -1,14 +1,15 @@
-from datetime import datetime, timedelta
+from datetime import datetime
 
 from dev.demo.catalog import FIRST_NAMES
 from dev.demo.impersonation import impersonate_staff
 from dev.demo.shop import BranchTeam, DemoShop
+from dev.demo.times import subtract_within_day
 from klimis.checkout.schemas import TransactionCreate
 from klimis.queue.models import TicketStatus
 from klimis.queue.schemas import QueueTicketCreate, QueueTicketUpdate
 from klimis.queue.service import create_ticket, update_ticket
 
-VISIT_DURATION = timedelta(minutes=35)
+VISIT_MINUTES = 35
 # The minutes since each ticket's arrival, and since each of its status changes.
 TICKETS: tuple[tuple[int, dict[TicketStatus, int]], ...] = (
     (33, {TicketStatus.CALLED: 25, TicketStatus.IN_SERVICE: 24}),
@@ -32,7 +33,8 @@ def add_sale_ticket(
         barber_id=sale.lines[0].barber_id,
         service_ids=[sale.lines[0].service_id],
     )
-    with impersonate_staff(shop.session, team.cashier, sold_at - VISIT_DURATION) as context:
+    arrived_at = subtract_within_day(sold_at, team.branch, minutes=VISIT_MINUTES)
+    with impersonate_staff(shop.session, team.cashier, arrived_at) as context:
         ticket, _ = create_ticket(context, values=values)
     sale.queue_ticket_ids = [ticket.id]
 
@@ -47,10 +49,10 @@ def fill_queue(shop: DemoShop, team: BranchTeam, now: datetime) -> None:
             barber_id=team.barbers[index].id if statuses else None,
             service_ids=[shop.services[index % 2].id],
         )
-        arrived_at = now - timedelta(minutes=age_minutes)
+        arrived_at = subtract_within_day(now, team.branch, minutes=age_minutes)
         with impersonate_staff(shop.session, team.cashier, arrived_at) as context:
             ticket, _ = create_ticket(context, values=values)
         for status, status_age_minutes in statuses.items():
-            changed_at = now - timedelta(minutes=status_age_minutes)
+            changed_at = subtract_within_day(now, team.branch, minutes=status_age_minutes)
             with impersonate_staff(shop.session, team.cashier, changed_at) as context:
                 update_ticket(context, ticket_id=ticket.id, values=QueueTicketUpdate(status=status))

@@ -6,6 +6,7 @@ from uuid import uuid4
 from dev.demo.impersonation import impersonate_staff
 from dev.demo.sales import add_payment
 from dev.demo.shop import BranchTeam, DemoShop
+from dev.demo.times import subtract_within_day
 from klimis.business.models import Business
 from klimis.checkout.pricing import calculate_voucher_discount
 from klimis.checkout.recording import record_sale
@@ -60,7 +61,8 @@ def record_voucher_conflict(shop: DemoShop, team: BranchTeam, shift: Shift, now:
     sale.voucher_id = voucher.id
     sale.total -= calculate_voucher_discount(voucher, sale.total)
     add_payment(shop, sale)
-    with impersonate_staff(shop.session, team.cashier, now - timedelta(hours=1)) as context:
+    sold_at = subtract_within_day(now, team.branch, minutes=60)
+    with impersonate_staff(shop.session, team.cashier, sold_at) as context:
         record_sale(context, values=sale)
 
     rejected_sale = sale.model_copy(update={"client_id": uuid4()})
@@ -71,5 +73,6 @@ def record_voucher_conflict(shop: DemoShop, team: BranchTeam, shift: Shift, now:
         branch_id=team.branch.id,
         payload=rejected_sale.model_dump(mode="json", by_alias=True),
     )
-    with impersonate_staff(shop.session, team.cashier, now - timedelta(minutes=20)) as context:
+    uploaded_at = subtract_within_day(now, team.branch, minutes=20)
+    with impersonate_staff(shop.session, team.cashier, uploaded_at) as context:
         create_review(context, values=review)
