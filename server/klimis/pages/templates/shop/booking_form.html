@@ -100,7 +100,7 @@
   <input type="hidden" name="barberId" value="{{ form.barber_id }}" />
   {% endif %}
   <input type="hidden" name="nonce" value="{{ nonce }}" />
-  <button>{{ t("shop.submit", day=macros.format_day(form.day)) }}</button>
+  <button>{{ t("shop.submit") }}</button>
   <p class="meta">{{ t("shop.data_use") }}</p>
 </form>
 {% else %}
