@@ -51,7 +51,7 @@ export function CashierQueue({ tickets, bookings, estimates, now, viewSwitch }) 
             ticket={ticket}
             wait={estimates.getWait(ticket)}
             now={now}
-            action={listActions(ticket)[0]}
+            action={listActions(ticket).find((action) => action.isNextStep)}
             pill={isInReview(ticket) && { label: t('inReview'), tone: 'warning' }}
             onPress={() => openOverlay('details', ticket)}
           />

@@ -37,6 +37,13 @@ test('can neither charge a ticket nor finish it without a sale', async () => {
   expect(screen.queryByText(/Send to POS|Finish without a sale/)).toBeNull();
 });
 
+test('has no next step for a ticket in service', async () => {
+  await renderCounter('in_service');
+
+  expect(screen.getByText('Yoga')).toBeOnTheScreen();
+  expect(screen.queryByText('Change barber')).toBeNull();
+});
+
 test('does not see the haircut note of a ticket that is not theirs', async () => {
   await renderCounter('waiting');
 

@@ -6,7 +6,7 @@ export const STATUS_TONES = {
   cancelled: 'danger',
 };
 
-/** The actions of each status. The first is the one that the ticket's row shows. */
+/** The actions of each status. The ticket's row shows the one that `isNextStep`. */
 export const STATUS_ACTIONS = {
   waiting: ['call', 'share', 'changeBarber', 'cancel'],
   called: ['start', 'share', 'changeBarber', 'cancel'],
@@ -17,10 +17,10 @@ export const STATUS_ACTIONS = {
 
 /** A barber can run the queue at a counter device, but has no action that `requiresSeller`. */
 export const ACTIONS = {
-  call: { icon: 'megaphone-outline' },
-  start: { icon: 'play' },
-  sendToPos: { icon: 'cart-outline', isPrimary: true, requiresSeller: true },
-  openCart: { icon: 'cart', requiresSeller: true },
+  call: { icon: 'megaphone-outline', isNextStep: true },
+  start: { icon: 'play', isNextStep: true },
+  sendToPos: { icon: 'cart-outline', isNextStep: true, isPrimary: true, requiresSeller: true },
+  openCart: { icon: 'cart', isNextStep: true, requiresSeller: true },
   share: { icon: 'qr-code-outline' },
   changeBarber: { icon: 'cut-outline' },
   finish: { icon: 'checkmark-done-outline', requiresSeller: true },
