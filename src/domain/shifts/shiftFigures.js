@@ -7,6 +7,12 @@ export function getCountedCash({ expectedCash, cashDifference }) {
   return cashDifference === null ? null : expectedCash + cashDifference;
 }
 
+export function describeClosingDifference({ cashDifference }, t) {
+  return t(`shifts:banner.atClosing.${classifyCashDifference(cashDifference)}`, {
+    amount: formatRupiah(Math.abs(cashDifference)),
+  });
+}
+
 /** Returns "Balanced", or "Short" or "Over" with the amount. */
 export function describeCashDifference(cashDifference, t) {
   const kind = classifyCashDifference(cashDifference);

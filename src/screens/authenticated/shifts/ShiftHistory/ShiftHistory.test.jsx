@@ -33,7 +33,7 @@ test('leads with the adjusted figures, above those at closing', async () => {
 
   expect(await screen.findByText('Balanced')).toBeOnTheScreen();
   expect(screen.getByText('Rp180.000')).toBeOnTheScreen();
-  expect(screen.getByText(/At closing: Rp80.000\sOver Rp45.000/)).toBeOnTheScreen();
+  expect(screen.getByText(/Sales were Rp80.000\sWas over Rp45.000 at closing/)).toBeOnTheScreen();
 });
 
 test('marks a shift without a count as "Not counted"', async () => {

@@ -2,7 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Column, Icon, Row, Text } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
-import { describeCashDifference, getCountedCash } from '../../../../domain/shifts/shiftFigures';
+import {
+  describeCashDifference,
+  describeClosingDifference,
+  getCountedCash,
+} from '../../../../domain/shifts/shiftFigures';
 import { classifyCashDifference } from '../../../../domain/shifts/shiftSummary';
 import { useTheme } from '../../../../theme';
 import { DIFFERENCE_TONES } from '../shared/shiftStyles';
@@ -18,9 +22,7 @@ function describeCount({ summary, adjustedSummary }, t) {
   if (summary.cashDifference === adjustedSummary.cashDifference) {
     return t('banner.counted', { amount: formatRupiah(getCountedCash(adjustedSummary)) });
   }
-  return t(`banner.atClosing.${classifyCashDifference(summary.cashDifference)}`, {
-    amount: formatRupiah(Math.abs(summary.cashDifference)),
-  });
+  return describeClosingDifference(summary, t);
 }
 
 function describeBanner(shift, t) {

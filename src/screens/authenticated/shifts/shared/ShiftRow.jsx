@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, Pill } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
-import { describeCashDifference } from '../../../../domain/shifts/shiftFigures';
+import {
+  describeCashDifference,
+  describeClosingDifference,
+} from '../../../../domain/shifts/shiftFigures';
 import { classifyCashDifference, getAdjustedSummary } from '../../../../domain/shifts/shiftSummary';
 import { joinDetails } from '../../../../domain/text';
 import { useRecordBranch } from '../../../../hooks/branches';
@@ -22,12 +25,12 @@ function DifferencePill({ cashDifference }) {
 
 /** Returns what the closing record said, as far as adjustments have changed it. */
 function describeClosing(closing, adjusted, t) {
-  const figures = [
-    closing.salesTotal !== adjusted.salesTotal && formatRupiah(closing.salesTotal),
-    closing.cashDifference !== adjusted.cashDifference &&
-      describeCashDifference(closing.cashDifference, t),
-  ].filter(Boolean);
-  return figures.length > 0 ? t('history.atClosing', { figures: figures.join('\n') }) : null;
+  const lines = [
+    closing.salesTotal !== adjusted.salesTotal &&
+      t('history.salesAtClosing', { amount: formatRupiah(closing.salesTotal) }),
+    closing.cashDifference !== adjusted.cashDifference && describeClosingDifference(closing, t),
+  ];
+  return lines.filter(Boolean).join('\n');
 }
 
 export function ShiftRow({ shift, showBranch }) {
