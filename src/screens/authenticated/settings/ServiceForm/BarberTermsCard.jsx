@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, SectionCard, Text } from '../../../../components';
+import { ListRow, Pill, SectionCard } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import { compareNames } from '../../../../domain/text';
 import { useStaffList, useStaffTones } from '../../../../hooks/staff';
@@ -32,9 +32,11 @@ export function BarberTermsCard({ control }) {
         subtitle={t('barberTerms.earns', { amount: formatRupiah(commission) })}
         value={formatRupiah(price)}
         trailing={
-          <Text variant="caption" color={hasOwnTerms(barber) ? 'primary' : 'textSecondary'}>
-            {t(hasOwnTerms(barber) ? 'barberTerms.own' : 'barberTerms.standard')}
-          </Text>
+          hasOwnTerms(barber) ? (
+            <Pill tone="primary" icon="create-outline" label={t('barberTerms.own')} />
+          ) : (
+            <Pill tone="neutral" icon="create-outline" label={t('barberTerms.standard')} />
+          )
         }
         onPress={() => setEditedBarber(barber)}
       />
