@@ -18,7 +18,7 @@ function SyncPills({ device: { lastSyncedAt, unsentCount } }) {
       <Pill tone="neutral" icon="time-outline" label={t('devices.lastSync', { day, time })} />
       <Pill
         {...SYNC_STATUS_STYLES[unsentCount > 0 ? 'pending' : 'synced']}
-        label={t('devices.unsent', { unsentCount })}
+        label={t(unsentCount > 0 ? 'devices.unsent' : 'devices.allSent', { unsentCount })}
       />
     </>
   );

@@ -28,11 +28,11 @@ test('explains counters to a shop that has none', async () => {
   expect(await screen.findByText('One device for the whole team')).toBeVisible();
 });
 
-test("shows a device's last sync and unsent count", async () => {
+test("shows a device's last sync and that it has sent everything", async () => {
   await renderWithCounter();
 
   expect(await screen.findByRole('button', { name: /Front tablet/ })).toHaveTextContent(
-    /Last sync: Today \d\d:\d\d.*0 unsent/,
+    /Last sync: Today \d\d:\d\d.*All sent/,
   );
 });
 

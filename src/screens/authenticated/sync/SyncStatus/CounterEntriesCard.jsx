@@ -32,7 +32,7 @@ export function CounterEntriesCard({ groups, canUpload }) {
           tone={staffTones[group.staffId]}
           title={group.name}
           subtitle={t('sync:banner.pendingEntries', group)}
-          value={formatRupiah(group.salesTotal)}
+          value={group.salesTotal > 0 ? formatRupiah(group.salesTotal) : undefined}
         />
       ))}
       <Text variant="meta">{t(canUpload ? 'upload.adminMessage' : 'upload.message')}</Text>

@@ -55,7 +55,7 @@ export function OtherStaffEntries({ entries, canSendToReview }) {
             tone={staffTones[group.staffId]}
             title={group.name}
             subtitle={t('banner.pendingEntries', group)}
-            value={formatRupiah(group.salesTotal)}
+            value={group.salesTotal > 0 ? formatRupiah(group.salesTotal) : undefined}
           />
           <Text variant="meta">{t('otherStaff.message', group)}</Text>
           {canSendToReview && (
