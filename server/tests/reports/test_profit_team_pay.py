@@ -1,13 +1,21 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 
+import pytest
+
+from klimis.business.models import Business
 from klimis.roles import Role
 from tests.support import payroll
 from tests.support.attendance import build_missed_day
 from tests.support.corrections import refund_items
 from tests.support.payroll import MARCH, set_pay_rates
-from tests.support.profit import get_profit
+from tests.support.profit import backdate_member, get_profit
 from tests.support.responses import get_success_body, pick_fields
 from tests.support.sales import backdate_shift
+
+
+@pytest.fixture
+def barber(shop, barber):
+    return backdate_member(shop, barber)
 
 
 def add_attended_day(shop, member):
@@ -49,6 +57,32 @@ def test_raise_keeps_the_earlier_months(shop, admin, barber):
     assert get_profit(shop, *MARCH)["teamPayTotal"] == 2_000_000
 
 
+def test_base_pay_without_a_start_date_counts_from_when_the_person_was_added(shop, admin, cashier):
+    backdate_member(shop, cashier, "2025-03-22T09:00+07:00")
+
+    set_pay_rates(admin, cashier, monthly_base_pay=3_100_000)
+
+    assert get_profit(shop, *MARCH)["teamPayTotal"] == 1_000_000
+
+
+def test_base_pay_of_an_earlier_employment_counts_from_the_registration(shop, admin, cashier):
+    registered_at = datetime.fromisoformat("2025-03-22T09:00+07:00")
+    shop.update_record(Business, shop.id, created_at=registered_at)
+    set_pay_rates(admin, cashier, monthly_base_pay=3_100_000)
+
+    payroll.update_pay_settings(admin, cashier, employedFrom="2021-06-01")
+
+    assert get_profit(shop, *MARCH)["teamPayTotal"] == 1_000_000
+
+
+def test_base_pay_of_a_paid_payslip_counts_before_the_person_was_added(shop, admin, cashier):
+    set_pay_rates(admin, cashier, monthly_base_pay=3_100_000)
+
+    payroll.pay_period(admin, cashier, MARCH)
+
+    assert get_profit(shop, *MARCH)["teamPayTotal"] == 3_100_000
+
+
 def test_base_pay_ends_with_the_employment(shop, admin, barber):
     set_pay_rates(admin, barber, monthly_base_pay=3_100_000)
 
@@ -67,7 +101,7 @@ def test_base_pay_of_someone_with_two_branches_is_shared(shop, admin):
     branch_ids = [shop.branch.id, shop.add_branch().id]
     set_pay_rates(
         admin,
-        shop.add_member(Role.CASHIER, name="Ayu", branch_ids=branch_ids),
+        backdate_member(shop, shop.add_member(Role.CASHIER, name="Ayu", branch_ids=branch_ids)),
         monthly_base_pay=900_000,
     )
 

@@ -70,6 +70,7 @@ def test_branches_and_shared_costs_add_up_to_the_total(client, days, rate, tax, 
     shop = TwoBranchShop(client)
     profit.set_fee_rates(shop.admin, salesTaxPct=tax, qrisFeePct=fee)
     for barber in shop.barbers:
+        profit.backdate_member(shop, barber)
         payroll.set_pay_rates(
             shop.admin, barber, monthly_base_pay=rate, daily_allowance=rate, dailyMinimum=rate
         )

@@ -1,5 +1,7 @@
+from datetime import datetime
 from uuid import uuid4
 
+from klimis.staff.models import Staff
 from tests.support.reports import build_range
 from tests.support.responses import get_success_body
 
@@ -17,6 +19,11 @@ def get_profit(shop, *dates, **params):
     """Return the profit from the first of `dates` to the last: by default, of today."""
     params = build_range(*dates or [shop.today]) | params
     return get_success_body(shop.admin.get("/reports/profit", params=params))
+
+
+def backdate_member(shop, member, created_at="2025-01-01T09:00+07:00"):
+    shop.update_record(Staff, member.id, created_at=datetime.fromisoformat(created_at))
+    return member
 
 
 def build_expense(shop, **fields):

@@ -3,6 +3,7 @@
 from collections import Counter, defaultdict
 from collections.abc import Iterator
 from dataclasses import replace
+from datetime import date
 from typing import NamedTuple
 from uuid import UUID
 
@@ -17,6 +18,7 @@ from klimis.payroll.periods import Period
 from klimis.payroll.rates import load_team_terms
 from klimis.payroll.terms import PayTerms, calculate_top_up
 from klimis.reports.aggregates import ReportQuery, select_sums
+from klimis.reports.profit.first_pay_dates import load_first_pay_dates
 from klimis.reports.profit.home_branches import HomeBranches, load_home_branches
 from klimis.reports.profit.schemas import StaffPayRead
 from klimis.reports.scope import ReportScope
@@ -43,11 +45,12 @@ def generate_commissions(context: RequestContext, scope: ReportScope) -> Iterato
 
 
 def generate_base_pay(
-    period: Period, team_terms: TeamTerms, homes: HomeBranches
+    period: Period, team_terms: TeamTerms, homes: HomeBranches, first_dates: dict[UUID, date]
 ) -> Iterator[Earning]:
     for staff_id, terms in team_terms.items():
         for branch_id, part in homes.split_period(staff_id, period):
-            amount = sum(map(terms.calculate_base_pay, part.list_dates()))
+            dates = [day for day in part.list_dates() if day >= first_dates[staff_id]]
+            amount = sum(map(terms.calculate_base_pay, dates))
             yield Earning(branch_id, staff_id, "base_pay", amount)
 
 
@@ -116,9 +119,10 @@ def list_earnings(
     team_terms = load_team_terms(context)
     homes = load_home_branches(context, staff_list)
     today = max(list_branch_dates(context).values())
+    elapsed_period = Period(scope.from_date, min(scope.to_date, today))
     earnings = [
         *generate_commissions(context, scope),
-        *generate_base_pay(Period(scope.from_date, min(scope.to_date, today)), team_terms, homes),
+        *generate_base_pay(elapsed_period, team_terms, homes, load_first_pay_dates(context)),
         *generate_attendance_pay(context, scope, team_terms),
         *generate_adjustments(context, scope, homes),
     ]
