@@ -94,3 +94,14 @@ def restock_voided_sale(
         reason=StockReason.VOID,
         transaction_id=sale.id,
     )
+
+
+def record_unreturned_units(sale: Transaction, *, restock: bool | None) -> None:
+    """Store on each line the units that neither a refund nor the void brought back."""
+    kept_lines = [
+        line for refund in sale.paid_refunds if not refund.restock for line in refund.lines
+    ]
+    for line in sale.lines:
+        line.unreturned_qty = sum(each.qty for each in kept_lines if each.line_id == line.id)
+        if restock is False:
+            line.unreturned_qty += sale.count_refundable_units(line)

@@ -6,7 +6,7 @@ from klimis.checkout.loyalty import reverse_visit
 from klimis.clock import get_current_time
 from klimis.corrections.ledger import HandBack, get_paying_shift, split_hand_back, void_payments
 from klimis.corrections.refunds import cancel_refund
-from klimis.corrections.restocking import restock_voided_sale
+from klimis.corrections.restocking import record_unreturned_units, restock_voided_sale
 from klimis.corrections.sale_revision import revise_sale
 from klimis.corrections.schemas import TransactionVoid
 from klimis.customers.models import PointsReason
@@ -28,10 +28,12 @@ def void_sale(
         return sale
 
     with revise_sale(context, sale):
-        # These three reverse only what the refunds have left, so they precede `cancel_refund`.
+        # These steps depend on the paid refunds, so they precede `cancel_refund`.
         settle_money(context, sale, values)
         reverse_visit(context, sale, reason=PointsReason.VOID_REVERSAL)
         restock_voided_sale(context, sale, restock=values.restock)
+        if values.was_money_received:
+            record_unreturned_units(sale, restock=values.restock)
         for refund in sale.paid_refunds:
             status = RefundStatus.SALE_VOIDED
             cancel_refund(context, refund, sale=sale, status=status, reason=values.reason)

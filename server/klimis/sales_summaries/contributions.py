@@ -30,7 +30,10 @@ class Contribution:
 def list_contributions(sale: Transaction) -> list[Contribution]:
     hour_key = build_hour_key(sale)
     if sale.status is TransactionStatus.VOID:
-        return [Contribution(HourlySales, hour_key, {"void_count": 1, "void_total": sale.total})]
+        return [
+            Contribution(HourlySales, hour_key, {"void_count": 1, "void_total": sale.total}),
+            *generate_unreturned_costs(sale),
+        ]
 
     contributions = [Contribution(HourlySales, hour_key, calculate_hourly_amounts(sale))]
     for line in sale.lines:
@@ -97,6 +100,14 @@ def generate_cost_contributions(sale: Transaction, line: TransactionLine) -> Ite
         if qty and refund.restock:
             key = build_key(refund, service_id=line.service_id)
             yield Contribution(DailyServiceSales, key, {"cost_total": -line.unit_cost * qty})
+
+
+def generate_unreturned_costs(voided_sale: Transaction) -> Iterator[Contribution]:
+    for line in voided_sale.lines:
+        if line.unit_cost and line.unreturned_qty:
+            key = build_key(voided_sale, service_id=line.service_id)
+            cost_total = line.unit_cost * line.unreturned_qty
+            yield Contribution(DailyServiceSales, key, {"cost_total": cost_total})
 
 
 def generate_refund_contributions(refund: Refund) -> Iterator[Contribution]:

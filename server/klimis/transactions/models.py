@@ -73,6 +73,8 @@ class TransactionLine(EarningMixin, TenantModel):
     commission_amount: Mapped[int]
     # With a server default to return, SQLAlchemy inserts all of a sale's lines in one statement.
     voided: Mapped[bool] = mapped_column(server_default=false())
+    # The units that the customer kept although the sale was voided.
+    unreturned_qty: Mapped[int] = mapped_column(SmallInteger, server_default="0")
     # Copied from the sale for the row policy.
     cashier_id: Mapped[UUID]
 

@@ -74,6 +74,31 @@ def test_voided_sale_leaves_every_line(shop, pomade, barber, create_sale):
     assert {report[name] for name in LINE_NAMES} == {0}
 
 
+@pytest.mark.parametrize(("was_money_received", "expected"), [(True, 100_000), (False, 0)])
+def test_void_keeps_the_cost_of_products_that_a_customer_kept(
+    shop, pomade, create_sale, was_money_received, expected
+):
+    sale = create_sale(lines=[build_line(pomade, qty=2)])
+
+    void_sale(shop.admin, sale, restock=False, wasMoneyReceived=was_money_received)
+
+    assert get_profit(shop)["productCostTotal"] == expected
+
+
+@pytest.mark.parametrize(
+    ("refund_restock", "void_restock", "expected"), [(True, False, 100_000), (False, True, 50_000)]
+)
+def test_void_after_a_refund_keeps_the_cost_of_unreturned_units(
+    shop, pomade, create_sale, refund_restock, void_restock, expected
+):
+    sale = create_sale(lines=[build_line(pomade, qty=3)])
+    refund_items(shop.admin, sale, restock=refund_restock)
+
+    void_sale(shop.admin, sale, restock=void_restock)
+
+    assert get_profit(shop)["productCostTotal"] == expected
+
+
 def test_product_without_a_cost_is_named(shop, create_sale):
     create_sale(lines=[build_line(shop.add_product(name="Tonic"))])
 
