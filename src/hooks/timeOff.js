@@ -1,8 +1,20 @@
+import { listOffDutyBarberIds } from '../domain/queue/workingBarbers';
+import { useActiveBranch } from './branches';
 import { useLocalRecords } from './records';
 import { useApiMutation } from './requests';
+import { useBarbers } from './staff';
 import { useCreateRecord } from './useCreateRecord';
 
 export const useTimeOff = () => useLocalRecords('timeOff');
+
+export function useOffDutyBarberIds(now) {
+  return listOffDutyBarberIds({
+    barbers: useBarbers(),
+    timeOff: useTimeOff(),
+    branch: useActiveBranch(),
+    now,
+  });
+}
 
 export function useCreateTimeOff() {
   return useCreateRecord('/time-off', {

@@ -13,6 +13,7 @@ from klimis.pages.shop import Shop
 from klimis.pages.visitor import VisitorContext
 from klimis.pages.wait_estimates import BookedTime, QueueState, Ticket, estimate_waits
 from klimis.queue.models import TicketStatus
+from klimis.staff.models import Staff
 
 # Twice the interval at which a phone's syncs are recorded.
 MAX_SYNC_AGE = timedelta(minutes=10)
@@ -70,6 +71,13 @@ class PublicQueue:
         )
 
 
+def list_off_duty_barber_ids(context: VisitorContext, shop: Shop) -> list[UUID]:
+    weekday = (shop.schedule.find_opening_date(shop.now) or shop.today).isoweekday()
+    time_off_ids = set(context.session.scalars(select(func.list_staff_on_time_off(shop.now))))
+    barbers = context.session.execute(select(Staff.id, Staff.days_off))
+    return [each.id for each in barbers if weekday in each.days_off or each.id in time_off_ids]
+
+
 def load_queue_state(
     context: VisitorContext, shop: Shop, tickets: list[PublicTicket]
 ) -> QueueState:
@@ -82,6 +90,7 @@ def load_queue_state(
         service_minutes={service.id: service.duration_min for service in services},
         barber_ids=list(shop.barber_names),
         clocked_in_barber_ids=list_clocked_in_barbers(context, branch_id=shop.branch.id),
+        off_duty_barber_ids=list_off_duty_barber_ids(context, shop),
         now=shop.now,
     )
 

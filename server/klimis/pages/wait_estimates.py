@@ -45,11 +45,13 @@ class QueueState:
     service_minutes: dict[UUID, int]
     barber_ids: list[UUID]
     clocked_in_barber_ids: list[UUID]
+    # Those who have a day off or time off now.
+    off_duty_barber_ids: list[UUID]
     now: datetime
 
 
 class WaitEstimates(NamedTuple):
-    """A ticket has no wait if it names no barber and the branch has none."""
+    """A ticket has no wait if it names no barber and none is working."""
 
     wait_minutes: dict[UUID, int]
     next_wait_minutes: int | None
@@ -149,11 +151,15 @@ def occupy_timeline(placement: Placement, ticket: Ticket, duration: int) -> dict
     return waits | {ticket.id: start}
 
 
+def list_working_barber_ids(queue: QueueState) -> list[UUID]:
+    present_ids = [each for each in queue.barber_ids if each in queue.clocked_in_barber_ids]
+    scheduled_ids = [each for each in queue.barber_ids if each not in queue.off_duty_barber_ids]
+    return present_ids or scheduled_ids
+
+
 def estimate_waits(queue: QueueState) -> WaitEstimates:
     """Assign each ticket to its barber, or else to the working barber who can start first."""
-    present_ids = [
-        barber_id for barber_id in queue.barber_ids if barber_id in queue.clocked_in_barber_ids
-    ]
+    working_ids = list_working_barber_ids(queue)
     timelines: defaultdict[UUID | None, Timeline] = defaultdict(Timeline)
     for reservation in list_reservations(queue):
         timelines[reservation.barber_id].reservations.append(reservation)
@@ -161,7 +167,7 @@ def estimate_waits(queue: QueueState) -> WaitEstimates:
     next_walk_in = Ticket(id=uuid4(), status=TicketStatus.WAITING, barber_id=None, service_ids=[])
     wait_minutes: dict[UUID, int] = {}
     for ticket in [*sort_for_scheduling(queue.tickets), next_walk_in]:
-        barber_ids = [ticket.barber_id] if ticket.barber_id else present_ids or queue.barber_ids
+        barber_ids = [ticket.barber_id] if ticket.barber_id else working_ids
         if ticket.id in wait_minutes or not barber_ids:
             continue
         duration = count_remaining_minutes(ticket, queue)

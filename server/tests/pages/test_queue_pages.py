@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 import time_machine
 
+from klimis.bookings.models import TimeOff
 from klimis.clock import get_current_time
 from klimis.roles import Role
 from tests.support.queue import add_ticket, change_ticket
@@ -89,6 +90,24 @@ def test_walk_in_wait_leaves_room_for_a_booking(site, cashier):
     pull_page(cashier)
 
     assert "Walk in now About 45 min" in site.get_text()
+
+
+def test_wait_leaves_out_a_barber_with_a_day_off(shop, site, add_walk_in):
+    shop.add_member(Role.BARBER, name="Rizky", days_off=[shop.today.isoweekday()])
+
+    add_walk_in()
+
+    assert "Walk in now About 30 min" in site.get_text()
+
+
+def test_wait_leaves_out_a_barber_with_time_off(shop, site, add_walk_in):
+    rizky = shop.add_member(Role.BARBER, name="Rizky")
+    now = get_current_time()
+    shop.insert_record(TimeOff, staff_id=rizky.id, starts_at=now, ends_at=now + timedelta(hours=2))
+
+    add_walk_in()
+
+    assert "Walk in now About 30 min" in site.get_text()
 
 
 def test_wait_is_unknown_once_the_devices_stop_syncing(site, cashier, clock):

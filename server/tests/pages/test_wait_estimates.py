@@ -30,6 +30,7 @@ def test_shared_case(case):
         },
         barber_ids=list(map(derive_id, case["barberIds"])),
         clocked_in_barber_ids=list(map(derive_id, case["clockedInBarberIds"])),
+        off_duty_barber_ids=list(map(derive_id, case.get("offDutyBarberIds", []))),
         now=datetime.fromisoformat(WAIT_CASES["now"]),
     )
 

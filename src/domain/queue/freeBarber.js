@@ -2,6 +2,7 @@ import { countMinutesUntil } from '../elapsedTime';
 import { isBookingExpected } from './bookings';
 import { isTicketFinished } from './queue';
 import { DEFAULT_DURATION_MINUTES } from './waitEstimates';
+import { listWorkingBarberIds } from './workingBarbers';
 
 function isBookedSoon(barber, bookings, now) {
   return bookings
@@ -18,14 +19,16 @@ export function findFreeBarber({
   tickets,
   bookings = [],
   clockedInBarberIds,
+  offDutyBarberIds,
   userId,
   now,
 }) {
   const listTickets = (barber) => tickets.filter((ticket) => ticket.barberId === barber.id);
   const getLastStart = (barber) =>
     Math.max(0, ...listTickets(barber).map((ticket) => Date.parse(ticket.startedAt) || 0));
-  const isWorking = ({ id }) =>
-    clockedInBarberIds.length === 0 || clockedInBarberIds.includes(id) || id === userId;
+  const barberIds = barbers.map(({ id }) => id);
+  const workingIds = listWorkingBarberIds({ barberIds, clockedInBarberIds, offDutyBarberIds });
+  const isWorking = ({ id }) => workingIds.includes(id) || id === userId;
 
   const freeBarbers = barbers
     .filter((barber) => isWorking(barber) && listTickets(barber).every(isTicketFinished))

@@ -14,6 +14,10 @@ test('skips a barber who is not clocked in', () => {
   expect(findFreeBarberId({ clockedInBarberIds: ['rizky'] })).toBe('rizky');
 });
 
+test('skips a barber who is off duty', () => {
+  expect(findFreeBarberId({ offDutyBarberIds: ['agus'] })).toBe('rizky');
+});
+
 test('rotates to the barber who has been idle longest', () => {
   const tickets = [{ barberId: 'agus', status: 'done', startedAt: '2025-03-03T03:00:00Z' }];
 

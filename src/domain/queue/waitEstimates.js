@@ -5,6 +5,7 @@ import { countElapsedMinutes, countMinutesUntil } from '../elapsedTime';
 import { sumBy } from '../money';
 import { isBookingExpected } from './bookings';
 import { filterByStatus, listTicketServices } from './queue';
+import { listWorkingBarberIds } from './workingBarbers';
 
 export const DEFAULT_DURATION_MINUTES = 30;
 
@@ -85,7 +86,7 @@ function findPlacement(timeline, { ticket, duration }) {
 
 /**
  * Assigns each ticket, in order, to its chosen barber or else to the working barber who can start
- * first. A wait is null when the ticket names no barber and the branch has none.
+ * first. A wait is null when the ticket names no barber and none is working.
  *
  * @param {object[]} queue.tickets Sorted by arrival.
  * @returns {{ waitMinutesByTicketId: Map<string, number | null>, nextWaitMinutes: number | null }}
@@ -96,10 +97,10 @@ export function estimateWaits({
   services,
   barberIds,
   clockedInBarberIds,
+  offDutyBarberIds,
   now,
 }) {
-  const presentIds = barberIds.filter((id) => clockedInBarberIds.includes(id));
-  const workingIds = presentIds.length > 0 ? presentIds : barberIds;
+  const workingIds = listWorkingBarberIds({ barberIds, clockedInBarberIds, offDutyBarberIds });
   const allReservations = listReservations({ tickets, bookings, services, now });
   const timelinesByBarberId = {};
   const waitMinutesByTicketId = new Map();

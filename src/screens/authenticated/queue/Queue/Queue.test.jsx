@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildOpenRecord } from '../../../../test/attendance';
-import { BARBER, createErrorResponse } from '../../../../test/builders';
+import { BARBER, CASHIER, createErrorResponse } from '../../../../test/builders';
 import { pressButton, pressControl } from '../../../../test/interactions';
 import { buildTicket, SECOND_BARBER, STAFF_WITH_TWO_BARBERS } from '../../../../test/queue';
 import { renderScreen } from '../../../../test/renderScreen';
@@ -57,6 +57,16 @@ describe('the list', () => {
         staff: STAFF_WITH_TWO_BARBERS,
         openAttendance: [buildOpenRecord({ clockIn: null })],
       },
+    });
+
+    expect(await screen.findByText('Any barber · ~30 min')).toBeOnTheScreen();
+  });
+
+  test('estimates waits without a barber who has the day off', async () => {
+    const absentBarber = { ...SECOND_BARBER, daysOff: [1, 2, 3, 4, 5, 6, 7] };
+
+    await renderQueue([buildTicket(), buildTicket({ number: 2 })], {
+      records: { staff: [CASHIER, BARBER, absentBarber] },
     });
 
     expect(await screen.findByText('Any barber · ~30 min')).toBeOnTheScreen();

@@ -9,18 +9,21 @@ import { useActiveBranch } from '../../../../hooks/branches';
 import { useQueueTickets } from '../../../../hooks/queue';
 import { useCurrentStaff } from '../../../../hooks/session';
 import { useBarbers } from '../../../../hooks/staff';
+import { useOffDutyBarberIds } from '../../../../hooks/timeOff';
 import { useNow } from '../../../../hooks/useNow';
 
 /** Returns the chosen barber, or for "Any barber" one who is free, or null. */
 function useStartingBarber(control) {
   const barberId = useWatch({ control, name: 'barberId' });
   const barbers = useBarbers();
+  const now = useNow();
   const freeBarber = findFreeBarber({
     barbers,
     tickets: useQueueTickets(),
     bookings: useBranchBookings(),
-    now: useNow(),
+    now,
     clockedInBarberIds: useClockedInBarberIds(useActiveBranch().id),
+    offDutyBarberIds: useOffDutyBarberIds(now),
     userId: useCurrentStaff().id,
   });
   return barbers.find(({ id }) => id === barberId) ?? freeBarber;

@@ -6,6 +6,7 @@ import { useBranchBookings } from '../../../../hooks/bookings';
 import { useActiveBranch } from '../../../../hooks/branches';
 import { useServices } from '../../../../hooks/services';
 import { useBarbers } from '../../../../hooks/staff';
+import { useOffDutyBarberIds } from '../../../../hooks/timeOff';
 import { useDates } from '../../../../hooks/useDates';
 import { useNow } from '../../../../hooks/useNow';
 
@@ -18,6 +19,7 @@ export function useWaitEstimates(tickets) {
   const bookings = useBranchBookings();
   const services = useServices();
   const now = useNow();
+  const offDutyBarberIds = useOffDutyBarberIds(now);
 
   const { waitMinutesByTicketId, nextWaitMinutes } = estimateWaits({
     tickets: listTicketsToEstimate(tickets, now, timeZone),
@@ -25,6 +27,7 @@ export function useWaitEstimates(tickets) {
     services,
     barberIds: barbers.map((barber) => barber.id),
     clockedInBarberIds,
+    offDutyBarberIds,
     now,
   });
 
