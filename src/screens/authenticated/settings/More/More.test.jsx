@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { CASHIER } from '../../../../test/builders';
+import { CASHIER, HttpResponse } from '../../../../test/builders';
 import { pressButton, pressControl } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { DARK_COLORS } from '../../../../theme/colors';
@@ -74,4 +74,15 @@ test('warns before signing out offline', async () => {
   await pressButton('Sign out');
 
   expect(screen.getByText(/Signing in again needs a connection/)).toBeOnTheScreen();
+});
+
+test('names the server before signing out during its outage', async () => {
+  await renderScreen(MoreScreen, {
+    prepare: ({ server }) =>
+      server.stubRoute('.*', new HttpResponse(502, '<h1>Bad Gateway</h1>', 'text/html')),
+  });
+
+  await pressButton('Sign out');
+
+  expect(screen.getByText(/^The server is unavailable/)).toBeOnTheScreen();
 });

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmDialog, Notice, OfflineNotice } from '../../../../components';
+import { Button, ConfirmDialog, Notice } from '../../../../components';
+import { CONNECTION_STYLES } from '../../../../containers/sync/describeSyncState';
 import { useSessionActions } from '../../../../hooks/session';
-import { useIsOnline, useOutboxEntries, useUnsentEntries } from '../../../../hooks/sync';
+import { useConnectionStatus, useOutboxEntries, useUnsentEntries } from '../../../../hooks/sync';
 
 function describeEntries(entries, t) {
   const types = [...new Set(entries.map((entry) => entry.type))];
@@ -18,7 +19,7 @@ function describeEntries(entries, t) {
 export function SignOutButton({ variant = 'dangerSoft' }) {
   const { t } = useTranslation('account');
   const { signOut } = useSessionActions();
-  const isOnline = useIsOnline();
+  const connectionStatus = useConnectionStatus();
   const unsentEntries = useUnsentEntries();
   const entriesInReview = useOutboxEntries().filter((entry) => !unsentEntries.includes(entry));
   const [isConfirming, setIsConfirming] = useState(false);
@@ -55,7 +56,12 @@ export function SignOutButton({ variant = 'dangerSoft' }) {
             message={t('signOut.inReviewMessage')}
           />
         )}
-        {!isOnline && <OfflineNotice message={t('signOut.offline')} />}
+        {connectionStatus !== 'online' && (
+          <Notice
+            {...CONNECTION_STYLES[connectionStatus]}
+            message={t(`signOut.${connectionStatus}`)}
+          />
+        )}
       </ConfirmDialog>
     </>
   );
