@@ -65,7 +65,16 @@ export function listAbsences({ range, openingIntervals, isDayOff, timeOff }) {
   return [...closures, ...timeOffParts.filter(hasDuration)];
 }
 
-/** Returns a barber's free time after `now`, in parts of up to half an hour that start on the grid. */
+/** Splits `interval` at the half hours. A quarter hour at either end joins its neighbor. */
+function splitIntoGaps(interval) {
+  const starts = splitInterval(interval, GAP_LENGTH_MS)
+    .filter(({ start, end }) => end - start === GAP_LENGTH_MS)
+    .map(({ start }) => start);
+  const bounds = [interval.start, ...starts.slice(1), interval.end];
+  return bounds.slice(1).map((end, index) => ({ start: bounds[index], end }));
+}
+
+/** Returns a barber's free time after `now`, in parts of about half an hour that start on the grid. */
 export function listGaps({ range, absences, bookings, now }) {
   const past = { start: -Infinity, end: now.getTime() };
   return [past, ...absences, ...bookings.map(getInterval)]
@@ -74,5 +83,6 @@ export function listGaps({ range, absences, bookings, now }) {
       start: roundUp(start, GRID_STEP_MS),
       end: roundDown(end, GRID_STEP_MS),
     }))
-    .flatMap((interval) => splitInterval(interval, GAP_LENGTH_MS));
+    .filter(hasDuration)
+    .flatMap(splitIntoGaps);
 }

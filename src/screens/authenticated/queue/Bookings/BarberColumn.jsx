@@ -10,7 +10,9 @@ import { joinDetails } from '../../../../domain/text';
 import { useTimeOff } from '../../../../hooks/timeOff';
 import { useDates } from '../../../../hooks/useDates';
 import { useTheme } from '../../../../theme';
-import { getPosition, HOUR_HEIGHT, useStyles } from './styles';
+import { getMissingHeight, getPosition, HOUR_HEIGHT, useStyles } from './styles';
+
+const isShortBooking = (booking) => getMissingHeight(getInterval(booking)) > 0;
 
 function Block({ tone, icon, title, subtitle }) {
   const styles = useStyles();
@@ -68,6 +70,9 @@ export function BarberColumn({ barber, day, tone, width, now, onGapPress }) {
   const isDayOff = barber.daysOff.includes(getWeekday(date));
   const absences = listAbsences({ range, openingIntervals, isDayOff, timeOff });
   const gaps = onGapPress ? listGaps({ range, absences, bookings, now }) : [];
+  const renderBooking = (booking) => (
+    <BookingBlock key={booking.id} booking={booking} range={range} tone={tone} />
+  );
 
   return (
     <View role="group" accessibilityLabel={barber.name} style={[styles.column, { width }]}>
@@ -81,10 +86,13 @@ export function BarberColumn({ barber, day, tone, width, now, onGapPress }) {
           <Block tone="neutral" title={absence.label || t(`absences.${absence.reason}`)} />
         </View>
       ))}
+      {/* Where hit areas overlap, the later one wins, so a gap takes nothing from a short booking. */}
+      {bookings.filter((booking) => !isShortBooking(booking)).map(renderBooking)}
       {gaps.map((gap) => (
         <Touchable
           key={gap.start}
           accessibilityLabel={t('day.bookGap', { name: barber.name, time: formatTime(gap.start) })}
+          hitSlop={{ top: getMissingHeight(gap) / 2, bottom: getMissingHeight(gap) / 2 }}
           style={[styles.positioned, getPosition(gap, range)]}
           onPress={() =>
             onGapPress({ barberId: barber.id, startsAt: new Date(gap.start).toISOString() })
@@ -95,9 +103,7 @@ export function BarberColumn({ barber, day, tone, width, now, onGapPress }) {
           }
         </Touchable>
       ))}
-      {bookings.map((booking) => (
-        <BookingBlock key={booking.id} booking={booking} range={range} tone={tone} />
-      ))}
+      {bookings.filter(isShortBooking).map(renderBooking)}
     </View>
   );
 }

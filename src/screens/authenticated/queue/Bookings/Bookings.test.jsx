@@ -63,9 +63,24 @@ test("labels the times with the branch's zone", async () => {
 });
 
 test('gaps exclude the past and bookings', async () => {
+  await renderDay({ bookings: [buildBookingAt('11:30')] });
+
+  expect(listGapTimes()).toEqual(['11:00', '12:00', '12:30']);
+});
+
+test('a free quarter hour joins the gap beside it', async () => {
   await renderDay({ bookings: [buildBookingAt('11:45')] });
 
-  expect(listGapTimes()).toEqual(['11:00', '11:30', '12:15', '12:30']);
+  expect(listGapTimes()).toEqual(['11:00', '12:15']);
+});
+
+test('a quarter hour between two bookings takes a near miss', async () => {
+  await renderDay({ bookings: [buildBookingAt('11:00'), buildBookingAt('11:45')] });
+
+  expect(screen.getByLabelText('Book Agus at 11:30')).toHaveProp('hitSlop', {
+    top: 10,
+    bottom: 10,
+  });
 });
 
 test('gaps exclude a break', async () => {

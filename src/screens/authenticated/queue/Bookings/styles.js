@@ -4,6 +4,7 @@ import { createStyles } from '../../../../theme';
 
 export const HOUR_HEIGHT = 96;
 export const TIME_AXIS_WIDTH = 48;
+const MIN_TARGET_HEIGHT = 44;
 
 /** Returns the distance of `time` from the top of a grid that shows `range`. */
 export function getOffset(time, range) {
@@ -12,6 +13,11 @@ export function getOffset(time, range) {
 
 export function getPosition(interval, range) {
   return { top: getOffset(interval.start, range), height: getOffset(interval.end, interval) };
+}
+
+/** Returns by how much the block of `interval` is too low for a thumb. */
+export function getMissingHeight(interval) {
+  return Math.max(0, MIN_TARGET_HEIGHT - getOffset(interval.end, interval));
 }
 
 export const useStyles = createStyles(({ colors, spacing }) => ({
