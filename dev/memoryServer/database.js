@@ -12,6 +12,7 @@ const COLLECTIONS = [
   'shifts',
   'transactions',
   'cashMovements',
+  'voidedCashMovements',
   'refunds',
   'stockLevels',
   'reviews',

@@ -49,7 +49,8 @@ export function useVoidRefund(refundId) {
 }
 
 export function useVoidCashMovement(movementId) {
-  return useVoid(`/cash-movements/${movementId}`, (records) =>
-    records.deleteRecord('cashMovements', movementId),
-  );
+  return useVoid(`/cash-movements/${movementId}`, (records, movement) => {
+    records.deleteRecord('cashMovements', movementId);
+    records.putRecord('voidedCashMovements', movement);
+  });
 }

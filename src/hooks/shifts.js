@@ -86,7 +86,11 @@ export function useShiftSales(shiftId) {
 
 export function useShiftCashMovements(shiftId) {
   const records = useLocalRecords('cashMovements');
-  const cashMovements = useMemo(() => listLocalCashMovements(records), [records]);
+  const voidedRecords = useLocalRecords('voidedCashMovements');
+  const cashMovements = useMemo(
+    () => listLocalCashMovements([...records, ...voidedRecords]),
+    [records, voidedRecords],
+  );
   return useRecordsOfShift(cashMovements, shiftId);
 }
 

@@ -18,6 +18,7 @@ export const COLLECTIONS = {
   shifts: { chunkSize: 1 },
   transactions: { chunkSize: 8, getKey: (sale) => sale.clientId },
   cashMovements: { chunkSize: 200 },
+  voidedCashMovements: { chunkSize: 100 },
   refunds: { chunkSize: 8 },
   wageBalances: { chunkSize: 10, isSentWhole: true },
   stockLevels: { chunkSize: 200, getKey: (level) => `${level.branchId}/${level.serviceId}` },

@@ -9,7 +9,17 @@ const QUEUE_RETENTION_MS = 2 * 24 * 60 * 60 * 1000;
 
 /** Returns, by collection, the records that the server no longer updates and no screen needs. */
 export function findExpiredRecords(
-  { shifts, transactions, cashMovements, refunds, queue, bookings, timeOff, receipts },
+  {
+    shifts,
+    transactions,
+    cashMovements,
+    voidedCashMovements,
+    refunds,
+    queue,
+    bookings,
+    timeOff,
+    receipts,
+  },
   now,
 ) {
   const closedShifts = shifts.filter((shift) => shift.status === 'closed');
@@ -23,6 +33,7 @@ export function findExpiredRecords(
     shifts: expiredShifts,
     transactions: transactions.filter(hasNoShift),
     cashMovements: cashMovements.filter(hasNoShift),
+    voidedCashMovements: voidedCashMovements.filter(hasNoShift),
     refunds: refunds.filter(hasNoShift),
     queue: queue.filter(
       (ticket) =>

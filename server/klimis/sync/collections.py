@@ -13,7 +13,7 @@ from klimis.bookings.models import Booking, TimeOff
 from klimis.bookings.queries import is_former_barber
 from klimis.branches.dates import list_branch_dates
 from klimis.branches.models import Branch
-from klimis.cash_movements.models import CashMovement
+from klimis.cash_movements.models import IS_MOVEMENT_COUNTED, CashMovement
 from klimis.catalog.models import Service
 from klimis.clock import get_current_time
 from klimis.customers.models import Customer
@@ -154,6 +154,13 @@ COLLECTIONS = (
         "drawer_payments",
         Payment,
         lambda pull: and_(Payment.shift_id.in_(pull.shift_ids), IS_REFUND_OR_VOID_CASH),
+        is_hidden_from_barbers=True,
+    ),
+    # Apart from `cash_movements`, all of which release 1.0 adds to the expected cash.
+    SyncedCollection(
+        "voided_cash_movements",
+        CashMovement,
+        lambda pull: and_(CashMovement.shift_id.in_(pull.shift_ids), ~IS_MOVEMENT_COUNTED),
         is_hidden_from_barbers=True,
     ),
 )

@@ -59,6 +59,7 @@ class SyncRead(ApiModel):
     shifts: list[ShiftRead]
     transactions: list[TransactionRead]
     cash_movements: list[CashMovementRead]
+    voided_cash_movements: list[CashMovementRead]
     refunds: list[RefundRead]
     stock_levels: list[StockLevelRead]
     reviews: list[ReviewRead]

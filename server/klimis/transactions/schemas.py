@@ -145,5 +145,6 @@ class VisitRead(ApiModel):
     branch_name: str
     lines: list[VisitLineRead]
     total: int
+    refund_total: int
     points_earned: int
     points_redeemed: int

@@ -53,6 +53,15 @@ def test_voided_movement_arrives_as_a_tombstone(admin, cashier, shift):
     ]
 
 
+def test_voided_movement_arrives_apart_from_the_counted_ones(admin, cashier, shift):
+    record_cash_movement(cashier, shift)
+    movement = record_cash_movement(cashier, shift)
+
+    void_cash_movement(admin, movement)
+
+    assert [each["id"] for each in pull_page(cashier)["voidedCashMovements"]] == [movement["id"]]
+
+
 def test_correction_reaches_the_receipt_of_a_closed_shift(admin, cashier, shift, create_sale):
     sale = create_sale()
     close_shift(cashier, shift)

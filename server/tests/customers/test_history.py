@@ -5,6 +5,7 @@ from sqlalchemy import text
 
 from klimis.clock import get_current_time
 from klimis.roles import Role
+from tests.support.corrections import refund_items
 from tests.support.sales import backdate_shift, list_ledger_entries, void_sale
 
 VISITS_QUERY = text("SELECT * FROM get_visit_history(:customer_id, NULL, NULL, 10)")
@@ -48,10 +49,17 @@ def test_visit_has_only_date_branch_items_barber_total_and_points(
             "branchName": "Kemang",
             "lines": [line],
             "total": 50_000,
+            "refundTotal": 0,
             "pointsEarned": 5,
             "pointsRedeemed": 0,
         }
     ]
+
+
+def test_visit_has_its_refunded_amount(admin, cashier, customer, visit):
+    refund_items(admin, visit)
+
+    assert get_visits(cashier, customer)["items"][0]["refundTotal"] == 50_000
 
 
 def test_cashier_sees_a_visit_whose_sale_is_hidden_from_them(shop, customer, visit):

@@ -111,7 +111,7 @@ export function buildLocalShiftDetail({ shift, sales, cashMovements, refunds = [
       countedCash: shift.countedCash,
       sales: countedSales,
       refunds,
-      cashMovements: cashMovements.filter((movement) => !isFailed(movement)),
+      cashMovements: cashMovements.filter((movement) => !isFailed(movement) && !movement.voidedAt),
     }),
     commissions: sumCommissions(countedSales, refunds),
     cashierSales: shift.isShared ? sumCashierSales(countedSales, refunds) : [],

@@ -28,6 +28,7 @@ const VISIT = {
     { serviceId: HAIRCUT.id, name: 'Haircut', qty: 1, barberId: DIMAS.id, barberName: 'Dimas' },
   ],
   total: 40_000,
+  refundTotal: 0,
   pointsEarned: 4,
 };
 
@@ -64,6 +65,16 @@ test("shows a visit's date, barber and other branch", async () => {
   await renderDetail();
 
   expect(await screen.findByText('12 Dec 2020 · Dimas · Denpasar')).toBeOnTheScreen();
+});
+
+test.each([
+  [15_000, 'Rp25.000', 'Part refunded'],
+  [40_000, 'Rp0', 'Refunded'],
+])('shows a visit with a refund of %d as %s, %s', async (refundTotal, amount, status) => {
+  await renderDetail({ stubs: { [VISITS_ROUTE]: buildPage([{ ...VISIT, refundTotal }]) } });
+
+  expect(await screen.findByText(status)).toBeOnTheScreen();
+  expect(screen.getAllByText(/^Rp/).at(-1)).toHaveTextContent(amount);
 });
 
 test('opens older visits in a sheet', async () => {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '../../../../components';
+import { ListRow, Pill } from '../../../../components';
 import { listBarberNames, describeLines } from '../../../../domain/selling/transactions';
 import { getEnumStyle, translateEnum } from '../../../../domain/enums';
 import { formatRupiah } from '../../../../domain/money';
@@ -19,6 +19,16 @@ const REASON_TILES = {
   opening_balance: { icon: 'flag-outline', tone: 'info' },
 };
 
+function VisitPill({ visit: { total, refundTotal, pointsEarned } }) {
+  const { t } = useTranslation('corrections');
+
+  if (refundTotal > 0) {
+    const label = t(refundTotal < total ? 'statuses.partlyRefunded' : 'statuses.refunded');
+    return <Pill label={label} icon="return-down-back-outline" tone="warning" />;
+  }
+  return pointsEarned > 0 && <PointsPill signed pointCount={pointsEarned} />;
+}
+
 export function VisitRow({ item: visit }) {
   const dates = useDates();
   const activeBranch = useActiveBranch();
@@ -31,8 +41,8 @@ export function VisitRow({ item: visit }) {
         listBarberNames(visit).join(', '),
         visit.branchName !== activeBranch.name && visit.branchName,
       ])}
-      value={formatRupiah(visit.total)}
-      trailing={visit.pointsEarned > 0 && <PointsPill signed pointCount={visit.pointsEarned} />}
+      value={formatRupiah(visit.total - visit.refundTotal)}
+      trailing={<VisitPill visit={visit} />}
     />
   );
 }

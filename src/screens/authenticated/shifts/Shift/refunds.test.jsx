@@ -34,6 +34,25 @@ test("the hand-back of another shift's sale lowers the expected cash", async () 
   expect(screen.getByLabelText('Expected cash: Rp70.000')).toBeOnTheScreen();
 });
 
+describe('a movement that an Admin voided', () => {
+  const voidFields = { voidedAt: EXPENSE.createdAt, voidedByName: 'Raka', voidReason: 'Mistake' };
+  const records = { voidedCashMovements: [{ ...EXPENSE, ...voidFields }] };
+
+  test('stays in the open shift with its reason', async () => {
+    await renderShiftScreen(ShiftScreen, { records });
+
+    await pressButton(/Expense/);
+
+    expect(screen.getByText('Mistake')).toBeOnTheScreen();
+  });
+
+  test('leaves the expected cash unchanged', async () => {
+    await renderShiftScreen(ShiftScreen, { records });
+
+    expect(screen.getByLabelText('Expected cash: Rp150.000')).toBeOnTheScreen();
+  });
+});
+
 test('an Admin voids a cash movement', async () => {
   const { server } = await renderShiftScreen(ShiftSummaryScreen, {
     role: 'admin',
