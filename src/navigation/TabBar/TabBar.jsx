@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Badge, Icon, Text, Touchable } from '../../components';
-import { BAR_PADDING, TAB_PADDING, useStyles } from './styles';
+import { useStyles } from './styles';
 
 const TAB_ICONS = {
   Pos: 'grid',
@@ -18,23 +18,23 @@ const TAB_ICONS = {
   MyCommission: 'cash',
 };
 
+const LABEL_FONT_SIZE = 11;
 const MAX_LABEL_SCALE = 1.3;
-/** An upper bound for the average character width of a tab label at font scale 1. */
-const CHARACTER_WIDTH = 6.8;
+/** A label's average character, with its share of the space between tabs, in font sizes. */
+const CHARACTER_WIDTH_EM = 0.72;
 
-function canFitLabels(labels, { width, fontScale }) {
-  const characterCount = Math.max(...labels.map((label) => label.length));
-  const labelWidth = characterCount * CHARACTER_WIDTH * Math.min(fontScale, MAX_LABEL_SCALE);
-  return (labelWidth + 2 * TAB_PADDING) * labels.length <= width - 2 * BAR_PADDING;
+/** Follows the system's font scale, up to the size at which all `labels` fit in `width`. */
+function calculateLabelFontSize(labels, { width, fontScale }) {
+  const maxFontSize = width / (labels.join('').length * CHARACTER_WIDTH_EM);
+  return Math.min(LABEL_FONT_SIZE * Math.min(fontScale, MAX_LABEL_SCALE), maxFontSize);
 }
 
-/** Where the labels do not all fit, only the active tab shows its label. None is ever truncated. */
 export function TabBar({ state, descriptors, navigation, insets }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const labels = state.routes.map((route) => t(`tabs.${route.name}`));
-  const showsAllLabels = canFitLabels(labels, useWindowDimensions());
+  const fontSize = calculateLabelFontSize(labels, useWindowDimensions());
 
   function renderTab(route, index) {
     const isActive = index === state.index;
@@ -49,11 +49,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
         aria-selected={isActive}
         accessibilityLabel={badgeCount ? t('tabWithBadge', { label, badgeCount }) : label}
         onPress={() => navigation.navigate(route.name)}
-        style={[
-          styles.tab,
-          isActive && styles.activeTab,
-          isActive && !showsAllLabels ? styles.contentWidth : styles.equalWidth,
-        ]}
+        style={[styles.tab, isActive && styles.activeTab]}
       >
         <View>
           <Icon
@@ -63,16 +59,14 @@ export function TabBar({ state, descriptors, navigation, insets }) {
           />
           <Badge count={badgeCount} style={styles.badge} />
         </View>
-        {(showsAllLabels || isActive) && (
-          <Text
-            variant="caption"
-            color={color}
-            align="center"
-            maxFontSizeMultiplier={MAX_LABEL_SCALE}
-          >
-            {label}
-          </Text>
-        )}
+        <Text
+          variant="caption"
+          color={color}
+          allowFontScaling={false}
+          style={[styles.label, { fontSize }]}
+        >
+          {label}
+        </Text>
       </Touchable>
     );
   }

@@ -1,20 +1,24 @@
 import { createStyles } from '../../theme';
 
-export const BAR_PADDING = 6;
-export const TAB_PADDING = 2;
-
 export const useStyles = createStyles(({ centeredColumn, colors, radius, spacing }) => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
-  tabs: { ...centeredColumn, flexDirection: 'row', padding: BAR_PADDING },
+  tabs: {
+    ...centeredColumn,
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 6,
+  },
+  // Each tab is as wide as its label, and at least 44 on a screen of 360.
   tab: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 1,
+    minWidth: '12.5%',
     minHeight: 52,
+    paddingHorizontal: 2,
     borderRadius: radius.control,
   },
-  equalWidth: { flex: 1, paddingHorizontal: TAB_PADDING },
-  contentWidth: { minWidth: 72, paddingHorizontal: spacing.sm },
+  label: { lineHeight: 18 },
   activeTab: { backgroundColor: colors.primarySoft },
   badge: {
     position: 'absolute',

@@ -6,6 +6,7 @@ import { joinDetails } from '../../../domain/text';
 import { Gradient } from '../../atoms/Gradient/Gradient';
 import { Icon } from '../../atoms/Icon/Icon';
 import { Row } from '../../atoms/Row/Row';
+import { FittedText } from '../../atoms/Text/FittedText';
 import { Text } from '../../atoms/Text/Text';
 import { Touchable } from '../../atoms/Touchable/Touchable';
 import { HeaderAction } from '../HeaderAction/HeaderAction';
@@ -67,9 +68,9 @@ export function ScreenHeader({ title, subtitle, onSubtitlePress, onBack, action,
           </Touchable>
         )}
         <View style={styles.titles}>
-          <Text role="heading" variant="title" color="onGradient" numberOfLines={2}>
+          <FittedText role="heading" variant="title" color="onGradient">
             {title}
-          </Text>
+          </FittedText>
           {Boolean(subtitle) && <Subtitle subtitle={subtitle} onPress={onSubtitlePress} />}
         </View>
         {actions.map((props, index) => (

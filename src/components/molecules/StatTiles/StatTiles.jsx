@@ -1,6 +1,7 @@
 import { useTheme } from '../../../theme';
 import { Card } from '../../atoms/Card/Card';
 import { Row } from '../../atoms/Row/Row';
+import { FittedText } from '../../atoms/Text/FittedText';
 import { Text } from '../../atoms/Text/Text';
 import { useStyles } from './styles';
 
@@ -20,9 +21,9 @@ export function StatTiles({ items, columnCount = items.length }) {
           <Text variant="meta" style={styles.label}>
             {label}
           </Text>
-          <Text variant="label" color={color} numberOfLines={1} adjustsFontSizeToFit>
+          <FittedText variant="label" color={color}>
             {value}
-          </Text>
+          </FittedText>
           {detail && <Row>{detail}</Row>}
         </Card>
       ))}
