@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -13,7 +14,11 @@ import { FONT_FILES } from './theme';
 SplashScreen.preventAutoHideAsync();
 
 export function AppContent({ runtime }) {
-  const [areFontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...Ionicons.font });
+  const [areFontsLoaded, fontError] = useFonts({
+    ...FONT_FILES,
+    ...Ionicons.font,
+    ...MaterialCommunityIcons.font,
+  });
   const status = useStore(runtime.sessionStore, (session) => session.status);
   // After a font error the app starts with the system font.
   const isReady = status !== 'loading' && (areFontsLoaded || Boolean(fontError));

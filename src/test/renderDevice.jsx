@@ -18,7 +18,7 @@ export async function renderDevice(
   createElement,
   { prepare, windowSize = PHONE_SIZE, ...options },
 ) {
-  const dimensions = { ...windowSize, scale: 3, fontScale: 1 };
+  const dimensions = { scale: 3, fontScale: 1, ...windowSize };
   Dimensions.set({ window: dimensions, screen: dimensions });
   const device = await startDevice(options);
   await prepare?.(device);

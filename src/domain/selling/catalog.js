@@ -1,23 +1,12 @@
 import { compareNames, matchesSearch } from '../text';
+import { suggestGlyph } from './itemGlyphs';
 import { getBranchPrice } from './pricing';
 
-// Categories are free text, so a service's kind is inferred from English and Indonesian keywords.
-const KIND_PATTERNS = [
-  ['coloring', /colou?r|bleach|highlight|warna|semir|\bcat\b/i],
-  ['shave', /shav|beard|jenggot|janggut|kumis|brewok|kerok/i],
-  ['haircut', /cut|fade|potong|pangkas|cukur|gunting/i],
-  ['treatment', /treat|wash|bath|\bspa\b|mask|massage|facial|rawat|keramas|cuci|pijat/i],
-];
 const KIND_ORDER = ['haircut', 'shave', 'treatment', 'coloring', 'product'];
 
-function findKind(text) {
-  return KIND_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];
-}
-
-/** Returns an entry of `KIND_ORDER`. It decides a tile's icon and position, never an amount. */
+/** Returns an entry of `KIND_ORDER`. It decides a tile's color and position, never an amount. */
 export function getServiceKind(service) {
-  if (service.type === 'product') return 'product';
-  return findKind(service.name) ?? findKind(service.category) ?? 'haircut';
+  return suggestGlyph(service).kind;
 }
 
 function compareItems(first, second) {
@@ -33,7 +22,7 @@ export function listCatalogItems({ services, stockLevels, branchId }) {
     .filter((service) => !service.archived)
     .map((service) => ({
       ...service,
-      kind: getServiceKind(service),
+      ...suggestGlyph(service),
       price: getBranchPrice(service, branchId),
       stockCount: service.trackStock ? (stockCounts.get(service.id) ?? 0) : null,
     }))

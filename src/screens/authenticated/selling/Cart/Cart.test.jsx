@@ -46,10 +46,19 @@ describe('lines', () => {
 
   test('a line takes another barber', async () => {
     const { getCart } = await renderCart();
+    await pressButton(/^Barber for Haircut/);
 
-    await pressControl('radio', 'Rizky');
+    await pressButton(/Rizky/);
 
     expect(getCart().lines).toMatchObject([{ barberId: RIZKY.id }]);
+  });
+
+  test('a service without a barber asks for one', async () => {
+    const lines = buildCart([HAIRCUT]).lines.map((line) => ({ ...line, barberId: null }));
+
+    await renderCart({ lines });
+
+    expect(screen.getByText('Choose a barber')).toBeOnTheScreen();
   });
 
   test('Clear empties the cart after a confirmation', async () => {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../../../components';
+import { Card, EmptyState } from '../../../../components';
 import { useCart } from '../../../../hooks/cart';
 import { CartLine } from './CartLine';
 import { CartNotices } from './CartNotices';
@@ -18,11 +18,15 @@ export function CartContents({ emptyAction }) {
     <>
       <CartNotices />
       <CustomerCard />
-      {lines.map((line, index) => (
-        <CartLine key={index} line={line} index={index} />
-      ))}
       {lines.length > 0 ? (
-        <DiscountsCard />
+        <>
+          <Card rows>
+            {lines.map((line, index) => (
+              <CartLine key={index} line={line} index={index} />
+            ))}
+          </Card>
+          <DiscountsCard />
+        </>
       ) : (
         <EmptyState
           icon="cart-outline"

@@ -1,20 +1,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Card,
-  ChipRow,
-  Column,
-  FieldFrame,
-  QuantityStepper,
-  Row,
-  Text,
-  useToast,
-} from '../../../../components';
-import { needsBarber } from '../../../../domain/selling/cart';
+import { Column, QuantityStepper, Row, Text, useToast } from '../../../../components';
 import { useCartActions, useCartGetter } from '../../../../hooks/cart';
-import { useBarbers } from '../../../../hooks/staff';
-import { listLineBarberOptions } from './barberOptions';
+import { LineBarberPicker } from './LineBarberPicker';
 import { LinePrice } from './LinePrice';
 import { useStyles } from './styles';
 
@@ -23,8 +12,7 @@ export const CartLine = memo(function CartLine({ line, index }) {
   const styles = useStyles();
   const toast = useToast();
   const getCart = useCartGetter();
-  const { restoreLine, setLineBarber, setLineQuantity } = useCartActions();
-  const barberOptions = listLineBarberOptions(line, useBarbers(), t);
+  const { restoreLine, setLineQuantity } = useCartActions();
 
   function changeQuantity(qty) {
     const previousCart = getCart();
@@ -36,21 +24,15 @@ export const CartLine = memo(function CartLine({ line, index }) {
   }
 
   return (
-    <Card role="group" aria-label={line.name} style={styles.line}>
-      <Row>
-        <Column flex gap="none">
-          <Text variant="label">{line.name}</Text>
+    <Row role="group" aria-label={line.name} style={styles.line}>
+      <Column flex gap="none">
+        <Text variant="label">{line.name}</Text>
+        <Row wrap style={styles.lineDetails}>
+          <LineBarberPicker line={line} index={index} />
           <LinePrice line={line} index={index} />
-        </Column>
-        <QuantityStepper value={line.qty} itemName={line.name} onChange={changeQuantity} />
-      </Row>
-      <FieldFrame error={needsBarber(line) && t('cart.chooseBarber')}>
-        <ChipRow
-          options={barberOptions}
-          value={line.barberId}
-          onChange={(barberId) => setLineBarber(index, barberId)}
-        />
-      </FieldFrame>
-    </Card>
+        </Row>
+      </Column>
+      <QuantityStepper value={line.qty} itemName={line.name} onChange={changeQuantity} />
+    </Row>
   );
 });

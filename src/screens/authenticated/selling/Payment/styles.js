@@ -1,17 +1,7 @@
 import { createStyles } from '../../../../theme';
 
-export const useStyles = createStyles(({ spacing, tones }) => ({
+export const useStyles = createStyles(({ spacing }) => ({
   locked: { pointerEvents: 'none' },
   item: { flex: 1, rowGap: spacing.xs },
   shrinkingText: { flexShrink: 1 },
-  barberButton: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    maxWidth: '100%',
-    minHeight: 28,
-    paddingHorizontal: 10,
-    borderRadius: 14,
-    backgroundColor: tones.primary.background,
-  },
 }));

@@ -1,8 +1,8 @@
 import { memo, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { BaseList, ChipRow, Column, NoResults, SearchField } from '../../../../components';
+import { BaseList, ChipRow, NoResults, Row } from '../../../../components';
 import {
   filterCatalogItems,
   listCatalogItems,
@@ -14,15 +14,26 @@ import { useAdapters } from '../../../../hooks/runtime';
 import { useServices } from '../../../../hooks/services';
 import { useStockLevels } from '../../../../hooks/stock';
 import { usePullToRefresh } from '../../../../hooks/sync';
+import { useTheme } from '../../../../theme';
 import { OpenPriceSheet } from '../Cart/OpenPriceSheet';
 import { BarberStrip } from './BarberStrip';
+import { CatalogSearch } from './CatalogSearch';
 import { ServiceTile } from './ServiceTile';
 import { useStyles } from './styles';
 import { useCatalogFilter } from './useCatalogFilter';
 import { useItemPrice } from './useItemPrice';
 
 const MIN_COLUMN_COUNT = 2;
-const MIN_COLUMN_WIDTH = 180;
+const MIN_PHONE_COLUMN_WIDTH = 112;
+const MIN_TABLET_COLUMN_WIDTH = 135;
+/** Applies until the grid has been measured. */
+const DEFAULT_GRID_WIDTH = 390;
+
+function useColumnCount(gridWidth) {
+  const { fontScale } = useWindowDimensions();
+  const minWidth = useTheme().isTablet ? MIN_TABLET_COLUMN_WIDTH : MIN_PHONE_COLUMN_WIDTH;
+  return Math.max(MIN_COLUMN_COUNT, Math.floor(gridWidth / (minWidth * fontScale)));
+}
 
 function ItemPriceSheet({ item, onClose }) {
   const { t } = useTranslation('pos');
@@ -44,7 +55,8 @@ function ServiceGrid({ items, empty }) {
   const { haptics } = useAdapters();
   const { addService } = useCartActions();
   const refresh = usePullToRefresh();
-  const [columnCount, setColumnCount] = useState(MIN_COLUMN_COUNT);
+  const [gridWidth, setGridWidth] = useState(DEFAULT_GRID_WIDTH);
+  const columnCount = useColumnCount(gridWidth);
   const [openPriceItem, setOpenPriceItem] = useState(null);
 
   const handlePress = useCallback(
@@ -56,12 +68,8 @@ function ServiceGrid({ items, empty }) {
     [addService, haptics],
   );
 
-  function handleLayout({ nativeEvent: { layout } }) {
-    setColumnCount(Math.max(MIN_COLUMN_COUNT, Math.floor(layout.width / MIN_COLUMN_WIDTH)));
-  }
-
   return (
-    <View onLayout={handleLayout} style={styles.fill}>
+    <View onLayout={(event) => setGridWidth(event.nativeEvent.layout.width)} style={styles.fill}>
       <BaseList
         data={items}
         numColumns={columnCount}
@@ -91,6 +99,7 @@ export const Catalog = memo(function Catalog() {
   );
   const categories = listCategories(items);
   const { query, category, setQuery, setCategory, clearFilter } = useCatalogFilter(categories);
+  const hasCategories = categories.length > 1;
   const categoryOptions = [
     { value: null, label: t('common:all') },
     ...categories.map((name) => ({ value: name, label: name })),
@@ -99,12 +108,14 @@ export const Catalog = memo(function Catalog() {
   return (
     <View style={styles.fill}>
       <BarberStrip />
-      <Column style={styles.filters}>
-        <SearchField value={query} onChange={setQuery} placeholder={t('grid.search')} />
-        {categories.length > 1 && (
-          <ChipRow options={categoryOptions} value={category} onChange={setCategory} />
+      <Row gap="none" style={styles.filters}>
+        <CatalogSearch value={query} onChange={setQuery} fullWidth={!hasCategories} />
+        {hasCategories && (
+          <View style={styles.categories}>
+            <ChipRow options={categoryOptions} value={category} onChange={setCategory} />
+          </View>
         )}
-      </Column>
+      </Row>
       <ServiceGrid
         items={filterCatalogItems(items, { query, category })}
         empty={<NoResults query={query} onClear={clearFilter} />}

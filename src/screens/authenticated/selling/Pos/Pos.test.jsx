@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 
-import * as iconTileModule from '../../../../components/atoms/IconTile/IconTile';
+import { BaseList } from '../../../../components';
 import { addTicket } from '../../../../domain/selling/cartTickets';
 import {
   ADMIN,
@@ -24,6 +24,7 @@ import { fillFields, pressButton, pressControl } from '../../../../test/interact
 import { renderApp } from '../../../../test/renderApp';
 import { recordSale } from '../../../../test/sales';
 import { renderSaleScreen, SHOP_RECORDS } from '../../../../test/saleScreens';
+import * as itemPictureModule from './ItemPicture';
 
 jest.mock('expo-keep-awake');
 
@@ -121,6 +122,15 @@ describe('a plain sale', () => {
 });
 
 describe('the grid', () => {
+  test.each([
+    [1, 3],
+    [1.3, 2],
+  ])('at font scale %d has %d columns', async (fontScale, expected) => {
+    await renderPos({ windowSize: { width: 390, height: 844, fontScale } });
+
+    expect(screen.UNSAFE_getByType(BaseList).props.numColumns).toBe(expected);
+  });
+
   test('filters by search text', async () => {
     await renderPos();
 
@@ -144,7 +154,7 @@ describe('the grid', () => {
 
     await renderPos({ records: { services } });
 
-    expect(screen.getByText('Rp65.000')).toBeOnTheScreen();
+    expect(screen.getByText('65.000')).toBeOnTheScreen();
   });
 
   function renderStock(quantity) {
@@ -172,14 +182,13 @@ describe('the grid', () => {
   });
 
   test('re-renders only the tile whose quantity changed', async () => {
-    // Each tile renders one IconTile, and the three services have different icons.
-    const renderIconTile = jest.spyOn(iconTileModule, 'IconTile');
+    const renderPicture = jest.spyOn(itemPictureModule, 'ItemPicture');
     await renderPos({ cart: buildCart([HAIRCUT]) });
-    renderIconTile.mockClear();
+    renderPicture.mockClear();
 
     await pressButton(/^Shave, /);
 
-    expect(renderIconTile.mock.calls.map(([props]) => props.icon)).toEqual(['brush-outline']);
+    expect(renderPicture.mock.calls.map(([props]) => props.item.name)).toEqual(['Shave']);
   });
 });
 

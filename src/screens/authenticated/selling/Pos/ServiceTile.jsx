@@ -2,12 +2,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Icon, IconTile, Pill, Row, Text } from '../../../../components';
+import { Card, Text } from '../../../../components';
 import { formatNumber, formatRupiah } from '../../../../domain/money';
 import { countServiceItems } from '../../../../domain/selling/cart';
 import { isLowOnStock } from '../../../../domain/selling/catalog';
 import { useCart } from '../../../../hooks/cart';
-import { SERVICE_ICONS } from '../shared/serviceIcons';
+import { ItemPicture } from './ItemPicture';
 import { useStyles } from './styles';
 import { useItemPrice } from './useItemPrice';
 
@@ -21,20 +21,9 @@ function describeItem(item, t) {
   return t(isLowOnStock(item) ? 'grid.lowStock' : 'grid.inStock', { quantity });
 }
 
-function QuantityBadge({ quantity }) {
-  const styles = useStyles();
-
-  return (
-    <View style={[styles.quantity, quantity > 0 && styles.selectedQuantity]}>
-      {quantity > 0 ? (
-        <Text variant="label" color="onPrimary">
-          {quantity}
-        </Text>
-      ) : (
-        <Icon name="add" size={18} color="primary" />
-      )}
-    </View>
-  );
+function getStockColor(item) {
+  if (item.stockCount <= 0) return 'danger';
+  return isLowOnStock(item) ? 'warning' : 'textSecondary';
 }
 
 /** Subscribes to its own quantity and price, so a cart change re-renders only the tiles it affects. */
@@ -42,10 +31,15 @@ export const ServiceTile = memo(function ServiceTile({ item, onPress }) {
   const { t } = useTranslation('pos');
   const styles = useStyles();
   const quantity = useCart((cart) => countServiceItems(cart.lines, item.id));
-  const amount = formatRupiah(useItemPrice(item));
-  const price = item.isOpenPrice ? t('openPrice.from', { amount }) : amount;
+  const price = useItemPrice(item);
+  const describePrice = (amount) => (item.isOpenPrice ? t('openPrice.from', { amount }) : amount);
   const detail = describeItem(item, t);
-  const labelParts = [item.name, price, detail, quantity > 0 && t('grid.inCart', { quantity })];
+  const labelParts = [
+    item.name,
+    describePrice(formatRupiah(price)),
+    detail,
+    quantity > 0 && t('grid.inCart', { quantity }),
+  ];
 
   return (
     <View style={styles.cell}>
@@ -56,23 +50,27 @@ export const ServiceTile = memo(function ServiceTile({ item, onPress }) {
         onPress={() => onPress(item)}
         style={styles.tile}
       >
-        <Row align="flex-start" justify="space-between">
-          <IconTile {...SERVICE_ICONS[item.kind]} />
-          <QuantityBadge quantity={quantity} />
-        </Row>
-        <Text variant="label" numberOfLines={4} style={styles.tileName}>
-          {item.name}
-        </Text>
-        <Row wrap gap="xs" justify="space-between" style={styles.tileDetails}>
-          <Text variant="meta" weight="bold" color="primary">
-            {price}
+        <ItemPicture item={item} />
+        <View style={styles.tileTexts}>
+          <Text variant="label" numberOfLines={2} style={styles.tileName}>
+            {item.name}
           </Text>
-          {isLowOnStock(item) ? (
-            <Pill label={detail} tone={item.stockCount > 0 ? 'warning' : 'danger'} />
-          ) : (
-            <Text variant="meta">{detail}</Text>
+          <Text variant="meta" weight="medium" numberOfLines={1} adjustsFontSizeToFit>
+            {describePrice(formatNumber(price))}
+          </Text>
+          {item.stockCount !== null && (
+            <Text variant="caption" color={getStockColor(item)}>
+              {detail}
+            </Text>
           )}
-        </Row>
+        </View>
+        {quantity > 0 && (
+          <View style={styles.quantity}>
+            <Text variant="meta" weight="bold" color="onPrimary">
+              {quantity}
+            </Text>
+          </View>
+        )}
       </Card>
     </View>
   );

@@ -1,8 +1,8 @@
 import { createStyles } from '../../../../theme';
 
-const CELL_PADDING = 5;
+const CELL_PADDING = 4;
 
-export const useStyles = createStyles(({ colors, sizes, spacing }) => ({
+export const useStyles = createStyles(({ colors, fonts, isTablet, radius, sizes, spacing }) => ({
   fill: { flex: 1 },
   barberStrip: {
     paddingHorizontal: spacing.lg,
@@ -11,22 +11,63 @@ export const useStyles = createStyles(({ colors, sizes, spacing }) => ({
     borderBottomColor: colors.border,
     backgroundColor: colors.surface,
   },
-  filters: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  filters: { paddingLeft: spacing.lg, paddingTop: spacing.xs },
+  categories: {
+    flex: 1,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.lg,
+    paddingVertical: 6,
+    overflow: 'hidden',
+  },
+  search: {
+    width: sizes.touchTarget,
+    marginVertical: 6,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  expandedSearch: { width: '72%', paddingRight: spacing.sm, borderColor: colors.inputBorder },
+  fullWidthSearch: { flexGrow: 1, marginRight: spacing.lg },
+  searchIcon: { position: 'absolute', left: 14, pointerEvents: 'none' },
+  searchInput: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 34,
+    paddingLeft: 38,
+    paddingVertical: 0,
+    borderRadius: radius.pill,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    fontFamily: fonts.medium,
+    fontSize: 13,
+    color: colors.title,
+  },
   grid: { paddingHorizontal: spacing.lg - CELL_PADDING, paddingBottom: spacing.md },
   cell: { flex: 1, padding: CELL_PADDING },
-  tile: { flexGrow: 1, gap: 2, padding: spacing.md },
-  tileName: { flexGrow: 1, marginTop: spacing.sm },
-  tileDetails: { rowGap: 0, minHeight: 23 },
-  quantity: {
+  tile: { flexGrow: 1, gap: 0, padding: 0 },
+  picture: {
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: 28,
-    minHeight: 28,
-    paddingHorizontal: 5,
-    borderRadius: 9,
-    backgroundColor: colors.primarySoft,
+    height: isTablet ? 80 : 44,
+    // The card's radius, less its border.
+    borderTopLeftRadius: radius.card - 1,
+    borderTopRightRadius: radius.card - 1,
   },
-  selectedQuantity: { backgroundColor: colors.primary },
+  tileTexts: { paddingHorizontal: spacing.sm, paddingVertical: isTablet ? spacing.sm : 5 },
+  tileName: { fontSize: 13, lineHeight: 16 },
+  quantity: {
+    position: 'absolute',
+    top: 5,
+    right: 5,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: 24,
+    minHeight: 24,
+    paddingHorizontal: 5,
+    borderRadius: 10,
+    backgroundColor: colors.primary,
+  },
   notices: { maxHeight: 140 },
   cartSummary: { flex: 1, justifyContent: 'center', minHeight: sizes.button },
   cartDetails: { flexShrink: 1 },
