@@ -17,6 +17,7 @@ export { QrCode } from './atoms/QrCode/QrCode';
 export { Row } from './atoms/Row/Row';
 export { SectionLabel } from './atoms/SectionLabel/SectionLabel';
 export { Skeleton } from './atoms/Skeleton/Skeleton';
+export { FittedText } from './atoms/Text/FittedText';
 export { MAX_FONT_SCALE, Text } from './atoms/Text/Text';
 export { Touchable } from './atoms/Touchable/Touchable';
 export { BarChart } from './charts/BarChart/BarChart';

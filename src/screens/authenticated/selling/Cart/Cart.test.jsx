@@ -48,7 +48,7 @@ describe('lines', () => {
     const { getCart } = await renderCart();
     await pressButton(/^Barber for Haircut/);
 
-    await pressButton(/Rizky/);
+    await pressControl('radio', /Rizky/);
 
     expect(getCart().lines).toMatchObject([{ barberId: RIZKY.id }]);
   });

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Text } from '../../../../components';
+import { Card, FittedText, Text } from '../../../../components';
 import { formatNumber, formatRupiah } from '../../../../domain/money';
 import { countServiceItems } from '../../../../domain/selling/cart';
 import { isLowOnStock } from '../../../../domain/selling/catalog';
@@ -55,9 +55,9 @@ export const ServiceTile = memo(function ServiceTile({ item, onPress }) {
           <Text variant="label" numberOfLines={2} style={styles.tileName}>
             {item.name}
           </Text>
-          <Text variant="meta" weight="medium" numberOfLines={1} adjustsFontSizeToFit>
+          <FittedText variant="meta" weight="medium" style={styles.tilePrice}>
             {describePrice(formatNumber(price))}
-          </Text>
+          </FittedText>
           {item.stockCount !== null && (
             <Text variant="caption" color={getStockColor(item)}>
               {detail}

@@ -56,6 +56,7 @@ export const useStyles = createStyles(({ colors, fonts, isTablet, radius, sizes,
   },
   tileTexts: { paddingHorizontal: spacing.sm, paddingVertical: isTablet ? spacing.sm : 5 },
   tileName: { fontSize: 13, lineHeight: 16 },
+  tilePrice: { fontSize: 12, lineHeight: 15 },
   quantity: {
     position: 'absolute',
     top: 5,
