@@ -82,6 +82,14 @@ test('words a negative difference as a shortage', async () => {
   expect(await screen.findByText('Drawer short Rp50.000')).toBeOnTheScreen();
 });
 
+test('a row names the field of a single change', async () => {
+  const changes = [{ field: 'isPaidDaily', oldValue: null, newValue: true }];
+
+  await renderActivity([buildActivityEvent({ type: 'rate_change', flag: null, changes })]);
+
+  expect(await screen.findByText(/Paid daily: Yes/)).toBeOnTheScreen();
+});
+
 test.each([
   [{ field: 'price', oldValue: 50_000, newValue: 60_000 }, 'Price: Rp50.000 → Rp60.000'],
   [{ field: 'commissionPct', oldValue: 40, newValue: null }, 'Commission: 40% → None'],

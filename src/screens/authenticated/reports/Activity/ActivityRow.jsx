@@ -14,7 +14,10 @@ const MAX_LABEL_COUNT = 3;
 function summarizeEvent({ type, amount, flag }, changes) {
   if (type === 'pending_review' || type === 'late_entry') return amount && formatRupiah(amount);
   if (flag || type === 'void' || type === 'refund') return null;
-  if (changes.length === 1 && type !== 'settings_change') return changes[0].text;
+  if (changes.length === 1 && type !== 'settings_change') {
+    const [{ label, text }] = changes;
+    return `${label}: ${text}`;
+  }
   const labels = changes.slice(0, MAX_LABEL_COUNT).map(({ label }) => label);
   return labels.join(', ') + (changes.length > MAX_LABEL_COUNT ? '…' : '');
 }
