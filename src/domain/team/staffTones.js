@@ -2,7 +2,14 @@
 const STAFF_TONES = ['warning', 'success', 'primary', 'info'];
 
 const isActiveBarber = (staff) => staff.active && staff.performsServices;
-const listSortedIds = (staffList) => staffList.map(({ id }) => id).sort();
+const getSortKey = ({ id, branchIds }) => `${[...branchIds].sort()} ${id}`;
+
+/** Keeps the staff of a branch adjacent, so that they get consecutive tones. */
+function listSortedIds(staffList) {
+  return [...staffList]
+    .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1))
+    .map(({ id }) => id);
+}
 
 /** Returns a tone by staff id. Active barbers come first, since their columns must differ. */
 export function assignStaffTones(staffList) {

@@ -1,11 +1,17 @@
 import { assignStaffTones } from './staffTones';
 
-const buildBarber = (id) => ({ id, active: true, performsServices: true });
+const buildBarber = (id) => ({ id, branchIds: ['kemang'], active: true, performsServices: true });
 const BARBERS = ['a', 'c', 'd', 'e'].map(buildBarber);
-const STAFF_LIST = [...BARBERS, { id: 'b', active: true, performsServices: false }];
+const STAFF_LIST = [...BARBERS, { ...buildBarber('b'), performsServices: false }];
 
 test('gives four barbers four tones, whoever else is on the team', () => {
   const tones = assignStaffTones(STAFF_LIST);
+
+  expect(new Set(BARBERS.map(({ id }) => tones[id])).size).toBe(4);
+});
+
+test("gives a branch's four barbers four tones beside a barber of another branch", () => {
+  const tones = assignStaffTones([...BARBERS, { ...buildBarber('b'), branchIds: ['denpasar'] }]);
 
   expect(new Set(BARBERS.map(({ id }) => tones[id])).size).toBe(4);
 });
