@@ -35,6 +35,7 @@ async function reportFailedCustomerRequest(crashReporter) {
   const apiClient = createApiClient({
     adapters: { crashReporter, httpAdapter },
     getAccessToken: () => ACCESS_TOKEN,
+    getOperatorId: () => null,
     getLanguage: () => 'en',
   });
   await apiClient
@@ -51,7 +52,9 @@ beforeEach(() => {
 test('reports a failed customer request without name, phone or token', async () => {
   await reportFailedCustomerRequest(createCrashReporter(DSN));
 
-  expect(JSON.stringify(await getSentEvent())).not.toMatch(/Budi|Santoso|81200000001|eyJ/);
+  const event = await getSentEvent();
+  expect(event.exception.values).toContainEqual(expect.objectContaining({ type: 'ApiError' }));
+  expect(JSON.stringify(event)).not.toMatch(/Budi|Santoso|81200000001|eyJ/);
 });
 
 test('lists a failed request as a breadcrumb', async () => {

@@ -6,13 +6,13 @@ import { renderDevice } from './renderDevice';
 const Stack = createNativeStackNavigator();
 
 const ROUTE_NAMES = `
-  Activity FlagLimits ExpenseForm
   Home Pos Queue Customers Shift Reports Settings More Attendance MyCommission Cart Payment Receipt
   Printer CustomerDetail CustomerForm Vouchers VoucherForm Loyalty Transactions TransactionDetail
   CloseShift ShiftSummary ShiftHistory CashMovementForm SyncStatus Reviews ReviewDetail Services
   ServiceForm Staff StaffForm Branches BranchForm BranchPicker BusinessProfile ChangePassword
   Account QueueTicketForm MyAttendance AttendanceLog Export Import Payslips PayslipDetail MyPay
   Commission Stock StockDetail RefundForm RefundReceipt SaleCorrection VoidSale
+  Activity FlagLimits ExpenseForm
 `.match(/\w+/g);
 
 function BlankScreen() {

@@ -73,6 +73,7 @@ test.each([
     'payment method in Reports',
     ReportsScreen,
     {
+      params: { view: 'sales' },
       stubs: {
         'GET /reports': buildReport({
           bucketSize: VALUE,
