@@ -36,7 +36,7 @@ def list_card_cells(card: Component) -> tuple[str, ...]:
 
 
 def read_vcard_rows(text: str, findings: Findings) -> list[Row]:
-    """Return a row per card. Each is parsed alone, so that a damaged card costs no other."""
+    """Return a row per card. Each is parsed alone, so a corrupt card affects no other."""
     # vobject would read a line of spaces as the continuation of the previous one.
     lines = (line if line.strip() else "\n" for line in StringIO(text, newline=None))
     card_texts = CARD_START.split("".join(lines).lstrip())[1:]

@@ -47,7 +47,7 @@ def test_matched_customer_takes_the_notes_but_not_the_points_or_visits(shop, adm
     [
         pytest.param("Budi,", f"Budi,{PHONE}", "Budi", id="phone added"),
         pytest.param(f"Budi,{PHONE}", "Budi,", "Budi", id="phone blanked"),
-        pytest.param(f"Budi,{PHONE}", "Budi,8.12E+10", "Budi", id="phone damaged"),
+        pytest.param(f"Budi,{PHONE}", "Budi,8.12E+10", "Budi", id="phone corrupt"),
         pytest.param(f"Budi,{PHONE}", f"Budi Santoso,{PHONE}", "Budi Santoso", id="name completed"),
         pytest.param(f"Budi Santoso,{PHONE}", f"Budi,{PHONE}", "Budi Santoso", id="name shortened"),
     ],
