@@ -34,6 +34,7 @@ from klimis.http.health import router as health_router
 from klimis.http.request_log import RequestLogMiddleware
 from klimis.http.upload_limit import UploadLimitMiddleware
 from klimis.imports.router import router as imports_router
+from klimis.live.handshake_rate import HandshakeRateMiddleware
 from klimis.live.listener import listen_for_changes
 from klimis.live.router import router as live_router
 from klimis.logs import configure_logging
@@ -125,6 +126,7 @@ def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -
     app.add_middleware(GZipMiddleware, minimum_size=2048, compresslevel=3)
     app.add_middleware(RequestLogMiddleware)
     app.add_middleware(NoStoreMiddleware)
+    app.add_middleware(HandshakeRateMiddleware)
     for router in ROUTERS:
         app.include_router(router)
     app.mount("/static", static_files)

@@ -57,30 +57,36 @@ def test_raise_keeps_the_earlier_months(shop, admin, barber):
     assert get_profit(shop, *MARCH)["teamPayTotal"] == 2_000_000
 
 
-def test_base_pay_without_a_start_date_counts_from_when_the_person_was_added(shop, admin, cashier):
+def list_team_pay(shop, *periods):
+    return [get_profit(shop, *period)["teamPayTotal"] for period in periods]
+
+
+def test_base_pay_without_a_start_date_counts_from_the_month_of_joining(shop, admin, cashier):
     backdate_member(shop, cashier, "2025-03-22T09:00+07:00")
 
     set_pay_rates(admin, cashier, monthly_base_pay=3_100_000)
 
-    assert get_profit(shop, *MARCH)["teamPayTotal"] == 1_000_000
+    assert list_team_pay(shop, payroll.FEBRUARY, MARCH) == [0, 3_100_000]
 
 
-def test_base_pay_of_an_earlier_employment_counts_from_the_registration(shop, admin, cashier):
+def test_base_pay_of_an_earlier_employment_counts_from_the_month_of_registration(
+    shop, admin, cashier
+):
     registered_at = datetime.fromisoformat("2025-03-22T09:00+07:00")
     shop.update_record(Business, shop.id, created_at=registered_at)
     set_pay_rates(admin, cashier, monthly_base_pay=3_100_000)
 
     payroll.update_pay_settings(admin, cashier, employedFrom="2021-06-01")
 
-    assert get_profit(shop, *MARCH)["teamPayTotal"] == 1_000_000
+    assert list_team_pay(shop, payroll.FEBRUARY, MARCH) == [0, 3_100_000]
 
 
 def test_base_pay_of_a_paid_payslip_counts_before_the_person_was_added(shop, admin, cashier):
     set_pay_rates(admin, cashier, monthly_base_pay=3_100_000)
 
-    payroll.pay_period(admin, cashier, MARCH)
+    payroll.pay_period(admin, cashier, payroll.FEBRUARY)
 
-    assert get_profit(shop, *MARCH)["teamPayTotal"] == 3_100_000
+    assert list_team_pay(shop, payroll.FEBRUARY) == [3_100_000]
 
 
 def test_base_pay_ends_with_the_employment(shop, admin, barber):

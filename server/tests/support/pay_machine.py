@@ -7,6 +7,8 @@ from datetime import date, timedelta
 from hypothesis import strategies as st
 from hypothesis.stateful import Bundle, consumes, rule
 
+from klimis.business.models import Business
+from klimis.clock import get_current_time
 from tests.support import attendance, corrections, payroll, sales
 from tests.support.shop_machine import ShopMachine, ages, amounts, barber_indexes
 
@@ -35,6 +37,8 @@ class PayMachine(ShopMachine):
         self.attended_dates = defaultdict(set)
         self.covered_dates = defaultdict(set)
         self.allowance_dates = defaultdict(set)
+        registered_at = get_current_time() - max(EMPLOYMENT_AGES)
+        self.shop.update_record(Business, self.shop.id, created_at=registered_at)
         today = self.shop.today
         for barber, age in zip(self.barbers, EMPLOYMENT_AGES, strict=True):
             payroll.set_pay_rates(self.admin, barber, **OLD_RATES)

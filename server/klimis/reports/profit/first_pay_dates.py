@@ -1,4 +1,4 @@
-"""The date from which base pay counts. Earlier dates have no sales to set against it."""
+"""The date from which base pay counts. Earlier months have no sales to set against it."""
 
 from datetime import date
 from uuid import UUID
@@ -34,6 +34,7 @@ def load_first_pay_dates(context: RequestContext) -> dict[UUID, date]:
     first_dates = {}
     for row in context.session.execute(STAFF_DATES_QUERY):
         start_time = row.registered_at if row.employed_from else row.added_at
-        start_date = get_business_date(start_time, DEFAULT_TIME_ZONE)
+        # The whole month counts, as it does on that month's payslip.
+        start_date = get_business_date(start_time, DEFAULT_TIME_ZONE).replace(day=1)
         first_dates[row.id] = min(start_date, row.first_paid_date or date.max)
     return first_dates

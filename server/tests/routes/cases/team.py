@@ -24,7 +24,7 @@ CASES = {
     ),
     "POST /attendance": RouteCase(
         ADMIN_CREATES,
-        build_body=lambda scenario: attendance.build_missed_day(scenario.barber, scenario.branch),
+        build_body=lambda scenario: attendance.build_missed_day(scenario.cashier, scenario.branch),
     ),
     "GET /attendance": RouteCase(OWN_DATA),
     "GET /attendance/summary": RouteCase(
