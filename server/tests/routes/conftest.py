@@ -1,12 +1,12 @@
 import pytest
 from pydantic_core import to_jsonable_python
 
-from tests.routes.scenario import Scenario
+from tests.routes.scenario import LazyScenario, Scenario
 
 
 @pytest.fixture
 def scenario(client):
-    return Scenario(client)
+    return LazyScenario(client)
 
 
 @pytest.fixture(scope="session")

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.routes.valid_requests import ROUTE_CASES, build_path_values, build_valid_request
+from tests.routes.valid_requests import ROUTE_CASES, build_id_getters, build_valid_request
 
 READ_ROUTES = [
     route for route, case in ROUTE_CASES.items() if route.startswith("GET") and case.statuses
@@ -49,7 +49,8 @@ def test_route_returns_the_listed_status_without_a_token(
 @pytest.mark.parametrize("route", READ_ROUTES)
 def test_route_shows_another_business_no_record(shared_scenario, route):
     send_request = shared_scenario.other_business_admin.send_request
-    record_ids = [shared_scenario.shop.id, *build_path_values(shared_scenario, route).values()]
+    id_getters = build_id_getters(shared_scenario, route).values()
+    record_ids = [shared_scenario.shop.id, *(get_id() for get_id in id_getters)]
 
     response = build_valid_request(shared_scenario, route).send_with(send_request)
 

@@ -53,29 +53,35 @@ class RouteRequest:
         return send_request(method, path, params=self.query, json=self.body)
 
 
-def build_path_values(scenario, route):
-    payslip = scenario.paid_payslip if route.startswith("GET") else scenario.draft_payslip
+def build_id_getters(scenario, route):
+    """Map each path parameter to a function, so that a request creates only its own records."""
+    payslip_name = "paid_payslip" if route.startswith("GET") else "draft_payslip"
     return {
-        "adjustment_id": scenario.adjustment_id,
-        "advance_id": scenario.advance["id"],
-        "attendance_id": scenario.attendance["id"],
-        "booking_id": scenario.booking["id"],
-        "branch_id": scenario.branch.id,
-        "customer_id": scenario.customer.id,
-        "device_id": scenario.counter.device["id"],
-        "expense_id": scenario.expense["id"],
-        "movement_id": scenario.cash_movement["id"],
-        "payslip_id": payslip["id"],
-        "refund_id": scenario.refund["id"],
-        "review_id": scenario.review["id"],
-        "service_id": scenario.product.id,
-        "shift_id": scenario.shift["id"],
-        "staff_id": scenario.barber.id,
-        "ticket_id": scenario.ticket["id"],
-        "time_off_id": scenario.time_off["id"],
-        "transaction_id": scenario.sale["id"],
-        "voucher_id": scenario.voucher.id,
+        "adjustment_id": lambda: scenario.adjustment_id,
+        "advance_id": lambda: scenario.advance["id"],
+        "attendance_id": lambda: scenario.attendance["id"],
+        "booking_id": lambda: scenario.booking["id"],
+        "branch_id": lambda: scenario.branch.id,
+        "customer_id": lambda: scenario.customer.id,
+        "device_id": lambda: scenario.counter.device["id"],
+        "expense_id": lambda: scenario.expense["id"],
+        "movement_id": lambda: scenario.cash_movement["id"],
+        "payslip_id": lambda: getattr(scenario, payslip_name)["id"],
+        "refund_id": lambda: scenario.refund["id"],
+        "review_id": lambda: scenario.review["id"],
+        "service_id": lambda: scenario.product.id,
+        "shift_id": lambda: scenario.shift["id"],
+        "staff_id": lambda: scenario.barber.id,
+        "ticket_id": lambda: scenario.ticket["id"],
+        "time_off_id": lambda: scenario.time_off["id"],
+        "transaction_id": lambda: scenario.sale["id"],
+        "voucher_id": lambda: scenario.voucher.id,
     }
+
+
+def build_path_values(scenario, route):
+    getters = build_id_getters(scenario, route)
+    return {name: get_id() for name, get_id in getters.items() if f"{{{name}}}" in route}
 
 
 def build_valid_request(scenario, route):
