@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
+from functools import cached_property
 from operator import attrgetter
 from uuid import UUID
 
@@ -20,6 +21,8 @@ MAX_SYNC_AGE = timedelta(minutes=10)
 # From this time of day, the customer of an earlier date's ticket is taken to have left.
 CARRY_OVER_DURATION = timedelta(hours=6)
 BOOKING_HORIZON = timedelta(days=1)
+# With this many tickets ahead, a customer is unlikely to be called within the next minute.
+DISTANT_TICKET_COUNT = 10
 
 TICKETS_QUERY = text(
     "SELECT * FROM list_public_tickets() ORDER BY business_date, created_at, number"
@@ -46,11 +49,15 @@ class PublicQueue:
     def filter_tickets(self, status: TicketStatus) -> list[PublicTicket]:
         return [ticket for ticket in self.tickets if ticket.status is status]
 
-    @property
+    @cached_property
     def waiting(self) -> list[PublicTicket]:
         """In the order in which they are expected to start."""
         tickets = self.filter_tickets(TicketStatus.WAITING)
         return sorted(tickets, key=lambda ticket: self.wait_minutes.get(ticket.id, 0))
+
+    @property
+    def waiting_ids(self) -> list[UUID]:
+        return [ticket.id for ticket in self.waiting]
 
     @property
     def called(self) -> list[PublicTicket]:
@@ -62,9 +69,16 @@ class PublicQueue:
     def in_service(self) -> list[PublicTicket]:
         return self.filter_tickets(TicketStatus.IN_SERVICE)
 
+    @property
+    def is_own_turn_distant(self) -> bool:
+        ticket = self.own_ticket
+        if ticket is None or ticket.id not in self.waiting_ids:
+            return False
+        return self.count_tickets_ahead(ticket) >= DISTANT_TICKET_COUNT
+
     def count_tickets_ahead(self, ticket: PublicTicket) -> int:
         """If `ticket` names a barber, leave out those who wait for another one."""
-        earlier_tickets = self.waiting[: self.waiting.index(ticket)]
+        earlier_tickets = self.waiting[: self.waiting_ids.index(ticket.id)]
         return sum(
             ticket.barber_id is None or earlier.barber_id in (None, ticket.barber_id)
             for earlier in earlier_tickets

@@ -30,6 +30,15 @@ def test_ticket_page_shows_number_wait_and_position(site, add_walk_in):
     assert "Your number 2 About 30 min 1 ahead of you" in site.get_ticket_text(add_walk_in())
 
 
+@pytest.mark.parametrize(("ahead_count", "expected_seconds"), [(9, 20), (10, 60)])
+def test_distant_ticket_refreshes_less_often(site, add_walk_in, ahead_count, expected_seconds):
+    *_, ticket = [add_walk_in() for _ in range(ahead_count + 1)]
+
+    page = site.get_page(f"/ticket/{ticket['publicToken']}")
+
+    assert f'data-refresh-seconds="{expected_seconds}"' in page.text
+
+
 def test_position_leaves_out_those_who_wait_for_another_barber(shop, site, barber, add_walk_in):
     add_walk_in(barberId=shop.add_member(Role.BARBER, name="Rizky").id)
 

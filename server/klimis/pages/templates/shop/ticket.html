@@ -11,7 +11,7 @@
 
 {% block content %}
 {% if not is_finished %}
-<p class="notice warning" data-refresh-seconds="20" hidden>{{ t("shop.disconnected") }}</p>
+<p class="notice warning" data-refresh-seconds="{{ 60 if queue.is_own_turn_distant else 20 }}" hidden>{{ t("shop.disconnected") }}</p>
 {% endif %}
 
 {% if not ticket %}
