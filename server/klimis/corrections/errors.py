@@ -35,3 +35,11 @@ class RefundExceedsQuantityError(InvalidInputError):
 class PayingShiftBranchError(InvalidInputError):
     code = "paying_shift_in_other_branch"
     input_field = "shiftId"
+
+
+class VoidedWithRestockError(ConflictError):
+    code = "voided_with_restock"
+
+
+class VoidedWithoutRestockError(ConflictError):
+    code = "voided_without_restock"

@@ -7,11 +7,12 @@ from sqlalchemy import select
 
 from klimis.catalog.models import Service
 from klimis.checkout.stock import list_products_counted_since
+from klimis.corrections.errors import VoidedWithoutRestockError, VoidedWithRestockError
 from klimis.database.context import RequestContext
 from klimis.stock.ledger import StockChange, apply_past_stock_changes, apply_stock_deltas
 from klimis.stock.models import StockMovement, StockReason
 from klimis.transactions.models import Transaction
-from klimis.transactions.refunds import Refund
+from klimis.transactions.refunds import Refund, RefundStatus
 
 
 def list_tracked_products(context: RequestContext, service_ids: set[UUID]) -> set[UUID]:
@@ -105,3 +106,25 @@ def record_unreturned_units(sale: Transaction, *, restock: bool | None) -> None:
         line.unreturned_qty = sum(each.qty for each in kept_lines if each.line_id == line.id)
         if restock is False:
             line.unreturned_qty += sale.count_refundable_units(line)
+
+
+def require_same_restock(
+    context: RequestContext, sale: Transaction, *, restock: bool | None
+) -> None:
+    """Raise if `restock` contradicts the stored void of `sale`, which a retry cannot change."""
+    if restock is False and list_moved_products(
+        context, transaction_id=sale.id, reason=StockReason.VOID
+    ):
+        raise VoidedWithRestockError
+    if restock and count_units_kept_at_void(sale) > 0:
+        raise VoidedWithoutRestockError
+
+
+def count_units_kept_at_void(sale: Transaction) -> int:
+    kept_at_refund_count = sum(
+        line.qty
+        for refund in sale.refunds
+        if refund.status is RefundStatus.SALE_VOIDED and not refund.restock
+        for line in refund.lines
+    )
+    return sum(line.unreturned_qty for line in sale.lines) - kept_at_refund_count

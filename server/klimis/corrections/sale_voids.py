@@ -6,7 +6,11 @@ from klimis.checkout.loyalty import reverse_visit
 from klimis.clock import get_current_time
 from klimis.corrections.ledger import HandBack, get_paying_shift, split_hand_back, void_payments
 from klimis.corrections.refunds import cancel_refund
-from klimis.corrections.restocking import record_unreturned_units, restock_voided_sale
+from klimis.corrections.restocking import (
+    record_unreturned_units,
+    require_same_restock,
+    restock_voided_sale,
+)
 from klimis.corrections.sale_revision import revise_sale
 from klimis.corrections.schemas import TransactionVoid
 from klimis.customers.models import PointsReason
@@ -25,6 +29,7 @@ def void_sale(
     """Void the sale and reverse its effects. A sale that is already void is returned unchanged."""
     sale = context.get_record(Transaction, transaction_id)
     if sale.is_voided:
+        require_same_restock(context, sale, restock=values.restock)
         return sale
 
     with revise_sale(context, sale):

@@ -90,7 +90,7 @@ test.each([
   expect(JSON.parse(getImportedField(server, 'matchChoices'))).toEqual({ 4: expected });
 });
 
-test('answers every uncertain row at once', async () => {
+test('resolves every uncertain row at once', async () => {
   const { server } = await renderPreview({ preview: UNCERTAIN_MATCH });
 
   await pressButton(/Same person or not/);

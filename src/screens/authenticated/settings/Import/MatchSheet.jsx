@@ -36,7 +36,7 @@ function MatchQuestion({ match: { rowNumber, name, phone, candidates }, choice, 
   );
 }
 
-/** Saves the answers together when it closes, since each new preview uploads the file again. */
+/** Saves the choices together when it closes, since each new preview uploads the file again. */
 export function MatchSheet({ matches, upload, onSave, onClose }) {
   const { t } = useTranslation('imports');
   const [matchChoices, setMatchChoices] = useState(upload.matchChoices);
