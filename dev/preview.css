@@ -11,3 +11,8 @@ textarea {
   display: flex !important;
   visibility: hidden;
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(+ input[role='switch']:checked) {
+  background-color: white !important;
+}

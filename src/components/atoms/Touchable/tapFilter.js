@@ -8,8 +8,7 @@ let previousTap = null;
 
 function readTouch(nativeEvent = {}) {
   const { pageX, pageY } = nativeEvent.changedTouches?.[0] ?? nativeEvent;
-  // A native touch has `timestamp`, and a DOM event has `timeStamp`.
-  return { pageX, pageY, timestamp: nativeEvent.timestamp ?? nativeEvent.timeStamp };
+  return { pageX, pageY, timestamp: nativeEvent.timestamp };
 }
 
 function isSecondTap(tap) {

@@ -30,7 +30,6 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }) {
           onValueChange={handleValueChange}
           disabled={disabled}
           thumbColor={colors.switchThumb}
-          activeThumbColor={colors.switchThumb}
           trackColor={{ false: colors.inputBorder, true: colors.primary }}
         />
       }
