@@ -42,6 +42,7 @@ from klimis.mail import Mailer, SmtpMailer
 from klimis.pages.rendering import static_files
 from klimis.pages.router import router as pages_router
 from klimis.payroll.router import router as payroll_router
+from klimis.pictures.router import router as pictures_router
 from klimis.queue.router import router as queue_router
 from klimis.reports.profit.router import router as profit_router
 from klimis.reports.router import router as reports_router
@@ -74,6 +75,7 @@ ROUTERS = (
     live_router,
     pages_router,
     payroll_router,
+    pictures_router,
     profit_router,
     queue_router,
     reports_router,

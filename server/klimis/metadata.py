@@ -16,6 +16,7 @@ import klimis.expenses.models
 import klimis.payroll.day_models
 import klimis.payroll.models
 import klimis.payroll.terms_models
+import klimis.pictures.models
 import klimis.queue.models
 import klimis.reviews.models
 import klimis.sales_summaries.models

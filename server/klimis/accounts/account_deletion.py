@@ -23,6 +23,7 @@ from klimis.accounts.sessions import confirm_password
 from klimis.attendance.models import Attendance
 from klimis.devices.pins import delete_pin
 from klimis.payroll.employment import end_employment
+from klimis.pictures.cleanup import delete_if_unreferenced
 from klimis.staff.models import InvitationStatus, Staff
 from klimis.text import normalize_name
 
@@ -40,6 +41,13 @@ def require_business_names(session: Session, last_admin_rows: list[Staff], typed
         raise BusinessNameRequiredError(business_name=expected_name)
 
 
+def delete_photo(session: Session, staff: Staff) -> None:
+    if picture_id := staff.picture_id:
+        staff.picture_id = None
+        session.flush()
+        delete_if_unreferenced(session, business_id=staff.business_id, picture_id=picture_id)
+
+
 def detach_staff(session: Session, staff: Staff) -> None:
     if staff.active:
         end_employment(session, staff)
@@ -48,6 +56,7 @@ def detach_staff(session: Session, staff: Staff) -> None:
     staff.active = False
     staff.invitation_status = InvitationStatus.NONE
     delete_pin(session, staff)
+    delete_photo(session, staff)
     session.execute(
         update(Attendance)
         .filter_by(business_id=staff.business_id, staff_id=staff.id)

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnClause, Table, any_, column, delete, exists, func, select
+from sqlalchemy import ColumnClause, Table, any_, column, delete, exists, func, select, update
 from sqlalchemy.orm import Session, sessionmaker
 
 from klimis.accounts.models import BusinessDeletion, User
@@ -40,6 +40,13 @@ def delete_batch(session: Session, table: Table, business_id: UUID) -> int:
     return session.connection().execute(statement).rowcount
 
 
+def detach_pictures(session: Session, business_id: UUID) -> None:
+    """The business's row refers to pictures, and is deleted after them."""
+    session.execute(
+        update(Business).filter_by(id=business_id).values(logo_id=None, qris_picture_id=None)
+    )
+
+
 def finish_erasure(session: Session, deletion: BusinessDeletion) -> None:
     has_other_business = exists().where(Staff.user_id == User.id)
     session.execute(delete(User).where(User.id.in_(deletion.user_ids), ~has_other_business))
@@ -62,6 +69,7 @@ def erase_next_batch(session_factory: sessionmaker[Session]) -> bool:
         if deletion is None:
             return False
         lock_business(session, deletion.business_id, notify=False)
+        detach_pictures(session, deletion.business_id)
         for table in list_tenant_tables():
             if delete_batch(session, table, deletion.business_id) >= BATCH_ROW_COUNT:
                 return True

@@ -60,6 +60,10 @@ def save_invitee(context: RequestContext, values: InvitationCreate) -> Staff:
         raise InvitationAcceptedError(staff_name=invitee.name)
     if not invitee.active:
         raise InviteeDeactivatedError(staff_name=invitee.name)
+    # In a creation's body, null means that the form chose none.
+    for name in ("picture_id", "color"):
+        if getattr(values, name) is None:
+            staff_fields.pop(name, None)
     if values.staff_id is None:
         # The request comes from a blank form, whose defaults must not replace stored terms.
         if invitee.commission_pct is not None:

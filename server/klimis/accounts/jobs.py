@@ -8,6 +8,7 @@ from klimis.accounts.mail_queue import deliver_next_mail
 from klimis.accounts.rate_limits import delete_expired_events
 from klimis.background import Job
 from klimis.mail import Mailer
+from klimis.pictures.cleanup import delete_unused_pictures
 from klimis.settings import Settings
 
 
@@ -27,4 +28,5 @@ def list_jobs(
         Job(partial(deliver_next_mail, session_factory, settings, mailer), poll_interval_seconds=1),
         Job(partial(erase_next_batch, session_factory), poll_interval_seconds=60),
         Job(partial(delete_expired_rows, session_factory), poll_interval_seconds=60),
+        Job(partial(delete_unused_pictures, session_factory), poll_interval_seconds=3_600),
     ]

@@ -9,6 +9,8 @@ from klimis.clock import get_current_time
 from klimis.database.context import RequestContext
 from klimis.devices.pins import delete_pin
 from klimis.payroll.employment import end_employment, resume_employment
+from klimis.pictures.models import PictureKind
+from klimis.pictures.service import validate_picture_id
 from klimis.roles import Role
 from klimis.staff.errors import LastAdminError
 from klimis.staff.models import InvitationStatus, Staff
@@ -34,6 +36,7 @@ def revoke_access(context: RequestContext, staff: Staff) -> None:
 
 def update_staff(context: RequestContext, *, staff_id: UUID, values: StaffUpdate) -> Staff:
     staff = context.get_record(Staff, staff_id)
+    validate_picture_id(context, values.picture_id, kind=PictureKind.STAFF)
     was_admin = staff.can_administer
     was_active = staff.active
     staff.apply_changes(values.model_dump(exclude_unset=True))

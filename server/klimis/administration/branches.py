@@ -14,6 +14,8 @@ from klimis.branches.models import Branch
 from klimis.branches.schemas import BranchUpdate
 from klimis.branches.service import require_paired_coordinates, require_unused_code
 from klimis.database.context import RequestContext
+from klimis.pictures.models import PictureKind
+from klimis.pictures.service import validate_picture_id
 from klimis.shifts.models import Shift, ShiftStatus
 from klimis.transactions.models import ReceiptCounter
 
@@ -37,6 +39,7 @@ def require_archivable_branch(context: RequestContext, branch: Branch) -> None:
 
 def update_branch(context: RequestContext, *, branch_id: UUID, values: BranchUpdate) -> Branch:
     branch = context.get_record(Branch, branch_id)
+    validate_picture_id(context, values.qris_picture_id, kind=PictureKind.QRIS)
     if values.code and values.code != branch.code:
         require_changeable_code(context, branch)
         require_unused_code(context, values.code)

@@ -22,5 +22,7 @@ def delete_service(context: RequestContext, *, service_id: UUID) -> Service:
     service = get_service(context, service_id=service_id)
     service.archived = find_last_sale_date(context, service) is not None
     service.deleted = not service.archived
+    if service.deleted:
+        service.picture_id = None
     context.session.flush()
     return service

@@ -1,12 +1,13 @@
 from datetime import datetime
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import CheckConstraint, UniqueConstraint, false
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from klimis.clock import get_current_time
-from klimis.database.base import SyncedMixin, TenantModel
+from klimis.database.base import SyncedMixin, TenantModel, build_foreign_key
 
 DEFAULT_ATTENDANCE_RADIUS_M = 150
 DEFAULT_TIME_ZONE = "Asia/Jakarta"
@@ -18,6 +19,7 @@ class Branch(SyncedMixin, TenantModel):
     __tablename__ = "branches"
     __table_args__ = (
         UniqueConstraint("business_id", "code"),
+        build_foreign_key("qris_picture_id", "pictures"),
         CheckConstraint("(lat IS NULL) = (lng IS NULL)", name="coordinates_are_paired"),
     )
 
@@ -38,5 +40,7 @@ class Branch(SyncedMixin, TenantModel):
     # The address of the customer pages, across all businesses. Null until they are published.
     public_slug: Mapped[str | None] = mapped_column(unique=True)
     allows_online_booking: Mapped[bool] = mapped_column(default=False, server_default=false())
+    # Overrides the business's.
+    qris_picture_id: Mapped[UUID | None]
     archived: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

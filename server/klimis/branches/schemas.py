@@ -75,6 +75,7 @@ class BranchCreate(ApiModel):
     time_zone: TimeZone = DEFAULT_TIME_ZONE
     shared_drawer: bool = False
     opening_hours: OpeningHours = Field(default_factory=list)
+    qris_picture_id: UUID | None = None
 
 
 class BranchUpdate(ApiModel):
@@ -89,6 +90,7 @@ class BranchUpdate(ApiModel):
     opening_hours: OpeningHours = OMITTED
     public_slug: Slug | None = Field(default=None, description="Null unpublishes the branch.")
     allows_online_booking: bool = OMITTED
+    qris_picture_id: UUID | None = None
     archived: bool = OMITTED
 
 
@@ -107,3 +109,4 @@ class BranchRead(ApiModel):
     archived: bool
     public_slug: str | None = Field(default=None, description="Its pages are at /shop/{slug}.")
     allows_online_booking: bool = False
+    qris_picture_id: UUID | None = Field(default=None, description="Overrides the business's.")

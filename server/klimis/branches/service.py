@@ -12,6 +12,8 @@ from klimis.branches.models import Branch
 from klimis.branches.schemas import BranchCreate
 from klimis.database.context import RequestContext
 from klimis.errors import NotFoundError
+from klimis.pictures.models import PictureKind
+from klimis.pictures.service import validate_picture_id
 
 
 def require_known_branches(context: RequestContext, *, branch_ids: Collection[UUID]) -> None:
@@ -41,6 +43,7 @@ def create_branch(context: RequestContext, *, values: BranchCreate) -> tuple[Bra
     if stored_branch := context.find_record(Branch, values.id):
         return stored_branch, False
 
+    validate_picture_id(context, values.qris_picture_id, kind=PictureKind.QRIS)
     code = values.code or generate_branch_code(context)
     require_unused_code(context, code)
     branch = Branch(business_id=context.business_id, **values.model_dump() | {"code": code})

@@ -2,15 +2,23 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, func
+from sqlalchemy import ForeignKey, ForeignKeyConstraint, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from klimis.clock import get_current_time
 from klimis.database.base import Base, SyncedMixin, TenantModel
 
 
+def build_picture_key(column_name: str) -> ForeignKeyConstraint:
+    """A picture also refers to its business. `use_alter` keeps the tables sortable."""
+    return ForeignKeyConstraint(
+        ["id", column_name], ["pictures.business_id", "pictures.id"], use_alter=True
+    )
+
+
 class Business(SyncedMixin, Base):
     __tablename__ = "businesses"
+    __table_args__ = (build_picture_key("logo_id"), build_picture_key("qris_picture_id"))
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     name: Mapped[str]
@@ -21,6 +29,11 @@ class Business(SyncedMixin, Base):
     discount_limit_pct: Mapped[Decimal] = mapped_column(server_default="50")
     cash_out_limit: Mapped[int] = mapped_column(server_default="200000")
     shares_notes_with_barbers: Mapped[bool] = mapped_column(default=False, server_default="false")
+    logo_id: Mapped[UUID | None]
+    qris_picture_id: Mapped[UUID | None]
+    bank_name: Mapped[str | None]
+    bank_account_number: Mapped[str | None]
+    bank_account_holder: Mapped[str | None]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
 

@@ -7,7 +7,7 @@ from sqlalchemy import CheckConstraint, Index, and_, false
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from klimis.database.base import SyncedMixin, TenantModel, build_foreign_key
+from klimis.database.base import SyncedMixin, TenantModel, build_foreign_key, build_sparse_index
 
 DEFAULT_LOW_STOCK_THRESHOLD = 3
 
@@ -22,6 +22,8 @@ class Service(SyncedMixin, TenantModel):
     __table_args__ = (
         Index(None, "business_id", "sync_version", "id"),
         Index(None, "business_id", "normalized_name", "id"),
+        build_foreign_key("picture_id", "pictures"),
+        build_sparse_index("picture_id"),
         CheckConstraint("price >= 0", name="price_is_not_negative"),
     )
 
@@ -43,6 +45,10 @@ class Service(SyncedMixin, TenantModel):
     barber_commissions: Mapped[dict[str, int]] = mapped_column(JSONB, server_default="{}")
     track_stock: Mapped[bool] = mapped_column(default=False)
     low_stock_threshold: Mapped[int] = mapped_column(default=DEFAULT_LOW_STOCK_THRESHOLD)
+    picture_id: Mapped[UUID | None]
+    # Names from the app's lists. Null lets the app suggest one from `name`.
+    glyph: Mapped[str | None]
+    color: Mapped[str | None]
     archived: Mapped[bool] = mapped_column(default=False)
     # A tombstone: a sale that was made offline before the deletion can still reference the row.
     deleted: Mapped[bool] = mapped_column(default=False)

@@ -7,13 +7,21 @@ from pydantic_core import PydanticCustomError
 
 from klimis.branches.models import MAX_BRANCH_COUNT
 from klimis.catalog.models import DEFAULT_LOW_STOCK_THRESHOLD, ServiceType
-from klimis.limits import MAX_DURATION_MIN, MAX_LOW_STOCK_THRESHOLD
+from klimis.limits import MAX_DURATION_MIN, MAX_LOW_STOCK_THRESHOLD, MAX_STYLE_NAME_LENGTH
 from klimis.schemas import OMITTED, Amount, ApiModel, Name, Percent, ShortText
 
 MAX_BARBER_PRICE_COUNT = 500
 
 Duration = Annotated[int, Field(strict=True, ge=0, le=MAX_DURATION_MIN)]
 LowStockThreshold = Annotated[int, Field(strict=True, ge=0, le=MAX_LOW_STOCK_THRESHOLD)]
+StyleName = Annotated[
+    str,
+    Field(
+        max_length=MAX_STYLE_NAME_LENGTH,
+        pattern="^[A-Za-z0-9_-]+$",
+        description="A name from the app's list, such as `content-cut` or `blue`.",
+    ),
+]
 
 
 class BranchPrice(ApiModel):
@@ -82,6 +90,9 @@ class ServiceCreate(ApiModel):
     cost: Amount | None = Field(default=None, description="Of one unit. Only a product has one.")
     track_stock: bool = False
     low_stock_threshold: LowStockThreshold = DEFAULT_LOW_STOCK_THRESHOLD
+    picture_id: UUID | None = None
+    glyph: StyleName | None = None
+    color: StyleName | None = None
 
 
 class ServiceUpdate(ApiModel):
@@ -104,6 +115,9 @@ class ServiceUpdate(ApiModel):
     cost: Amount | None = None
     track_stock: bool = OMITTED
     low_stock_threshold: LowStockThreshold = OMITTED
+    picture_id: UUID | None = None
+    glyph: StyleName | None = None
+    color: StyleName | None = None
     archived: bool = OMITTED
 
 
@@ -128,4 +142,7 @@ class ServiceRead(ApiModel):
     cost: int | None
     track_stock: bool
     low_stock_threshold: int
+    picture_id: UUID | None = None
+    glyph: str | None = Field(default=None, description="If null, suggested from `name`.")
+    color: str | None = Field(default=None, description="If null, suggested from `name`.")
     archived: bool

@@ -10,6 +10,8 @@ from klimis.catalog.prices import change_branch_prices, record_base_prices, repl
 from klimis.catalog.schemas import ServiceCreate, ServiceUpdate
 from klimis.database.context import RequestContext
 from klimis.errors import NotFoundError
+from klimis.pictures.models import PictureKind
+from klimis.pictures.service import validate_picture_id
 from klimis.text import normalize_name
 
 OVERRIDE_FIELDS = {"branch_prices", "branch_price_changes", "barber_prices", "barber_price_changes"}
@@ -36,6 +38,7 @@ def create_service(context: RequestContext, *, values: ServiceCreate) -> tuple[S
     if stored_service := context.find_record(Service, values.id):
         return stored_service, False
 
+    validate_picture_id(context, values.picture_id, kind=PictureKind.ITEM)
     service = Service(
         business_id=context.business_id,
         # Part of the first version, so that a sale dated before it by a slow clock gets them.
@@ -55,6 +58,7 @@ def create_service(context: RequestContext, *, values: ServiceCreate) -> tuple[S
 
 def update_service(context: RequestContext, *, service_id: UUID, values: ServiceUpdate) -> Service:
     service = get_service(context, service_id=service_id)
+    validate_picture_id(context, values.picture_id, kind=PictureKind.ITEM)
     previous_price = service.price
     service.apply_changes(values.model_dump(exclude=OVERRIDE_FIELDS, exclude_unset=True))
     save_service(context, service)

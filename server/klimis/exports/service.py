@@ -1,13 +1,16 @@
-from collections.abc import Callable, Generator, Iterator, Sequence
+from collections.abc import Callable, Generator, Iterable, Iterator, Sequence
 from contextlib import AbstractContextManager, contextmanager
 from datetime import date
 from enum import StrEnum, auto
+
+from sqlalchemy import select
 
 from klimis.database.context import RequestContext
 from klimis.exports.csv_writer import generate_csv, translate_headers
 from klimis.exports.source import ExportSource
 from klimis.exports.sources import attendance, importable, records, sales, shifts, totals
 from klimis.localization import Language
+from klimis.pictures.models import Picture
 from klimis.reports.scope import ReportScope
 
 BATCH_ROW_COUNT = 500
@@ -62,9 +65,16 @@ def open_export(
     return open_csv(context, source, headers=headers, language=language)
 
 
+def generate_picture_files(context: RequestContext) -> Iterator[tuple[str, list[bytes]]]:
+    """Hold one picture in memory at a time."""
+    for picture_id, media_type in context.session.execute(select(Picture.id, Picture.media_type)):
+        content = context.session.scalars(select(Picture.content).filter_by(id=picture_id)).one()
+        yield f"pictures/{picture_id}.{media_type.removeprefix('image/')}", [content]
+
+
 def generate_all_files(
     context: RequestContext, *, language: Language
-) -> Generator[tuple[str, Iterator[str]], None, None]:
+) -> Generator[tuple[str, Iterable[str | bytes]], None, None]:
     """Yield each file's name and chunks. Its cursor stays open until the next file or `close`."""
     for export_type in ExportType:
         with open_export(
@@ -75,3 +85,4 @@ def generate_all_files(
         source = records.build_records_source(table_name)
         with open_csv(context, source, headers=source.column_names, language=language) as chunks:
             yield f"records/{file_name}.csv", chunks
+    yield from generate_picture_files(context)

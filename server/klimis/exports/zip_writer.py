@@ -20,14 +20,16 @@ class ChunkBuffer(RawIOBase):
         return content
 
 
-def generate_zip(files: Iterable[tuple[str, Iterable[str]]]) -> Generator[bytes, None, None]:
-    """Yield an archive of `files`, each a name and its chunks of text, as the chunks arrive."""
+def generate_zip(
+    files: Iterable[tuple[str, Iterable[str | bytes]]],
+) -> Generator[bytes, None, None]:
+    """Yield an archive of `files`, each a name and its chunks, as the chunks arrive."""
     buffer = ChunkBuffer()
     with ZipFile(buffer, "w", ZIP_DEFLATED, compresslevel=1) as archive:
         for file_name, chunks in files:
             # The size is not known in advance, and can pass 2 GB.
             with archive.open(file_name, "w", force_zip64=True) as file:
                 for chunk in chunks:
-                    file.write(chunk.encode())
+                    file.write(chunk.encode() if isinstance(chunk, str) else chunk)
                     yield buffer.take_content()
     yield buffer.take_content()

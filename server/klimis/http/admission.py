@@ -61,6 +61,9 @@ def list_slots(connection: HTTPConnection) -> list[AbstractAsyncContextManager[N
     if path.startswith(SELF_LIMITED_PATHS):
         return [slots.business_queue_entries.acquire_slot((tenant_key, path, address))]
     is_read = connection.scope["method"] == "GET"
+    # An upload has slots of its own, so that decoding it does not delay the business's sales.
+    if path.startswith("/pictures") and not is_read:
+        return [slots.business_queue_entries.acquire_slot((tenant_key, "/pictures", address))]
     return [
         slots.business_queue_entries.acquire_slot((tenant_key, is_read, address)),
         (slots.business_reads if is_read else slots.business_writes).acquire_slot(tenant_key),

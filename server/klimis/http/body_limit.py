@@ -2,7 +2,12 @@ from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from klimis.errors import BodyTooLargeError
-from klimis.limits import MAX_IMPORT_FILE_BYTES, MAX_JSON_BODY_BYTES, MEGABYTE
+from klimis.limits import (
+    MAX_IMPORT_FILE_BYTES,
+    MAX_JSON_BODY_BYTES,
+    MAX_PICTURE_FILE_BYTES,
+    MEGABYTE,
+)
 
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
@@ -10,6 +15,8 @@ MULTIPART_OVERHEAD_BYTES = 64 * 1024
 def get_body_limit(path: str) -> int:
     if path.startswith("/imports"):
         return MAX_IMPORT_FILE_BYTES + MULTIPART_OVERHEAD_BYTES
+    if path.startswith("/pictures"):
+        return MAX_PICTURE_FILE_BYTES + MULTIPART_OVERHEAD_BYTES
     return MAX_JSON_BODY_BYTES
 
 

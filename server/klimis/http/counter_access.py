@@ -37,7 +37,7 @@ class CounterAccess(Enum):
 # Regular expressions for "METHOD /path".
 REQUEST_PATTERNS = {
     # A ticket has no author, and its customer still waits after its operator is deactivated.
-    CounterAccess.DEVICE: ("GET /sync", "POST /reviews", "POST /queue"),
+    CounterAccess.DEVICE: ("GET /sync", "POST /reviews", "POST /queue", "GET /pictures/.+"),
     CounterAccess.QUEUE: (r"\w+ /queue(/.+)?", "POST /bookings/arrivals"),
     CounterAccess.ANY_OPERATOR: (r"\w+ /attendance(/.+)?",),
     CounterAccess.SELLING_OPERATOR: (

@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from klimis.clock import get_current_time
-from klimis.database.base import SyncedMixin, TenantModel
+from klimis.database.base import SyncedMixin, TenantModel, build_foreign_key
 from klimis.roles import Role
 
 
@@ -25,6 +25,7 @@ class Staff(SyncedMixin, TenantModel):
     __table_args__ = (
         UniqueConstraint("user_id", "business_id"),
         UniqueConstraint("business_id", "email"),
+        build_foreign_key("picture_id", "pictures"),
         CheckConstraint("role <> 'barber' OR performs_services", name="barber_performs_services"),
     )
 
@@ -42,6 +43,9 @@ class Staff(SyncedMixin, TenantModel):
     days_off: Mapped[list[int]] = mapped_column(
         ARRAY(SmallInteger), default=list, server_default="{}"
     )
+    picture_id: Mapped[UUID | None]
+    # An index into the app's palette.
+    color: Mapped[int] = mapped_column(default=0, server_default="0")
     active: Mapped[bool] = mapped_column(default=True)
     invitation_status: Mapped[InvitationStatus] = mapped_column(default=InvitationStatus.NONE)
     # When this person was last demoted or deactivated while they could sign in as an Admin.

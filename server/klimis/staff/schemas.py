@@ -5,6 +5,7 @@ from uuid import UUID, uuid4
 from pydantic import AfterValidator, Field
 
 from klimis.branches.models import MAX_BRANCH_COUNT
+from klimis.limits import MAX_STAFF_COLOR
 from klimis.roles import Role
 from klimis.schemas import OMITTED, ApiModel, Name, Percent, Weekday
 from klimis.staff.models import InvitationStatus, Staff
@@ -26,6 +27,7 @@ def remove_duplicates(branch_ids: list[UUID]) -> list[UUID]:
 BranchIds = Annotated[
     list[UUID], Field(max_length=MAX_BRANCH_COUNT), AfterValidator(remove_duplicates)
 ]
+StaffColor = Annotated[int, Field(strict=True, ge=0, le=MAX_STAFF_COLOR)]
 
 
 class StaffFields(ApiModel):
@@ -35,6 +37,8 @@ class StaffFields(ApiModel):
     performs_services: bool = Field(default=False, description="Always true for a barber.")
     commission_pct: Percent | None = None
     override_applies_to_products: bool = True
+    picture_id: UUID | None = None
+    color: StaffColor | None = Field(default=None, description="By default, the least used.")
 
 
 class StaffCreate(StaffFields):
@@ -49,6 +53,8 @@ class StaffUpdate(ApiModel):
     days_off: list[Weekday] = Field(default=OMITTED, max_length=7)
     commission_pct: Percent | None = None
     override_applies_to_products: bool = OMITTED
+    picture_id: UUID | None = None
+    color: StaffColor = OMITTED
     active: bool = OMITTED
 
 
@@ -65,6 +71,8 @@ class StaffRead(ApiModel):
     branch_ids: list[UUID]
     performs_services: bool
     days_off: list[Weekday]
+    picture_id: UUID | None = None
+    color: int = Field(default=0, description="An index into the app's palette.")
     active: bool
     email: str | None
     user_id: UUID | None

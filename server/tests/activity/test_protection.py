@@ -17,6 +17,7 @@ UNLOGGED_TABLES = {
     "customers' details": "bookings customers queue_tickets",
     "derived from other records": "daily_barber_sales daily_service_sales hourly_sales paid_days "
     "pay_corrections payments points_ledger refund_lines stock_levels tips transaction_lines",
+    "immutable, and logged where a setting refers to one": "pictures",
     "has its own history screen": "advances changed_days paid_top_ups payslip_adjustments payslips "
     "shifts",
 }

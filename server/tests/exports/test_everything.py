@@ -73,10 +73,10 @@ def test_no_stored_secret_is_in_any_file(app, client):
         queries = (select(column).filter_by(business_id=shop.id) for column in secret_columns)
         secrets = [str(value) for query in queries for value in session.scalars(query) if value]
 
-    text = b"".join(download_files(shop.admin).values()).decode()
+    content = b"".join(download_files(shop.admin).values())
 
     assert secrets
-    assert [secret for secret in secrets if secret in text] == []
+    assert [secret for secret in secrets if secret.encode() in content] == []
 
 
 def test_archive_holds_the_same_files_as_the_single_exports(shop, admin, customer, create_sale):

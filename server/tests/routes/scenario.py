@@ -6,7 +6,17 @@ from klimis.business.models import Restore
 from klimis.catalog.models import Service
 from klimis.clock import get_current_time
 from klimis.roles import Role
-from tests.support import attendance, auth, corrections, payroll, profit, queue, reviews, sales
+from tests.support import (
+    attendance,
+    auth,
+    corrections,
+    payroll,
+    pictures,
+    profit,
+    queue,
+    reviews,
+    sales,
+)
 from tests.support.bookings import Calendar
 from tests.support.counter import put_pin
 from tests.support.responses import get_success_body
@@ -135,6 +145,10 @@ class LazyScenario:
     @cached_property
     def expense(self):
         return profit.add_expense(self.shop)
+
+    @cached_property
+    def picture_id(self):
+        return pictures.upload_picture(self.admin, "item")
 
     def build_sale(self):
         return sales.build_sale(

@@ -8,7 +8,7 @@ from tests.routes.test_permissions import BRANCH_READ_ROUTES, READ_ROUTES, list_
 from tests.routes.test_tenant_isolation import TENANT_TABLES
 from tests.routes.valid_requests import ROUTE_CASES, build_valid_request
 
-DEVICE_ROUTES = ("GET /sync", "POST /reviews", "POST /queue")
+DEVICE_ROUTES = ("GET /sync", "POST /reviews", "POST /queue", "GET /pictures/{picture_id}")
 OPERATOR_ROUTES = [
     route for route, case in ROUTE_CASES.items() if case.statuses and route not in DEVICE_ROUTES
 ]
@@ -22,6 +22,7 @@ BARBER_TABLES = {
     "branches",
     "businesses",
     "devices",
+    "pictures",
     "queue_tickets",
     "restores",
     "service_prices",

@@ -1,6 +1,7 @@
 """One valid request for each route, against the records of a `Scenario`."""
 
 from dataclasses import dataclass
+from uuid import uuid4
 
 from tests.routes.cases import (
     accounts,
@@ -67,6 +68,7 @@ def build_id_getters(scenario, route):
         "expense_id": lambda: scenario.expense["id"],
         "movement_id": lambda: scenario.cash_movement["id"],
         "payslip_id": lambda: getattr(scenario, payslip_name)["id"],
+        "picture_id": lambda: uuid4() if route.startswith("PUT") else scenario.picture_id,
         "refund_id": lambda: scenario.refund["id"],
         "review_id": lambda: scenario.review["id"],
         "service_id": lambda: scenario.product.id,

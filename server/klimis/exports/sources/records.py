@@ -23,6 +23,7 @@ from klimis.exports.source import ExportSource
 RECORD_FILE_NAMES = {
     "businesses": "business",
     "branches": "branches",
+    "pictures": "pictures",
     "staff": "staff",
     "devices": "counter_devices",
     "customers": "customers",
@@ -61,10 +62,11 @@ RECORD_FILE_NAMES = {
     "activity_events": "activity",
     "activity_flags": "activity_flags",
 }
-# Tokens that open a customer's page, and values that only the server uses.
+# Tokens that open a customer's page, pictures' bytes, and values that only the server uses.
 OMITTED_COLUMN_NAMES = frozenset(
     {
         "public_token",
+        "content",
         "business_id",
         "user_id",
         "sync_version",
