@@ -1,14 +1,10 @@
 """Works out which price a service had in a branch and with a barber, and when."""
 
-from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import or_, select
-
 from klimis.catalog.models import ServicePrice
-from klimis.database.context import RequestContext
 
 MIN_TIME = datetime.min.replace(tzinfo=UTC)
 MAX_TIME = datetime.max.replace(tzinfo=UTC)
@@ -45,16 +41,3 @@ class PriceHistory:
         change_times = {time for row in self.rows for time in (row.starts_at, row.replaced_at)}
         later_times = [time for time in change_times if time and time > instant]
         return {self.get_price(time, barber_id=barber_id) for time in [instant, *later_times]}
-
-
-def load_price_histories(
-    context: RequestContext, *, service_ids: Collection[UUID], branch_id: UUID
-) -> dict[UUID, PriceHistory]:
-    query = select(ServicePrice).where(
-        ServicePrice.service_id.in_(service_ids),
-        or_(ServicePrice.branch_id.is_(None), ServicePrice.branch_id == branch_id),
-    )
-    histories = {service_id: PriceHistory([]) for service_id in service_ids}
-    for row in context.session.scalars(query):
-        histories[row.service_id].rows.append(row)
-    return histories

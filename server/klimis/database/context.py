@@ -2,10 +2,11 @@
 
 from collections.abc import Collection
 from dataclasses import dataclass
-from typing import TypeVar
+from functools import cache
+from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Executable, select, text
+from sqlalchemy import Executable, Select, bindparam, select, text
 from sqlalchemy.orm import Session, lazyload
 
 from klimis.clock import get_current_time
@@ -68,8 +69,13 @@ class RequestContext:
         self, model: type[RecordT], record_ids: Collection[UUID]
     ) -> dict[UUID, RecordT]:
         """Return the rows that `find_record` would, by id, in one query."""
-        query = select(model).where(model.id.in_(record_ids)).options(lazyload("*"))
-        return {record.id: record for record in self.session.scalars(query)}
+        records = self.session.scalars(select_by_ids(model), {"record_ids": list(record_ids)})
+        return {record.id: record for record in records}
+
+
+@cache
+def select_by_ids(model: type[TenantModel]) -> Select[Any]:
+    return select(model).where(model.id.in_(bindparam("record_ids"))).options(lazyload("*"))
 
 
 # One round trip reads the caller, switches role, and sets what the policies read. The third

@@ -30,6 +30,8 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         pool_pre_ping=True,
+        # The connection that was used last has the most prepared statements and cached plans.
+        pool_use_lifo=True,
         hide_parameters=True,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,

@@ -12,7 +12,7 @@ from typing import Any, Protocol, TypeVar
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import ForeignKey, Identity, select
+from sqlalchemy import ForeignKey, Identity, bindparam, select
 from sqlalchemy.orm import Mapped, mapped_column
 
 from klimis.database.base import Base
@@ -49,16 +49,22 @@ class Snapshot:
         return schema.model_validate(current_values | self.replaced_values.get(record.id, {}))
 
 
+LATER_VERSIONS_QUERY = (
+    select(ReplacedVersion.record_id, ReplacedVersion.column_values)
+    .where(
+        ReplacedVersion.record_id.in_(bindparam("record_ids")),
+        ReplacedVersion.replaced_at > bindparam("instant"),
+    )
+    .order_by(ReplacedVersion.sequence.desc())
+)
+
+
 def load_snapshot(
     context: RequestContext, *, record_ids: Collection[UUID], instant: datetime
 ) -> Snapshot:
-    newest_first = (
-        select(ReplacedVersion)
-        .where(ReplacedVersion.record_id.in_(record_ids), ReplacedVersion.replaced_at > instant)
-        .order_by(ReplacedVersion.sequence.desc())
-    )
+    parameters = {"record_ids": list(record_ids), "instant": instant}
     replaced_values: dict[UUID, dict[str, Any]] = defaultdict(dict)
-    for version in context.session.scalars(newest_first):
+    for version in context.session.execute(LATER_VERSIONS_QUERY, parameters):
         replaced_values[version.record_id] |= version.column_values
     return Snapshot(replaced_values)
 

@@ -2,11 +2,14 @@
 
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
+from functools import cache
 from typing import TypeVar
 from uuid import UUID
 
 from psycopg.errors import UniqueViolation
+from sqlalchemy import Select, Uuid, bindparam, exists, select
 from sqlalchemy.exc import IntegrityError
+from sqlalchemy.orm import InstrumentedAttribute
 
 from klimis.database.base import TenantModel
 from klimis.database.context import RequestContext
@@ -22,23 +25,35 @@ from klimis.reviews.resolution import (
 RecordT = TypeVar("RecordT", bound=TenantModel)
 
 
+@cache
+def select_id_usage(id_column: InstrumentedAttribute[UUID]) -> Select[bool, bool]:
+    """Select whether a record has `entry_id`, and whether a review has. Usually neither does."""
+    entry_id = bindparam("entry_id", type_=Uuid)
+    return select(
+        exists().where(id_column == entry_id), exists().where(Review.client_id == entry_id)
+    )
+
+
 def store_entry_once(
     context: RequestContext,
     entry_type: EntryType,
     entry_id: UUID,
     *,
-    stored_record: RecordT | None,
+    id_column: InstrumentedAttribute[UUID],
     create_record: Callable[[], RecordT],
 ) -> tuple[RecordT, bool]:
     """Return the entry's record, and whether this call created it.
 
-    A duplicate returns `stored_record` before any business rule applies. Otherwise the entry's
-    review, if a device has uploaded one, is resolved with it.
+    A duplicate returns the record with `entry_id` in `id_column` before any business rule applies.
+    Otherwise the entry's review, if a device has uploaded one, is resolved with it.
     """
-    if stored_record:
-        return stored_record, False
+    usage = context.session.execute(select_id_usage(id_column), {"entry_id": entry_id})
+    is_stored, has_review = usage.one()
+    if is_stored:
+        query = select(id_column.class_).where(id_column == entry_id)
+        return context.session.scalars(query).one(), False
 
-    review = find_review(context, client_id=entry_id)
+    review = find_review(context, client_id=entry_id) if has_review else None
     if review:
         require_storable_entry(context, review, entry_type)
     with reject_taken_id():

@@ -4,14 +4,15 @@ from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
 from typing import Any
 
-from pydantic_core import to_jsonable_python
-from sqlalchemy import func, literal, select
-from sqlalchemy.dialects.postgresql import JSONB
+from pydantic_core import to_json
+from sqlalchemy import text
 
 from klimis.database.context import RequestContext
 from klimis.sales_summaries.contributions import Contribution, list_contributions
 from klimis.sales_summaries.models import SUMMARY_MODELS, SummaryModel
 from klimis.transactions.models import Transaction
+
+ADD_STATEMENT = text("SELECT add_to_sales_summaries(:rows_by_table)")
 
 
 def add_sale_to_summaries(context: RequestContext, sale: Transaction) -> None:
@@ -31,8 +32,7 @@ def write_contributions(context: RequestContext, contributions: list[Contributio
     rows_by_table = {
         model.__tablename__: sum_contributions(model, contributions) for model in SUMMARY_MODELS
     }
-    argument = literal(to_jsonable_python(rows_by_table), JSONB)
-    context.session.execute(select(func.add_to_sales_summaries(argument)))
+    context.session.execute(ADD_STATEMENT, {"rows_by_table": to_json(rows_by_table).decode()})
 
 
 def sum_contributions(

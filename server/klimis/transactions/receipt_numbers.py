@@ -1,6 +1,6 @@
 from datetime import date, datetime
 
-from sqlalchemy import exists, func, update
+from sqlalchemy import exists, func, text, update
 
 from klimis.branches.models import Branch
 from klimis.business.models import Restore
@@ -8,6 +8,14 @@ from klimis.database.context import RequestContext
 from klimis.transactions.models import ReceiptCounter
 
 RECEIPT_NUMBER_PATTERN = r"^.{1,20}-[0-9]{8}-[0-9]{4,12}$"
+
+INCREMENT_STATEMENT = text("""
+    INSERT INTO receipt_counters (business_id, branch_id, last_number)
+    VALUES (:business_id, :branch_id, 1)
+    ON CONFLICT (business_id, branch_id)
+        DO UPDATE SET last_number = receipt_counters.last_number + 1
+    RETURNING last_number
+""")
 
 
 def allocate_receipt_sequence(
@@ -41,14 +49,8 @@ def reclaim_skipped_number(
 
 def increment_receipt_counter(context: RequestContext, branch: Branch) -> int:
     """Return the branch's next number. A rollback releases it, so only a restore leaves a gap."""
-    counter = context.session.get(ReceiptCounter, (context.business_id, branch.id))
-    if counter is None:
-        counter = ReceiptCounter(
-            business_id=context.business_id, branch_id=branch.id, last_number=0
-        )
-        context.session.add(counter)
-    counter.last_number += 1
-    return counter.last_number
+    parameters = {"business_id": context.business_id, "branch_id": branch.id}
+    return int(context.session.scalars(INCREMENT_STATEMENT, parameters).one())
 
 
 def format_receipt_number(branch: Branch, business_date: date, sequence: int) -> str:

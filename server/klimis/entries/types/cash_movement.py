@@ -32,7 +32,7 @@ def create_cash_movement(
             context,
             EntryType.CASH_MOVEMENT,
             body.id,
-            stored_record=context.find_record(CashMovement, body.id),
+            id_column=CashMovement.id,
             create_record=lambda: record_cash_movement(context, shift_id=shift_id, values=body),
         )
         response.status_code = get_creation_status(is_created)

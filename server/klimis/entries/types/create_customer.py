@@ -33,7 +33,7 @@ def create_customer(body: CustomerCreate, response: Response, database: Database
             context,
             EntryType.CREATE_CUSTOMER,
             body.id,
-            stored_record=context.find_record(Customer, body.id),
+            id_column=Customer.id,
             create_record=lambda: service.create_customer(context, values=body),
         )
         response.status_code = get_creation_status(is_created)

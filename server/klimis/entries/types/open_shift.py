@@ -37,7 +37,7 @@ def open_shift(body: ShiftOpen, response: Response, database: Database) -> Shift
             context,
             EntryType.OPEN_SHIFT,
             body.id,
-            stored_record=context.find_record(Shift, body.id),
+            id_column=Shift.id,
             create_record=lambda: opening.open_shift(context, values=body),
         )
         if shift.id == body.id:

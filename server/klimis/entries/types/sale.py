@@ -36,7 +36,7 @@ def create_transaction(
             context,
             EntryType.SALE,
             body.client_id,
-            stored_record=find_sale(context, client_id=body.client_id),
+            id_column=Transaction.client_id,
             create_record=lambda: record_sale(context, values=body),
         )
         response.status_code = get_creation_status(is_created)
