@@ -26,5 +26,5 @@ export default defineConfig({
     { name: 'indonesian', use: { locale: 'id-ID' } },
     { name: 'tablet', use: { viewport: { width: 1180, height: 820 } } },
   ],
-  webServer: buildWebServers('--fresh-database klimis_screenshots --demo'),
+  webServer: buildWebServers('--fresh-database klimis_screenshots --demo wait'),
 });

@@ -1,13 +1,17 @@
 """Prepares a database and serves the API on it."""
 
 import os
+import subprocess
+import sys
 from argparse import ArgumentParser, Namespace
 
 import uvicorn
 from sqlalchemy import make_url
 
 from dev.databases import drop_database, get_dev_database_url, prepare_database
-from dev.demo.load import load_demo_data
+
+# The loader sets its clock to past times, so it needs a process of its own.
+DEMO_LOADER_COMMAND = [sys.executable, "-m", "dev.demo"]
 
 
 def parse_arguments() -> Namespace:
@@ -15,7 +19,11 @@ def parse_arguments() -> Namespace:
     parser.add_argument("--host", default="127.0.0.1")
     parser.add_argument("--port", type=int, default=os.environ.get("EXPO_PUBLIC_API_PORT", "8000"))
     parser.add_argument("--fresh-database", metavar="NAME", help="recreate and use this database")
-    parser.add_argument("--demo", action="store_true", help="load the demo shop if it is missing")
+    parser.add_argument(
+        "--demo",
+        choices=["wait", "background"],
+        help="load the demo shop if it is missing, before or while serving",
+    )
     parser.add_argument("--smtp", action="store_true", help="send mail instead of printing it")
     parser.add_argument("--reload", action="store_true", help="restart when the source changes")
     return parser.parse_args()
@@ -28,11 +36,12 @@ def serve_api(arguments: Namespace) -> None:
     if not database_name:
         raise SystemExit("DATABASE_URL must end with a database name, such as /klimis_dev")
 
-    database_url = prepare_database(database_name)
-    if arguments.demo:
-        load_demo_data(database_url)
+    os.environ["DATABASE_URL"] = prepare_database(database_name)
+    if arguments.demo == "wait":
+        subprocess.run(DEMO_LOADER_COMMAND, check=True)
+    elif arguments.demo == "background":
+        subprocess.Popen(DEMO_LOADER_COMMAND)
 
-    os.environ["DATABASE_URL"] = database_url
     uvicorn.run(
         "dev.main:create_preview_app" if arguments.smtp else "dev.main:create_dev_app",
         factory=True,

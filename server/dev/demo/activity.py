@@ -5,8 +5,6 @@ from datetime import datetime, timedelta
 from sqlalchemy import func, select
 
 from dev.demo.impersonation import impersonate_staff
-from dev.demo.sales import add_payment
-from dev.demo.scripted_sales import build_haircut_sale
 from dev.demo.shop import BranchTeam, DemoShop
 from dev.demo.times import subtract_within_day
 from klimis.activity.models import IS_FLAG_OPEN, ActivityFlag
@@ -14,7 +12,6 @@ from klimis.activity.schemas import FlagDismissal
 from klimis.activity.service import dismiss_flags
 from klimis.catalog.schemas import ServiceUpdate
 from klimis.catalog.service import update_service
-from klimis.checkout.recording import record_sale
 from klimis.queue.models import TicketStatus
 from klimis.queue.schemas import QueueTicketCreate, QueueTicketUpdate
 from klimis.queue.service import create_ticket, update_ticket
@@ -37,17 +34,6 @@ def serve_without_sale(shop: DemoShop, team: BranchTeam, finished_at: datetime) 
         update_ticket(context, ticket_id=ticket.id, values=change)
 
 
-def give_large_discount(shop: DemoShop, team: BranchTeam, sold_at: datetime) -> None:
-    query = select(Shift).filter_by(branch_id=team.branch.id, status=ShiftStatus.OPEN)
-    sale = build_haircut_sale(shop, team, shop.session.scalars(query).one())
-    sale.total = 10_000
-    sale.manual_discount = sale.subtotal - sale.total
-    sale.discount_reason = "Staff or family"
-    add_payment(shop, sale)
-    with impersonate_staff(shop.session, team.cashier, sold_at) as context:
-        record_sale(context, values=sale)
-
-
 def raise_product_price(shop: DemoShop, changed_at: datetime) -> None:
     product = shop.products[-1]
     with impersonate_staff(shop.session, shop.admin, changed_at) as context:
@@ -67,7 +53,6 @@ def dismiss_old_flags(shop: DemoShop, now: datetime) -> None:
 
 
 def fill_activity(shop: DemoShop, team: BranchTeam, now: datetime) -> None:
-    give_large_discount(shop, team, subtract_within_day(now, team.branch, minutes=95))
     serve_without_sale(shop, team, subtract_within_day(now, team.branch, minutes=50))
     raise_product_price(shop, now)
     dismiss_old_flags(shop, now)

@@ -14,6 +14,7 @@ from klimis.corrections.schemas import (
     TransactionVoid,
 )
 from klimis.database.context import RequestContext
+from klimis.shifts.models import Shift, ShiftStatus
 from klimis.transactions.models import Transaction
 from klimis.transactions.payments import PaymentMethod
 
@@ -42,9 +43,12 @@ def correct_method(context: RequestContext, sale: Transaction) -> None:
     correct_sale(context, transaction_id=sale.id, values=values)
 
 
-def revise_sale_at_random(shop: DemoShop, sale: Transaction) -> None:
+def revise_sale_at_random(shop: DemoShop, sale: Transaction, shift: Shift) -> None:
     if shop.random.random() >= REVISED_SALE_FRACTION:
         return
-    revisions = (void_duplicate, refund_last_item, correct_method)
+    revisions = [void_duplicate, correct_method]
+    # A past shift is not open if someone has opened today's while the history was loading.
+    if shift.status is ShiftStatus.OPEN:
+        revisions.append(refund_last_item)
     with impersonate_staff(shop.session, shop.admin, sale.created_at) as context:
         revisions[sale.receipt_sequence % len(revisions)](context, sale)

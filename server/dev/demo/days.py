@@ -5,15 +5,18 @@ from datetime import date, datetime, time, timedelta
 from uuid import uuid4
 from zoneinfo import ZoneInfo
 
+from dev.demo.attendance import add_past_attendance, clock_in_team
 from dev.demo.corrections import revise_sale_at_random
 from dev.demo.impersonation import impersonate_staff
 from dev.demo.queue import add_sale_ticket
 from dev.demo.sales import build_sale
-from dev.demo.scripted_sales import record_regular_visit, record_voucher_conflict
+from dev.demo.scripted_sales import (
+    give_large_discount,
+    record_regular_visit,
+    record_voucher_conflict,
+)
 from dev.demo.shop import BranchTeam, DemoShop
 from dev.demo.times import subtract_within_day
-from klimis.attendance.schemas import ClockRequest
-from klimis.attendance.service import record_clock_in, record_clock_out
 from klimis.cash_movements.models import CashCategory, CashDirection
 from klimis.cash_movements.schemas import CashMovementCreate
 from klimis.cash_movements.service import record_cash_movement
@@ -39,19 +42,9 @@ DAY_SHAPE = (1.25, 1.1)
 RESTOCK_INTERVAL_DAYS = 21
 
 
-def start_day(shop: DemoShop, team: BranchTeam, opened_at: datetime) -> Shift:
-    branch = team.branch
-    assert branch.lat is not None
-    assert branch.lng is not None
-    for staff in (team.cashier, *team.barbers):
-        arrived_at = subtract_within_day(opened_at, branch, minutes=shop.random.randint(0, 20))
-        lat = branch.lat + shop.random.uniform(0, 0.0004)
-        clock_in = ClockRequest(action="in", branch_id=branch.id, lat=lat, lng=branch.lng)
-        with impersonate_staff(shop.session, staff, arrived_at) as context:
-            record_clock_in(context, values=clock_in)
-
+def start_shift(shop: DemoShop, team: BranchTeam, opened_at: datetime) -> Shift:
     with impersonate_staff(shop.session, team.cashier, opened_at) as context:
-        values = ShiftOpen(id=uuid4(), branch_id=branch.id, opening_cash=200_000)
+        values = ShiftOpen(id=uuid4(), branch_id=team.branch.id, opening_cash=200_000)
         return open_shift(context, values=values)
 
 
@@ -70,7 +63,7 @@ def record_sales(shop: DemoShop, team: BranchTeam, shift: Shift, *, with_tickets
             add_sale_ticket(shop, team, values, sold_at)
         with impersonate_staff(shop.session, team.cashier, sold_at) as context:
             sale = record_sale(context, values=values)
-        revise_sale_at_random(shop, sale)
+        revise_sale_at_random(shop, sale, shift)
 
 
 def record_cash_out(shop: DemoShop, team: BranchTeam, shift: Shift, paid_at: datetime) -> None:
@@ -90,7 +83,7 @@ def record_cash_out(shop: DemoShop, team: BranchTeam, shift: Shift, paid_at: dat
         record_cash_movement(context, shift_id=shift.id, values=movement)
 
 
-def end_day(shop: DemoShop, team: BranchTeam, shift: Shift) -> None:
+def end_shift(shop: DemoShop, team: BranchTeam, shift: Shift) -> None:
     closed_at = shift.opened_at + OPEN_DURATION
     with impersonate_staff(shop.session, team.cashier, closed_at) as context:
         expected_cash = calculate_summary(context, shift=shift, counted_cash=None).expected_cash
@@ -101,11 +94,6 @@ def end_day(shop: DemoShop, team: BranchTeam, shift: Shift) -> None:
             left_cash=shift.opening_cash,
         )
         close_shift(context, values=values)
-
-    for staff in (team.cashier, *team.barbers):
-        left_at = closed_at + timedelta(minutes=shop.random.randint(0, 15))
-        with impersonate_staff(shop.session, staff, left_at) as context:
-            record_clock_out(context, values=ClockRequest(action="out", branch_id=shift.branch_id))
 
 
 def receive_stock(shop: DemoShop, team: BranchTeam, received_at: datetime) -> None:
@@ -133,12 +121,13 @@ def replay_past_day(shop: DemoShop, team: BranchTeam, day: date) -> None:
     opened_at = datetime.combine(day, OPENING_TIME, ZoneInfo(team.branch.time_zone))
     if day.toordinal() % RESTOCK_INTERVAL_DAYS == 0:
         receive_stock(shop, team, opened_at)
-    shift = start_day(shop, team, opened_at)
+    shift = start_shift(shop, team, opened_at)
     record_sales(shop, team, shift, with_tickets=False)
     if team is shop.teams[0] and day.weekday() == SATURDAY:
         record_regular_visit(shop, team, shift)
     record_cash_out(shop, team, shift, opened_at + OPEN_DURATION / 2)
-    end_day(shop, team, shift)
+    end_shift(shop, team, shift)
+    add_past_attendance(shop, team, opened_at, opened_at + OPEN_DURATION)
 
 
 def replay_current_day(shop: DemoShop, team: BranchTeam, now: datetime) -> None:
@@ -146,8 +135,11 @@ def replay_current_day(shop: DemoShop, team: BranchTeam, now: datetime) -> None:
     local_now = now.astimezone(ZoneInfo(team.branch.time_zone))
     usual_opening = datetime.combine(local_now.date(), OPENING_TIME, local_now.tzinfo)
     opened_at = min(usual_opening, subtract_within_day(now, team.branch, minutes=180))
-    shift = start_day(shop, team, opened_at)
+    clock_in_team(shop, team, opened_at)
+    shift = start_shift(shop, team, opened_at)
     record_sales(shop, team, shift, with_tickets=True)
-    if team is shop.teams[-1]:
+    if team is shop.teams[0]:
+        give_large_discount(shop, team, shift, now)
+    else:
         record_voucher_conflict(shop, team, shift, now)
     record_cash_out(shop, team, shift, subtract_within_day(now, team.branch, minutes=60))

@@ -47,12 +47,15 @@ def list_past_months(opening_date: date, today: date) -> list[Period]:
     return [Period(max(day.replace(day=1), opening_date), day) for day in month_ends]
 
 
-def pay_past_months(shop: DemoShop, team: BranchTeam, opened_at: datetime, now: datetime) -> None:
-    time_zone = team.branch.time_zone
-    opening_date = get_business_date(opened_at, time_zone)
+def set_pay_rates(shop: DemoShop, team: BranchTeam, opened_at: datetime) -> None:
     with impersonate_staff(shop.session, shop.admin, opened_at) as context:
         for staff in (team.cashier, *team.barbers):
             change_pay_rates(context, staff_id=staff.id, values=PAY_RATES[staff.role])
+
+
+def pay_past_months(shop: DemoShop, team: BranchTeam, now: datetime) -> None:
+    time_zone = team.branch.time_zone
+    opening_date = get_business_date(shop.created_at, time_zone)
     for period in list_past_months(opening_date, get_business_date(now, time_zone)):
         paid_at = datetime.combine(period.last_date, PAYMENT_TIME, ZoneInfo(time_zone))
         for staff in (team.cashier, *team.barbers):
@@ -73,8 +76,9 @@ def create_current_draft(shop: DemoShop, team: BranchTeam, now: datetime) -> Non
 def start_daily_pay(shop: DemoShop, team: BranchTeam, now: datetime) -> None:
     """From today, the closing of the team's branch starts with Pay barbers."""
     settings = PaySettingsUpdate(is_paid_daily=True)
-    rates = PayRatesUpdate(daily_minimum=80_000)
-    with impersonate_staff(shop.session, shop.admin, now) as context:
+    today = get_business_date(now, team.branch.time_zone)
+    rates = PayRatesUpdate(daily_minimum=80_000, effective_from=today)
+    with impersonate_staff(shop.session, shop.admin, now - timedelta(days=1)) as context:
         for barber in team.barbers:
             update_pay_settings(context, staff_id=barber.id, values=settings)
             change_pay_rates(context, staff_id=barber.id, values=rates)

@@ -1,4 +1,4 @@
-"""Sales that random data does not produce: a regular customer's visits, and a rejected sale."""
+"""Sales that random data does not produce: a regular's visits, a large discount, a rejection."""
 
 from datetime import datetime, timedelta
 from uuid import uuid4
@@ -76,3 +76,14 @@ def record_voucher_conflict(shop: DemoShop, team: BranchTeam, shift: Shift, now:
     uploaded_at = subtract_within_day(now, team.branch, minutes=20)
     with impersonate_staff(shop.session, team.cashier, uploaded_at) as context:
         create_review(context, values=review)
+
+
+def give_large_discount(shop: DemoShop, team: BranchTeam, shift: Shift, now: datetime) -> None:
+    sale = build_haircut_sale(shop, team, shift)
+    sale.total = 10_000
+    sale.manual_discount = sale.subtotal - sale.total
+    sale.discount_reason = "Staff or family"
+    add_payment(shop, sale)
+    sold_at = subtract_within_day(now, team.branch, minutes=95)
+    with impersonate_staff(shop.session, team.cashier, sold_at) as context:
+        record_sale(context, values=sale)

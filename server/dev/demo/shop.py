@@ -66,6 +66,7 @@ class BranchTeam:
 class DemoShop:
     session: Session
     random: Random
+    created_at: datetime
     admin: Staff
     teams: list[BranchTeam]
     services: list[Service]
@@ -154,12 +155,13 @@ def create_shop(session: Session, settings: Settings, created_at: datetime) -> D
         branch_name="Kemang",
         time_zone=DEFAULT_TIME_ZONE,
     )
-    new_business.business.receipt_footer = "Terima kasih, sampai jumpa!"
 
     with impersonate_staff(session, new_business.admin, created_at) as context:
+        new_business.business.receipt_footer = "Terima kasih, sampai jumpa!"
         return DemoShop(
             session=session,
             random=random,
+            created_at=created_at,
             admin=new_business.admin,
             teams=create_teams(context, new_business.branch, users),
             services=[
