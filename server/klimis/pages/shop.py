@@ -20,6 +20,7 @@ from klimis.staff.models import Staff
 @dataclass(frozen=True)
 class Shop:
     name: str
+    logo_id: UUID | None
     branch: Branch
     schedule: OpeningSchedule
     # In alphabetical order, as in the app.
@@ -29,6 +30,10 @@ class Shop:
     @property
     def path(self) -> str:
         return f"/shop/{self.branch.public_slug}"
+
+    @property
+    def logo_path(self) -> str:
+        return f"{self.path}/logo/{self.logo_id}"
 
     @property
     def initials(self) -> str:
@@ -77,8 +82,10 @@ class MenuItem:
 def load_shop(context: VisitorContext) -> Shop:
     """The policies leave a visitor one business, and only the barbers of its branch."""
     barbers = context.session.execute(select(Staff.id, Staff.name).order_by(Staff.name, Staff.id))
+    business = context.session.execute(select(Business.name, Business.logo_id)).one()
     return Shop(
-        name=context.session.scalars(select(Business.name)).one(),
+        name=business.name,
+        logo_id=business.logo_id,
         branch=context.branch,
         schedule=OpeningSchedule.from_branch(context.branch),
         barber_names={barber.id: barber.name for barber in barbers},

@@ -17,10 +17,13 @@ from klimis.http.error_handlers import translate_violation
 from klimis.localization import Language, translate_message
 from klimis.pages import online_bookings
 from klimis.pages.booking_form import load_booking_form
+from klimis.pages.errors import PageNotFoundError
 from klimis.pages.public_queue import load_queue
 from klimis.pages.rendering import PageLanguage, PageRoute, PageToken, render_page
 from klimis.pages.shop import load_menu, load_shop
 from klimis.pages.visitor import VisitorContext, begin_visit
+from klimis.pictures.models import Picture
+from klimis.pictures.responses import build_picture_response
 
 router = APIRouter(prefix="/shop/{slug}", route_class=PageRoute)
 
@@ -71,6 +74,16 @@ def show_shop(
 ) -> HTMLResponse:
     with begin_visit(session_factory, slug) as context:
         return render_shop(context, request, language)
+
+
+@router.get("/logo/{picture_id:uuid}")
+def show_logo(slug: str, picture_id: UUID, session_factory: UnrestrictedSessionFactory) -> Response:
+    """A policy hides every picture but the current logo from a visitor."""
+    with begin_visit(session_factory, slug) as context:
+        logo = context.find_record(Picture, picture_id)
+        if logo is None:
+            raise PageNotFoundError
+        return build_picture_response(logo)
 
 
 @router.post("")

@@ -6,19 +6,19 @@ from typing import BinaryIO
 
 from PIL import Image
 
-from klimis.pictures.decoding import decode_picture
+from klimis.pictures.decoding import decode_picture, shrink_image
 from klimis.pictures.models import PictureKind
 
 MAX_SIDES = {
     PictureKind.ITEM: 512,
     PictureKind.STAFF: 512,
-    # At one byte a pixel, this fits `MAX_LOGO_BYTES`.
-    PictureKind.LOGO: 320,
+    PictureKind.LOGO: 400,
     # A screenshot or a photo of the stand, in which the code can be a third of the width.
     PictureKind.QRIS: 2_000,
 }
 # What a customer page's budget of 150 KB leaves for the logo.
-MAX_LOGO_BYTES = 105_000
+MAX_LOGO_BYTES = 100_000
+LOGO_SHRINK_FACTOR = 0.85
 JPEG_QUALITY = 85
 
 
@@ -39,8 +39,12 @@ def save_image(image: Image.Image, image_format: str, **options: int) -> Encoded
 
 
 def encode_logo(image: Image.Image) -> EncodedPicture:
+    """PNG keeps transparency but is lossless, so a detailed logo must lose pixels to fit."""
     logo = save_image(image, "PNG")
-    return logo if len(logo.content) <= MAX_LOGO_BYTES else save_image(image.quantize(), "PNG")
+    while len(logo.content) > MAX_LOGO_BYTES:
+        max_side = int(max(logo.width, logo.height) * LOGO_SHRINK_FACTOR)
+        logo = save_image(shrink_image(image, max_side=max_side), "PNG")
+    return logo
 
 
 def encode_photo(image: Image.Image) -> EncodedPicture:

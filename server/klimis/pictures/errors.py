@@ -12,6 +12,7 @@ class TooManyPixelsError(InvalidInputError):
     code = "picture_too_many_pixels"
 
     max_megapixels: int
+    max_side: int
 
 
 @dataclass

@@ -19,8 +19,8 @@ html {
 
 .display header {
   display: flex;
-  justify-content: space-between;
-  gap: 2rem;
+  align-items: center;
+  gap: 1rem;
   padding: 1rem 2rem;
   font-size: 1.75rem;
 }
@@ -33,8 +33,14 @@ html {
   white-space: nowrap;
 }
 
+.display .logo {
+  --size: 3rem;
+  margin-block: -0.5rem;
+}
+
 .display time {
   flex: none;
+  margin-left: auto;
 }
 
 .display .notice {

@@ -83,6 +83,20 @@ header {
   color: #ffffff;
 }
 
+/* A shop's logo is drawn for paper, so it gets a white tile in both color schemes. */
+.logo {
+  --size: 52px;
+  box-sizing: border-box;
+  flex: none;
+  min-width: var(--size);
+  max-width: calc(var(--size) * 2.25);
+  height: var(--size);
+  padding: calc(var(--size) / 13);
+  border-radius: calc(var(--size) / 4);
+  background: #fff;
+  object-fit: contain;
+}
+
 .brand {
   display: flex;
   align-items: center;

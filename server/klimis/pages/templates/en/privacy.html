@@ -13,6 +13,8 @@
     <dd>Your name, e-mail address and a hash of your password, to sign you in and send you codes.</dd>
     <dt>Your work</dt>
     <dd>Sales, shifts, attendance, commission and payslips, for the barbershop's books.</dd>
+    <dt>Pictures</dt>
+    <dd>Those that an Admin chooses, such as your photo, without their location or other metadata. Your photo is shown only to the barbershop's team, and is deleted with your account.</dd>
     <dt>Your position</dt>
     <dd>Only at the moment you clock in, to check that you are at the branch, or when you set a branch's location. Never in the background.</dd>
     <dt>Customers</dt>

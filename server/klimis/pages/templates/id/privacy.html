@@ -13,6 +13,8 @@
     <dd>Nama, alamat e-mail, dan hash kata sandi, untuk masuk dan mengirimkan kode kepada Anda.</dd>
     <dt>Pekerjaan Anda</dt>
     <dd>Penjualan, shift, absensi, komisi, dan slip gaji, untuk pembukuan barbershop.</dd>
+    <dt>Gambar</dt>
+    <dd>Yang dipilih Admin, misalnya foto Anda, tanpa lokasi atau metadata lainnya. Foto Anda hanya ditampilkan kepada tim barbershop, dan dihapus bersama akun Anda.</dd>
     <dt>Posisi Anda</dt>
     <dd>Hanya saat absen masuk, untuk memastikan Anda berada di cabang, atau saat Anda mengatur lokasi cabang. Tidak pernah di latar belakang.</dd>
     <dt>Pelanggan</dt>

@@ -26,6 +26,9 @@
 
 {% block body %}
 <header>
+  {% if shop.logo_id %}
+  <img class="logo" src="{{ shop.logo_path }}" alt="" />
+  {% endif %}
   <h1>{{ self.title() }}</h1>
   <time>{{ shop.format_time(shop.now) }}</time>
 </header>

@@ -9,7 +9,11 @@
 <header>
   <div class="column">
     <a class="identity" href="{{ shop.path }}?lang={{ language }}">
+      {% if shop.logo_id %}
+      <img class="logo" src="{{ shop.logo_path }}" alt="" />
+      {% else %}
       <span class="avatar" aria-hidden="true">{{ shop.initials }}</span>
+      {% endif %}
       <div>
         <h1>{{ shop.name }}</h1>
         <p>
