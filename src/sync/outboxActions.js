@@ -19,7 +19,7 @@ function waitWithTimeout(promise, timeoutMs) {
 }
 
 function buildPendingEntry(type, origin, fields) {
-  const { staff, deviceId, branchId, createdAt } = origin;
+  const { staff, deviceId, branchId, branchName, createdAt } = origin;
   return {
     type,
     status: 'pending',
@@ -28,6 +28,7 @@ function buildPendingEntry(type, origin, fields) {
     staffName: staff.name,
     deviceId,
     branchId,
+    branchName,
     shiftId: null,
     createdAt,
     serverErrorCount: 0,
@@ -69,6 +70,7 @@ export function createOutboxActions({
       staff,
       deviceId: counter?.device.id,
       branchId: branch.id,
+      branchName: branch.name,
       isDrawerShared: branch.sharedDrawer,
       businessDate,
       createdAt: entryTime.toISOString(),

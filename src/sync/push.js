@@ -13,6 +13,16 @@ function findFailedDependency(entry, entries) {
   return entries.find(({ id, status }) => status === 'failed' && dependencyIds.includes(id));
 }
 
+/** The server needs a record's name if a restore has lost the record. */
+function buildNamesById(entry) {
+  const names = [
+    [entry.staffId, entry.staffName],
+    [entry.branchId, entry.branchName],
+    ...(ENTRY_TYPES[entry.type]?.listRecordNames?.(entry) ?? []),
+  ];
+  return Object.fromEntries(names.filter(([id, name]) => id && name));
+}
+
 function buildReviewRequest(entry, entries) {
   const { id, type, staffId, branchId, payload, error, createdAt } = entry;
   const body = {
@@ -24,6 +34,8 @@ function buildReviewRequest(entry, entries) {
     errorCode: error.code,
     errorMessage: error.message,
     createdAt,
+    names: buildNamesById(entry),
+    commissionAmounts: ENTRY_TYPES[type]?.listCommissionAmounts?.(entry),
   };
   return { path: '/reviews', body };
 }

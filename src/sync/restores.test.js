@@ -1,7 +1,7 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 import { createErrorResponse } from '../../dev/memoryServer/http';
-import { buildShift } from '../test/builders';
+import { BRANCH, buildShift, CASHIER } from '../test/builders';
 import { getEntries, recordSale, startCashierDevice } from '../test/sales';
 import { startDevice } from '../test/startDevice';
 import { findLocalSale } from './localRecords';
@@ -194,4 +194,24 @@ test.each([
   await device.sync();
 
   expect(await device.runtime.acknowledgedEntries.listEntries()).toHaveLength(expectedCount);
+});
+
+test('the review of a resent sale names its item, people and branch', async () => {
+  const device = await startCashierDevice();
+  const restoreBackup = device.server.createBackup();
+  await recordSyncedSale(device);
+  restoreBackup();
+  const response = createErrorResponse(422, 'sale_service_not_found', 'Unknown item.');
+  device.server.stubRoute('POST /transactions', response);
+
+  await device.sync();
+
+  const [{ body }] = device.server.getRequests('POST /reviews');
+  const [{ serviceId, barberId }] = body.payload.lines;
+  expect(body.names).toEqual({
+    [serviceId]: 'Haircut',
+    [barberId]: 'Agus',
+    [body.staffId]: CASHIER.name,
+    [body.branchId]: BRANCH.name,
+  });
 });

@@ -24,3 +24,9 @@ def set_commission(line: TransactionLine, rate: CommissionRate) -> None:
     line.commission_pct = rate.percent
     line.commission_per_unit = rate.amount_per_unit
     line.commission_amount = rate.calculate_amount(qty=line.qty, net_amount=line.net_amount)
+
+
+def set_commission_amount(line: TransactionLine, amount: int) -> None:
+    line.commission_pct = Decimal(0)
+    line.commission_per_unit = amount // line.qty
+    line.commission_amount = amount

@@ -1,3 +1,4 @@
+from dataclasses import replace
 from datetime import datetime
 
 from klimis.checkout import pricing
@@ -44,13 +45,20 @@ def record_sale(context: RequestContext, *, values: TransactionCreate) -> Transa
 
 
 def record_reviewed_sale(
-    context: RequestContext, *, values: TransactionCreate, seller: Seller, created_at: datetime
+    context: RequestContext,
+    *,
+    values: TransactionCreate,
+    seller: Seller,
+    created_at: datetime,
+    commission_amounts: dict[int, int],
 ) -> Transaction:
     """Record a rejected sale at the prices and the total that the customer paid."""
     references = load_references(context, values, seller)
     validate_integrity(values, references)
 
-    terms = load_terms(context, references, created_at)
+    terms = replace(
+        load_terms(context, references, created_at), commission_amounts=commission_amounts
+    )
     totals = pricing.reconcile_totals(
         build_pricing_input(values, references, terms, created_at), paid_total=values.total
     )

@@ -4,7 +4,7 @@ from datetime import datetime
 from zoneinfo import ZoneInfo
 
 from klimis.checkout import pricing
-from klimis.checkout.commission import set_commission
+from klimis.checkout.commission import set_commission, set_commission_amount
 from klimis.checkout.price_checks import find_missed_price
 from klimis.checkout.references import SaleReferences
 from klimis.checkout.schemas import TransactionCreate, TransactionLineCreate
@@ -109,7 +109,10 @@ def build_line(
         business_date=sale.business_date,
         created_at=sale.created_at,
     )
-    set_commission(row, line_terms.commission_rate)
+    if index in terms.commission_amounts:
+        set_commission_amount(row, terms.commission_amounts[index])
+    else:
+        set_commission(row, line_terms.commission_rate)
     return row
 
 

@@ -4,7 +4,7 @@ Each field of the three models is a column that its table's `keep_history` trigg
 """
 
 from collections.abc import Collection
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
@@ -54,6 +54,8 @@ class SaleTerms:
     loyalty: LoyaltyTerms
     services: dict[UUID, ServiceTerms]
     barbers: dict[UUID, BarberTerms]
+    # By line index, the commissions whose terms a restore has lost.
+    commission_amounts: dict[int, int] = field(default_factory=dict)
 
     def get_line_terms(self, *, service_id: UUID, barber_id: UUID | None) -> LineTerms:
         service = self.services[service_id]

@@ -6,6 +6,7 @@ from pydantic import AwareDatetime, TypeAdapter
 from klimis.branches.models import Branch
 from klimis.clock import resolve_device_time
 from klimis.database.context import RequestContext
+from klimis.entries import lost_records
 from klimis.entries.deduplication import reject_taken_id
 from klimis.entries.registry import ENTRY_HANDLERS
 from klimis.entries.review_replay import find_entry_error
@@ -16,6 +17,7 @@ from klimis.reviews.models import Review
 from klimis.reviews.payloads import extract_entry_fields, parse_amount, parse_field
 from klimis.reviews.resolution import find_review, mark_review_recorded
 from klimis.reviews.schemas import ReviewCreate
+from klimis.roles import Role
 from klimis.staff.models import Staff
 
 ID_ADAPTER = TypeAdapter(UUID)
@@ -31,13 +33,17 @@ def create_review(context: RequestContext, *, values: ReviewCreate) -> tuple[Rev
     elif not context.caller.is_admin and values.staff_id != context.caller.staff_id:
         raise ForbiddenError
 
-    author = context.get_record(Staff, values.staff_id)
-    branch = context.get_record(Branch, values.branch_id)
+    lost_names = list_lost_names(context, values)
+    branch = get_branch(context, values, lost_names)
+    author = get_author(context, values, lost_names, branch_id=branch.id)
     if not context.caller.is_admin:
         require_past_assignment(context, author, branch_id=branch.id)
     require_review_quota(context, author)
 
-    review = build_review(values, author)
+    review = build_review(values, author, branch)
+    if lost_names:
+        review.lost_names = {str(record_id): name for record_id, name in lost_names.items()}
+        review.commission_amounts = values.commission_amounts
     record = ENTRY_HANDLERS[review.entry_type].find_stored_record(context, review)
     if record:
         mark_review_recorded(review, record)
@@ -51,7 +57,33 @@ def create_review(context: RequestContext, *, values: ReviewCreate) -> tuple[Rev
     return review, True
 
 
-def build_review(values: ReviewCreate, author: Staff) -> Review:
+def list_lost_names(context: RequestContext, values: ReviewCreate) -> dict[UUID, str]:
+    record_ids = {values.staff_id, values.branch_id, *values.names}
+    return {
+        record_id: values.names.get(record_id) or lost_records.get_lost_name(context, record_id)
+        for record_id in lost_records.filter_lost_ids(context, record_ids)
+    }
+
+
+def get_branch(
+    context: RequestContext, values: ReviewCreate, lost_names: dict[UUID, str]
+) -> Branch:
+    if name := lost_names.get(values.branch_id):
+        return lost_records.get_substitute_branch(context, name=name)
+    return context.get_record(Branch, values.branch_id)
+
+
+def get_author(
+    context: RequestContext, values: ReviewCreate, lost_names: dict[UUID, str], *, branch_id: UUID
+) -> Staff:
+    if name := lost_names.get(values.staff_id):
+        return lost_records.get_substitute_staff(
+            context, name=name, role=Role.CASHIER, branch_id=branch_id
+        )
+    return context.get_record(Staff, values.staff_id)
+
+
+def build_review(values: ReviewCreate, author: Staff, branch: Branch) -> Review:
     handler = ENTRY_HANDLERS[values.entry_type]
     payload = extract_entry_fields(values.payload, handler.payload_schema)
     entry_time = parse_field(payload, handler.time_field, TIME_ADAPTER) or values.created_at
@@ -61,7 +93,7 @@ def build_review(values: ReviewCreate, author: Staff) -> Review:
         entry_type=values.entry_type,
         staff_id=author.id,
         staff_name=author.name,
-        branch_id=values.branch_id,
+        branch_id=branch.id,
         shift_id=parse_field(payload, handler.shift_id_field, ID_ADAPTER),
         payload=payload,
         amount=parse_amount(payload, handler.amount_field),

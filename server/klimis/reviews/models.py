@@ -4,6 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Index, UniqueConstraint, text
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from klimis.database.base import SyncedMixin, TenantModel, build_foreign_key
@@ -52,6 +53,10 @@ class Review(SyncedMixin, TenantModel):
     shift_id: Mapped[UUID | None]
     payload: Mapped[dict[str, Any]]
     amount: Mapped[int]
+    # By id, the device's names for the records that a restore has lost.
+    lost_names: Mapped[dict[str, str] | None] = mapped_column(JSONB)
+    # By line of a sale that has `lost_names`, the commission according to the device.
+    commission_amounts: Mapped[list[int | None] | None] = mapped_column(JSONB)
     error_code: Mapped[str]
     error_message: Mapped[str]
     # By language. Null in a review of release 1.0, whose code and message are the uploader's.

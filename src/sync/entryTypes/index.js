@@ -28,6 +28,8 @@ import * as sale from './sale';
  *   handles a rejection that would otherwise fail the entry.
  * @property {Function} [buildReviewPayload] `(entry, outboxEntries)` replaces `entry.payload` in
  *   its review.
+ * @property {Function} [listRecordNames] `(entry)` returns `[id, name]` pairs for its review.
+ * @property {Function} [listCommissionAmounts] `(entry)` returns each line's, for its review.
  * @property {Function} [buildResentFields] `(entry)` returns the fields that change when an
  *   acknowledged entry is sent again after a restore. `entry.record` is the server's record.
  * @property {Function} [describeRejection] `(entry, translate)` returns the notice that replaces a

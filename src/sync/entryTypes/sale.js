@@ -83,6 +83,18 @@ export function buildResentFields({ payload, record }) {
   };
 }
 
+export function listRecordNames({ record }) {
+  return [
+    ...record.lines.map((line) => [line.serviceId, line.name]),
+    ...record.lines.map((line) => [line.barberId, line.barberName]),
+    [record.tipBarberId, record.tipBarberName],
+  ];
+}
+
+export function listCommissionAmounts({ record }) {
+  return record.lines.map((line) => line.commissionAmount ?? null);
+}
+
 export const retainedCollection = 'receipts';
 
 /** A sale that was recorded on a closed shift is not part of a pull. */

@@ -7,6 +7,7 @@ from klimis.cash_movements.models import CashMovement
 from klimis.cash_movements.schemas import CashMovementCreate, CashMovementRead
 from klimis.cash_movements.service import record_cash_movement, store_cash_movement
 from klimis.database.context import RequestContext
+from klimis.entries import lost_records
 from klimis.entries.deduplication import store_entry_once
 from klimis.entries.handler import EntryHandler
 from klimis.entries.types.open_shift import get_or_create_shift
@@ -53,6 +54,8 @@ def store_reviewed_movement(context: RequestContext, review: Review) -> CashMove
     values = parse_payload(review, CashMovementCreate, {"id": review.client_id})
     shift = get_or_create_shift(context, review)
     created_at = resolve_entry_time(shift, review.created_at)
+    if values.staff_id and lost_records.filter_lost_ids(context, {values.staff_id}):
+        values.staff_id = lost_records.get_substitute_barber(context, review, values.staff_id).id
     movement = store_cash_movement(
         context, shift=shift, values=values, cashier_id=review.staff_id, created_at=created_at
     )

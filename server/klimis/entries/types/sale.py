@@ -7,6 +7,7 @@ from klimis.checkout.references import Seller
 from klimis.checkout.schemas import TransactionCreate
 from klimis.checkout.tickets import reject_paid_tickets
 from klimis.database.context import RequestContext
+from klimis.entries import lost_records
 from klimis.entries.deduplication import store_entry_once
 from klimis.entries.handler import EntryHandler
 from klimis.entries.types.create_customer import store_pending_customer
@@ -47,6 +48,27 @@ def find_stored_sale(context: RequestContext, review: Review) -> Transaction | N
     return find_sale(context, client_id=review.client_id)
 
 
+def substitute_lost_records(
+    context: RequestContext, review: Review, values: TransactionCreate
+) -> dict[int, int]:
+    """Replace the lost ids in `values`, and return their lines' commissions by line index."""
+    lost_ids = lost_records.filter_lost_ids(context, values.service_ids | values.barber_ids)
+    device_commissions = dict(enumerate(review.commission_amounts or []))
+    commission_amounts = {}
+    for index, line in enumerate(values.lines):
+        amount = device_commissions.get(index)
+        if line.barber_id and amount is not None and lost_ids & {line.service_id, line.barber_id}:
+            commission_amounts[index] = amount
+        if line.service_id in lost_ids:
+            line.service_id = lost_records.get_substitute_service(context, line).id
+        if line.barber_id in lost_ids:
+            line.barber_id = lost_records.get_substitute_barber(context, review, line.barber_id).id
+    if values.tip_barber_id in lost_ids:
+        tip_barber = lost_records.get_substitute_barber(context, review, values.tip_barber_id)
+        values.tip_barber_id = tip_barber.id
+    return commission_amounts
+
+
 def store_reviewed_sale(context: RequestContext, review: Review) -> Transaction:
     """If the sale's customer cannot be stored, the sale becomes a walk-in."""
     values = parse_payload(review, TransactionCreate, {"clientId": review.client_id})
@@ -55,7 +77,14 @@ def store_reviewed_sale(context: RequestContext, review: Review) -> Transaction:
     if values.customer_id:
         store_pending_customer(context, values.customer_id)
     seller = Seller(id=review.staff_id, name=review.staff_name)
-    sale = record_reviewed_sale(context, values=values, seller=seller, created_at=created_at)
+    commission_amounts = substitute_lost_records(context, review, values)
+    sale = record_reviewed_sale(
+        context,
+        values=values,
+        seller=seller,
+        created_at=created_at,
+        commission_amounts=commission_amounts,
+    )
     update_adjusted_summary(context, shift)
     return sale
 

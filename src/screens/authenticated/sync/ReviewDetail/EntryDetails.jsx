@@ -12,11 +12,19 @@ function isReadableSale({ lines, total }) {
   return Number.isFinite(total) && Array.isArray(lines) && lines.every(isReadableLine);
 }
 
-function PayloadDetails({ review: { entryType, payload } }) {
+function PayloadDetails({ review: { entryType, payload, lostNames, commissionAmounts } }) {
   const { t } = useTranslation('sync');
   const staffList = useStaffList();
 
-  if (entryType === 'sale' && isReadableSale(payload)) return <SaleDetails sale={payload} />;
+  if (entryType === 'sale' && isReadableSale(payload)) {
+    return (
+      <SaleDetails
+        sale={payload}
+        lostNames={lostNames ?? {}}
+        commissionAmounts={commissionAmounts ?? []}
+      />
+    );
+  }
 
   const rows = [
     [

@@ -36,6 +36,17 @@ test('shows the cause and the lines of a rejected sale', async () => {
   expect(screen.getByText('1 × Rp50.000 · Agus')).toBeOnTheScreen();
 });
 
+test('shows the name and the commission of a service that a restore has lost', async () => {
+  const [line] = SALE_REVIEW.payload.lines;
+  const payload = { ...SALE_REVIEW.payload, lines: [{ ...line, serviceId: 'lost' }] };
+  const lostFields = { lostNames: { lost: 'Hair spa' }, commissionAmounts: [22_000] };
+  await renderReview([buildReview({ payload, ...lostFields })]);
+
+  expect(screen.getByText('Not in the backup: Hair spa')).toBeOnTheScreen();
+  expect(screen.getByText('Hair spa')).toBeOnTheScreen();
+  expect(screen.getByText('Rp22.000')).toBeOnTheScreen();
+});
+
 test.each([
   ['open_shift', { openingCash: 75_000 }, 'Shift opening'],
   ['close_shift', { countedCash: 90_000 }, 'Shift closing'],

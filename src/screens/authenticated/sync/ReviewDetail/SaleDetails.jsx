@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AmountRow, Divider, SectionCard } from '../../../../components';
 import { translateEnum } from '../../../../domain/enums';
-import { formatNumber } from '../../../../domain/money';
+import { formatNumber, sumBy } from '../../../../domain/money';
 import { calculateSubtotal } from '../../../../domain/selling/pricing';
 import { useCustomer } from '../../../../hooks/customers';
 import { useServices } from '../../../../hooks/services';
@@ -11,9 +11,11 @@ import { useVouchers } from '../../../../hooks/vouchers';
 import { SaleLinesCard } from '../../selling/shared/SaleLinesCard';
 
 const findById = (records, id) => records.find((record) => record.id === id);
+const hasLostRecord = (line, lostNames) =>
+  line?.serviceId in lostNames || line?.barberId in lostNames;
 
 /** `sale` is the body of a `POST /transactions`, so names come from the synced records. */
-export function SaleDetails({ sale }) {
+export function SaleDetails({ sale, lostNames, commissionAmounts }) {
   const { t } = useTranslation('sync');
   const services = useServices();
   const staffList = useStaffList();
@@ -22,9 +24,16 @@ export function SaleDetails({ sale }) {
   const subtotal = calculateSubtotal(sale.lines);
   const lines = sale.lines.map((line) => ({
     ...line,
-    name: findById(services, line.serviceId)?.name ?? t('detail.deletedService'),
-    barberName: findById(staffList, line.barberId)?.name,
+    name:
+      findById(services, line.serviceId)?.name ??
+      lostNames[line.serviceId] ??
+      t('detail.deletedService'),
+    barberName: findById(staffList, line.barberId)?.name ?? lostNames[line.barberId],
   }));
+  const lostCommission = sumBy(
+    commissionAmounts.filter((_, index) => hasLostRecord(sale.lines[index], lostNames)),
+    Number,
+  );
 
   return (
     <>
@@ -44,6 +53,9 @@ export function SaleDetails({ sale }) {
           <AmountRow label={t('detail.cashPart')} amount={sale.splitCashAmount} />
         )}
         {sale.tipAmount > 0 && <AmountRow label={t('detail.tip')} amount={sale.tipAmount} />}
+        {lostCommission > 0 && (
+          <AmountRow label={t('detail.lostCommission')} amount={lostCommission} />
+        )}
         {customer && <AmountRow label={t('detail.customer')} value={customer.name} />}
         {voucher && <AmountRow label={t('detail.voucher')} value={voucher.code} />}
         {sale.pointsRedeemed > 0 && (

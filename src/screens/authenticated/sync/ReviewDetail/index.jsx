@@ -17,6 +17,7 @@ function ReviewDetail({ review, navigation }) {
   const refresh = usePullToRefresh();
   const [openDialog, setOpenDialog] = useState(null);
   const { status, transactionId } = review;
+  const lostNames = Object.values(review.lostNames ?? {});
   const dialogProps = { review, onResolved: navigation.goBack, onClose: () => setOpenDialog(null) };
 
   const footers = {
@@ -53,6 +54,12 @@ function ReviewDetail({ review, navigation }) {
     <AppScreen businessWide title={t('detail.title')} refresh={refresh} footer={footers[status]}>
       <ReviewSummary review={review} />
       {status === 'pending' && !isOnline && <OfflineNotice />}
+      {status === 'pending' && lostNames.length > 0 && (
+        <Notice
+          title={t('detail.lostTitle', { names: lostNames.join(', ') })}
+          message={t('detail.lostMessage')}
+        />
+      )}
       {status !== 'pending' && (
         <Notice
           tone={getEnumStyle(REVIEW_STATUS_STYLES, status).tone}
