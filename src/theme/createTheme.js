@@ -12,12 +12,13 @@ function createTones(colors) {
   };
 }
 
-export function createTheme({ isDark, isTablet, hasLargeText }) {
+export function createTheme({ isDark, isTablet, hasLargeText, hasTwoColumns }) {
   const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
   return {
     isDark,
     isTablet,
     hasLargeText,
+    hasTwoColumns,
     colors,
     tones: createTones(colors),
     fonts: FONTS,

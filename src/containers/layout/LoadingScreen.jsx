@@ -2,10 +2,10 @@ import { ErrorState, SummarySkeleton } from '../../components';
 import { AppScreen } from './AppScreen';
 
 /** A detail screen whose `query` has no data yet: a skeleton, or the error with Retry. */
-export function LoadingScreen({ query: { error, refetch }, ...screenProps }) {
+export function LoadingScreen({ query: { error, refetch }, Frame = AppScreen, ...screenProps }) {
   return (
-    <AppScreen {...screenProps}>
+    <Frame {...screenProps}>
       {error ? <ErrorState error={error} onRetry={refetch} /> : <SummarySkeleton />}
-    </AppScreen>
+    </Frame>
   );
 }

@@ -25,6 +25,7 @@ export function ListRow({
   action,
   onPress,
   destructive,
+  selected,
   ...touchableProps
 }) {
   const { hasLargeText } = useTheme();
@@ -69,9 +70,14 @@ export function ListRow({
   );
 
   return (
-    <Row gap="md">
+    <Row gap="md" style={selected && styles.selected}>
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={styles.row} {...touchableProps}>
+        <Touchable
+          aria-selected={selected}
+          onPress={() => onPress()}
+          style={styles.row}
+          {...touchableProps}
+        >
           {content}
         </Touchable>
       ) : (

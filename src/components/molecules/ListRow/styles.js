@@ -1,6 +1,6 @@
 import { createStyles } from '../../../theme';
 
-export const useStyles = createStyles(({ spacing }) => ({
+export const useStyles = createStyles(({ colors, radius, spacing }) => ({
   row: {
     flex: 1,
     flexDirection: 'row',
@@ -8,6 +8,14 @@ export const useStyles = createStyles(({ spacing }) => ({
     gap: spacing.md,
     minHeight: 56,
     paddingVertical: 11,
+  },
+  // The margin and the padding cancel out, so the row's content stays in place.
+  selected: {
+    marginHorizontal: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.primarySoft,
+    boxShadow: `inset 0 0 0 1.5px ${colors.primary}`,
   },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },

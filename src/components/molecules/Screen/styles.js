@@ -19,6 +19,11 @@ export const useStyles = createStyles(({ centeredColumn, colors, sizes, spacing 
   subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   body: { flex: 1 },
   column: centeredColumn,
+  panes: { flex: 1, flexDirection: 'row' },
+  listPane: { width: '40%', minWidth: 340, borderRightWidth: 1, borderRightColor: colors.border },
+  detailPane: { flex: 1 },
+  hiddenPane: { display: 'none' },
+  paneHeading: { minHeight: sizes.input },
   // It overlaps the content's top padding, so that scrolled content stops short of its controls.
   toolbar: {
     zIndex: 1,

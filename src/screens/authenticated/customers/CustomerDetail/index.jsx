@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Notice } from '../../../../components';
@@ -16,8 +17,10 @@ import { ProfileCard } from './ProfileCard';
 import { RestoreButton } from './RestoreButton';
 import { SaleActions } from './SaleActions';
 
-function CustomerDetail({ customer, onEdit }) {
+/** `Frame` is AppScreen, or DetailPane beside the list. */
+export function CustomerDetail({ customer, Frame }) {
   const { t } = useTranslation('customers');
+  const navigation = useNavigation();
   const canMerge = usePermission('mergeCustomers');
   const showsBookings = useShowsBookings();
   const isSynced = isOnServer(customer);
@@ -26,12 +29,13 @@ function CustomerDetail({ customer, onEdit }) {
   const refresh = usePullToRefresh(
     () => isSynced && Promise.all([visits.refetch(), ledger.refetch()]),
   );
+  const openForm = () => navigation.navigate('CustomerForm', { customerId: customer.id });
 
   return (
-    <AppScreen
+    <Frame
       title={t('detail.title')}
       refresh={refresh}
-      action={isSynced && { label: t('common:edit'), icon: 'create-outline', onPress: onEdit }}
+      action={isSynced && { label: t('common:edit'), icon: 'create-outline', onPress: openForm }}
       footer={
         customer.archived ? (
           <RestoreButton customer={customer} />
@@ -65,7 +69,7 @@ function CustomerDetail({ customer, onEdit }) {
         emptyMessage={t('ledger.emptyMessage')}
       />
       {canMerge && isSynced && <MergeAction customer={customer} />}
-    </AppScreen>
+    </Frame>
   );
 }
 
@@ -88,11 +92,5 @@ export function CustomerDetailScreen({ navigation, route }) {
       </AppScreen>
     );
   }
-  return (
-    <CustomerDetail
-      key={customer.id}
-      customer={customer}
-      onEdit={() => navigation.navigate('CustomerForm', { customerId: customer.id })}
-    />
-  );
+  return <CustomerDetail key={customer.id} customer={customer} Frame={AppScreen} />;
 }

@@ -5,7 +5,7 @@ import { formatRupiah } from '../../../../domain/money';
 import { useDates } from '../../../../hooks/useDates';
 import { CustomerRow } from '../shared/CustomerRow';
 
-export function AbsentCustomerRow({ customer, onMessage, onPress }) {
+export function AbsentCustomerRow({ customer, onMessage, ...rowProps }) {
   const { t } = useTranslation('customers');
   const dates = useDates();
   const { name, lastVisitAt, lastMessagedAt, totalSpent } = customer;
@@ -20,10 +20,10 @@ export function AbsentCustomerRow({ customer, onMessage, onPress }) {
 
   return (
     <CustomerRow
+      {...rowProps}
       customer={customer}
       subtitle={details.filter(Boolean).join('\n')}
       trailing={null}
-      onPress={onPress}
       action={
         <IconButton
           icon={isMessaged ? 'checkmark' : 'logo-whatsapp'}

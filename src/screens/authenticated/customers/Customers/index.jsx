@@ -2,13 +2,22 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipRow, List, NoResults, SearchField, SectionLabel } from '../../../../components';
+import {
+  ChipRow,
+  DetailPane,
+  List,
+  NoResults,
+  SearchField,
+  SectionLabel,
+} from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
+import { useListSelection } from '../../../../containers/lists/useListSelection';
 import { formatNumber } from '../../../../domain/money';
-import { useCustomers } from '../../../../hooks/customers';
+import { useCustomers, useResolvedCustomer } from '../../../../hooks/customers';
 import { useCustomerSearch } from '../../../../hooks/customerSearch';
 import { usePullToRefresh } from '../../../../hooks/sync';
 import { useScrollReset } from '../../../../hooks/useScrollReset';
+import { CustomerDetail } from '../CustomerDetail';
 import { CustomerMessageSheet } from '../shared/CustomerMessageSheet';
 import { CustomerRow } from '../shared/CustomerRow';
 import { AbsentCustomerRow } from './AbsentCustomerRow';
@@ -23,6 +32,9 @@ export function CustomersScreen({ navigation }) {
   const [query, setQuery] = useState('');
   const [filterName, setFilterName] = useState('all');
   const [recipient, setRecipient] = useState(null);
+  const [selection, openDetail] = useListSelection('CustomerDetail');
+  // A merge moves the selection to the surviving customer, and a deletion clears it.
+  const selectedCustomer = useResolvedCustomer(selection?.customerId);
   const filter = FILTERS[filterName];
   const customers = useCustomerSearch({ query, ...filter, isPaused: !isFocused });
   const listRef = useScrollReset(`${filterName} ${query}`);
@@ -34,15 +46,13 @@ export function CustomersScreen({ navigation }) {
   }));
 
   function renderCustomer({ item: customer }) {
-    const openDetail = () => navigation.navigate('CustomerDetail', { customerId: customer.id });
-    if (filter.kind !== 'absent') return <CustomerRow customer={customer} onPress={openDetail} />;
-    return (
-      <AbsentCustomerRow
-        customer={customer}
-        onMessage={() => setRecipient(customer)}
-        onPress={openDetail}
-      />
-    );
+    const rowProps = {
+      customer,
+      selected: customer.id === selectedCustomer?.id,
+      onPress: () => openDetail({ customerId: customer.id }),
+    };
+    if (filter.kind !== 'absent') return <CustomerRow {...rowProps} />;
+    return <AbsentCustomerRow {...rowProps} onMessage={() => setRecipient(customer)} />;
   }
 
   function renderEmptyState() {
@@ -68,6 +78,22 @@ export function CustomersScreen({ navigation }) {
         icon: 'add',
         onPress: () => navigation.navigate('CustomerForm'),
       }}
+      detail={
+        selectedCustomer && (
+          <CustomerDetail
+            key={selectedCustomer.id}
+            customer={selectedCustomer}
+            Frame={DetailPane}
+          />
+        )
+      }
+      detailPlaceholder={
+        hasCustomers && {
+          icon: 'person-outline',
+          title: t('noSelection.title'),
+          message: t('noSelection.message'),
+        }
+      }
       toolbar={
         hasCustomers && (
           <>

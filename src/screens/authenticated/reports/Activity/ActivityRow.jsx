@@ -22,7 +22,7 @@ function summarizeEvent({ type, amount, flag }, changes) {
   return labels.join(', ') + (changes.length > MAX_LABEL_COUNT ? '…' : '');
 }
 
-export function ActivityRow({ event, showDay, onPress }) {
+export function ActivityRow({ event, showDay, selected, onPress }) {
   const { t } = useTranslation('activity');
   const branches = useBranches();
   const { formatMoment, formatTime } = useBranchTime(event.branchId);
@@ -43,6 +43,7 @@ export function ActivityRow({ event, showDay, onPress }) {
       title={title}
       subtitle={[subject, origin].filter(Boolean).join('\n')}
       trailing={flag && flag.status !== 'open' && <FlagPill status={flag.status} />}
+      selected={selected}
       onPress={onPress}
     />
   );

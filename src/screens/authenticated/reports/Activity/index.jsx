@@ -1,16 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog, EmptyState, QueryState } from '../../../../components';
+import { ConfirmDialog, DetailPane, EmptyState, QueryState, Sheet } from '../../../../components';
 import { BranchFilterScreen } from '../../../../containers/layout/BranchFilterScreen';
 import { PagedDayList } from '../../../../containers/lists/PagedDayList';
 import { ACTIVITY_KEY, MAX_DISMISSAL_COUNT, useActivity } from '../../../../hooks/activity';
 import { useIsOnline } from '../../../../hooks/sync';
 import { useRefetchAfterSync } from '../../../../hooks/useRefetchAfterSync';
 import { useScrollReset } from '../../../../hooks/useScrollReset';
+import { useTheme } from '../../../../theme';
+import { ActivityDetail } from './ActivityDetail';
 import { ActivityFilters } from './ActivityFilters';
 import { ActivityRow } from './ActivityRow';
-import { ActivitySheet } from './ActivitySheet';
 import { useDismissal } from './useDismissal';
 
 function NoActivity({ filters, onChange }) {
@@ -45,6 +46,7 @@ function NoActivity({ filters, onChange }) {
 export function ActivityScreen({ route }) {
   const { t } = useTranslation('activity');
   const { flaggedOnly = false, branchId = null } = route.params ?? {};
+  const { hasTwoColumns } = useTheme();
   const isOnline = useIsOnline();
   const setDismissed = useDismissal();
   const [filters, setFilters] = useState({
@@ -60,6 +62,9 @@ export function ActivityScreen({ route }) {
   const listRef = useScrollReset(JSON.stringify(filters));
   useRefetchAfterSync(ACTIVITY_KEY);
 
+  // The pane stays open while the list changes, so it shows the list's current copy of the event.
+  const paneEvent = hasTwoColumns && query.items.find(({ id }) => id === selectedEvent?.id);
+  const closeDetail = () => setSelectedEvent(null);
   const canDismissAll = filters.flaggedOnly && isOnline && query.items.length > 1;
   const dismissAllAction = {
     label: t('dismissAll.action'),
@@ -75,6 +80,14 @@ export function ActivityScreen({ route }) {
       branchId={filters.branch}
       onBranchChange={(branch) => setFilters({ ...filters, branch })}
       toolbar={<ActivityFilters filters={filters} onChange={setFilters} />}
+      detail={
+        paneEvent && <ActivityDetail event={paneEvent} Frame={DetailPane} onClose={closeDetail} />
+      }
+      detailPlaceholder={{
+        icon: 'list-outline',
+        title: t('noSelection.title'),
+        message: t('noSelection.message'),
+      }}
     >
       <QueryState padded query={query}>
         {() => (
@@ -82,14 +95,18 @@ export function ActivityScreen({ route }) {
             ref={listRef}
             query={query}
             renderRecord={(event) => (
-              <ActivityRow event={event} onPress={() => setSelectedEvent(event)} />
+              <ActivityRow
+                event={event}
+                selected={event === paneEvent}
+                onPress={() => setSelectedEvent(event)}
+              />
             )}
             empty={<NoActivity filters={filters} onChange={setFilters} />}
           />
         )}
       </QueryState>
-      {selectedEvent && (
-        <ActivitySheet event={selectedEvent} onClose={() => setSelectedEvent(null)} />
+      {selectedEvent && !hasTwoColumns && (
+        <ActivityDetail event={selectedEvent} Frame={Sheet} onClose={closeDetail} />
       )}
       <ConfirmDialog
         visible={idsToDismiss.length > 0}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, DateRangeChips, Notice, OfflineNotice } from '../../../../components';
+import { Button, DateRangeChips, Notice, OfflineNotice, TwoColumns } from '../../../../components';
 import { BranchFilterScreen } from '../../../../containers/layout/BranchFilterScreen';
 import { joinDetails } from '../../../../domain/text';
 import { useBranches } from '../../../../hooks/branches';
@@ -32,6 +32,7 @@ export function ExportScreen({ route }) {
 
   return (
     <BranchFilterScreen
+      fullWidth
       title={t('export.title')}
       branchId={branchId}
       onBranchChange={setBranchId}
@@ -50,17 +51,23 @@ export function ExportScreen({ route }) {
         </>
       }
     >
-      <ExportTypeGroup
-        label={joinDetails([t('export.periodFiles'), formatDateRange(range.from, range.to)])}
-        iconsByType={PERIOD_EXPORT_ICONS}
-        value={exportType}
-        onChange={setExportType}
-      />
-      <ExportTypeGroup
-        label={t('export.businessFiles')}
-        iconsByType={BUSINESS_EXPORT_ICONS}
-        value={exportType}
-        onChange={setExportType}
+      <TwoColumns
+        left={
+          <ExportTypeGroup
+            label={joinDetails([t('export.periodFiles'), formatDateRange(range.from, range.to)])}
+            iconsByType={PERIOD_EXPORT_ICONS}
+            value={exportType}
+            onChange={setExportType}
+          />
+        }
+        right={
+          <ExportTypeGroup
+            label={t('export.businessFiles')}
+            iconsByType={BUSINESS_EXPORT_ICONS}
+            value={exportType}
+            onChange={setExportType}
+          />
+        }
       />
     </BranchFilterScreen>
   );

@@ -2,7 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, EmptyState, ListRow, Notice, RankedBars, SectionCard } from '../../../../components';
+import {
+  Card,
+  EmptyState,
+  ListRow,
+  Notice,
+  RankedBars,
+  SectionCard,
+  TwoColumns,
+} from '../../../../components';
 import { hasAmounts, listBranchRows, listLineRows } from '../../../../domain/reports/profit';
 import { LineDetailSheet } from './LineDetailSheet';
 import { ProfitCard } from './ProfitCard';
@@ -42,40 +50,48 @@ export function ProfitCards({ report, range, branchId, isOutdated }) {
 
   return (
     <>
-      {hasAmounts(report) ? (
-        <ProfitCard report={report} onOpenLine={setOpenLine} />
-      ) : (
-        <EmptyState
-          icon="pie-chart-outline"
-          title={t('empty.title')}
-          message={t('empty.message')}
-        />
-      )}
-      <MissingCostNotice productCosts={report.productCosts} />
-      {hasAmounts(report) && report.branches.length > 1 && (
-        <SectionCard icon="storefront-outline" title={t('branches.title')}>
-          <RankedBars items={listBranchRows(report, t)} />
-        </SectionCard>
-      )}
-      <Card rows>
-        <ListRow
-          icon="receipt-outline"
-          tone="warning"
-          title={t('expenses.title')}
-          subtitle={categoryNames.join(', ') || t('expenses.hint')}
-          onPress={openExpenses}
-        />
-        <ListRow
-          icon="calculator-outline"
-          tone="danger"
-          title={t('fees.title')}
-          subtitle={t('fees.hint')}
-          onPress={openFeeRates}
-        />
-      </Card>
-      {hasAmounts(report) && (
-        <SharePdfButton report={report} branchId={branchId} disabled={isOutdated} />
-      )}
+      <TwoColumns
+        left={
+          hasAmounts(report) ? (
+            <ProfitCard report={report} onOpenLine={setOpenLine} />
+          ) : (
+            <EmptyState
+              icon="pie-chart-outline"
+              title={t('empty.title')}
+              message={t('empty.message')}
+            />
+          )
+        }
+        right={
+          <>
+            <MissingCostNotice productCosts={report.productCosts} />
+            {hasAmounts(report) && report.branches.length > 1 && (
+              <SectionCard icon="storefront-outline" title={t('branches.title')}>
+                <RankedBars items={listBranchRows(report, t)} />
+              </SectionCard>
+            )}
+            <Card rows>
+              <ListRow
+                icon="receipt-outline"
+                tone="warning"
+                title={t('expenses.title')}
+                subtitle={categoryNames.join(', ') || t('expenses.hint')}
+                onPress={openExpenses}
+              />
+              <ListRow
+                icon="calculator-outline"
+                tone="danger"
+                title={t('fees.title')}
+                subtitle={t('fees.hint')}
+                onPress={openFeeRates}
+              />
+            </Card>
+            {hasAmounts(report) && (
+              <SharePdfButton report={report} branchId={branchId} disabled={isOutdated} />
+            )}
+          </>
+        }
+      />
       {openLine && (
         <LineDetailSheet
           report={report}

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Column, EmptyState } from '../../../../components';
+import { EmptyState, TwoColumns } from '../../../../components';
 import { BusiestHoursCard } from './BusiestHoursCard';
 import { CashierLossesCard } from './CashierLossesCard';
 import { CashMovementTotalsCard } from './CashMovementTotalsCard';
@@ -10,13 +9,11 @@ import { CustomerMixCard } from './CustomerMixCard';
 import { PaymentMethodsCard } from './PaymentMethodsCard';
 import { BarbersCard, BranchesCard, TopServicesCard } from './RankingCards';
 import { SalesCard } from './SalesCard';
-import { useStyles } from './styles';
 import { TotalTiles } from './TotalTiles';
 
 export function ReportCards({ report, branchId }) {
   const { t } = useTranslation('reports');
   const navigation = useNavigation();
-  const styles = useStyles();
   // A period without paid sales can still have voids and cash movements.
   const outflowCards = (
     <>
@@ -42,19 +39,23 @@ export function ReportCards({ report, branchId }) {
     <>
       <SalesCard report={report} />
       <TotalTiles report={report} />
-      <View style={styles.columns}>
-        <Column style={styles.column}>
-          <TopServicesCard services={report.topServices} />
-          {report.salesByBranch.length > 1 && <BranchesCard branches={report.salesByBranch} />}
-          <BarbersCard barbers={report.salesByBarber} />
-        </Column>
-        <Column style={styles.column}>
-          <PaymentMethodsCard methods={report.salesByMethod} tipTotal={report.tipTotal} />
-          <CustomerMixCard report={report} branchId={branchId} />
-          <BusiestHoursCard hours={report.salesByHour} />
-          {outflowCards}
-        </Column>
-      </View>
+      <TwoColumns
+        left={
+          <>
+            <TopServicesCard services={report.topServices} />
+            {report.salesByBranch.length > 1 && <BranchesCard branches={report.salesByBranch} />}
+            <BarbersCard barbers={report.salesByBarber} />
+          </>
+        }
+        right={
+          <>
+            <PaymentMethodsCard methods={report.salesByMethod} tipTotal={report.tipTotal} />
+            <CustomerMixCard report={report} branchId={branchId} />
+            <BusiestHoursCard hours={report.salesByHour} />
+            {outflowCards}
+          </>
+        }
+      />
     </>
   );
 }

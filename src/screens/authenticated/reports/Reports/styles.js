@@ -1,8 +1,6 @@
 import { createStyles } from '../../../../theme';
 
-export const useStyles = createStyles(({ spacing, isTablet }) => ({
+export const useStyles = createStyles(() => ({
   report: { flexGrow: 1 },
   previousReport: { opacity: 0.5 },
-  columns: { flexDirection: isTablet ? 'row' : 'column', gap: spacing.md },
-  column: isTablet ? { flex: 1 } : {},
 }));

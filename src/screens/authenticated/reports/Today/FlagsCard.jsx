@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, ListRow, SectionCard } from '../../../../components';
+import { Card, ListRow, SectionCard, Sheet } from '../../../../components';
 import { joinDetails } from '../../../../domain/text';
+import { ActivityDetail } from '../Activity/ActivityDetail';
 import { ActivityRow } from '../Activity/ActivityRow';
-import { ActivitySheet } from '../Activity/ActivitySheet';
 
 const MAX_SHOWN_COUNT = 99;
 
@@ -52,7 +52,11 @@ export function FlagsCard({ flags, flagCount, branchId }) {
         />
       </Card>
       {selectedEvent && (
-        <ActivitySheet event={selectedEvent} onClose={() => setSelectedEvent(null)} />
+        <ActivityDetail
+          event={selectedEvent}
+          Frame={Sheet}
+          onClose={() => setSelectedEvent(null)}
+        />
       )}
     </>
   );

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 
-import { QueryState, SummarySkeleton } from '../../../../components';
+import { QueryState, SummarySkeleton, TwoColumns } from '../../../../components';
 import { useToday } from '../../../../hooks/reports';
 import { useDateRange } from '../../../../hooks/useDateRange';
 import { useRefresh } from '../../../../hooks/useRefresh';
@@ -22,11 +22,21 @@ export function TodayView(screenProps) {
     <ReportScreen {...screenProps} action={exportAction} refresh={refresh}>
       <QueryState query={query} skeleton={<SummarySkeleton />}>
         {(today) => (
-          <>
-            <TodaySalesCard today={today} />
-            <BranchStatusCard statuses={today.branches} />
-            <FlagsCard flags={today.latestFlags} flagCount={today.flagCount} branchId={branchId} />
-          </>
+          <TwoColumns
+            left={
+              <>
+                <TodaySalesCard today={today} />
+                <BranchStatusCard statuses={today.branches} />
+              </>
+            }
+            right={
+              <FlagsCard
+                flags={today.latestFlags}
+                flagCount={today.flagCount}
+                branchId={branchId}
+              />
+            }
+          />
         )}
       </QueryState>
     </ReportScreen>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { TwoColumns } from '../../../../components';
 import { BranchFilterScreen } from '../../../../containers/layout/BranchFilterScreen';
 
 /** One view of the Reports tab. `viewSwitch` and the branch props come from ReportsScreen. */
@@ -8,13 +9,9 @@ export function ReportScreen({ viewSwitch, toolbar, ...screenProps }) {
 
   return (
     <BranchFilterScreen
+      fullWidth
       title={t('title')}
-      toolbar={
-        <>
-          {viewSwitch}
-          {toolbar}
-        </>
-      }
+      toolbar={<TwoColumns left={viewSwitch} right={toolbar} />}
       {...screenProps}
     />
   );

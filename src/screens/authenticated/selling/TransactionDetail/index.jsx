@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -33,7 +34,7 @@ function SaleCards({ sale }) {
   );
 }
 
-function TransactionDetail({ query }) {
+function LoadedSale({ query, Frame }) {
   const { t } = useTranslation('transactions');
   const sale = query.data;
   const subtitle = useBranchSubtitle(sale.branchId);
@@ -44,7 +45,7 @@ function TransactionDetail({ query }) {
   const canCorrect = usePermission('correctRecords') && sale.status === 'paid' && sale.id !== null;
 
   return (
-    <AppScreen
+    <Frame
       title={t('detail.title')}
       subtitle={subtitle}
       refresh={refresh}
@@ -66,24 +67,31 @@ function TransactionDetail({ query }) {
           )
         }
       </QueryState>
-    </AppScreen>
+    </Frame>
   );
 }
 
-export function TransactionDetailScreen({ navigation, route }) {
+/** `Frame` is AppScreen, or DetailPane beside the list. */
+export function TransactionDetail({ saleIds, Frame }) {
   const { t } = useTranslation('transactions');
-  const query = useSaleDetail(route.params);
+  const navigation = useNavigation();
+  const query = useSaleDetail(saleIds);
 
-  if (query.data) return <TransactionDetail query={query} />;
-  if (!query.isMissing) return <LoadingScreen title={t('detail.title')} query={query} />;
+  if (query.data) return <LoadedSale query={query} Frame={Frame} />;
+  if (!query.isMissing)
+    return <LoadingScreen title={t('detail.title')} query={query} Frame={Frame} />;
   return (
-    <AppScreen title={t('detail.title')}>
+    <Frame title={t('detail.title')}>
       <EmptyState
         icon="receipt-outline"
         title={t('detail.missingTitle')}
         message={t('detail.missingMessage')}
         action={{ label: t('sync:status.title'), onPress: () => navigation.popTo('SyncStatus') }}
       />
-    </AppScreen>
+    </Frame>
   );
+}
+
+export function TransactionDetailScreen({ route }) {
+  return <TransactionDetail saleIds={route.params} Frame={AppScreen} />;
 }

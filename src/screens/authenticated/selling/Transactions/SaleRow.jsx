@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../../components';
@@ -16,15 +15,13 @@ import { useDates } from '../../../../hooks/useDates';
 import { PAYMENT_METHOD_STYLES } from '../shared/paymentMethods';
 import { SaleStatusPill } from '../shared/SaleStatusPill';
 
-export function SaleRow({ sale, showBranch }) {
+export function SaleRow({ sale, showBranch, selected, onPress }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const dates = useDates();
   const branch = useRecordBranch(sale.branchId);
   const { icon, tone } = getEnumStyle(PAYMENT_METHOD_STYLES, sale.method);
   const time = dates.formatTime(sale.createdAt, branch.timeZone);
   const isVoid = sale.status === 'void';
-  const params = { transactionId: sale.id, clientId: sale.clientId };
 
   return (
     <ListRow
@@ -41,7 +38,8 @@ export function SaleRow({ sale, showBranch }) {
       valueColor={isVoid ? 'textSecondary' : 'title'}
       trailing={<SaleStatusPill hidePaid sale={sale} />}
       accessibilityHint={translateEnum(t, 'methods', sale.method)}
-      onPress={() => navigation.navigate('TransactionDetail', params)}
+      selected={selected}
+      onPress={onPress}
     />
   );
 }

@@ -1,15 +1,25 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, DateRangeChips, IconButton, Row, SearchField, Text } from '../../../../components';
+import {
+  Column,
+  DateRangeChips,
+  DetailPane,
+  IconButton,
+  Row,
+  SearchField,
+  Text,
+} from '../../../../components';
 import { HistoryList } from '../../../../containers/lists/HistoryList';
 import { HistoryScreen, useBranchFilter } from '../../../../containers/lists/HistoryScreen';
+import { useListSelection } from '../../../../containers/lists/useListSelection';
 import { LIMITS } from '../../../../domain/limits';
 import { usePermission } from '../../../../hooks/session';
 import { useDateRange } from '../../../../hooks/useDateRange';
 import { useDates } from '../../../../hooks/useDates';
 import { useDebouncedValue } from '../../../../hooks/useDebouncedValue';
 import { useScrollReset } from '../../../../hooks/useScrollReset';
+import { TransactionDetail } from '../TransactionDetail';
 import { ActiveFilters, FilterSheet, NO_FILTERS } from './filters';
 import { NoSales } from './NoSales';
 import { SaleRow } from './SaleRow';
@@ -24,6 +34,7 @@ export function TransactionsScreen() {
   const [filters, setFilters] = useState(NO_FILTERS);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const [searchText, setSearchText] = useState('');
+  const [selection, openDetail] = useListSelection('TransactionDetail');
   const search = useDebouncedValue(searchText.trim());
 
   // The server sets a cashier's dates, and a search covers all of them.
@@ -32,6 +43,15 @@ export function TransactionsScreen() {
   const params = { ...dateParams, ...filters, branch: branchFilter.branchId, search };
   const saleList = useSaleList(params);
   const listRef = useScrollReset(JSON.stringify(params));
+
+  const renderSale = (sale) => (
+    <SaleRow
+      sale={sale}
+      showBranch={branchFilter.spansBranches}
+      selected={sale.clientId === selection?.clientId}
+      onPress={() => openDetail({ transactionId: sale.id, clientId: sale.clientId })}
+    />
+  );
 
   const toolbar = (
     <>
@@ -57,13 +77,27 @@ export function TransactionsScreen() {
   );
 
   return (
-    <HistoryScreen title={t('title')} branchFilter={branchFilter} toolbar={toolbar}>
+    <HistoryScreen
+      title={t('title')}
+      branchFilter={branchFilter}
+      toolbar={toolbar}
+      detail={
+        selection && (
+          <TransactionDetail key={selection.clientId} saleIds={selection} Frame={DetailPane} />
+        )
+      }
+      detailPlaceholder={{
+        icon: 'receipt-outline',
+        title: t('noSelection.title'),
+        message: t('noSelection.message'),
+      }}
+    >
       <HistoryList
         {...saleList}
         ref={listRef}
         deviceOnlyText={t('deviceOnly')}
         getRecordKey={(sale) => sale.clientId}
-        renderRecord={(sale) => <SaleRow sale={sale} showBranch={branchFilter.spansBranches} />}
+        renderRecord={renderSale}
         empty={
           <NoSales
             search={search}

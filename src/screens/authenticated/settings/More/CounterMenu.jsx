@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Notice, SectionCard } from '../../../../components';
+import { Button, Notice, SectionCard, TwoColumns } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { useCounterActions } from '../../../../hooks/devices';
 import { useCurrentStaff } from '../../../../hooks/session';
@@ -15,15 +15,25 @@ export function CounterMenu({ device }) {
   const { lockCounter } = useCounterActions();
 
   return (
-    <AppScreen title={t('common:tabs.More')}>
-      <ProfileCard staff={staff} />
-      <Button icon="lock-closed-outline" label={t('lock.action')} onPress={lockCounter} />
-      <SectionCard rows icon="receipt-outline" title={t('menu.title')}>
-        <MenuRow routeName="Transactions" />
-        <MenuRow routeName="MyAttendance" />
-      </SectionCard>
-      <DeviceSection canSell />
-      <Notice icon="calculator-outline" title={device.name} message={t('menu.message')} />
+    <AppScreen fullWidth title={t('common:tabs.More')}>
+      <TwoColumns
+        left={
+          <>
+            <ProfileCard staff={staff} />
+            <Button icon="lock-closed-outline" label={t('lock.action')} onPress={lockCounter} />
+            <SectionCard rows icon="receipt-outline" title={t('menu.title')}>
+              <MenuRow routeName="Transactions" />
+              <MenuRow routeName="MyAttendance" />
+            </SectionCard>
+          </>
+        }
+        right={
+          <>
+            <DeviceSection canSell />
+            <Notice icon="calculator-outline" title={device.name} message={t('menu.message')} />
+          </>
+        }
+      />
     </AppScreen>
   );
 }

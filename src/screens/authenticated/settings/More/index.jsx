@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Badge, SectionCard } from '../../../../components';
+import { Badge, SectionCard, TwoColumns } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { hasPermission } from '../../../../domain/permissions';
 import { useAccount } from '../../../../hooks/account';
@@ -26,36 +26,46 @@ function PersonalMenu() {
   const canManageTeam = hasPermission(staff, 'manageTeam');
 
   return (
-    <AppScreen title={canSell ? t('common:tabs.More') : t('account')}>
-      <ProfileCard staff={staff} email={account?.email} />
-      {account && !account.emailVerified && <VerificationNotice email={account.email} />}
-      {canSell && (
-        <SectionCard rows icon="receipt-outline" title={t('sections.sales')}>
-          <MenuRow routeName="Transactions" />
-          {hasPermission(staff, 'resolveReviews') && (
-            <MenuRow
-              routeName="Reviews"
-              trailing={reviewCount > 0 && <Badge count={reviewCount} />}
-            />
-          )}
-          {hasPermission(staff, 'viewAllSales') && <MenuRow routeName="ShiftHistory" />}
-          {hasPermission(staff, 'viewReports') && <MenuRow routeName="Export" />}
-        </SectionCard>
-      )}
-      <SectionCard rows icon="people-outline" title={t('sections.work')}>
-        {canSell && <MenuRow routeName="MyAttendance" />}
-        {canManageTeam && <MenuRow routeName="AttendanceLog" />}
-        {canManageTeam && <MenuRow routeName="Payslips" />}
-        {canSell && staff.performsServices && <MenuRow routeName="Commission" />}
-        <MenuRow routeName="MyPay" />
-      </SectionCard>
-      <DeviceSection canSell={canSell} />
-      <SectionCard rows icon="person-outline" title={t('sections.access')}>
-        <MenuRow routeName="BranchPicker" subtitle={branch.name} />
-        <MenuRow routeName="ChangePassword" />
-      </SectionCard>
-      <PrivacySection />
-      <SignOutButton />
+    <AppScreen fullWidth title={canSell ? t('common:tabs.More') : t('account')}>
+      <TwoColumns
+        left={
+          <>
+            <ProfileCard staff={staff} email={account?.email} />
+            {account && !account.emailVerified && <VerificationNotice email={account.email} />}
+            {canSell && (
+              <SectionCard rows icon="receipt-outline" title={t('sections.sales')}>
+                <MenuRow routeName="Transactions" />
+                {hasPermission(staff, 'resolveReviews') && (
+                  <MenuRow
+                    routeName="Reviews"
+                    trailing={reviewCount > 0 && <Badge count={reviewCount} />}
+                  />
+                )}
+                {hasPermission(staff, 'viewAllSales') && <MenuRow routeName="ShiftHistory" />}
+                {hasPermission(staff, 'viewReports') && <MenuRow routeName="Export" />}
+              </SectionCard>
+            )}
+            <SectionCard rows icon="people-outline" title={t('sections.work')}>
+              {canSell && <MenuRow routeName="MyAttendance" />}
+              {canManageTeam && <MenuRow routeName="AttendanceLog" />}
+              {canManageTeam && <MenuRow routeName="Payslips" />}
+              {canSell && staff.performsServices && <MenuRow routeName="Commission" />}
+              <MenuRow routeName="MyPay" />
+            </SectionCard>
+          </>
+        }
+        right={
+          <>
+            <DeviceSection canSell={canSell} />
+            <SectionCard rows icon="person-outline" title={t('sections.access')}>
+              <MenuRow routeName="BranchPicker" subtitle={branch.name} />
+              <MenuRow routeName="ChangePassword" />
+            </SectionCard>
+            <PrivacySection />
+            <SignOutButton />
+          </>
+        }
+      />
     </AppScreen>
   );
 }

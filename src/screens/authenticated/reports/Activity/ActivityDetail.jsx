@@ -8,7 +8,6 @@ import {
   Notice,
   OfflineNotice,
   Row,
-  Sheet,
   useToast,
 } from '../../../../components';
 import { useBranches } from '../../../../hooks/branches';
@@ -58,7 +57,8 @@ function useIsRecordDeleted({ recordType, recordId }) {
   return records !== undefined && !records.some(({ id }) => id === recordId);
 }
 
-export function ActivitySheet({ event, onClose }) {
+/** `Frame` is Sheet, or DetailPane beside the list. */
+export function ActivityDetail({ event, Frame, onClose }) {
   const { t } = useTranslation('activity');
   const navigation = useNavigation();
   const toast = useToast();
@@ -91,7 +91,7 @@ export function ActivitySheet({ event, onClose }) {
   );
 
   return (
-    <Sheet title={title} subtitle={recordName} footer={footer} onClose={onClose}>
+    <Frame title={title} subtitle={recordName} footer={footer} onClose={onClose}>
       {event.flag && <FlagNotice type={event.type} flag={event.flag} />}
       {changes.length > 0 && (
         <Card>
@@ -102,6 +102,6 @@ export function ActivitySheet({ event, onClose }) {
       )}
       <OriginCard event={event} />
       {canToggleFlag && !isOnline && <OfflineNotice message={t('dismissOffline')} />}
-    </Sheet>
+    </Frame>
   );
 }
