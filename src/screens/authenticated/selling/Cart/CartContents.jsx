@@ -8,8 +8,8 @@ import { CustomerCard } from './CustomerCard';
 import { DiscountsCard } from './DiscountsCard';
 import { useCartRevalidation } from './useCartRevalidation';
 
-/** The cards of the Cart screen, which a tablet shows beside the POS grid. */
-export function CartContents({ emptyAction }) {
+/** The cards of the Cart screen. A tablet shows them `compact` beside the POS grid. */
+export function CartContents({ compact, emptyAction }) {
   const { t } = useTranslation('pos');
   const lines = useCart((cart) => cart.lines);
   useCartRevalidation();
@@ -17,7 +17,7 @@ export function CartContents({ emptyAction }) {
   return (
     <>
       <CartNotices />
-      <CustomerCard />
+      <CustomerCard compact={compact} />
       {lines.length > 0 ? (
         <>
           <Card rows>
@@ -25,7 +25,7 @@ export function CartContents({ emptyAction }) {
               <CartLine key={index} line={line} index={index} />
             ))}
           </Card>
-          <DiscountsCard />
+          <DiscountsCard compact={compact} />
         </>
       ) : (
         <EmptyState

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, IconButton, ListRow } from '../../../../components';
+import { Card, Chip, IconButton, ListRow, Row } from '../../../../components';
 import { joinDetails } from '../../../../domain/text';
 import { useCart, useCartActions, useCartCustomer } from '../../../../hooks/cart';
 import { useDates } from '../../../../hooks/useDates';
@@ -38,34 +38,56 @@ function CustomerRow({ onPress }) {
   );
 }
 
-/** Shows who pays, and the queue tickets that the sale settles. */
-export function CustomerCard() {
+function TicketRow({ ticket: { name, number }, onRemove }) {
   const { t } = useTranslation('pos');
+
+  return (
+    <ListRow
+      icon="ticket-outline"
+      title={t('cart.ticket', { number })}
+      subtitle={name}
+      action={
+        <IconButton
+          icon="close"
+          tone="neutral"
+          accessibilityLabel={t('cart.removeTicket', { number })}
+          onPress={onRemove}
+        />
+      }
+    />
+  );
+}
+
+function TicketChip({ ticket: { name, number }, onRemove }) {
+  const { t } = useTranslation('pos');
+
+  return (
+    <Chip
+      icon="close"
+      label={joinDetails([number, name])}
+      accessibilityLabel={t('cart.removeTicket', { number })}
+      onPress={onRemove}
+    />
+  );
+}
+
+/** Shows who pays, and the queue tickets that the sale settles: as chips with `compact`. */
+export function CustomerCard({ compact }) {
   const tickets = useCart((cart) => cart.tickets);
   const { removeTicket } = useCartActions();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const Ticket = compact ? TicketChip : TicketRow;
+  const ticketElements = tickets.map((ticket) => (
+    <Ticket key={ticket.id} ticket={ticket} onRemove={() => removeTicket(ticket.id)} />
+  ));
 
   return (
     <>
       <Card rows>
         <CustomerRow onPress={() => setIsPickerOpen(true)} />
-        {tickets.map(({ id, name, number }) => (
-          <ListRow
-            key={id}
-            icon="ticket-outline"
-            title={t('cart.ticket', { number })}
-            subtitle={name}
-            action={
-              <IconButton
-                icon="close"
-                tone="neutral"
-                accessibilityLabel={t('cart.removeTicket', { number })}
-                onPress={() => removeTicket(id)}
-              />
-            }
-          />
-        ))}
+        {!compact && ticketElements}
       </Card>
+      {compact && tickets.length > 0 && <Row wrap>{ticketElements}</Row>}
       {isPickerOpen && <CartCustomerPicker onClose={() => setIsPickerOpen(false)} />}
     </>
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, ListRow } from '../../../../components';
+import { Card, Chip, ListRow, Row, useToast } from '../../../../components';
 import { findPointsError } from '../../../../domain/customers/points';
 import { formatPercent, formatRupiah } from '../../../../domain/money';
 import { calculateTotals } from '../../../../domain/selling/pricing';
@@ -13,7 +13,23 @@ import { useCartMessages } from './useCartMessages';
 import { useRevalidationContext } from './useCartRevalidation';
 import { VoucherSheet } from './VoucherSheet';
 
-function DeductionRow({ amount, ...rowProps }) {
+/** A chip has no room for `subtitle`, so one without `onPress` shows it as the reason when tapped. */
+function DeductionChip({ amount, icon, title, subtitle, onPress }) {
+  const toast = useToast();
+
+  return (
+    <Chip
+      icon={icon}
+      label={joinDetails([title, amount > 0 && formatRupiah(-amount)])}
+      selected={amount > 0}
+      accessibilityHint={subtitle}
+      onPress={onPress ?? (() => toast.showInfo(subtitle))}
+    />
+  );
+}
+
+function DeductionRow({ compact, amount, ...rowProps }) {
+  if (compact) return <DeductionChip amount={amount} {...rowProps} />;
   return (
     <ListRow {...rowProps} value={amount > 0 ? formatRupiah(-amount) : null} valueColor="danger" />
   );
@@ -55,7 +71,7 @@ function VoucherRow({ voucher, ...rowProps }) {
   );
 }
 
-function PointsRow({ pointsRedeemed, amount, onPress }) {
+function PointsRow({ pointsRedeemed, onPress, ...rowProps }) {
   const { t } = useTranslation('pos');
   const { customer, pointValue, isOnline } = useRevalidationContext();
   const { describeReason, formatPoints } = useCartMessages();
@@ -76,41 +92,50 @@ function PointsRow({ pointsRedeemed, amount, onPress }) {
 
   return (
     <DeductionRow
+      {...rowProps}
       icon="star-outline"
       tone={reason ? 'neutral' : 'warning'}
       title={t('points.title')}
       subtitle={getSubtitle()}
-      amount={amount}
       onPress={reason ? undefined : onPress}
     />
   );
 }
 
-export function DiscountsCard() {
+/** With `compact`, the three rows are chips. */
+export function DiscountsCard({ compact }) {
   const cart = useCart();
   const [openSheet, setOpenSheet] = useState(null);
   const totals = calculateTotals(cart);
   const closeSheet = () => setOpenSheet(null);
 
+  const deductions = [
+    <ManualDiscountRow
+      key="discount"
+      compact={compact}
+      discount={cart.manualDiscount}
+      amount={totals.manualDiscount}
+      onPress={() => setOpenSheet('discount')}
+    />,
+    <VoucherRow
+      key="voucher"
+      compact={compact}
+      voucher={cart.voucher}
+      amount={totals.voucherDiscount}
+      onPress={() => setOpenSheet('voucher')}
+    />,
+    <PointsRow
+      key="points"
+      compact={compact}
+      pointsRedeemed={cart.pointsRedeemed}
+      amount={totals.pointsDiscount}
+      onPress={() => setOpenSheet('points')}
+    />,
+  ];
+
   return (
     <>
-      <Card rows>
-        <ManualDiscountRow
-          discount={cart.manualDiscount}
-          amount={totals.manualDiscount}
-          onPress={() => setOpenSheet('discount')}
-        />
-        <VoucherRow
-          voucher={cart.voucher}
-          amount={totals.voucherDiscount}
-          onPress={() => setOpenSheet('voucher')}
-        />
-        <PointsRow
-          pointsRedeemed={cart.pointsRedeemed}
-          amount={totals.pointsDiscount}
-          onPress={() => setOpenSheet('points')}
-        />
-      </Card>
+      {compact ? <Row wrap>{deductions}</Row> : <Card rows>{deductions}</Card>}
       {openSheet === 'discount' && <DiscountSheet onClose={closeSheet} />}
       {openSheet === 'voucher' && <VoucherSheet onClose={closeSheet} />}
       {openSheet === 'points' && <PointsSheet onClose={closeSheet} />}

@@ -47,3 +47,21 @@ test('asks before a second ticket joins the bill', async () => {
 
   expect(screen.getByText('Same bill or new bill?')).toBeOnTheScreen();
 });
+
+test("removes a ticket from the cart by the ticket's chip", async () => {
+  const { runtime } = await renderTabletPos();
+  await pressButton(/Andi/);
+
+  await pressButton('Remove ticket 2');
+
+  expect(runtime.cartStore.getState().cart.tickets).toEqual([]);
+});
+
+test('says why a walk-in cannot redeem points', async () => {
+  await renderTabletPos();
+  await pressButton(/Yoga/);
+
+  await pressButton('Redeem points');
+
+  expect(await screen.findByText('Choose a customer first.')).toBeOnTheScreen();
+});

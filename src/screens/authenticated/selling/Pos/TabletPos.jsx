@@ -34,7 +34,7 @@ export function TabletPos() {
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.cartPanelContent}
           >
-            <CartContents />
+            <CartContents compact />
           </ScrollView>
           <View style={styles.cartPanelFooter}>
             <CartFooter />
