@@ -112,6 +112,26 @@ test('says so when another device takes the chosen time', async () => {
   expect(await screen.findByText(/does not fit at 11:00/)).toBeOnTheScreen();
 });
 
+test('the button drops a time that is no longer free', async () => {
+  const { server, sync } = await renderForm({ customerId: REGULAR.id });
+  await pressControl('radio', '11:00');
+
+  server.saveRecord('bookings', buildBookingAt('11:15', { barberId: SECOND_BARBER.id }));
+  await sync();
+
+  expect(await screen.findByRole('button', { name: 'Book' })).toBeOnTheScreen();
+});
+
+test('the button drops the time when the next customer has no services yet', async () => {
+  await renderForm({ customerId: REGULAR.id });
+  await pressControl('radio', '11:00');
+
+  await pressButton(/Rudi Hartono/);
+  await pressButton(/Name and phone only/);
+
+  expect(await screen.findByRole('button', { name: 'Book' })).toBeOnTheScreen();
+});
+
 test('a corrected retry after a lost response moves the one booking', async () => {
   const device = await renderForm({ customerId: REGULAR.id });
   await pressControl('radio', '11:00');

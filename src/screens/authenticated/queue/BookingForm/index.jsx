@@ -70,9 +70,15 @@ function BookingForm({ source }) {
   const isStored = useBookings().some(({ id }) => id === saveBooking.recordId) || !isNew;
   const bookingId = isStored ? saveBooking.recordId : null;
   const freeTimes = useFreeTimes({ ...draft, date: values.date, bookingId });
-  const isNewTime = isNew || Date.parse(values.startsAt) !== Date.parse(source.startsAt);
+  const isSourceTime = Date.parse(values.startsAt) === Date.parse(source.startsAt);
   const isListed = !values.startsAt || (freeTimes.data?.includes(values.startsAt) ?? true);
-  const submitLabel = useSubmitLabel(values.startsAt, { isNew, timeZone: branch.timeZone });
+  const isUnavailable = (isNew || !isSourceTime) && !isListed;
+  // Another customer brings other services and another barber, so a chosen time needs a new check.
+  const isTimeValid = !isUnavailable && (isSourceTime || freeTimes.data !== undefined);
+  const submitLabel = useSubmitLabel(isTimeValid ? values.startsAt : null, {
+    isNew,
+    timeZone: branch.timeZone,
+  });
   const setValue = (name, value) => form.setValue(name, value, { shouldDirty: true });
 
   function changeDate(date) {
@@ -125,7 +131,7 @@ function BookingForm({ source }) {
         control={control}
         query={freeTimes}
         timeZone={branch.timeZone}
-        isUnavailable={isNewTime && !isListed}
+        isUnavailable={isUnavailable}
       />
       <TextField
         control={control}
