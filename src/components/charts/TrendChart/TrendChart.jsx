@@ -12,7 +12,8 @@ const LINE_PROPS = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'roun
 
 /**
  * Draws `points` as a line that ends in a dot, over the dashed `referencePoints`. A point is
- * `{x, value}`, with `x` from 0 to 1. `labels` are spread evenly along the axis.
+ * `{x, value}`, with `x` from 0 to 1. `labels` are spread evenly along the axis. A single
+ * point makes no line, and gets no dot.
  */
 export function TrendChart({ points, referencePoints, labels }) {
   const { colors } = useTheme();
@@ -48,7 +49,7 @@ export function TrendChart({ points, referencePoints, labels }) {
           stroke={colors.primary}
           strokeWidth={3}
         />
-        <Circle cx={dotX} cy={dotY} r={DOT_RADIUS} fill={colors.primary} />
+        {points.length > 1 && <Circle cx={dotX} cy={dotY} r={DOT_RADIUS} fill={colors.primary} />}
       </Svg>
       <Row justify="space-between">
         {labels.map((label) => (
