@@ -13,6 +13,7 @@ const SETTLE_DELAY_MS = 400;
  * @property {Function[]} [steps] Continue from the previous capture. By default, `route` is opened.
  * @property {boolean} [isPending] The capture shows a request in flight, and does not await it.
  * @property {boolean} [isPage] The capture shows one of the server's pages, at its full height.
+ * @property {Capture} [tablet] The properties that differ in the tablet variant.
  */
 
 function getRouteName(page) {

@@ -36,7 +36,8 @@ for (const [scenarioName, captures] of Object.entries(SCENARIOS)) {
     for (const [index, capture] of captures.entries()) {
       const fileName = buildFileName(capture, index);
       await test.step(fileName, async () => {
-        await saveCapture(app, capture, path.join(directory, fileName));
+        const overrides = project.name === 'tablet' && capture.tablet;
+        await saveCapture(app, { ...capture, ...overrides }, path.join(directory, fileName));
 
         expect(pageErrors, 'page errors').toEqual([]);
         expect.soft(await listUncapturedRoutes(page), 'routes without a capture').toEqual([]);

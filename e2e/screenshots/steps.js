@@ -75,6 +75,14 @@ export function tapButton(key, values) {
   return ({ page, t }) => getButton(page, t(key, values)).last().tap();
 }
 
+/** On a tablet, the label continues with the cart's total. */
+export function tapPay() {
+  return ({ page, t }) =>
+    getButton(page, new RegExp(`^${t('pos:pay')}( Rp|$)`))
+      .last()
+      .tap();
+}
+
 /** The label continues with the sale's amount and method. */
 export function confirmPayment() {
   return ({ page, t }) => {
@@ -102,6 +110,10 @@ export function scrollToEnd() {
         .filter((element) => globalThis.getComputedStyle(element).overflowY === 'auto')
         .forEach((element) => element.scrollBy(0, element.scrollHeight));
     });
+}
+
+export function resizeWindow(width, height) {
+  return ({ page }) => page.setViewportSize({ width, height });
 }
 
 export function chooseCsvFile(name, lines) {

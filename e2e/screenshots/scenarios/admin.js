@@ -35,7 +35,11 @@ const SALES = [
   { route: 'More' },
   { route: 'Transactions' },
   { route: 'Transactions', state: 'filter', steps: [tapButton('transactions:filter.title')] },
-  { route: 'TransactionDetail', steps: [tapButton('close'), tapFirstRow(/Rp\d/)] },
+  {
+    route: 'TransactionDetail',
+    steps: [tapButton('close'), tapFirstRow(/Rp\d/)],
+    tablet: { route: 'Transactions' },
+  },
   { route: 'Reviews' },
   { route: 'ReviewDetail', steps: [tapFirstRow(/Rp\d/)] },
   { route: 'ReviewDetail', state: 'record', steps: [tapButton('sync:detail.record')] },

@@ -86,12 +86,14 @@ const CUSTOMERS = [
   {
     route: 'CustomerDetail',
     steps: [fillInput('customers:search', 'Budi'), tapText('Budi Santoso')],
+    tablet: { route: 'Customers' },
   },
-  { route: 'CustomerDetail', state: 'end', steps: [scrollToEnd()] },
+  { route: 'CustomerDetail', state: 'end', steps: [scrollToEnd()], tablet: { route: 'Customers' } },
   {
     route: 'CustomerDetail',
     state: 'message',
     steps: [tapButton('customers:message.open', { name: 'Budi Santoso' })],
+    tablet: { route: 'Customers' },
   },
   { route: 'CustomerForm', steps: [tapButton('close'), tapButton('edit')] },
 ];

@@ -1,5 +1,13 @@
 /** A bill with two barbers, a tip and a split payment. It is never confirmed. */
-import { fillInput, signInToDemo, tapButton, tapFirstRow, tapLabel, tapText } from '../steps';
+import {
+  fillInput,
+  signInToDemo,
+  tapButton,
+  tapFirstRow,
+  tapLabel,
+  tapPay,
+  tapText,
+} from '../steps';
 
 const turnOnSplit = ({ page, t }) =>
   page.getByRole('switch', { name: t('pos:payment.split') }).tap();
@@ -14,7 +22,7 @@ export const CHECKOUT_SCENARIO = [
       tapFirstRow(/^Haircut, /),
       tapFirstRow(/^Beard trim, /),
       tapText('Rizky'),
-      tapButton('pos:pay'),
+      tapPay(),
     ],
   },
   {

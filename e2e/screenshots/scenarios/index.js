@@ -23,6 +23,7 @@ import { RECORDS_SCENARIO } from './records';
 import { REVIEW_SCENARIO } from './reviews';
 import { RESTORE_SCENARIO } from './restore';
 import { SHARED_DRAWER_SCENARIO } from './sharedDrawer';
+import { TABLET_CART_SCENARIO, TABLET_LAYOUT_SCENARIO } from './tablet';
 
 /**
  * A scenario loads the page once, and takes its captures in order.
@@ -57,5 +58,7 @@ export const SCENARIOS = {
   profit: PROFIT_SCENARIO,
   faults: FAULT_SCENARIO,
   restore: RESTORE_SCENARIO,
+  'tablet-cart': TABLET_CART_SCENARIO,
+  'tablet-layouts': TABLET_LAYOUT_SCENARIO,
   'extreme-content': EXTREME_CONTENT_SCENARIO,
 };

@@ -55,6 +55,7 @@ export const OWNER_SCENARIO = [
     route: 'Activity',
     state: 'dismiss-all',
     steps: [tapButton('close'), tapButton('activity:dismissAll.action')],
+    tablet: { steps: [tapButton('activity:dismissAll.action')] },
   },
   { route: 'Activity' },
   { route: 'Activity', state: 'price', steps: [tapLabel('activity:types.price_change')] },

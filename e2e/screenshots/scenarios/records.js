@@ -14,9 +14,24 @@ export const RECORDS_SCENARIO = [
     route: 'Customers',
     steps: [signInAsDemoAdmin(), openRoute('Customers'), fillInput('customers:search', 'Budi')],
   },
-  { route: 'CustomerDetail', state: 'end', steps: [tapText('Budi Santoso'), scrollToEnd()] },
-  { route: 'CustomerDetail', state: 'duplicates', steps: [tapLabel('customers:merge.action')] },
-  { route: 'CustomerDetail', state: 'merge', steps: [tapText('Pak Budi')] },
+  {
+    route: 'CustomerDetail',
+    state: 'end',
+    steps: [tapText('Budi Santoso'), scrollToEnd()],
+    tablet: { route: 'Customers' },
+  },
+  {
+    route: 'CustomerDetail',
+    state: 'duplicates',
+    steps: [tapLabel('customers:merge.action')],
+    tablet: { route: 'Customers' },
+  },
+  {
+    route: 'CustomerDetail',
+    state: 'merge',
+    steps: [tapText('Pak Budi')],
+    tablet: { route: 'Customers' },
+  },
   {
     route: 'Transactions',
     state: 'search',

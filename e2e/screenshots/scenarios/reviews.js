@@ -52,7 +52,12 @@ async function arrangeShop() {
 export const REVIEW_SCENARIO = [
   { route: 'Reports', steps: [signInToNewShop(arrangeShop)] },
   { route: 'Transactions', state: 'old-price' },
-  { route: 'TransactionDetail', state: 'old-price', steps: [tapFirstRow(/Rp\d/)] },
+  {
+    route: 'TransactionDetail',
+    state: 'old-price',
+    steps: [tapFirstRow(/Rp\d/)],
+    tablet: { route: 'Transactions' },
+  },
   { route: 'Reviews' },
   { route: 'Reviews', state: 'record-all', steps: [tapButton('sync:recordAll.action')] },
   {
