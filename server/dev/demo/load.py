@@ -19,6 +19,7 @@ from dev.demo.costs import add_expenses, set_senior_terms
 from dev.demo.counter import create_counter, share_drawer
 from dev.demo.days import receive_stock, record_low_stock, replay_current_day, replay_past_day
 from dev.demo.payroll import create_current_draft, pay_past_months, set_pay_rates, start_daily_pay
+from dev.demo.pictures import add_pictures_and_bank_account
 from dev.demo.progress import create_progress, delete_progress, lock_progress, set_next_date
 from dev.demo.queue import fill_queue
 from dev.demo.shop import ACCOUNTS, DemoShop, create_shop
@@ -65,6 +66,7 @@ def set_up_demo_shop(database_url: str, *, past_day_count: int = PAST_DAY_COUNT)
         shop = create_shop(session, build_dev_settings(database_url), created_at)
         set_senior_terms(shop, created_at)
         add_expenses(shop, created_at)
+        add_pictures_and_bank_account(shop, created_at)
         create_counter(shop, shop.teams[0], created_at)
         for team in shop.teams:
             set_pay_rates(shop, team, created_at)
