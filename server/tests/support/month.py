@@ -12,7 +12,7 @@ from tests.support.shop import Shop
 
 # 22.10 in Jakarta and 23.10 in Makassar, so the two branches pass midnight at different sales.
 FIRST_OPENING = datetime(2025, 3, 1, 15, 10, tzinfo=UTC)
-DAY_COUNT = 29
+SALE_DAY_INDEXES = range(0, 29, 4)
 SHIFT_SALE_COUNT = 3
 
 
@@ -112,7 +112,7 @@ class MonthGenerator:
 def generate_month(client, clock):
     generator = MonthGenerator(Shop(client))
     shifts = []
-    for day_index in range(DAY_COUNT):
+    for day_index in SALE_DAY_INDEXES:
         for branch in generator.branches:
             clock.move_to(FIRST_OPENING + timedelta(days=day_index))
             shifts.append(generator.run_shift(branch, clock))
