@@ -64,7 +64,7 @@ def test_known_and_unknown_addresses_get_the_same_response(shop, other_shop, ema
 
     staff = invite_staff(shop, other_shop.admin.email).json()
 
-    own_fields = dict.fromkeys(["id", "email", "invitationExpiresAt"])
+    own_fields = dict.fromkeys(["id", "color", "email", "invitationExpiresAt"])
     assert staff | own_fields == expected | own_fields
 
 
