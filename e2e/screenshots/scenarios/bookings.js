@@ -9,6 +9,7 @@ import {
 } from '../../../src/domain/dates';
 import { addService, createShop } from '../../support/shop';
 import {
+  fillInput,
   openRoute,
   scrollToEnd,
   setNetwork,
@@ -43,12 +44,16 @@ export const BOOKINGS_SCENARIO = [
   {
     route: 'BookingForm',
     state: 'regular',
-    steps: [tapFirstRow(/^Adit/), tapRadio(/^\d\d:\d\d$/)],
+    steps: [
+      fillInput('customers:search', 'Budi'),
+      tapText('Budi Santoso'),
+      tapRadio(/^\d\d:\d\d$/),
+    ],
   },
   {
     route: 'BookingForm',
     state: 'name-and-phone',
-    steps: [tapFirstRow(/^Adit/), tapLabel('bookings:form.guest')],
+    steps: [tapText('Budi Santoso'), tapLabel('bookings:form.guest')],
   },
 ];
 

@@ -31,7 +31,7 @@ async function arrangeThreeTickets() {
 const addToBill = (name) => [tapText(name), tapLabel('pos:held.sameBill')];
 
 const expectDiscountsInViewport = ({ page, t }) =>
-  expect(getButton(page, t('pos:points.title'))).toBeInViewport({ ratio: 1 });
+  expect(getButton(page, t('pos:points.shortTitle'))).toBeInViewport({ ratio: 1 });
 
 export const TABLET_CART_SCENARIO = [
   {
@@ -58,6 +58,7 @@ export const TABLET_LAYOUT_SCENARIO = [
   { route: 'Reports', state: 'sales-744', steps: [tapLabel('reports:views.sales')] },
   { route: 'Reports', state: 'profit-744', steps: [tapLabel('reports:views.profit')] },
   { route: 'Settings', state: '744' },
+  { route: 'Queue', state: '744' },
   { route: 'Transactions', state: '744', steps: [openRoute('Transactions'), tapFirstRow(/Rp\d/)] },
   { route: 'Transactions', state: '1366', steps: [resizeWindow(1366, 1024)] },
   {

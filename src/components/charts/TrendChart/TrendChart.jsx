@@ -6,7 +6,8 @@ import { useTheme } from '../../../theme';
 import { Row } from '../../atoms/Row/Row';
 import { Text } from '../../atoms/Text/Text';
 
-const HEIGHT = 88;
+const NARROW_HEIGHT = 88;
+const WIDE_HEIGHT = 280;
 const DOT_RADIUS = 5;
 const LINE_PROPS = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' };
 
@@ -16,7 +17,8 @@ const LINE_PROPS = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'roun
  * point makes no line, and gets no dot.
  */
 export function TrendChart({ points, referencePoints, labels }) {
-  const { colors } = useTheme();
+  const { colors, hasTwoColumns } = useTheme();
+  const height = hasTwoColumns ? WIDE_HEIGHT : NARROW_HEIGHT;
   const [width, setWidth] = useState(0);
   const values = [...points, ...referencePoints].map((point) => point.value);
   const minValue = Math.min(0, ...values);
@@ -24,7 +26,7 @@ export function TrendChart({ points, referencePoints, labels }) {
 
   function getPosition({ x, value }) {
     const y = 1 - (value - minValue) / valueRange;
-    return [DOT_RADIUS + x * (width - 2 * DOT_RADIUS), DOT_RADIUS + y * (HEIGHT - 2 * DOT_RADIUS)];
+    return [DOT_RADIUS + x * (width - 2 * DOT_RADIUS), DOT_RADIUS + y * (height - 2 * DOT_RADIUS)];
   }
 
   const formatPositions = (linePoints) => linePoints.map(getPosition).join(' ');
@@ -34,7 +36,7 @@ export function TrendChart({ points, referencePoints, labels }) {
 
   return (
     <View aria-hidden onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-      <Svg width={width} height={HEIGHT}>
+      <Svg width={width} height={height}>
         <Polygon points={formatPositions(areaPoints)} fill={colors.primarySoft} />
         <Polyline
           {...LINE_PROPS}

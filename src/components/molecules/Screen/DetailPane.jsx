@@ -18,12 +18,12 @@ export function DetailPane({ title, subtitle, action, footer, refresh, children 
         </Text>
         {Boolean(subtitle) && <Text variant="meta">{joinDetails([subtitle].flat())}</Text>}
       </Column>
-      {action && <Button variant="soft" size="small" {...action} />}
+      {action && <Button variant="outline" size="small" {...action} />}
     </Row>
   );
 
   return (
-    <ScreenBody fullWidth toolbar={heading} footer={footer} refresh={refresh}>
+    <ScreenBody toolbar={heading} footer={footer} refresh={refresh}>
       {children}
     </ScreenBody>
   );

@@ -16,7 +16,7 @@ export function ListDetail({ list, detail, placeholder }) {
     <View style={styles.panes}>
       <View style={hasTwoColumns ? styles.listPane : styles.body}>{list}</View>
       <View style={hasTwoColumns ? styles.detailPane : styles.hiddenPane}>
-        {detail || (hasTwoColumns && <EmptyState tone="neutral" {...placeholder} />)}
+        {detail || (hasTwoColumns && <EmptyState compact tone="neutral" {...placeholder} />)}
       </View>
     </View>
   );

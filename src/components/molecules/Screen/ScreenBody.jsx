@@ -51,7 +51,7 @@ export function ScreenBody({ toolbar, footer, scroll = true, fullWidth, refresh,
           <Column
             gap="sm"
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footerContent, column]}
+            style={[styles.footerContent, styles.column]}
           >
             {footer}
           </Column>

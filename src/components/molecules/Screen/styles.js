@@ -21,7 +21,7 @@ export const useStyles = createStyles(({ centeredColumn, colors, sizes, spacing 
   column: centeredColumn,
   panes: { flex: 1, flexDirection: 'row' },
   listPane: { width: '40%', minWidth: 340, borderRightWidth: 1, borderRightColor: colors.border },
-  detailPane: { flex: 1 },
+  detailPane: { flex: 1, justifyContent: 'center' },
   hiddenPane: { display: 'none' },
   paneHeading: { minHeight: sizes.input },
   // It overlaps the content's top padding, so that scrolled content stops short of its controls.

@@ -12,6 +12,8 @@ import { useVisibleBookings } from '../../../../hooks/bookings';
 import { useActiveBranch } from '../../../../hooks/branches';
 import { useCurrentStaff, usePermission } from '../../../../hooks/session';
 import { useBarbers, useStaffList } from '../../../../hooks/staff';
+import { useTheme } from '../../../../theme';
+import { QueueToolbar } from '../shared/QueueToolbar';
 import { useBookingDates } from '../shared/useBookingDates';
 import { DayGrid } from './DayGrid';
 import { ReleasedBookings } from './ReleasedBookings';
@@ -31,6 +33,7 @@ function useColumnBarbers(bookings) {
 /** The Queue tab's second view. `viewSwitch` returns to the first. */
 export function BookingsView({ viewSwitch }) {
   const { t } = useTranslation('bookings');
+  const { hasTwoColumns } = useTheme();
   const styles = useStyles();
   const branch = useActiveBranch();
   const allBookings = useVisibleBookings();
@@ -50,17 +53,20 @@ export function BookingsView({ viewSwitch }) {
   const openingIntervals = listOpeningIntervals(branch, date);
   const range = getGridRange(openingIntervals, bookings);
   const emptyReason = range ? 'noBarbers' : 'closed';
+  const dayStrip = <DayStrip dates={dates} value={date} onChange={setChosenDate} />;
 
   return (
     <AppScreen
       fullWidth
       title={t('queue:title')}
       scroll={false}
-      toolbar={viewSwitch}
+      toolbar={
+        hasTwoColumns ? <QueueToolbar viewSwitch={viewSwitch}>{dayStrip}</QueueToolbar> : viewSwitch
+      }
       action={bookAction}
     >
       <Column style={styles.content}>
-        <DayStrip dates={dates} value={date} onChange={setChosenDate} />
+        {!hasTwoColumns && dayStrip}
         {bookAction && <ConflictNotice filter={{ branch: branch.id }} />}
         {range && barbers.length > 0 ? (
           <DayGrid

@@ -6,6 +6,8 @@ import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { HAIRCUT_NOTES_KEY } from '../../../../hooks/haircutNotes';
 import { useCurrentStaff } from '../../../../hooks/session';
 import { useRefetchAfterSync } from '../../../../hooks/useRefetchAfterSync';
+import { useTheme } from '../../../../theme';
+import { QueueToolbar } from '../shared/QueueToolbar';
 import { BarberTicketSheet } from './BarberTicketSheet';
 import { BarberSummary } from './QueueSummary';
 import { useQueueLayout } from './useQueueLayout';
@@ -13,6 +15,8 @@ import { useQueueLayout } from './useQueueLayout';
 export function BarberQueue({ tickets, bookings, estimates, now, viewSwitch }) {
   const { t } = useTranslation('queue');
   const { Tickets, Ticket, screenProps } = useQueueLayout();
+  const { hasTwoColumns } = useTheme();
+  const summary = <BarberSummary tickets={tickets} estimates={estimates} />;
   const barberId = useCurrentStaff().id;
   const [selectedId, setSelectedId] = useState(null);
   const selectedTicket = tickets.find((ticket) => ticket.id === selectedId);
@@ -33,11 +37,17 @@ export function BarberQueue({ tickets, bookings, estimates, now, viewSwitch }) {
   }
 
   return (
-    <AppScreen title={t('title')} {...screenProps} toolbar={viewSwitch}>
+    <AppScreen
+      title={t('title')}
+      {...screenProps}
+      toolbar={
+        hasTwoColumns ? <QueueToolbar viewSwitch={viewSwitch}>{summary}</QueueToolbar> : viewSwitch
+      }
+    >
       <Tickets
         tickets={tickets}
         bookings={bookings}
-        header={<BarberSummary tickets={tickets} estimates={estimates} />}
+        header={!hasTwoColumns && summary}
         empty={
           <EmptyState
             icon="ticket-outline"

@@ -6,6 +6,7 @@ import { EmptyState } from '../../../../components';
 import { useBookAction } from '../../../../containers/bookings/useBookAction';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { useTheme } from '../../../../theme';
+import { QueueToolbar } from '../shared/QueueToolbar';
 import { CashierSummary } from './QueueSummary';
 import { TicketOverlay } from './TicketOverlay';
 import { useQueueLayout } from './useQueueLayout';
@@ -19,25 +20,28 @@ export function CashierQueue({ tickets, bookings, estimates, now, viewSwitch }) 
   const openOverlay = (name, ticket) => setOverlay({ name, ticketId: ticket.id });
   const { listActions, isInReview, saveChanges, billChoiceSheet } = useTicketActions(openOverlay);
   const overlayTicket = tickets.find((ticket) => ticket.id === overlay?.ticketId);
-  const { isTablet } = useTheme();
+  const { hasTwoColumns, isTablet } = useTheme();
   const bookAction = useBookAction();
   const addAction = {
     label: t('common:add'),
     icon: 'add',
     onPress: () => navigation.navigate('QueueTicketForm'),
   };
+  const summary = <CashierSummary tickets={tickets} bookings={bookings} estimates={estimates} />;
 
   return (
     <AppScreen
       title={t('title')}
       {...screenProps}
-      toolbar={viewSwitch}
+      toolbar={
+        hasTwoColumns ? <QueueToolbar viewSwitch={viewSwitch}>{summary}</QueueToolbar> : viewSwitch
+      }
       action={[isTablet && viewSwitch && bookAction, addAction]}
     >
       <Tickets
         tickets={tickets}
         bookings={bookings}
-        header={<CashierSummary tickets={tickets} bookings={bookings} estimates={estimates} />}
+        header={!hasTwoColumns && summary}
         empty={
           <EmptyState
             icon="ticket-outline"

@@ -23,18 +23,16 @@ export function TodayView(screenProps) {
       <QueryState query={query} skeleton={<SummarySkeleton />}>
         {(today) => (
           <TwoColumns
-            left={
-              <>
-                <TodaySalesCard today={today} />
-                <BranchStatusCard statuses={today.branches} />
-              </>
-            }
+            left={<TodaySalesCard today={today} />}
             right={
-              <FlagsCard
-                flags={today.latestFlags}
-                flagCount={today.flagCount}
-                branchId={branchId}
-              />
+              <>
+                <BranchStatusCard statuses={today.branches} />
+                <FlagsCard
+                  flags={today.latestFlags}
+                  flagCount={today.flagCount}
+                  branchId={branchId}
+                />
+              </>
             }
           />
         )}

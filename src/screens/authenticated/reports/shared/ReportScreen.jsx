@@ -11,7 +11,7 @@ export function ReportScreen({ viewSwitch, toolbar, ...screenProps }) {
     <BranchFilterScreen
       fullWidth
       title={t('title')}
-      toolbar={<TwoColumns left={viewSwitch} right={toolbar} />}
+      toolbar={<TwoColumns align="center" left={viewSwitch} right={toolbar} />}
       {...screenProps}
     />
   );

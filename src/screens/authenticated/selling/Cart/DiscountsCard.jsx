@@ -95,7 +95,7 @@ function PointsRow({ pointsRedeemed, onPress, ...rowProps }) {
       {...rowProps}
       icon="star-outline"
       tone={reason ? 'neutral' : 'warning'}
-      title={t('points.title')}
+      title={t(rowProps.compact ? 'points.shortTitle' : 'points.title')}
       subtitle={getSubtitle()}
       onPress={reason ? undefined : onPress}
     />

@@ -61,7 +61,7 @@ test('says why a walk-in cannot redeem points', async () => {
   await renderTabletPos();
   await pressButton(/Yoga/);
 
-  await pressButton('Redeem points');
+  await pressButton('Points');
 
   expect(await screen.findByText('Choose a customer first.')).toBeOnTheScreen();
 });

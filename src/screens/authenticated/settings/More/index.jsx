@@ -24,6 +24,8 @@ function PersonalMenu() {
   const reviewCount = usePendingReviewCount();
   const canSell = hasPermission(staff, 'sell');
   const canManageTeam = hasPermission(staff, 'manageTeam');
+  // It goes to the shorter column, which is the left one without an Admin's rows.
+  const deviceSection = <DeviceSection canSell={canSell} />;
 
   return (
     <AppScreen fullWidth title={canSell ? t('common:tabs.More') : t('account')}>
@@ -52,11 +54,12 @@ function PersonalMenu() {
               {canSell && staff.performsServices && <MenuRow routeName="Commission" />}
               <MenuRow routeName="MyPay" />
             </SectionCard>
+            {!canManageTeam && deviceSection}
           </>
         }
         right={
           <>
-            <DeviceSection canSell={canSell} />
+            {canManageTeam && deviceSection}
             <SectionCard rows icon="person-outline" title={t('sections.access')}>
               <MenuRow routeName="BranchPicker" subtitle={branch.name} />
               <MenuRow routeName="ChangePassword" />
