@@ -33,6 +33,16 @@ export class AlreadySavedError extends Error {
   }
 }
 
+/** A void found its record already void, with another reason. */
+export class AlreadyVoidError extends Error {
+  constructor({ id, voidedByName, voidReason }) {
+    super(`id=${id} is already void with another reason`);
+    this.name = 'AlreadyVoidError';
+    this.code = 'already_void';
+    this.details = { name: voidedByName, reason: voidReason };
+  }
+}
+
 /** @param {'network_error' | 'server_unavailable' | 'timeout'} code */
 export function createTransportError(code) {
   return new ApiError({ code, message: `No response from the API: code=${code}` });

@@ -1,3 +1,4 @@
+import { AlreadyVoidError } from '../api/errors';
 import { useApiMutation } from './requests';
 import { useCreateRecord } from './useCreateRecord';
 
@@ -17,13 +18,15 @@ function putLocalRefund(records, refund) {
   records.putRecord('refunds', refund);
 }
 
-function useVoid(recordPath, applyResponse) {
-  return useApiMutation({
-    /** @param {RecordVoid | TransactionVoid} body */
-    request: (apiClient, body) => apiClient.post(`${recordPath}/void`, body),
-    applyResponse,
-    invalidates: ALL_QUERIES,
-  });
+/** The server keeps the first void. If that has another reason, rejects with `AlreadyVoidError`. */
+export function useVoid(recordPath, applyResponse) {
+  /** @param {RecordVoid | TransactionVoid} body */
+  async function postVoid(apiClient, body) {
+    const { data } = await apiClient.post(`${recordPath}/void`, body);
+    return { data, error: data.voidReason === body.reason ? null : new AlreadyVoidError(data) };
+  }
+
+  return useApiMutation({ request: postVoid, applyResponse, invalidates: ALL_QUERIES });
 }
 
 export function useCorrectTransaction(transactionId) {

@@ -1,3 +1,4 @@
+import { useVoid } from './corrections';
 import { useApiMutation, useApiQuery, usePagedQuery } from './requests';
 import { SHIFTS_KEY } from './shifts';
 import { useCreateRecord } from './useCreateRecord';
@@ -70,9 +71,7 @@ export function useCreateAdvance(staffId) {
 }
 
 export function useVoidAdvance(advanceId) {
-  return usePayrollMutation((apiClient, body) =>
-    apiClient.post(`/advances/${advanceId}/void`, body),
-  );
+  return useVoid(`/advances/${advanceId}`);
 }
 
 export function useCreateTeamPayslips() {

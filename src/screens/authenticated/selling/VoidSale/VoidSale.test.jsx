@@ -14,10 +14,11 @@ import { VoidSaleScreen } from '.';
 const OTHER_SHIFT = buildShift({ cashierName: 'Ayu' });
 
 /** Whatever the request says, as if an earlier one had handed the cash back from the open shift. */
-function voidStoredSale({ server }) {
+function voidStoredSale({ server, body }) {
   return server.saveRecord('transactions', {
     ...SALE,
     status: 'void',
+    voidReason: body.reason,
     revision: 1,
     wasMoneyReceived: true,
     handBackCashAmount: SALE.total,

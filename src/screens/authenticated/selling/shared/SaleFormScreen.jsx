@@ -23,6 +23,7 @@ export function SaleFormScreen({ sale, title, control, onSubmit, children, ...sc
           title={t('alreadyVoid.title')}
           message={t('alreadyVoid.message', {
             name: sale.voidedByName,
+            reason: sale.voidReason,
             money: describeVoidedMoney(sale, t) ?? t('alreadyVoid.noCash'),
           })}
           action={{ label: t('backToSale'), onPress: () => navigation.goBack() }}

@@ -53,12 +53,16 @@ describe('a movement that an Admin voided', () => {
   });
 });
 
-test('an Admin voids a cash movement', async () => {
-  const { server } = await renderShiftScreen(ShiftSummaryScreen, {
+async function voidExpense({ storedReason }) {
+  const device = await renderShiftScreen(ShiftSummaryScreen, {
     role: 'admin',
     stubs: {
       'GET /shifts/:id': buildShiftDetail({ cashMovements: [EXPENSE] }),
-      'POST /cash-movements/:id/void': EXPENSE,
+      'POST /cash-movements/:id/void': {
+        ...EXPENSE,
+        voidedByName: 'Raka',
+        voidReason: storedReason,
+      },
     },
   });
 
@@ -68,6 +72,20 @@ test('an Admin voids a cash movement', async () => {
   await act(async () =>
     fireEvent.press(screen.getAllByRole('button', { name: 'Void entry' }).at(-1)),
   );
+  return device;
+}
+
+test('a void whose reason was not stored names the stored one', async () => {
+  await voidExpense({ storedReason: 'Entered twice' });
+
+  expect(
+    await screen.findByText(/^Raka has already voided this.*“Entered twice”/),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Entry voided')).toBeNull();
+});
+
+test('an Admin voids a cash movement', async () => {
+  const { server } = await voidExpense({ storedReason: 'Mistake' });
 
   await screen.findByText('Entry voided');
   expect(server.getRequests(`POST /cash-movements/${EXPENSE.id}/void`)).toMatchObject([

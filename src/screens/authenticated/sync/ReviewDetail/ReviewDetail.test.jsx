@@ -17,8 +17,12 @@ function confirmDialog(name) {
 function renderReview(reviews = [SALE_REVIEW]) {
   const resolveAs =
     (status) =>
-    ({ server }) =>
-      server.saveRecord('reviews', { ...reviews[0], status });
+    ({ server, body }) =>
+      server.saveRecord('reviews', {
+        ...reviews[0],
+        status,
+        resolutionReason: body?.reason ?? null,
+      });
   return renderScreen(ReviewDetailScreen, {
     params: { reviewId: reviews[0].id },
     records: { services: [HAIRCUT], reviews },
@@ -79,6 +83,19 @@ test('discards the sale with a reason', async () => {
   expect(server.getRequests('POST /reviews/:id/discard')).toMatchObject([
     { body: { reason: 'Rung up twice' } },
   ]);
+});
+
+test('a discard with another reason than the stored one shows that one', async () => {
+  const { server } = await renderReview();
+  const storedReview = { ...SALE_REVIEW, status: 'discarded', resolutionReason: 'A test' };
+  server.stubRoute('POST /reviews/:id/discard', () => server.saveRecord('reviews', storedReview));
+
+  fireEvent.press(getButton('Discard'));
+  fireEvent.changeText(screen.getByLabelText('Reason'), 'Rung up twice');
+  confirmDialog('Discard');
+
+  await screen.findByText('It was already discarded, and keeps the first reason.');
+  expect(screen.getByText('A test')).toBeOnTheScreen();
 });
 
 test("shows the server's message when recording is rejected", async () => {

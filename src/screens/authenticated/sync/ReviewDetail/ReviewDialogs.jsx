@@ -43,7 +43,12 @@ export function DiscardDialog({ review, onResolved, onClose }) {
 
   async function confirmDiscard(reason) {
     // The server marks the review recorded instead if its entry turns out to be stored.
-    const { status } = await discardReview.mutateAsync(reason);
+    const { status, resolutionReason } = await discardReview.mutateAsync(reason);
+    // The screen stays open, since it shows the reason that an earlier discard stored.
+    if (status === 'discarded' && resolutionReason !== reason) {
+      toast.showError(t('detail.alreadyDiscarded'));
+      return;
+    }
     toast.showSuccess(t(`detail.results.${status}`));
     onResolved();
   }
