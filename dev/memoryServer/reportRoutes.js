@@ -97,6 +97,7 @@ function getProfit({ server, query }) {
     salesAndFees: { salesTotal, discountTotal, refundTotal, qrisTotal: 0, salesTax: 0, qrisFee: 0 },
     branches: [],
     teamPay: [],
+    suspectedWages: [],
     productCosts: [],
     expenses: [],
   };

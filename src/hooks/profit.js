@@ -53,12 +53,16 @@ export function useDeleteExpense(expense) {
   });
 }
 
-export function useRecategorizeExpense(movementId) {
-  return useApiMutation({
-    request: (apiClient, body) =>
-      apiClient.put(`/cash-movements/${movementId}/expense-category`, body),
-    invalidates: [PROFIT_KEY],
-  });
+/** Can be repeated safely after a failure midway. */
+export function useRecategorizeExpenses() {
+  async function putCategories(apiClient, { movementIds, category }) {
+    for (const movementId of movementIds) {
+      await apiClient.put(`/cash-movements/${movementId}/expense-category`, { category });
+    }
+    return {};
+  }
+
+  return useApiMutation({ request: putCategories, invalidates: [PROFIT_KEY] });
 }
 
 /** Never cached, since a form takes its initial values from the first result. */

@@ -51,6 +51,7 @@ export function buildProfitReport(fields) {
       qrisFee: 0,
     },
     teamPay: [buildStaffPay({ commission: 3_400_000, basePay: 600_000, total: 4_000_000 })],
+    suspectedWages: [],
     productCosts: [
       {
         serviceId: createSequentialId(),

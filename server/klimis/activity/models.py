@@ -32,6 +32,7 @@ class ActivityType(StrEnum):
     TICKET_CANCELLED_IN_SERVICE = auto()
     LARGE_DISCOUNT = auto()
     LARGE_CASH_OUT = auto()
+    WAGE_OVERPAYMENT = auto()
     DRAWER_DIFFERENCE = auto()
     OPENING_DIFFERENCE = auto()
     REPLACED_PRICE = auto()

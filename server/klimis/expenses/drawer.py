@@ -1,4 +1,4 @@
-"""Cash that left a drawer as an expense or a stock purchase, under its category for profit."""
+"""Cash that left a drawer as an expense, a refund or a stock purchase, under its category."""
 
 from typing import Any
 from uuid import UUID
@@ -10,24 +10,32 @@ from klimis.database.context import RequestContext
 from klimis.errors import NotFoundError
 from klimis.expenses.models import DrawerExpenseCategory, ExcludedCategory, ExpenseCategory
 from klimis.expenses.schemas import DrawerExpenseUpdate, ExpenseRead
+from klimis.expenses.void_refunds import list_void_refund_ids
 
 DEFAULT_CATEGORIES = {
     CashCategory.EXPENSE.value: ExpenseCategory.OTHER.value,
+    CashCategory.REFUND.value: ExpenseCategory.REFUND.value,
     CashCategory.STOCK_PURCHASE.value: ExcludedCategory.STOCK_PURCHASE.value,
 }
+EXPENSE_COLUMNS = (
+    CashMovement.id,
+    CashMovement.branch_id,
+    CashMovement.shift_id,
+    CashMovement.business_date,
+    CashMovement.amount,
+    CashMovement.note,
+)
 
 
-def select_drawer_expenses() -> Select[*tuple[Any, ...]]:
+def select_drawer_expenses(context: RequestContext) -> Select[*tuple[Any, ...]]:
     """Select the fields of `ExpenseRead`."""
-    default_category = case(DEFAULT_CATEGORIES, value=CashMovement.category)
+    default_category = case(
+        (CashMovement.id.in_(list_void_refund_ids(context)), ExcludedCategory.VOIDED_SALE.value),
+        else_=case(DEFAULT_CATEGORIES, value=CashMovement.category),
+    )
     return (
         select(
-            CashMovement.id,
-            CashMovement.branch_id,
-            CashMovement.shift_id,
-            CashMovement.business_date,
-            CashMovement.amount,
-            CashMovement.note,
+            *EXPENSE_COLUMNS,
             func.coalesce(DrawerExpenseCategory.category, default_category).label("category"),
         )
         .outerjoin_from(CashMovement, DrawerExpenseCategory)
@@ -38,7 +46,7 @@ def select_drawer_expenses() -> Select[*tuple[Any, ...]]:
 def recategorize_drawer_expense(
     context: RequestContext, *, movement_id: UUID, values: DrawerExpenseUpdate
 ) -> ExpenseRead:
-    query = select_drawer_expenses().where(CashMovement.id == movement_id)
+    query = select_drawer_expenses(context).where(CashMovement.id == movement_id)
     row = context.session.execute(query).one_or_none()
     if row is None:
         raise NotFoundError

@@ -15,6 +15,8 @@ class ExpenseCategory(StrEnum):
     UTILITIES = auto()
     SUPPLIES = auto()
     MARKETING = auto()
+    # Money paid back to a customer whose sale still counts.
+    REFUND = auto()
     OTHER = auto()
 
 
@@ -25,6 +27,8 @@ class ExcludedCategory(StrEnum):
     WAGES = auto()
     # Product cost counts these when they are sold.
     STOCK_PURCHASE = auto()
+    # Net sales no longer include the sale.
+    VOIDED_SALE = auto()
     NOT_AN_EXPENSE = auto()
 
 

@@ -28,7 +28,7 @@ def sum_expenses(
     context: RequestContext, scope: ReportScope
 ) -> tuple[Counter[UUID | None], list[CategoryExpensesRead]]:
     """Return the expenses by branch id, and by category with the highest first."""
-    rows = select_drawer_expenses().where(scope.build_filter(CashMovement)).subquery()
+    rows = select_drawer_expenses(context).where(scope.build_filter(CashMovement)).subquery()
     drawer_sums = context.session.execute(
         select(rows.c.branch_id, rows.c.category, func.sum(rows.c.amount))
         .where(rows.c.category.in_(list(ExpenseCategory)))
@@ -54,7 +54,7 @@ def list_expenses(
 ) -> Page[ExpenseRead]:
     validate_scope(context, scope)
     expenses = list_entered_expenses(context, scope)
-    query = select_drawer_expenses().where(scope.build_filter(CashMovement))
+    query = select_drawer_expenses(context).where(scope.build_filter(CashMovement))
     if page.cursor:
         last_key = tuple(decode_cursor(page.cursor, SORT_COLUMNS))
         expenses = [each for each in expenses if (each.business_date, each.id) < last_key]

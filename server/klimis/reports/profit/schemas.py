@@ -4,6 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from klimis.expenses.models import ExpenseCategory
+from klimis.expenses.schemas import ExpenseRead
 from klimis.schemas import ApiModel
 
 
@@ -66,3 +67,6 @@ class ProfitRead(ProfitLines):
     team_pay: list[StaffPayRead]
     product_costs: list[ProductCostRead]
     expenses: list[CategoryExpensesRead]
+    suspected_wages: list[ExpenseRead] = Field(
+        description="Drawer expenses that look like wages. They count until they are recategorized."
+    )

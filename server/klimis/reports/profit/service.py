@@ -15,6 +15,7 @@ from klimis.reports.profit.schemas import (
     ProfitRead,
     SalesAndFeesRead,
 )
+from klimis.reports.profit.suspected_wages import list_suspected_wages
 from klimis.reports.profit.team_pay import sum_team_pay
 from klimis.reports.scope import ReportScope, validate_scope
 
@@ -81,4 +82,5 @@ def build_profit_report(context: RequestContext, *, scope: ReportScope) -> Profi
         team_pay=team_pay,
         product_costs=product_costs,
         expenses=expenses,
+        suspected_wages=list_suspected_wages(context, scope),
     )

@@ -6,6 +6,7 @@ const FLAG_STYLES = {
   ticket_cancelled_in_service: { icon: 'ticket-outline', tone: 'danger' },
   large_discount: { icon: 'pricetag-outline', tone: 'danger' },
   large_cash_out: { icon: 'arrow-up', tone: 'danger' },
+  wage_overpayment: { icon: 'people-outline', tone: 'danger' },
   drawer_difference: { icon: 'wallet-outline', tone: 'warning' },
   opening_difference: { icon: 'lock-open-outline', tone: 'warning' },
   replaced_price: { icon: 'pricetags-outline', tone: 'warning' },

@@ -7,7 +7,7 @@ import { SaveSheet } from '../../../../containers/forms/SaveSheet';
 import { ENUMS } from '../../../../domain/enums';
 import { formatRupiah } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
-import { useRecategorizeExpense } from '../../../../hooks/profit';
+import { useRecategorizeExpenses } from '../../../../hooks/profit';
 import { useDates } from '../../../../hooks/useDates';
 import { useSubmit } from '../../../../hooks/useSubmit';
 import { listCategoryOptions } from '../shared/expenses';
@@ -20,12 +20,12 @@ export function DrawerExpenseSheet({ expense, onClose }) {
   const navigation = useNavigation();
   const toast = useToast();
   const { formatDay } = useDates();
-  const recategorize = useRecategorizeExpense(expense.id);
+  const recategorize = useRecategorizeExpenses();
   const form = useForm({ defaultValues: { category: expense.category } });
   const { control } = form;
   const category = useWatch({ control, name: 'category' });
   const submit = useSubmit(form, async (values) => {
-    await recategorize.mutateAsync(values);
+    await recategorize.mutateAsync({ movementIds: [expense.id], ...values });
     toast.showSuccess(t('form.saved'));
     onClose();
   });

@@ -66,6 +66,33 @@ test('leads to a product that has no cost', async () => {
   });
 });
 
+describe('drawer expenses that look like wages', () => {
+  const wage = { date: '2026-12-05', category: 'other', amount: 700_000, note: 'Gaji Dimas' };
+
+  async function answerWith(label, movementIds) {
+    const suspectedWages = movementIds.map((id) => ({ ...wage, id }));
+    const { server } = await renderProfit(buildProfitReport({ suspectedWages }));
+    server.stubRoute('PUT /cash-movements/:id/expense-category', wage);
+    await pressButton('Check');
+    await pressButton(label);
+    await screen.findByText('Expense saved');
+    return server.getRequests('PUT /cash-movements/:id/expense-category');
+  }
+
+  test('are marked as wages with one tap', async () => {
+    expect(await answerWith('Mark all 2 as wages', ['first', 'second'])).toMatchObject([
+      { path: '/cash-movements/first/expense-category', body: { category: 'wages' } },
+      { path: '/cash-movements/second/expense-category', body: { category: 'wages' } },
+    ]);
+  });
+
+  test('can stay expenses', async () => {
+    expect(await answerWith('Not wages', ['first'])).toMatchObject([
+      { body: { category: 'other' } },
+    ]);
+  });
+});
+
 test('offers a retry when the report fails', async () => {
   await renderProfit(createErrorResponse(422, 'report_range_too_long', 'Choose fewer days.'));
 

@@ -15,6 +15,7 @@ import { hasAmounts, listBranchRows, listLineRows } from '../../../../domain/rep
 import { LineDetailSheet } from './LineDetailSheet';
 import { ProfitCard } from './ProfitCard';
 import { SharePdfButton } from './SharePdfButton';
+import { SuspectedWages } from './SuspectedWages';
 
 function MissingCostNotice({ productCosts }) {
   const { t } = useTranslation('profit');
@@ -50,6 +51,7 @@ export function ProfitCards({ report, range, branchId, isOutdated }) {
 
   return (
     <>
+      {report.suspectedWages.length > 0 && <SuspectedWages expenses={report.suspectedWages} />}
       <TwoColumns
         left={
           hasAmounts(report) ? (

@@ -8,9 +8,11 @@ export const EXPENSE_CATEGORY_STYLES = {
   utilities: { icon: 'flash-outline', tone: 'warning' },
   supplies: { icon: 'basket-outline', tone: 'info' },
   marketing: { icon: 'megaphone-outline', tone: 'success' },
+  refund: { icon: 'return-down-back-outline', tone: 'danger' },
   other: { icon: 'receipt-outline', tone: 'warning' },
   wages: { icon: 'people-outline', tone: 'neutral' },
   stock_purchase: { icon: 'cube-outline', tone: 'neutral' },
+  voided_sale: { icon: 'ban-outline', tone: 'neutral' },
   not_an_expense: { icon: 'swap-horizontal-outline', tone: 'neutral' },
 };
 
