@@ -9,8 +9,11 @@ import { getKnownRestoreId } from './restores';
 
 export const POLL_INTERVAL_MS = 15_000;
 
-/** A half-open socket reports no error, so polling continues at a low rate while connected. */
-const LIVE_POLL_INTERVAL_MS = 60_000;
+/**
+ * Polling continues at a low rate while connected. The socket announces only urgent changes, not
+ * another branch's points, and reports no error when it is half-open.
+ */
+export const LIVE_POLL_INTERVAL_MS = 60_000;
 
 /** `isOnline` is the latest evidence about the server, from a sync run or from `connectivity`. */
 export function createSyncStore() {

@@ -3,7 +3,7 @@ import { buildCustomer, createErrorResponse, HttpResponse } from '../test/builde
 import { holdRoute } from '../test/holdRoute';
 import { getEntries, recordSale, startCashierDevice, startOfflineDevice } from '../test/sales';
 import { calculateBackoffMs, MAX_BACKOFF_MS } from './backoff';
-import { POLL_INTERVAL_MS } from './syncEngine';
+import { LIVE_POLL_INTERVAL_MS, POLL_INTERVAL_MS } from './syncEngine';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const UNAVAILABLE = createErrorResponse(503, 'unavailable', 'Try again.');
@@ -189,6 +189,16 @@ describe('live connection', () => {
     const pullCount = countPulls(device);
 
     await jest.advanceTimersByTimeAsync(2 * POLL_INTERVAL_MS);
+
+    expect(countPulls(device)).toBe(pullCount + 2);
+  });
+
+  test('polls while connected, for the changes that are not announced', async () => {
+    const device = await startCashierDevice();
+    await connectSocket(device);
+    const pullCount = countPulls(device);
+
+    await jest.advanceTimersByTimeAsync(2 * LIVE_POLL_INTERVAL_MS);
 
     expect(countPulls(device)).toBe(pullCount + 2);
   });

@@ -68,7 +68,7 @@ def erase_next_batch(session_factory: sessionmaker[Session]) -> bool:
         )
         if deletion is None:
             return False
-        lock_business(session, deletion.business_id, notify=False)
+        lock_business(session, deletion.business_id, notify_everybody=False)
         detach_pictures(session, deletion.business_id)
         for table in list_tenant_tables():
             if delete_batch(session, table, deletion.business_id) >= BATCH_ROW_COUNT:

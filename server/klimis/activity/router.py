@@ -40,5 +40,5 @@ def list_activity(
 @router.post("/dismissals", status_code=status.HTTP_204_NO_CONTENT)
 def dismiss_flags(body: FlagDismissal, database: Database) -> None:
     """Take events off the list that needs a look. They stay in the log, unchanged."""
-    with database.begin_write(ADMIN_ONLY, notify=False) as context:
+    with database.begin_write(ADMIN_ONLY, notify_everybody=False) as context:
         service.dismiss_flags(context, values=body)

@@ -29,7 +29,7 @@ router = APIRouter(prefix="/attendance", tags=["attendance"])
     responses={HTTPStatus.OK: {"model": AttendanceRead, "description": "A clock-out or a retry"}},
 )
 def clock_attendance(body: ClockRequest, database: Database, response: Response) -> AttendanceRead:
-    with database.begin_write(ANY_ROLE) as context:
+    with database.begin_write(ANY_ROLE, notify_everybody=False) as context:
         record, is_created = service.store_clock_entry(context, values=body)
         response.status_code = get_creation_status(is_created)
         return AttendanceRead.model_validate(record)
@@ -41,7 +41,7 @@ def clock_attendance(body: ClockRequest, database: Database, response: Response)
 def add_missed_day(
     body: AttendanceCreate, database: Database, response: Response
 ) -> AttendanceRead:
-    with database.begin_write(ADMIN_ONLY) as context:
+    with database.begin_write(ADMIN_ONLY, notify_everybody=False) as context:
         record, is_created = corrections.add_missed_day(context, values=body)
         response.status_code = get_creation_status(is_created)
         return AttendanceRead.model_validate(record)
@@ -86,6 +86,6 @@ def list_clocked_in_barbers(branch: UUID, database: Database) -> ClockedInBarber
 def correct_attendance(
     attendance_id: UUID, body: AttendanceCorrectionCreate, database: Database
 ) -> AttendanceRead:
-    with database.begin_write(ADMIN_ONLY) as context:
+    with database.begin_write(ADMIN_ONLY, notify_everybody=False) as context:
         record = corrections.correct_attendance(context, attendance_id=attendance_id, values=body)
         return AttendanceRead.model_validate(record)

@@ -76,7 +76,7 @@ def list_booking_conflicts(
     responses=build_duplicate_response_spec(BookingRead),
 )
 def create_booking(body: BookingCreate, response: Response, database: Database) -> BookingRead:
-    with database.begin_write(ADMIN_OR_CASHIER, notify=False) as context:
+    with database.begin_write(ADMIN_OR_CASHIER, notify_everybody=False) as context:
         booking, is_created = service.create_booking(context, values=body)
         response.status_code = get_creation_status(is_created)
         return BookingRead.model_validate(booking)
@@ -88,7 +88,7 @@ def create_booking(body: BookingCreate, response: Response, database: Database) 
     responses=build_duplicate_response_spec(QueueTicketRead),
 )
 def record_arrival(body: ArrivalCreate, response: Response, database: Database) -> QueueTicketRead:
-    with database.begin_write(ADMIN_OR_CASHIER, notify=False) as context:
+    with database.begin_write(ADMIN_OR_CASHIER, notify_everybody=False) as context:
         ticket, is_created = arrivals.record_arrival(context, values=body)
         response.status_code = get_creation_status(is_created)
         return QueueTicketRead.model_validate(ticket)
@@ -103,7 +103,7 @@ def get_booking(booking_id: UUID, database: Database) -> BookingRead:
 
 @router.patch("/bookings/{booking_id}")
 def update_booking(booking_id: UUID, body: BookingUpdate, database: Database) -> BookingRead:
-    with database.begin_write(ADMIN_OR_CASHIER, notify=False) as context:
+    with database.begin_write(ADMIN_OR_CASHIER, notify_everybody=False) as context:
         booking = service.update_booking(context, booking_id=booking_id, values=body)
         return BookingRead.model_validate(booking)
 

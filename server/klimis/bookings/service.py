@@ -12,7 +12,6 @@ from klimis.bookings.schemas import BookingCreate, BookingUpdate
 from klimis.branches.lookup import get_active_branch
 from klimis.customers.lookup import follow_merges
 from klimis.customers.models import Customer
-from klimis.database.changes import notify_branch
 from klimis.database.context import RequestContext
 from klimis.errors import BranchForbiddenError
 from klimis.queue.models import QueueTicket
@@ -49,7 +48,6 @@ def create_booking(context: RequestContext, *, values: BookingCreate) -> tuple[B
         context.session.flush()
     except IntegrityError as error:  # `values.id` is a booking of a branch that the caller lacks.
         raise BranchForbiddenError from error
-    notify_branch(context, branch_id=branch.id)
     return booking, True
 
 
@@ -93,5 +91,4 @@ def update_booking(context: RequestContext, *, booking_id: UUID, values: Booking
     elif new_status:
         booking.status = new_status
     context.session.flush()
-    notify_branch(context, branch_id=booking.branch_id)
     return booking

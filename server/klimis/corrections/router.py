@@ -28,7 +28,7 @@ def correct_transaction(
     transaction_id: UUID, body: SaleCorrectionCreate, response: Response, database: Database
 ) -> TransactionRead:
     """Change a sale's barbers, payment or customer. Its number, date, shift and total stay."""
-    with database.begin_write(ADMIN_ONLY) as context:
+    with database.begin_write(ADMIN_ONLY, notify_everybody=False) as context:
         sale, is_created = sale_corrections.correct_sale(
             context, transaction_id=transaction_id, values=body
         )
@@ -44,7 +44,7 @@ def correct_transaction(
 def create_refund(
     transaction_id: UUID, body: RefundCreate, response: Response, database: Database
 ) -> RefundRead:
-    with database.begin_write(ADMIN_ONLY) as context:
+    with database.begin_write(ADMIN_ONLY, notify_everybody=False) as context:
         refund, is_created = refunds.refund_items(
             context, transaction_id=transaction_id, values=body
         )
@@ -56,21 +56,21 @@ def create_refund(
 def void_transaction(
     transaction_id: UUID, body: TransactionVoid, database: Database
 ) -> TransactionRead:
-    with database.begin_write(ADMIN_ONLY) as context:
+    with database.begin_write(ADMIN_ONLY, notify_everybody=False) as context:
         sale = sale_voids.void_sale(context, transaction_id=transaction_id, values=body)
         return TransactionRead.model_validate(sale)
 
 
 @router.post("/refunds/{refund_id}/void")
 def void_refund(refund_id: UUID, body: RecordVoid, database: Database) -> RefundRead:
-    with database.begin_write(ADMIN_ONLY) as context:
+    with database.begin_write(ADMIN_ONLY, notify_everybody=False) as context:
         refund = refunds.void_refund(context, refund_id=refund_id, reason=body.reason)
         return RefundRead.model_validate(refund)
 
 
 @router.post("/cash-movements/{movement_id}/void")
 def void_cash_movement(movement_id: UUID, body: RecordVoid, database: Database) -> CashMovementRead:
-    with database.begin_write(ADMIN_ONLY) as context:
+    with database.begin_write(ADMIN_ONLY, notify_everybody=False) as context:
         movement = movement_voids.void_cash_movement(
             context, movement_id=movement_id, reason=body.reason
         )

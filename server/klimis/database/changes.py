@@ -1,27 +1,41 @@
 """The write lock, and the notifications that tell every server process about a committed write."""
 
 from dataclasses import dataclass
+from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import func, select, text
+from sqlalchemy import text
 from sqlalchemy.orm import Session
 
-from klimis.database.context import RequestContext
-
 CHANGE_CHANNEL = "klimis_changes"
+
+
+class Audience(StrEnum):
+    """Whose devices need a change now. Every audience includes the Admins."""
+
+    EVERYBODY = ""
+    ADMINS = "admins"
+    # All staff and counters of a branch.
+    BRANCH = "branch"
+    # The cashiers and counters of a branch.
+    SELLERS = "sellers"
+    # One person.
+    STAFF = "staff"
 
 
 @dataclass(frozen=True)
 class Change:
     business_id: UUID
-    # None if the change concerns every branch.
-    branch_id: UUID | None = None
+    audience: Audience = Audience.EVERYBODY
+    # The id of the audience's branch or person.
+    target_id: UUID | None = None
 
 
 def parse_change(payload: str) -> Change:
-    """Parse `business_id`, which `lock_business` sends, or `business_id:branch_id`."""
-    business_id, _, branch_id = payload.partition(":")
-    return Change(UUID(business_id), UUID(branch_id) if branch_id else None)
+    """Parse `business_id[:audience[:target_id]]`."""
+    business_id, _, rest = payload.partition(":")
+    audience, _, target_id = rest.partition(":")
+    return Change(UUID(business_id), Audience(audience), UUID(target_id) if target_id else None)
 
 
 LOCK_STATEMENT = text("""
@@ -29,25 +43,26 @@ LOCK_STATEMENT = text("""
     RETURNING
         restore_id,
         set_config('klimis.sync_version', version::text, true),
-        CASE WHEN :notify THEN pg_notify(:channel, business_id::text) END
+        set_config('klimis.notifies_by_row', (NOT :notify_everybody)::text, true),
+        CASE WHEN :notify_everybody THEN pg_notify(:channel, business_id::text) END
 """)
 
 
-def lock_business(session: Session, business_id: UUID, *, notify: bool = True) -> UUID | None:
+def lock_business(
+    session: Session, business_id: UUID, *, notify_everybody: bool = True
+) -> UUID | None:
     """Serialize this transaction with the business's other writes, and take the next version.
 
-    Versions therefore commit in order, which makes the sync cursor exact. The notification is
-    delivered on commit to the business's WebSockets in every server process. A write
-    that concerns only one branch passes `notify=False` and calls `notify_branch` instead.
+    Versions therefore commit in order, which makes the sync cursor exact. On commit, every server
+    process notifies the business's WebSockets. Without `notify_everybody`, the `notify_*` triggers
+    choose an `Audience` for each changed row instead.
 
     Return the id of the business's latest restore from a backup.
     """
-    parameters = {"business_id": business_id, "channel": CHANGE_CHANNEL, "notify": notify}
+    parameters = {
+        "business_id": business_id,
+        "channel": CHANGE_CHANNEL,
+        "notify_everybody": notify_everybody,
+    }
     restore_id: UUID | None = session.execute(LOCK_STATEMENT, parameters).one().restore_id
     return restore_id
-
-
-def notify_branch(context: RequestContext, *, branch_id: UUID) -> None:
-    """On commit, notify only the WebSockets of the staff who have `branch_id`."""
-    payload = f"{context.business_id}:{branch_id}"
-    context.session.execute(select(func.pg_notify(CHANGE_CHANNEL, payload)))

@@ -23,7 +23,7 @@ def create_review(
     body: ReviewCreate, response: Response, database: Database, language: RequestLanguage
 ) -> ReviewRead:
     """Upload a rejected entry. A former cashier may too, since a change of role is one cause."""
-    with database.begin_write(ANY_ROLE) as context:
+    with database.begin_write(ANY_ROLE, notify_everybody=False) as context:
         review, is_created = review_upload.create_review(context, values=body)
         response.status_code = get_creation_status(is_created)
         return serialize_review(review, language)
@@ -54,7 +54,7 @@ def record_review(
     reject_duplicate: Annotated[bool, Query(alias="rejectDuplicate")] = False,
 ) -> ReviewRead:
     """With `rejectDuplicate`, a sale whose ticket is already paid is rejected and stays pending."""
-    with database.begin_write(ADMIN_ONLY) as context:
+    with database.begin_write(ADMIN_ONLY, notify_everybody=False) as context:
         review = review_service.record_review(
             context, review_id=review_id, reject_duplicate=reject_duplicate
         )
@@ -65,6 +65,6 @@ def record_review(
 def discard_review(
     review_id: UUID, body: ReviewDiscard, database: Database, language: RequestLanguage
 ) -> ReviewRead:
-    with database.begin_write(ADMIN_ONLY) as context:
+    with database.begin_write(ADMIN_ONLY, notify_everybody=False) as context:
         review = review_service.discard_review(context, review_id=review_id, reason=body.reason)
         return serialize_review(review, language)

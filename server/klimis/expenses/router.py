@@ -33,7 +33,7 @@ router = APIRouter(tags=["expenses"])
     responses=build_duplicate_response_spec(ExpenseRead),
 )
 def create_expense(body: ExpenseCreate, response: Response, database: Database) -> ExpenseRead:
-    with database.begin_write(ADMIN_ONLY) as context:
+    with database.begin_write(ADMIN_ONLY, notify_everybody=False) as context:
         expense, is_created = service.create_expense(context, values=body)
         response.status_code = get_creation_status(is_created)
         return ExpenseRead.model_validate(expense)
@@ -43,7 +43,7 @@ def create_expense(body: ExpenseCreate, response: Response, database: Database) 
 def update_expense(
     expense_id: UUID, body: ExpenseUpdate, database: Database, from_date: FromDate = None
 ) -> ExpenseRead:
-    with database.begin_write(ADMIN_ONLY) as context:
+    with database.begin_write(ADMIN_ONLY, notify_everybody=False) as context:
         expense = service.update_expense(
             context, expense_id=expense_id, from_date=from_date or date.min, values=body
         )
@@ -52,7 +52,7 @@ def update_expense(
 
 @router.delete("/expenses/{expense_id}", status_code=HTTPStatus.NO_CONTENT)
 def delete_expense(expense_id: UUID, database: Database, from_date: FromDate = None) -> None:
-    with database.begin_write(ADMIN_ONLY) as context:
+    with database.begin_write(ADMIN_ONLY, notify_everybody=False) as context:
         service.delete_expense(context, expense_id=expense_id, from_date=from_date or date.min)
 
 
@@ -60,7 +60,7 @@ def delete_expense(expense_id: UUID, database: Database, from_date: FromDate = N
 def recategorize_drawer_expense(
     movement_id: UUID, body: DrawerExpenseUpdate, database: Database
 ) -> ExpenseRead:
-    with database.begin_write(ADMIN_ONLY) as context:
+    with database.begin_write(ADMIN_ONLY, notify_everybody=False) as context:
         return drawer.recategorize_drawer_expense(context, movement_id=movement_id, values=body)
 
 
@@ -72,5 +72,5 @@ def get_fee_rates(database: Database) -> FeeRates:
 
 @router.put("/fee-rates")
 def set_fee_rates(body: FeeRatesSet, database: Database) -> FeeRates:
-    with database.begin_write(ADMIN_ONLY) as context:
+    with database.begin_write(ADMIN_ONLY, notify_everybody=False) as context:
         return fees.set_fee_rates(context, values=body)

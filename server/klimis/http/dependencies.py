@@ -64,12 +64,14 @@ class CallerDatabase:
 
     @contextmanager
     def begin_write(
-        self, allowed_roles: Collection[Role], *, notify: bool = True
+        self, allowed_roles: Collection[Role], *, notify_everybody: bool = True
     ) -> Iterator[RequestContext]:
         """Open a transaction that holds the business's write lock, and commit it on exit."""
         with self.session_factory.begin() as session:
             context = self._enter_context(session, allowed_roles)
-            restore_id = lock_business(session, context.business_id, notify=notify)
+            restore_id = lock_business(
+                session, context.business_id, notify_everybody=notify_everybody
+            )
             if self.known_restore_id not in (None, str(restore_id or "none")):
                 raise DatabaseRestoredError
             yield context

@@ -6,8 +6,9 @@ from contextlib import contextmanager
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from klimis.database.changes import Change
+from klimis.database.changes import Audience, Change
 from klimis.database.context import Caller
+from klimis.roles import Role
 
 
 @dataclass(eq=False)
@@ -18,9 +19,20 @@ class Subscription:
     has_change: asyncio.Event = field(default_factory=asyncio.Event)
 
     def is_affected_by(self, change: Change) -> bool:
-        if change.branch_id is None or self.caller.is_admin:
+        caller = self.caller
+        if caller.is_admin:
             return True
-        return change.branch_id in self.caller.branch_ids
+        match change.audience:
+            case Audience.EVERYBODY:
+                return True
+            case Audience.ADMINS:
+                return False
+            case Audience.BRANCH:
+                return change.target_id in caller.branch_ids
+            case Audience.SELLERS:
+                return caller.role is Role.CASHIER and change.target_id in caller.branch_ids
+            case Audience.STAFF:
+                return change.target_id == caller.staff_id
 
     async def wait_for_change(self, timeout_seconds: float) -> bool:
         """Return whether a change arrived since the previous call or within `timeout_seconds`."""

@@ -126,7 +126,7 @@ def store_booking(
         # The branch's limit stays locked, so no other visitor books between count and commit.
         require_booking_capacity(session, branch, submission.phone)
         context = enter_visitor_context(session, slug, submission.token)
-        lock_business(session, context.business_id, notify=False)
+        lock_business(session, context.business_id, notify_everybody=False)
         if find_own_booking(context, submission.token):
             raise SlotUnavailableError
         values = BookingCreate(branch_id=branch.id, **submission.model_dump(exclude={"nonce"}))
@@ -154,7 +154,7 @@ def cancel_own_booking(context: VisitorContext, token: UUID) -> None:
     booking = get_own_booking(context, token)
     if not can_cancel(booking):
         return
-    lock_business(context.session, context.business_id, notify=False)
+    lock_business(context.session, context.business_id, notify_everybody=False)
     # The shop may have changed it while this request waited for the lock.
     context.session.refresh(booking)
     if can_cancel(booking):

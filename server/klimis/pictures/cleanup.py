@@ -44,6 +44,6 @@ def delete_unused_pictures(session_factory: sessionmaker[Session]) -> bool:
         business_id = session.scalar(select(Picture.business_id).where(is_unused).limit(1))
         if business_id is None:
             return False
-        lock_business(session, business_id, notify=False)
+        lock_business(session, business_id, notify_everybody=False)
         session.execute(delete(Picture).filter_by(business_id=business_id).where(is_unused))
         return True

@@ -60,7 +60,7 @@ def upload_picture(
             return PictureRead.model_validate(stored_picture)
 
     values = encode_picture(upload.file.file, kind=upload.kind)
-    with database.begin_write(ADMIN_ONLY, notify=False) as context:
+    with database.begin_write(ADMIN_ONLY, notify_everybody=False) as context:
         picture, is_created = service.create_picture(
             context, picture_id=picture_id, kind=upload.kind, values=values
         )

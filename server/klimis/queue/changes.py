@@ -3,7 +3,6 @@
 from enum import StrEnum, auto
 from uuid import UUID
 
-from klimis.database.changes import notify_branch
 from klimis.database.context import RequestContext
 from klimis.queue.errors import ChangeOvertakenError
 from klimis.queue.models import QueueTicket, TicketStatus
@@ -75,5 +74,4 @@ def apply_change(
         apply_step(context, ticket, change)
     ticket.change_ids = [*ticket.change_ids, change.id]
     context.session.flush()
-    notify_branch(context, branch_id=ticket.branch_id)
     return ticket

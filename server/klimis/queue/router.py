@@ -35,7 +35,7 @@ def create_queue_ticket(
     body: QueueTicketCreate, database: Database, language: RequestLanguage, response: Response
 ) -> QueueTicketRead:
     body.name = body.name or translate_message(language, "ticket_default_name")
-    with database.begin_write(ADMIN_OR_CASHIER, notify=False) as context:
+    with database.begin_write(ADMIN_OR_CASHIER, notify_everybody=False) as context:
         ticket, is_created = service.create_ticket(context, values=body)
         response.status_code = get_creation_status(is_created)
         return QueueTicketRead.model_validate(ticket)
@@ -45,7 +45,7 @@ def create_queue_ticket(
 def update_queue_ticket(
     ticket_id: UUID, body: QueueTicketUpdate, database: Database
 ) -> QueueTicketRead:
-    with database.begin_write(ADMIN_OR_CASHIER, notify=False) as context:
+    with database.begin_write(ADMIN_OR_CASHIER, notify_everybody=False) as context:
         ticket = service.update_ticket(context, ticket_id=ticket_id, values=body)
         return QueueTicketRead.model_validate(ticket)
 
@@ -55,7 +55,7 @@ def change_queue_ticket(
     ticket_id: UUID, body: QueueTicketChange, database: Database
 ) -> QueueTicketRead:
     """Apply an outbox entry once. 409 means that another device has overtaken it."""
-    with database.begin_write(ADMIN_OR_CASHIER, notify=False) as context:
+    with database.begin_write(ADMIN_OR_CASHIER, notify_everybody=False) as context:
         ticket = changes.apply_change(context, ticket_id=ticket_id, change=body)
         return QueueTicketRead.model_validate(ticket)
 
@@ -71,5 +71,5 @@ def list_haircut_notes(database: Database) -> HaircutNoteList:
 def update_haircut_note(
     ticket_id: UUID, body: HaircutNoteUpdate, database: Database
 ) -> HaircutNoteRead:
-    with database.begin_write(ANY_ROLE) as context:
+    with database.begin_write(ANY_ROLE, notify_everybody=False) as context:
         return haircut_notes.update_own_note(context, ticket_id=ticket_id, notes=body.notes)

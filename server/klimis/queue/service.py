@@ -10,7 +10,6 @@ from klimis.catalog.models import Service
 from klimis.clock import get_business_date, get_current_time, resolve_device_time
 from klimis.customers.lookup import follow_merges, resolve_customer
 from klimis.customers.models import Customer
-from klimis.database.changes import notify_branch
 from klimis.database.context import RequestContext
 from klimis.errors import BranchForbiddenError
 from klimis.pagination import Page, PageRequest, fetch_page
@@ -139,7 +138,6 @@ def create_ticket(
         context.session.flush()
     except IntegrityError as error:  # `values.id` is a ticket of a branch that the caller lacks.
         raise BranchForbiddenError from error
-    notify_branch(context, branch_id=branch.id)
     return ticket, True
 
 
@@ -168,5 +166,4 @@ def update_ticket(
         apply_transition(ticket, values.status)
         ticket.finish_reason = values.reason
     context.session.flush()
-    notify_branch(context, branch_id=ticket.branch_id)
     return ticket

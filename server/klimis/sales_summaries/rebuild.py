@@ -20,7 +20,7 @@ def rebuild_summaries(session_factory: sessionmaker[Session], *, business_id: UU
         business_dates = list_business_dates(session, business_id=business_id)
     for business_date in business_dates:
         with session_factory.begin() as session:
-            lock_business(session, business_id, notify=False)
+            lock_business(session, business_id, notify_everybody=False)
             rebuild_date(session, business_id=business_id, business_date=business_date)
     return len(business_dates)
 

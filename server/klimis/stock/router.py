@@ -33,7 +33,7 @@ def list_stock_movements(
 def create_stock_movement(
     body: StockMovementCreate, response: Response, database: Database
 ) -> StockMovementRead:
-    with database.begin_write(ADMIN_ONLY) as context:
+    with database.begin_write(ADMIN_ONLY, notify_everybody=False) as context:
         movement, is_created = service.record_movement(context, values=body)
         response.status_code = get_creation_status(is_created)
         return StockMovementRead.model_validate(movement)

@@ -180,3 +180,11 @@ def test_revoking_a_counter_closes_its_socket(shop, connect_device):
     shop.admin.delete(f"/devices/{counter.device['id']}")
 
     assert receive_close_code(websocket) == router.UNAUTHENTICATED_CLOSE_CODE
+
+
+def test_counter_is_notified_of_a_sale_in_its_branch(shop, create_sale, connect_device):
+    websocket = connect_device(shop.add_counter())
+
+    create_sale()
+
+    assert receive_message(websocket) == CHANGED_MESSAGE

@@ -28,7 +28,7 @@ router = APIRouter(prefix="/shifts/{shift_id}/cash-movements", tags=["shifts"])
 def create_cash_movement(
     shift_id: UUID, body: CashMovementCreate, response: Response, database: Database
 ) -> CashMovementRead:
-    with database.begin_write(ADMIN_OR_CASHIER) as context:
+    with database.begin_write(ADMIN_OR_CASHIER, notify_everybody=False) as context:
         movement, is_created = store_entry_once(
             context,
             EntryType.CASH_MOVEMENT,

@@ -24,7 +24,7 @@ router = APIRouter(prefix="/shifts/close", tags=["shifts"])
 
 @router.post("")
 def close_shift(body: ShiftClose, database: Database) -> ShiftDetailRead:
-    with database.begin_write(ADMIN_OR_CASHIER) as context:
+    with database.begin_write(ADMIN_OR_CASHIER, notify_everybody=False) as context:
         shift = service.close_shift(context, values=body)
         resolve_close_reviews(context, shift)
         return build_shift_detail(context, shift)

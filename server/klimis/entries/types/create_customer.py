@@ -28,7 +28,7 @@ router = APIRouter(prefix="/customers", tags=["customers"])
     "", status_code=HTTPStatus.CREATED, responses=build_duplicate_response_spec(CustomerRead)
 )
 def create_customer(body: CustomerCreate, response: Response, database: Database) -> CustomerRead:
-    with database.begin_write(ADMIN_OR_CASHIER) as context:
+    with database.begin_write(ADMIN_OR_CASHIER, notify_everybody=False) as context:
         customer, is_created = store_entry_once(
             context,
             EntryType.CREATE_CUSTOMER,

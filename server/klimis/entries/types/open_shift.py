@@ -32,7 +32,7 @@ router = APIRouter(prefix="/shifts/open", tags=["shifts"])
     "", status_code=HTTPStatus.CREATED, responses=build_duplicate_response_spec(ShiftDetailRead)
 )
 def open_shift(body: ShiftOpen, response: Response, database: Database) -> ShiftDetailRead:
-    with database.begin_write(ADMIN_OR_CASHIER) as context:
+    with database.begin_write(ADMIN_OR_CASHIER, notify_everybody=False) as context:
         shift, is_created = store_entry_once(
             context,
             EntryType.OPEN_SHIFT,

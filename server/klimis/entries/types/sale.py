@@ -32,7 +32,7 @@ router = APIRouter(prefix="/transactions", tags=["transactions"])
 def create_transaction(
     body: TransactionCreate, response: Response, database: Database
 ) -> TransactionRead:
-    with database.begin_write(ADMIN_OR_CASHIER) as context:
+    with database.begin_write(ADMIN_OR_CASHIER, notify_everybody=False) as context:
         sale, is_created = store_entry_once(
             context,
             EntryType.SALE,
