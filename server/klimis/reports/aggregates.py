@@ -29,4 +29,6 @@ def select_sums(
 
 
 def fetch_rows(context: RequestContext, query: ReportQuery) -> list[ReportRow]:
-    return [row._asdict() for row in context.session.execute(query)]
+    result = context.session.execute(query)
+    column_names = list(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]

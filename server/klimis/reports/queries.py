@@ -17,25 +17,25 @@ from klimis.staff.models import Staff
 
 TOP_SERVICE_COUNT = 20
 BARBER_AMOUNT_NAMES = ("qty", "sales_total", "commission_total", "tip_total")
+TOTAL_AMOUNT_NAMES = (
+    "sales_total",
+    "transaction_count",
+    "cash_total",
+    "qris_total",
+    "transfer_total",
+    "discount_total",
+    "tip_total",
+    "void_total",
+    "refund_count",
+    "refund_total",
+)
 
 
 @lru_cache
 def select_totals(scope: ReportScope) -> ReportQuery:
     commission_total = select_sums(scope, DailyBarberSales, "commission_total")
-    return select_sums(
-        scope,
-        HourlySales,
-        "sales_total",
-        "transaction_count",
-        "cash_total",
-        "qris_total",
-        "transfer_total",
-        "discount_total",
-        "tip_total",
-        "void_total",
-        "refund_count",
-        "refund_total",
-    ).add_columns(commission_total.label("commission_total"))
+    sums = select_sums(scope, HourlySales, *TOTAL_AMOUNT_NAMES)
+    return sums.add_columns(commission_total.label("commission_total"))
 
 
 @lru_cache
@@ -93,12 +93,10 @@ def select_cashiers(scope: ReportScope) -> ReportQuery:
     sums = select_sums(
         scope,
         HourlySales,
-        "sales_total",
-        "transaction_count",
+        *TOTAL_AMOUNT_NAMES,
         "manual_discount_count",
         "manual_discount_total",
         "void_count",
-        "void_total",
         group_by=["cashier_id"],
     ).subquery()
     return (
