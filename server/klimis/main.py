@@ -56,6 +56,9 @@ from klimis.transactions.router import router as transactions_router
 from klimis.vouchers.router import router as vouchers_router
 
 ROUTERS = (
+    # FastAPI tries the routes in order, so the most frequent ones come first.
+    sync_router,
+    entries_router,
     accounts_router,
     activity_router,
     administration_router,
@@ -67,7 +70,6 @@ ROUTERS = (
     corrections_router,
     customers_router,
     devices_router,
-    entries_router,
     expenses_router,
     exports_router,
     health_router,
@@ -82,7 +84,6 @@ ROUTERS = (
     shift_details_router,
     staff_router,
     stock_router,
-    sync_router,
     transactions_router,
     vouchers_router,
 )
@@ -112,6 +113,8 @@ def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -
         dependencies=[Depends(admit_request, scope="function")],
         generate_unique_id_function=lambda route: route.name,
         responses={"default": {"model": ErrorRead, "description": "Error"}},
+        # FastAPI's own logs quote request values and exception messages, and slow every request.
+        telemetry={"logs": False},
     )
     app.state.settings = settings
     app.state.mailer = mailer or SmtpMailer(settings)

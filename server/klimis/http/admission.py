@@ -6,12 +6,11 @@ from contextlib import AbstractAsyncContextManager, AsyncExitStack
 from uuid import UUID
 
 from fastapi.requests import HTTPConnection
-from fastapi.security.utils import get_authorization_scheme_param
 
 from klimis.errors import UnauthenticatedError
 from klimis.http.client import parse_client
 from klimis.http.slots import Slots, TooManyRequestsError
-from klimis.http.tokens import decode_tenant_key
+from klimis.http.tokens import get_request_claims, parse_tenant_key
 
 # Below the app's 15 s request timeout, so that the app receives the 429.
 SLOT_TIMEOUT_SECONDS = 10
@@ -39,8 +38,7 @@ def get_client_address(connection: HTTPConnection) -> str:
 
 
 def get_tenant_key(connection: HTTPConnection) -> UUID:
-    _, access_token = get_authorization_scheme_param(connection.headers.get("authorization"))
-    return decode_tenant_key(access_token, connection.app.state.settings)
+    return parse_tenant_key(get_request_claims(connection))
 
 
 def list_slots(connection: HTTPConnection) -> list[AbstractAsyncContextManager[None]]:

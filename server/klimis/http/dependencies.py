@@ -28,7 +28,7 @@ from klimis.errors import (
     UnauthenticatedError,
 )
 from klimis.http.counter_access import AdminUpload, CounterRequest, get_counter_access
-from klimis.http.tokens import DeviceToken, PersonalToken, decode_access_token
+from klimis.http.tokens import DeviceToken, PersonalToken, get_request_claims, parse_token
 from klimis.localization import Language, parse_language
 from klimis.roles import Role
 from klimis.settings import Settings
@@ -121,15 +121,14 @@ BearerCredentials = Annotated[
 async def get_caller_database(
     request: Request,
     credentials: BearerCredentials,
-    settings: AppSettings,
-    session_factory: UnrestrictedSessionFactory,
     x_restore_id: Annotated[str | None, Header(include_in_schema=False)] = None,
     x_operator_id: Annotated[UUID | None, Header(include_in_schema=False)] = None,
     x_device_id: Annotated[UUID | None, Header(include_in_schema=False)] = None,
 ) -> CallerDatabase:
     if credentials is None:
         raise UnauthenticatedError
-    token = decode_access_token(credentials.credentials, settings)
+    token = parse_token(get_request_claims(request))
+    session_factory = await get_session_factory(request)
     sender: DeviceToken | AdminUpload
     if isinstance(token, DeviceToken):
         sender = token

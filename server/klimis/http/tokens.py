@@ -2,10 +2,12 @@
 
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Any
+from typing import Any, cast
 from uuid import UUID
 
 import jwt
+from fastapi.requests import HTTPConnection
+from fastapi.security.utils import get_authorization_scheme_param
 
 from klimis.errors import UnauthenticatedError
 from klimis.settings import Settings
@@ -13,6 +15,8 @@ from klimis.settings import Settings
 TOKEN_ALGORITHM = "HS256"
 # The required claims of a personal token, and those of a device token.
 CLAIM_SETS = ({"sid", "exp"}, {"did", "bid"})
+
+Claims = dict[str, Any]
 
 
 @dataclass(frozen=True)
@@ -39,7 +43,7 @@ def encode_device_token(settings: Settings, *, business_id: UUID, device_id: UUI
     return jwt.encode(claims, settings.jwt_secret.get_secret_value(), TOKEN_ALGORITHM)
 
 
-def decode_claims(access_token: str, settings: Settings) -> dict[str, Any]:
+def decode_claims(access_token: str, settings: Settings) -> Claims:
     try:
         claims = jwt.decode(
             access_token, settings.jwt_secret.get_secret_value(), algorithms=[TOKEN_ALGORITHM]
@@ -51,17 +55,23 @@ def decode_claims(access_token: str, settings: Settings) -> dict[str, Any]:
     return claims
 
 
-def decode_access_token(access_token: str, settings: Settings) -> PersonalToken | DeviceToken:
-    claims = decode_claims(access_token, settings)
+def get_request_claims(connection: HTTPConnection) -> Claims:
+    """Return the claims of the Authorization header's token, which is decoded once per request."""
+    if not hasattr(connection.state, "claims"):
+        _, access_token = get_authorization_scheme_param(connection.headers.get("authorization"))
+        connection.state.claims = decode_claims(access_token, connection.app.state.settings)
+    return cast(Claims, connection.state.claims)
+
+
+def parse_token(claims: Claims) -> PersonalToken | DeviceToken:
     if "did" in claims:
         return DeviceToken(business_id=UUID(claims["bid"]), device_id=UUID(claims["did"]))
     return PersonalToken(auth_session_id=UUID(claims["sid"]))
 
 
-def decode_tenant_key(access_token: str, settings: Settings) -> UUID:
+def parse_tenant_key(claims: Claims) -> UUID:
     """Return the key under which the token's requests are limited. It grants no access.
 
     That is its business, or its session if release 1.0 issued the token.
     """
-    claims = decode_claims(access_token, settings)
     return UUID(claims.get("bid") or claims["sid"])

@@ -17,7 +17,7 @@ from klimis.http.admission import get_client_address
 from klimis.http.counter_access import CounterAccess, CounterRequest
 from klimis.http.dependencies import AppSettings, CallerDatabase, UnrestrictedSessionFactory
 from klimis.http.slots import TooManyRequestsError
-from klimis.http.tokens import DeviceToken, decode_access_token, decode_tenant_key
+from klimis.http.tokens import DeviceToken, decode_claims, parse_tenant_key, parse_token
 from klimis.live.schemas import AuthenticationMessage
 from klimis.live.slots import SocketSlots, create_socket_slots
 from klimis.live.subscriptions import SubscriptionRegistry
@@ -84,12 +84,13 @@ async def serve_token_holder(
     websocket: WebSocket, settings: Settings, session_factory: sessionmaker[Session]
 ) -> None:
     access_token = await receive_access_token(websocket)
-    token = decode_access_token(access_token, settings)
+    claims = decode_claims(access_token, settings)
+    token = parse_token(claims)
     database = CallerDatabase(
         session_factory,
         CounterRequest(token, CounterAccess.DEVICE) if isinstance(token, DeviceToken) else token,
     )
-    tenant_key = decode_tenant_key(access_token, settings)
+    tenant_key = parse_tenant_key(claims)
     slots: SocketSlots = websocket.app.state.socket_slots
     async with (
         slots.token_sockets.acquire_slot(token),
