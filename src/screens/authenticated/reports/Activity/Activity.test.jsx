@@ -96,6 +96,13 @@ test.each([
   [{ field: 'role', oldValue: 'cashier', newValue: 'admin' }, 'Role: Cashier → Admin'],
   [{ field: 'branchIds', oldValue: [], newValue: [BRANCH.id] }, `Branches: None → ${BRANCH.name}`],
   [{ field: 'pinHash', isSecret: true }, 'PIN: Changed'],
+  [{ field: 'qrisPictureId', oldValue: null, newValue: 'new-id' }, 'QRIS picture: Added'],
+  [{ field: 'qrisPictureId', oldValue: 'old-id', newValue: 'new-id' }, 'QRIS picture: Replaced'],
+  [{ field: 'logoId', oldValue: 'old-id', newValue: null }, 'Logo: Deleted'],
+  [
+    { field: 'bankAccountNumber', oldValue: '0123456', newValue: '7654321' },
+    'Bank account number: 0123456 → 7654321',
+  ],
   [{ field: 'newerField', oldValue: false, newValue: true }, 'Other setting: No → Yes'],
 ])('shows the change %j', async (change, expected) => {
   await renderActivity([buildActivityEvent({ type: 'settings_change', changes: [change] })]);

@@ -16,6 +16,7 @@ const PERCENT_FIELD = /Pct$/;
 const ISO_DATE = /^\d{4}-\d\d-\d\d$/;
 const DATE_FIELD = /(date|From|To|Until)$/i;
 const INSTANT_FIELD = /(At|^clockIn|^clockOut)$/;
+const PICTURE_FIELD = /(logo|picture)Id$/i;
 const ENUM_KEY_PATHS = {
   kind: 'vouchers:form.kinds',
   method: 'common:methods',
@@ -75,8 +76,14 @@ export function useChangeTexts(event) {
       : formatObjectValue(field, value);
   }
 
+  function formatPictureChange(oldId, newId) {
+    if (newId === null) return t('values.deleted');
+    return oldId === null ? t('values.added') : t('values.replaced');
+  }
+
   function formatChange({ field, oldValue, newValue, isSecret }) {
     if (isSecret) return t('values.secret');
+    if (PICTURE_FIELD.test(field)) return formatPictureChange(oldValue, newValue);
     const values = oldValue === null ? [newValue] : [oldValue, newValue];
     return values.map((value) => formatValue(field, value) || t('values.none')).join(' → ');
   }
