@@ -51,8 +51,10 @@ def create_payslip(
 @router.post("/batch")
 def create_team_payslips(body: PayPeriod, database: Database) -> TeamDraftsRead:
     """Draft a payslip for each person who has earnings and no draft."""
+    with database.begin_read(ADMIN_ONLY) as context:
+        earner_ids = team_drafts.find_earner_ids(context, values=body)
     with database.begin_write(ADMIN_ONLY) as context:
-        return team_drafts.create_team_drafts(context, values=body)
+        return team_drafts.create_team_drafts(context, values=body, earner_ids=earner_ids)
 
 
 @router.get("/{payslip_id}")

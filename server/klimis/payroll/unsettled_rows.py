@@ -52,7 +52,9 @@ class UnsettledRows:
         )
 
 
-def filter_unpaid(model: EarningModel, staff_id: UUID) -> UnsettledRows:
+def filter_unpaid(
+    model: EarningModel, staff_id: UUID | InstrumentedAttribute[UUID]
+) -> UnsettledRows:
     condition = and_(model.barber_id == staff_id, ~model.voided)
     return UnsettledRows(EARNING_AMOUNTS[model], model.business_date, model.payslip_id, condition)
 
