@@ -4,9 +4,7 @@ A part is turned into the branches, dates and counters that could have produced 
 columns have indexes, and LIKE then checks only the rows that they return.
 """
 
-import string
 from datetime import date, timedelta
-from itertools import product
 
 from sqlalchemy import (
     BigInteger,
@@ -40,9 +38,12 @@ def list_history_dates(context: RequestContext) -> dict[str, date]:
     return {f"{day:%Y%m%d}": day for day in dates}
 
 
-def get_max_counter_width(context: RequestContext) -> int:
-    max_counter = context.session.scalar(select(func.max(ReceiptCounter.last_number))) or 0
-    return max(len(str(max_counter)), MIN_COUNTER_WIDTH)
+def get_max_counter(context: RequestContext) -> int:
+    return context.session.scalar(select(func.max(ReceiptCounter.last_number))) or 0
+
+
+def get_counter_width(counter: int) -> int:
+    return max(len(str(counter)), MIN_COUNTER_WIDTH)
 
 
 def match_date_prefix(context: RequestContext, prefix: str) -> ColumnElement[bool]:
@@ -62,7 +63,7 @@ def match_branch_code_suffix(context: RequestContext, suffix: str) -> ColumnElem
 
 def match_counter_prefix(context: RequestContext, prefix: str) -> ColumnElement[bool]:
     """Only a counter of the minimum width has leading zeros."""
-    max_width = MIN_COUNTER_WIDTH if prefix.startswith("0") else get_max_counter_width(context)
+    max_width = get_counter_width(0 if prefix.startswith("0") else get_max_counter(context))
     ranges = [
         (int(prefix.ljust(width, "0")), int(prefix.ljust(width, "9")))
         for width in range(max(len(prefix), MIN_COUNTER_WIDTH), max_width + 1)
@@ -70,15 +71,18 @@ def match_counter_prefix(context: RequestContext, prefix: str) -> ColumnElement[
     return or_(false(), *(Transaction.receipt_sequence.between(*bounds) for bounds in ranges))
 
 
-def list_counters_containing(digits: str, *, width: int) -> list[int]:
-    """Return the numbers that contain `digits` when padded with zeros to `width`."""
-    other_digit_count = max(width - len(digits), 0)
-    counters = {
-        int("".join([*other_digits[:offset], digits, *other_digits[offset:]]))
-        for other_digits in product(string.digits, repeat=other_digit_count)
-        for offset in range(other_digit_count + 1)
-    }
-    return sorted(counters)
+def list_counters_containing(digits: str, *, max_counter: int) -> list[int]:
+    """Return the counters whose printed form contains `digits`, up to about `max_counter`."""
+    counters: set[int] = set()
+    for suffix_length in range(get_counter_width(max_counter) - len(digits) + 1):
+        # With 2 digits after "142", the runs are 14200 to 14299, 114200 to 114299, and so on.
+        run_length = 10**suffix_length
+        run_starts = range(
+            int(digits) * run_length, max_counter + 1, run_length * 10 ** len(digits)
+        )
+        for run_start in run_starts:
+            counters.update(range(run_start, run_start + run_length))
+    return sorted(counter for counter in counters if digits in f"{counter:0{MIN_COUNTER_WIDTH}}")
 
 
 def match_before_sorting(condition: ColumnElement[bool]) -> ColumnElement[bool]:
@@ -93,12 +97,10 @@ def match_before_sorting(condition: ColumnElement[bool]) -> ColumnElement[bool]:
 
 def match_digits(context: RequestContext, digits: str) -> ColumnElement[bool]:
     """Match a counter, part of one, or a whole date."""
-    condition = Transaction.receipt_sequence == int(digits)
+    counters = [int(digits)]
     if len(digits) >= MIN_COUNTER_PART_LENGTH:
-        counters = list_counters_containing(digits, width=get_max_counter_width(context))
-        is_candidate = Transaction.receipt_sequence == any_(literal(counters, ARRAY(BigInteger)))
-        is_in_counter = Transaction.receipt_no.like(f"%-%-%{digits}%")
-        condition = and_(is_candidate, or_(condition, is_in_counter))
+        counters += list_counters_containing(digits, max_counter=get_max_counter(context))
+    condition = Transaction.receipt_sequence == any_(literal(counters, ARRAY(BigInteger)))
     if len(digits) == DATE_LENGTH:
         condition = or_(condition, match_date_prefix(context, digits))
     return match_before_sorting(condition)

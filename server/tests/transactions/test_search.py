@@ -2,6 +2,7 @@ import pytest
 
 from klimis.transactions import search
 from klimis.transactions.models import ReceiptCounter
+from klimis.transactions.number_search import list_counters_containing
 from tests.support.cases import load_cases, parametrize_cases
 from tests.support.sale_lists import list_sale_counters
 
@@ -46,3 +47,13 @@ def test_search_for_a_common_name_omits_no_customer(shop, admin, create_sale, mo
 @pytest.mark.parametrize("text", ["B1-2027", "20270109"])
 def test_search_before_the_first_sale_finds_nothing(admin, text):
     assert list_sale_counters(admin, search=text) == []
+
+
+@pytest.mark.parametrize("digits", ["142", "014", "000", "0001", "111", "99999", "1234567"])
+@pytest.mark.parametrize("max_counter", [7, 9_999, 114_250])
+def test_candidate_counters_are_those_that_contain_the_digits(digits, max_counter):
+    expected = [counter for counter in range(max_counter + 1) if digits in f"{counter:04}"]
+
+    counters = list_counters_containing(digits, max_counter=max_counter)
+
+    assert [counter for counter in counters if counter <= max_counter] == expected
