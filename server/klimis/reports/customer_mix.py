@@ -26,20 +26,20 @@ def count_customers(context: RequestContext, *, scope: ReportScope) -> CustomerM
         .where(Transaction.customer_id == visitors.c.customer_id, IS_PAID)
         .order_by(Transaction.created_at)
         .limit(1)
-        .label("first_date")
+        .scalar_subquery()
     )
     has_imported_visit = (
         select(Customer.imported_last_visit_at.is_not(None))
         .where(Customer.id == visitors.c.customer_id)
-        .label("has_imported_visit")
+        .scalar_subquery()
     )
+    # Null for walk-ins, who are neither. An earlier sale saves the lookup of the customer.
+    is_returning = ((first_date < scope.from_date) | has_imported_visit).label("is_returning")
     # Materialized, so that each customer's first sale is looked up once.
-    rows = select(visitors, first_date, has_imported_visit).cte().prefix_with("MATERIALIZED").c
-    # Null for walk-ins, who are neither.
-    is_returning = (rows.first_date < scope.from_date) | rows.has_imported_visit
+    rows = select(visitors, is_returning).cte().prefix_with("MATERIALIZED").c
     query = select(
-        func.count().filter(~is_returning).label("new_count"),
-        func.count().filter(is_returning).label("returning_count"),
+        func.count().filter(~rows.is_returning).label("new_count"),
+        func.count().filter(rows.is_returning).label("returning_count"),
         label_amount("walk_in_count", func.sum(rows.sale_count).filter(rows.customer_id.is_(None))),
     )
     return CustomerMixRead.model_validate(fetch_rows(context, query)[0])
