@@ -138,6 +138,10 @@ class TooManyRegistrationsError(RateLimitError):
     code = "too_many_registrations"
 
 
+class TooManyTakenAddressesError(RateLimitError):
+    code = "too_many_taken_addresses"
+
+
 class VerificationRequiredError(RateLimitError):
     code = "verification_required"
 

@@ -7,6 +7,7 @@ from klimis.accounts.errors import (
     TooManyMailsError,
     TooManyRegistrationsError,
     TooManySignInsError,
+    TooManyTakenAddressesError,
     VerificationRequiredError,
 )
 from klimis.accounts.models import User
@@ -20,6 +21,7 @@ MAX_CLIENT_FAILED_SIGN_IN_COUNT = 300
 
 REGISTRATION_WINDOW = timedelta(hours=1)
 MAX_CLIENT_REGISTRATION_COUNT = 30
+MAX_REJECTED_ADDRESS_COUNT = 5
 
 RECIPIENT_WINDOW = timedelta(hours=1)
 MAX_RECIPIENT_MAIL_COUNT = 5
@@ -55,6 +57,21 @@ def list_registration_limits(client: Client) -> list[RateLimit]:
         RateLimit(
             key, MAX_CLIENT_REGISTRATION_COUNT, REGISTRATION_WINDOW, TooManyRegistrationsError
         )
+    ]
+
+
+def list_rejected_address_limits(client: Client, user: User | None = None) -> list[RateLimit]:
+    """These bound how many addresses `client` or `user` can learn to have an account."""
+    owners = [client.address if client.is_remote else None, user.id if user else None]
+    return [
+        RateLimit(
+            f"rejected_address {owner}",
+            MAX_REJECTED_ADDRESS_COUNT,
+            REGISTRATION_WINDOW,
+            TooManyTakenAddressesError,
+        )
+        for owner in owners
+        if owner
     ]
 
 

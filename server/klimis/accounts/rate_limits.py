@@ -88,7 +88,20 @@ def reserve_capacity(auth: AuthContext, limits: Sequence[RateLimit]) -> Iterator
     try:
         yield
     except ApiError:
-        with auth.session_factory.begin() as session:
-            for event in events:
-                session.delete(event)
+        delete_events(auth, events)
         raise
+
+
+@contextmanager
+def count_failure(auth: AuthContext, limits: Sequence[RateLimit]) -> Iterator[None]:
+    """Count one event against each of `limits`, unless the block succeeds."""
+    with auth.session_factory.begin() as session:
+        events = consume_capacity(session, limits)
+    yield
+    delete_events(auth, events)
+
+
+def delete_events(auth: AuthContext, events: Sequence[RateLimitEvent]) -> None:
+    with auth.session_factory.begin() as session:
+        for event in events:
+            session.delete(event)

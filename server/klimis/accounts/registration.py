@@ -12,8 +12,8 @@ from klimis.accounts.memberships import (
     list_staff_rows,
 )
 from klimis.accounts.models import User
-from klimis.accounts.quotas import list_registration_limits
-from klimis.accounts.rate_limits import reserve_capacity
+from klimis.accounts.quotas import list_registration_limits, list_rejected_address_limits
+from klimis.accounts.rate_limits import count_failure, reserve_capacity
 from klimis.accounts.schemas import RegistrationCreate, SessionRead
 from klimis.accounts.sessions import start_session
 from klimis.accounts.verification import send_verification_code
@@ -57,5 +57,8 @@ def register_business(auth: AuthContext, *, values: RegistrationCreate) -> Sessi
 
     A verified account can register with its password, as a barber who opens a shop does.
     """
-    with reserve_capacity(auth, list_registration_limits(auth.client)):
+    with (
+        reserve_capacity(auth, list_registration_limits(auth.client)),
+        count_failure(auth, list_rejected_address_limits(auth.client)),
+    ):
         return save_registration(auth, values)

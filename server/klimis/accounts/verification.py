@@ -20,8 +20,8 @@ from klimis.accounts.memberships import (
     lock_user_and_businesses,
 )
 from klimis.accounts.models import CodePurpose, User
-from klimis.accounts.quotas import list_verification_limits
-from klimis.accounts.rate_limits import consume_capacity
+from klimis.accounts.quotas import list_rejected_address_limits, list_verification_limits
+from klimis.accounts.rate_limits import consume_capacity, count_failure
 from klimis.accounts.schemas import AccountRead, EmailUpdate
 from klimis.accounts.sessions import confirm_password, get_token_holder, lock_token_holder
 
@@ -67,7 +67,9 @@ def verify_email(auth: AuthContext, *, auth_session_id: UUID, code: str) -> None
 
 def change_email(auth: AuthContext, *, auth_session_id: UUID, values: EmailUpdate) -> None:
     credentials = confirm_password(auth, auth_session_id=auth_session_id, password=values.password)
-    with auth.session_factory.begin() as session:
+    token_holder, _ = get_token_holder(auth, auth_session_id)
+    limits = list_rejected_address_limits(auth.client, token_holder)
+    with count_failure(auth, limits), auth.session_factory.begin() as session:
         user = lock_user_and_businesses(session, credentials)
         if user.email_verified:
             raise EmailVerifiedError
