@@ -16,6 +16,7 @@ const COLLECTIONS = [
   'refunds',
   'stockLevels',
   'reviews',
+  'colleagueIntervals',
   'openAttendance',
   'wageBalances',
 ];
@@ -49,6 +50,7 @@ export function createDatabase() {
       restores,
       business: getRecords('business', sinceVersion)[0] ?? null,
       ...Object.fromEntries(COLLECTIONS.map((name) => [name, getRecords(name, sinceVersion)])),
+      colleagueIntervals: getRecords('colleagueIntervals'),
       openAttendance: getRecords('openAttendance'),
       wageBalances: getRecords('wageBalances'),
       tombstones: COLLECTIONS.flatMap((name) => listRows(name, sinceVersion))

@@ -7,10 +7,15 @@ import { useCreateRecord } from './useCreateRecord';
 
 export const useTimeOff = () => useLocalRecords('timeOff');
 
+/** Only a barber's phone has these, since it gets no colleague's booking or time off. */
+export function useColleagueIntervals(kind) {
+  return useLocalRecords('colleagueIntervals').filter((interval) => interval.kind === kind);
+}
+
 export function useOffDutyBarberIds(now) {
   return listOffDutyBarberIds({
     barbers: useBarbers(),
-    timeOff: useTimeOff(),
+    timeOff: [...useTimeOff(), ...useColleagueIntervals('time_off')],
     branch: useActiveBranch(),
     now,
   });

@@ -14,6 +14,7 @@ export const COLLECTIONS = {
   queue: { chunkSize: 100 },
   bookings: { chunkSize: 100 },
   timeOff: { chunkSize: 200 },
+  colleagueIntervals: { chunkSize: 200, isSentWhole: true },
   openAttendance: { chunkSize: 200, isSentWhole: true },
   shifts: { chunkSize: 1 },
   transactions: { chunkSize: 8, getKey: (sale) => sale.clientId },

@@ -2,12 +2,12 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, UniqueConstraint, false
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint, false
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from klimis.clock import get_current_time
-from klimis.database.base import SyncedMixin, TenantModel, build_foreign_key
+from klimis.database.base import Base, SyncedMixin, TenantModel, build_foreign_key
 
 DEFAULT_ATTENDANCE_RADIUS_M = 150
 DEFAULT_TIME_ZONE = "Asia/Jakarta"
@@ -44,3 +44,18 @@ class Branch(SyncedMixin, TenantModel):
     qris_picture_id: Mapped[UUID | None]
     archived: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+class BranchSlug(Base):
+    """A current or former `public_slug` of a branch. The `claim_slug` trigger writes these."""
+
+    __tablename__ = "branch_slugs"
+    __table_args__ = (
+        build_foreign_key("branch_id", "branches"),
+        Index(None, "business_id", "branch_id"),
+    )
+
+    slug: Mapped[str] = mapped_column(primary_key=True)
+    business_id: Mapped[UUID]
+    branch_id: Mapped[UUID]
+    claimed_at: Mapped[datetime]

@@ -26,7 +26,8 @@ VISITOR_QUERY = text(f"""
         set_config('klimis.visitor_token', :token, true),
         set_config('klimis.request_time', :request_time, true)
     FROM branches
-    WHERE public_slug = :slug
+    WHERE (business_id, id) = (SELECT business_id, branch_id FROM branch_slugs WHERE slug = :slug)
+        AND public_slug IS NOT NULL
         AND NOT archived
         AND NOT EXISTS (SELECT FROM business_deletions WHERE business_id = branches.business_id)
 """)

@@ -4,6 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from klimis.attendance.schemas import OpenAttendanceRead
+from klimis.bookings.colleague_intervals import ColleagueIntervalRead
 from klimis.bookings.schemas import BookingRead, TimeOffRead
 from klimis.branches.schemas import BranchRead
 from klimis.business.schemas import BusinessRead
@@ -65,5 +66,10 @@ class SyncRead(ApiModel):
     reviews: list[ReviewRead]
     open_attendance: list[OpenAttendanceRead] | None = Field(
         description="Who is clocked in. Replaces the stored list. Null if nothing has changed."
+    )
+    colleague_intervals: list[ColleagueIntervalRead] | None = Field(
+        default=None,
+        description="For a barber, the next day's bookings and time off of their colleagues. "
+        "Replaces the stored list. Null if nothing has changed.",
     )
     tombstones: list[TombstoneRead]

@@ -3,6 +3,7 @@ from datetime import datetime
 from sqlalchemy import bindparam, func, select
 
 from klimis.attendance.queries import list_open_attendance
+from klimis.bookings.colleague_intervals import list_colleague_intervals
 from klimis.business.models import Business, SyncCounter
 from klimis.clock import get_current_time
 from klimis.database.context import RequestContext
@@ -86,6 +87,7 @@ def pull_changes(
             "cash_movements": page.rows["cash_movements"] + page.rows["drawer_payments"],
             "wage_balances": list_wage_balances(context) if sends_wage_balances else None,
             "open_attendance": None if is_unchanged else list_open_attendance(context),
+            "colleague_intervals": None if is_unchanged else list_colleague_intervals(context),
             "tombstones": page.tombstones,
             "business": business if is_first_page and is_business_changed else None,
             "current_staff": current_staff and serialize_staff(current_staff, caller.role),

@@ -12,8 +12,8 @@ UNLOGGED_TABLES = {
     "the log": "activity_events activity_flags",
     "authentication": "auth_sessions business_deletions cancellation_links email_codes invitations "
     "queued_mails rate_limit_events users",
-    "bookkeeping of the server": "receipt_counters replaced_versions restores staff_syncs "
-    "sync_counters",
+    "bookkeeping of the server": "branch_slugs receipt_counters replaced_versions restores "
+    "staff_syncs sync_counters",
     "customers' details": "bookings customers queue_tickets",
     "derived from other records": "daily_barber_sales daily_service_sales hourly_sales paid_days "
     "pay_corrections payments points_ledger refund_lines stock_levels tips transaction_lines",

@@ -17,6 +17,7 @@ SECRET_TABLES = {"auth_sessions", "cancellation_links", "invitations", "queued_m
 DERIVED_TABLES = {"changed_days", "daily_barber_sales", "daily_service_sales", "hourly_sales"}
 # The server's own bookkeeping. Each sale has its terms, and the activity log their changes.
 INTERNAL_TABLES = {
+    "branch_slugs",
     "business_deletions",
     "receipt_counters",
     "replaced_versions",

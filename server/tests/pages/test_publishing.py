@@ -28,6 +28,35 @@ def test_slug_of_another_business_is_rejected(site, other_shop):
     assert get_error(patch_slug(other_shop, site.slug)) == (409, "slug_taken")
 
 
+def test_booking_link_works_after_the_address_changes(client, shop, site):
+    booking_path = site.post_booking("10:00", name="Rudi").url.path
+
+    patch_slug(shop, f"new-{shop.id.hex}").raise_for_status()
+
+    assert client.get(booking_path).status_code == 200
+
+
+@pytest.mark.parametrize("is_published", [True, False])
+def test_another_business_cannot_take_a_former_slug(shop, site, other_shop, is_published):
+    patch_slug(shop, f"new-{shop.id.hex}" if is_published else None).raise_for_status()
+
+    assert get_error(patch_slug(other_shop, site.slug)) == (409, "slug_taken")
+
+
+def test_branch_returns_to_its_former_slug(shop, site):
+    patch_slug(shop, f"new-{shop.id.hex}").raise_for_status()
+
+    assert patch_slug(shop, site.slug).json()["publicSlug"] == site.slug
+
+
+def test_branch_keeps_its_latest_20_slugs(client, shop):
+    slugs = [f"{shop.id.hex}-{index}" for index in range(21)]
+    for slug in slugs:
+        patch_slug(shop, slug).raise_for_status()
+
+    assert [client.get(f"/shop/{slug}").status_code for slug in slugs[:2]] == [404, 200]
+
+
 def test_address_is_not_case_sensitive(client, site):
     assert client.get(f"/shop/{site.slug.upper()}").status_code == 200
 

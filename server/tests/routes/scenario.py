@@ -183,6 +183,7 @@ class Scenario(LazyScenario):
     def _add_settings(self):
         now = get_current_time()
         self.shop.insert_record(Restore, backup_at=now, restored_at=now)
+        self.shop.update_record(Branch, self.branch.id, public_slug=self.branch.id.hex)
         self.cashier.get("/sync").raise_for_status()
         put_pin(self.admin, self.barber).raise_for_status()
         auth.invite_staff(self.shop, auth.generate_email()).raise_for_status()

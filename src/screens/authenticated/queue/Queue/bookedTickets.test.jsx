@@ -6,9 +6,9 @@ import {
   getInstant,
   setTestTime,
 } from '../../../../test/bookings';
-import { ADMIN, BARBER, CASHIER } from '../../../../test/builders';
+import { ADMIN, BARBER, BRANCH, CASHIER } from '../../../../test/builders';
 import { pressButton } from '../../../../test/interactions';
-import { buildTicket } from '../../../../test/queue';
+import { buildTicket, SECOND_BARBER } from '../../../../test/queue';
 import { renderScreen } from '../../../../test/renderScreen';
 import { QueueTicketFormScreen } from '../QueueTicketForm';
 import { QueueScreen } from '.';
@@ -28,6 +28,39 @@ test("a walk-in's wait leaves room for a booking", async () => {
   await renderQueue('11:15');
 
   expect(screen.getByText('Any barber · ~45 min')).toBeOnTheScreen();
+});
+
+describe("the wait on a barber's phone", () => {
+  function renderWithColleague(interval) {
+    const records = {
+      staff: [BARBER, SECOND_BARBER],
+      queue: [
+        buildTicket({ barberId: BARBER.id, status: 'called', createdAt: getInstant('10:50') }),
+        buildTicket({ number: 2, name: 'Yoga', createdAt: getInstant('10:55') }),
+      ],
+      colleagueIntervals: [{ id: 'interval', staffId: SECOND_BARBER.id, ...interval }],
+    };
+    return renderScreen(QueueScreen, buildBookingShop({ records, role: 'barber' }));
+  }
+
+  test.each([
+    ['time_off', null],
+    ['booking', BRANCH.id],
+  ])("includes a colleague's %s", async (kind, branchId) => {
+    const times = { startsAt: getInstant('10:55'), endsAt: getInstant('12:00') };
+
+    await renderWithColleague({ kind, branchId, ...times });
+
+    expect(screen.getByText('Any barber · ~30 min')).toBeOnTheScreen();
+  });
+
+  test("ignores a colleague's booking in another branch", async () => {
+    const times = { startsAt: getInstant('10:55'), endsAt: getInstant('12:00') };
+
+    await renderWithColleague({ kind: 'booking', branchId: 'other', ...times });
+
+    expect(screen.getByText('Any barber · No wait')).toBeOnTheScreen();
+  });
 });
 
 test('a booking that is 15 minutes late says so', async () => {

@@ -6,9 +6,17 @@ import { useBranchBookings } from '../../../../hooks/bookings';
 import { useActiveBranch } from '../../../../hooks/branches';
 import { useServices } from '../../../../hooks/services';
 import { useBarbers } from '../../../../hooks/staff';
-import { useOffDutyBarberIds } from '../../../../hooks/timeOff';
+import { useColleagueIntervals, useOffDutyBarberIds } from '../../../../hooks/timeOff';
 import { useDates } from '../../../../hooks/useDates';
 import { useNow } from '../../../../hooks/useNow';
+
+function useAllBranchBookings() {
+  const branch = useActiveBranch();
+  const colleagueBookings = useColleagueIntervals('booking')
+    .filter(({ branchId }) => branchId === branch.id)
+    .map((interval) => ({ ...interval, barberId: interval.staffId, status: 'booked' }));
+  return [...useBranchBookings(), ...colleagueBookings];
+}
 
 /** Returns the waits of `tickets` as text, or null where there is no estimate. */
 export function useWaitEstimates(tickets) {
@@ -16,7 +24,7 @@ export function useWaitEstimates(tickets) {
   const { formatDuration, timeZone } = useDates();
   const clockedInBarberIds = useClockedInBarberIds(useActiveBranch().id);
   const barbers = useBarbers();
-  const bookings = useBranchBookings();
+  const bookings = useAllBranchBookings();
   const services = useServices();
   const now = useNow();
   const offDutyBarberIds = useOffDutyBarberIds(now);
