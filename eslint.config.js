@@ -33,6 +33,18 @@ const COMPONENT_HOOKS = [
   './useSubmit.js',
 ];
 
+/** What makes React Compiler skip a component or hook, beyond the errors of Expo's config. */
+const COMPILER_RULES = [
+  'capitalized-calls',
+  'hooks',
+  'incompatible-library',
+  'invariant',
+  'rule-suppression',
+  'syntax',
+  'todo',
+  'unsupported-syntax',
+];
+
 function buildOrderZones(parentDirectory, names) {
   const paths = names.map((name) => `${parentDirectory}/${name}`);
   return paths.map((target, index) => ({ target, from: paths.slice(0, index) })).slice(1);
@@ -61,7 +73,15 @@ module.exports = defineConfig([
     files: ['index.js', 'src/**/*.{js,jsx}'],
     ignores: TEST_FILES,
     rules: {
+      ...Object.fromEntries(COMPILER_RULES.map((name) => [`react-hooks/${name}`, 'error'])),
       'no-console': 'error',
+      'no-restricted-properties': [
+        'error',
+        {
+          property: 'formState',
+          message: 'useForm mutates this property, which React Compiler misses. Use useFormState.',
+        },
+      ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',

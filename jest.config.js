@@ -23,6 +23,13 @@ function createProject(platform, testMatch) {
     testMatch,
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/src/test/setup.js'],
+    transform: {
+      // The preset's caller, with the flag that Metro sets for `experiments.reactCompiler`.
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSPILED_PACKAGE_PREFIXES.join('|')})`,
       '/node_modules/react-native-reanimated/plugin/',

@@ -1,4 +1,4 @@
-/** Fails if an exported Android or iOS bundle contains a development or test file. */
+/** Fails if an exported Android or iOS bundle contains a development or test file, or is not compiled. */
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -20,5 +20,9 @@ for (const platform of PLATFORMS) {
 
   assert.ok(sources.includes('/src/App.jsx'), `${platform} source map lacks /src/App.jsx`);
   assert.deepEqual(forbiddenSources, [], `${platform} bundle contains development files`);
+  assert.ok(
+    sources.some((source) => source.endsWith('/react/compiler-runtime.js')),
+    `${platform} bundle was built without React Compiler`,
+  );
   console.log(`${platform}: ${sources.length} modules, none from dev/ or src/test/`);
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useStore } from 'zustand';
 
 import { Button, ChipRow, FieldFrame, SectionCard } from '../../src/components';
 
@@ -61,8 +62,8 @@ function DistancePicker({ location, branch }) {
 
 export function DeviceSection({ runtime }) {
   const { location, printer, push } = runtime.adapters;
-  const { activeBranchId } = runtime.sessionStore.getState();
-  const { branches, queue } = runtime.recordsStore.getState();
+  const { activeBranchId } = useStore(runtime.sessionStore);
+  const { branches, queue } = useStore(runtime.recordsStore);
   const branch = branches.find(({ id }) => id === activeBranchId);
   const ticket = queue.find(({ branchId }) => branchId === activeBranchId);
 
@@ -80,7 +81,9 @@ export function DeviceSection({ runtime }) {
         size="small"
         label="Push a queue call"
         disabled={!ticket}
-        onPress={() => push.emitQueueCall({ ticketId: ticket.id, number: ticket.number })}
+        onPress={
+          ticket && (() => push.emitQueueCall({ ticketId: ticket.id, number: ticket.number }))
+        }
       />
     </SectionCard>
   );

@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
 
 import { compareStarts, isBookingUpcoming } from '../domain/queue/bookings';
 import { takesBookings } from '../domain/queue/openingHours';
@@ -22,10 +21,7 @@ export const useBookings = () => useLocalRecords('bookings');
 export function useBranchBookings() {
   const bookings = useBookings();
   const branchId = useActiveBranch()?.id;
-  return useMemo(
-    () => bookings.filter((booking) => booking.branchId === branchId).sort(compareStarts),
-    [bookings, branchId],
-  );
+  return bookings.filter((booking) => booking.branchId === branchId).sort(compareStarts);
 }
 
 /** Like `useBranchBookings`, but a barber gets only their own, which matters at a counter. */
@@ -78,11 +74,6 @@ export function useCustomerBookings(customerId, options) {
   });
 }
 
-function useHasUpcomingBookings() {
-  const now = useClock().getNow();
-  return useBookings().some((booking) => isBookingUpcoming(booking, now));
-}
-
 /** Returns a query of `{booking, reason}`. `filter` can have a `branch` and a `barberId`. */
 export function useBookingConflicts(filter, options) {
   useRefetchAfterSync(BOOKINGS_KEY);
@@ -98,9 +89,10 @@ export function useBookingConflicts(filter, options) {
 /** Returns a function that resolves with false only if `filter` is known to match no conflict. */
 export function useConflictCheck() {
   const apiClient = useApiClient();
-  const hasUpcomingBookings = useHasUpcomingBookings();
+  const clock = useClock();
+  const bookings = useBookings();
   return async (filter) =>
-    hasUpcomingBookings &&
+    bookings.some((booking) => isBookingUpcoming(booking, clock.getNow())) &&
     apiClient.get('/bookings/conflicts', { params: filter }).then(
       ({ data }) => data.items.length > 0,
       () => true,

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { pickLinkedChanges } from '../domain/changes';
@@ -36,10 +35,8 @@ export function useActiveBranch() {
 export function useAvailableBranches() {
   const staff = useCurrentStaff();
   const branches = useBranches();
-  return useMemo(() => {
-    const available = staff ? listAvailableBranches(staff, branches) : [];
-    return available.sort(compareNames);
-  }, [staff, branches]);
+  const available = staff ? listAvailableBranches(staff, branches) : [];
+  return available.sort(compareNames);
 }
 
 /** The active branch substitutes for a `branchId` that is not on the device. */

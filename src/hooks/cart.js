@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import {
@@ -24,8 +23,10 @@ import { useServices } from './services';
 import { useBarbers } from './staff';
 import { useVouchers } from './vouchers';
 
+const selectWholeCart = (cart) => cart;
+
 /** Returns `selector(cart)`, and re-renders only when that value changes. */
-export function useCart(selector = (cart) => cart) {
+export function useCart(selector = selectWholeCart) {
   return useStore(useRuntime().cartStore, (state) => selector(state.cart));
 }
 
@@ -46,45 +47,39 @@ export function useCatalog() {
   const barbers = useBarbers();
   const vouchers = useVouchers({ excludedClientId: useCart((cart) => cart.clientId) });
   const pointValue = useBusiness()?.pointValue;
-  return useMemo(
-    () => ({ branchId, services, barbers, vouchers, pointValue }),
-    [branchId, services, barbers, vouchers, pointValue],
-  );
+  return { branchId, services, barbers, vouchers, pointValue };
 }
 
-/** The actions keep their identity while the cart changes, so memoized tiles can receive them. */
+/** The actions keep their identity while the cart changes, so they re-render no tile. */
 export function useCartActions() {
   const { cartStore } = useRuntime();
   const catalog = useCatalog();
-  return useMemo(() => {
-    const { updateCart, clearCart } = cartStore.getState();
-    return {
-      addService: (serviceId, enteredPrice) =>
-        updateCart((cart) => addService(cart, serviceId, catalog, enteredPrice)),
-      addTicket: (ticket) => updateCart((cart) => addTicket(cart, ticket, catalog)),
-      removeTicket: (ticketId) => updateCart((cart) => removeTicket(cart, ticketId)),
-      refillCart: (sale) => updateCart((cart) => refillCart(cart, sale, catalog)),
-      repeatVisit: (visit) => updateCart((cart) => repeatVisit(cart, visit, catalog)),
-      replaceBarber: (previousBarberId, barberId) =>
-        updateCart((cart) => replaceBarber(cart, previousBarberId, barberId)),
-      selectBarber: (barberId) => updateCart((cart) => selectBarber(cart, barberId)),
-      selectCustomer: (customerId) => updateCart((cart) => selectCustomer(cart, customerId)),
-      setLineBarber: (index, barberId) =>
-        updateCart((cart) => setLineBarber(cart, index, barberId)),
-      setLinePrice: (index, price) => updateCart((cart) => setLinePrice(cart, index, price)),
-      setLineQuantity: (index, qty) => updateCart((cart) => setLineQuantity(cart, index, qty)),
-      restoreLine: (previousCart, index) =>
-        updateCart((cart) => restoreLine(cart, previousCart, index)),
-      setManualDiscount: (manualDiscount) => updateCart((cart) => ({ ...cart, manualDiscount })),
-      setVoucher: (voucher) => updateCart((cart) => setVoucher(cart, voucher)),
-      setPoints: (pointCount) => updateCart((cart) => setPoints(cart, pointCount, catalog)),
-      setTip: (tip) => updateCart((cart) => ({ ...cart, tip })),
-      updatePayment: (changes) => updateCart((cart) => updatePayment(cart, changes)),
-      dismissNotices: () => updateCart((cart) => ({ ...cart, notices: [] })),
-      /** Does nothing if the cart is no longer `expectedCart`, so a newer change is never lost. */
-      replaceCart: (expectedCart, nextCart) =>
-        updateCart((cart) => (cart === expectedCart ? nextCart : cart)),
-      clearCart,
-    };
-  }, [cartStore, catalog]);
+  const { updateCart, clearCart } = cartStore.getState();
+  return {
+    addService: (serviceId, enteredPrice) =>
+      updateCart((cart) => addService(cart, serviceId, catalog, enteredPrice)),
+    addTicket: (ticket) => updateCart((cart) => addTicket(cart, ticket, catalog)),
+    removeTicket: (ticketId) => updateCart((cart) => removeTicket(cart, ticketId)),
+    refillCart: (sale) => updateCart((cart) => refillCart(cart, sale, catalog)),
+    repeatVisit: (visit) => updateCart((cart) => repeatVisit(cart, visit, catalog)),
+    replaceBarber: (previousBarberId, barberId) =>
+      updateCart((cart) => replaceBarber(cart, previousBarberId, barberId)),
+    selectBarber: (barberId) => updateCart((cart) => selectBarber(cart, barberId)),
+    selectCustomer: (customerId) => updateCart((cart) => selectCustomer(cart, customerId)),
+    setLineBarber: (index, barberId) => updateCart((cart) => setLineBarber(cart, index, barberId)),
+    setLinePrice: (index, price) => updateCart((cart) => setLinePrice(cart, index, price)),
+    setLineQuantity: (index, qty) => updateCart((cart) => setLineQuantity(cart, index, qty)),
+    restoreLine: (previousCart, index) =>
+      updateCart((cart) => restoreLine(cart, previousCart, index)),
+    setManualDiscount: (manualDiscount) => updateCart((cart) => ({ ...cart, manualDiscount })),
+    setVoucher: (voucher) => updateCart((cart) => setVoucher(cart, voucher)),
+    setPoints: (pointCount) => updateCart((cart) => setPoints(cart, pointCount, catalog)),
+    setTip: (tip) => updateCart((cart) => ({ ...cart, tip })),
+    updatePayment: (changes) => updateCart((cart) => updatePayment(cart, changes)),
+    dismissNotices: () => updateCart((cart) => ({ ...cart, notices: [] })),
+    /** Does nothing if the cart is no longer `expectedCart`, so a newer change is never lost. */
+    replaceCart: (expectedCart, nextCart) =>
+      updateCart((cart) => (cart === expectedCart ? nextCart : cart)),
+    clearCart,
+  };
 }

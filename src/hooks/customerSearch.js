@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import { millisecondsInHour } from 'date-fns/constants';
+import { useState } from 'react';
 
 import {
   buildCustomerIndex,
@@ -8,6 +9,7 @@ import {
 } from '../domain/customers/customerSearch';
 import { useCustomers } from './customers';
 import { useRuntime } from './runtime';
+import { useNow } from './useNow';
 
 // One index per records store outlives the screens, so opening a picker does not rebuild it.
 const cachedIndexes = new WeakMap();
@@ -26,15 +28,14 @@ function getCustomerIndex(recordsStore, customers) {
  * While `isPaused`, pulled changes are ignored, so a hidden screen adds no work to a sale.
  */
 export function useCustomerSearch({ query, archived, absentDayCount, isPaused = false }) {
-  const { clock, recordsStore } = useRuntime();
+  const { recordsStore } = useRuntime();
+  const now = useNow(millisecondsInHour);
   const latestCustomers = useCustomers();
   const [customers, setCustomers] = useState(latestCustomers);
   if (!isPaused && customers !== latestCustomers) setCustomers(latestCustomers);
 
-  return useMemo(() => {
-    const lastSeenBy = absentDayCount && getAbsenceCutoff(clock.getNow(), absentDayCount);
-    const index = getCustomerIndex(recordsStore, customers);
-    const matches = searchCustomers(index, { query, archived, lastSeenBy });
-    return absentDayCount ? matches.sort(compareByValue) : matches;
-  }, [clock, recordsStore, customers, query, archived, absentDayCount]);
+  const lastSeenBy = absentDayCount && getAbsenceCutoff(now, absentDayCount);
+  const index = getCustomerIndex(recordsStore, customers);
+  const matches = searchCustomers(index, { query, archived, lastSeenBy });
+  return absentDayCount ? matches.sort(compareByValue) : matches;
 }

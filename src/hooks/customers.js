@@ -1,5 +1,4 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { useMemo } from 'react';
 
 import { resolveCustomer } from '../domain/customers/customers';
 import { useLocalRecords } from './records';
@@ -62,14 +61,12 @@ export const useCustomers = () => useLocalRecords('customers');
 
 export function useCustomer(customerId) {
   const customers = useCustomers();
-  return useMemo(() => {
-    if (!customerId) return null;
-    return customers.find((customer) => customer.id === customerId) ?? null;
-  }, [customers, customerId]);
+  if (!customerId) return null;
+  return customers.find((customer) => customer.id === customerId) ?? null;
 }
 
 /** Like `useCustomer`, but follows a merge to its survivor. */
 export function useResolvedCustomer(customerId) {
   const customers = useCustomers();
-  return useMemo(() => resolveCustomer(customers, customerId), [customers, customerId]);
+  return resolveCustomer(customers, customerId);
 }

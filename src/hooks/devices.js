@@ -51,18 +51,17 @@ export function useRevokeDevice(deviceId) {
   });
 }
 
+async function fetchPinHolderIds(apiClient, cursor) {
+  const params = { cursor, limit: LIMITS.maxPageSize };
+  const { items, nextCursor } = (await apiClient.get('/pins', { params })).data;
+  const laterIds = nextCursor ? await fetchPinHolderIds(apiClient, nextCursor) : [];
+  return [...items.map((pin) => pin.staffId), ...laterIds];
+}
+
 /** The query's `data` is the ids of the staff who have a PIN. */
 export function usePinHolderIds() {
   const apiClient = useApiClient();
-
-  async function fetchStaffIds(cursor) {
-    const params = { cursor, limit: LIMITS.maxPageSize };
-    const { items, nextCursor } = (await apiClient.get('/pins', { params })).data;
-    const laterIds = nextCursor ? await fetchStaffIds(nextCursor) : [];
-    return [...items.map((pin) => pin.staffId), ...laterIds];
-  }
-
-  return useQuery({ queryKey: PINS_KEY, queryFn: () => fetchStaffIds(null) });
+  return useQuery({ queryKey: PINS_KEY, queryFn: () => fetchPinHolderIds(apiClient, null) });
 }
 
 export function useSetPin(staffId) {

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useActiveBranch } from './branches';
@@ -8,10 +7,7 @@ import { useRuntime } from './runtime';
 export function useHeldBills() {
   const branchId = useActiveBranch()?.id;
   const heldBills = useStore(useRuntime().cartStore, (state) => state.heldBills);
-  return useMemo(
-    () => heldBills.filter((bill) => bill.branchId === branchId),
-    [heldBills, branchId],
-  );
+  return heldBills.filter((bill) => bill.branchId === branchId);
 }
 
 export function useHeldBillActions() {

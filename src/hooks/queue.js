@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { compareTickets, isTicketFinished } from '../domain/queue/queue';
@@ -35,14 +34,10 @@ export function useQueueTickets() {
   const branch = useActiveBranch();
   // Every sync attempt updates `syncStore`, so the date also rolls over on an idle screen.
   const today = useStore(syncStore, () => branch && clock.getToday(branch.timeZone));
-  return useMemo(
-    () =>
-      queue
-        .filter((ticket) => ticket.branchId === branch?.id)
-        .filter((ticket) => ticket.date === today || !isTicketFinished(ticket))
-        .sort(compareTickets),
-    [queue, branch, today],
-  );
+  return queue
+    .filter((ticket) => ticket.branchId === branch?.id)
+    .filter((ticket) => ticket.date === today || !isTicketFinished(ticket))
+    .sort(compareTickets);
 }
 
 /** A rejected sale leaves its tickets in service, although the customer has paid. */

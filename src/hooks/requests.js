@@ -1,5 +1,4 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
 
 import { useApiClient, useRuntime } from './runtime';
 
@@ -24,7 +23,7 @@ export function usePagedQuery({ queryKey, path, params, ...options }) {
     getNextPageParam: (page) => page.nextCursor,
     ...options,
   });
-  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  const items = query.data?.pages.flatMap((page) => page.items) ?? [];
 
   function loadMore() {
     if (query.hasNextPage && !query.isFetching) query.fetchNextPage();

@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { isPermanentClientError } from '../api/errors';
 import { sortNewestFirst } from '../domain/history';
@@ -77,7 +77,7 @@ export function useDiscardReview(review) {
 /** Returns the user's own reviews, or all of them for an Admin, newest first. */
 export function useReviews() {
   const reviews = useLocalRecords('reviews');
-  return useMemo(() => sortNewestFirst(reviews), [reviews]);
+  return sortNewestFirst(reviews);
 }
 
 /** Fetches a review with its payload, which a pull omits if it is large and resolved. */

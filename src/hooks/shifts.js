@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { sortNewestFirst } from '../domain/history';
@@ -45,13 +44,13 @@ function useMergedShiftId(shiftId) {
 
 function useRecordsOfShift(records, shiftId) {
   const id = useMergedShiftId(shiftId);
-  return useMemo(() => records.filter((record) => record.shiftId === id), [records, id]);
+  return records.filter((record) => record.shiftId === id);
 }
 
 /** Returns the user's open and recently closed shifts, newest first. */
 export function useLocalShifts() {
   const shifts = useLocalRecords('shifts');
-  return useMemo(() => listLocalShifts(shifts), [shifts]);
+  return listLocalShifts(shifts);
 }
 
 export function useOpenShift() {
@@ -87,10 +86,7 @@ export function useShiftSales(shiftId) {
 export function useShiftCashMovements(shiftId) {
   const records = useLocalRecords('cashMovements');
   const voidedRecords = useLocalRecords('voidedCashMovements');
-  const cashMovements = useMemo(
-    () => listLocalCashMovements([...records, ...voidedRecords]),
-    [records, voidedRecords],
-  );
+  const cashMovements = listLocalCashMovements([...records, ...voidedRecords]);
   return useRecordsOfShift(cashMovements, shiftId);
 }
 
@@ -101,10 +97,7 @@ export function useLocalShiftDetail(shiftId) {
   const cashMovements = useShiftCashMovements(shiftId);
   const refunds = useRecordsOfShift(useLocalRecords('refunds'), shiftId);
   const reviews = useReviews();
-  return useMemo(
-    () => shift && buildLocalShiftDetail({ shift, sales, cashMovements, refunds, reviews }),
-    [shift, sales, cashMovements, refunds, reviews],
-  );
+  return shift && buildLocalShiftDetail({ shift, sales, cashMovements, refunds, reviews });
 }
 
 /**

@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { pickChangedFields } from '../domain/changes';
 import { canWorkInBranch } from '../domain/team/staffBranches';
 import { assignStaffTones } from '../domain/team/staffTones';
@@ -39,14 +37,10 @@ export const useStaffList = () => useLocalRecords('staff');
 /** Returns the active staff who perform services in the branch, by name. */
 export function useBranchBarbers(branchId) {
   const staffList = useStaffList();
-  return useMemo(
-    () =>
-      staffList
-        .filter((staff) => staff.active && staff.performsServices)
-        .filter((staff) => canWorkInBranch(staff, branchId))
-        .sort(compareNames),
-    [staffList, branchId],
-  );
+  return staffList
+    .filter((staff) => staff.active && staff.performsServices)
+    .filter((staff) => canWorkInBranch(staff, branchId))
+    .sort(compareNames);
 }
 
 export function useBarbers() {
@@ -56,7 +50,7 @@ export function useBarbers() {
 /** Returns each person's tone by staff id. It is the same on every screen and device. */
 export function useStaffTones() {
   const staffList = useStaffList();
-  return useMemo(() => assignStaffTones(staffList), [staffList]);
+  return assignStaffTones(staffList);
 }
 
 export function useStaffName(staffId) {

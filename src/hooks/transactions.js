@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { findLocalSale, listLocalSales } from '../sync/localRecords';
 import { useLocalRecords } from './records';
 import { useApiQuery, usePagedQuery } from './requests';
@@ -28,7 +26,7 @@ export function useTransaction(transactionId, options) {
 export function useLocalSales() {
   const receipts = useLocalRecords('receipts');
   const transactions = useLocalRecords('transactions');
-  return useMemo(() => listLocalSales({ receipts, transactions }), [receipts, transactions]);
+  return listLocalSales({ receipts, transactions });
 }
 
 export function useLocalSale(clientId) {

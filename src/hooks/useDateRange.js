@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { getPresetRange } from '../domain/dates';
 import { useDates } from './useDates';
@@ -11,10 +11,8 @@ export function useDateRange(defaultPreset, initialRange) {
   const { today } = useDates();
   const [selection, setSelection] = useState(initialRange ?? { preset: defaultPreset });
 
-  const range = useMemo(() => {
-    const { preset } = selection;
-    return preset === 'custom' ? selection : { preset, ...getPresetRange(preset, today) };
-  }, [selection, today]);
+  const { preset } = selection;
+  const range = preset === 'custom' ? selection : { preset, ...getPresetRange(preset, today) };
 
   return [range, setSelection];
 }

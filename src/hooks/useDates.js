@@ -1,4 +1,4 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -25,21 +25,21 @@ export function useDates() {
   const timeZone = useActiveBranch()?.timeZone ?? DEFAULT_TIME_ZONE;
   const today = useSyncExternalStore(subscribeToClock, () => clock.getToday(timeZone));
 
-  return useMemo(() => {
-    const dayNames = { [today]: t('today'), [addDaysToDate(today, -1)]: t('yesterday') };
-    return {
-      today,
-      timeZone,
-      getBusinessDate: (instant, zone = timeZone) => getBusinessDate(instant, zone),
-      formatDate: (isoDate, style) => formatDate(isoDate, language, style),
-      formatDay: (isoDate) =>
-        dayNames[isoDate] ??
-        formatDate(isoDate, language, isSameYear(isoDate, today) ? 'weekday' : 'medium'),
-      formatDateRange: (from, to) => formatDateRange(from, to, language, today),
-      formatTime: (instant, zone = timeZone) => formatTime(instant, zone),
-      formatTimeRange: (start, end, zone = timeZone) => formatTimeRange(start, end, zone, language),
-      formatDateTime: (instant, zone = timeZone) => formatDateTime(instant, zone, language),
-      formatDuration: (minutes) => formatDuration(minutes, language),
-    };
-  }, [language, t, timeZone, today]);
+  const yesterday = addDaysToDate(today, -1);
+  const dayNames = { [today]: t('today'), [yesterday]: t('yesterday') };
+
+  return {
+    today,
+    timeZone,
+    getBusinessDate: (instant, zone = timeZone) => getBusinessDate(instant, zone),
+    formatDate: (isoDate, style) => formatDate(isoDate, language, style),
+    formatDay: (isoDate) =>
+      dayNames[isoDate] ??
+      formatDate(isoDate, language, isSameYear(isoDate, today) ? 'weekday' : 'medium'),
+    formatDateRange: (from, to) => formatDateRange(from, to, language, today),
+    formatTime: (instant, zone = timeZone) => formatTime(instant, zone),
+    formatTimeRange: (start, end, zone = timeZone) => formatTimeRange(start, end, zone, language),
+    formatDateTime: (instant, zone = timeZone) => formatDateTime(instant, zone, language),
+    formatDuration: (minutes) => formatDuration(minutes, language),
+  };
 }

@@ -19,12 +19,10 @@ export function usePendingAction(action) {
     }
     isPendingRef.current = true;
     setIsPending(true);
-    try {
-      await result;
-    } finally {
+    await result.finally(() => {
       isPendingRef.current = false;
       setIsPending(false);
-    }
+    });
   }
 
   return [runAction, isPending];

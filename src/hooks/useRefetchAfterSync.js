@@ -1,5 +1,4 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 
 import { useRuntime } from './runtime';
 
@@ -10,14 +9,12 @@ import { useRuntime } from './runtime';
 export function useRefetchAfterSync(queryKey) {
   const { queryClient, syncStore } = useRuntime();
 
-  useFocusEffect(
-    useCallback(() => {
-      const refetchQueries = () =>
-        queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
-      if (syncStore.getState().isOnline) refetchQueries();
-      return syncStore.subscribe((state, previous) => {
-        if (previous.isSyncing && !state.isSyncing && !state.error) refetchQueries();
-      });
-    }, [queryClient, queryKey, syncStore]),
-  );
+  useFocusEffect(() => {
+    const refetchQueries = () =>
+      queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+    if (syncStore.getState().isOnline) refetchQueries();
+    return syncStore.subscribe((state, previous) => {
+      if (previous.isSyncing && !state.isSyncing && !state.error) refetchQueries();
+    });
+  });
 }

@@ -18,13 +18,7 @@ import { useNewRecordId } from './useNewRecordId';
  * @returns The mutation, and `recordId`, which a new record has even before it is stored.
  */
 export function useSaveRecord(collection, recordId, options = {}) {
-  const {
-    initialValues,
-    pickChanges,
-    updateParams,
-    postRecord = (apiClient, body) => apiClient.post(`/${collection}`, body),
-    ...mutationOptions
-  } = options;
+  const { initialValues, pickChanges, updateParams, postRecord, ...mutationOptions } = options;
   const newRecordId = useNewRecordId();
   const trackChanges = useChangeTracker(recordId && initialValues, pickChanges);
 
@@ -35,7 +29,10 @@ export function useSaveRecord(collection, recordId, options = {}) {
 
   async function createRecord(apiClient, values) {
     const corrections = trackChanges(values);
-    const response = await postRecord(apiClient, { id: newRecordId, ...values });
+    const body = { id: newRecordId, ...values };
+    const response = await (postRecord
+      ? postRecord(apiClient, body)
+      : apiClient.post(`/${collection}`, body));
     return isDuplicateResponse(response) && Object.keys(corrections).length > 0
       ? apiClient.patch(`/${collection}/${newRecordId}`, corrections)
       : response;

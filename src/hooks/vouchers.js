@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { pickLinkedChanges } from '../domain/changes';
@@ -33,10 +32,8 @@ export function useVouchers({ excludedClientId } = {}) {
       ? sale.voucherId
       : null;
   });
-  return useMemo(() => {
-    if (!excludedVoucherId) return vouchers;
-    return vouchers.map((voucher) =>
-      voucher.id === excludedVoucherId ? { ...voucher, usedCount: voucher.usedCount - 1 } : voucher,
-    );
-  }, [vouchers, excludedVoucherId]);
+  if (!excludedVoucherId) return vouchers;
+  return vouchers.map((voucher) =>
+    voucher.id === excludedVoucherId ? { ...voucher, usedCount: voucher.usedCount - 1 } : voucher,
+  );
 }

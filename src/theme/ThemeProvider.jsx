@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, useContext } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 
 import { createTheme } from './createTheme';
@@ -21,10 +21,7 @@ export function ThemeProvider({ appearance, children }) {
   const isTablet = Math.min(width, height) >= TABLET_MIN_SHORT_SIDE;
   const hasLargeText = width / fontScale < MIN_SCALED_WIDTH;
   const hasTwoColumns = width >= MIN_TWO_COLUMN_WIDTH * Math.max(1, fontScale);
-  const theme = useMemo(
-    () => createTheme({ isDark, isTablet, hasLargeText, hasTwoColumns }),
-    [isDark, isTablet, hasLargeText, hasTwoColumns],
-  );
+  const theme = createTheme({ isDark, isTablet, hasLargeText, hasTwoColumns });
 
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

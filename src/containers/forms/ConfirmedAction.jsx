@@ -21,7 +21,7 @@ export function ConfirmedAction({
 
   async function openDialog() {
     try {
-      await onPrepare?.();
+      if (onPrepare) await onPrepare();
       setIsConfirming(true);
     } catch (error) {
       toast.showError(error);

@@ -1,5 +1,4 @@
 import { Image } from 'expo-image';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createQrCodeUri } from '../../../domain/qrCode';
@@ -8,7 +7,7 @@ import { useTheme } from '../../../theme';
 export function QrCode({ text, size = 200 }) {
   const { t } = useTranslation('pages');
   const { radius } = useTheme();
-  const uri = useMemo(() => createQrCodeUri(text), [text]);
+  const uri = createQrCodeUri(text);
 
   return (
     <Image

@@ -23,11 +23,12 @@ export function AmountRow({
   value = formatRupiah(amount),
   total,
   large,
-  color = amount < 0 ? 'danger' : 'title',
+  color,
   dotTone,
 }) {
   const { tones } = useTheme();
   const styles = useStyles();
+  const valueColor = color ?? (amount < 0 ? 'danger' : 'title');
   const { labelProps, valueProps } = getTextProps({ total, large });
 
   return (
@@ -36,7 +37,11 @@ export function AmountRow({
       <Text {...labelProps} style={total ? styles.totalLabel : styles.label}>
         {label}
       </Text>
-      <Text {...valueProps} color={color} style={amount == null ? styles.textValue : styles.amount}>
+      <Text
+        {...valueProps}
+        color={valueColor}
+        style={amount == null ? styles.textValue : styles.amount}
+      >
         {value}
       </Text>
     </Row>

@@ -1,4 +1,4 @@
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -31,7 +31,7 @@ function OpenDialog({
   const { t } = useTranslation();
   const styles = useStyles();
   const form = useForm({ defaultValues: reasonLabel ? { reason: '' } : {} });
-  const { isSubmitting } = form.formState;
+  const { isSubmitting } = useFormState({ control: form.control });
 
   const submit = useSubmit(form, async ({ reason }) => {
     await onConfirm(reason?.trim());

@@ -7,8 +7,10 @@ import { Notice } from '../Notice/Notice';
 import { ListSkeleton } from '../Skeletons/ListSkeleton';
 import { useStyles } from './styles';
 
+const DEFAULT_SKELETON = <ListSkeleton />;
+
 /** Renders a TanStack Query result. Data that is already loaded stays visible after an error. */
-export function QueryState({ query, skeleton = <ListSkeleton />, padded, children }) {
+export function QueryState({ query, skeleton = DEFAULT_SKELETON, padded, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { data, error, refetch } = query;

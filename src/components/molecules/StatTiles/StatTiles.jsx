@@ -7,10 +7,10 @@ import { useStyles } from './styles';
 
 const LARGE_TEXT_COLUMN_COUNT = 2;
 
-export function StatTiles({ items, columnCount = items.length }) {
+export function StatTiles({ items, columnCount }) {
   const { hasLargeText } = useTheme();
   const styles = useStyles();
-  const tilesPerRow = hasLargeText ? LARGE_TEXT_COLUMN_COUNT : columnCount;
+  const tilesPerRow = hasLargeText ? LARGE_TEXT_COLUMN_COUNT : (columnCount ?? items.length);
   // With the gaps, one more tile of this width does not fit, and the row's tiles grow to fill it.
   const flexBasis = `${100 / (tilesPerRow + 1)}%`;
 

@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
@@ -24,32 +24,29 @@ export function ToastProvider({ haptics, children }) {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  const actions = useMemo(
-    () => ({
-      showSuccess(message) {
-        haptics.signalSuccess();
-        setToast({ tone: 'success', message });
-      },
-      showInfo(message) {
-        haptics.signalSelection();
-        setToast({ tone: 'info', message });
-      },
-      /** Reports a removal with an Undo button. `undoRemoval` may return a promise. */
-      showUndo(message, undoRemoval) {
-        haptics.signalSelection();
-        setToast({ tone: 'info', icon: 'trash-outline', message, undoRemoval });
-      },
-      showError(errorOrMessage) {
-        const isMessage = typeof errorOrMessage === 'string';
-        haptics.signalError();
-        setToast({
-          tone: 'danger',
-          message: isMessage ? errorOrMessage : getErrorMessage(errorOrMessage, t),
-        });
-      },
-    }),
-    [haptics, t],
-  );
+  const actions = {
+    showSuccess(message) {
+      haptics.signalSuccess();
+      setToast({ tone: 'success', message });
+    },
+    showInfo(message) {
+      haptics.signalSelection();
+      setToast({ tone: 'info', message });
+    },
+    /** Reports a removal with an Undo button. `undoRemoval` may return a promise. */
+    showUndo(message, undoRemoval) {
+      haptics.signalSelection();
+      setToast({ tone: 'info', icon: 'trash-outline', message, undoRemoval });
+    },
+    showError(errorOrMessage) {
+      const isMessage = typeof errorOrMessage === 'string';
+      haptics.signalError();
+      setToast({
+        tone: 'danger',
+        message: isMessage ? errorOrMessage : getErrorMessage(errorOrMessage, t),
+      });
+    },
+  };
 
   async function handleUndo() {
     const { undoRemoval } = toast;

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { AppState } from 'react-native';
 
 import { usePreferences } from '../../../hooks/preferences';
@@ -11,16 +11,14 @@ export function usePrinterStatus() {
   const isPaired = usePreferences((preferences) => preferences.printer !== null);
   const [hasPermission, setHasPermission] = useState(true);
 
-  useFocusEffect(
-    useCallback(() => {
-      // On iOS the check itself can prompt, so a shop without a printer never runs it.
-      if (!isPaired) return undefined;
-      const checkPermission = () => printer.hasPermission().then(setHasPermission);
-      checkPermission();
-      const subscription = AppState.addEventListener('change', checkPermission);
-      return () => subscription.remove();
-    }, [isPaired, printer]),
-  );
+  useFocusEffect(() => {
+    // On iOS the check itself can prompt, so a shop without a printer never runs it.
+    if (!isPaired) return undefined;
+    const checkPermission = () => printer.hasPermission().then(setHasPermission);
+    checkPermission();
+    const subscription = AppState.addEventListener('change', checkPermission);
+    return () => subscription.remove();
+  });
 
   if (!isPaired) return 'unpaired';
   return hasPermission ? 'ready' : 'permission_denied';

@@ -1,5 +1,5 @@
 import { getCalendars } from 'expo-localization';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -32,7 +32,8 @@ export function RegisterScreen({ navigation, route }) {
       password: '',
     },
   });
-  const { control, formState } = form;
+  const { control } = form;
+  const formState = useFormState({ control });
   const isEmailRejected = formState.errors.email?.type === 'server';
   const submit = useSubmit(form, (values) =>
     register({ ...values, timeZone: getDeviceTimeZone() }),

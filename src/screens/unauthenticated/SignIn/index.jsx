@@ -1,4 +1,4 @@
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -20,7 +20,8 @@ export function SignInScreen({ navigation }) {
   const insets = useSafeAreaInsets();
   const { signIn } = useSessionActions();
   const form = useForm({ defaultValues: { email: '', password: '' } });
-  const { control, formState } = form;
+  const { control } = form;
+  const formState = useFormState({ control });
   const submit = useSubmit(form, signIn);
 
   function openScreen(routeName) {

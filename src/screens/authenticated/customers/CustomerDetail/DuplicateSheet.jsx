@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -22,10 +22,7 @@ export function DuplicateSheet({ customer, onSelect, onClose }) {
   const query = searchText.trim();
   const customers = useCustomers();
   const matches = useCustomerSearch({ query });
-  const likelyDuplicates = useMemo(
-    () => listLikelyDuplicates(customers, customer),
-    [customers, customer],
-  );
+  const likelyDuplicates = listLikelyDuplicates(customers, customer);
   const candidates = (query ? matches : likelyDuplicates).filter(
     (candidate) => candidate.id !== customer.id && isOnServer(candidate),
   );

@@ -1,4 +1,4 @@
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormCard, MoneyField, Notice } from '../../../../components';
@@ -16,7 +16,8 @@ export function LoyaltyScreen() {
   const { pointsPerAmount, pointValue } = useBusiness();
   const updateBusiness = useUpdateBusiness();
   const form = useForm({ defaultValues: { pointsPerAmount, pointValue } });
-  const trackChanges = useChangeTracker(form.formState.defaultValues);
+  const { defaultValues } = useFormState({ control: form.control });
+  const trackChanges = useChangeTracker(defaultValues);
 
   const submit = useSubmit(form, async (rules) => {
     await updateBusiness.mutateAsync(trackChanges(rules));

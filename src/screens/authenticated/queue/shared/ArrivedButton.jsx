@@ -12,7 +12,7 @@ export function ArrivedButton({ booking, onArrived, ...buttonProps }) {
     try {
       const { name, number } = await recordArrival(booking);
       toast.showSuccess(t('queue:form.added', { name, number }));
-      onArrived?.();
+      if (onArrived) onArrived();
     } catch (error) {
       toast.showError(error);
     }

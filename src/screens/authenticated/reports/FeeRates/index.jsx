@@ -1,4 +1,4 @@
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DateField, FormCard, PercentField, QueryState, SwitchField } from '../../../../components';
@@ -25,7 +25,7 @@ function FeeRatesForm({ rates }) {
     },
   });
   const { control } = form;
-  const { isDirty } = form.formState;
+  const { isDirty } = useFormState({ control });
   const trackChanges = useChangeTracker(rates);
   const coversAllDates = useWatch({ control, name: 'coversAllDates' });
   const submit = useSubmit(form, async (values) => {

@@ -1,4 +1,4 @@
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormCard, MoneyField, Notice, PercentField } from '../../../../components';
@@ -14,7 +14,8 @@ export function FlagLimitsScreen() {
   const closeWithToast = useCloseWithToast();
   const updateBusiness = useUpdateBusiness();
   const form = useForm({ defaultValues: useFlagLimits() });
-  const trackChanges = useChangeTracker(form.formState.defaultValues);
+  const { defaultValues } = useFormState({ control: form.control });
+  const trackChanges = useChangeTracker(defaultValues);
 
   const submit = useSubmit(form, async (limits) => {
     await updateBusiness.mutateAsync(trackChanges(limits));

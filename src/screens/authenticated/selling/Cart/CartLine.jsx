@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column, QuantityStepper, Row, Text, useToast } from '../../../../components';
@@ -7,7 +6,7 @@ import { LineBarberPicker } from './LineBarberPicker';
 import { LinePrice } from './LinePrice';
 import { useStyles } from './styles';
 
-export const CartLine = memo(function CartLine({ line, index }) {
+export function CartLine({ line, index }) {
   const { t } = useTranslation('pos');
   const styles = useStyles();
   const toast = useToast();
@@ -35,4 +34,4 @@ export const CartLine = memo(function CartLine({ line, index }) {
       <QuantityStepper value={line.qty} itemName={line.name} onChange={changeQuantity} />
     </Row>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -59,14 +59,11 @@ function ServiceGrid({ items, empty }) {
   const columnCount = useColumnCount(gridWidth);
   const [openPriceItem, setOpenPriceItem] = useState(null);
 
-  const handlePress = useCallback(
-    (item) => {
-      haptics.signalSelection();
-      if (item.isOpenPrice) setOpenPriceItem(item);
-      else addService(item.id);
-    },
-    [addService, haptics],
-  );
+  const handlePress = (item) => {
+    haptics.signalSelection();
+    if (item.isOpenPrice) setOpenPriceItem(item);
+    else addService(item.id);
+  };
 
   return (
     <View onLayout={(event) => setGridWidth(event.nativeEvent.layout.width)} style={styles.fill}>
@@ -87,16 +84,13 @@ function ServiceGrid({ items, empty }) {
 }
 
 /** The barber strip, the filters and the grid of what the branch sells. */
-export const Catalog = memo(function Catalog() {
+export function Catalog() {
   const { t } = useTranslation('pos');
   const styles = useStyles();
   const services = useServices();
   const stockLevels = useStockLevels();
   const branchId = useActiveBranch().id;
-  const items = useMemo(
-    () => listCatalogItems({ services, stockLevels, branchId }),
-    [services, stockLevels, branchId],
-  );
+  const items = listCatalogItems({ services, stockLevels, branchId });
   const categories = listCategories(items);
   const { query, category, setQuery, setCategory, clearFilter } = useCatalogFilter(categories);
   const hasCategories = categories.length > 1;
@@ -122,4 +116,4 @@ export const Catalog = memo(function Catalog() {
       />
     </View>
   );
-});
+}

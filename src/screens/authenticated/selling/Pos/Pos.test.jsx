@@ -24,7 +24,7 @@ import { fillFields, pressButton, pressControl } from '../../../../test/interact
 import { renderApp } from '../../../../test/renderApp';
 import { recordSale } from '../../../../test/sales';
 import { renderSaleScreen, SHOP_RECORDS } from '../../../../test/saleScreens';
-import * as itemPictureModule from './ItemPicture';
+import * as itemPriceModule from './useItemPrice';
 
 jest.mock('expo-keep-awake');
 
@@ -182,13 +182,13 @@ describe('the grid', () => {
   });
 
   test('re-renders only the tile whose quantity changed', async () => {
-    const renderPicture = jest.spyOn(itemPictureModule, 'ItemPicture');
+    const useItemPrice = jest.spyOn(itemPriceModule, 'useItemPrice');
     await renderPos({ cart: buildCart([HAIRCUT]) });
-    renderPicture.mockClear();
+    useItemPrice.mockClear();
 
     await pressButton(/^Shave, /);
 
-    expect(renderPicture.mock.calls.map(([props]) => props.item.name)).toEqual(['Shave']);
+    expect(useItemPrice.mock.calls.map(([item]) => item.name)).toEqual(['Shave']);
   });
 });
 

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -27,7 +26,7 @@ function getStockColor(item) {
 }
 
 /** Subscribes to its own quantity and price, so a cart change re-renders only the tiles it affects. */
-export const ServiceTile = memo(function ServiceTile({ item, onPress }) {
+export function ServiceTile({ item, onPress }) {
   const { t } = useTranslation('pos');
   const styles = useStyles();
   const quantity = useCart((cart) => countServiceItems(cart.lines, item.id));
@@ -74,4 +73,4 @@ export const ServiceTile = memo(function ServiceTile({ item, onPress }) {
       </Card>
     </View>
   );
-});
+}

@@ -1,5 +1,4 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 
@@ -11,18 +10,16 @@ import { SaleReceipt } from './SaleReceipt';
 export function ReceiptScreen({ navigation, route }) {
   const { t } = useTranslation('receipt');
   const sale = useLocalSale(route.params.clientId);
-  const startNewSale = useCallback(() => navigation.popTo('Home', { screen: 'Pos' }), [navigation]);
+  const startNewSale = () => navigation.popTo('Home', { screen: 'Pos' });
 
   // Android Back starts a new sale, so it can never reopen the checkout of this one.
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        startNewSale();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [startNewSale]),
-  );
+  useFocusEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      startNewSale();
+      return true;
+    });
+    return () => subscription.remove();
+  });
 
   const newSaleButton = <Button icon="add" label={t('newSale')} onPress={startNewSale} />;
 

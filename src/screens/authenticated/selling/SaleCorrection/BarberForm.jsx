@@ -11,9 +11,10 @@ import { SaleFormScreen } from '../shared/SaleFormScreen';
 import { useSubmitCorrection } from './useSubmitCorrection';
 
 /** `recorded` is the `{id, name}` of the sale's barber, who may have left the branch since. */
-function BarberRow({ title, barbers, recorded, barberId = recorded.id, isOptional, onSelect }) {
+function BarberRow({ title, barbers, recorded, chosenId, isOptional, onSelect }) {
   const { t } = useTranslation('corrections');
   const [isChoosing, setIsChoosing] = useState(false);
+  const barberId = chosenId === undefined ? recorded.id : chosenId;
   const staffTones = useStaffTones();
   const getName = (id) =>
     [recorded, ...barbers].find((barber) => barber.id === id)?.name ?? t('barber.none');
@@ -83,7 +84,7 @@ export function BarberForm({ sale, title }) {
             title={describeLines([line])}
             barbers={barbers}
             recorded={{ id: line.barberId, name: line.barberName }}
-            barberId={barberIdsByLine[line.id]}
+            chosenId={barberIdsByLine[line.id]}
             isOptional={services.find(({ id }) => id === line.serviceId)?.type === 'product'}
             onSelect={(id) => setValue(`barberIdsByLine.${line.id}`, id, { shouldDirty: true })}
           />
@@ -93,7 +94,7 @@ export function BarberForm({ sale, title }) {
             title={t('barber.tip', { amount: formatRupiah(sale.tipAmount) })}
             barbers={barbers}
             recorded={{ id: sale.tipBarberId, name: sale.tipBarberName }}
-            barberId={tipBarberId}
+            chosenId={tipBarberId}
             onSelect={(id) => setValue('chosenTipBarberId', id, { shouldDirty: true })}
           />
         )}

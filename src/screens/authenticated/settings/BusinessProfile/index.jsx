@@ -1,4 +1,4 @@
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormCard, NameField, SwitchField, TextField } from '../../../../components';
@@ -23,7 +23,8 @@ export function BusinessProfileScreen() {
     },
   });
   const { control } = form;
-  const trackChanges = useChangeTracker(form.formState.defaultValues);
+  const { defaultValues } = useFormState({ control });
+  const trackChanges = useChangeTracker(defaultValues);
 
   const submit = useSubmit(form, async (values) => {
     await updateBusiness.mutateAsync(trackChanges(values));

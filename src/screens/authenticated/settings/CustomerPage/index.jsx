@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -32,7 +32,8 @@ function PublishingForm({ branch, onBranchChange, navigation }) {
       allowsOnlineBooking,
     },
   });
-  const { control, formState } = form;
+  const { control } = form;
+  const formState = useFormState({ control });
   const draft = useWatch({ control });
 
   const submit = useSubmit(form, async (values) => {

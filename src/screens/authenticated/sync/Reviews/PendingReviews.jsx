@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -92,10 +92,7 @@ export function PendingReviews({ onOpen }) {
   // Fixed when the dialog opens, so that a review which arrives later is not recorded unseen.
   const [selectedReviews, setSelectedReviews] = useState(null);
   const [errors, setErrors] = useState(new Map());
-  const groups = useMemo(
-    () => groupReviewsByShift(reviews.filter((review) => review.status === 'pending')),
-    [reviews],
-  );
+  const groups = groupReviewsByShift(reviews.filter((review) => review.status === 'pending'));
 
   function renderItem({ item }) {
     if (isGroup(item)) return <GroupLabel group={item} onRecordAll={setSelectedReviews} />;

@@ -38,8 +38,8 @@ export function OtherStaffEntries({ entries, canSendToReview }) {
   const counterGroups = groupByStaff(entries.filter((entry) => entry.deviceId));
   const personalGroups = groupByStaff(entries.filter((entry) => !entry.deviceId));
 
-  async function sendToReview() {
-    await sendEntriesToReview(selectedGroup.staffId);
+  async function sendToReview({ staffId }) {
+    await sendEntriesToReview(staffId);
     toast.showSuccess(t('otherStaff.sent'));
   }
 
@@ -77,7 +77,7 @@ export function OtherStaffEntries({ entries, canSendToReview }) {
           title={t('otherStaff.confirmTitle', selectedGroup)}
           message={t('otherStaff.confirmMessage', selectedGroup)}
           confirmLabel={t('otherStaff.confirm')}
-          onConfirm={sendToReview}
+          onConfirm={() => sendToReview(selectedGroup)}
           onClose={() => setSelectedGroup(null)}
         />
       )}

@@ -18,11 +18,14 @@ export function PaymentFooter({ payslip, onOutdated }) {
   const name = payslip.staffName;
   const needsAnswer = payslip.earlierAmounts !== null && payslip.earlierPay === null;
 
+  function showOutcome(paid, shiftId) {
+    if (paid.shiftId === shiftId) toast.showSuccess(t('payment.done', { name }));
+    else toast.showInfo(t(paid.shiftId ? 'payment.storedDrawer' : 'payment.storedOutside'));
+  }
+
   async function confirmPayment(shiftId) {
     try {
-      const paid = await payPayslip.mutateAsync({ expectedNetPay, shiftId });
-      if (paid.shiftId === shiftId) toast.showSuccess(t('payment.done', { name }));
-      else toast.showInfo(t(paid.shiftId ? 'payment.storedDrawer' : 'payment.storedOutside'));
+      showOutcome(await payPayslip.mutateAsync({ expectedNetPay, shiftId }), shiftId);
     } catch (error) {
       if (!isNetPayChange(error)) throw error;
       await onOutdated();

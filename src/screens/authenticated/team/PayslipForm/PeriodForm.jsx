@@ -1,4 +1,4 @@
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card, ListRow, Notice } from '../../../../components';
@@ -20,7 +20,7 @@ export function PeriodForm({ payee, summary, onOpenDraft }) {
   const paidThroughKey = unpaidPeriods.length > 0 ? 'form.lastPaidDate' : 'form.paidThrough';
   const { from, to } = suggestPayPeriod(summary, dates.today);
   const form = useForm({ defaultValues: { periodFrom: from, periodTo: to } });
-  const { isSubmitting } = form.formState;
+  const { isSubmitting } = useFormState({ control: form.control });
   const hasOtherDraft = draftId !== null && !isSubmitting && !createPayslip.isSuccess;
 
   function describeStoredRecord({ periodFrom, periodTo }) {

@@ -1,4 +1,4 @@
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, Notice } from '../../../../components';
@@ -27,7 +27,8 @@ export function StaffFormScreen({ route }) {
   });
   const { control } = form;
   const [role, email] = useWatch({ control, name: ['role', 'email'] });
-  const sendsInvitation = isNewEmail(email, form.formState.defaultValues);
+  const { defaultValues } = useFormState({ control });
+  const sendsInvitation = isNewEmail(email, defaultValues);
   const { staffId, question, closeQuestion, submit, submitConfirmed, submitAsSamePerson } =
     useSubmitStaff(form, staff);
 

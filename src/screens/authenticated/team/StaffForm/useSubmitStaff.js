@@ -1,3 +1,4 @@
+import { useFormState } from 'react-hook-form';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,7 +19,7 @@ export function useSubmitStaff(form, staff) {
   const { t } = useTranslation('staff');
   const closeWithToast = useCloseWithToast();
   const closeWithConflicts = useCloseWithConflicts({ barberId: staff?.id });
-  const { defaultValues } = form.formState;
+  const { defaultValues } = useFormState({ control: form.control });
   const saveStaff = useSaveStaff(staff?.id, convertToRequestBody(defaultValues));
   const inviteStaff = useInviteStaff();
   const findAccessLoss = useAccessCheck();
