@@ -25,6 +25,9 @@ from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
 # Set by `lock_business`, so writing a synced row without the lock fails.
 CURRENT_SYNC_VERSION = text("current_setting('klimis.sync_version')::bigint")
+# Mapper arguments for a table whose writers do not read `sync_version`. RETURNING would also make
+# PostgreSQL check the SELECT policies.
+INSERT_WITHOUT_RETURNING = {"eager_defaults": False}
 
 
 def list_enum_values(enum_class: type[StrEnum]) -> list[str]:

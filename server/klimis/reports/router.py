@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from klimis.http.dependencies import Database
+from klimis.http.responses import ModelResponse
 from klimis.reports.customer_mix import count_customers
 from klimis.reports.schemas import CustomerMixRead, ReportRead
 from klimis.reports.scope import ScopeQuery
@@ -24,12 +25,13 @@ LikeForLike = Annotated[
 ]
 
 
-@router.get("/reports")
+@router.get("/reports", response_model=ReportRead)
 def get_report(
     scope: ScopeQuery, database: Database, like_for_like: LikeForLike = False
-) -> ReportRead:
+) -> ModelResponse:
     with database.begin_read(ADMIN_ONLY) as context:
-        return build_report(context, scope=scope, like_for_like=like_for_like)
+        report = build_report(context, scope=scope, like_for_like=like_for_like)
+    return ModelResponse(report)
 
 
 @router.get("/reports/today")

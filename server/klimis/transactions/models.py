@@ -8,7 +8,13 @@ from sqlalchemy.dialects.postgresql import INT8MULTIRANGE, Range
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from klimis.clock import get_current_time
-from klimis.database.base import Base, SyncedMixin, TenantModel, build_foreign_key
+from klimis.database.base import (
+    INSERT_WITHOUT_RETURNING,
+    Base,
+    SyncedMixin,
+    TenantModel,
+    build_foreign_key,
+)
 from klimis.shifts.voiding import VoidableMixin
 from klimis.transactions.corrections import SaleCorrection
 from klimis.transactions.earnings import EarningMixin, build_earning_indexes
@@ -71,10 +77,9 @@ class TransactionLine(EarningMixin, TenantModel):
     # Null if the commission is `commission_pct` of `net_amount`.
     commission_per_unit: Mapped[int | None]
     commission_amount: Mapped[int]
-    # With a server default to return, SQLAlchemy inserts all of a sale's lines in one statement.
-    voided: Mapped[bool] = mapped_column(server_default=false())
+    voided: Mapped[bool] = mapped_column(default=False, server_default=false())
     # The units that the customer kept although the sale was voided.
-    unreturned_qty: Mapped[int] = mapped_column(SmallInteger, server_default="0")
+    unreturned_qty: Mapped[int] = mapped_column(SmallInteger, default=0, server_default="0")
     # Copied from the sale for the row policy.
     cashier_id: Mapped[UUID]
 
@@ -83,6 +88,7 @@ class Transaction(VoidableMixin, SyncedMixin, TenantModel):
     """A sale, with the names, prices and rates that applied when it was made."""
 
     __tablename__ = "transactions"
+    __mapper_args__ = INSERT_WITHOUT_RETURNING
     __table_args__ = (
         build_foreign_key("branch_id", "branches"),
         build_foreign_key("shift_id", "shifts"),

@@ -5,7 +5,12 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, Index, and_
 from sqlalchemy.orm import Mapped, mapped_column
 
-from klimis.database.base import SyncedMixin, TenantModel, build_foreign_key
+from klimis.database.base import (
+    INSERT_WITHOUT_RETURNING,
+    SyncedMixin,
+    TenantModel,
+    build_foreign_key,
+)
 
 
 class PaymentMethod(StrEnum):
@@ -30,6 +35,7 @@ class Payment(SyncedMixin, TenantModel):
     """
 
     __tablename__ = "payments"
+    __mapper_args__ = INSERT_WITHOUT_RETURNING
     __table_args__ = (
         build_foreign_key("transaction_id", "transactions"),
         build_foreign_key("shift_id", "shifts"),

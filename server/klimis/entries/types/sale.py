@@ -1,6 +1,6 @@
 from http import HTTPStatus
 
-from fastapi import APIRouter, Response
+from fastapi import APIRouter
 
 from klimis.checkout.recording import record_reviewed_sale, record_sale
 from klimis.checkout.references import Seller
@@ -14,6 +14,7 @@ from klimis.entries.types.create_customer import store_pending_customer
 from klimis.entries.types.open_shift import get_or_create_shift
 from klimis.http.creation import build_duplicate_response_spec, get_creation_status
 from klimis.http.dependencies import Database
+from klimis.http.responses import ModelResponse
 from klimis.reviews.models import EntryType, Review
 from klimis.reviews.payloads import parse_payload
 from klimis.roles import ADMIN_OR_CASHIER
@@ -27,11 +28,12 @@ router = APIRouter(prefix="/transactions", tags=["transactions"])
 
 
 @router.post(
-    "", status_code=HTTPStatus.CREATED, responses=build_duplicate_response_spec(TransactionRead)
+    "",
+    status_code=HTTPStatus.CREATED,
+    response_model=TransactionRead,
+    responses=build_duplicate_response_spec(TransactionRead),
 )
-def create_transaction(
-    body: TransactionCreate, response: Response, database: Database
-) -> TransactionRead:
+def create_transaction(body: TransactionCreate, database: Database) -> ModelResponse:
     with database.begin_write(ADMIN_OR_CASHIER, notify_everybody=False) as context:
         sale, is_created = store_entry_once(
             context,
@@ -40,8 +42,7 @@ def create_transaction(
             id_column=Transaction.client_id,
             create_record=lambda: record_sale(context, values=body),
         )
-        response.status_code = get_creation_status(is_created)
-        return TransactionRead.model_validate(sale)
+        return ModelResponse(TransactionRead.model_validate(sale), get_creation_status(is_created))
 
 
 def find_stored_sale(context: RequestContext, review: Review) -> Transaction | None:
