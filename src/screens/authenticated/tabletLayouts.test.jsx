@@ -160,6 +160,7 @@ describe('Transactions', () => {
     const voidedSale = {
       ...SALE,
       status: 'void',
+      voidReason: 'Mistake',
       revision: 1,
       wasMoneyReceived: true,
       handBackCashAmount: SALE.total,
@@ -223,6 +224,17 @@ describe('Activity', () => {
     await pressControl('radio', 'Everything');
 
     expect(await screen.findByText('Choose an event')).toBeOnTheScreen();
+  });
+
+  test('opens no sheet for an event that left the list before the window narrowed', async () => {
+    const { server } = await renderWithSelection();
+    server.stubRoute('GET /activity', buildPage([]));
+    await pressControl('radio', 'Everything');
+    await screen.findByText('Choose an event');
+
+    await resizeWindow(SPLIT_SCREEN);
+
+    expect(screen.queryByRole('button', { name: 'Open sale' })).toBeNull();
   });
 
   test('moves the detail into a sheet when the window narrows', async () => {

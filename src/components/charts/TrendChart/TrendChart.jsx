@@ -7,7 +7,7 @@ import { Row } from '../../atoms/Row/Row';
 import { Text } from '../../atoms/Text/Text';
 
 const NARROW_HEIGHT = 88;
-const WIDE_HEIGHT = 280;
+const WIDE_HEIGHT = 220;
 const DOT_RADIUS = 5;
 const LINE_PROPS = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' };
 

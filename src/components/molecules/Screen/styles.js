@@ -20,7 +20,7 @@ export const useStyles = createStyles(({ centeredColumn, colors, sizes, spacing 
   body: { flex: 1 },
   column: centeredColumn,
   panes: { flex: 1, flexDirection: 'row' },
-  listPane: { width: '40%', minWidth: 340, borderRightWidth: 1, borderRightColor: colors.border },
+  listPane: { width: '40%', minWidth: 360, borderRightWidth: 1, borderRightColor: colors.border },
   detailPane: { flex: 1, justifyContent: 'center' },
   hiddenPane: { display: 'none' },
   paneHeading: { minHeight: sizes.input },

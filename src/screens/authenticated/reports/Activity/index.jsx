@@ -64,6 +64,7 @@ export function ActivityScreen({ route }) {
 
   // The pane stays open while the list changes, so it shows the list's current copy of the event.
   const paneEvent = hasTwoColumns && query.items.find(({ id }) => id === selectedEvent?.id);
+  if (hasTwoColumns && selectedEvent && !paneEvent) setSelectedEvent(null);
   const closeDetail = () => setSelectedEvent(null);
   const canDismissAll = filters.flaggedOnly && isOnline && query.items.length > 1;
   const dismissAllAction = {
@@ -81,7 +82,14 @@ export function ActivityScreen({ route }) {
       onBranchChange={(branch) => setFilters({ ...filters, branch })}
       toolbar={<ActivityFilters filters={filters} onChange={setFilters} />}
       detail={
-        paneEvent && <ActivityDetail event={paneEvent} Frame={DetailPane} onClose={closeDetail} />
+        paneEvent && (
+          <ActivityDetail
+            key={paneEvent.id}
+            event={paneEvent}
+            Frame={DetailPane}
+            onClose={closeDetail}
+          />
+        )
       }
       detailPlaceholder={{
         icon: 'list-outline',

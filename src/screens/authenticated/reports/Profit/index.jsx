@@ -29,7 +29,7 @@ export function ProfitView(screenProps) {
         <DateRangeChips presets={MONTH_PRESETS} value={range} onChange={setRange} today={today} />
       }
     >
-      <QueryState query={query} skeleton={<SummarySkeleton />}>
+      <QueryState query={query} skeleton={<SummarySkeleton twoColumns />}>
         {(report) => (
           <Column style={[styles.report, query.isPlaceholderData && styles.previousReport]}>
             <ProfitCards

@@ -45,11 +45,11 @@ export function ReportCards({ report, branchId }) {
             <TopServicesCard services={report.topServices} />
             {report.salesByBranch.length > 1 && <BranchesCard branches={report.salesByBranch} />}
             <BarbersCard barbers={report.salesByBarber} />
+            <PaymentMethodsCard methods={report.salesByMethod} tipTotal={report.tipTotal} />
           </>
         }
         right={
           <>
-            <PaymentMethodsCard methods={report.salesByMethod} tipTotal={report.tipTotal} />
             <CustomerMixCard report={report} branchId={branchId} />
             <BusiestHoursCard hours={report.salesByHour} />
             {outflowCards}

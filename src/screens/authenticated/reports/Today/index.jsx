@@ -20,7 +20,7 @@ export function TodayView(screenProps) {
 
   return (
     <ReportScreen {...screenProps} action={exportAction} refresh={refresh}>
-      <QueryState query={query} skeleton={<SummarySkeleton />}>
+      <QueryState query={query} skeleton={<SummarySkeleton twoColumns />}>
         {(today) => (
           <TwoColumns
             left={<TodaySalesCard today={today} />}
