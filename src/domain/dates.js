@@ -6,7 +6,8 @@ import { getISODay } from 'date-fns/getISODay';
 import { enUS } from 'date-fns/locale/en-US';
 import { id } from 'date-fns/locale/id';
 import { parseISO } from 'date-fns/parseISO';
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 // An `isoDate` is a calendar date such as '2027-01-09'. An `instant` is a Date or an ISO timestamp.
 
@@ -38,6 +39,11 @@ const DURATION_UNITS = {
   en: { hour: 'h', minute: 'min' },
   id: { hour: 'jam', minute: 'mnt' },
 };
+
+/** The function of this name in date-fns-tz imports all of date-fns, about 250 modules. */
+function formatInTimeZone(date, timeZone, pattern) {
+  return format(toZonedTime(date, timeZone), pattern);
+}
 
 export function getBusinessDate(instant, timeZone) {
   return formatInTimeZone(new Date(instant), timeZone, ISO_DATE_PATTERN);
