@@ -1,6 +1,5 @@
 import { getBusinessDate } from '../domain/dates';
 import { BARBER, BRANCH, createSequentialId } from './builders';
-import { fillFields, pressButton } from './interactions';
 
 /** Returns a record from 08:51 to 18:05 in Jakarta on 3 March 2025. */
 export function buildAttendance(fields) {
@@ -40,10 +39,4 @@ export function buildOpenRecord(fields) {
     clockIn: new Date().toISOString(),
     ...fields,
   };
-}
-
-export async function chooseTime(label, time) {
-  await pressButton(label);
-  await fillFields({ 'Picker value': time });
-  await pressButton(/confirm picker/i);
 }

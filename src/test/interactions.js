@@ -43,6 +43,12 @@ export async function fillFields(textsByLabel) {
   }
 }
 
+export async function chooseTime(label, time) {
+  await pressButton(label);
+  await fillFields({ 'Picker value': time });
+  await pressButton(/confirm picker/i);
+}
+
 export async function setSwitch(label, value) {
   await act(async () => fireEvent(screen.getByLabelText(label), 'valueChange', value));
 }

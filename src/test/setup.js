@@ -6,6 +6,12 @@ import { cleanup } from '@testing-library/react-native/pure';
 // and TanStack Query would update the tree outside `act`.
 afterEach(() => cleanup());
 
+// React captures a stack for each element that it creates, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
+// React reads this clock for each component, and the preset's mock function records every call.
+performance.now = Date.now;
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
@@ -15,11 +21,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-jest.mock('expo-localization', () => ({
-  getLocales: () => [{ languageCode: 'en' }],
-  useLocales: () => [{ languageCode: 'en' }],
-  getCalendars: () => [{ timeZone: 'Asia/Jakarta' }],
-}));
+jest.mock('expo-localization', () => require('./localization'));
 
 jest.mock('expo-font', () => ({
   isLoaded: () => true,

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildUnclosedAttendance, chooseTime } from '../../../../test/attendance';
+import { buildUnclosedAttendance } from '../../../../test/attendance';
 import { createErrorResponse } from '../../../../test/builders';
-import { fillFields, pressButton } from '../../../../test/interactions';
+import { chooseTime, fillFields, pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { AttendanceCorrectionScreen } from '.';
 

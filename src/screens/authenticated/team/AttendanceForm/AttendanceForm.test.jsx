@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildAttendance, chooseTime } from '../../../../test/attendance';
+import { buildAttendance } from '../../../../test/attendance';
 import { BARBER, BRANCH, buildBranch, createErrorResponse } from '../../../../test/builders';
-import { fillFields, pressButton, pressControl } from '../../../../test/interactions';
+import { chooseTime, fillFields, pressButton, pressControl } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/renderScreen';
 import { AttendanceFormScreen } from '.';
 
