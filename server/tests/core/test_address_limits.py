@@ -72,3 +72,21 @@ async def test_one_address_cannot_fill_the_queue_of_its_business(app, monkeypatc
 
     *_, last_busy_response, other_response = await asyncio.gather(*requests)
     assert (last_busy_response.status_code, other_response.status_code) == (429, 200)
+
+
+async def test_one_address_gets_six_connections_for_all_its_businesses(app, monkeypatch):
+    monkeypatch.setattr(admission, "MAX_WAITING_COUNT", 0)
+
+    def post_as_new_business(blocked_app, address):
+        token = encode_device_token(app.state.settings, business_id=uuid4(), device_id=uuid4())
+        return post_from(blocked_app, address, "/", headers={"Authorization": f"Bearer {token}"})
+
+    with create_blocked_app(app.state.settings) as blocked_app:
+        requests = [
+            asyncio.create_task(post_as_new_business(blocked_app, address))
+            for address in [OTHER_ADDRESS] + [BUSY_ADDRESS] * 7
+        ]
+        await asyncio.wait(requests, timeout=10, return_when=asyncio.FIRST_COMPLETED)
+
+    responses = await asyncio.gather(*requests)
+    assert [response.status_code for response in responses] == [200] * 7 + [429]
