@@ -7,6 +7,7 @@ from datetime import date, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import select, text
+from sqlalchemy.orm import lazyload, load_only
 
 from klimis.bookings.errors import ServiceNotBookableError, SlotUnavailableError
 from klimis.bookings.free_times import BarberCalendar, find_free_times
@@ -16,6 +17,7 @@ from klimis.branches.opening_hours import Interval, OpeningSchedule
 from klimis.catalog.models import Service, ServiceType
 from klimis.clock import get_current_time
 from klimis.database.context import RequestContext
+from klimis.errors import NotFoundError
 from klimis.roles import Role
 from klimis.staff.models import Staff
 
@@ -23,6 +25,14 @@ from klimis.staff.models import Staff
 DEFAULT_DURATION_MIN = 30
 
 BUSY_INTERVALS_QUERY = text("SELECT * FROM list_busy_intervals(:start, :end, :ignored_booking_id)")
+# These load only columns that a visitor of the customer pages can read too.
+SERVICES_QUERY = select(Service).options(
+    load_only(Service.name, Service.type, Service.duration_min, Service.archived, Service.deleted),
+    lazyload(Service.price_overrides),
+)
+STAFF_QUERY = select(Staff).options(
+    load_only(Staff.role, Staff.branch_ids, Staff.active, Staff.performs_services, Staff.days_off)
+)
 
 
 @dataclass(frozen=True)
@@ -57,11 +67,19 @@ def require_bookable_service(service: Service, booked_ids: Collection[UUID]) -> 
         raise ServiceNotBookableError(service_name=service.name)
 
 
+def get_services(context: RequestContext, service_ids: list[UUID]) -> list[Service]:
+    query = SERVICES_QUERY.where(Service.id.in_(service_ids))
+    services_by_id = {service.id: service for service in context.session.scalars(query)}
+    if services_by_id.keys() != set(service_ids):
+        raise NotFoundError
+    return [services_by_id[service_id] for service_id in service_ids]
+
+
 def calculate_duration(context: RequestContext, request: SlotRequest) -> timedelta:
     booking = request.edited_booking
     if booking and booking.service_ids == request.service_ids:
         return booking.ends_at - booking.starts_at
-    services = [context.get_record(Service, service_id) for service_id in request.service_ids]
+    services = get_services(context, request.service_ids)
     for service in services:
         require_bookable_service(service, booking.service_ids if booking else [])
     total_minutes = sum(service.duration_min for service in services)
@@ -83,10 +101,10 @@ def fetch_busy_intervals(
 def load_calendars(
     context: RequestContext, request: SlotRequest, window: Interval
 ) -> list[BarberCalendar]:
-    if request.barber_id:
-        candidates = [context.get_record(Staff, request.barber_id)]
-    else:
-        candidates = list(context.session.scalars(select(Staff).order_by(Staff.name, Staff.id)))
+    query = STAFF_QUERY.filter_by(id=request.barber_id) if request.barber_id else STAFF_QUERY
+    candidates = context.session.scalars(query.order_by(Staff.name, Staff.id)).all()
+    if request.barber_id and not candidates:
+        raise NotFoundError
     busy_intervals = fetch_busy_intervals(context, window, ignored_booking=request.edited_booking)
     return [
         BarberCalendar(staff.id, staff.days_off, busy_intervals[staff.id])

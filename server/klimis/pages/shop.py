@@ -6,6 +6,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
+from sqlalchemy.orm import load_only
 
 from klimis.bookings.free_times import list_working_intervals
 from klimis.branches.models import Branch
@@ -109,5 +110,12 @@ def build_menu_item(service: Service, shop: Shop, barber_id: UUID | None) -> Men
 
 def load_menu(context: VisitorContext, shop: Shop, barber_id: UUID | None) -> list[MenuItem]:
     """Return the services at the prices of `barber_id`, or of any barber if it is None."""
-    query = select(Service).where(~Service.archived).order_by(Service.category, Service.name)
+    query = (
+        select(Service)
+        .options(
+            load_only(Service.name, Service.duration_min, Service.price, Service.is_open_price)
+        )
+        .where(~Service.archived)
+        .order_by(Service.category, Service.name)
+    )
     return [build_menu_item(service, shop, barber_id) for service in context.session.scalars(query)]

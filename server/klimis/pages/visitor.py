@@ -12,14 +12,17 @@ from sqlalchemy.orm import Session, sessionmaker
 from klimis.branches.models import Branch
 from klimis.branches.schemas import SLUG_PATTERN
 from klimis.clock import get_current_time
-from klimis.database.context import NO_STAFF_ID, REQUEST_ROLE, Caller, RequestContext
+from klimis.database.context import NO_STAFF_ID, Caller, RequestContext
 from klimis.pages.errors import PageNotFoundError
 from klimis.roles import Role
+
+# A page can read only the tables and columns that a migration has granted to this role.
+VISITOR_ROLE = "klimis_visitor"
 
 VISITOR_QUERY = text(f"""
     SELECT
         business_id, id,
-        set_config('role', '{REQUEST_ROLE}', true),
+        set_config('role', '{VISITOR_ROLE}', true),
         set_config('klimis.business_id', business_id::text, true),
         set_config('klimis.role', 'visitor', true),
         set_config('klimis.branch_ids', ARRAY[id]::text, true),

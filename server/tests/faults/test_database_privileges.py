@@ -25,9 +25,18 @@ def test_migration_names_the_grant_that_the_owner_lacks(cluster):
         migrate_database(database_url)
 
 
-def test_owner_that_was_granted_the_request_role_serves_requests(cluster):
+def test_migration_names_the_visitor_role_too(cluster):
     database_url = cluster.create_database("klimis")
     cluster.execute_sql("CREATE ROLE klimis_request; GRANT klimis_request TO klimis")
+
+    with pytest.raises(ProgrammingError, match="GRANT klimis_visitor TO klimis;"):
+        migrate_database(database_url)
+
+
+def test_owner_that_was_granted_both_roles_serves_requests(cluster):
+    database_url = cluster.create_database("klimis")
+    cluster.execute_sql("CREATE ROLE klimis_request; GRANT klimis_request TO klimis")
+    cluster.execute_sql("CREATE ROLE klimis_visitor; GRANT klimis_visitor TO klimis")
 
     migrate_database(database_url)
 

@@ -7,12 +7,11 @@ from sqlalchemy import func, select, update
 from sqlalchemy.exc import ProgrammingError
 
 from klimis.bookings.models import Booking
+from klimis.business.models import Business
+from klimis.catalog.models import Service
 from klimis.metadata import metadata
-from klimis.pages.visitor import begin_visit
+from klimis.pages.visitor import VISITOR_ROLE, begin_visit
 from klimis.staff.models import Staff
-from tests.routes.scenario import Scenario
-from tests.routes.test_tenant_isolation import TENANT_TABLES
-from tests.support.pages import Site
 
 
 def book_online(site, time_of_day, name):
@@ -20,19 +19,51 @@ def book_online(site, time_of_day, name):
     return UUID(site.post_booking(time_of_day, name=name).url.path.split("/")[-1])
 
 
-def test_visitor_reads_only_the_public_tables(app, client):
-    shop = Scenario(client).shop
-    site = Site(client, shop, shop.add_service())
-
-    with begin_visit(app.state.session_factory, site.slug, uuid4()) as context:
+def test_visitor_has_access_only_to_the_public_tables(app):
+    with app.state.session_factory() as session:
         readable_tables = [
             name
-            for name in TENANT_TABLES
-            if context.session.scalar(select(func.count()).select_from(metadata.tables[name]))
+            for name in sorted(metadata.tables)
+            if session.scalar(select(func.has_any_column_privilege(VISITOR_ROLE, name, "SELECT")))
         ]
 
-    expected = ["branches", "businesses", "service_prices", "services", "staff", "sync_counters"]
-    assert readable_tables == expected
+    assert readable_tables == [
+        "bookings",
+        "branches",
+        "businesses",
+        "pictures",
+        "service_prices",
+        "services",
+        "staff",
+        "sync_counters",
+    ]
+
+
+@pytest.mark.parametrize(
+    "column",
+    [
+        Staff.commission_pct,
+        Staff.email,
+        Service.commission_pct,
+        Service.barber_commissions,
+        Service.cost,
+        Business.point_value,
+    ],
+    ids=str,
+)
+def test_visitor_cannot_read_a_private_column(app, site, column):
+    with (
+        pytest.raises(ProgrammingError, match="permission denied"),
+        begin_visit(app.state.session_factory, site.slug) as context,
+    ):
+        context.session.execute(select(column))
+
+
+def test_visitor_reads_no_booking_without_its_token(app, site):
+    book_online(site, "10:00", "Rudi")
+
+    with begin_visit(app.state.session_factory, site.slug, uuid4()) as context:
+        assert context.session.scalars(select(Booking.name)).all() == []
 
 
 @pytest.mark.usefixtures("cashier")
