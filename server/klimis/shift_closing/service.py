@@ -8,6 +8,7 @@ from klimis.clock import resolve_device_time
 from klimis.database.context import RequestContext
 from klimis.roles import ADMIN_OR_CASHIER, Role
 from klimis.shift_closing.summary import calculate_summary
+from klimis.shift_closing.unmerging import resolve_closed_shift
 from klimis.shifts import errors
 from klimis.shifts.models import Shift, ShiftStatus
 from klimis.shifts.schemas import ShiftClose
@@ -18,7 +19,9 @@ from klimis.transactions.models import Transaction
 
 def close_shift(context: RequestContext, *, values: ShiftClose) -> Shift:
     """Close the shift. Repeating a close with the same count returns the stored shift."""
-    shift = get_shift(context, shift_id=values.shift_id)
+    closed_at = resolve_device_time(values.closed_at)
+    named_shift = get_shift(context, shift_id=values.shift_id)
+    shift = resolve_closed_shift(context, named_shift, closed_at=closed_at)
     if shift.is_closed:
         if shift.counted_cash != values.counted_cash:
             raise errors.ShiftClosedError
@@ -31,7 +34,7 @@ def close_shift(context: RequestContext, *, values: ShiftClose) -> Shift:
         shift=shift,
         counted_cash=values.counted_cash,
         left_cash=values.left_cash,
-        closed_at=resolve_device_time(values.closed_at),
+        closed_at=closed_at,
         reason=values.reason or None,
     )
     context.session.flush()

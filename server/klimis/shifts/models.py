@@ -67,6 +67,9 @@ class Shift(SyncedMixin, TenantModel):
     business_date: Mapped[date]
     opened_at: Mapped[datetime]
     opening_cash: Mapped[int]
+    # The opening that an earlier one from a 1.0 phone has replaced in a merge.
+    later_opened_at: Mapped[datetime | None]
+    later_opening_cash: Mapped[int | None]
     closed_at: Mapped[datetime | None]
     closed_by_id: Mapped[UUID | None]
     close_reason: Mapped[str | None]

@@ -39,7 +39,7 @@ def open_shift(context: RequestContext, *, values: ShiftOpen) -> Shift:
     new_shift = build_shift(context, values=values, cashier_id=context.caller.staff_id)
     for current_shift in list_open_shifts(context, new_shift=new_shift):
         if is_mergeable(context, new_shift, current_shift):
-            return merge_opening(new_shift, current_shift)
+            return merge_opening(new_shift, current_shift, is_release_1_0=values.is_shared is None)
     return (
         find_enclosing_shift(context, new_shift)
         or find_overlapping_shared_shift(context, new_shift)
@@ -47,8 +47,12 @@ def open_shift(context: RequestContext, *, values: ShiftOpen) -> Shift:
     )
 
 
-def merge_opening(new_shift: Shift, current_shift: Shift) -> Shift:
+def merge_opening(new_shift: Shift, current_shift: Shift, *, is_release_1_0: bool) -> Shift:
     if new_shift.opened_at < current_shift.opened_at:
+        if is_release_1_0:
+            # The new shift's close may still show that it had ended before this opening.
+            current_shift.later_opened_at = current_shift.opened_at
+            current_shift.later_opening_cash = current_shift.opening_cash
         current_shift.opened_at = new_shift.opened_at
         current_shift.opening_cash = new_shift.opening_cash
     if current_shift.is_shared:
