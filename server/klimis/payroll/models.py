@@ -49,6 +49,8 @@ class Payslip(TenantModel):
         build_foreign_key("staff_id", "staff"),
         Index(None, "business_id", "period_to", "created_at", "id"),
         Index(None, "business_id", "staff_id", "period_to", "created_at", "id"),
+        # The profit report compares each drawer expense with the payslips of its amount.
+        Index(None, "business_id", "net_pay"),
         # Two drafts of one person would both show the same unsettled amounts.
         Index(
             "uq_payslips_one_draft",
