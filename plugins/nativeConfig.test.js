@@ -1,4 +1,5 @@
 const { execFileSync } = require('node:child_process');
+const { readFileSync } = require('node:fs');
 const path = require('node:path');
 
 const PROJECT_ROOT = path.resolve(__dirname, '..');
@@ -15,6 +16,13 @@ function getUsageDescriptions() {
   // expo-dev-client adds this key to find Metro, and removes it from release builds.
   const { NSLocalNetworkUsageDescription, ...descriptions } = Object.fromEntries(entries);
   return descriptions;
+}
+
+/** Gradle merges a library's own manifest into the app's. */
+function readLibraryPermissions(packageName) {
+  const sourceDirectory = path.join(PROJECT_ROOT, 'node_modules', packageName, 'android/src/main');
+  const manifest = readFileSync(path.join(sourceDirectory, 'AndroidManifest.xml'), 'utf8');
+  return [...manifest.matchAll(/android\.permission\.(\w+)/g)].map((match) => match[1]);
 }
 
 const readLocalizedTexts = (language) =>
@@ -47,6 +55,22 @@ describe('Android manifest', () => {
     ]);
   });
 
+  test.each([
+    ['expo-image-picker', []],
+    ['expo-image-manipulator', []],
+    ['expo-image', ['INTERNET', 'ACCESS_NETWORK_STATE']],
+  ])('lets %s merge in no permission that prompts', (packageName, expected) => {
+    const removedNames = android.manifest.manifest['uses-permission']
+      .filter((permission) => permission.$['tools:node'] === 'remove')
+      .map(getPermissionName);
+
+    const mergedNames = readLibraryPermissions(packageName).filter(
+      (name) => !removedNames.includes(name),
+    );
+
+    expect(mergedNames).toEqual(expected);
+  });
+
   test('declares that scanning never derives a location', () => {
     const scanPermission = android.manifest.manifest['uses-permission'].find(
       (permission) => getPermissionName(permission) === 'BLUETOOTH_SCAN',
@@ -69,11 +93,13 @@ test("raises Android's AsyncStorage size limit", () => {
 });
 
 describe('Info.plist', () => {
-  test('explains Bluetooth, foreground location, and the motion API that expo-location links', () => {
+  test('explains Bluetooth, foreground location, and the APIs that libraries link unused', () => {
     expect(Object.keys(getUsageDescriptions()).sort()).toEqual([
       'NSBluetoothAlwaysUsageDescription',
+      'NSCameraUsageDescription',
       'NSLocationWhenInUseUsageDescription',
       'NSMotionUsageDescription',
+      'NSPhotoLibraryUsageDescription',
     ]);
   });
 

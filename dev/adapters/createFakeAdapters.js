@@ -8,6 +8,8 @@ import { FakeHaptics } from './FakeHaptics';
 import { FakeKeyValueStorage } from './FakeKeyValueStorage';
 import { FakeLocation } from './FakeLocation';
 import { FakePdf } from './FakePdf';
+import { FakePictureFiles } from './FakePictureFiles';
+import { FakePicturePicker } from './FakePicturePicker';
 import { FakePrinter } from './FakePrinter';
 import { FakePush } from './FakePush';
 import { FakeSharing } from './FakeSharing';
@@ -44,6 +46,8 @@ export function createFakeAdapters({ httpAdapter = rejectRequest, ...overrides }
     sharing: new FakeSharing(),
     files: new FakeFiles(httpAdapter),
     pdf: new FakePdf(),
+    pictureFiles: new FakePictureFiles(),
+    picturePicker: new FakePicturePicker(),
     push: new FakePush(),
     crashReporter: new FakeCrashReporter(),
     haptics: new FakeHaptics(),

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import { createConnectivity } from '../../src/adapters/connectivity';
 import { fileStorage } from '../../src/adapters/fileStorage';
+import { pictureFiles } from '../../src/adapters/pictureFiles';
 import { secureStorage } from '../../src/adapters/secureStorage';
 import demoAccounts from '../demo-accounts.json';
 import demoCounter from '../demo-counter.json';
@@ -12,6 +13,7 @@ import { buildCustomer, buildService, buildStaff, buildVoucher } from '../memory
 import { createMemoryServer } from '../memoryServer/createMemoryServer';
 import { FakeConnectivity } from './FakeConnectivity';
 import { FakeKeyValueStorage } from './FakeKeyValueStorage';
+import { FakePictureFiles } from './FakePictureFiles';
 
 const DEFAULT_API_PORT = 8000;
 
@@ -31,6 +33,7 @@ export function createRealServerAdapters() {
     connectivity: createConnectivity(apiUrl),
     keyValueStorage: AsyncStorage,
     fileStorage: Platform.OS === 'web' ? new FakeKeyValueStorage() : fileStorage,
+    pictureFiles: Platform.OS === 'web' ? new FakePictureFiles() : pictureFiles,
     secureStorage: Platform.OS === 'web' ? AsyncStorage : secureStorage,
   };
 }

@@ -7,6 +7,7 @@ import { ADMIN, BARBER, BRANCH, BUSINESS, CASHIER } from './builders';
 import { createDatabase } from './database';
 import { createDeviceRoutes } from './deviceRoutes';
 import { createErrorResponse, HttpResponse, matchRoute, parseRequest } from './http';
+import { createPictureRoutes } from './pictureRoutes';
 import { queueRoutes } from './queueRoutes';
 import { reportRoutes } from './reportRoutes';
 import { syncRoutes } from './syncRoutes';
@@ -18,8 +19,9 @@ import { syncRoutes } from './syncRoutes';
  * @param {object} [options.records] Initial records by collection, and `business`.
  * @param {{email, password, staffId}[]} [options.accounts] Who can sign in.
  * @param {Record<string, string>} [options.pins] The PINs for a counter, by staff id.
+ * @param {Record<string, string>} [options.pictures] The content of each stored picture, by id.
  */
-export function createMemoryServer({ records = {}, accounts = [], pins = {} } = {}) {
+export function createMemoryServer({ records = {}, accounts = [], pins = {}, pictures = {} } = {}) {
   const database = createDatabase();
   const defaults = { business: BUSINESS, branches: [BRANCH], staff: [ADMIN, CASHIER, BARBER] };
   for (const [collection, initialRecords] of Object.entries({ ...defaults, ...records })) {
@@ -35,6 +37,7 @@ export function createMemoryServer({ records = {}, accounts = [], pins = {} } = 
     ...bookingRoutes,
     ...reportRoutes,
     ...createAttendanceRoutes(),
+    ...createPictureRoutes(pictures),
   });
   const requests = [];
 

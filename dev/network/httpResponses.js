@@ -2,7 +2,8 @@ import { AxiosError } from 'axios';
 
 /** Returns an axios response, or throws it for an error status, as axios's own adapters do. */
 export function settleResponse(config, { status, body, contentType = 'application/json' }) {
-  const data = typeof body === 'string' ? body : (JSON.stringify(body) ?? '');
+  const isEncoded = typeof body === 'string' || contentType.startsWith('image/');
+  const data = isEncoded ? body : (JSON.stringify(body) ?? '');
   const response = { status, data, headers: { 'content-type': contentType }, config };
   if (status < 400) return response;
   throw new AxiosError(`Request failed: status=${status}`, undefined, config, null, response);

@@ -10,6 +10,8 @@ import { fileStorage } from './fileStorage';
 import { haptics } from './haptics';
 import { location } from './location';
 import { pdf } from './pdf';
+import { pictureFiles } from './pictureFiles';
+import { picturePicker } from './picturePicker';
 import { createBlePrinter } from './printer/createBlePrinter';
 import { push } from './push';
 import { secureStorage } from './secureStorage';
@@ -39,6 +41,8 @@ export function createDeviceAdapters({ apiUrl, sentryDsn }) {
     sharing,
     files,
     pdf,
+    pictureFiles,
+    picturePicker,
     push,
     haptics,
     DateTimePicker,

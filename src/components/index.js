@@ -11,6 +11,7 @@ export { IconTile } from './atoms/IconTile/IconTile';
 export { DateInput } from './atoms/Input/DateInput';
 export { NumberInput } from './atoms/Input/NumberInput';
 export { InputButton } from './atoms/Input/InputButton';
+export { Picture } from './atoms/Picture/Picture';
 export { Pill } from './atoms/Pill/Pill';
 export { ProgressBar } from './atoms/ProgressBar/ProgressBar';
 export { QrCode } from './atoms/QrCode/QrCode';

@@ -1,10 +1,12 @@
+import { useStore } from 'zustand';
+
 import { pickChangedFields } from '../domain/changes';
 import { canWorkInBranch } from '../domain/team/staffBranches';
-import { assignStaffTones } from '../domain/team/staffTones';
 import { compareNames } from '../domain/text';
 import { useActiveBranch } from './branches';
 import { useLocalRecords } from './records';
 import { useApiMutation } from './requests';
+import { useRuntime } from './runtime';
 import { useSaveRecord } from './useSaveRecord';
 
 /** @typedef {import('../api/schema').components['schemas']['StaffRead']} Staff */
@@ -47,12 +49,12 @@ export function useBarbers() {
   return useBranchBarbers(useActiveBranch()?.id);
 }
 
-/** Returns each person's tone by staff id. It is the same on every screen and device. */
-export function useStaffTones() {
-  const staffList = useStaffList();
-  return assignStaffTones(staffList);
+/** Subscribes to one field of one person. It is undefined for a person who is not on the device. */
+export function useStaffField(staffId, fieldName) {
+  return useStore(
+    useRuntime().localRecordsStore,
+    ({ staff }) => staff.find(({ id }) => id === staffId)?.[fieldName],
+  );
 }
 
-export function useStaffName(staffId) {
-  return useStaffList().find((staff) => staff.id === staffId)?.name;
-}
+export const useStaffName = (staffId) => useStaffField(staffId, 'name');

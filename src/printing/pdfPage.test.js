@@ -38,3 +38,9 @@ test('keeps markup in names and footers as text', () => {
   expect(html).toContain('&lt;b&gt;Budi&lt;/b&gt;');
   expect(html).toContain('&lt;img src=x&gt;');
 });
+
+test('a logo lengthens the page', () => {
+  const { heightPt } = buildPdfPage(buildReceipt(), 'data:image/png;base64,AQID');
+
+  expect(heightPt - buildPdfPage(buildReceipt()).heightPt).toBeGreaterThanOrEqual(67);
+});

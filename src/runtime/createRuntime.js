@@ -18,6 +18,7 @@ import { createClock } from '../sync/clock';
 import { findLocalSale } from '../sync/localRecords';
 import { createLocalRecordsStore } from '../sync/localRecordsStore';
 import { createOutboxActions } from '../sync/outboxActions';
+import { createPictureCache } from '../sync/pictureCache';
 import { createSyncEngine, createSyncStore } from '../sync/syncEngine';
 import { bindCartToSession } from './cartOwnership';
 import { createCounterActions } from './counterActions';
@@ -93,7 +94,8 @@ export function createRuntime(adapters) {
     },
     onUnauthorized: (accessToken) => sessionActions.expireSession(accessToken).catch(captureError),
   });
-  const dependencies = { ...state, adapters, apiClient, getLanguage, translate };
+  const pictureCache = createPictureCache({ ...state, adapters, apiClient });
+  const dependencies = { ...state, adapters, apiClient, pictureCache, getLanguage, translate };
   const sessionActions = createSessionActions(dependencies);
   const syncEngine = createSyncEngine({ ...dependencies, renewToken: sessionActions.renewToken });
   const outboxActions = createOutboxActions({ ...dependencies, syncEngine });
@@ -109,6 +111,7 @@ export function createRuntime(adapters) {
    */
   async function loadDevice() {
     await preferencesStore.getState().load();
+    await pictureCache.load().catch(captureError);
     try {
       await outboxStore.getState().load();
     } catch (error) {
@@ -122,6 +125,8 @@ export function createRuntime(adapters) {
       // If AsyncStorage lost the session, Sign in must say that the entries are still there.
       const isExpired = outboxStore.getState().entries.some(({ status }) => status === 'pending');
       sessionStore.setState({ status: 'signedOut', isExpired });
+      // The app may have been killed during a sign-out.
+      await pictureCache.removeUnreferenced();
     }
   }
 

@@ -10,6 +10,7 @@ export function createSessionActions({
   apiClient,
   cartStore,
   outboxStore,
+  pictureCache,
   pinFailuresStore,
   queryClient,
   recordsStore,
@@ -27,6 +28,7 @@ export function createSessionActions({
       recordsStore.getState().reset(null),
       pinFailuresStore.getState().clearAllFailures(),
     ]);
+    await pictureCache.removeUnreferenced();
   }
 
   function removeBusinessBills() {

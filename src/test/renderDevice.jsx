@@ -22,7 +22,7 @@ export async function renderDevice(
   Dimensions.set({ window: dimensions, screen: dimensions });
   const device = await startDevice(options);
   await prepare?.(device);
-  await device.sync();
+  await device.syncPictures();
 
   const navigationRef = createNavigationContainerRef();
   render(
@@ -39,6 +39,7 @@ export async function renderDevice(
     getCurrentRoute: () => navigationRef.getCurrentRoute(),
     navigate: (name, params) => act(async () => navigationRef.navigate(name, params)),
     sync: () => act(device.sync),
+    syncPictures: () => act(device.syncPictures),
     goOffline: () => act(device.goOffline),
     goOnline: () => act(device.goOnline),
   };

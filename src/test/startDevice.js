@@ -15,10 +15,10 @@ export function getCredentials(role) {
   return { email: `${role}@example.com`, password: 'correct-horse' };
 }
 
-function createServer({ records = {}, stubs = {}, pins }) {
+function createServer({ records = {}, stubs = {}, pins, pictures }) {
   const staffList = records.staff ?? [ADMIN, CASHIER, BARBER];
   const accounts = staffList.map((staff) => ({ ...getCredentials(staff.role), staffId: staff.id }));
-  const server = createMemoryServer({ records, accounts, pins });
+  const server = createMemoryServer({ records, accounts, pins, pictures });
   Object.entries(stubs).forEach(([route, response]) => server.stubRoute(route, response));
   return server;
 }
@@ -39,6 +39,7 @@ async function startRuntime(adapters) {
  * @param {object} [options.records] The server's initial records, by collection.
  * @param {object} [options.stubs] Response bodies or handlers, by route.
  * @param {object} [options.pins] The PINs for a counter, by staff id.
+ * @param {object} [options.pictures] The content of each picture on the server, by id.
  * @param {object} [options.server] The server of another device, to share it.
  */
 export async function startDevice({ role = 'admin', ...options } = {}) {
@@ -53,6 +54,12 @@ export async function startDevice({ role = 'admin', ...options } = {}) {
     runtime: await startRuntime({ ...adapters, ...network.adapters }),
 
     sync: () => device.runtime.syncEngine.syncNow(),
+
+    /** Also waits for the downloads that a sync leaves running in the background. */
+    async syncPictures() {
+      await device.sync();
+      await device.runtime.pictureCache.refresh();
+    },
 
     async signIn(accountRole) {
       await device.runtime.sessionActions.signIn(getCredentials(accountRole));

@@ -1,4 +1,6 @@
+import { PALETTE_TONES } from '../domain/palette';
 import { DARK_COLORS, LIGHT_COLORS } from './colors';
+import { DARK_PALETTE, LIGHT_PALETTE } from './palette';
 
 const AA_CONTRAST_RATIO = 4.5;
 const TONES = ['primary', 'success', 'warning', 'danger', 'info', 'neutral'];
@@ -30,13 +32,19 @@ function calculateContrast(foreground, background) {
 }
 
 describe.each([
-  ['light', LIGHT_COLORS],
-  ['dark', DARK_COLORS],
-])('the %s theme', (_, colors) => {
+  ['light', LIGHT_COLORS, LIGHT_PALETTE],
+  ['dark', DARK_COLORS, DARK_PALETTE],
+])('the %s theme', (_, colors, palette) => {
   test.each(TEXT_PAIRS)('has AA contrast for %s on %s', (foreground, background) => {
     expect(calculateContrast(colors[foreground], colors[background])).toBeGreaterThanOrEqual(
       AA_CONTRAST_RATIO,
     );
+  });
+
+  test.each(PALETTE_TONES)("has AA contrast for the palette's %s on its tint", (tone) => {
+    const { color, background } = palette[tone];
+
+    expect(calculateContrast(color, background)).toBeGreaterThanOrEqual(AA_CONTRAST_RATIO);
   });
 
   test.each(colors.gradient)('has AA contrast for header text on %s', (gradientColor) => {

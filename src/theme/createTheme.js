@@ -1,5 +1,6 @@
 import { DARK_COLORS, LIGHT_COLORS } from './colors';
 import { FONTS } from './fonts';
+import { DARK_PALETTE, LIGHT_PALETTE } from './palette';
 
 function createTones(colors) {
   return {
@@ -14,13 +15,15 @@ function createTones(colors) {
 
 export function createTheme({ isDark, isTablet, hasLargeText, hasTwoColumns }) {
   const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
+  const palette = isDark ? DARK_PALETTE : LIGHT_PALETTE;
+  const paletteColors = Object.entries(palette).map(([name, { color }]) => [name, color]);
   return {
     isDark,
     isTablet,
     hasLargeText,
     hasTwoColumns,
-    colors,
-    tones: createTones(colors),
+    colors: { ...colors, ...Object.fromEntries(paletteColors) },
+    tones: { ...createTones(colors), ...palette },
     fonts: FONTS,
     spacing: { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, card: 14 },
     radius: { control: 12, card: 16, sheet: 28, pill: 999 },

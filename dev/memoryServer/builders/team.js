@@ -7,6 +7,8 @@ export const buildStaff = defineBuilder(({ role = 'barber' }) => ({
   role,
   active: true,
   performsServices: role === 'barber',
+  pictureId: null,
+  color: 0,
   daysOff: [],
   email: null,
   userId: null,

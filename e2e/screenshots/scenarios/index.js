@@ -17,6 +17,7 @@ import { NEW_BUSINESS_SCENARIO } from './newBusiness';
 import { OVERNIGHT_SCENARIO } from './overnight';
 import { OWNER_SCENARIO, REASONS_SCENARIO } from './owner';
 import { PAY_SCENARIO } from './pay';
+import { PICTURES_SCENARIO } from './pictures';
 import { PRICES_SCENARIO, TERMS_SCENARIO } from './prices';
 import { PROFIT_SCENARIO } from './profit';
 import { RECORDS_SCENARIO } from './records';
@@ -53,6 +54,7 @@ export const SCENARIOS = {
   'late-shifts': LATE_SHIFT_SCENARIO,
   'shared-drawer': SHARED_DRAWER_SCENARIO,
   forms: FORMS_SCENARIO,
+  pictures: PICTURES_SCENARIO,
   prices: PRICES_SCENARIO,
   'price-terms': TERMS_SCENARIO,
   profit: PROFIT_SCENARIO,

@@ -4,11 +4,6 @@ import { getBranchPrice } from './pricing';
 
 const KIND_ORDER = ['haircut', 'shave', 'treatment', 'coloring', 'product'];
 
-/** Returns an entry of `KIND_ORDER`. It decides a tile's color and position, never an amount. */
-export function getServiceKind(service) {
-  return suggestGlyph(service).kind;
-}
-
 function compareItems(first, second) {
   const kindDifference = KIND_ORDER.indexOf(first.kind) - KIND_ORDER.indexOf(second.kind);
   return kindDifference || compareNames(first, second);
@@ -22,7 +17,7 @@ export function listCatalogItems({ services, stockLevels, branchId }) {
     .filter((service) => !service.archived)
     .map((service) => ({
       ...service,
-      ...suggestGlyph(service),
+      kind: suggestGlyph(service).kind,
       price: getBranchPrice(service, branchId),
       stockCount: service.trackStock ? (stockCounts.get(service.id) ?? 0) : null,
     }))

@@ -1,6 +1,7 @@
 import { BRANCH, buildService, buildStockLevel } from '../../test/builders';
 import { HAIRCUT, POMADE, SHAVE } from '../../test/carts';
-import { getServiceKind, listCatalogItems } from './catalog';
+import { listCatalogItems } from './catalog';
+import { suggestGlyph } from './itemGlyphs';
 
 function listItems(services, stockLevels = []) {
   return listCatalogItems({ services, stockLevels, branchId: BRANCH.id });
@@ -13,7 +14,7 @@ test.each([
   ['Semir rambut', 'coloring'],
   ['Paket hemat', 'haircut'],
 ])('classifies %s as %s', (name, expected) => {
-  expect(getServiceKind(buildService({ name, category: 'Umum' }))).toBe(expected);
+  expect(suggestGlyph(buildService({ name, category: 'Umum' })).kind).toBe(expected);
 });
 
 test('lists haircuts first and products last', () => {

@@ -1,4 +1,20 @@
+import { PALETTE_TONES } from '../palette';
 import GLYPHS_BY_TYPE from './glyphKeywords.json';
+
+const TONES_BY_KIND = {
+  haircut: 'indigo',
+  shave: 'amber',
+  treatment: 'blue',
+  coloring: 'pink',
+  product: 'green',
+};
+
+const suggestedGlyphs = Object.values(GLYPHS_BY_TYPE)
+  .flatMap(({ fallback, rules }) => [fallback, ...rules])
+  .map(({ glyph }) => glyph);
+
+/** The glyphs that an Admin can choose: all that a name can suggest, and two for packages. */
+export const ITEM_GLYPHS = [...new Set(suggestedGlyphs), 'crown-outline', 'gift-outline'];
 
 /** Returns the first of `rules` with a keyword that starts a word of `text`. */
 function findRule(rules, text) {
@@ -14,4 +30,13 @@ export function suggestGlyph({ type, name, category }) {
   const { rules, fallback } = GLYPHS_BY_TYPE[type] ?? GLYPHS_BY_TYPE.service;
   const { glyph, kind } = findRule(rules, name) ?? findRule(rules, category) ?? fallback;
   return { glyph, kind };
+}
+
+/** Returns `{glyph, tone}`. A choice that is absent, or unknown to this version, is suggested. */
+export function getItemLook(item) {
+  const { glyph, kind } = suggestGlyph(item);
+  return {
+    glyph: ITEM_GLYPHS.includes(item.glyph) ? item.glyph : glyph,
+    tone: PALETTE_TONES.includes(item.color) ? item.color : TONES_BY_KIND[kind],
+  };
 }

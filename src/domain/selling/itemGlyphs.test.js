@@ -1,7 +1,7 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 
-import { suggestGlyph } from './itemGlyphs';
-import GLYPHS_BY_TYPE from './glyphKeywords.json';
+import { en } from '../../i18n/locales/en';
+import { getItemLook, ITEM_GLYPHS, suggestGlyph } from './itemGlyphs';
 
 test.each([
   ['service', 'Skin fade', 'Haircut', 'face-man'],
@@ -20,10 +20,17 @@ test.each([
 });
 
 test('the icon font has every glyph', () => {
-  const rules = Object.values(GLYPHS_BY_TYPE).flatMap(({ rules, fallback }) => [
-    ...rules,
-    fallback,
-  ]);
+  expect(ITEM_GLYPHS.filter((glyph) => !MaterialCommunityIcons.glyphMap[glyph])).toEqual([]);
+});
 
-  expect(rules.filter(({ glyph }) => !MaterialCommunityIcons.glyphMap[glyph])).toEqual([]);
+test('every glyph has a label', () => {
+  expect(Object.keys(en.pictures.glyphs)).toEqual(ITEM_GLYPHS);
+});
+
+test.each([
+  ['chosen', { glyph: 'crown-outline', color: 'plum' }, { glyph: 'crown-outline', tone: 'plum' }],
+  ['absent', {}, { glyph: 'mustache', tone: 'amber' }],
+  ['unknown', { glyph: 'rocket', color: 'gold' }, { glyph: 'mustache', tone: 'amber' }],
+])('resolves a glyph and color that are %s', (description, fields, expected) => {
+  expect(getItemLook({ type: 'service', name: 'Beard trim', ...fields })).toEqual(expected);
 });

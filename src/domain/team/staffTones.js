@@ -1,23 +1,14 @@
-// `danger` is left out, because the calendar marks a late booking with it.
-const STAFF_TONES = ['warning', 'success', 'primary', 'info'];
+import { PALETTE_TONES } from '../palette';
 
-const isActiveBarber = (staff) => staff.active && staff.performsServices;
-const getSortKey = ({ id, branchIds }) => `${[...branchIds].sort()} ${id}`;
-
-/** Keeps the staff of a branch adjacent, so that they get consecutive tones. */
-function listSortedIds(staffList) {
-  return [...staffList]
-    .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1))
-    .map(({ id }) => id);
+/** A record that release 1.0 stored has no `color` until the next pull. */
+export function getStaffTone(staff) {
+  return PALETTE_TONES[staff?.color] ?? 'info';
 }
 
-/** Returns a tone by staff id. Active barbers come first, since their columns must differ. */
-export function assignStaffTones(staffList) {
-  const staffIds = [
-    ...listSortedIds(staffList.filter(isActiveBarber)),
-    ...listSortedIds(staffList.filter((staff) => !isActiveBarber(staff))),
-  ];
-  return Object.fromEntries(
-    staffIds.map((id, index) => [id, STAFF_TONES[index % STAFF_TONES.length]]),
+/** Returns the color that the fewest active members of `staffList` have, for a new one. */
+export function suggestStaffColor(staffList) {
+  const usageCounts = PALETTE_TONES.map(
+    (tone, color) => staffList.filter((staff) => staff.active && staff.color === color).length,
   );
+  return usageCounts.indexOf(Math.min(...usageCounts));
 }

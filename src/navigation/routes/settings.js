@@ -13,6 +13,7 @@ import { DevicesScreen } from '../../screens/authenticated/settings/Devices';
 import { ImportScreen } from '../../screens/authenticated/settings/Import';
 import { MoreScreen } from '../../screens/authenticated/settings/More';
 import { OpeningHoursScreen } from '../../screens/authenticated/settings/OpeningHours';
+import { PaymentDetailsScreen } from '../../screens/authenticated/settings/PaymentDetails';
 import { PrinterScreen } from '../../screens/authenticated/settings/Printer';
 import { ServiceFormScreen } from '../../screens/authenticated/settings/ServiceForm';
 import { ServicesScreen } from '../../screens/authenticated/settings/Services';
@@ -36,6 +37,7 @@ export const SETTINGS_SCREENS = {
   Devices: DevicesScreen,
   Import: ImportScreen,
   OpeningHours: OpeningHoursScreen,
+  PaymentDetails: PaymentDetailsScreen,
   Printer: PrinterScreen,
   ServiceForm: ServiceFormScreen,
   Services: ServicesScreen,

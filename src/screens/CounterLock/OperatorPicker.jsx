@@ -1,7 +1,7 @@
 import { ScrollView, View } from 'react-native';
 
-import { IconTile, Text, Touchable } from '../../components';
-import { useStaffTones } from '../../hooks/staff';
+import { Text, Touchable } from '../../components';
+import { StaffAvatar } from '../../containers/pictures/StaffAvatar';
 import { useTheme } from '../../theme';
 import { useStyles } from './styles';
 
@@ -9,7 +9,6 @@ import { useStyles } from './styles';
 export function OperatorPicker({ operators, selectedId, onSelect }) {
   const { isTablet } = useTheme();
   const styles = useStyles();
-  const tones = useStaffTones();
 
   const options = operators.map(({ id, name }) => (
     <Touchable
@@ -21,7 +20,7 @@ export function OperatorPicker({ operators, selectedId, onSelect }) {
       style={styles.operator}
     >
       <View style={[styles.ring, id === selectedId && styles.selectedRing]}>
-        <IconTile name={name} tone={tones[id]} size={isTablet ? 76 : 56} />
+        <StaffAvatar staffId={id} name={name} size={isTablet ? 76 : 56} />
       </View>
       <Text variant="meta" weight="bold" color="onGradient" align="center" numberOfLines={2}>
         {name}

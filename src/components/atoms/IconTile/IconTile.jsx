@@ -3,14 +3,21 @@ import { View } from 'react-native';
 import { getInitials } from '../../../domain/text';
 import { useTheme } from '../../../theme';
 import { Icon } from '../Icon/Icon';
+import { Picture } from '../Picture/Picture';
 import { Text } from '../Text/Text';
 import { useStyles } from './styles';
 
-/** A tinted tile with an `icon`, a `number`, or, in a circle, the initials of `name`. */
+const RING_WIDTH = 2;
+
+/**
+ * A tinted tile with an `icon`, a `number`, or, in a circle, the initials of `name`. The picture at
+ * `pictureUri` replaces them, inside a ring of the tone's color.
+ */
 export function IconTile({
   icon,
   name,
   number,
+  pictureUri,
   tone = name ? 'info' : 'primary',
   size = 40,
   round = Boolean(name),
@@ -25,6 +32,14 @@ export function IconTile({
   };
   const textSize = { fontSize: size * (name ? 0.35 : 0.4), lineHeight: size * 0.55 };
 
+  if (pictureUri) {
+    const ring = { width: size, borderWidth: RING_WIDTH, borderColor: tones[tone].color };
+    return (
+      <View style={[shape, ring]} aria-hidden>
+        <Picture uri={pictureUri} style={{ flex: 1, borderRadius: shape.borderRadius }} />
+      </View>
+    );
+  }
   return (
     <View
       style={[styles.tile, shape, number == null ? { width: size } : styles.numberTile]}

@@ -9,8 +9,8 @@ import { Touchable } from '../../atoms/Touchable/Touchable';
 import { useStyles } from './styles';
 
 /**
- * `trailing` is drawn inside the row, beneath `value`. `action` is a control beside the row, outside
- * its press area, so that a screen reader reaches both.
+ * `leading` is drawn in place of the icon tile, and `trailing` beneath `value`. `action` is a control
+ * beside the row, outside its press area, so that a screen reader reaches both.
  */
 export function ListRow({
   title,
@@ -19,6 +19,7 @@ export function ListRow({
   name,
   number,
   tone,
+  leading,
   value,
   valueColor,
   trailing,
@@ -36,6 +37,7 @@ export function ListRow({
 
   const content = (
     <>
+      {leading}
       {hasTile && (
         <IconTile
           icon={icon}

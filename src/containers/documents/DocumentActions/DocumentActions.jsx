@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Column, Row, useToast } from '../../../components';
 import { markAsCopy } from '../../../domain/receiptBlocks';
+import { useBusiness } from '../../../hooks/business';
+import { usePictureUri } from '../../../hooks/pictures';
 import { useAdapters } from '../../../hooks/runtime';
 import { usePermission } from '../../../hooks/session';
 import { formatMessageText } from '../../../printing/messageText';
@@ -22,7 +24,8 @@ export function DocumentActions({ document, whatsAppPhone, loadAutoPrintDocument
   const { t } = useTranslation('receipt');
   const styles = useStyles();
   const toast = useToast();
-  const { crashReporter, pdf, sharing } = useAdapters();
+  const { crashReporter, pdf, pictureFiles, sharing } = useAdapters();
+  const logoUri = usePictureUri(useBusiness().logoId);
   const printerStatus = usePrinterStatus();
   const { printDocument, isPrinting, hasPrinted, errorCode, clearError, waitForJob } =
     usePrintJob();
@@ -39,7 +42,8 @@ export function DocumentActions({ document, whatsAppPhone, loadAutoPrintDocument
   }
 
   async function sharePdf() {
-    const uri = await pdf.createFile(buildPdfPage(document));
+    const logoDataUri = logoUri && (await pictureFiles.readDataUri(logoUri));
+    const uri = await pdf.createFile(buildPdfPage(document, logoDataUri));
     await waitForJob();
     await sharing.shareFile({ uri, mimeType: 'application/pdf', title: document.title });
   }

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { BUSINESS } from '../../../test/builders';
 import { buildReceipt } from '../../../test/documents';
 import { pressButton } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
@@ -36,4 +37,17 @@ test('opens WhatsApp only after the print job has ended', async () => {
 
   await act(async () => finishJob());
   expect(openDraft).toHaveBeenCalled();
+});
+
+test('embeds the logo in the PDF while offline', async () => {
+  const { adapters, goOffline } = await renderScreen(
+    () => <DocumentActions document={buildReceipt()} />,
+    { records: { business: { ...BUSINESS, logoId: 'logo' } }, pictures: { logo: 'pole' } },
+  );
+  const createFile = jest.spyOn(adapters.pdf, 'createFile');
+  await goOffline();
+
+  await pressButton('Share PDF');
+
+  expect(createFile.mock.lastCall[0].html).toContain(`base64,${btoa('pole')}"`);
 });

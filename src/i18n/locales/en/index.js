@@ -11,6 +11,7 @@ import customers from './customers.json';
 import imports from './imports.json';
 import pages from './pages.json';
 import payroll from './payroll.json';
+import pictures from './pictures.json';
 import pos from './pos.json';
 import printer from './printer.json';
 import profit from './profit.json';
@@ -39,6 +40,7 @@ export const en = {
   imports,
   pages,
   payroll,
+  pictures,
   pos,
   printer,
   profit,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, ListRow, OfflineNotice, Pill } from '../../../../components';
 import { useBookingLabels } from '../../../../containers/bookings/useBookingLabels';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
+import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { countElapsedMinutes } from '../../../../domain/elapsedTime';
 import { formatPhone } from '../../../../domain/phone';
 import { isBookedToday } from '../../../../domain/queue/bookings';
@@ -12,7 +13,6 @@ import { useBusiness } from '../../../../hooks/business';
 import { useResolvedCustomer } from '../../../../hooks/customers';
 import { useQueueTickets } from '../../../../hooks/queue';
 import { usePermission } from '../../../../hooks/session';
-import { useStaffTones } from '../../../../hooks/staff';
 import { useIsOnline } from '../../../../hooks/sync';
 import { useDates } from '../../../../hooks/useDates';
 import { useNow } from '../../../../hooks/useNow';
@@ -25,7 +25,6 @@ function DetailsCard({ booking, labels, note }) {
   const { t } = useTranslation('bookings');
   const { formatDuration } = useDates();
   const ticket = useQueueTickets().find(({ id }) => id === booking.ticketId);
-  const staffTones = useStaffTones();
 
   return (
     <Card rows>
@@ -42,8 +41,7 @@ function DetailsCard({ booking, labels, note }) {
         subtitle={formatDuration(countElapsedMinutes(booking.startsAt, booking.endsAt))}
       />
       <ListRow
-        name={labels.barberName}
-        tone={staffTones[booking.barberId]}
+        leading={<StaffAvatar staffId={booking.barberId} name={labels.barberName} />}
         title={labels.barberName}
         subtitle={t('common:roles.barber')}
       />

@@ -2,11 +2,12 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { Card, IconTile, Row, Text } from '../../../../components';
+import { Card, Row, Text } from '../../../../components';
+import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { getWeekday } from '../../../../domain/dates';
 import { listHours } from '../../../../domain/queue/dayGrid';
+import { getStaffTone } from '../../../../domain/team/staffTones';
 import { formatTimeZone } from '../../../../domain/timeZones';
-import { useStaffTones } from '../../../../hooks/staff';
 import { useDates } from '../../../../hooks/useDates';
 import { useNow } from '../../../../hooks/useNow';
 import { BarberColumn } from './BarberColumn';
@@ -23,13 +24,13 @@ function AxisLabel({ style, children }) {
   );
 }
 
-function ColumnHeader({ barber, date, tone, width }) {
+function ColumnHeader({ barber, date, width }) {
   const { t } = useTranslation('bookings');
   const styles = useStyles();
 
   return (
     <Row style={[styles.columnHeader, { width }]}>
-      <IconTile name={barber.name} tone={tone} size={28} />
+      <StaffAvatar staffId={barber.id} name={barber.name} size={28} />
       <View style={styles.barberName}>
         <Text variant="meta" weight="bold" color="title" numberOfLines={1}>
           {barber.name}
@@ -50,7 +51,6 @@ export function DayGrid({ day, barbers, onGapPress }) {
   const headerRef = useRef(null);
   const bodyRef = useRef(null);
   const [gridWidth, setGridWidth] = useState(0);
-  const staffTones = useStaffTones();
   const width = Math.max(MIN_COLUMN_WIDTH, (gridWidth - TIME_AXIS_WIDTH) / barbers.length);
   const showsNow = day.range.start <= now && now < day.range.end;
   const nowOffset = getOffset(now, day.range);
@@ -78,13 +78,7 @@ export function DayGrid({ day, barbers, onGapPress }) {
           showsHorizontalScrollIndicator={false}
         >
           {barbers.map((barber) => (
-            <ColumnHeader
-              key={barber.id}
-              barber={barber}
-              date={day.date}
-              tone={staffTones[barber.id]}
-              width={width}
-            />
+            <ColumnHeader key={barber.id} barber={barber} date={day.date} width={width} />
           ))}
         </ScrollView>
       </Row>
@@ -103,7 +97,7 @@ export function DayGrid({ day, barbers, onGapPress }) {
                 key={barber.id}
                 barber={barber}
                 day={day}
-                tone={staffTones[barber.id]}
+                tone={getStaffTone(barber)}
                 width={width}
                 now={now}
                 onGapPress={onGapPress}

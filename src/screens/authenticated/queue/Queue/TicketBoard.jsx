@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { Column, ListRow } from '../../../../components';
+import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { countMinutesUntil } from '../../../../domain/elapsedTime';
 import { sumBy } from '../../../../domain/money';
 import { isBookingDue } from '../../../../domain/queue/bookings';
 import { filterByStatus, isTicketFinished } from '../../../../domain/queue/queue';
 import { getRemainingMinutes } from '../../../../domain/queue/waitEstimates';
 import { useServices } from '../../../../hooks/services';
-import { useBarbers, useStaffTones } from '../../../../hooks/staff';
+import { useBarbers } from '../../../../hooks/staff';
 import { useDates } from '../../../../hooks/useDates';
 import { useNow } from '../../../../hooks/useNow';
 import { useTheme } from '../../../../theme';
@@ -48,7 +49,6 @@ function ColumnHeader({ barber, tickets, bookings }) {
   const { t } = useTranslation('queue');
   const freeLabel = useFreeLabel(bookings);
   const busyLabel = useBusyLabel(tickets);
-  const staffTones = useStaffTones();
   const activeCount = tickets.filter((ticket) => !isTicketFinished(ticket)).length;
   const waitingLabel = t('board.waiting', { waitingCount: activeCount });
 
@@ -58,8 +58,7 @@ function ColumnHeader({ barber, tickets, bookings }) {
   const idleLabel = activeCount > 0 ? waitingLabel : freeLabel;
   return (
     <ListRow
-      tone={staffTones[barber.id]}
-      name={barber.name}
+      leading={<StaffAvatar staffId={barber.id} name={barber.name} />}
       title={barber.name}
       subtitle={busyLabel ?? idleLabel}
     />

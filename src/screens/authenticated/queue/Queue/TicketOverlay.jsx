@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, OptionSheet } from '../../../../components';
+import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { filterByStatus } from '../../../../domain/queue/queue';
 import { useChangeTicket, useQueueTickets } from '../../../../hooks/queue';
 import { usePermission } from '../../../../hooks/session';
-import { useBarbers, useStaffTones } from '../../../../hooks/staff';
+import { useBarbers } from '../../../../hooks/staff';
 import { BarberTicketSheet } from './BarberTicketSheet';
 import { ShareTicketSheet } from './ShareTicketSheet';
 import { useReasonSuggestions } from '../../../../hooks/useReasonSuggestions';
@@ -13,13 +14,12 @@ import { ACTIONS } from './ticketStatuses';
 
 function useBarberOptions() {
   const { t } = useTranslation('queue');
-  const staffTones = useStaffTones();
   const ticketsInService = filterByStatus(useQueueTickets(), 'in_service');
 
   return useBarbers().map(({ id, name }) => {
     const ticket = ticketsInService.find(({ barberId }) => barberId === id);
     const subtitle = ticket ? t('barberBusy', { number: ticket.number }) : t('barberFree');
-    return { value: id, label: name, name, tone: staffTones[id], subtitle };
+    return { value: id, label: name, leading: <StaffAvatar staffId={id} name={name} />, subtitle };
   });
 }
 

@@ -1,10 +1,10 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AmountRow, Divider, IconTile, Row, SectionCard, Text } from '../../../../components';
+import { AmountRow, Divider, Row, SectionCard, Text } from '../../../../components';
+import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { formatNumber } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
-import { useStaffTones } from '../../../../hooks/staff';
 import { formatReceiptCount } from './formatReceiptCount';
 
 function LossRow({ label, count, amount }) {
@@ -19,7 +19,6 @@ function LossRow({ label, count, amount }) {
 
 export function CashierLossesCard({ cashiers }) {
   const { t } = useTranslation('reports');
-  const staffTones = useStaffTones();
 
   return (
     <SectionCard title={t('cashiers.title')} icon="alert-circle-outline">
@@ -27,7 +26,7 @@ export function CashierLossesCard({ cashiers }) {
         <Fragment key={cashier.cashierId}>
           {index > 0 && <Divider />}
           <Row>
-            <IconTile name={cashier.name} tone={staffTones[cashier.cashierId]} size={32} />
+            <StaffAvatar staffId={cashier.cashierId} name={cashier.name} size={32} />
             <Text flex variant="label">
               {cashier.name}
             </Text>

@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, ListRow, Notice, SectionLabel, Sheet, StatTiles } from '../../../../components';
+import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { formatNumber, formatRupiah } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
-import { useStaffTones } from '../../../../hooks/staff';
 import { formatReceiptCount } from '../Reports/formatReceiptCount';
 import { useBranchTime } from '../shared/useBranchTime';
 
 export function BranchStatusSheet({ status, onClose }) {
   const { t } = useTranslation('reports');
   const { formatMoment } = useBranchTime(status.branchId);
-  const staffTones = useStaffTones();
   const sales = [formatRupiah(status.salesTotal), formatReceiptCount(status.transactionCount, t)];
 
   return (
@@ -34,8 +33,7 @@ export function BranchStatusSheet({ status, onClose }) {
         {status.presentStaff.map(({ staffId, name, clockIn }) => (
           <ListRow
             key={staffId}
-            name={name}
-            tone={staffTones[staffId]}
+            leading={<StaffAvatar staffId={staffId} name={name} />}
             title={name}
             subtitle={t('today.since', { time: formatMoment(clockIn) })}
           />

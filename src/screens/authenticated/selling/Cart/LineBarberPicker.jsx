@@ -5,7 +5,7 @@ import { Icon, OptionSheet, Text, Touchable } from '../../../../components';
 import { needsBarber } from '../../../../domain/selling/cart';
 import { describeLines } from '../../../../domain/selling/transactions';
 import { useCartActions } from '../../../../hooks/cart';
-import { useBarbers, useStaffName, useStaffTones } from '../../../../hooks/staff';
+import { useBarbers, useStaffName } from '../../../../hooks/staff';
 import { listLineBarberOptions } from './barberOptions';
 import { useStyles } from './styles';
 
@@ -13,7 +13,6 @@ import { useStyles } from './styles';
 export function LineBarberPicker({ line, index }) {
   const { t } = useTranslation('pos');
   const styles = useStyles();
-  const staffTones = useStaffTones();
   const options = listLineBarberOptions(line, useBarbers(), t);
   const { setLineBarber } = useCartActions();
   const [isChoosing, setIsChoosing] = useState(false);
@@ -44,7 +43,7 @@ export function LineBarberPicker({ line, index }) {
         visible={isChoosing}
         title={t('cart.whichBarber')}
         subtitle={describeLines([line])}
-        options={options.map((option) => ({ ...option, tone: staffTones[option.value] }))}
+        options={options}
         value={line.barberId}
         onSelect={(barberId) => setLineBarber(index, barberId)}
         onClose={() => setIsChoosing(false)}

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { OptionSheet } from '../../../../components';
+import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { findFirstBarberId, getLineBarbers } from '../../../../domain/selling/cart';
 import { describeLines } from '../../../../domain/selling/transactions';
 import { useCart, useCartActions } from '../../../../hooks/cart';
-import { useBarbers, useStaffName, useStaffTones } from '../../../../hooks/staff';
+import { useBarbers, useStaffName } from '../../../../hooks/staff';
 
 /** Asks whether the selected barber, who has no line, replaces a barber who has. */
 export function WhoServedSheet({ onAnswered, onClose }) {
@@ -12,13 +13,11 @@ export function WhoServedSheet({ onAnswered, onClose }) {
   const { barberId, lines } = useCart();
   const { replaceBarber, selectBarber } = useCartActions();
   const name = useStaffName(barberId);
-  const staffTones = useStaffTones();
   const creditedBarbers = getLineBarbers(lines, useBarbers());
   const creditedNames = creditedBarbers.map((barber) => barber.name).join(', ');
   const replaceOptions = creditedBarbers.map((barber) => ({
     value: barber.id,
-    name,
-    tone: staffTones[barberId],
+    leading: <StaffAvatar staffId={barberId} name={name} />,
     label: name,
     subtitle: t('whoServed.replace', {
       items: describeLines(lines.filter((line) => line.barberId === barber.id)),
@@ -27,8 +26,7 @@ export function WhoServedSheet({ onAnswered, onClose }) {
   }));
   const keepOption = {
     value: null,
-    name: creditedNames,
-    tone: staffTones[findFirstBarberId(lines)],
+    leading: <StaffAvatar staffId={findFirstBarberId(lines)} name={creditedNames} />,
     label: creditedNames,
     subtitle: t('whoServed.keep'),
   };

@@ -7,6 +7,8 @@ import {
   SectionCard,
   SwitchRow,
 } from '../../../../components';
+import { BankAccount } from './BankAccount';
+import { QrisRow } from './QrisRow';
 
 export function NonCashCard({ input, payment, errorMessage, onChange }) {
   const { t } = useTranslation('pos');
@@ -24,6 +26,8 @@ export function NonCashCard({ input, payment, errorMessage, onChange }) {
           amount={payment.nonCashAmount}
         />
       </FieldFrame>
+      {input.method === 'qris' && <QrisRow payment={payment} />}
+      {input.method === 'transfer' && <BankAccount />}
       <SwitchRow
         icon="cash-outline"
         title={t('payment.split')}

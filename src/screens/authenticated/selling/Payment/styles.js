@@ -1,7 +1,17 @@
 import { createStyles } from '../../../../theme';
 
-export const useStyles = createStyles(({ spacing }) => ({
+export const useStyles = createStyles(({ centeredColumn, colors, radius, spacing }) => ({
   locked: { pointerEvents: 'none' },
   item: { flex: 1, rowGap: spacing.xs },
   shrinkingText: { flexShrink: 1 },
+  bankAccount: {
+    padding: spacing.md,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  qrisPage: { position: 'absolute', inset: 0, backgroundColor: colors.paper },
+  qrisContent: { ...centeredColumn, padding: spacing.lg, paddingTop: spacing.xl },
+  qrisAmount: { fontSize: 40, lineHeight: 50 },
+  qrisCode: { flex: 1 },
 }));

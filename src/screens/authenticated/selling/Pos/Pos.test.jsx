@@ -21,6 +21,7 @@ import {
   SHAVE,
 } from '../../../../test/carts';
 import { fillFields, pressButton, pressControl } from '../../../../test/interactions';
+import { listShownPictures } from '../../../../test/pictures';
 import { renderApp } from '../../../../test/renderApp';
 import { recordSale } from '../../../../test/sales';
 import { renderSaleScreen, SHOP_RECORDS } from '../../../../test/saleScreens';
@@ -244,4 +245,13 @@ test('keeps the screen awake', async () => {
   await renderPos();
 
   expect(useKeepAwake).toHaveBeenCalled();
+});
+
+test("a tile shows its item's photo", async () => {
+  await renderSaleScreen('Pos', {
+    records: { services: [{ ...HAIRCUT, pictureId: 'photo' }] },
+    pictures: { photo: 'haircut' },
+  });
+
+  expect(listShownPictures()).toEqual(['haircut']);
 });

@@ -6,8 +6,8 @@ import { formatNumber, formatRupiah } from '../../../../domain/money';
 import { countServiceItems } from '../../../../domain/selling/cart';
 import { isLowOnStock } from '../../../../domain/selling/catalog';
 import { useCart } from '../../../../hooks/cart';
-import { ItemPicture } from './ItemPicture';
 import { useStyles } from './styles';
+import { TilePicture } from './TilePicture';
 import { useItemPrice } from './useItemPrice';
 
 function describeItem(item, t) {
@@ -49,7 +49,7 @@ export function ServiceTile({ item, onPress }) {
         onPress={() => onPress(item)}
         style={styles.tile}
       >
-        <ItemPicture item={item} />
+        <TilePicture item={item} />
         <View style={styles.tileTexts}>
           <Text variant="label" numberOfLines={2} style={styles.tileName}>
             {item.name}

@@ -47,8 +47,6 @@ export const useStyles = createStyles(({ colors, fonts, isTablet, radius, sizes,
   cell: { flex: 1, padding: CELL_PADDING },
   tile: { flexGrow: 1, gap: 0, padding: 0 },
   picture: {
-    alignItems: 'center',
-    justifyContent: 'center',
     height: isTablet ? 80 : 44,
     // The card's radius, less its border.
     borderTopLeftRadius: radius.card - 1,

@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, Notice, OptionSheet, SectionCard } from '../../../../components';
+import { IconTile, ListRow, Notice, OptionSheet, SectionCard } from '../../../../components';
+import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { formatRupiah } from '../../../../domain/money';
 import { describeLines } from '../../../../domain/selling/transactions';
 import { useServices } from '../../../../hooks/services';
-import { useBranchBarbers, useStaffTones } from '../../../../hooks/staff';
+import { useBranchBarbers } from '../../../../hooks/staff';
 import { SaleFormScreen } from '../shared/SaleFormScreen';
 import { useSubmitCorrection } from './useSubmitCorrection';
 
@@ -15,14 +16,12 @@ function BarberRow({ title, barbers, recorded, chosenId, isOptional, onSelect })
   const { t } = useTranslation('corrections');
   const [isChoosing, setIsChoosing] = useState(false);
   const barberId = chosenId === undefined ? recorded.id : chosenId;
-  const staffTones = useStaffTones();
   const getName = (id) =>
     [recorded, ...barbers].find((barber) => barber.id === id)?.name ?? t('barber.none');
   const options = barbers.map(({ id, name }) => ({
     value: id,
     label: name,
-    name,
-    tone: staffTones[id],
+    leading: <StaffAvatar staffId={id} name={name} />,
   }));
   const noBarberOption = { value: null, label: t('barber.none'), icon: 'remove', tone: 'neutral' };
   const name = getName(barberId);
@@ -30,7 +29,13 @@ function BarberRow({ title, barbers, recorded, chosenId, isOptional, onSelect })
   return (
     <>
       <ListRow
-        {...(barberId ? { name, tone: staffTones[barberId] } : { icon: 'remove', tone: 'neutral' })}
+        leading={
+          barberId ? (
+            <StaffAvatar staffId={barberId} name={name} />
+          ) : (
+            <IconTile icon="remove" tone="neutral" />
+          )
+        }
         title={title}
         subtitle={
           barberId === recorded.id

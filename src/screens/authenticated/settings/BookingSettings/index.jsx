@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, Notice, SectionCard } from '../../../../components';
 import { ConflictNotice } from '../../../../containers/bookings/ConflictNotice';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
+import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { formatWeekday } from '../../../../domain/dates';
 import { compareNames } from '../../../../domain/text';
 import { useAvailableBranches } from '../../../../hooks/branches';
-import { useStaffList, useStaffTones } from '../../../../hooks/staff';
+import { useStaffList } from '../../../../hooks/staff';
 import { OpeningHoursRow } from '../shared/OpeningHoursRow';
 
 export function BookingSettingsScreen({ navigation }) {
   const { t, i18n } = useTranslation('bookings');
   const branches = useAvailableBranches();
-  const staffTones = useStaffTones();
   const barbers = useStaffList()
     .filter((staff) => staff.active && staff.performsServices)
     .sort(compareNames);
@@ -36,8 +36,7 @@ export function BookingSettingsScreen({ navigation }) {
           {barbers.map((barber) => (
             <ListRow
               key={barber.id}
-              name={barber.name}
-              tone={staffTones[barber.id]}
+              leading={<StaffAvatar staffId={barber.id} name={barber.name} />}
               title={barber.name}
               subtitle={describeDaysOff(barber)}
               onPress={() => navigation.navigate('StaffSchedule', { staffId: barber.id })}

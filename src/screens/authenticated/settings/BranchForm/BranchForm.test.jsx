@@ -8,6 +8,7 @@ import {
   pressButton,
   pressControl,
 } from '../../../../test/interactions';
+import { listUploads, pickPicture } from '../../../../test/pictures';
 import { createRecordStubs } from '../../../../test/recordStubs';
 import { renderScreen } from '../../../../test/renderScreen';
 import { BranchFormScreen } from '.';
@@ -55,6 +56,7 @@ test('creates a branch and leaves its code to the server', async () => {
     lng: 115.22,
     attendanceRadiusM: 150,
     sharedDrawer: false,
+    qrisPictureId: null,
   });
 });
 
@@ -188,4 +190,13 @@ describe('archiving', () => {
     expect(await screen.findByText('Bogor restored')).toBeOnTheScreen();
     expect(server.getRecords('branches').at(-1).archived).toBe(false);
   });
+});
+
+test("saves the branch's own QRIS picture", async () => {
+  const device = await renderForm(BOGOR);
+  await pickPicture(device, 'Choose a picture', 'code');
+
+  const { qrisPictureId: id } = await saveBranch(device.server);
+
+  expect(await listUploads(device.server)).toEqual([{ id, kind: 'qris', content: 'code' }]);
 });

@@ -12,13 +12,23 @@ export function createFormValues(timeZone) {
     coordinates: '',
     attendanceRadiusM: DEFAULT_ATTENDANCE_RADIUS_M,
     sharedDrawer: false,
+    qrisPictureId: null,
   };
 }
 
 export function convertToFormValues(branch) {
   const { name, code, address, timeZone, attendanceRadiusM, sharedDrawer } = branch;
   const coordinates = branch.lat === null ? '' : formatCoordinates(branch);
-  return { name, code, address, timeZone, coordinates, attendanceRadiusM, sharedDrawer };
+  return {
+    name,
+    code,
+    address,
+    timeZone,
+    coordinates,
+    attendanceRadiusM,
+    sharedDrawer,
+    qrisPictureId: branch.qrisPictureId ?? null,
+  };
 }
 
 /** Leaves out an empty `code`, so that the server assigns or keeps one. */

@@ -12,12 +12,14 @@ import {
   useBranches,
   useSaveBranch,
 } from '../../../../hooks/branches';
+import { usePictureDraft } from '../../../../hooks/pictures';
 import { useSubmit } from '../../../../hooks/useSubmit';
 import { OpeningHoursRow } from '../shared/OpeningHoursRow';
 import { DetailsCard } from './DetailsCard';
 import { DrawerCard } from './DrawerCard';
 import { convertToFormValues, convertToRequestBody, createFormValues } from './formValues';
 import { LocationCard } from './LocationCard';
+import { QrisCard } from './QrisCard';
 import { UnassignedStaffNotice } from './UnassignedStaffNotice';
 
 export function BranchFormScreen({ route }) {
@@ -36,7 +38,9 @@ export function BranchFormScreen({ route }) {
   // Fixed at mount, so that saving the location does not reorder the cards.
   const [isLocationFirst] = useState(branch?.lat === null);
   const form = useForm({ defaultValues });
+  const qrisDraft = usePictureDraft('qris');
   const submit = useSubmit(form, async (values) => {
+    await qrisDraft.uploadPicture(values.qrisPictureId);
     const { name } = await saveBranch.mutateAsync(convertToRequestBody(values));
     await closeWithConflicts(t('form.saved', { name }));
   });
@@ -56,6 +60,7 @@ export function BranchFormScreen({ route }) {
       <DetailsCard control={form.control} branch={branch} branchId={saveBranch.recordId} />
       {!isLocationFirst && locationCard}
       <DrawerCard control={form.control} branch={branch} />
+      <QrisCard control={form.control} qrisDraft={qrisDraft} />
       {branch && (
         <Card rows>
           <OpeningHoursRow branch={branch} />

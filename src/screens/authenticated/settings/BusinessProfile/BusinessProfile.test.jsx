@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { BUSINESS } from '../../../../test/builders';
 import { fillFields, pressButton } from '../../../../test/interactions';
+import { listUploads, pickPicture } from '../../../../test/pictures';
 import { renderScreen } from '../../../../test/renderScreen';
 import { BusinessProfileScreen } from '.';
 
@@ -35,4 +36,17 @@ test('disables Save offline and says why', async () => {
 
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
+});
+
+test('saves the logo', async () => {
+  const device = await renderScreen(BusinessProfileScreen, {
+    stubs: { 'PATCH /business': BUSINESS },
+  });
+  await pickPicture(device, 'Choose a logo', 'pole');
+
+  await pressButton('Save');
+
+  await screen.findByText('Business profile saved');
+  const { logoId: id } = device.server.getRequests('PATCH /business')[0].body;
+  expect(await listUploads(device.server)).toEqual([{ id, kind: 'logo', content: 'pole' }]);
 });

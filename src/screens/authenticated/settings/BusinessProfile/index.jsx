@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { FormCard, NameField, SwitchField, TextField } from '../../../../components';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
 import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToast';
+import { PictureField } from '../../../../containers/pictures/PictureField';
 import { RULES } from '../../../../domain/limits';
 import { useBusiness, useUpdateBusiness } from '../../../../hooks/business';
+import { usePictureDraft } from '../../../../hooks/pictures';
 import { useChangeTracker } from '../../../../hooks/useChangeTracker';
 import { useSubmit } from '../../../../hooks/useSubmit';
 import { ReceiptSample } from './ReceiptSample';
@@ -15,9 +17,11 @@ export function BusinessProfileScreen() {
   const closeWithToast = useCloseWithToast();
   const business = useBusiness();
   const updateBusiness = useUpdateBusiness();
+  const logoDraft = usePictureDraft('logo');
   const form = useForm({
     defaultValues: {
       name: business.name,
+      logoId: business.logoId ?? null,
       receiptFooter: business.receiptFooter,
       sharesNotesWithBarbers: business.sharesNotesWithBarbers,
     },
@@ -27,6 +31,7 @@ export function BusinessProfileScreen() {
   const trackChanges = useChangeTracker(defaultValues);
 
   const submit = useSubmit(form, async (values) => {
+    await logoDraft.uploadPicture(values.logoId);
     await updateBusiness.mutateAsync(trackChanges(values));
     closeWithToast(t('business.saved'));
   });
@@ -44,6 +49,13 @@ export function BusinessProfileScreen() {
           name="name"
           label={t('auth:businessName')}
           icon="business-outline"
+        />
+        <PictureField
+          control={control}
+          name="logoId"
+          draft={logoDraft}
+          label={t('pictures:field.logo.name')}
+          hint={t('pictures:logo.hint')}
         />
         <TextField
           multiline

@@ -3,9 +3,10 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, Pill, SectionCard } from '../../../../components';
+import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { formatRupiah } from '../../../../domain/money';
 import { compareNames } from '../../../../domain/text';
-import { useStaffList, useStaffTones } from '../../../../hooks/staff';
+import { useStaffList } from '../../../../hooks/staff';
 import { calculateBarberExample, setBarberTerms } from './barberTerms';
 import { BarberTermsSheet } from './BarberTermsSheet';
 
@@ -15,7 +16,6 @@ export function BarberTermsCard({ control }) {
   const values = useWatch({ control });
   const { field } = useController({ control, name: 'barberPrices' });
   const [editedBarber, setEditedBarber] = useState(null);
-  const staffTones = useStaffTones();
   const hasOwnTerms = (staff) => field.value.some(({ staffId }) => staffId === staff.id);
   const barbers = useStaffList()
     .filter((staff) => (staff.active && staff.performsServices) || hasOwnTerms(staff))
@@ -26,8 +26,7 @@ export function BarberTermsCard({ control }) {
     return (
       <ListRow
         key={barber.id}
-        name={barber.name}
-        tone={staffTones[barber.id]}
+        leading={<StaffAvatar staffId={barber.id} name={barber.name} />}
         title={barber.name}
         subtitle={t('barberTerms.earns', { amount: formatRupiah(commission) })}
         value={formatRupiah(price)}

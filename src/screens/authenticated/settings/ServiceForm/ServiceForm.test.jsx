@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { BRANCH, buildBranch, buildService } from '../../../../test/builders';
 import {
@@ -9,6 +9,7 @@ import {
   pressControl,
   setSwitch,
 } from '../../../../test/interactions';
+import { listUploads, pickPicture } from '../../../../test/pictures';
 import { createRecordStubs } from '../../../../test/recordStubs';
 import { renderScreen } from '../../../../test/renderScreen';
 import { ServiceFormScreen } from '.';
@@ -204,4 +205,46 @@ test.each(['Save', 'Archive', 'Delete'])('disables %s offline', async (name) => 
   await goOffline();
 
   expect(screen.getByRole('button', { name })).toBeDisabled();
+});
+
+describe('the picture', () => {
+  const SERVICE = buildService({ name: 'Beard trim' });
+
+  test('is uploaded before the item refers to it', async () => {
+    const device = await renderForm({ service: SERVICE });
+    await pickPicture(device, 'Choose a photo', 'beard');
+
+    const { pictureId: id } = await saveChanges(device.server);
+
+    expect(await listUploads(device.server)).toEqual([{ id, kind: 'item', content: 'beard' }]);
+  });
+
+  test('previews the typed name and price', async () => {
+    await renderForm();
+
+    await fillFields({ Name: 'Fade', Price: '65.000' });
+
+    const preview = within(screen.getByLabelText('Preview of the POS tile'));
+    expect(preview.getAllByText(/^(Fade|65.000)$/)).toHaveLength(2);
+  });
+
+  test('keeps the suggested color when only a glyph is chosen', async () => {
+    const { server } = await renderForm({ service: SERVICE });
+    await pressButton(/^Icon and color/);
+
+    await pressControl('radio', 'Crown');
+    await pressButton('Done');
+
+    expect(await saveChanges(server)).toEqual({ glyph: 'crown-outline' });
+  });
+
+  test('returns to the suggestion', async () => {
+    const { server } = await renderForm({ service: { ...SERVICE, glyph: 'waves', color: 'plum' } });
+    await pressButton(/^Icon and color/);
+
+    await setSwitch('Suggested from the name', true);
+    await pressButton('Done');
+
+    expect(await saveChanges(server)).toEqual({ glyph: null, color: null });
+  });
 });

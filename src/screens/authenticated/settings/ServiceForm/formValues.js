@@ -13,10 +13,14 @@ const NEW_SERVICE = {
 export function convertToFormValues({ service = NEW_SERVICE, branches }) {
   // A service that release 1.0 pulled lacks these fields until the next sync.
   const { commissionAmount = null, cost = null, isOpenPrice = false, barberPrices = [] } = service;
+  const { pictureId = null, glyph = null, color = null } = service;
   return {
     type: service.type,
     name: service.name,
     category: service.category,
+    pictureId,
+    glyph,
+    color,
     price: service.price,
     durationMin: service.durationMin,
     commissionKind: commissionAmount === null ? 'percent' : 'amount',

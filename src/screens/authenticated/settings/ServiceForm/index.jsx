@@ -7,11 +7,13 @@ import { FormScreen } from '../../../../containers/forms/FormScreen';
 import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToast';
 import { listCategories } from '../../../../domain/selling/catalog';
 import { useAvailableBranches } from '../../../../hooks/branches';
+import { usePictureDraft } from '../../../../hooks/pictures';
 import { useDeleteService, useSaveService, useServices } from '../../../../hooks/services';
 import { useSubmit } from '../../../../hooks/useSubmit';
 import { BranchPricesCard } from './BranchPricesCard';
 import { DetailsCard } from './DetailsCard';
 import { convertToFormValues, convertToRequestBody } from './formValues';
+import { PictureCard } from './PictureCard';
 import { PriceCard } from './PriceCard';
 import { PriceOptionsCard } from './PriceOptionsCard';
 import { ServiceActions } from './ServiceActions';
@@ -34,7 +36,9 @@ export function ServiceFormScreen({ route }) {
   const form = useForm({ defaultValues });
   const { control } = form;
   const type = useWatch({ control, name: 'type' });
+  const photoDraft = usePictureDraft('item');
   const submit = useSubmit(form, async (values) => {
+    await photoDraft.uploadPicture(values.pictureId);
     const { name } = await saveService.mutateAsync(convertToRequestBody(values, categories));
     closeWithToast(t('form.saved', { name }));
   });
@@ -62,6 +66,7 @@ export function ServiceFormScreen({ route }) {
         serviceId={saveService.recordId}
       />
       <PriceCard control={control} type={type} onSubmit={submit} />
+      <PictureCard form={form} photoDraft={photoDraft} />
       <PriceOptionsCard control={control} />
       {type === 'product' && <StockCard control={control} onSubmit={submit} />}
       {offersBranchPrices && <BranchPricesCard control={control} branches={branches} />}

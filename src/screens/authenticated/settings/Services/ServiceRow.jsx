@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, Text } from '../../../../components';
+import { ItemThumbnail } from '../../../../containers/pictures/ItemPicture';
 import { formatDuration } from '../../../../domain/dates';
 import { formatPercent, formatRupiah } from '../../../../domain/money';
-import { getServiceKind } from '../../../../domain/selling/catalog';
 import { joinDetails } from '../../../../domain/text';
-import { SERVICE_ICONS } from '../../selling/shared/serviceIcons';
 
 /** Returns null for an item that pays no commission. */
 function formatCommissionRate({ commissionAmount, commissionPct }, language) {
@@ -15,15 +14,13 @@ function formatCommissionRate({ commissionAmount, commissionPct }, language) {
 
 export function ServiceRow({ service, onPress }) {
   const { t, i18n } = useTranslation('services');
-  const { icon, tone } = SERVICE_ICONS[getServiceKind(service)];
   const { durationMin, branchPrices, barberPrices = [] } = service;
   const rate = formatCommissionRate(service, i18n.language);
   const amount = formatRupiah(service.price);
 
   return (
     <ListRow
-      icon={icon}
-      tone={service.archived ? 'neutral' : tone}
+      leading={<ItemThumbnail item={service} />}
       title={service.name}
       subtitle={joinDetails([
         durationMin > 0 && formatDuration(durationMin, i18n.language),

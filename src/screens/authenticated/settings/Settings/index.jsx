@@ -28,6 +28,7 @@ export function SettingsScreen() {
           <>
             <SectionCard rows icon="business-outline" title={t('sections.business')}>
               <MenuRow routeName="BusinessProfile" />
+              <MenuRow routeName="PaymentDetails" />
               <MenuRow routeName="Branches" />
               <MenuRow routeName="BookingSettings" />
               <MenuRow routeName="Staff" />

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../../components';
+import { ItemThumbnail } from '../../../../containers/pictures/ItemPicture';
 import { formatNumber, formatRupiah } from '../../../../domain/money';
 import { isLowOnStock } from '../../../../domain/selling/catalog';
-import { SERVICE_ICONS } from '../../selling/shared/serviceIcons';
 import { StockPill } from '../shared/StockPill';
 
 export function StockRow({ item, onPress }) {
@@ -11,7 +11,7 @@ export function StockRow({ item, onPress }) {
 
   return (
     <ListRow
-      {...SERVICE_ICONS.product}
+      leading={<ItemThumbnail item={item} />}
       title={item.name}
       subtitle={formatRupiah(item.price)}
       value={t('quantity', { quantity: formatNumber(item.stockCount) })}

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, Divider, IconTile, Notice, Row, Text } from '../../../../components';
+import { Card, Column, Divider, Notice, Row, Text } from '../../../../components';
+import { ItemThumbnail } from '../../../../containers/pictures/ItemPicture';
 import { formatNumber } from '../../../../domain/money';
 import { isLowOnStock } from '../../../../domain/selling/catalog';
-import { SERVICE_ICONS } from '../../selling/shared/serviceIcons';
 import { StockPill } from '../shared/StockPill';
 
 export function LevelCard({ item }) {
@@ -14,7 +14,7 @@ export function LevelCard({ item }) {
     <Card>
       <Column>
         <Row gap="md">
-          <IconTile {...SERVICE_ICONS.product} size={46} />
+          <ItemThumbnail item={item} size={46} />
           <Column flex gap="none">
             <Text variant="title">{name}</Text>
             <Text variant="meta">

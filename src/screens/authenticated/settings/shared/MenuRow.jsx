@@ -20,6 +20,7 @@ const DESTINATIONS = {
   Loyalty: { icon: 'star-outline', tone: 'warning' },
   MyAttendance: { icon: 'time-outline', tone: 'primary' },
   MyPay: { icon: 'cash-outline', tone: 'success' },
+  PaymentDetails: { icon: 'qr-code-outline', tone: 'info' },
   Payslips: { icon: 'document-text-outline', tone: 'warning' },
   Printer: { icon: 'print-outline', tone: 'primary' },
   Reviews: { icon: 'alert-circle-outline', tone: 'warning' },

@@ -2,15 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, Pill, SectionCard } from '../../../../components';
+import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { translateEnum } from '../../../../domain/enums';
 import { compareNames } from '../../../../domain/text';
-import { useStaffTones } from '../../../../hooks/staff';
 import { PinSheet } from './PinSheet';
 
 /** Lists the active members of `staffList`. A row opens the sheet that sets that person's PIN. */
 export function PinsCard({ staffList, pinHolderIds }) {
   const { t } = useTranslation();
-  const tones = useStaffTones();
   const [selectedStaff, setSelectedStaff] = useState(null);
   const hasPin = ({ id }) => pinHolderIds.includes(id);
   const activeStaff = staffList.filter((staff) => staff.active).sort(compareNames);
@@ -21,8 +20,7 @@ export function PinsCard({ staffList, pinHolderIds }) {
         {activeStaff.map((staff) => (
           <ListRow
             key={staff.id}
-            name={staff.name}
-            tone={tones[staff.id]}
+            leading={<StaffAvatar staffId={staff.id} name={staff.name} />}
             title={staff.name}
             subtitle={translateEnum(t, 'roles', staff.role)}
             trailing={

@@ -4,16 +4,15 @@ import {
   Card,
   Column,
   Icon,
-  IconTile,
   ListRow,
   Row,
   SwitchRow,
   Text,
   Touchable,
 } from '../../../../components';
+import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { formatRupiah } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
-import { useStaffTones } from '../../../../hooks/staff';
 import { useStyles } from './styles';
 
 function describeWage(wage, t) {
@@ -31,12 +30,11 @@ function describeWage(wage, t) {
 function WageCheckbox({ wage, isSelected, onPress }) {
   const { t } = useTranslation('payroll');
   const styles = useStyles();
-  const staffTones = useStaffTones();
 
   return (
     <Touchable role="checkbox" aria-checked={isSelected} style={styles.checkbox} onPress={onPress}>
       <Row gap="md">
-        <IconTile name={wage.name} tone={staffTones[wage.staffId]} size={40} />
+        <StaffAvatar staffId={wage.staffId} name={wage.name} size={40} />
         <Column flex gap="none">
           <Row wrap style={styles.heading}>
             <Text variant="label" style={styles.name}>
@@ -60,7 +58,6 @@ function WageCheckbox({ wage, isSelected, onPress }) {
 
 export function WageCard({ wage, onChange }) {
   const { t } = useTranslation('payroll');
-  const staffTones = useStaffTones();
   const { name, optionalTopUp } = wage;
   const isSelected = wage.payoutAmount > 0;
 
@@ -74,8 +71,7 @@ export function WageCard({ wage, onChange }) {
         />
       ) : (
         <ListRow
-          name={name}
-          tone={staffTones[wage.staffId]}
+          leading={<StaffAvatar staffId={wage.staffId} name={name} />}
           title={name}
           subtitle={describeWage(wage, t)}
         />

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Column, ListRow, Notice, Text, useToast } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
+import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { formatRupiah, sumBy } from '../../../../domain/money';
 import { compareNames, joinDetails } from '../../../../domain/text';
-import { useBarbers, useStaffList, useStaffTones } from '../../../../hooks/staff';
+import { useBarbers, useStaffList } from '../../../../hooks/staff';
 import { useIsOnline, usePullToRefresh } from '../../../../hooks/sync';
 import { useDates } from '../../../../hooks/useDates';
 import { AmountsSheet } from './AmountsSheet';
@@ -39,7 +40,6 @@ export function WageList({ shift, onContinue }) {
   const staffList = useStaffList();
   const payment = useWagePayment(shift);
   const [isEditing, setIsEditing] = useState(false);
-  const staffTones = useStaffTones();
   const wages = payment.wages
     .map((wage) => ({ ...wage, name: staffList.find(({ id }) => id === wage.staffId).name }))
     .sort(compareNames);
@@ -99,8 +99,7 @@ export function WageList({ shift, onContinue }) {
           {otherBarbers.map(({ id, name }) => (
             <ListRow
               key={id}
-              name={name}
-              tone={staffTones[id]}
+              leading={<StaffAvatar staffId={id} name={name} />}
               title={name}
               subtitle={t('wages.paidByPayslip')}
             />

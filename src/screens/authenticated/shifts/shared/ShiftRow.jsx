@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, Pill } from '../../../../components';
+import { IconTile, ListRow, Pill } from '../../../../components';
+import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { formatRupiah } from '../../../../domain/money';
 import {
   describeCashDifference,
@@ -10,7 +11,6 @@ import {
 import { classifyCashDifference, getAdjustedSummary } from '../../../../domain/shifts/shiftSummary';
 import { joinDetails } from '../../../../domain/text';
 import { useRecordBranch } from '../../../../hooks/branches';
-import { useStaffTones } from '../../../../hooks/staff';
 import { useDates } from '../../../../hooks/useDates';
 import { ShiftStatusPill } from './ShiftStatusPill';
 import { DIFFERENCE_TONES } from './shiftStyles';
@@ -39,7 +39,6 @@ export function ShiftRow({ shift, showBranch }) {
   const { formatTimeRange } = useDates();
   const branch = useRecordBranch(shift.branchId);
   const openingLabel = useOpeningLabel(shift);
-  const staffTones = useStaffTones();
   const name = shift.isShared ? t('shared.title') : shift.cashierName;
   const summary = getAdjustedSummary(shift);
   const closingText = summary && describeClosing(shift.summary, summary, t);
@@ -49,9 +48,13 @@ export function ShiftRow({ shift, showBranch }) {
 
   return (
     <ListRow
-      name={name}
-      tone={shift.isShared ? 'info' : staffTones[shift.cashierId]}
-      icon={shift.isShared ? 'people-outline' : undefined}
+      leading={
+        shift.isShared ? (
+          <IconTile round icon="people-outline" tone="info" />
+        ) : (
+          <StaffAvatar staffId={shift.cashierId} name={name} />
+        )
+      }
       title={joinDetails([name, showBranch && branch.name])}
       subtitle={closingText ? `${period}\n${closingText}` : period}
       value={summary && formatRupiah(summary.salesTotal)}

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ListRow, SectionCard, Text, useToast } from '../../../../components';
 import { ConfirmedAction } from '../../../../containers/forms/ConfirmedAction';
+import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { formatRupiah } from '../../../../domain/money';
-import { useStaffTones } from '../../../../hooks/staff';
 import { useIsOnline, useOutboxActions } from '../../../../hooks/sync';
 
 /** The unsent entries of a revoked counter. `groups` has one item for each operator. */
@@ -12,7 +12,6 @@ export function CounterEntriesCard({ groups, canUpload }) {
   const toast = useToast();
   const isOnline = useIsOnline();
   const { sendEntriesToReview, uploadCounterEntries } = useOutboxActions();
-  const staffTones = useStaffTones();
 
   function uploadEntries() {
     return uploadCounterEntries().then(() => toast.showSuccess(t('upload.done')), toast.showError);
@@ -28,8 +27,7 @@ export function CounterEntriesCard({ groups, canUpload }) {
       {groups.map((group) => (
         <ListRow
           key={group.staffId}
-          name={group.name}
-          tone={staffTones[group.staffId]}
+          leading={<StaffAvatar staffId={group.staffId} name={group.name} />}
           title={group.name}
           subtitle={t('sync:banner.pendingEntries', group)}
           value={group.salesTotal > 0 ? formatRupiah(group.salesTotal) : undefined}

@@ -9,8 +9,8 @@ import {
   Text,
   useToast,
 } from '../../../../components';
+import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { formatRupiah, sumBy } from '../../../../domain/money';
-import { useStaffTones } from '../../../../hooks/staff';
 import { useIsOnline, useOutboxActions } from '../../../../hooks/sync';
 import { CounterEntriesCard } from './CounterEntriesCard';
 
@@ -34,7 +34,6 @@ export function OtherStaffEntries({ entries, canSendToReview }) {
   const isOnline = useIsOnline();
   const { sendEntriesToReview } = useOutboxActions();
   const [selectedGroup, setSelectedGroup] = useState(null);
-  const staffTones = useStaffTones();
   const counterGroups = groupByStaff(entries.filter((entry) => entry.deviceId));
   const personalGroups = groupByStaff(entries.filter((entry) => !entry.deviceId));
 
@@ -51,8 +50,7 @@ export function OtherStaffEntries({ entries, canSendToReview }) {
       {personalGroups.map((group) => (
         <SectionCard key={group.staffId} title={t('otherStaff.title')} icon="people-outline">
           <ListRow
-            name={group.name}
-            tone={staffTones[group.staffId]}
+            leading={<StaffAvatar staffId={group.staffId} name={group.name} />}
             title={group.name}
             subtitle={t('banner.pendingEntries', group)}
             value={group.salesTotal > 0 ? formatRupiah(group.salesTotal) : undefined}

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, FieldFrame, ListRow } from '../../../../components';
 import { useField } from '../../../../components/forms/useField';
-import { useStaffName, useStaffTones } from '../../../../hooks/staff';
+import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
+import { useStaffName } from '../../../../hooks/staff';
 import { StaffSheet } from '../shared/StaffSheet';
 
 export function PersonField({ control }) {
   const { t } = useTranslation('attendance');
-  const staffTones = useStaffTones();
   const { value, onChange, error } = useField({
     control,
     name: 'staffId',
@@ -21,8 +21,7 @@ export function PersonField({ control }) {
     <FieldFrame error={error}>
       <Card rows>
         <ListRow
-          name={name}
-          tone={staffTones[value]}
+          leading={name && <StaffAvatar staffId={value} name={name} />}
           icon={name ? undefined : 'person-outline'}
           title={name ?? t('person.choose')}
           onPress={() => setIsOpen(true)}

@@ -1,18 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  Column,
-  IconTile,
-  Row,
-  SectionCard,
-  Skeleton,
-  Text,
-  Touchable,
-} from '../../../../components';
+import { Column, Row, SectionCard, Skeleton, Text, Touchable } from '../../../../components';
+import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { LIMITS } from '../../../../domain/limits';
 import { joinDetails } from '../../../../domain/text';
 import { useAttendanceRecords } from '../../../../hooks/attendance';
-import { useStaffTones } from '../../../../hooks/staff';
 import { useRecordDetails } from '../shared/AttendanceRecord/useRecordDetails';
 import { useStyles } from './styles';
 
@@ -20,7 +12,6 @@ function Person({ record, onPress }) {
   const { t } = useTranslation('attendance');
   const styles = useStyles();
   const { staffName, times } = useRecordDetails(record);
-  const staffTones = useStaffTones();
 
   return (
     <Touchable
@@ -33,7 +24,7 @@ function Person({ record, onPress }) {
       style={styles.person}
     >
       <Column gap="none" align="center">
-        <IconTile name={staffName} tone={staffTones[record.staffId]} />
+        <StaffAvatar staffId={record.staffId} name={staffName} />
         <Text variant="meta" weight="bold" color="title" numberOfLines={1} style={styles.name}>
           {staffName}
         </Text>

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../../components';
+import { ItemThumbnail } from '../../../../containers/pictures/ItemPicture';
 import { formatPercent, formatRupiah } from '../../../../domain/money';
-import { getServiceKind } from '../../../../domain/selling/catalog';
 import { joinDetails } from '../../../../domain/text';
 import { useRecordBranch } from '../../../../hooks/branches';
 import { useServices } from '../../../../hooks/services';
 import { useDates } from '../../../../hooks/useDates';
-import { SERVICE_ICONS } from '../../selling/shared/serviceIcons';
 
 export function CommissionRow({ line }) {
   const { t, i18n } = useTranslation('payroll');
@@ -26,7 +25,7 @@ export function CommissionRow({ line }) {
 
   return (
     <ListRow
-      {...SERVICE_ICONS[service ? getServiceKind(service) : 'haircut']}
+      leading={<ItemThumbnail item={service ?? { name: line.name }} />}
       title={line.isRefund ? t('corrections:pay.refunded', { name }) : name}
       subtitle={joinDetails([dates.formatTime(line.createdAt, branch.timeZone), rate])}
       value={formatRupiah(line.commissionAmount)}

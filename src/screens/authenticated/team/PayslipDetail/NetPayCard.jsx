@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, Divider, IconTile, Notice, Row, Text } from '../../../../components';
+import { Card, Column, Divider, Notice, Row, Text } from '../../../../components';
+import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { formatRupiah } from '../../../../domain/money';
 import { formatPayPeriod } from '../../../../domain/team/payslip';
-import { useStaffTones } from '../../../../hooks/staff';
 import { useDates } from '../../../../hooks/useDates';
 import { PayslipStatusPill } from '../shared/PayslipStatusPill';
 
 export function NetPayCard({ payslip }) {
   const { t, i18n } = useTranslation('payroll');
   const { formatDateTime } = useDates();
-  const staffTones = useStaffTones();
   const { staffName, status, paidAt, paidByName } = payslip;
   const { netPay, carriedForward } = payslip.breakdown;
 
@@ -18,7 +17,7 @@ export function NetPayCard({ payslip }) {
     <Card>
       <Column>
         <Row gap="md">
-          <IconTile name={staffName} tone={staffTones[payslip.staffId]} size={46} />
+          <StaffAvatar staffId={payslip.staffId} name={staffName} size={46} />
           <Column flex gap="none">
             <Text variant="title">{staffName}</Text>
             <Text variant="meta">{formatPayPeriod(payslip, i18n.language)}</Text>

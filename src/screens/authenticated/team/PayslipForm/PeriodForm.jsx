@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, ListRow, Notice } from '../../../../components';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
+import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { suggestPayPeriod } from '../../../../domain/team/payslip';
 import { useCreatePayslip } from '../../../../hooks/payroll';
-import { useStaffTones } from '../../../../hooks/staff';
 import { useDates } from '../../../../hooks/useDates';
 import { useSubmit } from '../../../../hooks/useSubmit';
 import { PeriodFields } from '../shared/PeriodFields';
@@ -15,7 +15,6 @@ export function PeriodForm({ payee, summary, onOpenDraft }) {
   const { t } = useTranslation('payroll');
   const dates = useDates();
   const createPayslip = useCreatePayslip();
-  const staffTones = useStaffTones();
   const { paidThrough, unpaidPeriods, draftId } = summary;
   const paidThroughKey = unpaidPeriods.length > 0 ? 'form.lastPaidDate' : 'form.paidThrough';
   const { from, to } = suggestPayPeriod(summary, dates.today);
@@ -44,8 +43,7 @@ export function PeriodForm({ payee, summary, onOpenDraft }) {
     >
       <Card rows>
         <ListRow
-          name={payee.name}
-          tone={staffTones[payee.id]}
+          leading={<StaffAvatar staffId={payee.id} name={payee.name} />}
           title={payee.name}
           subtitle={
             paidThrough

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, ListRow, QueryState, SectionLabel } from '../../../../components';
 import { PagedDayList } from '../../../../containers/lists/PagedDayList';
+import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { getMonthStart } from '../../../../domain/dates';
 import { formatRupiah } from '../../../../domain/money';
 import { PAYROLL_KEY, usePayslips } from '../../../../hooks/payroll';
-import { useStaffTones } from '../../../../hooks/staff';
 import { useDates } from '../../../../hooks/useDates';
 import { useRefetchAfterSync } from '../../../../hooks/useRefetchAfterSync';
 import { PayslipStatusPill } from '../shared/PayslipStatusPill';
@@ -16,13 +16,11 @@ export function PayslipList({ onCreate }) {
   const navigation = useNavigation();
   const dates = useDates();
   const query = usePayslips();
-  const staffTones = useStaffTones();
   useRefetchAfterSync(PAYROLL_KEY);
 
   const renderPayslip = ({ id, staffId, staffName, periodFrom, periodTo, netPay, status }) => (
     <ListRow
-      name={staffName}
-      tone={staffTones[staffId]}
+      leading={<StaffAvatar staffId={staffId} name={staffName} />}
       title={staffName}
       subtitle={dates.formatDateRange(periodFrom, periodTo)}
       value={netPay === null ? null : formatRupiah(netPay)}

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../../components';
 import { RecordSections } from '../../../../containers/lists/RecordSections';
+import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { translateEnum } from '../../../../domain/enums';
-import { useStaffList, useStaffTones } from '../../../../hooks/staff';
+import { useStaffList } from '../../../../hooks/staff';
 
 export function TeamList() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const staffList = useStaffList();
-  const staffTones = useStaffTones();
 
   return (
     <RecordSections
@@ -21,8 +21,7 @@ export function TeamList() {
       ]}
       renderRecord={({ id, name, role }) => (
         <ListRow
-          name={name}
-          tone={staffTones[id]}
+          leading={<StaffAvatar staffId={id} name={name} />}
           title={name}
           subtitle={translateEnum(t, 'roles', role)}
           onPress={() => navigation.navigate('MyPay', { staffId: id })}

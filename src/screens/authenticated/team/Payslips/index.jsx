@@ -3,22 +3,22 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, OptionSheet, SegmentedControl } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
+import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { translateEnum } from '../../../../domain/enums';
 import { compareNames, joinDetails } from '../../../../domain/text';
-import { useStaffList, useStaffTones } from '../../../../hooks/staff';
+import { useStaffList } from '../../../../hooks/staff';
 import { PayslipList } from './PayslipList';
 import { TeamList } from './TeamList';
 
 const VIEWS = ['payslips', 'team'];
 
-function listPayeeOptions(staffList, staffTones, t) {
+function listPayeeOptions(staffList, t) {
   return [...staffList]
     .sort((first, second) => second.active - first.active || compareNames(first, second))
     .map(({ id, name, role, active }) => ({
       value: id,
       label: name,
-      name,
-      tone: staffTones[id],
+      leading: <StaffAvatar staffId={id} name={name} />,
       subtitle: joinDetails([
         translateEnum(t, 'common:roles', role),
         !active && t('common:inactive'),
@@ -31,7 +31,6 @@ export function PayslipsScreen({ navigation }) {
   const staffList = useStaffList();
   const [view, setView] = useState('payslips');
   const [isChoosingPayee, setIsChoosingPayee] = useState(false);
-  const staffTones = useStaffTones();
   const choosePayee = () => setIsChoosingPayee(true);
 
   return (
@@ -59,7 +58,7 @@ export function PayslipsScreen({ navigation }) {
       <OptionSheet
         visible={isChoosingPayee}
         title={t('list.choosePayee')}
-        options={listPayeeOptions(staffList, staffTones, t)}
+        options={listPayeeOptions(staffList, t)}
         onSelect={(staffId) => navigation.navigate('PayslipForm', { staffId })}
         onClose={() => setIsChoosingPayee(false)}
       />

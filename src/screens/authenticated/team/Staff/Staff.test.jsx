@@ -9,6 +9,7 @@ import {
   createErrorResponse,
 } from '../../../../test/builders';
 import { fillFields, pressButton } from '../../../../test/interactions';
+import { listShownPictures } from '../../../../test/pictures';
 import { renderScreen } from '../../../../test/renderScreen';
 import { StaffScreen } from '.';
 
@@ -102,4 +103,13 @@ test('shows why a resend was rejected', async () => {
   await pressButton('Resend invitation');
 
   expect(await screen.findByText('Try again in 12 min.')).toBeOnTheScreen();
+});
+
+test("a row shows the person's photo", async () => {
+  await renderScreen(StaffScreen, {
+    records: { staff: [ADMIN, { ...BARBER, pictureId: 'photo' }] },
+    pictures: { photo: 'face' },
+  });
+
+  expect(listShownPictures()).toEqual(['face']);
 });

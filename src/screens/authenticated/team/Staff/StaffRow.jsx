@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, Pill } from '../../../../components';
+import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { translateEnum } from '../../../../domain/enums';
 import { formatPercent } from '../../../../domain/money';
 import { alwaysPerformsServices, hasPermission } from '../../../../domain/permissions';
@@ -9,7 +10,6 @@ import { listAvailableBranches } from '../../../../domain/team/staffBranches';
 import { joinDetails } from '../../../../domain/text';
 import { useAvailableBranches } from '../../../../hooks/branches';
 import { useCurrentStaff } from '../../../../hooks/session';
-import { useStaffTones } from '../../../../hooks/staff';
 import { useNow } from '../../../../hooks/useNow';
 
 const STATUS_TONES = {
@@ -32,7 +32,6 @@ function getStatus(staff, { currentStaffId, branchCount, now }) {
 
 export function StaffRow({ staff, onPress }) {
   const { t, i18n } = useTranslation('staff');
-  const staffTones = useStaffTones();
   const currentStaffId = useCurrentStaff().id;
   const now = useNow();
   const branches = listAvailableBranches(staff, useAvailableBranches());
@@ -43,8 +42,7 @@ export function StaffRow({ staff, onPress }) {
 
   return (
     <ListRow
-      name={staff.name}
-      tone={staff.active ? staffTones[staff.id] : 'neutral'}
+      leading={<StaffAvatar staffId={staff.id} name={staff.name} isMuted={!staff.active} />}
       title={staff.name}
       subtitle={joinDetails([
         !staff.active && translateEnum(t, 'common:roles', staff.role),

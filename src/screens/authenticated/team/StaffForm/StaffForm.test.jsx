@@ -16,6 +16,7 @@ import {
   pressControl,
   setSwitch,
 } from '../../../../test/interactions';
+import { listUploads, pickPicture } from '../../../../test/pictures';
 import { createRecordStubs } from '../../../../test/recordStubs';
 import { renderScreen } from '../../../../test/renderScreen';
 import { StaffFormScreen } from '.';
@@ -165,4 +166,38 @@ test.each([
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(server.getRecords('staff').at(-1).active).toBe(active);
+});
+
+test('saves a photo', async () => {
+  const device = await renderForm(BARBER);
+  await pickPicture(device, 'Choose a photo', 'face');
+
+  const { pictureId: id } = await submitForm(device.server, 'Save');
+
+  expect(await listUploads(device.server)).toEqual([{ id, kind: 'staff', content: 'face' }]);
+});
+
+test('saves a color as its index in the palette', async () => {
+  const { server } = await renderForm(BARBER);
+
+  await pressControl('radio', 'Pink');
+
+  expect(await submitForm(server, 'Save')).toMatchObject({ color: 3 });
+});
+
+test('gives a new person a color that nobody has', async () => {
+  const { server } = await renderForm();
+
+  await fillFields({ Name: 'Bayu' });
+
+  expect(await submitForm(server, 'Save')).toMatchObject({ color: ADMIN.color + 1 });
+});
+
+test('sends no color for a person whom release 1.0 stored without one', async () => {
+  const { server } = await renderForm({ ...BARBER, color: undefined, pictureId: undefined });
+  await fillFields({ Name: 'Bayu' });
+
+  await submitForm(server, 'Save');
+
+  expect(server.getRequests('PATCH /staff/:id')[0].body).toEqual({ name: 'Bayu' });
 });

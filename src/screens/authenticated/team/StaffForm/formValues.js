@@ -1,9 +1,11 @@
 import { alwaysPerformsServices } from '../../../../domain/permissions';
 
-export function createFormValues({ role = 'barber', branchId }) {
+export function createFormValues({ role = 'barber', branchId, color }) {
   return {
     name: '',
     email: '',
+    pictureId: null,
+    color,
     role,
     branchIds: [branchId],
     performsServices: false,
@@ -17,6 +19,8 @@ export function convertToFormValues(staff) {
   return {
     name,
     email: email ?? '',
+    pictureId: staff.pictureId ?? null,
+    color: staff.color,
     role,
     branchIds,
     performsServices,
@@ -26,8 +30,17 @@ export function convertToFormValues(staff) {
 }
 
 /** Leaves out `email`, which only an invitation can change. */
-export function convertToRequestBody({ name, role, branchIds, ...values }) {
+export function convertToRequestBody({ name, role, branchIds, pictureId, color, ...values }) {
   const performsServices = alwaysPerformsServices({ role }) || values.performsServices;
   const { commissionPct, overrideAppliesToProducts } = performsServices ? values : {};
-  return { name, role, branchIds, performsServices, commissionPct, overrideAppliesToProducts };
+  return {
+    name,
+    role,
+    branchIds,
+    pictureId,
+    color,
+    performsServices,
+    commissionPct,
+    overrideAppliesToProducts,
+  };
 }

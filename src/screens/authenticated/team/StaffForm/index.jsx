@@ -4,33 +4,42 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, Notice } from '../../../../components';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
 import { isNewEmail } from '../../../../domain/team/invitations';
+import { suggestStaffColor } from '../../../../domain/team/staffTones';
 import { useActiveBranch } from '../../../../hooks/branches';
+import { usePictureDraft } from '../../../../hooks/pictures';
 import { useStaffList } from '../../../../hooks/staff';
 import { AccessLossNotices } from './AccessLossNotices';
 import { AccountCard } from './AccountCard';
 import { ActivationAction } from './ActivationAction';
 import { CommissionCard } from './CommissionCard';
 import { convertToFormValues, createFormValues } from './formValues';
+import { PhotoCard } from './PhotoCard';
 import { RoleCard } from './RoleCard';
 import { SamePersonDialog } from './SamePersonDialog';
 import { useSubmitStaff } from './useSubmitStaff';
 
 export function StaffFormScreen({ route }) {
   const { t } = useTranslation('staff');
-  const staff = useStaffList().find(({ id }) => id === route.params?.staffId);
+  const staffList = useStaffList();
+  const staff = staffList.find(({ id }) => id === route.params?.staffId);
   const activeBranch = useActiveBranch();
+  const photoDraft = usePictureDraft('staff');
 
   const form = useForm({
     defaultValues: staff
       ? convertToFormValues(staff)
-      : createFormValues({ role: route.params?.role, branchId: activeBranch.id }),
+      : createFormValues({
+          role: route.params?.role,
+          branchId: activeBranch.id,
+          color: suggestStaffColor(staffList),
+        }),
   });
   const { control } = form;
   const [role, email] = useWatch({ control, name: ['role', 'email'] });
   const { defaultValues } = useFormState({ control });
   const sendsInvitation = isNewEmail(email, defaultValues);
   const { staffId, question, closeQuestion, submit, submitConfirmed, submitAsSamePerson } =
-    useSubmitStaff(form, staff);
+    useSubmitStaff(form, staff, photoDraft);
 
   return (
     <FormScreen
@@ -52,6 +61,7 @@ export function StaffFormScreen({ route }) {
         />
       )}
       <CommissionCard control={control} role={role} onSubmit={submit} />
+      <PhotoCard control={control} photoDraft={photoDraft} />
       {staff && <ActivationAction staff={staff} />}
       {question.accessLoss && (
         <ConfirmDialog

@@ -15,7 +15,7 @@ import { useAccessCheck } from './useAccessCheck';
  * Saves the form of `staff`, who is undefined when new. Where the user must decide first, `submit`
  * sets `question` instead: `{ accessLoss }` for an edit, or `{ possibleInvitee }` for an invitation.
  */
-export function useSubmitStaff(form, staff) {
+export function useSubmitStaff(form, staff, photoDraft) {
   const { t } = useTranslation('staff');
   const closeWithToast = useCloseWithToast();
   const closeWithConflicts = useCloseWithConflicts({ barberId: staff?.id });
@@ -33,7 +33,13 @@ export function useSubmitStaff(form, staff) {
     closeWithToast(t('invitation.queued', { email }));
   }
 
+  async function inviteWithEdits(invitee, values) {
+    await photoDraft.uploadPicture(values.pictureId);
+    await sendInvitation(invitee, pickEditedFields(values));
+  }
+
   async function saveValues(values) {
+    await photoDraft.uploadPicture(values.pictureId);
     const email = isNewEmail(values.email, defaultValues) ? values.email : undefined;
     const saved = await saveStaff.mutateAsync({ ...convertToRequestBody(values), email });
     if (!email) {
@@ -56,7 +62,7 @@ export function useSubmitStaff(form, staff) {
     if (!possibleInvitee) return saveValues(values);
     return isNewEmail(values.email, possibleInvitee)
       ? setQuestion({ possibleInvitee })
-      : sendInvitation(possibleInvitee, pickEditedFields(values));
+      : inviteWithEdits(possibleInvitee, values);
   }
 
   return {
@@ -66,7 +72,7 @@ export function useSubmitStaff(form, staff) {
     submit: useSubmit(form, staff ? submitEdit : submitCreation),
     submitConfirmed: useSubmit(form, saveValues),
     submitAsSamePerson: useSubmit(form, (values) =>
-      sendInvitation(question.possibleInvitee, pickEditedFields(values)),
+      inviteWithEdits(question.possibleInvitee, values),
     ),
   };
 }

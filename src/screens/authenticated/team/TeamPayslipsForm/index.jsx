@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, Notice, SectionCard } from '../../../../components';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
 import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToast';
+import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { suggestTeamPeriod } from '../../../../domain/team/payslip';
 import { useCreateTeamPayslips } from '../../../../hooks/payroll';
-import { useStaffTones } from '../../../../hooks/staff';
 import { useDates } from '../../../../hooks/useDates';
 import { useSubmit } from '../../../../hooks/useSubmit';
 import { PeriodFields } from '../shared/PeriodFields';
@@ -16,7 +16,6 @@ export function TeamPayslipsFormScreen({ navigation }) {
   const dates = useDates();
   const closeWithToast = useCloseWithToast();
   const createPayslips = useCreateTeamPayslips();
-  const staffTones = useStaffTones();
   const { from, to } = suggestTeamPeriod(dates.today);
   const form = useForm({ defaultValues: { periodFrom: from, periodTo: to } });
   const result = createPayslips.data;
@@ -49,8 +48,7 @@ export function TeamPayslipsFormScreen({ navigation }) {
           {result.otherDrafts.map(({ id, staffId, staffName, periodFrom, periodTo }) => (
             <ListRow
               key={id}
-              name={staffName}
-              tone={staffTones[staffId]}
+              leading={<StaffAvatar staffId={staffId} name={staffName} />}
               title={staffName}
               subtitle={dates.formatDateRange(periodFrom, periodTo)}
               onPress={() => navigation.replace('PayslipDetail', { payslipId: id })}

@@ -1,20 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
 import { OptionSheet } from '../../../../components';
+import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { compareNames } from '../../../../domain/text';
-import { useStaffList, useStaffTones } from '../../../../hooks/staff';
+import { useStaffList } from '../../../../hooks/staff';
 
 const compareStaff = (first, second) => second.active - first.active || compareNames(first, second);
 
 /** Chooses a staff id, or one of `extraOptions`. Deactivated people come last. */
 export function StaffSheet({ extraOptions = [], ...sheetProps }) {
   const { t } = useTranslation('attendance');
-  const staffTones = useStaffTones();
   const staffOptions = [...useStaffList()].sort(compareStaff).map(({ id, name, active }) => ({
     value: id,
     label: name,
-    name,
-    tone: staffTones[id],
+    leading: <StaffAvatar staffId={id} name={name} />,
     subtitle: !active && t('person.deactivated'),
   }));
 

@@ -1,22 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../../../components';
+import { StaffAvatar } from '../../../../../containers/pictures/StaffAvatar';
 import { formatClockTimes } from '../../../../../domain/team/attendance';
 import { joinDetails } from '../../../../../domain/text';
-import { useStaffTones } from '../../../../../hooks/staff';
 import { HoursPill } from './HoursPill';
 import { useRecordDetails } from './useRecordDetails';
 
-export function AttendanceRow({ record, showBranch, ...rowProps }) {
+export function AttendanceRow({ record, name, showBranch, ...rowProps }) {
   const { t } = useTranslation('attendance');
   const { branchName, times } = useRecordDetails(record);
-  const staffTones = useStaffTones();
   const isCorrected = record.corrections.length > 0;
 
   return (
     <ListRow
       {...rowProps}
-      tone={staffTones[record.staffId]}
+      leading={name && <StaffAvatar staffId={record.staffId} name={name} />}
       subtitle={joinDetails([
         formatClockTimes(times, t),
         showBranch && branchName,

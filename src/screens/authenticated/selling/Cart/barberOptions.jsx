@@ -1,5 +1,11 @@
+import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
+
 export function listBarberOptions(barbers) {
-  return barbers.map(({ id, name }) => ({ value: id, label: name, name }));
+  return barbers.map(({ id, name }) => ({
+    value: id,
+    label: name,
+    leading: <StaffAvatar staffId={id} name={name} />,
+  }));
 }
 
 /** Only a product may have no barber. */

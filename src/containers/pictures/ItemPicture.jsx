@@ -1,0 +1,34 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { View } from 'react-native';
+
+import { Picture } from '../../components';
+import { getItemLook } from '../../domain/selling/itemGlyphs';
+import { usePictureUri } from '../../hooks/pictures';
+import { useTheme } from '../../theme';
+import { useStyles } from './styles';
+
+/** An item's photo, or else its glyph on its color. `draftUri` is a photo that is not saved yet. */
+export function ItemPicture({ item, draftUri, glyphSize, style }) {
+  const { tones } = useTheme();
+  const styles = useStyles();
+  const storedUri = usePictureUri(item.pictureId);
+  const pictureUri = draftUri ?? storedUri;
+  const { glyph, tone } = getItemLook(item);
+  const { color, background } = tones[item.archived ? 'neutral' : tone];
+
+  return (
+    <View aria-hidden style={[styles.itemPicture, { backgroundColor: background }, style]}>
+      {pictureUri ? (
+        <Picture uri={pictureUri} style={styles.fill} />
+      ) : (
+        <MaterialCommunityIcons name={glyph} size={glyphSize} color={color} />
+      )}
+    </View>
+  );
+}
+
+/** An `ItemPicture` in the shape of an `IconTile`, for lists. */
+export function ItemThumbnail({ item, size = 40 }) {
+  const shape = { width: size, height: size, borderRadius: size * 0.3 };
+  return <ItemPicture item={item} glyphSize={size * 0.55} style={shape} />;
+}

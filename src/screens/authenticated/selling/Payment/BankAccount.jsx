@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { Column, Text } from '../../../../components';
+import { useBusiness } from '../../../../hooks/business';
+import { useStyles } from './styles';
+
+export function BankAccount() {
+  const { t } = useTranslation('pictures');
+  const styles = useStyles();
+  const { bankName, bankAccountNumber, bankAccountHolder } = useBusiness();
+
+  if (!bankAccountNumber) return null;
+  return (
+    <Column accessible gap="none" style={styles.bankAccount}>
+      <Text variant="title" align="center">
+        {bankName}
+      </Text>
+      <Text variant="amount" align="center" numberOfLines={1} adjustsFontSizeToFit>
+        {bankAccountNumber}
+      </Text>
+      {Boolean(bankAccountHolder) && (
+        <Text align="center">{t('bank.holder', { name: bankAccountHolder })}</Text>
+      )}
+    </Column>
+  );
+}

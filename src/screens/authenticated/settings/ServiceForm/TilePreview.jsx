@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card, FittedText, Text } from '../../../../components';
+import { formatNumber } from '../../../../domain/money';
+import { useStyles as usePosStyles } from '../../selling/Pos/styles';
+import { TilePicture } from '../../selling/Pos/TilePicture';
+import { useStyles } from './styles';
+
+/** The POS tile of `item`, which holds the form's unsaved values. */
+export function TilePreview({ item, draftUri }) {
+  const { t } = useTranslation('pictures');
+  const styles = useStyles();
+  const posStyles = usePosStyles();
+  const amount = formatNumber(item.price || 0);
+
+  return (
+    <View accessible accessibilityLabel={t('item.preview')} style={styles.preview}>
+      <Card style={posStyles.tile}>
+        <TilePicture item={item} draftUri={draftUri} />
+        <View style={posStyles.tileTexts}>
+          <Text variant="label" numberOfLines={2} style={posStyles.tileName}>
+            {item.name.trim() || t('common:name')}
+          </Text>
+          <FittedText variant="meta" weight="medium" style={posStyles.tilePrice}>
+            {item.isOpenPrice ? t('pos:openPrice.from', { amount }) : amount}
+          </FittedText>
+        </View>
+      </Card>
+    </View>
+  );
+}
