@@ -2,6 +2,7 @@
 
 from contextlib import suppress
 
+import klimis.metadata  # noqa: F401
 from dev.databases import get_dev_database_url
 from dev.demo.load import load_demo_history, set_up_demo_shop
 
