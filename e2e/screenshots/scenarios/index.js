@@ -7,6 +7,7 @@ import { CHECKOUT_SCENARIO } from './checkout';
 import { CORRECTIONS_SCENARIO } from './corrections';
 import { COUNTER_SCENARIO, COUNTER_SETUP_SCENARIO } from './counter';
 import { CUSTOMER_PAGES_SCENARIO } from './customerPages';
+import { DOUBLED_WAGES_SCENARIO } from './doubledWages';
 import { EXTREME_CONTENT_SCENARIO } from './extremeContent';
 import { FAULT_SCENARIO } from './faults';
 import { FORMS_SCENARIO } from './forms';
@@ -58,6 +59,7 @@ export const SCENARIOS = {
   prices: PRICES_SCENARIO,
   'price-terms': TERMS_SCENARIO,
   profit: PROFIT_SCENARIO,
+  'doubled-wages': DOUBLED_WAGES_SCENARIO,
   faults: FAULT_SCENARIO,
   restore: RESTORE_SCENARIO,
   'tablet-cart': TABLET_CART_SCENARIO,

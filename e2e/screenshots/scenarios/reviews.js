@@ -2,7 +2,36 @@
 import { randomUUID } from 'node:crypto';
 
 import { addService, openShift, recordSale, registerBusiness } from '../../support/shop';
-import { signInToNewShop, tapButton, tapFirstRow, tapLabel, waitForLabel } from '../steps';
+import {
+  changeResponses,
+  signInToNewShop,
+  syncNow,
+  tapButton,
+  tapFirstRow,
+  tapLabel,
+  waitForLabel,
+} from '../steps';
+
+/** Other scenarios share the database, so the lost records are only added to this page's pulls. */
+async function reportLostRecords(app) {
+  const [review] = await app.page.evaluate(() =>
+    globalThis.klimisDev.runtime.localRecordsStore
+      .getState()
+      .reviews.filter(({ status }) => status === 'pending'),
+  );
+  const line = { serviceId: randomUUID(), barberId: randomUUID(), unitPrice: 50_000, qty: 1 };
+  const lostReview = {
+    ...review,
+    payload: { ...review.payload, lines: [line] },
+    cause: {
+      en: 'An item in this sale is not in the service list.',
+      id: 'Ada item yang tidak ada di daftar layanan.',
+    },
+    lostNames: { [line.serviceId]: 'Hair spa', [line.barberId]: 'Yoga' },
+    commissionAmounts: [20_000],
+  };
+  await changeResponses('/sync', () => ({ reviews: [lostReview] }))(app);
+}
 
 function uploadReview({ admin, branch }, entryType, payload) {
   const id = randomUUID();
@@ -72,4 +101,14 @@ export const REVIEW_SCENARIO = [
     steps: [tapLabel('sync:reviews.filters.pending'), tapFirstRow(/Rp\d/)],
   },
   { route: 'ReviewDetail', state: 'record', steps: [tapButton('sync:detail.record')] },
+  {
+    route: 'ReviewDetail',
+    state: 'lost-records',
+    steps: [
+      tapButton('cancel'),
+      reportLostRecords,
+      syncNow(),
+      waitForLabel('sync:detail.lostMessage'),
+    ],
+  },
 ];
