@@ -56,6 +56,9 @@ class CashMovement(VoidableMixin, SyncedMixin, TenantModel):
             "staff_id",
             postgresql_where=text("staff_id IS NOT NULL AND payslip_id IS NULL"),
         ),
+        Index(
+            "ix_cash_movements_refund", "business_id", postgresql_where=text("category = 'refund'")
+        ),
         CheckConstraint("amount > 0", name="amount_is_positive"),
         CheckConstraint(
             "staff_id IS NOT NULL OR category NOT IN ('tip_payout', 'salary_advance')",

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import func, or_, select, text
 
-from klimis.cash_movements.models import IS_MOVEMENT_COUNTED, CashCategory, CashMovement
+from klimis.cash_movements.models import IS_MOVEMENT_COUNTED, CashMovement
 from klimis.database.context import RequestContext
 from klimis.transactions.models import Transaction
 
@@ -19,9 +19,9 @@ CANDIDATE_QUERY = (
     select(CashMovement.id, Transaction.id)
     .join(Transaction, Transaction.branch_id == CashMovement.branch_id)
     .where(
-        CashMovement.category == CashCategory.REFUND,
+        # A bound category or status would keep a prepared statement from using the partial indexes.
+        CashMovement.category == text("'refund'"),
         IS_MOVEMENT_COUNTED,
-        # A bound status would keep a prepared statement from using the partial index.
         Transaction.status == text("'void'"),
         # No drawer has handed this sale's money back.
         Transaction.voided_after_close,
