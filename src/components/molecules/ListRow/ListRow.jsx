@@ -27,6 +27,7 @@ export function ListRow({
   onPress,
   destructive,
   selected,
+  hideChevron,
   ...touchableProps
 }) {
   const { hasLargeText } = useTheme();
@@ -65,7 +66,7 @@ export function ListRow({
           </View>
         )}
       </View>
-      {onPress && !hasEnd && !action && (
+      {onPress && !hasEnd && !action && !hideChevron && (
         <Icon name="chevron-forward" size={18} color="textSecondary" />
       )}
     </>

@@ -32,6 +32,7 @@ export function BookingCard({ booking, onBoard }) {
             labels.serviceNames,
           ])}
           action={!onBoard && button}
+          hideChevron={onBoard}
           onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
         />
         {onBoard && button && <Column style={styles.boardCardDetails}>{button}</Column>}

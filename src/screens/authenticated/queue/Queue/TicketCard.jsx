@@ -97,6 +97,7 @@ export function BoardTicketCard({ ticket, wait, now, action, pill, highlighted, 
     <Card rows selected={highlighted}>
       <Column gap="none">
         <ListRow
+          hideChevron
           number={ticket.number}
           tone={STATUS_TONES[ticket.status]}
           title={ticket.name}

@@ -42,7 +42,7 @@ export function PayslipList({ onCreate }) {
               icon="document-text-outline"
               title={t('list.emptyTitle')}
               message={t('list.emptyMessage')}
-              action={{ label: t('form.title'), icon: 'add', onPress: onCreate }}
+              action={{ label: t('form.title'), icon: 'add', variant: 'soft', onPress: onCreate }}
             />
           }
         />
