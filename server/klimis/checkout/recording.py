@@ -9,11 +9,12 @@ from klimis.checkout.references import SaleReferences, Seller, load_references
 from klimis.checkout.sale_rows import build_sale, build_tip
 from klimis.checkout.schemas import TransactionCreate
 from klimis.checkout.stock import reduce_stock
-from klimis.checkout.terms import SaleTerms, load_sale_terms
+from klimis.checkout.terms import SaleTerms, build_sale_terms, load_sale_terms
 from klimis.checkout.tickets import complete_tickets, reject_paid_tickets
 from klimis.checkout.validation import validate_integrity, validate_references
 from klimis.clock import get_business_date
 from klimis.database.context import RequestContext
+from klimis.database.history import Snapshot
 from klimis.sales_summaries.service import add_sale_to_summaries
 from klimis.shifts.service import require_writable_shift, resolve_entry_time
 from klimis.transactions.models import Transaction
@@ -74,7 +75,14 @@ def record_reviewed_sale(
 
 def load_terms(context: RequestContext, references: SaleReferences, sold_at: datetime) -> SaleTerms:
     services, barbers = references.services.values(), references.barbers.values()
-    return load_sale_terms(context, services=services, barbers=barbers, sold_at=sold_at)
+    if references.terms_changed_at and references.terms_changed_at > sold_at:
+        return load_sale_terms(context, services=services, barbers=barbers, sold_at=sold_at)
+    return build_sale_terms(
+        Snapshot(replaced_values={}),
+        business=references.business,
+        services=services,
+        barbers=barbers,
+    )
 
 
 def build_pricing_input(

@@ -2,10 +2,11 @@
 
 from collections.abc import Collection
 from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam, or_, select
-from sqlalchemy.orm import lazyload
+from sqlalchemy.orm import lazyload, load_only
 
 from klimis.branches.models import Branch
 from klimis.business.models import Business
@@ -15,6 +16,7 @@ from klimis.checkout.schemas import TransactionCreate
 from klimis.customers.lookup import resolve_customer
 from klimis.customers.models import Customer
 from klimis.database.context import RequestContext
+from klimis.database.history import LAST_REPLACED_AT
 from klimis.shifts.errors import ShiftNotFoundError
 from klimis.shifts.models import Shift
 from klimis.staff.models import Staff
@@ -42,13 +44,19 @@ class SaleReferences:
     barbers: dict[UUID, Staff]
     services: dict[UUID, Service]
     price_histories: dict[UUID, PriceHistory]
+    # The business's latest change of any name, rate or rule that has a history.
+    terms_changed_at: datetime | None
 
 
 SHIFT_QUERY = (
-    select(Shift, Branch, Business)
+    select(Shift, Branch, Business, LAST_REPLACED_AT)
     .join(Branch, Branch.id == Shift.branch_id)
     .join(Business, Business.id == Shift.business_id)
     .where(Shift.id == bindparam("shift_id"))
+    .options(
+        load_only(Branch.code, Branch.time_zone),
+        load_only(Business.points_per_amount, Business.point_value),
+    )
 )
 # Every service has at least its base price.
 SERVICE_PRICES_QUERY = (
@@ -68,7 +76,7 @@ def load_references(
     shift_row = context.session.execute(SHIFT_QUERY, {"shift_id": values.shift_id}).one_or_none()
     if shift_row is None:
         raise ShiftNotFoundError
-    shift, branch, business = shift_row
+    shift, branch, business, terms_changed_at = shift_row
 
     services, price_histories = load_priced_services(context, values.service_ids, branch)
     return SaleReferences(
@@ -81,6 +89,7 @@ def load_references(
         barbers=context.find_records(Staff, values.barber_ids),
         services=services,
         price_histories=price_histories,
+        terms_changed_at=terms_changed_at,
     )
 
 

@@ -15,7 +15,7 @@ from klimis.business.models import Business
 from klimis.catalog.models import Service, ServiceType
 from klimis.checkout.commission import CommissionRate
 from klimis.database.context import RequestContext
-from klimis.database.history import load_snapshot
+from klimis.database.history import Snapshot, load_snapshot
 from klimis.staff.models import Staff
 
 
@@ -86,6 +86,16 @@ def load_sale_terms(
     business = context.session.get_one(Business, context.business_id)
     record_ids = [business.id, *(row.id for row in services), *(row.id for row in barbers)]
     snapshot = load_snapshot(context, record_ids=record_ids, instant=sold_at)
+    return build_sale_terms(snapshot, business=business, services=services, barbers=barbers)
+
+
+def build_sale_terms(
+    snapshot: Snapshot,
+    *,
+    business: Business,
+    services: Collection[Service],
+    barbers: Collection[Staff],
+) -> SaleTerms:
     return SaleTerms(
         loyalty=snapshot.get_terms(business, LoyaltyTerms),
         services={service.id: snapshot.get_terms(service, ServiceTerms) for service in services},

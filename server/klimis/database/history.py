@@ -12,7 +12,7 @@ from typing import Any, Protocol, TypeVar
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import ForeignKey, Identity, bindparam, select
+from sqlalchemy import ForeignKey, Identity, Index, bindparam, func, select
 from sqlalchemy.orm import Mapped, mapped_column
 
 from klimis.database.base import Base
@@ -30,12 +30,17 @@ class ReplacedVersion(Base):
     """The tracked columns of the row `record_id`, as they were until `replaced_at`."""
 
     __tablename__ = "replaced_versions"
+    __table_args__ = (Index(None, "business_id", "replaced_at"),)
 
     business_id: Mapped[UUID] = mapped_column(ForeignKey("businesses.id"), primary_key=True)
     record_id: Mapped[UUID] = mapped_column(primary_key=True)
     sequence: Mapped[int] = mapped_column(Identity(), primary_key=True)
     column_values: Mapped[dict[str, Any]]
     replaced_at: Mapped[datetime]
+
+
+# Null if the business has never changed a tracked column.
+LAST_REPLACED_AT = select(func.max(ReplacedVersion.replaced_at)).scalar_subquery()
 
 
 @dataclass(frozen=True)
