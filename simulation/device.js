@@ -6,6 +6,7 @@ import { getAdapter } from 'axios';
 import { FakeConnectivity } from '../dev/adapters/FakeConnectivity';
 import { FakeCrashReporter } from '../dev/adapters/FakeCrashReporter';
 import { FakeKeyValueStorage } from '../dev/adapters/FakeKeyValueStorage';
+import { FakePictureFiles } from '../dev/adapters/FakePictureFiles';
 import { FakePush } from '../dev/adapters/FakePush';
 import { FakeWebSocket } from '../dev/adapters/FakeWebSocket';
 import { createNetwork } from '../dev/network/createNetwork';
@@ -133,6 +134,7 @@ export function createDevice({
         createId: randomUUID,
         getDeviceTimeMs: () => Date.now() + device.clockErrorMs,
         crashReporter: device.crashReporter,
+        pictureFiles: new FakePictureFiles(),
         push: new FakePush(),
       });
       device.runtime.outboxStore.subscribe(trackMerges);
