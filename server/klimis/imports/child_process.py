@@ -3,7 +3,6 @@
 In a worker's thread it would hold the interpreter lock, which every other request needs.
 """
 
-import gc
 import multiprocessing
 import os
 import resource
@@ -21,8 +20,6 @@ from klimis.limits import MEGABYTE
 MAX_MEMORY_BYTES = 320 * MEGABYTE
 MAX_PARSING_CPU_SECONDS = 25.0
 NICENESS = 10
-# At the default of 700 allocations, the garbage collector keeps rescanning the parsed rows.
-COLLECTION_THRESHOLD = 50_000
 
 ResultT = TypeVar("ResultT")
 
@@ -31,15 +28,14 @@ PROCESS_CONTEXT = multiprocessing.get_context("forkserver")
 PROCESS_CONTEXT.set_forkserver_preload(["klimis.metadata", "klimis.imports.jobs"])
 
 
-def prepare_process() -> None:
-    gc.set_threshold(COLLECTION_THRESHOLD)
+def restrict_process() -> None:
     os.nice(NICENESS)
     if sys.platform == "linux":  # macOS does not enforce the limit.
         resource.setrlimit(resource.RLIMIT_DATA, (MAX_MEMORY_BYTES, MAX_MEMORY_BYTES))
 
 
 def run_in_child_process(function: Callable[[], ResultT]) -> ResultT:
-    with ProcessPoolExecutor(1, PROCESS_CONTEXT, initializer=prepare_process) as executor:
+    with ProcessPoolExecutor(1, PROCESS_CONTEXT, initializer=restrict_process) as executor:
         try:
             return executor.submit(function).result()
         except (MemoryError, BrokenProcessPool) as error:
