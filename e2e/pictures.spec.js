@@ -2,14 +2,8 @@ import { expect, test } from '@playwright/test';
 
 import { getButton, getText, openTab, signIn } from './support/app';
 import { chooseOption, openMenuItem, saveForm } from './support/flows';
-import { choosePicture } from './support/pictures';
+import { choosePicture, waitForStoredPicture } from './support/pictures';
 import { createShop, openShift } from './support/shop';
-
-function waitForStoredPicture(page) {
-  return page.waitForFunction(
-    () => Object.keys(globalThis.klimisDev.adapters.pictureFiles.uris).length > 0,
-  );
-}
 
 test('the QRIS picture from Settings is shown offline at payment', async ({ page }) => {
   const shop = await createShop();

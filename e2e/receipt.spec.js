@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { getButton, getText, openTab, signIn } from './support/app';
+import { uploadPicture, waitForStoredPicture } from './support/pictures';
 import { addService, createShop, openShift, recordSale } from './support/shop';
 
 const POINTS_PER_INCH = 72;
@@ -40,9 +41,15 @@ test("a printer paired before a restart prints each sale with the server's numbe
     .toEqual([expect.stringMatching(/No\. +B1-\d{8}-0001/)]);
 });
 
-for (const lineCount of [1, 40]) {
-  test(`the PDF of a ${lineCount}-line sale is a single page`, async ({ context, page }) => {
+for (const { name, lineCount, hasLogo } of [
+  { name: 'a 1-line sale', lineCount: 1 },
+  { name: 'a 40-line sale', lineCount: 40 },
+  { name: 'a sale with a logo', lineCount: 1, hasLogo: true },
+]) {
+  test(`the PDF of ${name} is a single page`, async ({ context, page }) => {
     const shop = await createShop();
+    const logoId = hasLogo ? await uploadPicture(page, shop, 'logo') : null;
+    await shop.admin.api.patch('/business', { logoId });
     const service = await addService(shop, {
       name: 'Paket Potong Rambut Keramas dan Pijat',
       price: 90_000,
@@ -62,6 +69,7 @@ for (const lineCount of [1, 40]) {
     });
     await signIn(page, shop.cashier);
     await openTab(page, 'POS');
+    if (hasLogo) await waitForStoredPicture(page);
     await page.evaluate(
       (params) => globalThis.klimisDev.navigationRef.navigate('Receipt', params),
       { clientId },

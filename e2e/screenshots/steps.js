@@ -103,6 +103,13 @@ export function waitForLabel(key, values) {
   return ({ page, t }) => expect(getText(page, t(key, values)).last()).toBeVisible();
 }
 
+export function scrollToLabel(key) {
+  return ({ page, t }) =>
+    getText(page, t(key))
+      .last()
+      .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
 export function scrollToEnd() {
   return ({ page }) =>
     page.locator('div').evaluateAll((elements) => {

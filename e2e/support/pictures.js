@@ -52,6 +52,14 @@ export async function choosePicture(page, name, kind) {
 
 /** Returns the id of a new picture of the shop. */
 export async function uploadPicture(page, { admin }, kind) {
-  const file = new Blob([await drawPicture(page, kind)], { type: 'image/png' });
-  return (await admin.api.putForm(`/pictures/${randomUUID()}`, { kind, file })).id;
+  const formData = new FormData();
+  formData.append('kind', kind);
+  formData.append('file', new File([await drawPicture(page, kind)], 'picture.png'));
+  return (await admin.api.put(`/pictures/${randomUUID()}`, formData)).id;
+}
+
+export function waitForStoredPicture(page) {
+  return page.waitForFunction(
+    () => Object.keys(globalThis.klimisDev.adapters.pictureFiles.uris).length > 0,
+  );
 }

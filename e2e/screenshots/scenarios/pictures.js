@@ -6,12 +6,14 @@ import {
   fillInput,
   openRoute,
   scrollToEnd,
+  scrollToLabel,
   setNetwork,
   signInToNewShop,
   syncNow,
   tapButton,
   tapFirstRow,
   tapLabel,
+  tapPay,
   tapText,
   waitForLabel,
 } from '../steps';
@@ -40,14 +42,6 @@ const tapSwatch =
   (key) =>
   ({ page, t }) =>
     page.getByRole('radio', { name: t(key), exact: true }).tap();
-
-const centerLabel =
-  (key) =>
-  ({ page, t }) =>
-    page
-      .getByText(t(key), { exact: true })
-      .last()
-      .evaluate((element) => element.scrollIntoView({ block: 'center' }));
 
 const waitForToast = ({ page }) => page.getByRole('status').waitFor();
 
@@ -79,7 +73,7 @@ export const PICTURES_SCENARIO = [
       fillInput('pictures:bank.name', 'BCA'),
       fillInput('pictures:bank.number', '527 104 8836'),
       fillInput('pictures:bank.holderName', 'Raka Pratama'),
-      centerLabel('pictures:field.qris.change'),
+      scrollToLabel('pictures:field.qris.change'),
       setNetwork({ delayMs: 3_000 }),
       tapButton('save'),
     ],
@@ -102,7 +96,7 @@ export const PICTURES_SCENARIO = [
   {
     route: 'ServiceForm',
     state: 'suggested',
-    steps: [openRoute('Services'), tapText('Executive'), centerLabel('pictures:item.look')],
+    steps: [openRoute('Services'), tapText('Executive'), scrollToLabel('pictures:item.look')],
   },
   {
     route: 'ServiceForm',
@@ -133,10 +127,11 @@ export const PICTURES_SCENARIO = [
       tapText('Dimas'),
       pickPicture('staff', 'photo'),
       tapSwatch('pictures:tones.orange'),
-      centerLabel('pictures:color'),
+      scrollToLabel('pictures:color'),
     ],
   },
   { route: 'Staff', state: 'photo', steps: SAVE_STEPS },
+  { route: 'Queue', state: 'photo' },
   {
     route: 'Pos',
     state: 'pictures',
@@ -145,7 +140,7 @@ export const PICTURES_SCENARIO = [
   {
     route: 'Payment',
     state: 'bank-account',
-    steps: [tapButton('pos:pay'), tapLabel('methods.transfer'), scrollToEnd()],
+    steps: [tapPay(), tapLabel('methods.transfer'), scrollToEnd()],
   },
   { route: 'Payment', state: 'qris', steps: [tapLabel('methods.qris')] },
   { route: 'Payment', state: 'qris-code', steps: [tapLabel('pictures:qris.show')] },

@@ -1,7 +1,7 @@
 import {
   fillInput,
   openRoute,
-  scrollToEnd,
+  scrollToLabel,
   signInAsDemoAdmin,
   signInToDemo,
   tapButton,
@@ -49,7 +49,7 @@ export const TERMS_SCENARIO = [
       fillInput('services:search', 'fade'),
       tapText('Skin fade'),
       tapLabel('services:options.title'),
-      scrollToEnd(),
+      scrollToLabel('services:options.title'),
     ],
   },
   { route: 'ServiceForm', state: 'barber-terms', steps: [tapText('Rizky')] },
@@ -61,6 +61,6 @@ export const TERMS_SCENARIO = [
   {
     route: 'StaffForm',
     state: 'override',
-    steps: [openRoute('Staff'), tapText('Rizky'), scrollToEnd()],
+    steps: [openRoute('Staff'), tapText('Rizky'), scrollToLabel('staff:form.commission')],
   },
 ];

@@ -7,6 +7,7 @@ import { addService, createShop, recordSale } from '../../support/shop';
 import {
   openRoute,
   scrollToEnd,
+  scrollToLabel,
   setNetwork,
   signInToNewShop,
   tapButton,
@@ -86,7 +87,7 @@ export const SHARED_DRAWER_SCENARIO = [
   {
     route: 'BranchForm',
     state: 'drawer',
-    steps: [openBranchForm, scrollToEnd()],
+    steps: [openBranchForm, scrollToLabel('branches:drawer.label')],
   },
   { route: 'AttendanceLog', state: 'sent-late' },
   { route: 'AttendanceLog', state: 'sent-late-record', steps: [tapFirstRow(/^Dimas · /)] },

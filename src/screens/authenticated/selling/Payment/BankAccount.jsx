@@ -4,6 +4,9 @@ import { Column, Text } from '../../../../components';
 import { useBusiness } from '../../../../hooks/business';
 import { useStyles } from './styles';
 
+/** Groups of four are easier to copy, and let a long number wrap. */
+const groupDigits = (digits) => digits.match(/.{1,4}/g).join(' ');
+
 export function BankAccount() {
   const { t } = useTranslation('pictures');
   const styles = useStyles();
@@ -15,8 +18,8 @@ export function BankAccount() {
       <Text variant="title" align="center">
         {bankName}
       </Text>
-      <Text variant="amount" align="center" numberOfLines={1} adjustsFontSizeToFit>
-        {bankAccountNumber}
+      <Text variant="amount" align="center">
+        {groupDigits(bankAccountNumber)}
       </Text>
       {Boolean(bankAccountHolder) && (
         <Text align="center">{t('bank.holder', { name: bankAccountHolder })}</Text>

@@ -16,6 +16,8 @@ export function NonCashCard({ input, payment, errorMessage, onChange }) {
 
   return (
     <SectionCard title={t('payment.check')} icon="shield-checkmark-outline">
+      {input.method === 'qris' && <QrisRow payment={payment} />}
+      {input.method === 'transfer' && <BankAccount />}
       <FieldFrame
         hint={t(`payment.checkHint.${input.method}`)}
         error={!splitMessage && errorMessage}
@@ -26,8 +28,6 @@ export function NonCashCard({ input, payment, errorMessage, onChange }) {
           amount={payment.nonCashAmount}
         />
       </FieldFrame>
-      {input.method === 'qris' && <QrisRow payment={payment} />}
-      {input.method === 'transfer' && <BankAccount />}
       <SwitchRow
         icon="cash-outline"
         title={t('payment.split')}

@@ -107,7 +107,7 @@ test.each([
 test('shows the bank account for a transfer', async () => {
   await renderPayment('Transfer');
 
-  expect(screen.getByText('1234567890')).toBeOnTheScreen();
+  expect(screen.getByText('1234 5678 90')).toBeOnTheScreen();
 });
 
 test.each(['QRIS', 'Transfer'])('adds nothing to %s for a shop without details', async (method) => {

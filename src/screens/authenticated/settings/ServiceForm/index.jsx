@@ -66,10 +66,10 @@ export function ServiceFormScreen({ route }) {
         serviceId={saveService.recordId}
       />
       <PriceCard control={control} type={type} onSubmit={submit} />
-      <PictureCard form={form} photoDraft={photoDraft} />
       <PriceOptionsCard control={control} />
       {type === 'product' && <StockCard control={control} onSubmit={submit} />}
       {offersBranchPrices && <BranchPricesCard control={control} branches={branches} />}
+      <PictureCard form={form} photoDraft={photoDraft} />
       {service && <ServiceActions service={service} onDelete={handleDelete} />}
     </FormScreen>
   );
