@@ -19,7 +19,7 @@ export const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
     borderColor: colors.inputBorder,
     backgroundColor: colors.background,
   },
-  swatches: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: 420 },
+  swatches: { flexDirection: 'row', flexWrap: 'wrap' },
   swatchCell: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -18,7 +18,7 @@ export function BankAccount() {
       <Text variant="title" align="center">
         {bankName}
       </Text>
-      <Text variant="amount" align="center">
+      <Text variant="amount" align="center" style={styles.accountNumber}>
         {groupDigits(bankAccountNumber)}
       </Text>
       {Boolean(bankAccountHolder) && (

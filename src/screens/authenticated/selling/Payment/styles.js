@@ -10,6 +10,7 @@ export const useStyles = createStyles(({ centeredColumn, colors, radius, spacing
     borderWidth: 1,
     borderColor: colors.border,
   },
+  accountNumber: { letterSpacing: 1 },
   qrisPage: {
     position: 'absolute',
     top: 0,

@@ -15,6 +15,7 @@ import {
   pressButton,
   pressControl,
 } from '../../../../test/interactions';
+import { listUploads, pickPicture } from '../../../../test/pictures';
 import { createRecordStubs } from '../../../../test/recordStubs';
 import { renderScreen } from '../../../../test/renderScreen';
 import { StaffFormScreen } from '.';
@@ -126,6 +127,17 @@ describe('a name that is on the staff list', () => {
     await submitForm('Same person');
 
     expect(server.getRecord('staff', BARBER.id).email).toBe('agus@example.com');
+  });
+
+  test('uploads the chosen photo for the same person', async () => {
+    const device = await renderForm();
+    await pickPicture(device, 'Choose a photo', 'face');
+    await inviteAgus();
+
+    await submitForm('Same person');
+
+    const { pictureId: id } = device.server.getRequests('POST /auth/invite')[0].body;
+    expect(await listUploads(device.server)).toMatchObject([{ id, content: 'face' }]);
   });
 
   test('adds a person when it is someone else', async () => {
