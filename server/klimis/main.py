@@ -108,7 +108,7 @@ def create_app(settings: Settings | None = None, mailer: Mailer | None = None) -
 
     app = FastAPI(
         title="Klimis API",
-        version="1.0.0",
+        version="1.1.0",
         lifespan=manage_connections,
         dependencies=[Depends(admit_request, scope="function")],
         generate_unique_id_function=lambda route: route.name,
