@@ -62,6 +62,11 @@ module.exports = defineConfig([
   ]),
   expoConfig,
   {
+    settings: {
+      // Without these, the import rules parse every package and resolve each path again every 30 s.
+      'import/ignore': ['node_modules'],
+      'import/cache': { lifetime: 300 },
+    },
     rules: {
       eqeqeq: ['error', 'smart'],
       'no-nested-ternary': 'error',
