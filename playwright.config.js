@@ -8,9 +8,15 @@ export default defineConfig({
   outputDir: 'build/e2e',
   reporter: 'list',
   forbidOnly: true,
-  workers: 2,
+  workers: '100%',
   timeout: 180_000,
   expect: { timeout: 30_000 },
-  use: { ...PHONE_BROWSER, screenshot: 'only-on-failure' },
+  use: {
+    ...PHONE_BROWSER,
+    // A page lives for seconds, too briefly for V8's optimizing compilers to pay off.
+    launchOptions: { ...PHONE_BROWSER.launchOptions, args: ['--js-flags=--no-opt --no-maglev'] },
+    contextOptions: { reducedMotion: 'reduce' },
+    screenshot: 'only-on-failure',
+  },
   webServer: buildWebServers('--fresh-database klimis_e2e'),
 });

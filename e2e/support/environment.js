@@ -14,8 +14,11 @@ import {
 
 export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 
+/** The headless shell comes first, since a full browser builds a window for each test. */
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+
 function findChromium() {
-  const command = 'command -v chromium || command -v chromium-browser || command -v google-chrome';
+  const command = CHROMIUM_NAMES.map((name) => `command -v ${name}`).join(' || ');
   return process.env.CHROMIUM_PATH ?? execSync(command, { encoding: 'utf8' }).trim();
 }
 
