@@ -1,10 +1,16 @@
+const { projects } = require('../jest.config');
+
 const ONE_HOUR_MS = 60 * 60 * 1000;
+
+const { transform, transformIgnorePatterns } = projects.find(
+  (project) => project.displayName === 'node',
+);
 
 module.exports = {
   rootDir: '..',
   roots: ['<rootDir>/simulation'],
   testEnvironment: 'node',
   testTimeout: ONE_HOUR_MS,
-  // @noble/hashes ships only ES modules.
-  transformIgnorePatterns: ['/node_modules/(?!@noble/)'],
+  transform,
+  transformIgnorePatterns,
 };
