@@ -13,8 +13,7 @@ const TRANSPILED_PACKAGE_PREFIXES = [
 ];
 
 /** The tests that need no native module. They run in plain Node, without a preset's setup. */
-const NODE_TESTS =
-  '/(src/(api|domain|printing|runtime|stores|sync)|dev|plugins)/(?!.*itemGlyphs).*\\.test\\.js$';
+const NODE_TESTS = '/(src/(api|domain|printing|runtime|stores|sync)|dev|plugins)/.*\\.test\\.js$';
 
 /** The tests of the source files that branch on `Platform.OS`. They run under both presets. */
 const PLATFORM_TESTS = ['**/src/adapters/{DateTimePicker,printer}/*.test.{js,jsx}'];
