@@ -23,13 +23,15 @@ def revise_sale(context: RequestContext, sale: Transaction) -> Iterator[None]:
     """Wrap a change to a paid `sale`, so that reports, closed shifts and devices follow it."""
     if sale.is_voided:
         raise SaleVoidedError
+    # The session keeps a row only while it is referenced, and several steps read this one.
+    own_shift = context.get_record(Shift, sale.shift_id)
     with update_summaries(context, sale):
         yield
         sale.revision += 1
         for refund in sale.refunds:
             # A change to its lines alone would not stamp the refund.
             refund.apply_changes({"sync_version": CURRENT_SYNC_VERSION})
-    for shift_id in {sale.shift_id, *(refund.shift_id for refund in sale.refunds)}:
+    for shift_id in {own_shift.id, *(refund.shift_id for refund in sale.refunds)}:
         update_adjusted_summary(context, context.get_record(Shift, shift_id))
     context.session.flush()
 
