@@ -1,13 +1,13 @@
 """The collections that devices keep, in the order in which a pull sends them."""
 
 from collections.abc import Callable
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import timedelta
 from functools import cached_property, partial
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select, true, tuple_
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, or_, select, true, tuple_
 
 from klimis.bookings.models import Booking, TimeOff
 from klimis.bookings.queries import is_former_barber
@@ -101,16 +101,18 @@ class SyncedCollection:
     model: type[Any]
     # Narrows the rows further than row-level security does.
     build_condition: Callable[[Pull], ColumnElement[bool]] = match_any_row
+    # Limits the rows to those of `Pull.shift_ids`.
+    shift_column: SQLColumnExpression[UUID] | None = None
+    # Selects the collection's rows, if the model has others too.
+    row_filter: ColumnElement[bool] = field(default_factory=true)
+    # Whether an index finds the changed rows without `build_condition`.
+    has_version_index: bool = True
     # Whether the model has a `deleted` flag.
     has_tombstones: bool = False
     # Skips a query that would scan every row only for row-level security to hide them all.
     is_hidden_from_barbers: bool = False
     # Whether the caller has lost access to a row, and so gets its tombstone.
     is_revoked: Callable[[Pull, Any], bool] = lambda _pull, _row: False
-
-    @property
-    def has_condition(self) -> bool:
-        return self.build_condition is not match_any_row
 
 
 COLLECTIONS = (
@@ -132,35 +134,41 @@ COLLECTIONS = (
     ),
     # A device deletes its entry once it has the resolved review, so the entry's record follows.
     SyncedCollection("reviews", Review),
+    SyncedCollection("shifts", Shift, shift_column=Shift.id, is_hidden_from_barbers=True),
     SyncedCollection(
-        "shifts", Shift, lambda pull: Shift.id.in_(pull.shift_ids), is_hidden_from_barbers=True
+        "transactions",
+        Transaction,
+        match_own_sales,
+        has_version_index=False,
+        is_hidden_from_barbers=True,
     ),
-    SyncedCollection("transactions", Transaction, match_own_sales, is_hidden_from_barbers=True),
     SyncedCollection(
         "cash_movements",
         CashMovement,
-        lambda pull: CashMovement.shift_id.in_(pull.shift_ids),
+        shift_column=CashMovement.shift_id,
         has_tombstones=True,
         is_hidden_from_barbers=True,
     ),
     SyncedCollection(
         "refunds",
         Refund,
-        lambda pull: Refund.shift_id.in_(pull.shift_ids),
+        shift_column=Refund.shift_id,
         is_hidden_from_barbers=True,
     ),
     # Sent as part of `cash_movements`.
     SyncedCollection(
         "drawer_payments",
         Payment,
-        lambda pull: and_(Payment.shift_id.in_(pull.shift_ids), IS_REFUND_OR_VOID_CASH),
+        shift_column=Payment.shift_id,
+        row_filter=IS_REFUND_OR_VOID_CASH,
         is_hidden_from_barbers=True,
     ),
     # Apart from `cash_movements`, all of which release 1.0 adds to the expected cash.
     SyncedCollection(
         "voided_cash_movements",
         CashMovement,
-        lambda pull: and_(CashMovement.shift_id.in_(pull.shift_ids), ~IS_MOVEMENT_COUNTED),
+        shift_column=CashMovement.shift_id,
+        row_filter=~IS_MOVEMENT_COUNTED,
         is_hidden_from_barbers=True,
     ),
 )

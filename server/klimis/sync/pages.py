@@ -47,19 +47,21 @@ class ChangePage:
 def select_name_if_unchanged(collection: SyncedCollection) -> Select[str]:
     """PostgreSQL reads `min` from the index, whereas it may scan the table for EXISTS."""
     version = collection.model.sync_version
-    return (
+    query = (
         select(literal(collection.name))
-        .where(version > bindparam("since_version"))
+        .where(version > bindparam("since_version"), collection.row_filter)
         .having(func.min(version).is_(None))
     )
+    if collection.shift_column is not None:
+        query = query.where(collection.shift_column.in_(bindparam("shift_ids")))
+    return query
 
 
-# A collection with a condition is left out, since its history has no index on the version alone.
 UNCHANGED_NAMES_QUERY = union_all(
     *(
         select_name_if_unchanged(collection)
         for collection in COLLECTIONS
-        if not collection.has_condition
+        if collection.has_version_index
     )
 )
 
@@ -67,10 +69,12 @@ UNCHANGED_NAMES_QUERY = union_all(
 def find_skippable_names(pull: Pull) -> set[str]:
     """Return collections that have nothing to send. This one query saves a query for each."""
     names = set()
-    if pull.context.caller.role is Role.BARBER:
+    is_barber = pull.context.caller.role is Role.BARBER
+    if is_barber:
         names = {collection.name for collection in COLLECTIONS if collection.is_hidden_from_barbers}
     if pull.since_version is not None:
-        parameters = {"since_version": pull.since_version}
+        shift_ids = [] if is_barber else pull.shift_ids
+        parameters = {"since_version": pull.since_version, "shift_ids": shift_ids}
         names.update(pull.context.session.scalars(UNCHANGED_NAMES_QUERY, parameters))
     return names
 
@@ -80,7 +84,9 @@ def fetch_changed_rows(
 ) -> Sequence[Any]:
     """Versions have no upper bound, so a row that changes between two pages is not skipped."""
     model = collection.model
-    query = select(model).where(collection.build_condition(pull))
+    query = select(model).where(collection.build_condition(pull), collection.row_filter)
+    if collection.shift_column is not None:
+        query = query.where(collection.shift_column.in_(pull.shift_ids))
     if after:
         last_key = tuple_(literal(after.row_version), literal(after.row_id))
         query = query.where(tuple_(model.sync_version, model.id) > last_key)

@@ -4,6 +4,7 @@ from fastapi import APIRouter, Query
 
 from klimis.devices.service import record_sync
 from klimis.http.dependencies import Database, RequestLanguage
+from klimis.http.responses import ModelResponse
 from klimis.localization import Language
 from klimis.roles import ANY_ROLE
 from klimis.staff.last_sync import record_staff_sync
@@ -24,16 +25,16 @@ UnsentCount = Annotated[
 ]
 
 
-@router.get("")
+@router.get("", response_model=SyncRead)
 def pull_changes(
     database: Database, language: RequestLanguage, since: str = "", unsent_count: UnsentCount = 0
-) -> SyncRead:
+) -> ModelResponse:
     """Return the records that changed after the cursor `since`, or all of them without it."""
     page = read_page_after_any_restore(database, since, language)
     if page.counter and not page.has_more:
         with database.begin_unlocked_write(ANY_ROLE) as context:
             record_sync(context, unsent_count=unsent_count)
-    return page
+    return ModelResponse(page)
 
 
 def read_page_after_any_restore(database: Database, since: str, language: Language) -> SyncRead:
