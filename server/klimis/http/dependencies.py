@@ -10,9 +10,11 @@ from dataclasses import dataclass
 from typing import Annotated, cast
 from uuid import UUID
 
-from fastapi import Depends, Header, Request
+from fastapi import Depends, Request
+from fastapi.exceptions import RequestValidationError
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from pydantic import TypeAdapter, ValidationError
 from sqlalchemy.orm import Session, sessionmaker
 
 from klimis.database.changes import lock_business
@@ -32,6 +34,8 @@ from klimis.http.tokens import DeviceToken, PersonalToken, get_request_claims, p
 from klimis.localization import Language, parse_language
 from klimis.roles import Role
 from klimis.settings import Settings
+
+ID_ADAPTER = TypeAdapter(UUID)
 
 
 @dataclass(frozen=True)
@@ -118,27 +122,35 @@ BearerCredentials = Annotated[
 ]
 
 
-async def get_caller_database(
-    request: Request,
-    credentials: BearerCredentials,
-    x_restore_id: Annotated[str | None, Header(include_in_schema=False)] = None,
-    x_operator_id: Annotated[UUID | None, Header(include_in_schema=False)] = None,
-    x_device_id: Annotated[UUID | None, Header(include_in_schema=False)] = None,
-) -> CallerDatabase:
+def parse_id_header(request: Request, header_name: str) -> UUID | None:
+    """Validate like a `Header` parameter, which would slow the requests that lack it too."""
+    if header_name not in request.headers:
+        return None
+    try:
+        return ID_ADAPTER.validate_python(request.headers[header_name])
+    except ValidationError as error:
+        violations = [each | {"loc": ("header", header_name)} for each in error.errors()]
+        raise RequestValidationError(violations) from error
+
+
+async def get_caller_database(request: Request, credentials: BearerCredentials) -> CallerDatabase:
     if credentials is None:
         raise UnauthenticatedError
     token = parse_token(get_request_claims(request))
     session_factory = await get_session_factory(request)
+    restore_id = request.headers.get("x-restore-id")
+    operator_id = parse_id_header(request, "x-operator-id")
+    device_id = parse_id_header(request, "x-device-id")
     sender: DeviceToken | AdminUpload
     if isinstance(token, DeviceToken):
         sender = token
-    elif x_device_id:
-        sender = AdminUpload(token, x_device_id)
+    elif device_id:
+        sender = AdminUpload(token, device_id)
     else:
-        return CallerDatabase(session_factory, token, known_restore_id=x_restore_id)
+        return CallerDatabase(session_factory, token, known_restore_id=restore_id)
     access = get_counter_access(request.method, request.scope["path"])
-    counter_request = CounterRequest(sender, access, operator_id=x_operator_id)
-    return CallerDatabase(session_factory, counter_request, known_restore_id=x_restore_id)
+    counter_request = CounterRequest(sender, access, operator_id=operator_id)
+    return CallerDatabase(session_factory, counter_request, known_restore_id=restore_id)
 
 
 Database = Annotated[CallerDatabase, Depends(get_caller_database)]

@@ -1,3 +1,5 @@
+import pytest
+
 from klimis.roles import Role
 from klimis.staff.models import Staff
 from tests.support import attendance, queue, reviews, sales
@@ -44,6 +46,14 @@ def test_personal_token_cannot_name_an_operator(admin, cashier):
     response = cashier.get("/devices", headers={"X-Operator-Id": str(admin.id)})
 
     assert get_error(response) == (403, "forbidden")
+
+
+@pytest.mark.parametrize("header_name", ["x-operator-id", "x-device-id"])
+def test_malformed_id_header_is_invalid_input(admin, header_name):
+    response = admin.get("/customers", headers={header_name: "not-a-uuid"})
+
+    assert response.status_code == 422
+    assert list(response.json()["details"]["fields"]) == [header_name]
 
 
 def test_admin_cannot_open_a_shift_in_another_branch(shop, admin, counter):
