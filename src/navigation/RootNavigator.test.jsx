@@ -63,10 +63,10 @@ test('returns to the tabs after switching branch from the header', async () => {
   await renderApp(TWO_BRANCHES);
   await pressControl('radio', 'Kemang');
 
-  await pressButton('Pangkas Jaya · Kemang');
+  await pressButton('Kemang · Pangkas Jaya');
   await pressControl('radio', 'Denpasar');
 
-  expect(await screen.findByRole('button', { name: 'Pangkas Jaya · Denpasar' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Denpasar · Pangkas Jaya' })).toBeOnTheScreen();
 });
 
 test('opens the tabs when a failed first sync is retried', async () => {

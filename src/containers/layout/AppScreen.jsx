@@ -10,7 +10,7 @@ import { SyncBanner } from '../sync/SyncBanner';
 import { AccountButton } from './AccountButton';
 
 /**
- * The Screen of a signed-in user: back arrow, business and branch, and the sync banner.
+ * The Screen of a signed-in user: back arrow, branch and business, and the sync banner.
  * `businessWide` omits the branch, for content that applies to all branches. A counter's tabs
  * name the branch and the operator, and a tap there locks the counter for the next one.
  */
@@ -31,7 +31,7 @@ export function AppScreen({ subtitle, onSubtitlePress, hideBack, businessWide, .
     // Switching closes every stacked screen, so only a tab offers it.
     const canSwitchBranch = isTab && branches.length > 1;
     return {
-      subtitle: [business?.name, !businessWide && branch?.name],
+      subtitle: [!businessWide && branch?.name, business?.name],
       onSubtitlePress: canSwitchBranch
         ? () => navigation.navigate('BranchPicker')
         : onSubtitlePress,

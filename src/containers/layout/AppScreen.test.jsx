@@ -7,13 +7,13 @@ import { AppScreen } from './AppScreen';
 test("truncates the business's name before the active branch's", async () => {
   await renderScreen(() => <AppScreen title="Queue" />);
 
-  expect(screen.getByText(BUSINESS.name)).toHaveStyle({ flexShrink: 1 });
-  expect(screen.getByText(`· ${BRANCH.name}`)).toHaveStyle({ flexShrink: 0 });
+  expect(screen.getByText(BRANCH.name)).toHaveStyle({ flexShrink: 0 });
+  expect(screen.getByText(`· ${BUSINESS.name}`)).toHaveStyle({ flexShrink: 1 });
 });
 
 test('names only the business on a business-wide screen', async () => {
   await renderScreen(() => <AppScreen businessWide title="Vouchers" />);
 
   expect(screen.getByText(BUSINESS.name)).toBeOnTheScreen();
-  expect(screen.queryByText(`· ${BRANCH.name}`)).toBeNull();
+  expect(screen.queryByText(BRANCH.name)).toBeNull();
 });

@@ -22,7 +22,7 @@ export function BranchFilterScreen({ branchId, onBranchChange, children, ...scre
     })),
   ];
   const filterProps = branches.length > 1 && {
-    subtitle: [business.name, options.find(({ value }) => value === branchId)?.label],
+    subtitle: [options.find(({ value }) => value === branchId)?.label, business.name],
     onSubtitlePress: () => setIsSheetOpen(true),
   };
 

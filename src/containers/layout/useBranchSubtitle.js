@@ -5,5 +5,5 @@ import { useBusiness } from '../../hooks/business';
 export function useBranchSubtitle(branchId) {
   const business = useBusiness();
   const branch = useRecordBranch(branchId);
-  return [business.name, branch.name];
+  return [branch.name, business.name];
 }

@@ -20,14 +20,14 @@ function SubtitleText(textProps) {
   );
 }
 
-/** `subtitle` is a text, or `[business, branch]`, of which the business is truncated first. */
+/** `subtitle` is a text, or `[branch, business]`, of which the business is truncated first. */
 function Subtitle({ subtitle, onPress }) {
   const styles = useStyles();
-  const [text, suffix] = [subtitle].flat();
+  const [text, suffix] = [subtitle].flat().filter(Boolean);
   const texts = (
     <>
-      <SubtitleText style={styles.subtitle}>{text}</SubtitleText>
-      {Boolean(suffix) && <SubtitleText style={styles.subtitleSuffix}>· {suffix}</SubtitleText>}
+      <SubtitleText style={suffix ? styles.subtitlePrefix : styles.subtitle}>{text}</SubtitleText>
+      {Boolean(suffix) && <SubtitleText style={styles.subtitle}>· {suffix}</SubtitleText>}
     </>
   );
 

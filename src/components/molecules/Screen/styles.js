@@ -15,7 +15,7 @@ export const useStyles = createStyles(({ centeredColumn, colors, sizes, spacing 
   },
   titles: { flex: 1, paddingVertical: spacing.md },
   subtitle: { flexShrink: 1 },
-  subtitleSuffix: { flexShrink: 0, maxWidth: '75%' },
+  subtitlePrefix: { flexShrink: 0, maxWidth: '65%' },
   subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   body: { flex: 1 },
   column: centeredColumn,

@@ -84,7 +84,7 @@ function BookingDetail({ booking }) {
   return (
     <AppScreen
       title={t('detail.title')}
-      subtitle={[business.name, labels.branchName]}
+      subtitle={[labels.branchName, business.name]}
       action={canEdit && editAction}
       footer={canArrive && <ArrivedButton booking={booking} onArrived={openQueue} />}
     >

@@ -48,7 +48,7 @@ function PublishingForm({ branch, onBranchChange, navigation }) {
   return (
     <FormScreen
       title={t('account:menu.CustomerPage.title')}
-      subtitle={[business.name, branch.name]}
+      subtitle={[branch.name, business.name]}
       control={control}
       onSubmit={submit}
     >
