@@ -66,7 +66,7 @@ test('POS shows the stock that an owner received', async ({ page }) => {
   await saveForm(page);
   await page.goto('/');
 
-  await expect(getButton(page, 'Pomade, Rp80.000, 4 in stock')).toBeVisible();
+  await expect(getButton(page, 'Pomade, Rp80.000, Stock 4')).toBeVisible();
 });
 
 test('an invitation gives an account to a barber who was added by name', async ({ page }) => {

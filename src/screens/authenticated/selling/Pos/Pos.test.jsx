@@ -165,7 +165,7 @@ describe('the grid', () => {
   }
 
   test.each([
-    [4, '4 in stock'],
+    [4, 'Stock 4'],
     [3, '3 left'],
     [-1, 'No stock'],
   ])('shows a stock of %d as "%s"', async (quantity, expected) => {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, FittedText, Text } from '../../../../components';
+import { Card, FittedText, Row, Text } from '../../../../components';
 import { formatNumber, formatRupiah } from '../../../../domain/money';
 import { countServiceItems } from '../../../../domain/selling/cart';
 import { isLowOnStock } from '../../../../domain/selling/catalog';
@@ -54,14 +54,16 @@ export function ServiceTile({ item, onPress }) {
           <Text variant="label" numberOfLines={2} style={styles.tileName}>
             {item.name}
           </Text>
-          <FittedText variant="meta" weight="medium" style={styles.tilePrice}>
-            {describePrice(formatNumber(price))}
-          </FittedText>
-          {item.stockCount !== null && (
-            <Text variant="caption" color={getStockColor(item)}>
-              {detail}
-            </Text>
-          )}
+          <Row wrap gap="none" justify="space-between" style={styles.tileFigures}>
+            <FittedText variant="meta" weight="medium" style={styles.tilePrice}>
+              {describePrice(formatNumber(price))}
+            </FittedText>
+            {item.stockCount !== null && (
+              <Text variant="caption" color={getStockColor(item)}>
+                {detail}
+              </Text>
+            )}
+          </Row>
         </View>
         {quantity > 0 && (
           <View style={styles.quantity}>

@@ -6,5 +6,5 @@ export function TilePicture(pictureProps) {
   const { isTablet } = useTheme();
   const styles = useStyles();
 
-  return <ItemPicture {...pictureProps} glyphSize={isTablet ? 44 : 28} style={styles.picture} />;
+  return <ItemPicture {...pictureProps} glyphSize={isTablet ? 46 : 32} style={styles.picture} />;
 }
