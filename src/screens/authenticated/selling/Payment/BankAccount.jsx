@@ -4,8 +4,8 @@ import { Column, Text } from '../../../../components';
 import { useBusiness } from '../../../../hooks/business';
 import { useStyles } from './styles';
 
-/** Groups of four are easier to copy, and let a long number wrap. */
-const groupDigits = (digits) => digits.match(/.{1,4}/g).join(' ');
+/** Groups of four are easier to copy, and let a long number wrap. No digit stands alone. */
+const groupDigits = (digits) => digits.match(/.{5}$|.{1,4}/g).join(' ');
 
 export function BankAccount() {
   const { t } = useTranslation('pictures');
@@ -18,7 +18,7 @@ export function BankAccount() {
       <Text variant="title" align="center">
         {bankName}
       </Text>
-      <Text variant="amount" align="center" style={styles.accountNumber}>
+      <Text variant="heading" align="center" style={styles.accountNumber}>
         {groupDigits(bankAccountNumber)}
       </Text>
       {Boolean(bankAccountHolder) && (

@@ -110,6 +110,18 @@ test('shows the bank account for a transfer', async () => {
   expect(screen.getByText('1234 5678 90')).toBeOnTheScreen();
 });
 
+test('joins a single last digit of the account number to the group before it', async () => {
+  await renderPayment('Transfer', { business: { ...SHOP, bankAccountNumber: '1370012345678' } });
+
+  expect(screen.getByText('1370 0123 45678')).toBeOnTheScreen();
+});
+
+test('sets no line limit on the account number, so that a long one wraps', async () => {
+  await renderPayment('Transfer');
+
+  expect(screen.getByText('1234 5678 90')).not.toHaveProp('numberOfLines');
+});
+
 test.each(['QRIS', 'Transfer'])('adds nothing to %s for a shop without details', async (method) => {
   await renderPayment(method, { business: BUSINESS });
 

@@ -10,7 +10,7 @@ export const useStyles = createStyles(({ centeredColumn, colors, radius, spacing
     borderWidth: 1,
     borderColor: colors.border,
   },
-  accountNumber: { letterSpacing: 1 },
+  accountNumber: { fontSize: 26, lineHeight: 34, letterSpacing: 1, fontVariant: ['tabular-nums'] },
   qrisPage: {
     position: 'absolute',
     top: 0,
