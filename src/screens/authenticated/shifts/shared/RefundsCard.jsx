@@ -8,7 +8,6 @@ import { sortNewestFirst } from '../../../../domain/history';
 import { formatRupiah } from '../../../../domain/money';
 import { listPaidRefunds } from '../../../../domain/selling/refunds';
 import { describeLines } from '../../../../domain/selling/transactions';
-import { joinDetails } from '../../../../domain/text';
 import { usePermission } from '../../../../hooks/session';
 import { CASH_CATEGORY_STYLES } from './cashCategories';
 
@@ -22,7 +21,7 @@ function RefundRow({ item: refund }) {
     <ListRow
       {...CASH_CATEGORY_STYLES.refund}
       title={describeLines(refund.lines)}
-      subtitle={joinDetails([translateEnum(t, 'methods', refund.method), refund.receiptNo])}
+      subtitle={[translateEnum(t, 'methods', refund.method), refund.receiptNo].join('\n')}
       value={formatRupiah(-refund.amount)}
       valueColor="danger"
       onPress={canOpenSale ? () => navigation.navigate('RefundReceipt', params) : undefined}
