@@ -34,6 +34,28 @@ function renderTablet({ records, stubs, ...options }) {
   });
 }
 
+describe('POS', () => {
+  test('locks a counter from its header', async () => {
+    async function prepare(device) {
+      await convertToCounter(device);
+      await unlockCounter(device, CASHIER);
+    }
+    await renderTablet({ prepare });
+
+    await pressButton('Lock counter');
+
+    expect(screen.getByText('Who is at the counter?')).toBeVisible();
+  });
+
+  test('has no lock button on a personal tablet', async () => {
+    await renderTablet({});
+
+    await pressControl('tab', 'POS');
+
+    expect(screen.queryByRole('button', { name: 'Lock counter' })).toBeNull();
+  });
+});
+
 describe('Customers', () => {
   async function renderWithSelection(options = {}) {
     const device = await renderTablet(options);

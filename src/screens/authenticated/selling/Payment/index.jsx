@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, OptionTiles, SectionCard } from '../../../../components';
+import { Column, OptionTiles, SectionCard, TwoColumns } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { LIMITS } from '../../../../domain/limits';
 import { formatRupiah } from '../../../../domain/money';
@@ -49,6 +49,7 @@ function CheckoutLayout({ cart, payment, shiftId, children }) {
 
   return (
     <AppScreen
+      fullWidth
       title={t('payment.title')}
       action={hasBarbers ? tipAction : undefined}
       footer={<ConfirmFooter cart={cart} payment={payment} checkout={checkout} />}
@@ -78,13 +79,19 @@ function PaymentForm({ shiftId }) {
   return (
     <CheckoutLayout cart={cart} payment={payment} shiftId={shiftId}>
       <CartNotices />
-      <TotalsCard cart={cart} totals={totals} payment={payment} />
-      <MethodCard method={input.method} onChange={(method) => updatePayment({ method })} />
-      <AmountCard
-        input={input}
-        payment={payment}
-        errorMessage={errorKey && t(`payment.errors.${errorKey}`, errorValues)}
-        onChange={updatePayment}
+      <TwoColumns
+        left={<TotalsCard cart={cart} totals={totals} payment={payment} />}
+        right={
+          <>
+            <MethodCard method={input.method} onChange={(method) => updatePayment({ method })} />
+            <AmountCard
+              input={input}
+              payment={payment}
+              errorMessage={errorKey && t(`payment.errors.${errorKey}`, errorValues)}
+              onChange={updatePayment}
+            />
+          </>
+        }
       />
     </CheckoutLayout>
   );

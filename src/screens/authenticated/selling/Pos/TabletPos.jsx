@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { AppScreen } from '../../../../containers/layout/AppScreen';
+import { LockButton } from '../../../../containers/layout/LockButton';
+import { useCounter } from '../../../../hooks/devices';
 import { CartContents } from '../Cart/CartContents';
 import { CartFooter } from '../Cart/CartFooter';
 import { ClearCartAction } from '../Cart/ClearCartAction';
@@ -13,6 +15,7 @@ import { useStyles } from './styles';
 export function TabletPos() {
   const { t } = useTranslation('pos');
   const styles = useStyles();
+  const counter = useCounter();
 
   return (
     <AppScreen
@@ -23,6 +26,7 @@ export function TabletPos() {
         <>
           <HeldBillsAction />
           <ClearCartAction />
+          {counter && <LockButton />}
         </>
       }
     >

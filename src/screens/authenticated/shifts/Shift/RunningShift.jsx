@@ -1,12 +1,12 @@
-import { RefundsCard } from '../shared/RefundsCard';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, ListRow, Row } from '../../../../components';
+import { Button, Card, ListRow, Row, TwoColumns } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { CashierSalesCard } from '../shared/CashierSalesCard';
 import { DrawerCard } from '../shared/DrawerCard';
 import { MovementsCard } from '../shared/MovementsCard';
+import { RefundsCard } from '../shared/RefundsCard';
 import { ReviewNotice } from '../shared/ReviewNotice';
 import { SalesCard } from '../shared/SalesCard';
 import { useStartClosing } from '../shared/useStartClosing';
@@ -35,8 +35,8 @@ export function RunningShift({ shift, ...screenProps }) {
     </Row>
   );
 
-  return (
-    <AppScreen {...screenProps} footer={footer}>
+  const totals = (
+    <>
       <SalesCard shift={shift} />
       <ReviewNotice amount={shift.pendingReviewCash} />
       <DrawerCard shift={shift}>
@@ -54,6 +54,10 @@ export function RunningShift({ shift, ...screenProps }) {
           ))}
         </Row>
       </DrawerCard>
+    </>
+  );
+  const details = (
+    <>
       <CashierSalesCard shift={shift} />
       <Card rows>
         <CommissionRow commissions={shift.summary.commissions} />
@@ -67,6 +71,12 @@ export function RunningShift({ shift, ...screenProps }) {
       <RefundsCard shift={shift} />
       <MovementsCard cashMovements={shift.cashMovements} />
       <OtherOpenShifts />
+    </>
+  );
+
+  return (
+    <AppScreen {...screenProps} fullWidth footer={footer}>
+      <TwoColumns left={totals} right={details} />
     </AppScreen>
   );
 }

@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+
+import { HeaderAction } from '../../components';
+import { useCounterActions } from '../../hooks/devices';
+
+export function LockButton() {
+  const { t } = useTranslation('counter');
+  const { lockCounter } = useCounterActions();
+
+  return (
+    <HeaderAction
+      icon="lock-closed-outline"
+      accessibilityLabel={t('lock.action')}
+      onPress={lockCounter}
+    />
+  );
+}
