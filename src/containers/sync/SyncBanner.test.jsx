@@ -62,7 +62,7 @@ test('reports a stored entry that is corrupt', async () => {
     await runtime.outboxStore.getState().load();
   });
 
-  expect(screen.getByText(/1 entry on this phone is damaged/)).toBeOnTheScreen();
+  expect(screen.getByText(/1 entry on this device is damaged/)).toBeOnTheScreen();
 });
 
 describe('after a shift was merged', () => {

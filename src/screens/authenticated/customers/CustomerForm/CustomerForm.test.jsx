@@ -44,7 +44,7 @@ describe('a new customer', () => {
     await fillFields({ Name: 'Yoga' });
     await pressButton('Save');
 
-    expect(await screen.findByText(/^Saved on this phone/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Saved on this device/)).toBeOnTheScreen();
   });
 
   test.each([

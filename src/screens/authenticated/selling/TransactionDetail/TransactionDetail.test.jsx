@@ -97,7 +97,7 @@ test('tells the cashier not to repeat a failed sale', async () => {
 test('explains a sale that is no longer on the device', async () => {
   await renderShiftScreen(TransactionDetailScreen, { params: { clientId: createSequentialId() } });
 
-  expect(screen.getByText('This sale is no longer on this phone')).toBeOnTheScreen();
+  expect(screen.getByText('This sale is no longer on this device')).toBeOnTheScreen();
 });
 
 test('a voided receipt claims no points', async () => {

@@ -10,7 +10,11 @@ export function DeviceSection({ canSell }) {
   const { t } = useTranslation('account');
   const { printer, language, setLanguage, appearance, setAppearance } = usePreferences();
   const unsentCount = useOutboxEntries().length;
-  const systemOption = { value: 'system', label: t('followPhone'), icon: 'phone-portrait-outline' };
+  const systemOption = {
+    value: 'system',
+    label: t('followDevice'),
+    icon: 'phone-portrait-outline',
+  };
 
   return (
     <SectionCard rows icon="phone-portrait-outline" title={t('sections.device')}>

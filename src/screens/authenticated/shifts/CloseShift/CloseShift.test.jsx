@@ -72,7 +72,7 @@ test('closes offline with a provisional summary', async () => {
 
 test.each([
   [{}, 'Shift closed'],
-  [{ isLosingResponses: true }, 'Count saved on this phone, not synced yet'],
+  [{ isLosingResponses: true }, 'Count saved on this device, not synced yet'],
   [{ isRejectingWrites: true }, /did not accept your count. Rejected by the network switch/],
 ])('with network switches %j, reports %s', async (switches, expectedText) => {
   const { network } = await renderCloseShift();

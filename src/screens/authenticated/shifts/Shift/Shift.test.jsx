@@ -64,7 +64,7 @@ describe('without an open shift', () => {
     await fillFields({ 'Opening cash': '150.000' });
     await pressButton('Open shift');
 
-    expect(await screen.findByText(/could not be saved on the phone/)).toBeOnTheScreen();
+    expect(await screen.findByText(/could not be saved on the device/)).toBeOnTheScreen();
   });
 
   test('shows the last closed shift', async () => {
