@@ -1,5 +1,6 @@
 """A line's commission, without I/O. The app runs the same cases: `commission-cases.json`."""
 
+import math
 from dataclasses import dataclass
 from decimal import Decimal
 
@@ -28,5 +29,6 @@ def set_commission(line: TransactionLine, rate: CommissionRate) -> None:
 
 def set_commission_amount(line: TransactionLine, amount: int) -> None:
     line.commission_pct = Decimal(0)
-    line.commission_per_unit = amount // line.qty
+    # Rounded up, since the constraint `commission_is_in_range` bounds `amount` by this rate.
+    line.commission_per_unit = math.ceil(amount / line.qty)
     line.commission_amount = amount

@@ -56,6 +56,16 @@ class TestAfterRestore:
 
         assert record_sale_review(admin, review)["lines"][0]["commissionAmount"] == 36_000
 
+    def test_line_keeps_a_commission_that_its_quantity_does_not_divide(
+        self, shop, admin, cashier, barber, shift
+    ):
+        sale = build_sale(shift, [build_line(LOST_SERVICE, barber, qty=3)])
+        review = upload_review(
+            cashier, shop.branch, "sale", sale, names=NAMES, commissionAmounts=[100_000]
+        )
+
+        assert record_sale_review(admin, review)["lines"][0]["commissionAmount"] == 100_000
+
     def test_line_of_known_records_ignores_the_commission_of_the_device(
         self, admin, haircut, barber, upload_line
     ):
