@@ -29,7 +29,7 @@ def record_cash_movement(
     context: RequestContext, *, shift_id: UUID, values: CashMovementCreate
 ) -> CashMovement:
     shift = get_shift(context, shift_id=shift_id)
-    require_writable_shift(context, shift)
+    require_writable_shift(context, shift, device_time=values.created_at)
     created_at = resolve_entry_time(shift, values.created_at)
     return store_cash_movement(
         context,

@@ -24,7 +24,7 @@ from klimis.transactions.receipt_numbers import allocate_receipt_sequence
 def record_sale(context: RequestContext, *, values: TransactionCreate) -> Transaction:
     seller = Seller(id=context.caller.staff_id, name=context.caller.name)
     references = load_references(context, values, seller)
-    require_writable_shift(context, references.shift)
+    require_writable_shift(context, references.shift, device_time=values.created_at)
     validate_integrity(values, references)
     reject_paid_tickets(context, ticket_ids=values.queue_ticket_ids, branch_id=references.branch.id)
 

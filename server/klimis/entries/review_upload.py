@@ -18,6 +18,8 @@ from klimis.reviews.payloads import extract_entry_fields, parse_amount, parse_fi
 from klimis.reviews.resolution import find_review, mark_review_recorded
 from klimis.reviews.schemas import ReviewCreate
 from klimis.roles import Role
+from klimis.shifts.models import Shift
+from klimis.shifts.separated_shifts import resolve_entry_shift
 from klimis.staff.models import Staff
 
 ID_ADAPTER = TypeAdapter(UUID)
@@ -41,6 +43,8 @@ def create_review(context: RequestContext, *, values: ReviewCreate) -> tuple[Rev
     require_review_quota(context, author)
 
     review = build_review(values, author, branch)
+    if review.shift_id and (shift := context.find_record(Shift, review.shift_id)):
+        review.shift_id = resolve_entry_shift(context, shift, entry_time=review.created_at).id
     if lost_names:
         review.lost_names = {str(record_id): name for record_id, name in lost_names.items()}
         review.commission_amounts = values.commission_amounts

@@ -4,23 +4,19 @@ Release 1.0 does not say that a shift has ended when it sends the opening. Only 
 """
 
 from datetime import datetime
-from uuid import UUID, uuid5
 
 from sqlalchemy import func, select
 
 from klimis.database.context import RequestContext
 from klimis.shifts.models import Shift, ShiftStatus
-
-
-def build_earlier_shift_id(shift: Shift, closed_at: datetime) -> UUID:
-    """The phone repeats its close with the id of `shift`, and must reach the same earlier shift."""
-    return uuid5(shift.id, str(closed_at.timestamp()))
+from klimis.shifts.separated_shifts import build_separated_shift_id
 
 
 def resolve_closed_shift(context: RequestContext, shift: Shift, *, closed_at: datetime) -> Shift:
     """Return the shift that ended at `closed_at`: `shift`, or one that was merged into it."""
     if closed_at < shift.opened_at:
-        return context.find_record(Shift, build_earlier_shift_id(shift, closed_at)) or shift
+        # The phone may be repeating its close.
+        return context.find_record(Shift, build_separated_shift_id(shift, closed_at)) or shift
     if shift.is_closed or not shift.is_usable_by(context.caller.staff_id):
         return shift
     if shift.later_opened_at is None or shift.later_opening_cash is None:
@@ -37,7 +33,7 @@ def resolve_closed_shift(context: RequestContext, shift: Shift, *, closed_at: da
 def split_off_entries(context: RequestContext, shift: Shift, *, closed_at: datetime) -> Shift:
     earlier_shift = Shift(
         business_id=shift.business_id,
-        id=build_earlier_shift_id(shift, closed_at),
+        id=build_separated_shift_id(shift, closed_at),
         branch_id=shift.branch_id,
         cashier_id=context.caller.staff_id,
         cashier_name=context.caller.name,

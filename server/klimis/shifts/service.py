@@ -10,6 +10,7 @@ from klimis.pagination import Page, PageRequest, fetch_page
 from klimis.shifts import errors
 from klimis.shifts.models import Shift, ShiftStatus
 from klimis.shifts.schemas import ShiftRead
+from klimis.shifts.separated_shifts import resolve_entry_shift
 
 
 def get_shift(context: RequestContext, *, shift_id: UUID) -> Shift:
@@ -19,12 +20,14 @@ def get_shift(context: RequestContext, *, shift_id: UUID) -> Shift:
     return shift
 
 
-def require_writable_shift(context: RequestContext, shift: Shift) -> None:
-    """Raise unless the caller may add a sale or a cash movement to `shift`."""
+def require_writable_shift(
+    context: RequestContext, shift: Shift, *, device_time: datetime | None
+) -> None:
+    """Raise unless the caller may add a sale or a cash movement of `device_time` to `shift`."""
     if not shift.is_usable_by(context.caller.staff_id):
         raise errors.ShiftNotOwnedError(cashier_name=shift.cashier_name)
     context.caller.require_branch(shift.branch_id)
-    if shift.is_closed:
+    if resolve_entry_shift(context, shift, entry_time=resolve_device_time(device_time)).is_closed:
         raise errors.ShiftClosedError
 
 

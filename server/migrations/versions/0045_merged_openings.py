@@ -29,6 +29,10 @@ FUNCTION_SQL = """
             UPDATE payments
             SET shift_id = target_id, sync_version = current_setting('klimis.sync_version')::bigint
             WHERE (business_id, shift_id) IN (TABLE source) AND moved_at <= last_time
+        ), moved_reviews AS (
+            UPDATE reviews
+            SET shift_id = target_id, sync_version = current_setting('klimis.sync_version')::bigint
+            WHERE (business_id, shift_id) IN (TABLE source) AND created_at <= last_time
         )
         UPDATE cash_movements
         SET shift_id = target_id, sync_version = current_setting('klimis.sync_version')::bigint

@@ -5,8 +5,12 @@ from datetime import datetime
 import pytest
 
 from tests.support.activity import list_flag_types
+from tests.support.responses import get_error
+from tests.support.reviews import record_review, upload_review
 from tests.support.sales import (
+    build_cash_movement,
     build_line,
+    build_sale,
     build_shift_opening,
     close_shift,
     get_shift,
@@ -72,3 +76,44 @@ def test_close_after_the_later_opening_closes_the_merged_shift(
     shift = close_shift(cashier, merged_shift, counted_cash=165_000, closedAt=get_past_time(17))
 
     assert (shift["id"], shift["summary"]["cashDifference"]) == (merged_shift["id"], 0)
+
+
+@pytest.fixture
+def morning_sale(haircut, barber, merged_shift, get_past_time):
+    """The phone keeps the id of the merged shift in an entry that was rejected."""
+    return build_sale(merged_shift, [build_line(haircut, barber)], createdAt=get_past_time(10))
+
+
+def test_review_uploaded_after_the_close_is_recorded_in_the_morning(
+    shop, admin, cashier, morning_sale, close_morning
+):
+    morning = close_morning()
+
+    record_review(admin, upload_review(cashier, shop.branch, "sale", morning_sale))
+
+    assert get_shift(admin, morning)["adjustedSummary"]["salesTotal"] == 100_000
+
+
+def test_review_uploaded_before_the_close_is_pending_in_the_morning(
+    shop, cashier, morning_sale, close_morning
+):
+    upload_review(cashier, shop.branch, "sale", morning_sale)
+
+    assert close_morning()["pendingReviewAmount"] == 50_000
+
+
+def test_retried_sale_of_the_morning_is_rejected(cashier, morning_sale, close_morning):
+    close_morning()
+
+    assert get_error(cashier.post("/transactions", json=morning_sale)) == (409, "shift_closed")
+
+
+def test_retried_cash_movement_of_the_morning_is_rejected(
+    cashier, merged_shift, close_morning, get_past_time
+):
+    close_morning()
+    movement = build_cash_movement(createdAt=get_past_time(10))
+
+    response = cashier.post(f"/shifts/{merged_shift['id']}/cash-movements", json=movement)
+
+    assert get_error(response) == (409, "shift_closed")

@@ -74,6 +74,7 @@ def store_reviewed_sale(context: RequestContext, review: Review) -> Transaction:
     """If the sale's customer cannot be stored, the sale becomes a walk-in."""
     values = parse_payload(review, TransactionCreate, {"clientId": review.client_id})
     shift = get_or_create_shift(context, review)
+    values.shift_id = shift.id
     created_at = resolve_entry_time(shift, review.created_at)
     if values.customer_id:
         store_pending_customer(context, values.customer_id)
