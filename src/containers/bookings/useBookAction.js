@@ -17,6 +17,6 @@ export function useBookAction(defaultParams) {
     else toast.showInfo(t('needsConnection'));
   }
 
-  const action = { label: t('actions.book'), icon: 'add', onPress: openForm };
+  const action = { label: t('actions.book'), icon: 'calendar-outline', onPress: openForm };
   return usePermission('manageBookings') ? action : null;
 }

@@ -8,6 +8,13 @@ import { Text } from '../Text/Text';
 import { useStyles } from './styles';
 
 const RING_WIDTH = 2;
+const MAX_LARGE_NUMBER_LENGTH = 3;
+
+/** Returns the font size as a fraction of the tile's. A time such as "15:00" has to fit too. */
+function getFontRatio({ name, number }) {
+  if (name) return 0.35;
+  return String(number).length > MAX_LARGE_NUMBER_LENGTH ? 0.28 : 0.4;
+}
 
 /**
  * A tinted tile with an `icon`, a `number`, or, in a circle, the initials of `name`. The picture at
@@ -30,7 +37,7 @@ export function IconTile({
     borderRadius: size * (round ? 0.5 : 0.3),
     backgroundColor: tones[tone].background,
   };
-  const textSize = { fontSize: size * (name ? 0.35 : 0.4), lineHeight: size * 0.55 };
+  const textSize = { fontSize: size * getFontRatio({ name, number }), lineHeight: size * 0.55 };
 
   if (pictureUri) {
     const ring = { width: size, borderWidth: RING_WIDTH, borderColor: tones[tone].color };

@@ -2,6 +2,6 @@ import { createStyles } from '../../../theme';
 
 export const useStyles = createStyles(() => ({
   tile: { alignItems: 'center', justifyContent: 'center' },
-  numberTile: { paddingHorizontal: 6 },
+  numberTile: { paddingHorizontal: 4 },
   text: { fontVariant: ['tabular-nums'] },
 }));

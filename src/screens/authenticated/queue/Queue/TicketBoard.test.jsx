@@ -39,6 +39,12 @@ test('moves a started ticket to the column of the barber who takes it', async ()
   expect(getColumn('Rizky').getByText('Yoga')).toBeOnTheScreen();
 });
 
+test('names the status of a called ticket', async () => {
+  await renderBoard({ status: 'called', calledAt: subMinutes(Date.now(), 3).toISOString() });
+
+  expect(getColumn('Any barber').getByText('Called · 3 min ago')).toBeOnTheScreen();
+});
+
 test.each([
   [10, 'Free in ~20 min'],
   [45, 'Free in ~5 min'],

@@ -1,7 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Column, ListRow, Notice, Pill, ProgressBar } from '../../../../components';
+import {
+  Button,
+  Card,
+  Column,
+  ListRow,
+  Notice,
+  Pill,
+  ProgressBar,
+  Row,
+} from '../../../../components';
 import { countElapsedMinutes } from '../../../../domain/elapsedTime';
+import { translateEnum } from '../../../../domain/enums';
 import { listTicketServices } from '../../../../domain/queue/queue';
 import { getTicketDuration } from '../../../../domain/queue/waitEstimates';
 import { joinDetails } from '../../../../domain/text';
@@ -86,12 +96,16 @@ export function TicketCard({ ticket, wait, now, action, pill, highlighted, onPre
 
 /** The card of a tablet's board, whose column already names the barber. */
 export function BoardTicketCard({ ticket, wait, now, action, pill, highlighted, onPress }) {
+  const { t } = useTranslation('queue');
   const timeLabel = useTimeLabel(ticket, { wait, now });
   const dateLabel = useDateLabel(ticket);
   const serviceNames = listTicketServices(ticket, useServices()).map((service) => service.name);
   const notes = useHaircutNote(ticket);
   const styles = useStyles();
   const isInService = ticket.status === 'in_service';
+  // The board has no section per status, so the card names it. A progress bar marks a service.
+  const statusLabel =
+    !isInService && ticket.status !== 'waiting' && translateEnum(t, 'statuses', ticket.status);
 
   return (
     <Card rows selected={highlighted}>
@@ -101,17 +115,23 @@ export function BoardTicketCard({ ticket, wait, now, action, pill, highlighted, 
           number={ticket.number}
           tone={STATUS_TONES[ticket.status]}
           title={ticket.name}
-          subtitle={joinDetails([dateLabel, serviceNames.join(', '), timeLabel])}
+          subtitle={joinDetails([dateLabel, statusLabel || serviceNames.join(', '), timeLabel])}
           onPress={onPress}
         />
-        <Column gap="sm" style={styles.boardCardDetails}>
-          {isInService && <ServiceProgress ticket={ticket} now={now} />}
-          {isInService && Boolean(notes) && (
-            <Notice tone="primary" icon="cut-outline" message={notes} />
-          )}
-          {pill && <Pill {...pill} />}
-          {action && <ActionButton ticket={ticket} action={action} />}
-        </Column>
+        {Boolean(isInService || pill || action) && (
+          <Column gap="sm" style={styles.boardCardDetails}>
+            {isInService && <ServiceProgress ticket={ticket} now={now} />}
+            {isInService && Boolean(notes) && (
+              <Notice tone="primary" icon="cut-outline" message={notes} />
+            )}
+            {pill && (
+              <Row>
+                <Pill {...pill} />
+              </Row>
+            )}
+            {action && <ActionButton ticket={ticket} action={action} />}
+          </Column>
+        )}
       </Column>
     </Card>
   );
