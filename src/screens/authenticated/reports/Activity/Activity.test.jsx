@@ -82,6 +82,33 @@ test('words a negative difference as a shortage', async () => {
   expect(await screen.findByText('Drawer short Rp50.000')).toBeOnTheScreen();
 });
 
+function buildNamingEvent(oldValue) {
+  const changes = [
+    { field: 'archived', oldValue: null, newValue: false },
+    { field: 'name', oldValue, newValue: 'Haircut' },
+  ];
+  const record = { recordType: 'service', recordName: 'Haircut' };
+  return buildActivityEvent({ type: 'settings_change', flag: null, ...record, changes });
+}
+
+test('titles the first event of a record as its creation', async () => {
+  await renderActivity([buildNamingEvent(null)]);
+
+  expect(await screen.findByText('New item')).toBeOnTheScreen();
+});
+
+test("a creation's row does not list the record's fields", async () => {
+  await renderActivity([buildNamingEvent(null)]);
+
+  expect(await screen.findByText(/^Haircut/)).not.toHaveTextContent(/Archived/);
+});
+
+test('a renaming is not titled as a creation', async () => {
+  await renderActivity([buildNamingEvent('Cut')]);
+
+  expect(await screen.findByText('Settings change')).toBeOnTheScreen();
+});
+
 test('a row names the field of a single change', async () => {
   const changes = [{ field: 'isPaidDaily', oldValue: null, newValue: true }];
 

@@ -5,7 +5,7 @@ import { formatRupiah } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
 import { useBranches } from '../../../../hooks/branches';
 import { useBranchTime } from '../shared/useBranchTime';
-import { describeEvent } from './describeEvent';
+import { describeEvent, isCreation } from './describeEvent';
 import { FlagPill } from './FlagPill';
 import { useChangeTexts } from './useChangeTexts';
 
@@ -29,7 +29,7 @@ export function ActivityRow({ event, showDay, selected, onPress }) {
   const changes = useChangeTexts(event);
   const { icon, tone, title, recordName } = describeEvent(event, t);
   const { flag, createdAt } = event;
-  const subject = joinDetails([recordName, summarizeEvent(event, changes)]);
+  const subject = joinDetails([recordName, !isCreation(event) && summarizeEvent(event, changes)]);
   const origin = joinDetails([
     event.staffName,
     branches.length > 1 && branches.find(({ id }) => id === event.branchId)?.name,

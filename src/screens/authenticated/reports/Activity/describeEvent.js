@@ -51,16 +51,37 @@ const RECORD_ROUTES = {
   voucher: ({ recordId }) => ['VoucherForm', { voucherId: recordId }],
 };
 
+// Each field is required, so it lacks an old value only in the event that creates its record.
+const NAME_FIELDS = {
+  branch: 'name',
+  device: 'name',
+  service: 'name',
+  staff: 'name',
+  voucher: 'code',
+};
+
+export function isCreation({ recordType, changes }) {
+  return changes.some(
+    ({ field, oldValue }) => field === NAME_FIELDS[recordType] && oldValue === null,
+  );
+}
+
+function getTitle(event, t) {
+  const { type, amount, recordType } = event;
+  if (isCreation(event)) return t(`activity:creationTitles.${recordType}`);
+  const amountKey = `activity:amountTitles.${type}.${amount < 0 ? 'negative' : 'positive'}`;
+  return t([amountKey, `activity:types.${type}`, 'common:unknownValue'], {
+    amount: formatRupiah(Math.abs(amount)),
+  });
+}
+
 /** `route` holds the arguments of `navigate`. A record without a screen of its own has none. */
 export function describeEvent(event, t) {
-  const { type, amount, recordType, recordName } = event;
-  const amountKey = `activity:amountTitles.${type}.${amount < 0 ? 'negative' : 'positive'}`;
+  const { type, recordType, recordName } = event;
 
   return {
     ...getEnumStyle({ ...FLAG_STYLES, ...LOG_STYLES }, type),
-    title: t([amountKey, `activity:types.${type}`, 'common:unknownValue'], {
-      amount: formatRupiah(Math.abs(amount)),
-    }),
+    title: getTitle(event, t),
     recordName: RECORD_NAMERS[recordType]?.(recordName, t) ?? recordName,
     route: RECORD_ROUTES[recordType]?.(event),
   };
