@@ -4,14 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { Card, ListRow, OfflineNotice, Pill } from '../../../../components';
 import { useBookingLabels } from '../../../../containers/bookings/useBookingLabels';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
+import { ItemThumbnail } from '../../../../containers/pictures/ItemPicture';
 import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { countElapsedMinutes } from '../../../../domain/elapsedTime';
 import { formatPhone } from '../../../../domain/phone';
 import { isBookedToday } from '../../../../domain/queue/bookings';
+import { listTicketServices } from '../../../../domain/queue/queue';
 import { useActiveBranch } from '../../../../hooks/branches';
 import { useBusiness } from '../../../../hooks/business';
 import { useResolvedCustomer } from '../../../../hooks/customers';
 import { useQueueTickets } from '../../../../hooks/queue';
+import { useServices } from '../../../../hooks/services';
 import { usePermission } from '../../../../hooks/session';
 import { useIsOnline } from '../../../../hooks/sync';
 import { useDates } from '../../../../hooks/useDates';
@@ -24,6 +27,7 @@ import { StatusActions } from './StatusActions';
 function DetailsCard({ booking, labels, note }) {
   const { t } = useTranslation('bookings');
   const { formatDuration } = useDates();
+  const [firstService = { name: '' }] = listTicketServices(booking, useServices());
   const ticket = useQueueTickets().find(({ id }) => id === booking.ticketId);
 
   return (
@@ -36,7 +40,7 @@ function DetailsCard({ booking, labels, note }) {
         trailing={<Pill {...labels.pill} />}
       />
       <ListRow
-        icon="cut-outline"
+        leading={<ItemThumbnail item={firstService} />}
         title={labels.serviceNames || t('form.services')}
         subtitle={formatDuration(countElapsedMinutes(booking.startsAt, booking.endsAt))}
       />

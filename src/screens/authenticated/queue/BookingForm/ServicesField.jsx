@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card, ChipRow, FieldFrame, ListRow } from '../../../../components';
+import { ItemThumbnail } from '../../../../containers/pictures/ItemPicture';
 import { formatRupiah, sumBy } from '../../../../domain/money';
 import { listTicketServices } from '../../../../domain/queue/queue';
 import { getTicketDuration } from '../../../../domain/queue/waitEstimates';
@@ -37,7 +38,7 @@ export function ServicesField({ control, draft, offeredServices }) {
     return (
       <Card rows>
         <ListRow
-          icon="cut-outline"
+          leading={<ItemThumbnail item={chosenServices[0]} />}
           title={chosenServices.map(({ name }) => name).join(', ')}
           subtitle={summary}
           onPress={() => setIsExpanded(true)}
