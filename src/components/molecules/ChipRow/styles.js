@@ -1,18 +1,22 @@
 import { createStyles } from '../../../theme';
 import { CHIP_HIT_SLOP } from '../../atoms/Chip/Chip';
 
-export const useStyles = createStyles(({ spacing }) => ({
-  // The negative margins let chips scroll to the parent's edge and keep their hit slop in bounds.
-  scrollView: {
-    flexGrow: 0,
-    flexShrink: 0,
-    marginHorizontal: -spacing.lg,
-    marginVertical: -CHIP_HIT_SLOP.top,
-  },
-  content: {
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: CHIP_HIT_SLOP.top,
-  },
-}));
+export const useStyles = createStyles(({ isTablet, spacing }) => {
+  // On a phone the chips scroll to the screen's edge. A tablet's column has no edge to hide them.
+  const overhang = isTablet ? 0 : spacing.lg;
+  return {
+    // The negative vertical margin keeps the chips' hit slop in bounds.
+    scrollView: {
+      flexGrow: 0,
+      flexShrink: 0,
+      marginHorizontal: -overhang,
+      marginVertical: -CHIP_HIT_SLOP.top,
+    },
+    content: {
+      alignItems: 'center',
+      gap: spacing.sm,
+      paddingHorizontal: overhang,
+      paddingVertical: CHIP_HIT_SLOP.top,
+    },
+  };
+});

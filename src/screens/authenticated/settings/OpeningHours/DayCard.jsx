@@ -1,7 +1,15 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, DateInput, FieldFrame, Row, SwitchRow } from '../../../../components';
+import {
+  Button,
+  Card,
+  Column,
+  DateInput,
+  FieldFrame,
+  Row,
+  SwitchRow,
+} from '../../../../components';
 import { LIMITS } from '../../../../domain/limits';
 import { endsNextDay } from '../../../../domain/queue/openingHours';
 import { addBreak, canSplitPeriod, DEFAULT_PERIOD, removeBreak } from './periods';
@@ -63,23 +71,25 @@ export function DayCard({ dayName, periods, error, onChange, onCopy }) {
   }
 
   return (
-    <Card>
-      <SwitchRow
-        title={dayName}
-        subtitle={!isOpen && t('absences.closed')}
-        value={isOpen}
-        onChange={(opens) => onChange(opens ? [DEFAULT_PERIOD] : [])}
-      />
-      {isOpen && (
-        <>
-          <FieldFrame error={error}>{periods.map(renderPeriod)}</FieldFrame>
-          <Row wrap justify="space-between" gap="none">
-            {canAddBreak &&
-              renderButton('hours.addBreak', 'cafe-outline', () => onChange(addBreak(periods)))}
-            {renderButton('hours.copy', 'copy-outline', onCopy)}
-          </Row>
-        </>
-      )}
+    <Card rows>
+      <Column gap="xs">
+        <SwitchRow
+          title={dayName}
+          subtitle={!isOpen && t('absences.closed')}
+          value={isOpen}
+          onChange={(opens) => onChange(opens ? [DEFAULT_PERIOD] : [])}
+        />
+        {isOpen && (
+          <>
+            <FieldFrame error={error}>{periods.map(renderPeriod)}</FieldFrame>
+            <Row wrap justify="space-between" gap="none">
+              {canAddBreak &&
+                renderButton('hours.addBreak', 'cafe-outline', () => onChange(addBreak(periods)))}
+              {renderButton('hours.copy', 'copy-outline', onCopy)}
+            </Row>
+          </>
+        )}
+      </Column>
     </Card>
   );
 }
