@@ -4,7 +4,7 @@
 <section class="card">
   <h2>Di aplikasi Klimis</h2>
   <ol>
-    <li>Buka <strong>Lainnya</strong>. Barber mengetuk tombol <strong>Akun</strong> di bagian atas.</li>
+    <li>Buka <strong>Lainnya</strong>. Kapster mengetuk tombol <strong>Akun</strong> di bagian atas.</li>
     <li>Ketuk <strong>Hapus akun</strong>.</li>
     <li>Masukkan kata sandi, lalu konfirmasi.</li>
   </ol>

@@ -26,7 +26,7 @@
 </section>
 <section class="card">
   <h2>Siapa yang dapat melihatnya</h2>
-  <p>Admin melihat semua catatan barbershop-nya. Kasir dan barber melihat yang diperlukan perannya. Barbershop lain tidak dapat melihatnya. Penyedia hosting dan e-mail milik pengelola memprosesnya untuk menjalankan layanan.</p>
+  <p>Admin melihat semua catatan barbershop-nya. Kasir dan kapster melihat yang diperlukan perannya. Barbershop lain tidak dapat melihatnya. Penyedia hosting dan e-mail milik pengelola memprosesnya untuk menjalankan layanan.</p>
   <p>Ponsel Anda menyimpan salinan untuk bekerja offline. Salinan dihapus saat Anda keluar, kecuali pekerjaan yang belum terkirim dan kiriman 7 hari terakhir, yang dapat dikirim ulang jika hilang dari server.</p>
 </section>
 <section class="card">
