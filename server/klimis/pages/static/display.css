@@ -91,6 +91,15 @@ html {
   font-size: 3.4rem;
 }
 
+.single-row li {
+  height: 10rem;
+  gap: 0.4rem;
+}
+
+.single-row li b {
+  font-size: 3.9rem;
+}
+
 .display .empty {
   grid-column: 1 / -1;
   background: #191f35;

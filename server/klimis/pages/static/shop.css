@@ -103,6 +103,41 @@ details.rows {
   flex: none;
 }
 
+.row .row-text {
+  flex: 1;
+}
+
+.tile {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 40px;
+  height: 40px;
+  border-radius: 12px;
+  background: var(--primary-soft);
+  color: var(--primary);
+  font-weight: 700;
+}
+
+.tile.initial {
+  border-radius: 50%;
+}
+
+.tile:empty::before {
+  width: 22px;
+  height: 22px;
+  background: currentcolor;
+  content: '';
+}
+
+.tile.scissors::before {
+  mask: url('scissors.svg') center / contain;
+}
+
+.tile.people::before {
+  mask: url('people.svg') center / contain;
+}
+
 .row small {
   display: block;
   color: var(--text-secondary);
@@ -289,8 +324,9 @@ fieldset {
   outline-offset: -1px;
 }
 
-.field [aria-invalid] {
+.field input[aria-invalid] {
   border-color: var(--danger);
+  outline-color: var(--danger);
 }
 
 .field-error {

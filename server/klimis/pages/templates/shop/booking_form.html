@@ -26,7 +26,8 @@
 <section class="card rows">
   <details>
     <summary class="row">
-      <span>
+      <span class="tile scissors" aria-hidden="true"></span>
+      <span class="row-text">
         <b>{{ form.services | join(", ", "name") }}</b>
         <small>{{ macros.describe_services(form.services) }}</small>
       </span>
@@ -47,7 +48,12 @@
   </details>
   <details>
     <summary class="row">
-      <span><b>{{ macros.format_barber(form.barber_id) }}</b><small>{{ t("shop.barber") }}</small></span>
+      {% if form.barber_id %}
+      <span class="tile initial" aria-hidden="true">{{ shop.barber_names[form.barber_id][0] | upper }}</span>
+      {% else %}
+      <span class="tile people" aria-hidden="true"></span>
+      {% endif %}
+      <span class="row-text"><b>{{ macros.format_barber(form.barber_id) }}</b><small>{{ t("shop.barber") }}</small></span>
       <span class="row-action">{{ t("shop.change") }}</span>
     </summary>
     <nav class="barbers" aria-label="{{ t('shop.barber') }}">

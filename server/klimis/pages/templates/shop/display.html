@@ -12,7 +12,7 @@
 {% macro render_tiles(title, tickets, max_count=8) %}
 {% set visible_count = max_count if tickets | length <= max_count else max_count - 1 %}
 <h2>{{ title }}</h2>
-<ul>
+<ul class="{{ 'single-row' if tickets | length <= max_count // 2 else '' }}">
   {% for ticket in tickets[:visible_count] %}
   <li class="{{ ticket.status }}"><b>{{ ticket.number }}</b><span>{{ caller(ticket) }}</span></li>
   {% else %}
