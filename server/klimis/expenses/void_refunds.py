@@ -8,6 +8,7 @@ from sqlalchemy import func, or_, select, text
 from klimis.cash_movements.models import IS_MOVEMENT_COUNTED, CashMovement
 from klimis.database.context import RequestContext
 from klimis.transactions.models import Transaction
+from klimis.transactions.payments import Payment
 
 # The cashier can pay before or after the Admin voids.
 MAX_VOID_DISTANCE = timedelta(days=7)
@@ -19,12 +20,13 @@ CANDIDATE_QUERY = (
     select(CashMovement.id, Transaction.id)
     .join(Transaction, Transaction.branch_id == CashMovement.branch_id)
     .where(
-        # A bound category or status would keep a prepared statement from using the partial indexes.
+        # Bound values would keep a prepared statement from using the partial indexes.
         CashMovement.category == text("'refund'"),
         IS_MOVEMENT_COUNTED,
-        Transaction.status == text("'void'"),
+        Transaction.id.in_(
+            select(Payment.transaction_id).where(Payment.purpose == text("'voided_sale'"))
+        ),
         # No drawer has handed this sale's money back.
-        Transaction.voided_after_close,
         Transaction.was_money_received,
         Transaction.hand_back_cashier_name.is_(None),
         Transaction.created_at <= CashMovement.created_at,

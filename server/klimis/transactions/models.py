@@ -137,12 +137,6 @@ class Transaction(VoidableMixin, SyncedMixin, TenantModel):
             *LIST_ORDER,
             postgresql_where=text("has_outdated_price"),
         ),
-        Index(
-            "ix_transactions_late_void",
-            "business_id",
-            "branch_id",
-            postgresql_where=text("voided_after_close"),
-        ),
         Index(None, "business_id", "customer_id", "created_at", "id"),
         CheckConstraint("total >= 0", name="total_is_not_negative"),
         CheckConstraint(

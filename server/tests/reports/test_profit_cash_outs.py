@@ -1,13 +1,22 @@
 """Cash outs that another line of the profit may already count."""
 
+from datetime import timedelta
 from functools import partial
 
 import pytest
 
+from klimis.clock import get_current_time
 from tests.support.payroll import pay_period
 from tests.support.profit import get_profit, list_expenses, put_expense_category
 from tests.support.responses import list_values
-from tests.support.sales import close_shift, open_shift, record_cash_movement, void_sale
+from tests.support.sales import (
+    build_line,
+    close_shift,
+    open_shift,
+    record_cash_movement,
+    record_sale,
+    void_sale,
+)
 
 
 @pytest.fixture
@@ -44,6 +53,20 @@ def test_refund_of_a_voided_sale_is_not_counted_again(shop, admin, closed_sale, 
 
     assert get_profit(shop)["profit"] == 0
     assert list_values(list_expenses(shop), "category") == ["voided_sale"]
+
+
+def test_refund_of_a_sale_voided_in_an_uncounted_shift_is_not_counted_again(
+    shop, admin, cashier, haircut, barber
+):
+    yesterday = get_current_time() - timedelta(days=1)
+    uncounted_shift = open_shift(cashier, shop.branch, openedAt=yesterday)
+    sale = record_sale(cashier, uncounted_shift, [build_line(haircut, barber)])
+    todays_shift = open_shift(cashier, shop.branch)
+
+    void_sale(admin, sale)
+    record_cash_movement(cashier, todays_shift, category="refund", amount=50_000)
+
+    assert get_profit(shop)["expenseTotal"] == 0
 
 
 def test_voided_sale_explains_only_one_refund(shop, admin, closed_sale, record_refund):
