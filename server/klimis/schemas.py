@@ -35,6 +35,12 @@ class ApiModel(BaseModel):
     )
 
 
+class RecordRead(ApiModel):
+    """A response that is built from an ORM record, in which no camelCase attribute is looked up."""
+
+    model_config = ConfigDict(validate_by_alias=False)
+
+
 class ErrorRead(ApiModel):
     code: str
     message: str = Field(description="For the user, in the request's Accept-Language.")

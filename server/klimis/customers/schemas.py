@@ -7,7 +7,7 @@ from pydantic_core import PydanticCustomError
 
 from klimis.customers.models import PointsReason
 from klimis.customers.phone import normalize_phone
-from klimis.schemas import OMITTED, ApiModel, LongText, Name, ShortText
+from klimis.schemas import OMITTED, ApiModel, LongText, Name, RecordRead, ShortText
 
 
 def validate_phone(text: str | None) -> str | None:
@@ -40,7 +40,7 @@ class CustomerMerge(ApiModel):
     duplicate_id: UUID
 
 
-class CustomerRead(ApiModel):
+class CustomerRead(RecordRead):
     id: UUID
     business_id: UUID
     name: str

@@ -3,14 +3,14 @@ from uuid import UUID
 
 from pydantic import Field
 
-from klimis.schemas import ApiModel
+from klimis.schemas import ApiModel, RecordRead
 from klimis.transactions.corrections import CorrectedField
 from klimis.transactions.models import TransactionStatus
 from klimis.transactions.payments import PaymentMethod
 from klimis.transactions.refunds import RefundStatus
 
 
-class TransactionLineRead(ApiModel):
+class TransactionLineRead(RecordRead):
     id: UUID
     transaction_id: UUID
     service_id: UUID
@@ -76,7 +76,7 @@ class RefundRead(ApiModel):
     voided_by_name: str | None
 
 
-class TransactionRead(ApiModel):
+class TransactionRead(RecordRead):
     id: UUID
     client_id: UUID
     reference: str
