@@ -82,7 +82,7 @@ def restock_voided_sale(
     product_ids = list_moved_products(context, transaction_id=sale.id, reason=StockReason.SALE)
     if restock:
         product_ids |= list_tracked_products(context, set(quantities))
-    else:
+    elif product_ids:
         product_ids -= list_products_counted_since(context, sale)
     apply_stock_deltas(
         context,

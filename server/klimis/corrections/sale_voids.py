@@ -17,7 +17,7 @@ from klimis.customers.models import PointsReason
 from klimis.database.context import RequestContext
 from klimis.shifts.models import Shift, ShiftStatus
 from klimis.transactions.earnings import Tip
-from klimis.transactions.models import Transaction, TransactionLine, TransactionStatus
+from klimis.transactions.models import Transaction, TransactionStatus
 from klimis.transactions.payments import PaymentMethod
 from klimis.transactions.refunds import RefundStatus
 from klimis.vouchers.models import Voucher
@@ -33,18 +33,19 @@ def void_sale(
         return sale
 
     with revise_sale(context, sale):
-        # These steps depend on the paid refunds, so they precede `cancel_refund`.
-        settle_money(context, sale, values)
-        reverse_visit(context, sale, reason=PointsReason.VOID_REVERSAL)
+        void_earnings(context, sale)
+        # These steps depend on the paid refunds, so they precede `cancel_refund`. Those that query
+        # come first, since each query would flush the changes made to the sale so far.
         restock_voided_sale(context, sale, restock=values.restock)
+        reverse_visit(context, sale, reason=PointsReason.VOID_REVERSAL)
         if values.was_money_received:
             record_unreturned_units(sale, restock=values.restock)
+        if sale.voucher_id:
+            context.get_record(Voucher, sale.voucher_id).used_count -= 1
+        settle_money(context, sale, values)
         for refund in sale.paid_refunds:
             status = RefundStatus.SALE_VOIDED
             cancel_refund(context, refund, sale=sale, status=status, reason=values.reason)
-        if sale.voucher_id:
-            context.get_record(Voucher, sale.voucher_id).used_count -= 1
-        void_earnings(context, sale)
         sale.mark_voided(context, reason=values.reason)
         sale.status = TransactionStatus.VOID
     return sale
@@ -72,5 +73,7 @@ def find_hand_back(
 
 
 def void_earnings(context: RequestContext, sale: Transaction) -> None:
-    for model in (TransactionLine, Tip):
-        context.session.execute(update(model).filter_by(transaction_id=sale.id).values(voided=True))
+    for line in sale.lines:
+        line.voided = True
+    if sale.tip_amount:
+        context.session.execute(update(Tip).filter_by(transaction_id=sale.id).values(voided=True))
