@@ -1,7 +1,19 @@
 from collections import Counter
 from datetime import datetime
+from functools import cache
+from uuid import UUID
 
-from sqlalchemy import func, literal, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    bindparam,
+    func,
+    literal,
+    select,
+    true,
+    union_all,
+)
 
 from klimis.cash_movements.models import IS_MOVEMENT_COUNTED, CashDirection, CashMovement
 from klimis.database.context import RequestContext
@@ -25,12 +37,12 @@ def calculate_summary(
 ) -> ShiftSummaryRead:
     """Sum the sales, refunds and cash movements that `shift` has now."""
     count_query = select(func.count()).where(Transaction.shift_id == shift.id, IS_PAID)
-    payments = sum_payments(context, shift)
+    payments, payment_cash = sum_payments(context, shift)
     refunds, tips = payments[PaymentPurpose.REFUND], payments[PaymentPurpose.TIP]
     sales = payments[PaymentPurpose.SALE]
     sales.update(refunds)
-    movements = sum_cash_movements(context, shift)
-    expected_cash = calculate_expected_cash(context, shift)
+    movements, movement_cash = sum_cash_movements(context, shift)
+    expected_cash = shift.opening_cash + payment_cash + movement_cash
     return ShiftSummaryRead(
         transaction_count=context.session.scalars(count_query).one(),
         sales_total=sales.total(),
@@ -51,72 +63,76 @@ def calculate_summary(
     )
 
 
-def calculate_expected_cash(context: RequestContext, shift: Shift) -> int:
-    """Return what the drawer should have held at its count, or should hold now if it has none."""
-    payment_query = select(func.sum(Payment.amount)).filter_by(
-        shift_id=shift.id, method=PaymentMethod.CASH
-    )
-    if shift.counted_at:
-        payment_query = payment_query.where(Payment.moved_at <= shift.counted_at)
-    movements = sum_cash_movements(context, shift, until=shift.counted_at)
-    return (
-        shift.opening_cash
-        + (context.session.scalar(payment_query) or 0)
-        + movements[CashDirection.IN]
-        - movements[CashDirection.OUT]
-    )
+def match_until_count(shift: Shift, moved_at: SQLColumnExpression[datetime]) -> ColumnElement[bool]:
+    """Match what the drawer should have held at its count, or should hold now if it has none."""
+    return moved_at <= shift.counted_at if shift.counted_at else true()
 
 
 def sum_payments(
     context: RequestContext, shift: Shift
-) -> dict[PaymentPurpose, Counter[PaymentMethod]]:
+) -> tuple[dict[PaymentPurpose, Counter[PaymentMethod]], int]:
+    """Return the totals, and what the payments add to the expected cash."""
+    amount = func.sum(Payment.amount)
+    amount_until_count = amount.filter(match_until_count(shift, Payment.moved_at))
     query = (
-        select(Payment.purpose, Payment.method, func.sum(Payment.amount))
+        select(Payment.purpose, Payment.method, amount, amount_until_count)
         .where(Payment.shift_id == shift.id)
         .group_by(Payment.purpose, Payment.method)
     )
     totals = {purpose: Counter[PaymentMethod]() for purpose in PaymentPurpose}
-    for purpose, method, amount in context.session.execute(query):
-        totals[purpose][method] = amount
-    return totals
+    expected_cash = 0
+    for purpose, method, total, total_until_count in context.session.execute(query):
+        totals[purpose][method] = total
+        if method is PaymentMethod.CASH:
+            expected_cash += total_until_count or 0
+    return totals, expected_cash
 
 
-def sum_cash_movements(
-    context: RequestContext, shift: Shift, *, until: datetime | None = None
-) -> Counter[CashDirection]:
+def sum_cash_movements(context: RequestContext, shift: Shift) -> tuple[Counter[CashDirection], int]:
+    """Return the totals, and what the movements add to the expected cash."""
+    amount = func.sum(CashMovement.amount)
+    amount_until_count = amount.filter(match_until_count(shift, CashMovement.created_at))
     query = (
-        select(CashMovement.direction, func.sum(CashMovement.amount).label("amount"))
+        select(CashMovement.direction, amount, amount_until_count)
         .where(CashMovement.shift_id == shift.id, IS_MOVEMENT_COUNTED)
         .group_by(CashMovement.direction)
     )
-    if until:
-        query = query.where(CashMovement.created_at <= until)
-    return Counter({row.direction: row.amount for row in context.session.execute(query)})
+    totals, totals_until_count = Counter[CashDirection](), Counter[CashDirection]()
+    for direction, total, total_until_count in context.session.execute(query):
+        totals[direction] = total
+        totals_until_count[direction] = total_until_count or 0
+    return totals, totals_until_count[CashDirection.IN] - totals_until_count[CashDirection.OUT]
 
 
-def sum_commissions(context: RequestContext, shift: Shift) -> list[CommissionTotalRead]:
-    """Return each barber's commission, net of the refunds that `shift` paid, highest first."""
+@cache
+def select_commissions() -> Select[UUID | None, str, int]:
+    """Cached, since building this statement takes longer than running it."""
     sold = (
         select(TransactionLine.barber_id, TransactionLine.commission_amount)
         .join_from(Transaction, Transaction.lines)
-        .where(Transaction.shift_id == shift.id, IS_PAID)
+        .where(Transaction.shift_id == bindparam("shift_id"), IS_PAID)
     )
     refunded = (
         select(RefundLine.barber_id, -RefundLine.commission_amount)
         .join_from(Refund, Refund.lines)
-        .where(Refund.shift_id == shift.id, IS_REFUND_PAID)
+        .where(Refund.shift_id == bindparam("shift_id"), IS_REFUND_PAID)
     )
     lines = union_all(sold, refunded).subquery()
     amount = func.sum(lines.c.commission_amount).label("amount")
     # With a join to `staff`, the planner may start from each barber's whole history of lines.
     name = select(Staff.name).where(Staff.id == lines.c.barber_id).label("name")
-    query = (
+    return (
         select(lines.c.barber_id, name, amount)
         .where(lines.c.barber_id.is_not(None))
         .group_by(lines.c.barber_id)
         .order_by(amount.desc(), name)
     )
-    return [CommissionTotalRead.model_validate(row) for row in context.session.execute(query)]
+
+
+def sum_commissions(context: RequestContext, shift: Shift) -> list[CommissionTotalRead]:
+    """Return each barber's commission, net of the refunds that `shift` paid, highest first."""
+    rows = context.session.execute(select_commissions(), {"shift_id": shift.id})
+    return [CommissionTotalRead.model_validate(row) for row in rows]
 
 
 def sum_cashier_sales(context: RequestContext, shift: Shift) -> list[CashierTotalRead]:

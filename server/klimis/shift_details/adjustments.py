@@ -1,32 +1,39 @@
 """What was recorded or changed after a shift closed, or was made after its count."""
 
-from sqlalchemy import and_, or_, select
+from collections.abc import Sequence
 
-from klimis.cash_movements.models import IS_MOVEMENT_COUNTED, CashMovement
+from sqlalchemy import select
+
+from klimis.cash_movements.models import CashMovement
 from klimis.cash_movements.schemas import CashMovementRead
 from klimis.database.context import RequestContext
 from klimis.reviews.models import EntryType, Review, ReviewStatus
 from klimis.shift_details.correction_adjustments import (
     build_cash_fields,
-    generate_correction_adjustments,
+    generate_movement_voids,
+    generate_refund_voids,
+    generate_refunds_after_count,
+    generate_sale_corrections,
+    generate_sale_voids,
 )
+from klimis.shift_details.records import list_adjusting_sales
 from klimis.shift_details.schemas import AdjustmentKind, ShiftAdjustmentRead
 from klimis.shifts.models import Shift
 from klimis.shifts.schemas import ShiftSummaryRead
 from klimis.transactions.models import Transaction
+from klimis.transactions.refunds import Refund
 
-# A second device can store entries between an offline count and the arrival of its close.
-IS_LATE_SALE = or_(
-    Transaction.is_adjustment,
-    and_(
-        or_(Transaction.was_money_received, Transaction.voided_after_close),
-        Transaction.created_at > Shift.counted_at,
-    ),
-)
-IS_LATE_MOVEMENT = or_(
-    CashMovement.is_adjustment,
-    and_(IS_MOVEMENT_COUNTED, CashMovement.created_at > Shift.counted_at),
-)
+
+def is_late_sale(shift: Shift, sale: Transaction) -> bool:
+    """A second device can store entries between an offline count and the arrival of its close."""
+    has_cash = sale.drawer_amount != 0 and (sale.was_money_received or sale.voided_after_close)
+    return sale.is_adjustment or (has_cash and shift.is_after_count(sale.created_at))
+
+
+def is_late_movement(shift: Shift, movement: CashMovement) -> bool:
+    return movement.is_adjustment or (
+        not movement.is_voided and shift.is_after_count(movement.created_at)
+    )
 
 
 def build_sale_adjustment(shift: Shift, sale: Transaction) -> ShiftAdjustmentRead:
@@ -78,17 +85,17 @@ def build_recount_adjustment(
     return adjustment
 
 
-def list_adjustments(context: RequestContext, shift: Shift) -> list[ShiftAdjustmentRead]:
-    """Return the adjustments of `shift`, oldest first."""
+def list_adjustments(
+    context: RequestContext,
+    shift: Shift,
+    *,
+    movements: Sequence[CashMovement],
+    refunds: Sequence[Refund],
+) -> list[ShiftAdjustmentRead]:
+    """Return the adjustments of `shift`, oldest first, given all its movements and refunds."""
     if not shift.is_closed:
         return []
-    sales = context.session.scalars(
-        select(Transaction).join(Shift).where(Shift.id == shift.id, IS_LATE_SALE)
-    )
-    late_sales = [sale for sale in sales if sale.is_adjustment or sale.drawer_amount]
-    movements = context.session.scalars(
-        select(CashMovement).join(Shift).where(Shift.id == shift.id, IS_LATE_MOVEMENT)
-    )
+    sales = list_adjusting_sales(context, shift)
     recounts = context.session.scalars(
         select(Review).where(
             Review.shift_id == shift.id,
@@ -98,9 +105,17 @@ def list_adjustments(context: RequestContext, shift: Shift) -> list[ShiftAdjustm
         )
     )
     adjustments = [
-        *(build_sale_adjustment(shift, sale) for sale in late_sales),
-        *generate_correction_adjustments(context, shift),
-        *(build_movement_adjustment(shift, movement) for movement in movements),
+        *(build_sale_adjustment(shift, sale) for sale in sales if is_late_sale(shift, sale)),
+        *generate_sale_corrections(shift, sales),
+        *generate_sale_voids(shift, sales),
+        *generate_refund_voids(context, shift, refunds),
+        *generate_movement_voids(shift, movements),
+        *generate_refunds_after_count(context, shift),
+        *(
+            build_movement_adjustment(shift, row)
+            for row in movements
+            if is_late_movement(shift, row)
+        ),
     ]
     adjustments += [build_recount_adjustment(shift, review, adjustments) for review in recounts]
     return sorted(adjustments, key=lambda adjustment: adjustment.created_at)

@@ -1,6 +1,3 @@
-from sqlalchemy import select
-
-from klimis.cash_movements.models import CashMovement
 from klimis.cash_movements.schemas import CashMovementRead
 from klimis.database.context import RequestContext
 from klimis.shift_closing.summary import calculate_summary
@@ -10,10 +7,10 @@ from klimis.shift_details.pending_reviews import (
     sum_pending_cash,
     sum_pending_sales,
 )
+from klimis.shift_details.records import list_cash_movements, list_refunds
 from klimis.shift_details.schemas import ShiftDetailRead
 from klimis.shifts.models import Shift
 from klimis.shifts.schemas import ShiftRead
-from klimis.transactions.refunds import Refund
 from klimis.transactions.schemas import RefundRead
 
 
@@ -22,27 +19,18 @@ def build_shift_detail(context: RequestContext, shift: Shift) -> ShiftDetailRead
     stored = ShiftRead.model_validate(shift)
     summary = stored.summary or calculate_summary(context, shift=shift, counted_cash=None)
     pending_reviews = list_pending_reviews(context, shift)
+    movements, refunds = list_cash_movements(context, shift), list_refunds(context, shift)
     return ShiftDetailRead(
         **stored.model_dump(exclude={"summary", "adjusted_summary"}),
         summary=summary,
         adjusted_summary=stored.adjusted_summary or summary,
-        cash_movements=list_summarized_movements(context, shift),
-        refunds=list_refunds(context, shift),
-        adjustments=list_adjustments(context, shift),
+        cash_movements=[
+            CashMovementRead.model_validate(movement)
+            for movement in movements
+            if not movement.is_adjustment
+        ],
+        refunds=[RefundRead.model_validate(refund) for refund in refunds],
+        adjustments=list_adjustments(context, shift, movements=movements, refunds=refunds),
         pending_review_amount=sum_pending_sales(pending_reviews),
         pending_review_cash=sum_pending_cash(shift, pending_reviews),
     )
-
-
-def list_refunds(context: RequestContext, shift: Shift) -> list[RefundRead]:
-    query = select(Refund).filter_by(shift_id=shift.id).order_by(Refund.created_at)
-    return [RefundRead.model_validate(row) for row in context.session.scalars(query)]
-
-
-def list_summarized_movements(context: RequestContext, shift: Shift) -> list[CashMovementRead]:
-    query = (
-        select(CashMovement)
-        .where(CashMovement.shift_id == shift.id, ~CashMovement.is_adjustment)
-        .order_by(CashMovement.created_at, CashMovement.id)
-    )
-    return [CashMovementRead.model_validate(row) for row in context.session.scalars(query)]
