@@ -52,22 +52,23 @@ def get_lost_name(context: RequestContext, record_id: UUID) -> str:
     return context.session.scalar(query) or f"#{record_id.hex[:8].upper()}"
 
 
-def find_namesake(context: RequestContext, model: type[NamedT], name: str) -> NamedT | None:
+def find_by_name(context: RequestContext, model: type[NamedT], name: str) -> NamedT | None:
     """A record that the backup holds is another one, although it has the same name."""
     query = select(model).where(model.created_at > find_backup_time(context))
     records: Sequence[NamedT] = context.session.scalars(query.order_by(model.created_at)).all()
     return next((row for row in records if normalize_name(row.name) == normalize_name(name)), None)
 
 
-def require_admin(context: RequestContext) -> None:
+def require_creation_permission(context: RequestContext) -> None:
+    """Only an Admin can create a substitute. To anyone else, the record is unknown."""
     if not context.caller.is_admin:
         raise NotFoundError
 
 
 def get_substitute_branch(context: RequestContext, *, name: str) -> Branch:
-    if branch := find_namesake(context, Branch, name):
+    if branch := find_by_name(context, Branch, name):
         return branch
-    require_admin(context)
+    require_creation_permission(context)
     time_zone = context.session.scalar(select(Branch.time_zone).order_by(Branch.created_at))
     branch, _ = create_branch(context, values=BranchCreate(name=name, time_zone=time_zone))
     branch.archived = True
@@ -77,9 +78,9 @@ def get_substitute_branch(context: RequestContext, *, name: str) -> Branch:
 def get_substitute_staff(
     context: RequestContext, *, name: str, role: Role, branch_id: UUID
 ) -> Staff:
-    if staff := find_namesake(context, Staff, name):
+    if staff := find_by_name(context, Staff, name):
         return staff
-    require_admin(context)
+    require_creation_permission(context)
     staff = Staff(
         business_id=context.business_id,
         name=name,

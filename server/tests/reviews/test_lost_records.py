@@ -98,7 +98,7 @@ class TestAfterRestore:
 
         assert record_sale_review(admin, review)["lines"][0]["barberId"] == str(barber.id)
 
-    def test_namesake_in_the_backup_does_not_get_the_sale(
+    def test_same_name_in_the_backup_does_not_get_the_sale(
         self, admin, cashier, haircut, upload_line
     ):
         review = upload_line(haircut, LOST_PERSON, names={str(LOST_PERSON.id): "Sari"})

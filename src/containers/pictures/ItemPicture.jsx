@@ -2,7 +2,7 @@ import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { View } from 'react-native';
 
 import { Picture } from '../../components';
-import { getItemLook } from '../../domain/selling/itemGlyphs';
+import { getItemAppearance } from '../../domain/selling/itemGlyphs';
 import { usePictureUri } from '../../hooks/pictures';
 import { useTheme } from '../../theme';
 import { useStyles } from './styles';
@@ -13,7 +13,7 @@ export function ItemPicture({ item, draftUri, glyphSize, style }) {
   const styles = useStyles();
   const storedUri = usePictureUri(item.pictureId);
   const pictureUri = draftUri ?? storedUri;
-  const { glyph, tone } = getItemLook(item);
+  const { glyph, tone } = getItemAppearance(item);
   const { color, background } = tones[item.archived ? 'neutral' : tone];
 
   return (

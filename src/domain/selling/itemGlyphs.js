@@ -33,7 +33,7 @@ export function suggestGlyph({ type, name, category }) {
 }
 
 /** Returns `{glyph, tone}`. A choice that is absent, or unknown to this version, is suggested. */
-export function getItemLook(item) {
+export function getItemAppearance(item) {
   const { glyph, kind } = suggestGlyph(item);
   return {
     glyph: ITEM_GLYPHS.includes(item.glyph) ? item.glyph : glyph,

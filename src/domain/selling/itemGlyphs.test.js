@@ -1,5 +1,5 @@
 import { en } from '../../i18n/locales/en';
-import { getItemLook, ITEM_GLYPHS, suggestGlyph } from './itemGlyphs';
+import { getItemAppearance, ITEM_GLYPHS, suggestGlyph } from './itemGlyphs';
 
 test.each([
   ['service', 'Skin fade', 'Haircut', 'face-man'],
@@ -26,5 +26,5 @@ test.each([
   ['absent', {}, { glyph: 'mustache', tone: 'amber' }],
   ['unknown', { glyph: 'rocket', color: 'gold' }, { glyph: 'mustache', tone: 'amber' }],
 ])('resolves a glyph and color that are %s', (description, fields, expected) => {
-  expect(getItemLook({ type: 'service', name: 'Beard trim', ...fields })).toEqual(expected);
+  expect(getItemAppearance({ type: 'service', name: 'Beard trim', ...fields })).toEqual(expected);
 });

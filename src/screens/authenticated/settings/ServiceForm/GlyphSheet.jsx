@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, Column, FieldFrame, Row, Sheet, SwitchRow } from '../../../../components';
 import { SwatchGrid } from '../../../../containers/pictures/SwatchGrid';
 import { TonePicker } from '../../../../containers/pictures/TonePicker';
-import { getItemLook, ITEM_GLYPHS } from '../../../../domain/selling/itemGlyphs';
+import { getItemAppearance, ITEM_GLYPHS } from '../../../../domain/selling/itemGlyphs';
 import { useTheme } from '../../../../theme';
 import { TilePreview } from './TilePreview';
 
 /** `onChange` receives `glyph`, `color` or both. Null lets the item's name suggest the value. */
 export function GlyphSheet({ item, isSuggested, onChange, onClose }) {
   const { t } = useTranslation('pictures');
-  const { glyph, tone } = getItemLook(item);
+  const { glyph, tone } = getItemAppearance(item);
   const { color, background } = useTheme().tones[tone];
   const glyphOptions = ITEM_GLYPHS.map((name) => ({
     value: name,

@@ -14,7 +14,7 @@ export function PictureCard({ form: { control, setValue }, photoDraft }) {
   const [isChoosingGlyph, setIsChoosingGlyph] = useState(false);
   const isSuggested = item.glyph === null && item.color === null;
 
-  function changeLook(changes) {
+  function changeAppearance(changes) {
     for (const [name, value] of Object.entries(changes)) {
       setValue(name, value, { shouldDirty: true });
     }
@@ -43,7 +43,7 @@ export function PictureCard({ form: { control, setValue }, photoDraft }) {
         <GlyphSheet
           item={item}
           isSuggested={isSuggested}
-          onChange={changeLook}
+          onChange={changeAppearance}
           onClose={() => setIsChoosingGlyph(false)}
         />
       )}
