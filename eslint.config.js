@@ -35,7 +35,6 @@ const COMPONENT_HOOKS = [
 
 /** What makes React Compiler skip a component or hook, beyond the errors of Expo's config. */
 const COMPILER_RULES = [
-  'capitalized-calls',
   'hooks',
   'incompatible-library',
   'invariant',
@@ -120,13 +119,26 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/hooks/*.js'],
+    ignores: [...TEST_FILES, 'src/hooks/useStore.js'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'zustand', message: 'Use ./useStore, which pauses in a hidden tab.' },
+      ],
+    },
+  },
+  {
     files: ['src/domain/**/*.js'],
     ignores: TEST_FILES,
     rules: { 'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', 'axios'] }] },
   },
-  { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   {
-    files: ['**/*.config.js', '{benchmarks,e2e,plugins,scripts,simulation}/**/*.{js,mjs}'],
+    files: [...TEST_FILES, 'benchmarks/**'],
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+  },
+  {
+    files: ['**/*.config.js', '{e2e,plugins,scripts,simulation}/**/*.{js,mjs}'],
     languageOptions: { globals: globals.node },
   },
 ]);

@@ -37,8 +37,9 @@ export function useOwnOpenRecord() {
 }
 
 export function useClockedInBarberIds(branchId) {
+  const openRecords = useOpenRecords();
   const barberIds = useBarbers().map((barber) => barber.id);
-  return useOpenRecords()
+  return openRecords
     .filter((record) => record.branchId === branchId && barberIds.includes(record.staffId))
     .map((record) => record.staffId);
 }

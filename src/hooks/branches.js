@@ -1,5 +1,3 @@
-import { useStore } from 'zustand';
-
 import { pickLinkedChanges } from '../domain/changes';
 import { listAvailableBranches } from '../domain/team/staffBranches';
 import { compareNames } from '../domain/text';
@@ -7,6 +5,7 @@ import { useLocalRecords } from './records';
 import { useRuntime } from './runtime';
 import { useCurrentStaff, useSessionField } from './session';
 import { useSaveRecord } from './useSaveRecord';
+import { useStore } from './useStore';
 
 /** @typedef {import('../api/schema').components['schemas']['BranchRead']} Branch */
 /** @typedef {import('../api/schema').components['schemas']['BranchUpdate']} BranchValues */

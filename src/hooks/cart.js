@@ -1,5 +1,3 @@
-import { useStore } from 'zustand';
-
 import {
   addService,
   replaceBarber,
@@ -21,6 +19,7 @@ import { useResolvedCustomer } from './customers';
 import { useRuntime } from './runtime';
 import { useServices } from './services';
 import { useBarbers } from './staff';
+import { useStore } from './useStore';
 import { useVouchers } from './vouchers';
 
 const selectWholeCart = (cart) => cart;

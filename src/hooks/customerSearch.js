@@ -1,5 +1,4 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { useState } from 'react';
 
 import {
   buildCustomerIndex,
@@ -25,14 +24,11 @@ function getCustomerIndex(recordsStore, customers) {
 /**
  * Searches the customers on this device. `absentDayCount` keeps those not seen for that long,
  * the most valuable first.
- * While `isPaused`, pulled changes are ignored, so a hidden screen adds no work to a sale.
  */
-export function useCustomerSearch({ query, archived, absentDayCount, isPaused = false }) {
+export function useCustomerSearch({ query, archived, absentDayCount }) {
   const { recordsStore } = useRuntime();
   const now = useNow(millisecondsInHour);
-  const latestCustomers = useCustomers();
-  const [customers, setCustomers] = useState(latestCustomers);
-  if (!isPaused && customers !== latestCustomers) setCustomers(latestCustomers);
+  const customers = useCustomers();
 
   const lastSeenBy = absentDayCount && getAbsenceCutoff(now, absentDayCount);
   const index = getCustomerIndex(recordsStore, customers);

@@ -1,11 +1,15 @@
 import { keepPreviousData } from '@tanstack/react-query';
+import { use } from 'react';
 
 import { resolveCustomer } from '../domain/customers/customers';
-import { useLocalRecords } from './records';
 import { useApiMutation, usePagedQuery } from './requests';
+import { useRuntime } from './runtime';
 import { useDeleteRecord } from './useDeleteRecord';
+import { useStore } from './useStore';
 
 /** @typedef {import('../api/schema').components['schemas']['CustomerRead']} Customer */
+
+const NO_CUSTOMERS = [];
 
 /** The key holds the counters that a sale or a void changes, so a pull of either refetches. */
 function useCustomerHistory({ id, visitCount, pointsBalance }, resource, options) {
@@ -57,16 +61,23 @@ export function useMergeCustomer(customerId) {
   });
 }
 
-export const useCustomers = () => useLocalRecords('customers');
+/**
+ * Returns the customers on the device. Just after a start, it suspends until they have loaded.
+ * Unless `isNeeded`, it returns none, and neither suspends nor subscribes.
+ */
+export function useCustomers({ isNeeded = true } = {}) {
+  const { localRecordsStore, recordsStore } = useRuntime();
+  const customersLoad = useStore(recordsStore, (state) => isNeeded && state.customersLoad);
+  if (customersLoad) use(customersLoad);
+  return useStore(localRecordsStore, (state) => (isNeeded ? state.customers : NO_CUSTOMERS));
+}
 
 export function useCustomer(customerId) {
-  const customers = useCustomers();
-  if (!customerId) return null;
+  const customers = useCustomers({ isNeeded: Boolean(customerId) });
   return customers.find((customer) => customer.id === customerId) ?? null;
 }
 
 /** Like `useCustomer`, but follows a merge to its survivor. */
 export function useResolvedCustomer(customerId) {
-  const customers = useCustomers();
-  return resolveCustomer(customers, customerId);
+  return resolveCustomer(useCustomers({ isNeeded: Boolean(customerId) }), customerId);
 }

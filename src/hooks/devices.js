@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { useStore } from 'zustand';
 
 import { LIMITS } from '../domain/limits';
 import { getPinFailures } from '../stores/pinFailuresStore';
@@ -7,6 +6,7 @@ import { useApiMutation, useApiQuery } from './requests';
 import { useApiClient, useRuntime } from './runtime';
 import { useSessionField } from './session';
 import { useSaveRecord } from './useSaveRecord';
+import { useStore } from './useStore';
 
 const DEVICES_KEY = ['devices'];
 const PINS_KEY = ['pins'];

@@ -1,7 +1,6 @@
-import { useStore } from 'zustand';
-
 import { useActiveBranch } from './branches';
 import { useRuntime } from './runtime';
+import { useStore } from './useStore';
 
 /** Returns the bills that this device holds for the active branch, oldest first. */
 export function useHeldBills() {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useStore } from 'zustand';
 
 import { sendPicture } from '../api/pictures';
 import { useRuntime } from './runtime';
+import { useStore } from './useStore';
 
 /** The server reduces pictures further. These limits keep the upload short. */
 const MAX_SIDES_PX = { item: 800, staff: 800, logo: 800, qris: 1600 };

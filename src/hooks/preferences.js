@@ -1,6 +1,5 @@
-import { useStore } from 'zustand';
-
 import { useRuntime } from './runtime';
+import { useStore } from './useStore';
 
 export function usePreferences(selector) {
   return useStore(useRuntime().preferencesStore, selector);

@@ -1,11 +1,10 @@
-import { useStore } from 'zustand';
-
 import { compareTickets, isTicketFinished } from '../domain/queue/queue';
 import { useActiveBranch } from './branches';
 import { useLocalRecords } from './records';
 import { useReviews } from './reviews';
 import { useRuntime } from './runtime';
 import { useOutboxEntries } from './sync';
+import { useStore } from './useStore';
 
 /**
  * Returns a function that queues `{id, name, customerId, barberId, serviceIds, startsNow}`, and
@@ -42,8 +41,10 @@ export function useQueueTickets() {
 
 /** A rejected sale leaves its tickets in service, although the customer has paid. */
 export function useTicketIdsInReview() {
-  const failedEntries = useOutboxEntries().filter((entry) => entry.status === 'failed');
-  const pendingReviews = useReviews().filter((review) => review.status === 'pending');
+  const entries = useOutboxEntries();
+  const reviews = useReviews();
+  const failedEntries = entries.filter((entry) => entry.status === 'failed');
+  const pendingReviews = reviews.filter((review) => review.status === 'pending');
   return [...failedEntries, ...pendingReviews].flatMap(
     ({ payload }) => payload.queueTicketIds ?? [],
   );

@@ -1,6 +1,5 @@
-import { useStore } from 'zustand';
-
 import { useRuntime } from './runtime';
+import { useStore } from './useStore';
 
 /** Returns a collection, or `business`, with the device's unsynced changes applied. */
 export function useLocalRecords(name) {

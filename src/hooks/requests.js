@@ -1,6 +1,12 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
 import { useApiClient, useRuntime } from './runtime';
+import { useIsPaused } from './useStore';
+
+/** A paused tab's queries stay cached and current, and render once it is shown again. */
+function useNotifyOnChangeProps() {
+  return useIsPaused() ? [] : undefined;
+}
 
 /** Runs `GET path` as a query. `params` is appended to `queryKey`. */
 export function useApiQuery({ queryKey, path, params, ...options }) {
@@ -8,6 +14,7 @@ export function useApiQuery({ queryKey, path, params, ...options }) {
   return useQuery({
     queryKey: params ? [...queryKey, params] : queryKey,
     queryFn: async () => (await apiClient.get(path, { params })).data,
+    notifyOnChangeProps: useNotifyOnChangeProps(),
     ...options,
   });
 }
@@ -21,6 +28,7 @@ export function usePagedQuery({ queryKey, path, params, ...options }) {
       (await apiClient.get(path, { params: { ...params, cursor: pageParam } })).data,
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
+    notifyOnChangeProps: useNotifyOnChangeProps(),
     ...options,
   });
   const items = query.data?.pages.flatMap((page) => page.items) ?? [];

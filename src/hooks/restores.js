@@ -1,9 +1,9 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { useStore } from 'zustand';
 
 import { hasPermission } from '../domain/permissions';
 import { useRuntime } from './runtime';
 import { useNow } from './useNow';
+import { useStore } from './useStore';
 
 /** An Admin who first signs in on a device later than this is not told of the restore. */
 const NOTICE_DURATION_MS = 30 * millisecondsInDay;

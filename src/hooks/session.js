@@ -1,8 +1,7 @@
-import { useStore } from 'zustand';
-
 import { hasPermission } from '../domain/permissions';
 import { useApiMutation, useApiQuery } from './requests';
 import { useRuntime } from './runtime';
+import { useStore } from './useStore';
 
 /** Lists the businesses in which the signed-in user is active. */
 export function useMemberships() {

@@ -1,5 +1,3 @@
-import { useStore } from 'zustand';
-
 import { sortNewestFirst } from '../domain/history';
 import { buildLocalShiftDetail } from '../domain/shifts/shiftSummary';
 import { findOpenShift, listLocalCashMovements, listLocalShifts } from '../sync/localRecords';
@@ -10,6 +8,7 @@ import { useReviews } from './reviews';
 import { useRuntime } from './runtime';
 import { useCurrentStaff } from './session';
 import { useLocalSales } from './transactions';
+import { useStore } from './useStore';
 
 /** @typedef {import('../api/schema').components['schemas']['ShiftClose']} ShiftClose */
 
@@ -81,6 +80,15 @@ export function useLocalShift(shiftId) {
 
 export function useShiftSales(shiftId) {
   return useRecordsOfShift(useLocalSales(), shiftId);
+}
+
+export function useHasShiftSale(shiftId, cashierId) {
+  const id = useMergedShiftId(shiftId);
+  const isMatch = (sale) => sale.shiftId === id && sale.cashierId === cashierId;
+  return useStore(
+    useRuntime().localRecordsStore,
+    ({ receipts, transactions }) => transactions.some(isMatch) || receipts.some(isMatch),
+  );
 }
 
 export function useShiftCashMovements(shiftId) {

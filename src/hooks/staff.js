@@ -1,5 +1,3 @@
-import { useStore } from 'zustand';
-
 import { pickChangedFields } from '../domain/changes';
 import { canWorkInBranch } from '../domain/team/staffBranches';
 import { compareNames } from '../domain/text';
@@ -8,6 +6,7 @@ import { useLocalRecords } from './records';
 import { useApiMutation } from './requests';
 import { useRuntime } from './runtime';
 import { useSaveRecord } from './useSaveRecord';
+import { useStore } from './useStore';
 
 /** @typedef {import('../api/schema').components['schemas']['StaffRead']} Staff */
 /** @typedef {import('../api/schema').components['schemas']['StaffUpdate']} StaffValues */

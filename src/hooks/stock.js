@@ -1,9 +1,8 @@
-import { useStore } from 'zustand';
-
 import { useLocalRecords } from './records';
 import { usePagedQuery } from './requests';
 import { useRuntime } from './runtime';
 import { useCreateRecord } from './useCreateRecord';
+import { useStore } from './useStore';
 
 export const STOCK_MOVEMENTS_KEY = ['stockMovements'];
 

@@ -1,4 +1,3 @@
-import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { getBusinessId, isSessionEntry } from '../sync/entryOwnership';
@@ -6,6 +5,7 @@ import { isUnsentEntry } from '../sync/localRecords';
 import { useLocalRecords } from './records';
 import { useRuntime } from './runtime';
 import { useRefresh } from './useRefresh';
+import { useStore } from './useStore';
 
 export function useIsOnline() {
   return useStore(useRuntime().syncStore, (state) => state.isOnline);

@@ -13,12 +13,11 @@ export function useColleagueIntervals(kind) {
 }
 
 export function useOffDutyBarberIds(now) {
-  return listOffDutyBarberIds({
-    barbers: useBarbers(),
-    timeOff: [...useTimeOff(), ...useColleagueIntervals('time_off')],
-    branch: useActiveBranch(),
-    now,
-  });
+  const barbers = useBarbers();
+  const branch = useActiveBranch();
+  const timeOff = useTimeOff();
+  const colleagueTimeOff = useColleagueIntervals('time_off');
+  return listOffDutyBarberIds({ barbers, timeOff: [...timeOff, ...colleagueTimeOff], branch, now });
 }
 
 export function useCreateTimeOff() {

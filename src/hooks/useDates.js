@@ -25,17 +25,18 @@ export function useDates() {
   const timeZone = useActiveBranch()?.timeZone ?? DEFAULT_TIME_ZONE;
   const today = useSyncExternalStore(subscribeToClock, () => clock.getToday(timeZone));
 
-  const yesterday = addDaysToDate(today, -1);
-  const dayNames = { [today]: t('today'), [yesterday]: t('yesterday') };
+  function formatDay(isoDate) {
+    if (isoDate === today) return t('today');
+    if (isoDate === addDaysToDate(today, -1)) return t('yesterday');
+    return formatDate(isoDate, language, isSameYear(isoDate, today) ? 'weekday' : 'medium');
+  }
 
   return {
     today,
     timeZone,
     getBusinessDate: (instant, zone = timeZone) => getBusinessDate(instant, zone),
     formatDate: (isoDate, style) => formatDate(isoDate, language, style),
-    formatDay: (isoDate) =>
-      dayNames[isoDate] ??
-      formatDate(isoDate, language, isSameYear(isoDate, today) ? 'weekday' : 'medium'),
+    formatDay,
     formatDateRange: (from, to) => formatDateRange(from, to, language, today),
     formatTime: (instant, zone = timeZone) => formatTime(instant, zone),
     formatTimeRange: (start, end, zone = timeZone) => formatTimeRange(start, end, zone, language),

@@ -1,10 +1,9 @@
-import { useStore } from 'zustand';
-
 import { pickLinkedChanges } from '../domain/changes';
 import { useLocalRecords } from './records';
 import { useRuntime } from './runtime';
 import { useDeleteRecord } from './useDeleteRecord';
 import { useSaveRecord } from './useSaveRecord';
+import { useStore } from './useStore';
 
 /** @typedef {import('../api/schema').components['schemas']['VoucherRead']} Voucher */
 /** @typedef {import('../api/schema').components['schemas']['VoucherCreate']} VoucherValues */

@@ -1,10 +1,9 @@
-import { useStore } from 'zustand';
-
 import { listWageOffers } from '../domain/shifts/wages';
 import { useRecordBranch } from './branches';
 import { useLocalRecords } from './records';
 import { useRuntime } from './runtime';
 import { useDates } from './useDates';
+import { useStore } from './useStore';
 
 export function useHasDailyPaidStaff(branchId) {
   return useLocalRecords('wageBalances').some((balance) => balance.branchId === branchId);

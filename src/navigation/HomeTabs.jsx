@@ -8,6 +8,7 @@ import { useQueueCallNotice } from '../screens/authenticated/queue/Queue/useQueu
 import { useTicketAssignmentNotice } from '../screens/authenticated/queue/Queue/useTicketAssignmentNotice';
 import { TAB_SCREENS } from './routes';
 import { TabBar } from './TabBar/TabBar';
+import { TabLayout } from './TabLayout';
 import { useInitialTabName } from './useInitialTabName';
 
 const Tabs = createBottomTabNavigator();
@@ -42,6 +43,7 @@ export function HomeTabs() {
       initialRouteName={initialTabName}
       backBehavior="initialRoute"
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
+      screenLayout={({ route, children }) => <TabLayout routeKey={route.key}>{children}</TabLayout>}
       screenOptions={{ headerShown: false }}
     >
       {listTabNames(staff).map((name) => (

@@ -14,6 +14,7 @@ import { SignInScreen } from '../screens/unauthenticated/SignIn';
 import { useTheme } from '../theme';
 import { HomeTabs } from './HomeTabs';
 import { STACK_SCREENS } from './routes';
+import { ScreenBoundary } from './ScreenBoundary';
 
 const Stack = createNativeStackNavigator();
 
@@ -58,7 +59,10 @@ export function RootNavigator() {
   const orientation = isTablet ? 'default' : 'portrait_up';
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, orientation }}>
+    <Stack.Navigator
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      screenOptions={{ headerShown: false, orientation }}
+    >
       {Object.entries(screens).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}

@@ -2,14 +2,14 @@ import { useState } from 'react';
 
 import { useServices } from '../hooks/services';
 import { useCurrentStaff, usePermission } from '../hooks/session';
-import { useOpenShift, useShiftSales } from '../hooks/shifts';
+import { useHasShiftSale, useOpenShift } from '../hooks/shifts';
 import { useBarbers } from '../hooks/staff';
 
 /** A shared shift is open to every Admin, including one who is away from the shop. */
 function useIsSelling() {
   const staffId = useCurrentStaff().id;
   const openShift = useOpenShift();
-  const hasOwnSale = useShiftSales(openShift?.id).some((sale) => sale.cashierId === staffId);
+  const hasOwnSale = useHasShiftSale(openShift?.id, staffId);
   return openShift !== null && (!openShift.isShared || hasOwnSale);
 }
 

@@ -53,7 +53,7 @@ function createState(adapters) {
 }
 
 /** Restores the stored state once the outbox is loaded. It needs no connection. */
-async function loadState(state) {
+async function loadState(state, captureError) {
   const { cartStore, clock, localRecordsStore, recordsStore, restoresStore, sessionStore } = state;
   await Promise.all([
     clock.load(),
@@ -63,6 +63,7 @@ async function loadState(state) {
   ]);
   const session = await sessionStore.getState().readSession();
   await Promise.all([cartStore.getState().load(session), recordsStore.getState().load(session)]);
+  recordsStore.getState().loadCustomers(session).catch(captureError);
 
   const records = localRecordsStore.getState();
   const { cart, clearCart, removeBills } = cartStore.getState();
@@ -120,7 +121,7 @@ export function createRuntime(adapters) {
       sessionStore.setState({ status: 'outboxUnreadable' });
       return;
     }
-    await loadState(state).catch(captureError);
+    await loadState(state, captureError).catch(captureError);
     if (sessionStore.getState().status !== 'signedIn') {
       // If AsyncStorage lost the session, Sign in must say that the entries are still there.
       const isExpired = outboxStore.getState().entries.some(({ status }) => status === 'pending');
@@ -130,6 +131,7 @@ export function createRuntime(adapters) {
     }
   }
 
+  /** The session opens, and the app shows, before the customers have loaded and this resolves. */
   async function start() {
     isStarted = true;
     loading ??= loadDevice();
@@ -137,6 +139,7 @@ export function createRuntime(adapters) {
     if (!isStarted) return;
     syncEngine.start();
     pinFailuresStore.getState().startCountdown();
+    await state.recordsStore.getState().customersLoad;
   }
 
   function stop() {

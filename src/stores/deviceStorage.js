@@ -1,6 +1,9 @@
 import { StorageError } from '../api/errors';
 import { FORMAT_VERSION, migrateStoredValue } from './migrations';
 
+/** Parsing blocks the thread, so taps are handled between batches of this many values. */
+const READ_BATCH_SIZE = 10;
+
 /** Release 1.0 wrapped the cart and the preferences as `{version, state}`. */
 function parseEnvelope(text) {
   const envelope = JSON.parse(text);
@@ -40,9 +43,12 @@ export function createDeviceStorage({ keyValueStorage, crashReporter }) {
   /** Returns `[key, value]` for each key that starts with `prefix`. */
   async function readValues(prefix) {
     const keys = await listKeys(prefix);
-    if (keys.length === 0) return [];
-    const pairs = await keyValueStorage.multiGet(keys);
-    return pairs.map(([key, text]) => [key, parseValue(key, text)]);
+    const values = [];
+    for (let index = 0; index < keys.length; index += READ_BATCH_SIZE) {
+      const pairs = await keyValueStorage.multiGet(keys.slice(index, index + READ_BATCH_SIZE));
+      values.push(...pairs.map(([key, text]) => [key, parseValue(key, text)]));
+    }
+    return values;
   }
 
   async function writeValue(key, value) {

@@ -103,7 +103,8 @@ export function createRecordsStore(storage) {
 
     async function loadSnapshot(account) {
       const storedHeader = await storage.readValue(HEADER_KEY);
-      const results = await Promise.all(Object.values(collections).map(({ load }) => load()));
+      const { customers, ...otherCollections } = collections;
+      const results = await Promise.all(Object.values(otherCollections).map(({ load }) => load()));
       if (account && storedHeader?.staffId === getOwnerId(account) && results.every(Boolean)) {
         header = storedHeader;
         publishSnapshot();
@@ -112,15 +113,36 @@ export function createRecordsStore(storage) {
       }
     }
 
+    async function readCustomers(account) {
+      let isReadable = false;
+      try {
+        isReadable = await collections.customers.load();
+      } finally {
+        // The cursor covers the unread customers, so only a new snapshot brings them back.
+        if (isReadable) publishSnapshot();
+        else await resetSnapshot(account);
+      }
+    }
+
+    function loadCustomers(account) {
+      const task = enqueueTask(() => readCustomers(account));
+      set({ customersLoad: Promise.allSettled([task]).then(() => set({ customersLoad: null })) });
+      return task;
+    }
+
     return {
       ...getRecords(),
       business: null,
       /** Whether a pull has finished since sign-in. */
       hasRecords: false,
+      /** While `customers` is being read from storage, a promise that resolves once it is complete. */
+      customersLoad: null,
 
       getCursor: () => header.cursor,
       /** `account` is `{staff or counter, business, branches}`, or null when nobody is signed in. */
       load: (account) => enqueueTask(() => loadSnapshot(account)),
+      /** Must follow `load`, which omits the customers so that POS need not wait for them. */
+      loadCustomers,
       reset: (account) => enqueueTask(() => resetSnapshot(account)),
       applyPage: (page) => enqueueTask(() => applyPage(page)),
       saveRecords: (collection, records) => enqueueTask(() => saveRecords(collection, records)),

@@ -57,6 +57,8 @@ export async function pullChanges(context) {
   const { apiClient, clock, recordsStore, responsesStore, isCurrent } = context;
   // Only a pull that begins after a response is certain to include its change.
   const { responses, removeResponses } = responsesStore.getState();
+  // Unreadable customers reset the cursor.
+  await recordsStore.getState().customersLoad;
   let page;
   do {
     if (!isCurrent()) return;

@@ -58,10 +58,12 @@ function splitQuery(query) {
     .split(' ');
 }
 
-/** Returns `word`, and its stored form if it is a phone number in any spelling. */
-function listSpellings(word) {
+/** Keeps the entries that contain `word`, or its stored form if it is a phone number. */
+function filterByWord(entries, word) {
   const phone = normalizePhone(word);
-  return phone ? [word, phone] : [word];
+  return entries.filter(
+    ({ searchText }) => searchText.includes(word) || (phone && searchText.includes(phone)),
+  );
 }
 
 /** Puts the customers who have spent the most first, and then those with the most visits. */
@@ -83,14 +85,14 @@ export function searchCustomers(
 ) {
   const words = splitQuery(query);
   const prefix = words.join(' ');
-  const spellingsByWord = words.map(listSpellings);
   const prefixMatches = [];
   const otherMatches = [];
   const archivedMatches = [];
-  for (const { customer, searchText, isArchived, lastSeenTime } of index) {
+  for (const { customer, searchText, isArchived, lastSeenTime } of words.reduce(
+    filterByWord,
+    index,
+  )) {
     if ((archived !== null && isArchived !== archived) || lastSeenTime > lastSeenBy) continue;
-    const isInText = (spelling) => searchText.includes(spelling);
-    if (!spellingsByWord.every((spellings) => spellings.some(isInText))) continue;
     if (isArchived) archivedMatches.push(customer);
     else (searchText.startsWith(prefix) ? prefixMatches : otherMatches).push(customer);
   }

@@ -29,6 +29,39 @@ function calculateLabelFontSize(labels, { width, fontScale }) {
   return Math.min(LABEL_FONT_SIZE * Math.min(fontScale, MAX_LABEL_SCALE), maxFontSize);
 }
 
+function Tab({ name, label, fontSize, badgeCount, isActive, navigation }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const color = isActive ? 'primary' : 'textSecondary';
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isActive}
+      accessibilityLabel={badgeCount ? t('tabWithBadge', { label, badgeCount }) : label}
+      onPress={() => navigation.navigate(name)}
+      style={[styles.tab, isActive && styles.activeTab]}
+    >
+      <View>
+        <Icon
+          name={isActive ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+          size={22}
+          color={color}
+        />
+        <Badge count={badgeCount} style={styles.badge} />
+      </View>
+      <Text
+        variant="caption"
+        color={color}
+        allowFontScaling={false}
+        style={[styles.label, { fontSize }]}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 export function TabBar({ state, descriptors, navigation, insets }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -36,48 +69,23 @@ export function TabBar({ state, descriptors, navigation, insets }) {
   const labels = state.routes.map((route) => t(`tabs.${route.name}`));
   const fontSize = calculateLabelFontSize(labels, useWindowDimensions());
 
-  function renderTab(route, index) {
-    const isActive = index === state.index;
-    const color = isActive ? 'primary' : 'textSecondary';
-    const badgeCount = descriptors[route.key].options.tabBarBadge;
-    const label = labels[index];
-
-    return (
-      <Touchable
-        key={route.key}
-        role="tab"
-        aria-selected={isActive}
-        accessibilityLabel={badgeCount ? t('tabWithBadge', { label, badgeCount }) : label}
-        onPress={() => navigation.navigate(route.name)}
-        style={[styles.tab, isActive && styles.activeTab]}
-      >
-        <View>
-          <Icon
-            name={isActive ? TAB_ICONS[route.name] : `${TAB_ICONS[route.name]}-outline`}
-            size={22}
-            color={color}
-          />
-          <Badge count={badgeCount} style={styles.badge} />
-        </View>
-        <Text
-          variant="caption"
-          color={color}
-          allowFontScaling={false}
-          style={[styles.label, { fontSize }]}
-        >
-          {label}
-        </Text>
-      </Touchable>
-    );
-  }
-
   return (
     <View
       onLayout={(event) => reportHeight(event.nativeEvent.layout.height)}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map(renderTab)}
+        {state.routes.map(({ key, name }, index) => (
+          <Tab
+            key={key}
+            name={name}
+            label={labels[index]}
+            fontSize={fontSize}
+            badgeCount={descriptors[key].options.tabBarBadge}
+            isActive={index === state.index}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );

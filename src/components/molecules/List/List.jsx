@@ -6,6 +6,9 @@ import { Divider } from '../../atoms/Divider/Divider';
 import { BaseList } from './BaseList';
 import { useStyles } from './styles';
 
+// React skips an element that it has already rendered.
+const DIVIDER = <Divider />;
+
 const getId = (item) => item.id;
 
 /**
@@ -41,7 +44,7 @@ export function List({
     const isLast = !isRow(cell.index + 1);
     return (
       <View style={[styles.groupedRow, isFirst && styles.firstRow, isLast && styles.lastRow]}>
-        {!isFirst && <Divider />}
+        {!isFirst && DIVIDER}
         {renderItem(cell)}
       </View>
     );

@@ -1,4 +1,4 @@
-import { createContext, useContext, useId, useLayoutEffect, useState } from 'react';
+import { createContext, Suspense, useContext, useId, useLayoutEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { useStyles } from './styles';
@@ -25,7 +25,7 @@ export function OverlayHost({ children }) {
           aria-hidden={index < overlays.size - 1}
           style={styles.layer}
         >
-          {overlay}
+          <Suspense>{overlay}</Suspense>
         </View>
       ))}
     </SetOverlaysContext>

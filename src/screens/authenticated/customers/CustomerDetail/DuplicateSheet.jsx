@@ -22,11 +22,11 @@ export function DuplicateSheet({ customer, onSelect, onClose }) {
   const query = searchText.trim();
   const customers = useCustomers();
   const matches = useCustomerSearch({ query });
+  const listRef = useScrollReset(query);
   const likelyDuplicates = listLikelyDuplicates(customers, customer);
   const candidates = (query ? matches : likelyDuplicates).filter(
     (candidate) => candidate.id !== customer.id && isOnServer(candidate),
   );
-  const listRef = useScrollReset(query);
 
   return (
     <Sheet

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -26,7 +25,6 @@ import { NoCustomers } from './NoCustomers';
 
 export function CustomersScreen({ navigation }) {
   const { t } = useTranslation('customers');
-  const isFocused = useIsFocused();
   const hasCustomers = useCustomers().length > 0;
   const refresh = usePullToRefresh();
   const [query, setQuery] = useState('');
@@ -36,7 +34,7 @@ export function CustomersScreen({ navigation }) {
   // A merge moves the selection to the surviving customer, and a deletion clears it.
   const selectedCustomer = useResolvedCustomer(selection?.customerId);
   const filter = FILTERS[filterName];
-  const customers = useCustomerSearch({ query, ...filter, isPaused: !isFocused });
+  const customers = useCustomerSearch({ query, ...filter });
   const listRef = useScrollReset(`${filterName} ${query}`);
   const count = customers.length;
 

@@ -12,6 +12,22 @@ import { TicketOverlay } from './TicketOverlay';
 import { useQueueLayout } from './useQueueLayout';
 import { useTicketActions } from './useTicketActions';
 
+/** A component of its own, so that the card of an unchanged ticket keeps its props. */
+function CashierTicket({ Ticket, ticket, wait, now, isInReview, listActions, openOverlay }) {
+  const { t } = useTranslation('queue');
+
+  return (
+    <Ticket
+      ticket={ticket}
+      wait={wait}
+      now={now}
+      action={listActions(ticket).find((action) => action.isNextStep)}
+      pill={isInReview && { label: t('inReview'), tone: 'warning' }}
+      onPress={() => openOverlay('details', ticket)}
+    />
+  );
+}
+
 export function CashierQueue({ tickets, bookings, estimates, now, viewSwitch }) {
   const { t } = useTranslation('queue');
   const { Tickets, Ticket, screenProps } = useQueueLayout();
@@ -19,9 +35,9 @@ export function CashierQueue({ tickets, bookings, estimates, now, viewSwitch }) 
   const [overlay, setOverlay] = useState(null);
   const openOverlay = (name, ticket) => setOverlay({ name, ticketId: ticket.id });
   const { listActions, isInReview, saveChanges, billChoiceSheet } = useTicketActions(openOverlay);
-  const overlayTicket = tickets.find((ticket) => ticket.id === overlay?.ticketId);
   const { hasTwoColumns, isTablet } = useTheme();
   const bookAction = useBookAction();
+  const overlayTicket = tickets.find((ticket) => ticket.id === overlay?.ticketId);
   const addAction = {
     label: t('common:add'),
     icon: 'add',
@@ -51,13 +67,14 @@ export function CashierQueue({ tickets, bookings, estimates, now, viewSwitch }) 
           />
         }
         renderTicket={(ticket) => (
-          <Ticket
+          <CashierTicket
+            Ticket={Ticket}
             ticket={ticket}
             wait={estimates.getWait(ticket)}
             now={now}
-            action={listActions(ticket).find((action) => action.isNextStep)}
-            pill={isInReview(ticket) && { label: t('inReview'), tone: 'warning' }}
-            onPress={() => openOverlay('details', ticket)}
+            isInReview={isInReview(ticket)}
+            listActions={listActions}
+            openOverlay={openOverlay}
           />
         )}
       />

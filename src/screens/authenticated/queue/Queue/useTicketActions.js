@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useToast } from '../../../../components';
 import { useSendTicketToPos } from '../../../../containers/cart/useSendTicketToPos';
@@ -18,7 +19,7 @@ export function useTicketActions(openOverlay) {
   const { publicSlug } = useActiveBranch();
   const canSell = usePermission('sell');
   const barbers = useBarbers();
-  const cartTickets = useCart((cart) => cart.tickets);
+  const cartTicketIds = useCart(useShallow((cart) => cart.tickets.map(({ id }) => id)));
   const ticketIdsInReview = useTicketIdsInReview();
   const { sendTicket, billChoiceSheet } = useSendTicketToPos();
   const changeTicket = useChangeTicket();
@@ -52,8 +53,7 @@ export function useTicketActions(openOverlay) {
 
   function listActionNames(ticket) {
     if (isInReview(ticket)) return [];
-    const isInCart =
-      ticket.status === 'in_service' && cartTickets.some(({ id }) => id === ticket.id);
+    const isInCart = ticket.status === 'in_service' && cartTicketIds.includes(ticket.id);
     return isInCart ? ['openCart'] : (STATUS_ACTIONS[ticket.status] ?? []);
   }
 

@@ -12,10 +12,11 @@ import { useNow } from '../../../../hooks/useNow';
 
 function useAllBranchBookings() {
   const branch = useActiveBranch();
+  const bookings = useBranchBookings();
   const colleagueBookings = useColleagueIntervals('booking')
     .filter(({ branchId }) => branchId === branch.id)
     .map((interval) => ({ ...interval, barberId: interval.staffId, status: 'booked' }));
-  return [...useBranchBookings(), ...colleagueBookings];
+  return [...bookings, ...colleagueBookings];
 }
 
 /** Returns the waits of `tickets` as text, or null where there is no estimate. */

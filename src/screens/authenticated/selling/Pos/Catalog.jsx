@@ -83,15 +83,19 @@ function ServiceGrid({ items, empty }) {
   );
 }
 
-/** The barber strip, the filters and the grid of what the branch sells. */
-export function Catalog() {
-  const { t } = useTranslation('pos');
-  const styles = useStyles();
+function useCatalogItems() {
   const services = useServices();
   const stockLevels = useStockLevels();
   const branchId = useActiveBranch().id;
   const items = listCatalogItems({ services, stockLevels, branchId });
-  const categories = listCategories(items);
+  return { items, categories: listCategories(items) };
+}
+
+/** The barber strip, the filters and the grid of what the branch sells. */
+export function Catalog() {
+  const { t } = useTranslation('pos');
+  const styles = useStyles();
+  const { items, categories } = useCatalogItems();
   const { query, category, setQuery, setCategory, clearFilter } = useCatalogFilter(categories);
   const hasCategories = categories.length > 1;
   const categoryOptions = [

@@ -92,7 +92,7 @@ describe('receipt', () => {
 
     await pressButton('New sale');
 
-    expect(getCurrentRoute()).toMatchObject({ name: 'Home', params: { screen: 'Pos' } });
+    expect(getCurrentRoute()).toMatchObject({ name: 'Home' });
   });
 
   test('Android Back opens POS', async () => {
@@ -102,7 +102,7 @@ describe('receipt', () => {
 
     await act(async () => handleBackPress());
 
-    expect(getCurrentRoute()).toMatchObject({ name: 'Home', params: { screen: 'Pos' } });
+    expect(getCurrentRoute()).toMatchObject({ name: 'Home' });
   });
 });
 

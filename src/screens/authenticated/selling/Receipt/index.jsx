@@ -10,7 +10,8 @@ import { SaleReceipt } from './SaleReceipt';
 export function ReceiptScreen({ navigation, route }) {
   const { t } = useTranslation('receipt');
   const sale = useLocalSale(route.params.clientId);
-  const startNewSale = () => navigation.popTo('Home', { screen: 'Pos' });
+  // Only POS leads to Payment, so it is the selected tab.
+  const startNewSale = () => navigation.popToTop();
 
   // Android Back starts a new sale, so it can never reopen the checkout of this one.
   useFocusEffect(() => {

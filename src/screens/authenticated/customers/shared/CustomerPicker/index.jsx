@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -6,6 +6,7 @@ import {
   EmptyState,
   List,
   ListRow,
+  ListSkeleton,
   NoResults,
   SearchField,
   Sheet,
@@ -27,6 +28,16 @@ function NoCustomers({ query, onClear }) {
       title={t('empty.all.title')}
       message={t('empty.all.message')}
     />
+  );
+}
+
+function WaitingSheet({ onClose }) {
+  const { t } = useTranslation('customers');
+
+  return (
+    <Sheet title={t('picker.title')} onClose={onClose}>
+      <ListSkeleton />
+    </Sheet>
   );
 }
 
@@ -106,6 +117,8 @@ export function CustomerPicker({ visible = true, noCustomerRow, onSelect, onClos
   }
 
   return visible ? (
-    <PickerSheet noCustomerRow={noCustomerRow} onSelect={handleSelect} onClose={onClose} />
+    <Suspense fallback={<WaitingSheet onClose={onClose} />}>
+      <PickerSheet noCustomerRow={noCustomerRow} onSelect={handleSelect} onClose={onClose} />
+    </Suspense>
   ) : null;
 }
