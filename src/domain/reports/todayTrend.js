@@ -39,7 +39,7 @@ export function buildTodayTrend(hours, time) {
   return {
     points: [
       ...wholeHours
-        .filter((hour) => hour < currentHour)
+        .filter((hour) => hour < currentHour || todayHours.includes(hour))
         .map((hour) => buildPoint('salesTotal', hour)),
       { x: getFraction(currentHour), value: sumBy(hours, (row) => row.salesTotal) },
     ],

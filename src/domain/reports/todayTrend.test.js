@@ -24,3 +24,9 @@ test("widens the axis to last week's latest sale", () => {
 test('stays at the start of the axis before the shop opens', () => {
   expect(buildTodayTrend(buildHours({}), '06:00').points).toEqual([{ x: 0, value: 0 }]);
 });
+
+test('rises from zero to a sale in the first minute of the axis', () => {
+  const { points } = buildTodayTrend(buildHours({ today: { 9: 50_000 } }), '09:00');
+
+  expect(points.map(({ value }) => value)).toEqual([0, 50_000]);
+});
