@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { addService, openShift, recordSale, registerBusiness } from '../../support/shop';
-import { openRoute, signInToNewShop, tapButton, tapFirstRow, tapLabel } from '../steps';
+import { openRoute, signInToNewShop, tapFirstRow, tapLabel } from '../steps';
 
 async function arrangeShop() {
   const business = await registerBusiness();
@@ -40,7 +40,7 @@ export const DOUBLED_WAGES_SCENARIO = [
     state: 'overpayment',
     steps: [openRoute('Activity'), tapFirstRow(/Rp20\.000/)],
   },
-  { route: 'Expenses', state: 'refund', steps: [tapButton('close'), openRoute('Expenses')] },
+  { route: 'Expenses', state: 'refund' },
   {
     route: 'Reports',
     state: 'wage-warning',
