@@ -50,10 +50,10 @@ def sum_daily_pay(
 
 
 def calculate_deferred_advances(context: RequestContext, draft: Payslip, owed_amount: int) -> int:
-    instalment = get_pay_settings(context, staff_id=draft.staff_id).advance_instalment
-    if instalment is None or draft.deducts_all_advances:
+    if owed_amount <= 0 or draft.deducts_all_advances:
         return 0
-    return max(owed_amount - instalment, 0)
+    instalment = get_pay_settings(context, staff_id=draft.staff_id).advance_instalment
+    return 0 if instalment is None else max(owed_amount - instalment, 0)
 
 
 def calculate_draft(context: RequestContext, draft: Payslip) -> DraftCalculation:

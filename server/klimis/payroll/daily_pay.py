@@ -24,10 +24,12 @@ def select_dates(
 
 
 def filter_attended_dates(context: RequestContext, staff_id: UUID, dates: set[date]) -> set[date]:
+    if not dates:
+        return set()
     query = select(Attendance.business_date).where(
         Attendance.staff_id == staff_id, Attendance.business_date.in_(dates)
     )
-    return set(context.session.scalars(query)) if dates else set()
+    return set(context.session.scalars(query))
 
 
 def find_allowance_dates(context: RequestContext, payslip: Payslip, terms: PayTerms) -> set[date]:
@@ -51,9 +53,11 @@ def list_payable_dates(context: RequestContext, payslip: Payslip, terms: PayTerm
     """A rate of 0 pays no dates, which leaves them payable once the rate is set."""
 
     def list_unpaid_dates(kind: DailyPayKind, dates: set[date]) -> list[date]:
+        if not dates:
+            return []
         paid_query = select(PaidDay.business_date).where(PaidDay.business_date.in_(dates))
         paid_query = paid_query.filter_by(staff_id=payslip.staff_id, kind=kind)
-        return sorted(dates.difference(context.session.scalars(paid_query))) if dates else []
+        return sorted(dates.difference(context.session.scalars(paid_query)))
 
     earning_dates = {
         DailyPayKind.BASE_PAY: {

@@ -43,7 +43,11 @@ def describe_draft(context: RequestContext, draft: Payslip) -> dict[str, object]
         "voided_sales": list_voided_sales(context, staff_id=draft.staff_id, payslip_id=None),
         "later_advances": sum_later_advances(context, draft),
         "earlier_amounts": sum_earlier_amounts(
-            context, draft, rows_by_field=calculation.rows_by_field, top_ups=calculation.top_ups
+            context,
+            draft,
+            rows_by_field=calculation.rows_by_field,
+            counted=calculation.breakdown,
+            top_ups=calculation.top_ups,
         ),
     }
 

@@ -4,7 +4,7 @@ from sqlalchemy import exists, select
 
 from klimis.database.context import RequestContext
 from klimis.payroll.models import EarlierPay, Payslip, PayslipStatus
-from klimis.payroll.payslip_schemas import EarlierAmountsRead
+from klimis.payroll.payslip_schemas import EarlierAmountsRead, UnsettledAmounts
 from klimis.payroll.settlement import RowsByField, sum_unsettled_amounts
 from klimis.payroll.top_ups import TopUp
 
@@ -36,13 +36,25 @@ def exclude_paid_rows(
 
 
 def sum_earlier_amounts(
-    context: RequestContext, draft: Payslip, *, rows_by_field: RowsByField, top_ups: list[TopUp]
+    context: RequestContext,
+    draft: Payslip,
+    *,
+    rows_by_field: RowsByField,
+    counted: UnsettledAmounts,
+    top_ups: list[TopUp],
 ) -> EarlierAmountsRead | None:
-    """Return what a first payslip asks about, or None if there is nothing to ask."""
+    """Return what a first payslip asks about, or None if there is nothing to ask.
+
+    `counted` is the sum of the rows that count towards the net pay of `draft`.
+    """
     if not is_first_payslip(context, draft):
         return None
     period_rows = exclude_paid_rows(rows_by_field, draft, EarlierPay.ALL_SETTLED)
-    total = sum_unsettled_amounts(context, staff_id=draft.staff_id, rows_by_field=rows_by_field)
+    total = (
+        sum_unsettled_amounts(context, staff_id=draft.staff_id, rows_by_field=rows_by_field)
+        if draft.earlier_pay in OWED_FIELD_NAMES
+        else counted
+    )
     in_period = sum_unsettled_amounts(context, staff_id=draft.staff_id, rows_by_field=period_rows)
     top_up = sum(row.due_amount for row in top_ups if row.business_date < draft.period_from)
     earnings = total.earned_balance - in_period.earned_balance + top_up
