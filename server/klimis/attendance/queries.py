@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, func, select, text
 from sqlalchemy.orm import selectinload
 
 from klimis.attendance.lookup import find_open_record
@@ -12,6 +12,8 @@ from klimis.branches.lookup import get_active_branch
 from klimis.clock import get_current_time
 from klimis.database.context import RequestContext
 from klimis.pagination import Page, PageRequest, fetch_page
+
+OPEN_RECORDS_QUERY = text("SELECT * FROM list_open_attendance(:min_clock_in)")
 
 
 def select_records(context: RequestContext) -> Select[Attendance]:
@@ -74,6 +76,6 @@ def list_clocked_in_barbers(context: RequestContext, *, branch_id: UUID) -> list
 
 def list_open_attendance(context: RequestContext) -> list[OpenAttendanceRead]:
     """Return the open records of the caller, a counter's operators, and their branches' barbers."""
-    function = func.list_open_attendance(get_current_time() - MAX_OPEN_DURATION)
-    query = select(function.table_valued(*OpenAttendanceRead.model_fields))
-    return [OpenAttendanceRead.model_validate(row) for row in context.session.execute(query)]
+    min_clock_in = get_current_time() - MAX_OPEN_DURATION
+    rows = context.session.execute(OPEN_RECORDS_QUERY, {"min_clock_in": min_clock_in})
+    return [OpenAttendanceRead.model_validate(row) for row in rows]
