@@ -3,18 +3,26 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import func, or_, select, text
+from sqlalchemy import and_, func, or_, select, text
 
 from klimis.cash_movements.models import IS_MOVEMENT_COUNTED, CashMovement
 from klimis.database.context import RequestContext
 from klimis.transactions.models import Transaction
-from klimis.transactions.payments import Payment
+from klimis.transactions.payments import Payment, PaymentMethod, PaymentPurpose
 
 # The cashier can pay before or after the Admin voids.
 MAX_VOID_DISTANCE = timedelta(days=7)
 
 VOID_DISTANCE = func.greatest(
     Transaction.voided_at - CashMovement.created_at, CashMovement.created_at - Transaction.voided_at
+)
+# A void of release 1.0 has no `hand_back_cash_amount`, so its payment rows decide.
+RETURNED_NO_CASH = and_(
+    Transaction.hand_back_cash_amount == 0,
+    or_(
+        Transaction.method != PaymentMethod.CASH,
+        Transaction.payments.any(Payment.purpose == PaymentPurpose.VOIDED_SALE),
+    ),
 )
 CANDIDATE_QUERY = (
     select(CashMovement.id, Transaction.id)
@@ -23,14 +31,13 @@ CANDIDATE_QUERY = (
         # Bound values would keep a prepared statement from using the partial indexes.
         CashMovement.category == text("'refund'"),
         IS_MOVEMENT_COUNTED,
-        Transaction.id.in_(
-            select(Payment.transaction_id).where(Payment.purpose == text("'voided_sale'"))
-        ),
-        # No drawer has handed this sale's money back.
+        Transaction.status == text("'void'"),
         Transaction.was_money_received,
-        Transaction.hand_back_cashier_name.is_(None),
+        RETURNED_NO_CASH,
         Transaction.created_at <= CashMovement.created_at,
-        VOID_DISTANCE <= MAX_VOID_DISTANCE,
+        Transaction.voided_at.between(
+            CashMovement.created_at - MAX_VOID_DISTANCE, CashMovement.created_at + MAX_VOID_DISTANCE
+        ),
         or_(
             CashMovement.amount == Transaction.total,
             CashMovement.amount == Transaction.total + Transaction.tip_amount,

@@ -125,6 +125,13 @@ class Transaction(VoidableMixin, SyncedMixin, TenantModel):
             postgresql_where=text("status = 'void'"),
         ),
         Index(
+            "ix_transactions_voided_at",
+            "business_id",
+            "branch_id",
+            "voided_at",
+            postgresql_where=text("status = 'void'"),
+        ),
+        Index(
             "ix_transactions_tickets",
             "queue_ticket_ids",
             postgresql_using="gin",

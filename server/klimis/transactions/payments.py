@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, and_, text
+from sqlalchemy import CheckConstraint, Index, and_
 from sqlalchemy.orm import Mapped, mapped_column
 
 from klimis.database.base import (
@@ -41,12 +41,6 @@ class Payment(SyncedMixin, TenantModel):
         build_foreign_key("shift_id", "shifts"),
         Index(None, "business_id", "transaction_id"),
         Index(None, "business_id", "shift_id"),
-        Index(
-            "ix_payments_voided_sale",
-            "business_id",
-            "transaction_id",
-            postgresql_where=text("purpose = 'voided_sale'"),
-        ),
         CheckConstraint("amount <> 0", name="amount_is_not_zero"),
     )
 

@@ -69,6 +69,24 @@ def test_refund_of_a_sale_voided_in_an_uncounted_shift_is_not_counted_again(
     assert get_profit(shop)["expenseTotal"] == 0
 
 
+def test_cash_refund_of_a_voided_qris_sale_is_not_counted_again(
+    shop, admin, create_sale, record_cash_out
+):
+    void_sale(admin, create_sale(method="qris"))
+    record_cash_out(category="refund", amount=50_000)
+
+    assert get_profit(shop)["expenseTotal"] == 0
+
+
+def test_cash_sale_voided_in_its_open_shift_explains_no_refund(
+    shop, admin, create_sale, record_cash_out
+):
+    void_sale(admin, create_sale())
+    record_cash_out(category="refund", amount=50_000)
+
+    assert get_profit(shop)["expenseTotal"] == 50_000
+
+
 def test_voided_sale_explains_only_one_refund(shop, admin, closed_sale, record_refund):
     void_sale(admin, closed_sale)
     record_refund()
