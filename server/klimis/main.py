@@ -59,6 +59,7 @@ ROUTERS = (
     # FastAPI tries the routes in order, so the most frequent ones come first.
     sync_router,
     entries_router,
+    transactions_router,
     accounts_router,
     activity_router,
     administration_router,
@@ -84,7 +85,6 @@ ROUTERS = (
     shift_details_router,
     staff_router,
     stock_router,
-    transactions_router,
     vouchers_router,
 )
 

@@ -4,6 +4,7 @@ from fastapi import APIRouter
 
 from klimis.branches.history_filter import HistoryQuery
 from klimis.http.dependencies import Database
+from klimis.http.responses import ModelResponse
 from klimis.pagination import Page, PageQuery
 from klimis.roles import ADMIN_OR_CASHIER
 from klimis.transactions import queries, visits
@@ -14,15 +15,16 @@ from klimis.transactions.schemas import TransactionRead, VisitRead
 router = APIRouter(tags=["transactions"])
 
 
-@router.get("/transactions")
+@router.get("/transactions", response_model=Page[TransactionRead])
 def list_transactions(
     history_filter: HistoryQuery, sale_filter: SaleQuery, page: PageQuery, database: Database
-) -> Page[TransactionRead]:
+) -> ModelResponse:
     """List sales. `search` takes a receipt number or part of one, a reference or a name."""
     with database.begin_read(ADMIN_OR_CASHIER) as context:
-        return queries.list_transactions(
+        sales = queries.list_transactions(
             context, history_filter=history_filter, sale_filter=sale_filter, page=page
         )
+    return ModelResponse(sales)
 
 
 @router.get("/transactions/{transaction_id}")
