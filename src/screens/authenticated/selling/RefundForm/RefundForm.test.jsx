@@ -73,6 +73,12 @@ test('makes the Admin choose between two other shifts', async () => {
   expect(screen.getByText('Choose one.')).toBeOnTheScreen();
 });
 
+test('names a shared drawer, and not the cashier who opened it', async () => {
+  await renderRefundForm({ openShifts: [buildShift({ isShared: true })] });
+
+  expect(await screen.findByRole('radio', { name: /Shared drawer/ })).toBeOnTheScreen();
+});
+
 test('retries with the same id', async () => {
   const response = createErrorResponse(503, 'database_unavailable', 'Try again.');
   const listBodies = await renderRefundForm({ response });

@@ -98,7 +98,10 @@ function RefundForm({ sale, openShifts, navigation }) {
           name="shiftId"
           label={t('refund.shift')}
           hint={t('refund.shiftHint')}
-          options={openShifts.map((shift) => ({ value: shift.id, label: shift.cashierName }))}
+          options={openShifts.map((shift) => ({
+            value: shift.id,
+            label: shift.isShared ? t('shifts:shared.title') : shift.cashierName,
+          }))}
           rules={{
             validate: (id) => openShifts.some((shift) => shift.id === id) || t('chooseOne'),
           }}

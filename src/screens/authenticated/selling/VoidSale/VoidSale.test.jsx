@@ -102,6 +102,15 @@ describe('after the shift has closed', () => {
 
     expect(listBodies()).toMatchObject([{ shiftId: OTHER_SHIFT.id, method: 'cash' }]);
   });
+
+  test('names a shared drawer, and not the cashier who opened it', async () => {
+    await renderVoid({ openShifts: [{ ...OTHER_SHIFT, isShared: true }] });
+
+    await pressControl('radio', /the customer paid/);
+    await pressControl('radio', /Cash from the shared drawer/);
+
+    expect(screen.getByText(/^The shared drawer’s expected cash drops/)).toBeOnTheScreen();
+  });
 });
 
 test.each([

@@ -34,6 +34,11 @@ export function ReceivedField({ control }) {
   );
 }
 
+/** Returns the translation options that name the drawer of `shift`. A shared one has no owner. */
+function describeDrawer(shift) {
+  return shift?.isShared ? { context: 'shared' } : { name: shift?.cashierName };
+}
+
 export function HandBackField({ control, sale, options }) {
   const { t } = useTranslation('corrections');
 
@@ -46,7 +51,7 @@ export function HandBackField({ control, sale, options }) {
       options={options.map(({ id, kind, shift }) => ({
         ...HAND_BACK_TILES[kind],
         value: id,
-        title: t(`void.handBack.${kind}`, { name: shift?.cashierName }),
+        title: t(`void.handBack.${kind}`, describeDrawer(shift)),
       }))}
     />
   );
@@ -56,7 +61,7 @@ export function HandBackNotice({ handBack: { cashAmount, shift } }) {
   const { t } = useTranslation('corrections');
   const message = t(cashAmount > 0 ? 'void.effects.handBack' : 'void.effects.none', {
     amount: formatRupiah(cashAmount),
-    name: shift?.cashierName,
+    ...describeDrawer(shift),
   });
   return <Notice icon="wallet-outline" message={message} />;
 }

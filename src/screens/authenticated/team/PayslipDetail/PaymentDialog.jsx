@@ -14,7 +14,9 @@ function DrawerRow({ shift, ...rowProps }) {
 
   return (
     <RadioRow
-      title={t('payment.drawer', { name: shift.cashierName })}
+      title={
+        shift.isShared ? t('shifts:shared.title') : t('payment.drawer', { name: shift.cashierName })
+      }
       subtitle={branch.name}
       {...rowProps}
     />

@@ -29,6 +29,14 @@ async function payFromDrawer(paidFields) {
   return server;
 }
 
+test('names a shared drawer, and not the cashier who opened it', async () => {
+  await renderDraft({}, { openShifts: [{ ...OPEN_SHIFT, isShared: true }] });
+
+  await pressButton('Mark as paid');
+
+  expect(await screen.findByRole('radio', { name: /Shared drawer/ })).toBeOnTheScreen();
+});
+
 test('shows an instalment with what is left for later', async () => {
   await renderDraft({ breakdown: { advances: 2_000_000, deferredAdvances: 1_500_000 } });
 
