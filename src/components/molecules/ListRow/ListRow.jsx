@@ -1,20 +1,21 @@
 import { View } from 'react-native';
 
-import { useTheme } from '../../../theme';
 import { Icon } from '../../atoms/Icon/Icon';
 import { IconTile } from '../../atoms/IconTile/IconTile';
 import { Row } from '../../atoms/Row/Row';
-import { Text } from '../../atoms/Text/Text';
 import { Touchable } from '../../atoms/Touchable/Touchable';
+import { ListRowBody } from './ListRowBody';
 import { useStyles } from './styles';
 
 /**
  * `leading` is drawn in place of the icon tile, and `trailing` beneath `value`. `action` is a control
- * beside the row, outside its press area, so that a screen reader reaches both.
+ * beside the row, outside its press area, so that a screen reader reaches both. With
+ * `hasLongSubtitle`, the subtitle continues beneath `value`.
  */
 export function ListRow({
   title,
   subtitle,
+  hasLongSubtitle,
   icon,
   name,
   number,
@@ -30,9 +31,7 @@ export function ListRow({
   hideChevron,
   ...touchableProps
 }) {
-  const { hasLargeText } = useTheme();
   const styles = useStyles();
-  const isStacked = hasLargeText && value != null;
   const hasTile = Boolean(icon || name) || number != null;
   const hasEnd = value != null || Boolean(trailing);
 
@@ -48,24 +47,15 @@ export function ListRow({
           size={number == null ? 40 : 46}
         />
       )}
-      <View style={isStacked ? styles.stackedBody : styles.body}>
-        <View style={!isStacked && styles.texts}>
-          <Text variant="label" color={destructive ? 'danger' : 'title'} numberOfLines={3}>
-            {title}
-          </Text>
-          {Boolean(subtitle) && <Text variant="meta">{subtitle}</Text>}
-        </View>
-        {hasEnd && (
-          <View style={isStacked ? styles.stackedEnd : styles.end}>
-            {value != null && (
-              <Text variant="label" color={valueColor}>
-                {value}
-              </Text>
-            )}
-            {trailing}
-          </View>
-        )}
-      </View>
+      <ListRowBody
+        title={title}
+        titleColor={destructive ? 'danger' : 'title'}
+        subtitle={subtitle}
+        hasLongSubtitle={hasLongSubtitle}
+        value={value}
+        valueColor={valueColor}
+        trailing={trailing}
+      />
       {onPress && !hasEnd && !action && !hideChevron && (
         <Icon name="chevron-forward" size={18} color="textSecondary" />
       )}

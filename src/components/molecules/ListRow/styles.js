@@ -20,6 +20,16 @@ export const useStyles = createStyles(({ colors, radius, spacing }) => ({
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
   end: { alignItems: 'flex-end', gap: 2, maxWidth: '55%' },
+  lines: { flex: 1, gap: 2 },
+  titleLine: { flexDirection: 'row', gap: spacing.md },
+  subtitleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    rowGap: 2,
+    columnGap: spacing.sm,
+  },
   stackedBody: { flex: 1, gap: spacing.xs },
   stackedEnd: {
     flexDirection: 'row',

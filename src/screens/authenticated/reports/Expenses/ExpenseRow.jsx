@@ -18,6 +18,7 @@ export function ExpenseRow({ expense, onPress }) {
 
   return (
     <ListRow
+      hasLongSubtitle
       {...getEnumStyle(EXPENSE_CATEGORY_STYLES, category)}
       title={note || categoryName}
       subtitle={joinDetails([

@@ -25,6 +25,7 @@ export function SaleRow({ sale, showBranch, selected, onPress }) {
 
   return (
     <ListRow
+      hasLongSubtitle
       icon={icon}
       tone={isVoid ? 'neutral' : tone}
       title={joinDetails([sale.customerName, describeLines(sale.lines)])}

@@ -20,6 +20,7 @@ export function ServiceRow({ service, onPress }) {
 
   return (
     <ListRow
+      hasLongSubtitle
       leading={<ItemThumbnail item={service} />}
       title={service.name}
       subtitle={joinDetails([

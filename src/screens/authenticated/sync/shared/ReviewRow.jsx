@@ -28,6 +28,7 @@ export function ReviewRow({ review, ...rowProps }) {
 
   return (
     <ListRow
+      hasLongSubtitle
       icon={icon}
       tone={getEnumStyle(REVIEW_STATUS_STYLES, review.status).tone}
       title={title}
