@@ -18,12 +18,14 @@ export function RankedBars({ items, formatValue = formatRupiah }) {
           accessibilityLabel={joinDetails([`${label}: ${formatValue(value)}`, detail])}
           gap="xs"
         >
-          <Row>
-            <Text flex>{label}</Text>
-            <Text variant="label">{formatValue(value)}</Text>
-          </Row>
+          <Column gap="none">
+            <Row>
+              <Text flex>{label}</Text>
+              <Text variant="label">{formatValue(value)}</Text>
+            </Row>
+            {Boolean(detail) && <Text variant="meta">{detail}</Text>}
+          </Column>
           <ProgressBar fraction={getBarFraction(value, maxValue)} />
-          {Boolean(detail) && <Text variant="meta">{detail}</Text>}
         </Column>
       ))}
     </Column>

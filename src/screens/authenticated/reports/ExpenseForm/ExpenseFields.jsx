@@ -43,6 +43,7 @@ export function ExpenseFields({ control, hasFixedDate }) {
         <TextField
           control={control}
           name="note"
+          icon="create-outline"
           label={t('common:note')}
           placeholder={t('common:optional')}
           rules={RULES.note}

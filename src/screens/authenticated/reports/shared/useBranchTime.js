@@ -11,7 +11,7 @@ export function useBranchTime(branchId) {
 
   function formatTime(instant) {
     const time = dates.formatTime(instant, timeZone);
-    return spansZones ? `${time} ${formatTimeZone(timeZone)}` : time;
+    return spansZones ? `${time}\u00a0${formatTimeZone(timeZone)}` : time;
   }
 
   /** Adds the day, unless that is today. */

@@ -27,11 +27,13 @@ export function ImportSummary({
   const tiles = [
     { label: t('actions.create'), count: createdCount, color: 'success' },
     { label: t('actions.update'), count: updatedCount, color: 'info' },
-    { label: t('actions.keep'), count: unchangedCount },
+    ...(unchangedCount > 0 ? [{ label: t('actions.keep'), count: unchangedCount }] : []),
     { label: t('skipped'), count: skippedRows.length, color: 'warning' },
-  ]
-    .filter(({ count }) => count > 0)
-    .map(({ count, ...tile }) => ({ ...tile, value: formatNumber(count) }));
+  ].map(({ label, count, color }) => ({
+    label,
+    value: formatNumber(count),
+    color: count > 0 ? color : 'textSecondary',
+  }));
 
   return (
     <>

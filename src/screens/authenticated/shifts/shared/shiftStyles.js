@@ -1,5 +1,5 @@
 export const SHIFT_STATUS_STYLES = {
-  open: { icon: 'lock-open', tone: 'success' },
+  open: { icon: 'radio-button-on', tone: 'success' },
   uncounted: { icon: 'help-circle', tone: 'warning' },
   closed: { icon: 'lock-closed', tone: 'neutral' },
   provisional: { icon: 'cloud-upload-outline', tone: 'warning' },

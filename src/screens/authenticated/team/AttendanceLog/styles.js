@@ -4,7 +4,7 @@ export const useStyles = createStyles(({ hasLargeText, spacing }) => ({
   person: {
     width: hasLargeText ? '33%' : '20%',
     paddingHorizontal: 2,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   name: { maxWidth: '100%' },
 }));
