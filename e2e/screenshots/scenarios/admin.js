@@ -26,7 +26,7 @@ const REPORTS = [
   {
     route: 'Reports',
     state: 'branch-filter',
-    steps: [tapButton('close'), tapFirstRow(/^Pangkas Senja/)],
+    steps: [tapButton('close'), tapFirstRow(/Pangkas Senja$/)],
   },
   { route: 'Export' },
 ];
