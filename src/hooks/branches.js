@@ -21,6 +21,11 @@ export function useSaveBranch(branchId, initialValues) {
 
 export const useBranches = () => useLocalRecords('branches');
 
+/** Returns every branch by name, for a choice between them. */
+export function useSortedBranches() {
+  return [...useBranches()].sort(compareNames);
+}
+
 /** Returns null while the user has yet to pick a branch. */
 export function useActiveBranch() {
   const activeBranchId = useSessionField('activeBranchId');

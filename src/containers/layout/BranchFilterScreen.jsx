@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OptionSheet } from '../../components';
-import { useBranches } from '../../hooks/branches';
+import { useSortedBranches } from '../../hooks/branches';
 import { useBusiness } from '../../hooks/business';
 import { AppScreen } from './AppScreen';
 
@@ -10,7 +10,7 @@ import { AppScreen } from './AppScreen';
 export function BranchFilterScreen({ branchId, onBranchChange, children, ...screenProps }) {
   const { t } = useTranslation();
   const business = useBusiness();
-  const branches = useBranches();
+  const branches = useSortedBranches();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const options = [
     { value: null, label: t('allBranches'), icon: 'business-outline' },

@@ -10,12 +10,12 @@ import {
 } from '../../../../components';
 import { ENUMS } from '../../../../domain/enums';
 import { RULES } from '../../../../domain/limits';
-import { useBranches } from '../../../../hooks/branches';
+import { useSortedBranches } from '../../../../hooks/branches';
 import { listCategoryOptions } from '../shared/expenses';
 
 export function ExpenseFields({ control, hasFixedDate }) {
   const { t } = useTranslation('profit');
-  const branches = useBranches();
+  const branches = useSortedBranches();
   const branchOptions = [
     ...branches.map(({ id, name }) => ({ value: id, label: name })),
     { value: null, label: t('form.wholeBusiness') },

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Pill } from '../../../../components';
-import { formatNumber } from '../../../../domain/money';
 import { calculateChangePercent } from '../../../../domain/reports/reports';
 
 const TRENDS_BY_SIGN = {
@@ -11,6 +10,9 @@ const TRENDS_BY_SIGN = {
   [-1]: { name: 'down', icon: 'trending-down', tone: 'danger' },
 };
 
+// With a thousands separator, "1.140%" would read as a decimal fraction.
+const MAX_PERCENT = 999;
+
 /** `neutral` is for a figure whose rise is neither good nor bad. */
 export function ChangePill({ value, previousValue, neutral }) {
   const { t } = useTranslation('reports');
@@ -18,7 +20,7 @@ export function ChangePill({ value, previousValue, neutral }) {
   if (changePercent === null) return null;
 
   const trend = TRENDS_BY_SIGN[Math.sign(changePercent)];
-  const percent = `${formatNumber(Math.abs(changePercent))}%`;
+  const percent = changePercent > MAX_PERCENT ? `>${MAX_PERCENT}%` : `${Math.abs(changePercent)}%`;
   return (
     <View accessible accessibilityLabel={t(`change.${trend.name}`, { percent })}>
       <Pill label={percent} icon={trend.icon} tone={neutral ? 'neutral' : trend.tone} />

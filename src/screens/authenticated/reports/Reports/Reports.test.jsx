@@ -69,6 +69,12 @@ describe('figures', () => {
     expect(screen.getByLabelText('Up 12% from the previous period')).toBeOnTheScreen();
   });
 
+  test('shows a rise of four digits as more than 999%', async () => {
+    await renderReports(buildReport({ salesTotal: 6_200_000 }));
+
+    expect(screen.getByLabelText('Up >999% from the previous period')).toBeOnTheScreen();
+  });
+
   test('says when the previous period ends at the current time', async () => {
     await renderReports(buildReport({ isPreviousPeriodPartial: true }));
 
@@ -160,6 +166,16 @@ describe('filters', () => {
       branch: DENPASAR.id,
       likeForLike: true,
     });
+  });
+
+  test('lists the branches by name', async () => {
+    await renderReports();
+
+    await pressButton(/^All branches/);
+
+    const [first, second] = screen.getAllByRole('radio', { name: /Denpasar|Kemang/ });
+    expect(first).toHaveTextContent(/Denpasar/);
+    expect(second).toHaveTextContent(/Kemang/);
   });
 
   test('opens Export with the same dates and branch', async () => {

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, ListRow } from '../../../../components';
 import { formatNumber } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
-import { useBranches } from '../../../../hooks/branches';
+import { useSortedBranches } from '../../../../hooks/branches';
 import { SelectRow } from './SelectRow';
 
 export function FileCard({ flow, disabled }) {
   const { t } = useTranslation('imports');
-  const branches = useBranches();
+  const branches = useSortedBranches();
   const { upload, preview } = flow.draft;
   const { rowCount, sheetName, sheetNames, stockBranchId } = preview;
   const unusedSheetNames = sheetNames.filter((name) => name !== sheetName);

@@ -13,7 +13,7 @@ import {
   resolveClockTimes,
 } from '../../../../domain/team/attendance';
 import { useAddMissedDay } from '../../../../hooks/attendance';
-import { useActiveBranch, useBranches, useRecordBranch } from '../../../../hooks/branches';
+import { useActiveBranch, useRecordBranch, useSortedBranches } from '../../../../hooks/branches';
 import { useStaffList } from '../../../../hooks/staff';
 import { useDates } from '../../../../hooks/useDates';
 import { useSubmit } from '../../../../hooks/useSubmit';
@@ -27,7 +27,7 @@ export function AttendanceFormScreen({ route: { params } }) {
   const { today, formatDate } = useDates();
   const staffList = useStaffList();
   const activeBranch = useActiveBranch();
-  const branches = useBranches().filter((branch) => !branch.archived);
+  const branches = useSortedBranches().filter((branch) => !branch.archived);
   const addMissedDay = useAddMissedDay();
   const form = useForm({
     defaultValues: {
