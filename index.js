@@ -1,8 +1,11 @@
 import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
 
 import { createDeviceAdapters } from './src/adapters/createDeviceAdapters';
 import { App } from './src/App';
 import { createRuntime } from './src/runtime/createRuntime';
+
+SplashScreen.preventAutoHideAsync();
 
 const adapters = createDeviceAdapters({
   apiUrl: process.env.EXPO_PUBLIC_API_URL,

@@ -11,8 +11,6 @@ import { RootNavigator } from './navigation/RootNavigator';
 import { OutboxUnreadableScreen } from './screens/OutboxUnreadable';
 import { FONT_FILES } from './theme';
 
-SplashScreen.preventAutoHideAsync();
-
 export function AppContent({ runtime }) {
   const [areFontsLoaded, fontError] = useFonts({
     ...FONT_FILES,

@@ -50,7 +50,7 @@ export function HomeTabs() {
         <Tabs.Screen
           key={name}
           name={name}
-          component={TAB_SCREENS[name]}
+          getComponent={TAB_SCREENS[name]}
           options={{ tabBarBadge: badgeCounts[name] }}
         />
       ))}

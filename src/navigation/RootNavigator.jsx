@@ -4,13 +4,6 @@ import { useActiveBranch } from '../hooks/branches';
 import { useCounter } from '../hooks/devices';
 import { useHasRecords } from '../hooks/records';
 import { useCurrentStaff } from '../hooks/session';
-import { BranchPickerScreen } from '../screens/authenticated/settings/BranchPicker';
-import { FirstSyncScreen } from '../screens/authenticated/sync/FirstSync';
-import { AcceptInvitationScreen } from '../screens/unauthenticated/AcceptInvitation';
-import { ForgotPasswordScreen } from '../screens/unauthenticated/ForgotPassword';
-import { RegisterScreen } from '../screens/unauthenticated/Register';
-import { ResetPasswordScreen } from '../screens/unauthenticated/ResetPassword';
-import { SignInScreen } from '../screens/unauthenticated/SignIn';
 import { useTheme } from '../theme';
 import { HomeTabs } from './HomeTabs';
 import { STACK_SCREENS } from './routes';
@@ -25,17 +18,21 @@ function BlankScreen() {
 /** The screens that exist at each stage of a session. A stage opens on its first screen. */
 const SCREENS_BY_STAGE = {
   signedOut: {
-    SignIn: SignInScreen,
-    Register: RegisterScreen,
-    AcceptInvitation: AcceptInvitationScreen,
-    ForgotPassword: ForgotPasswordScreen,
-    ResetPassword: ResetPasswordScreen,
+    SignIn: () => require('../screens/unauthenticated/SignIn').SignInScreen,
+    Register: () => require('../screens/unauthenticated/Register').RegisterScreen,
+    AcceptInvitation: () =>
+      require('../screens/unauthenticated/AcceptInvitation').AcceptInvitationScreen,
+    ForgotPassword: () => require('../screens/unauthenticated/ForgotPassword').ForgotPasswordScreen,
+    ResetPassword: () => require('../screens/unauthenticated/ResetPassword').ResetPasswordScreen,
   },
   // `CounterLock` covers this stage.
-  awaitingOperator: { NoOperator: BlankScreen },
-  choosingBranch: { FirstBranchPicker: BranchPickerScreen },
-  syncing: { FirstSync: FirstSyncScreen },
-  ready: { Home: HomeTabs, ...STACK_SCREENS },
+  awaitingOperator: { NoOperator: () => BlankScreen },
+  choosingBranch: {
+    FirstBranchPicker: () =>
+      require('../screens/authenticated/settings/BranchPicker').BranchPickerScreen,
+  },
+  syncing: { FirstSync: () => require('../screens/authenticated/sync/FirstSync').FirstSyncScreen },
+  ready: { Home: () => HomeTabs, ...STACK_SCREENS },
 };
 
 function getStage({ staff, counter, branch, hasRecords }) {
@@ -63,8 +60,8 @@ export function RootNavigator() {
       screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
       screenOptions={{ headerShown: false, orientation }}
     >
-      {Object.entries(screens).map(([name, component]) => (
-        <Stack.Screen key={name} name={name} component={component} />
+      {Object.entries(screens).map(([name, getComponent]) => (
+        <Stack.Screen key={name} name={name} getComponent={getComponent} />
       ))}
     </Stack.Navigator>
   );

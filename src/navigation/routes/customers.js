@@ -1,13 +1,9 @@
-import { CustomerDetailScreen } from '../../screens/authenticated/customers/CustomerDetail';
-import { CustomerFormScreen } from '../../screens/authenticated/customers/CustomerForm';
-import { LoyaltyScreen } from '../../screens/authenticated/customers/Loyalty';
-import { VoucherFormScreen } from '../../screens/authenticated/customers/VoucherForm';
-import { VouchersScreen } from '../../screens/authenticated/customers/Vouchers';
-
 export const CUSTOMERS_SCREENS = {
-  CustomerDetail: CustomerDetailScreen,
-  CustomerForm: CustomerFormScreen,
-  Loyalty: LoyaltyScreen,
-  VoucherForm: VoucherFormScreen,
-  Vouchers: VouchersScreen,
+  CustomerDetail: () =>
+    require('../../screens/authenticated/customers/CustomerDetail').CustomerDetailScreen,
+  CustomerForm: () =>
+    require('../../screens/authenticated/customers/CustomerForm').CustomerFormScreen,
+  Loyalty: () => require('../../screens/authenticated/customers/Loyalty').LoyaltyScreen,
+  VoucherForm: () => require('../../screens/authenticated/customers/VoucherForm').VoucherFormScreen,
+  Vouchers: () => require('../../screens/authenticated/customers/Vouchers').VouchersScreen,
 };

@@ -1,12 +1,3 @@
-import { CustomersScreen } from '../../screens/authenticated/customers/Customers';
-import { QueueScreen } from '../../screens/authenticated/queue/Queue';
-import { ReportsScreen } from '../../screens/authenticated/reports/Reports';
-import { PosScreen } from '../../screens/authenticated/selling/Pos';
-import { MoreScreen } from '../../screens/authenticated/settings/More';
-import { SettingsScreen } from '../../screens/authenticated/settings/Settings';
-import { ShiftScreen } from '../../screens/authenticated/shifts/Shift';
-import { AttendanceScreen } from '../../screens/authenticated/team/Attendance';
-import { CommissionScreen } from '../../screens/authenticated/team/Commission';
 import { CUSTOMERS_SCREENS } from './customers';
 import { QUEUE_SCREENS } from './queue';
 import { REPORTS_SCREENS } from './reports';
@@ -16,16 +7,17 @@ import { SHIFTS_SCREENS } from './shifts';
 import { SYNC_SCREENS } from './sync';
 import { TEAM_SCREENS } from './team';
 
+/** Each value is a route's `getComponent`, so a screen's modules load when it first opens. */
 export const TAB_SCREENS = {
-  Attendance: AttendanceScreen,
-  Customers: CustomersScreen,
-  More: MoreScreen,
-  MyCommission: CommissionScreen,
-  Pos: PosScreen,
-  Queue: QueueScreen,
-  Reports: ReportsScreen,
-  Settings: SettingsScreen,
-  Shift: ShiftScreen,
+  Attendance: () => require('../../screens/authenticated/team/Attendance').AttendanceScreen,
+  Customers: () => require('../../screens/authenticated/customers/Customers').CustomersScreen,
+  More: () => require('../../screens/authenticated/settings/More').MoreScreen,
+  MyCommission: () => require('../../screens/authenticated/team/Commission').CommissionScreen,
+  Pos: () => require('../../screens/authenticated/selling/Pos').PosScreen,
+  Queue: () => require('../../screens/authenticated/queue/Queue').QueueScreen,
+  Reports: () => require('../../screens/authenticated/reports/Reports').ReportsScreen,
+  Settings: () => require('../../screens/authenticated/settings/Settings').SettingsScreen,
+  Shift: () => require('../../screens/authenticated/shifts/Shift').ShiftScreen,
 };
 
 /** The screens that open above the tabs, by route name. */

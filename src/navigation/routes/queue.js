@@ -1,11 +1,9 @@
-import { AffectedBookingsScreen } from '../../screens/authenticated/queue/AffectedBookings';
-import { BookingDetailScreen } from '../../screens/authenticated/queue/BookingDetail';
-import { BookingFormScreen } from '../../screens/authenticated/queue/BookingForm';
-import { QueueTicketFormScreen } from '../../screens/authenticated/queue/QueueTicketForm';
-
 export const QUEUE_SCREENS = {
-  AffectedBookings: AffectedBookingsScreen,
-  BookingDetail: BookingDetailScreen,
-  BookingForm: BookingFormScreen,
-  QueueTicketForm: QueueTicketFormScreen,
+  AffectedBookings: () =>
+    require('../../screens/authenticated/queue/AffectedBookings').AffectedBookingsScreen,
+  BookingDetail: () =>
+    require('../../screens/authenticated/queue/BookingDetail').BookingDetailScreen,
+  BookingForm: () => require('../../screens/authenticated/queue/BookingForm').BookingFormScreen,
+  QueueTicketForm: () =>
+    require('../../screens/authenticated/queue/QueueTicketForm').QueueTicketFormScreen,
 };

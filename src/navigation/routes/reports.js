@@ -1,15 +1,8 @@
-import { ActivityScreen } from '../../screens/authenticated/reports/Activity';
-import { ExpenseFormScreen } from '../../screens/authenticated/reports/ExpenseForm';
-import { ExpensesScreen } from '../../screens/authenticated/reports/Expenses';
-import { ExportScreen } from '../../screens/authenticated/reports/Export';
-import { FeeRatesScreen } from '../../screens/authenticated/reports/FeeRates';
-import { FlagLimitsScreen } from '../../screens/authenticated/reports/FlagLimits';
-
 export const REPORTS_SCREENS = {
-  Activity: ActivityScreen,
-  ExpenseForm: ExpenseFormScreen,
-  Expenses: ExpensesScreen,
-  Export: ExportScreen,
-  FeeRates: FeeRatesScreen,
-  FlagLimits: FlagLimitsScreen,
+  Activity: () => require('../../screens/authenticated/reports/Activity').ActivityScreen,
+  ExpenseForm: () => require('../../screens/authenticated/reports/ExpenseForm').ExpenseFormScreen,
+  Expenses: () => require('../../screens/authenticated/reports/Expenses').ExpensesScreen,
+  Export: () => require('../../screens/authenticated/reports/Export').ExportScreen,
+  FeeRates: () => require('../../screens/authenticated/reports/FeeRates').FeeRatesScreen,
+  FlagLimits: () => require('../../screens/authenticated/reports/FlagLimits').FlagLimitsScreen,
 };

@@ -1,21 +1,15 @@
-import { RefundFormScreen } from '../../screens/authenticated/selling/RefundForm';
-import { RefundReceiptScreen } from '../../screens/authenticated/selling/RefundReceipt';
-import { SaleCorrectionScreen } from '../../screens/authenticated/selling/SaleCorrection';
-import { VoidSaleScreen } from '../../screens/authenticated/selling/VoidSale';
-import { CartScreen } from '../../screens/authenticated/selling/Cart';
-import { PaymentScreen } from '../../screens/authenticated/selling/Payment';
-import { ReceiptScreen } from '../../screens/authenticated/selling/Receipt';
-import { TransactionDetailScreen } from '../../screens/authenticated/selling/TransactionDetail';
-import { TransactionsScreen } from '../../screens/authenticated/selling/Transactions';
-
 export const SELLING_SCREENS = {
-  Cart: CartScreen,
-  Payment: PaymentScreen,
-  Receipt: ReceiptScreen,
-  RefundForm: RefundFormScreen,
-  RefundReceipt: RefundReceiptScreen,
-  SaleCorrection: SaleCorrectionScreen,
-  TransactionDetail: TransactionDetailScreen,
-  Transactions: TransactionsScreen,
-  VoidSale: VoidSaleScreen,
+  Cart: () => require('../../screens/authenticated/selling/Cart').CartScreen,
+  Payment: () => require('../../screens/authenticated/selling/Payment').PaymentScreen,
+  Receipt: () => require('../../screens/authenticated/selling/Receipt').ReceiptScreen,
+  RefundForm: () => require('../../screens/authenticated/selling/RefundForm').RefundFormScreen,
+  RefundReceipt: () =>
+    require('../../screens/authenticated/selling/RefundReceipt').RefundReceiptScreen,
+  SaleCorrection: () =>
+    require('../../screens/authenticated/selling/SaleCorrection').SaleCorrectionScreen,
+  TransactionDetail: () =>
+    require('../../screens/authenticated/selling/TransactionDetail').TransactionDetailScreen,
+  Transactions: () =>
+    require('../../screens/authenticated/selling/Transactions').TransactionsScreen,
+  VoidSale: () => require('../../screens/authenticated/selling/VoidSale').VoidSaleScreen,
 };

@@ -1,13 +1,8 @@
-import { CashMovementFormScreen } from '../../screens/authenticated/shifts/CashMovementForm';
-import { CloseShiftScreen } from '../../screens/authenticated/shifts/CloseShift';
-import { PayBarbersScreen } from '../../screens/authenticated/shifts/PayBarbers';
-import { ShiftHistoryScreen } from '../../screens/authenticated/shifts/ShiftHistory';
-import { ShiftSummaryScreen } from '../../screens/authenticated/shifts/ShiftSummary';
-
 export const SHIFTS_SCREENS = {
-  CashMovementForm: CashMovementFormScreen,
-  CloseShift: CloseShiftScreen,
-  PayBarbers: PayBarbersScreen,
-  ShiftHistory: ShiftHistoryScreen,
-  ShiftSummary: ShiftSummaryScreen,
+  CashMovementForm: () =>
+    require('../../screens/authenticated/shifts/CashMovementForm').CashMovementFormScreen,
+  CloseShift: () => require('../../screens/authenticated/shifts/CloseShift').CloseShiftScreen,
+  PayBarbers: () => require('../../screens/authenticated/shifts/PayBarbers').PayBarbersScreen,
+  ShiftHistory: () => require('../../screens/authenticated/shifts/ShiftHistory').ShiftHistoryScreen,
+  ShiftSummary: () => require('../../screens/authenticated/shifts/ShiftSummary').ShiftSummaryScreen,
 };

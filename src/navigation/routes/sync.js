@@ -1,9 +1,5 @@
-import { ReviewDetailScreen } from '../../screens/authenticated/sync/ReviewDetail';
-import { ReviewsScreen } from '../../screens/authenticated/sync/Reviews';
-import { SyncStatusScreen } from '../../screens/authenticated/sync/SyncStatus';
-
 export const SYNC_SCREENS = {
-  ReviewDetail: ReviewDetailScreen,
-  Reviews: ReviewsScreen,
-  SyncStatus: SyncStatusScreen,
+  ReviewDetail: () => require('../../screens/authenticated/sync/ReviewDetail').ReviewDetailScreen,
+  Reviews: () => require('../../screens/authenticated/sync/Reviews').ReviewsScreen,
+  SyncStatus: () => require('../../screens/authenticated/sync/SyncStatus').SyncStatusScreen,
 };
