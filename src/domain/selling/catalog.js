@@ -34,9 +34,7 @@ export function listCategories(items) {
 
 /** A null `category` matches every item. */
 export function filterCatalogItems(items, { query, category }) {
-  return items.filter(
-    (item) =>
-      (category === null || item.category === category) &&
-      matchesSearch(`${item.name} ${item.category}`, query),
-  );
+  const categoryItems = items.filter((item) => category === null || item.category === category);
+  if (query === '') return categoryItems;
+  return categoryItems.filter((item) => matchesSearch(`${item.name} ${item.category}`, query));
 }

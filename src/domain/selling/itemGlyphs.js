@@ -16,10 +16,16 @@ const suggestedGlyphs = Object.values(GLYPHS_BY_TYPE)
 /** The glyphs that an Admin can choose: all that a name can suggest, and two for packages. */
 export const ITEM_GLYPHS = [...new Set(suggestedGlyphs), 'crown-outline', 'gift-outline'];
 
+const PATTERNS_BY_RULE = new Map(
+  Object.values(GLYPHS_BY_TYPE)
+    .flatMap(({ rules }) => rules)
+    .map((rule) => [rule, new RegExp(`\\b(?:${rule.keywords.join('|')})`)]),
+);
+
 /** Returns the first of `rules` with a keyword that starts a word of `text`. */
 function findRule(rules, text) {
-  const spacedText = ` ${text}`.toLowerCase().replace(/\W+/g, ' ');
-  return rules.find(({ keywords }) => keywords.some((word) => spacedText.includes(` ${word}`)));
+  const words = `${text}`.toLowerCase().replace(/\W+/g, ' ');
+  return rules.find((rule) => PATTERNS_BY_RULE.get(rule).test(words));
 }
 
 /**

@@ -39,15 +39,16 @@ export function LineBarberPicker({ line, index }) {
         </Text>
         <Icon name="chevron-down" size={14} color={color} />
       </Touchable>
-      <OptionSheet
-        visible={isChoosing}
-        title={t('cart.whichBarber')}
-        subtitle={describeLines([line])}
-        options={options}
-        value={line.barberId}
-        onSelect={(barberId) => setLineBarber(index, barberId)}
-        onClose={() => setIsChoosing(false)}
-      />
+      {isChoosing && (
+        <OptionSheet
+          title={t('cart.whichBarber')}
+          subtitle={describeLines([line])}
+          options={options}
+          value={line.barberId}
+          onSelect={(barberId) => setLineBarber(index, barberId)}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
     </>
   );
 }

@@ -39,40 +39,43 @@ export function ServiceTile({ item, onPress }) {
     detail,
     quantity > 0 && t('grid.inCart', { quantity }),
   ];
+  const priceText = (
+    <FittedText variant="meta" weight="medium" style={styles.tilePrice}>
+      {describePrice(formatNumber(price))}
+    </FittedText>
+  );
 
   return (
-    <View style={styles.cell}>
-      <Card
-        repeatable
-        selected={quantity > 0}
-        accessibilityLabel={labelParts.filter(Boolean).join(', ')}
-        onPress={() => onPress(item)}
-        style={styles.tile}
-      >
-        <TilePicture item={item} />
-        <View style={styles.tileTexts}>
-          <Text variant="label" numberOfLines={2} style={styles.tileName}>
-            {item.name}
-          </Text>
+    <Card
+      repeatable
+      selected={quantity > 0}
+      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
+      onPress={() => onPress(item)}
+      style={[styles.tile, styles.gridTile]}
+    >
+      <TilePicture item={item} />
+      <View style={styles.tileTexts}>
+        <Text variant="label" numberOfLines={2} style={styles.tileName}>
+          {item.name}
+        </Text>
+        {item.stockCount === null ? (
+          priceText
+        ) : (
           <Row wrap gap="none" justify="space-between" style={styles.tileFigures}>
-            <FittedText variant="meta" weight="medium" style={styles.tilePrice}>
-              {describePrice(formatNumber(price))}
-            </FittedText>
-            {item.stockCount !== null && (
-              <Text variant="caption" color={getStockColor(item)}>
-                {detail}
-              </Text>
-            )}
-          </Row>
-        </View>
-        {quantity > 0 && (
-          <View style={styles.quantity}>
-            <Text variant="meta" weight="bold" color="onPrimary">
-              {quantity}
+            {priceText}
+            <Text variant="caption" color={getStockColor(item)}>
+              {detail}
             </Text>
-          </View>
+          </Row>
         )}
-      </Card>
-    </View>
+      </View>
+      {quantity > 0 && (
+        <View style={styles.quantity}>
+          <Text variant="meta" weight="bold" color="onPrimary">
+            {quantity}
+          </Text>
+        </View>
+      )}
+    </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { createStyles } from '../../../../theme';
 
-const CELL_PADDING = 4;
+const TILE_MARGIN = 4;
 
 export const useStyles = createStyles(({ colors, fonts, isTablet, radius, sizes, spacing }) => ({
   fill: { flex: 1 },
@@ -43,8 +43,8 @@ export const useStyles = createStyles(({ colors, fonts, isTablet, radius, sizes,
     fontSize: 13,
     color: colors.title,
   },
-  grid: { paddingHorizontal: spacing.lg - CELL_PADDING, paddingBottom: spacing.md },
-  cell: { flex: 1, padding: CELL_PADDING },
+  grid: { paddingHorizontal: spacing.lg - TILE_MARGIN, paddingBottom: spacing.md },
+  gridTile: { margin: TILE_MARGIN },
   tile: { flexGrow: 1, gap: 0, padding: 0 },
   picture: {
     height: isTablet ? 84 : 58,
