@@ -14,12 +14,13 @@ const DEWI = buildCustomer({ name: 'Dewi' });
 const isCustomersKey = (key) => key.startsWith('klimis.records.customers.');
 
 /** Restarts the app on a device that stores Budi. The read of its customers ends on `finishRead`. */
-async function startWithHeldRead({ cart, prepare } = {}) {
-  const dimensions = { width: 390, height: 844, scale: 3, fontScale: 1 };
+async function startWithHeldRead({ cart, isHeld, prepare, width = 390 } = {}) {
+  const dimensions = { width, height: 844, scale: 3, fontScale: 1 };
   Dimensions.set({ window: dimensions, screen: dimensions });
   const records = { ...SHOP_RECORDS, customers: [BUDI] };
   const { runtime: firstRuntime, server } = await startDevice({ role: 'cashier', records });
   firstRuntime.cartStore.getState().updateCart((empty) => ({ ...empty, ...cart }));
+  if (isHeld) await firstRuntime.cartStore.getState().holdCart();
   await firstRuntime.syncEngine.syncNow();
   firstRuntime.stop();
   prepare?.(server);
@@ -77,6 +78,49 @@ test('the picker offers a new customer only once it can check their phone', asyn
 
   await finishRead();
   expect(await screen.findByText('New customer')).toBeOnTheScreen();
+});
+
+describe.each([
+  ['phone', 390],
+  ['tablet', 1180],
+])('on a %s whose stored cart has a customer', (deviceType, width) => {
+  const cart = { ...buildCart([HAIRCUT]), customerId: BUDI.id };
+
+  test('a service can be added during the read', async () => {
+    await startWithHeldRead({ cart, width });
+
+    await pressButton(/^Haircut, /);
+
+    expect(screen.getByRole('button', { name: /^Haircut, .*2 in cart$/ })).toBeOnTheScreen();
+  });
+
+  test('Pay waits for the read', async () => {
+    const { finishRead } = await startWithHeldRead({ cart, width });
+    expect(screen.getByRole('button', { name: /^Pay/ })).toBeDisabled();
+
+    await finishRead();
+
+    expect(screen.getByRole('button', { name: /^Pay/ })).toBeEnabled();
+  });
+
+  test('the cart loses a deleted customer after the read', async () => {
+    const { runtime, finishRead } = await startWithHeldRead({
+      cart: { ...cart, customerId: DEWI.id },
+      width,
+    });
+
+    await finishRead();
+
+    expect(runtime.cartStore.getState().cart.customerId).toBeNull();
+  });
+});
+
+test("a tablet shows the grid while a held bill's customer loads", async () => {
+  const cart = { ...buildCart([HAIRCUT]), customerId: BUDI.id };
+
+  await startWithHeldRead({ cart, isHeld: true, width: 1180 });
+
+  expect(screen.getByRole('button', { name: /^Haircut, / })).toBeOnTheScreen();
 });
 
 test('a stored cart keeps its customer', async () => {

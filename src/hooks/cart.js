@@ -15,7 +15,7 @@ import { addTicket, removeTicket } from '../domain/selling/cartTickets';
 import { refillCart, repeatVisit } from '../domain/selling/cartRefill';
 import { useActiveBranch } from './branches';
 import { useBusiness } from './business';
-import { useResolvedCustomer } from './customers';
+import { useIsCustomerLoading, useResolvedCustomer } from './customers';
 import { useRuntime } from './runtime';
 import { useServices } from './services';
 import { useBarbers } from './staff';
@@ -37,6 +37,11 @@ export function useCartGetter() {
 
 export function useCartCustomer() {
   return useResolvedCustomer(useCart((cart) => cart.customerId));
+}
+
+/** Returns whether `useCartCustomer` would suspend. */
+export function useIsCartCustomerLoading() {
+  return useIsCustomerLoading(useCart((cart) => cart.customerId));
 }
 
 /** Returns the `catalog` argument of the functions in `domain/selling/cart`. */

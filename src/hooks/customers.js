@@ -72,6 +72,12 @@ export function useCustomers({ isNeeded = true } = {}) {
   return useStore(localRecordsStore, (state) => (isNeeded ? state.customers : NO_CUSTOMERS));
 }
 
+/** Returns whether `useCustomer(customerId)` would suspend. */
+export function useIsCustomerLoading(customerId) {
+  const { recordsStore } = useRuntime();
+  return useStore(recordsStore, (state) => Boolean(customerId && state.customersLoad));
+}
+
 export function useCustomer(customerId) {
   const customers = useCustomers({ isNeeded: Boolean(customerId) });
   return customers.find((customer) => customer.id === customerId) ?? null;

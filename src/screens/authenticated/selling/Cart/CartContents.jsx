@@ -1,23 +1,24 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, EmptyState } from '../../../../components';
-import { useCart } from '../../../../hooks/cart';
+import { Card, EmptyState, ListSkeleton } from '../../../../components';
+import { useCart, useIsCartCustomerLoading } from '../../../../hooks/cart';
 import { CartLine } from './CartLine';
 import { CartNotices } from './CartNotices';
+import { CartRevalidation } from './CartRevalidation';
 import { CustomerCard } from './CustomerCard';
 import { DiscountsCard } from './DiscountsCard';
-import { useCartRevalidation } from './useCartRevalidation';
 
 /** The cards of the Cart screen. A tablet shows them `compact` beside the POS grid. */
 export function CartContents({ compact, emptyAction }) {
   const { t } = useTranslation('pos');
   const lines = useCart((cart) => cart.lines);
-  useCartRevalidation();
+  const isCustomerLoading = useIsCartCustomerLoading();
 
   return (
     <>
+      {!isCustomerLoading && <CartRevalidation />}
       <CartNotices />
-      <CustomerCard compact={compact} />
+      {isCustomerLoading ? <ListSkeleton rowCount={1} /> : <CustomerCard compact={compact} />}
       {lines.length > 0 ? (
         <>
           <Card rows>
@@ -25,7 +26,7 @@ export function CartContents({ compact, emptyAction }) {
               <CartLine key={index} line={line} index={index} />
             ))}
           </Card>
-          <DiscountsCard compact={compact} />
+          {!isCustomerLoading && <DiscountsCard compact={compact} />}
         </>
       ) : (
         <EmptyState

@@ -10,7 +10,7 @@ import { useCart } from '../../../../hooks/cart';
 import { DiscountSheet } from './DiscountSheet';
 import { PointsSheet } from './PointsSheet';
 import { useCartMessages } from './useCartMessages';
-import { useRevalidationContext } from './useCartRevalidation';
+import { useRevalidationContext } from './useRevalidationContext';
 import { VoucherSheet } from './VoucherSheet';
 
 /** A chip has no room for `subtitle`, so one without `onPress` shows it as the reason when tapped. */

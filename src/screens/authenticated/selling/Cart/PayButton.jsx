@@ -9,7 +9,12 @@ import { lacksDiscountReason } from '../../../../domain/selling/discountLimit';
 import { needsPrice } from '../../../../domain/selling/linePrices';
 import { calculateTotals } from '../../../../domain/selling/pricing';
 import { useFlagLimits } from '../../../../hooks/business';
-import { useCart, useCartActions, useCartGetter } from '../../../../hooks/cart';
+import {
+  useCart,
+  useCartActions,
+  useCartGetter,
+  useIsCartCustomerLoading,
+} from '../../../../hooks/cart';
 import { useBarbers } from '../../../../hooks/staff';
 import { listBarberOptions } from './barberOptions';
 import { DiscountReasonDialog } from './DiscountReasonDialog';
@@ -25,6 +30,8 @@ export function PayButton(buttonProps) {
   const navigation = useNavigation();
   const cart = useCart();
   const getCart = useCartGetter();
+  // The cart is not revalidated until its customer has loaded.
+  const isCustomerLoading = useIsCartCustomerLoading();
   const barbers = useBarbers();
   const { selectBarber } = useCartActions();
   const { discountLimitPct } = useFlagLimits();
@@ -54,18 +61,21 @@ export function PayButton(buttonProps) {
     <>
       <Button
         label={t('payAmount', { amount: formatRupiah(calculateTotals(cart).total) })}
-        disabled={cart.lines.length === 0 || (lacksBarber && barbers.length === 0)}
+        disabled={
+          cart.lines.length === 0 || isCustomerLoading || (lacksBarber && barbers.length === 0)
+        }
         onPress={handlePress}
         {...buttonProps}
       />
-      <OptionSheet
-        visible={question === 'whichBarber'}
-        title={t('cart.whichBarber')}
-        subtitle={unassignedNames.join(', ')}
-        options={listBarberOptions(barbers)}
-        onSelect={handleSelectBarber}
-        onClose={() => setQuestion(null)}
-      />
+      {question === 'whichBarber' && (
+        <OptionSheet
+          title={t('cart.whichBarber')}
+          subtitle={unassignedNames.join(', ')}
+          options={listBarberOptions(barbers)}
+          onSelect={handleSelectBarber}
+          onClose={() => setQuestion(null)}
+        />
+      )}
       {question === 'whoServed' && isSelectedBarberUncredited(cart) && (
         <WhoServedSheet onAnswered={openPayment} onClose={() => setQuestion(null)} />
       )}

@@ -9,7 +9,7 @@ import { joinDetails } from '../../../../domain/text';
 import { useCart, useCartActions } from '../../../../hooks/cart';
 import { AdjustmentSheet } from './AdjustmentSheet';
 import { useCartMessages } from './useCartMessages';
-import { useRevalidationContext } from './useCartRevalidation';
+import { useRevalidationContext } from './useRevalidationContext';
 
 export function PointsSheet({ onClose }) {
   const { t } = useTranslation('pos');

@@ -7,7 +7,7 @@ import { findCartVoucherError } from '../../../../domain/selling/cartRevalidatio
 import { useCart, useCartActions } from '../../../../hooks/cart';
 import { AdjustmentSheet } from './AdjustmentSheet';
 import { useCartMessages } from './useCartMessages';
-import { useRevalidationContext } from './useCartRevalidation';
+import { useRevalidationContext } from './useRevalidationContext';
 
 export function VoucherSheet({ onClose }) {
   const { t } = useTranslation('pos');

@@ -6,7 +6,7 @@ import { revalidateDuringPayment } from '../../../../domain/selling/cartRevalida
 import { listFinishedTickets } from '../../../../domain/selling/cartTickets';
 import { useCartActions } from '../../../../hooks/cart';
 import { useCartMessages } from '../Cart/useCartMessages';
-import { useRevalidationContext } from '../Cart/useCartRevalidation';
+import { useRevalidationContext } from '../Cart/useRevalidationContext';
 
 /**
  * Returns `Notice` props for the reason why `cart` must not be charged, or null. A discount that

@@ -12,11 +12,11 @@ import {
 } from '../../../../domain/selling/cart';
 import { calculateTotals } from '../../../../domain/selling/pricing';
 import { joinDetails } from '../../../../domain/text';
-import { useCart } from '../../../../hooks/cart';
+import { useCart, useIsCartCustomerLoading } from '../../../../hooks/cart';
 import { useBarbers } from '../../../../hooks/staff';
 import { CartNotices } from '../Cart/CartNotices';
+import { CartRevalidation } from '../Cart/CartRevalidation';
 import { PayButton } from '../Cart/PayButton';
-import { useCartRevalidation } from '../Cart/useCartRevalidation';
 import { useStyles } from './styles';
 
 function describeCart(cart, barbers, t) {
@@ -36,13 +36,14 @@ export function CartBar() {
   const styles = useStyles();
   const navigation = useNavigation();
   const cart = useCart();
+  const isCustomerLoading = useIsCartCustomerLoading();
   const details = describeCart(cart, useBarbers(), t);
   const detailsColor = cart.lines.some(needsBarber) ? 'warning' : 'textSecondary';
   const total = formatRupiah(calculateTotals(cart).total);
-  useCartRevalidation();
 
   return (
     <>
+      {!isCustomerLoading && <CartRevalidation />}
       {cart.notices.length > 0 && (
         <ScrollView alwaysBounceVertical={false} style={styles.notices}>
           <CartNotices />

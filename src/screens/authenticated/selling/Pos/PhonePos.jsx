@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HeaderAction } from '../../../../components';
@@ -9,16 +9,23 @@ import { CartBar } from './CartBar';
 import { Catalog } from './Catalog';
 import { HeldBillsAction } from './HeldBillsAction';
 
-export function PhonePos() {
+function CustomerAction({ onPress }) {
   const { t } = useTranslation('pos');
   const name = useCartCustomer()?.name ?? t('cart.walkInShort');
+
+  return (
+    <HeaderAction
+      icon="person-outline"
+      label={name}
+      accessibilityLabel={t('cart.customer', { name })}
+      onPress={onPress}
+    />
+  );
+}
+
+export function PhonePos() {
+  const { t } = useTranslation('pos');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const customerAction = {
-    label: name,
-    icon: 'person-outline',
-    accessibilityLabel: t('cart.customer', { name }),
-    onPress: () => setIsPickerOpen(true),
-  };
 
   return (
     <AppScreen
@@ -27,7 +34,9 @@ export function PhonePos() {
       headerEnd={
         <>
           <HeldBillsAction />
-          <HeaderAction {...customerAction} />
+          <Suspense fallback={<HeaderAction icon="person-outline" label={t('common:loading')} />}>
+            <CustomerAction onPress={() => setIsPickerOpen(true)} />
+          </Suspense>
         </>
       }
       footer={<CartBar />}

@@ -1,7 +1,8 @@
+import { Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
-import { Card, ListRow, SectionLabel } from '../../../../components';
+import { Card, ListRow, ListSkeleton, SectionLabel } from '../../../../components';
 import { useBillDescription } from '../../../../containers/cart/useBillDescription';
 import { useSendTicketToPos } from '../../../../containers/cart/useSendTicketToPos';
 import { filterByStatus } from '../../../../domain/queue/queue';
@@ -72,9 +73,11 @@ export function SidePanel() {
       {heldBills.length > 0 && (
         <SectionLabel>{t('held.section', { number: heldBills.length })}</SectionLabel>
       )}
-      {heldBills.map((bill) => (
-        <HeldBillCard key={bill.cart.clientId} bill={bill} />
-      ))}
+      <Suspense fallback={<ListSkeleton rowCount={1} />}>
+        {heldBills.map((bill) => (
+          <HeldBillCard key={bill.cart.clientId} bill={bill} />
+        ))}
+      </Suspense>
       {billChoiceSheet}
     </ScrollView>
   );
