@@ -144,7 +144,11 @@ export function createSyncEngine({ adapters, syncStore, renewToken, ...dependenc
     if (isConnected !== hasNetwork) syncStore.setState({ isOnline: isConnected });
     hasNetwork = isConnected;
     if (!isActive()) return;
-    if (isConnected && !wasOnline) liveConnection.reconnect();
+    if (isConnected && !wasOnline) {
+      // The first request on a new network often fails, and must not inherit the outage's backoff.
+      failureCount = 0;
+      liveConnection.reconnect();
+    }
     syncNow();
   }
 

@@ -239,3 +239,16 @@ test('a request overrules a false report of having no network', async () => {
 
   expect(device.runtime.syncStore.getState().isOnline).toBe(true);
 });
+
+test('retries soon when the first request after a long outage fails', async () => {
+  const device = await startOfflineDevice();
+  await recordSale(device);
+  await jest.advanceTimersByTimeAsync(10 * MAX_BACKOFF_MS);
+
+  device.network.setSwitches({ isOffline: false, isLosingResponses: true });
+  await jest.advanceTimersByTimeAsync(0);
+  device.network.setSwitches({ isLosingResponses: false });
+  await jest.advanceTimersByTimeAsync(2_000);
+
+  expect(getEntries(device)).toEqual([]);
+});
