@@ -45,7 +45,7 @@ test('a barber at the branch clocks in and out', async ({ page }) => {
   await getButton(page.getByRole('alertdialog'), 'Clock out').tap();
 
   await expect(getText(page, 'Not clocked in')).toBeVisible();
-  expect(await listRecords(shop)).toMatchObject([{ status: 'closed', distanceM: 40 }]);
+  await expect.poll(() => listRecords(shop)).toMatchObject([{ status: 'closed', distanceM: 40 }]);
 });
 
 test("an Admin's correction keeps the original clock-in", async ({ page }) => {

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { API_URL } from './support/addresses';
-import { fillField, getButton, getText, openTab, signIn } from './support/app';
+import { fillField, getButton, getText, goOnline, openTab, signIn } from './support/app';
 import { unlockCounter } from './support/counter';
 import { chooseOption, openMenuItem, saveForm } from './support/flows';
 import { addService, registerBusiness } from './support/shop';
@@ -168,7 +168,7 @@ test('a Saturday on one tablet with no connection reaches the server to the rupi
   await test.step('the counter syncs while it is locked', async () => {
     await restartOffline(page);
     expect(await listItems('/shifts')).toEqual([]);
-    await context.setOffline(false);
+    await goOnline(page);
     await expect.poll(() => listItems('/shifts')).toMatchObject([{ status: 'closed' }]);
   });
 

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { API_URL } from './support/addresses';
-import { fillField, getButton, getText, openTab, signIn } from './support/app';
+import { fillField, getButton, getText, goOnline, openTab, signIn } from './support/app';
 import { createShop, openShift } from './support/shop';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -28,7 +28,7 @@ test('acceptance check 8: an offline sale is recorded once when synced twice', a
   const { shop } = await sellOffline(page);
   await getButton(page, 'Offline · 1 sale waiting to sync').tap();
 
-  await page.context().setOffline(false);
+  await goOnline(page);
   for (let count = 0; count < 2; count += 1) {
     await getButton(page, 'Sync now').tap();
     await expect(getButton(page, 'Sync now')).toHaveAttribute('aria-busy', 'false');
@@ -42,7 +42,7 @@ test('the provisional receipt number is replaced when the server responds', asyn
   await sellOffline(page);
   await expect(getText(page, /^B1-\d{8}-[0-9A-F]{8}$/)).toBeVisible();
 
-  await page.context().setOffline(false);
+  await goOnline(page);
 
   await expect(getText(page, /^B1-\d{8}-0001$/)).toBeVisible();
 });
@@ -50,7 +50,7 @@ test('the provisional receipt number is replaced when the server responds', asyn
 test('a pending sale survives a cold start without the server', async ({ page }) => {
   await sellOffline(page);
   await page.route(`${API_URL}/**`, (route) => route.abort());
-  await page.context().setOffline(false);
+  await goOnline(page);
 
   await page.reload();
 
@@ -70,7 +70,7 @@ for (const [description, applyChange] of Object.entries(CHANGES_BEFORE_SYNC)) {
     const { shop } = await sellOffline(page);
     await applyChange(shop);
 
-    await page.context().setOffline(false);
+    await goOnline(page);
 
     await expect
       .poll(() => listSales(shop))
@@ -82,7 +82,7 @@ test("a phone whose clock is a day behind records the server's time", async ({ p
   await page.clock.setSystemTime(Date.now() - DAY_MS);
   const { shop } = await sellOffline(page);
 
-  await page.context().setOffline(false);
+  await goOnline(page);
 
   await expect.poll(() => listSales(shop)).toHaveLength(1);
   const [sale] = await listSales(shop);
@@ -96,7 +96,7 @@ test('an Admin records a rejected sale from their own phone', async ({ page, bro
     countedCash: 150_000,
     reason: 'End of day',
   });
-  await page.context().setOffline(false);
+  await goOnline(page);
   await expect(getButton(page, '1 sale needs an Admin’s review')).toBeVisible();
   const adminPage = await browser.newPage();
   await signIn(adminPage, shop.admin);
@@ -136,7 +136,7 @@ test('a whole shift worked offline reaches the server', async ({ page, context }
   await fillField(page, 'Counted cash', '150000');
   await getButton(page, 'Close shift').tap();
   await expect(getText(page, 'Provisional')).toBeVisible();
-  await context.setOffline(false);
+  await goOnline(page);
 
   await expect(getText(page, 'Provisional')).toBeHidden();
   expect(await listSales(shop)).toMatchObject([{ customerName: 'Budi', pointsBalanceAfter: 5 }]);

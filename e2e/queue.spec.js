@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { fillField, getButton, getText, openTab, signIn } from './support/app';
+import { fillField, getButton, getText, goOnline, openTab, signIn } from './support/app';
 import { createShop, openShift } from './support/shop';
 
 function addTicket({ cashier, barber, branch, haircut }, name) {
@@ -47,7 +47,7 @@ test('a walk-in is added, called and started', async ({ page }) => {
   await getButton(page, /Rizky/).tap();
 
   await expect(getText(page, 'In service · 1')).toBeVisible();
-  expect(await listStatuses(shop)).toEqual(['in_service']);
+  await expect.poll(() => listStatuses(shop)).toEqual(['in_service']);
 });
 
 test('a cash sale from a ticket takes three taps and finishes the ticket', async ({ page }) => {
@@ -73,7 +73,7 @@ test('one offline sale pays for two tickets', async ({ page, context }) => {
   await getButton(page, 'Send to POS, ticket 2').tap();
   await getButton(page, /^Same bill/).tap();
   await payExactCash(page);
-  await context.setOffline(false);
+  await goOnline(page);
 
   await expect.poll(() => listStatuses(shop)).toEqual(['done', 'done']);
 });

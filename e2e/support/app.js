@@ -45,3 +45,9 @@ export async function signIn(page, { email, password }) {
   await getButton(page, 'Sign in').tap();
   await expect(getText(page, 'Forgot password?')).toBeHidden();
 }
+
+/** Ends the browser's offline mode. The headless shell sends no event for that, as a phone does. */
+export async function goOnline(page) {
+  await page.context().setOffline(false);
+  await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
+}
