@@ -79,8 +79,7 @@ def build_branch_rows(
             sales_total=sales_totals[branch.id],
             transaction_count=transaction_counts[branch.id],
             present_staff=present_staff[branch.id],
-            waiting_count=ticket_counts[branch.id, TicketStatus.WAITING]
-            + ticket_counts[branch.id, TicketStatus.CALLED],
+            waiting_count=ticket_counts[branch.id, TicketStatus.WAITING],
             in_service_count=ticket_counts[branch.id, TicketStatus.IN_SERVICE],
             last_synced_at=sync.synced_at if sync else None,
             is_sync_old=sync is not None and sync.is_old(has_sales_today=branch.id in sales_totals),

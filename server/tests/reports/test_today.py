@@ -7,7 +7,7 @@ from klimis.branches.models import Branch
 from klimis.clock import MIN_DEVICE_TIME
 from tests.support import attendance
 from tests.support.corrections import refund_items
-from tests.support.queue import add_ticket
+from tests.support.queue import add_ticket, change_ticket
 from tests.support.reports import get_report
 from tests.support.responses import get_success_body
 from tests.support.sales import backdate_shift, build_line, close_shift, open_shift, record_sale
@@ -69,6 +69,14 @@ def test_branch_shows_who_is_in_and_who_waits(shop, cashier, barber):
 
     assert [person["name"] for person in branch["presentStaff"]] == ["Dimas"]
     assert branch["waitingCount"] == 1
+
+
+def test_called_ticket_is_not_waiting(shop, cashier, barber):
+    change_ticket(cashier, add_ticket(cashier, shop.branch), status="called", barberId=barber.id)
+
+    [branch] = get_today(shop)["branches"]
+
+    assert branch["waitingCount"] == 0
 
 
 @pytest.mark.parametrize(("minutes", "expected"), [(29, False), (31, True)])
