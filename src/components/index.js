@@ -59,6 +59,7 @@ export { QueryState } from './molecules/QueryState/QueryState';
 export { RadioRow } from './molecules/RadioRow/RadioRow';
 export { DetailPane } from './molecules/Screen/DetailPane';
 export { Screen } from './molecules/Screen/Screen';
+export { TabBarHeightContext } from './molecules/Screen/TabBarHeightContext';
 export { SearchField } from './molecules/SearchField/SearchField';
 export { SectionCard } from './molecules/SectionCard/SectionCard';
 export { SegmentedControl } from './molecules/SegmentedControl/SegmentedControl';

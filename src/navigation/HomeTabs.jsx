@@ -1,4 +1,4 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNavigatorFactory } from '@react-navigation/native';
 
 import { hasPermission } from '../domain/permissions';
 import { usePendingReviewCount } from '../hooks/reviews';
@@ -7,11 +7,10 @@ import { useOnlineBookingNotice } from '../screens/authenticated/queue/Queue/use
 import { useQueueCallNotice } from '../screens/authenticated/queue/Queue/useQueueCallNotice';
 import { useTicketAssignmentNotice } from '../screens/authenticated/queue/Queue/useTicketAssignmentNotice';
 import { TAB_SCREENS } from './routes';
-import { TabBar } from './TabBar/TabBar';
-import { TabLayout } from './TabLayout';
+import { TabNavigator } from './TabNavigator/TabNavigator';
 import { useInitialTabName } from './useInitialTabName';
 
-const Tabs = createBottomTabNavigator();
+const Tabs = createNavigatorFactory(TabNavigator)();
 
 function listTabNames(staff) {
   if (!hasPermission(staff, 'sell')) {
@@ -39,13 +38,7 @@ export function HomeTabs() {
   useTicketAssignmentNotice();
 
   return (
-    <Tabs.Navigator
-      initialRouteName={initialTabName}
-      backBehavior="initialRoute"
-      tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
-      screenLayout={({ route, children }) => <TabLayout routeKey={route.key}>{children}</TabLayout>}
-      screenOptions={{ headerShown: false }}
-    >
+    <Tabs.Navigator initialRouteName={initialTabName} backBehavior="initialRoute">
       {listTabNames(staff).map((name) => (
         <Tabs.Screen
           key={name}

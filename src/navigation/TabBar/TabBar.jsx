@@ -1,7 +1,6 @@
-import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Badge, Icon, Text, Touchable } from '../../components';
 import { useStyles } from './styles';
@@ -62,16 +61,16 @@ function Tab({ name, label, fontSize, badgeCount, isActive, navigation }) {
   );
 }
 
-export function TabBar({ state, descriptors, navigation, insets }) {
+export function TabBar({ state, descriptors, navigation, onHeightChange }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const insets = useSafeAreaInsets();
   const labels = state.routes.map((route) => t(`tabs.${route.name}`));
   const fontSize = calculateLabelFontSize(labels, useWindowDimensions());
 
   return (
     <View
-      onLayout={(event) => reportHeight(event.nativeEvent.layout.height)}
+      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
       <View role="tablist" style={styles.tabs}>

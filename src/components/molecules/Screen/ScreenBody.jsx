@@ -1,4 +1,3 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -7,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../../atoms/Column/Column';
 import { RefreshControl } from '../../atoms/RefreshControl/RefreshControl';
 import { useStyles } from './styles';
+import { TabBarHeightContext } from './TabBarHeightContext';
 
 /** The distance kept beneath the caret, so that the field's error is visible above the keyboard. */
 const FOCUSED_FIELD_MARGIN = 56;
@@ -15,7 +15,7 @@ const FOCUSED_FIELD_MARGIN = 56;
 export function ScreenBody({ toolbar, footer, scroll = true, fullWidth, refresh, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const tabBarHeight = useContext(TabBarHeightContext);
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
   const column = !fullWidth && styles.column;
