@@ -1,5 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 import { act, screen } from '@testing-library/react-native';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import * as listRowModule from '../components/molecules/ListRow/ListRow';
 import * as catalogModule from '../domain/selling/catalog';
@@ -84,6 +85,33 @@ test('returning to an unchanged Queue renders none of its rows', async () => {
   await pressControl('tab', 'Queue');
 
   expect(renderListRow).not.toHaveBeenCalled();
+});
+
+describe('returning to Queue 3 minutes later', () => {
+  async function returnToQueueLater({ runtime }) {
+    const laterTime = addMinutes(runtime.clock.getNow(), 3);
+    jest.spyOn(runtime.clock, 'getNow').mockReturnValue(laterTime);
+    await pressControl('tab', 'Queue');
+  }
+
+  test('renders no row whose wait is unchanged', async () => {
+    const device = await visitTabs('Queue', 'POS');
+
+    await returnToQueueLater(device);
+
+    expect(renderListRow).not.toHaveBeenCalled();
+  });
+
+  test('shows the new age of a call', async () => {
+    const device = await visitTabs('Queue');
+    const calledAt = device.runtime.clock.getNow().toISOString();
+    await pullRecord(device, 'queue', { ...TICKET, status: 'called', calledAt });
+    await pressControl('tab', 'POS');
+
+    await returnToQueueLater(device);
+
+    expect(screen.getByText('Any barber · 3 min ago')).toBeOnTheScreen();
+  });
 });
 
 test('a pull without changes renders no row', async () => {

@@ -1,3 +1,4 @@
+import { countElapsedMinutes } from '../elapsedTime';
 import { normalizeEnumValue } from '../enums';
 
 export const FINISHED_STATUSES = ['done', 'cancelled'];
@@ -22,6 +23,13 @@ export function prioritizeBookedTickets(tickets, now) {
     .filter(isDue)
     .sort((first, second) => Date.parse(first.bookedAt) - Date.parse(second.bookedAt));
   return [...dueTickets, ...tickets.filter((ticket) => !isDue(ticket))];
+}
+
+/** Returns the minutes since `ticket` was called or its service started. Null in any other status. */
+export function countMinutesInStatus(ticket, now) {
+  if (ticket.status === 'called') return countElapsedMinutes(ticket.calledAt, now);
+  if (ticket.status === 'in_service') return countElapsedMinutes(ticket.startedAt, now);
+  return null;
 }
 
 /** Returns the highest number among the `tickets` of one branch and date, or 0. */

@@ -12,7 +12,7 @@ import { BarberTicketSheet } from './BarberTicketSheet';
 import { BarberSummary } from './QueueSummary';
 import { useQueueLayout } from './useQueueLayout';
 
-export function BarberQueue({ tickets, bookings, estimates, now, viewSwitch }) {
+export function BarberQueue({ tickets, bookings, estimates, elapsedMinutesById, viewSwitch }) {
   const { t } = useTranslation('queue');
   const { Tickets, Ticket, screenProps } = useQueueLayout();
   const { hasTwoColumns } = useTheme();
@@ -28,7 +28,7 @@ export function BarberQueue({ tickets, bookings, estimates, now, viewSwitch }) {
       <Ticket
         ticket={ticket}
         wait={estimates.getWait(ticket)}
-        now={now}
+        elapsedMinutes={elapsedMinutesById.get(ticket.id)}
         highlighted={isOwn}
         pill={isOwn && { label: t('ownTicket'), icon: 'cut' }}
         onPress={() => setSelectedId(ticket.id)}

@@ -13,14 +13,22 @@ import { useQueueLayout } from './useQueueLayout';
 import { useTicketActions } from './useTicketActions';
 
 /** A component of its own, so that the card of an unchanged ticket keeps its props. */
-function CashierTicket({ Ticket, ticket, wait, now, isInReview, listActions, openOverlay }) {
+function CashierTicket({
+  Ticket,
+  ticket,
+  wait,
+  elapsedMinutes,
+  isInReview,
+  listActions,
+  openOverlay,
+}) {
   const { t } = useTranslation('queue');
 
   return (
     <Ticket
       ticket={ticket}
       wait={wait}
-      now={now}
+      elapsedMinutes={elapsedMinutes}
       action={listActions(ticket).find((action) => action.isNextStep)}
       pill={isInReview && { label: t('inReview'), tone: 'warning' }}
       onPress={() => openOverlay('details', ticket)}
@@ -28,7 +36,7 @@ function CashierTicket({ Ticket, ticket, wait, now, isInReview, listActions, ope
   );
 }
 
-export function CashierQueue({ tickets, bookings, estimates, now, viewSwitch }) {
+export function CashierQueue({ tickets, bookings, estimates, elapsedMinutesById, viewSwitch }) {
   const { t } = useTranslation('queue');
   const { Tickets, Ticket, screenProps } = useQueueLayout();
   const navigation = useNavigation();
@@ -71,7 +79,7 @@ export function CashierQueue({ tickets, bookings, estimates, now, viewSwitch }) 
             Ticket={Ticket}
             ticket={ticket}
             wait={estimates.getWait(ticket)}
-            now={now}
+            elapsedMinutes={elapsedMinutesById.get(ticket.id)}
             isInReview={isInReview(ticket)}
             listActions={listActions}
             openOverlay={openOverlay}

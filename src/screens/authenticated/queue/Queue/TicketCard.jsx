@@ -10,7 +10,6 @@ import {
   ProgressBar,
   Row,
 } from '../../../../components';
-import { countElapsedMinutes } from '../../../../domain/elapsedTime';
 import { translateEnum } from '../../../../domain/enums';
 import { listTicketServices } from '../../../../domain/queue/queue';
 import { getTicketDuration } from '../../../../domain/queue/waitEstimates';
@@ -22,7 +21,7 @@ import { useStyles } from './styles';
 import { STATUS_TONES } from './ticketStatuses';
 import { useBarberLabel } from './useBarberLabel';
 
-function useTimeLabel(ticket, { wait, now }) {
+function useTimeLabel(ticket, { wait, elapsedMinutes }) {
   const { t } = useTranslation('queue');
   const { formatDuration, formatTime } = useDates();
 
@@ -32,12 +31,12 @@ function useTimeLabel(ticket, { wait, now }) {
         wait,
         ticket.bookedAt && t('bookings:queue.bookedAt', { time: formatTime(ticket.bookedAt) }),
       ]);
-    case 'called': {
-      const minutes = countElapsedMinutes(ticket.calledAt, now);
-      return minutes === 0 ? t('justNow') : t('timeAgo', { duration: formatDuration(minutes) });
-    }
+    case 'called':
+      return elapsedMinutes === 0
+        ? t('justNow')
+        : t('timeAgo', { duration: formatDuration(elapsedMinutes) });
     case 'in_service':
-      return formatDuration(countElapsedMinutes(ticket.startedAt, now));
+      return formatDuration(elapsedMinutes);
     case 'done':
     case 'cancelled':
       // A ticket whose sale is still in the outbox is done, but has no `finishedAt` yet.
@@ -62,9 +61,9 @@ function ActionButton({ ticket, action }) {
   );
 }
 
-function ServiceProgress({ ticket, now }) {
+function ServiceProgress({ ticket, elapsedMinutes }) {
   const durationMinutes = getTicketDuration(ticket, useServices());
-  const fraction = countElapsedMinutes(ticket.startedAt, now) / durationMinutes;
+  const fraction = elapsedMinutes / durationMinutes;
   return <ProgressBar tone="success" fraction={fraction} />;
 }
 
@@ -73,9 +72,9 @@ function useDateLabel(ticket) {
   return ticket.date !== today && formatDay(ticket.date);
 }
 
-export function TicketCard({ ticket, wait, now, action, pill, highlighted, onPress }) {
+export function TicketCard({ ticket, wait, elapsedMinutes, action, pill, highlighted, onPress }) {
   const barberLabel = useBarberLabel(ticket);
-  const timeLabel = useTimeLabel(ticket, { wait, now });
+  const timeLabel = useTimeLabel(ticket, { wait, elapsedMinutes });
   const dateLabel = useDateLabel(ticket);
 
   return (
@@ -95,9 +94,17 @@ export function TicketCard({ ticket, wait, now, action, pill, highlighted, onPre
 }
 
 /** The card of a tablet's board, whose column already names the barber. */
-export function BoardTicketCard({ ticket, wait, now, action, pill, highlighted, onPress }) {
+export function BoardTicketCard({
+  ticket,
+  wait,
+  elapsedMinutes,
+  action,
+  pill,
+  highlighted,
+  onPress,
+}) {
   const { t } = useTranslation('queue');
-  const timeLabel = useTimeLabel(ticket, { wait, now });
+  const timeLabel = useTimeLabel(ticket, { wait, elapsedMinutes });
   const dateLabel = useDateLabel(ticket);
   const serviceNames = listTicketServices(ticket, useServices()).map((service) => service.name);
   const notes = useHaircutNote(ticket);
@@ -120,7 +127,7 @@ export function BoardTicketCard({ ticket, wait, now, action, pill, highlighted, 
         />
         {Boolean(isInService || pill || action) && (
           <Column gap="sm" style={styles.boardCardDetails}>
-            {isInService && <ServiceProgress ticket={ticket} now={now} />}
+            {isInService && <ServiceProgress ticket={ticket} elapsedMinutes={elapsedMinutes} />}
             {isInService && Boolean(notes) && (
               <Notice tone="primary" icon="cut-outline" message={notes} />
             )}

@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '../../../../components';
 import { isBookedToday } from '../../../../domain/queue/bookings';
-import { prioritizeBookedTickets } from '../../../../domain/queue/queue';
+import { countMinutesInStatus, prioritizeBookedTickets } from '../../../../domain/queue/queue';
 import { useShowsBookings, useVisibleBookings } from '../../../../hooks/bookings';
 import { useActiveBranch } from '../../../../hooks/branches';
 import { useQueueTickets } from '../../../../hooks/queue';
 import { usePermission } from '../../../../hooks/session';
 import { useNow } from '../../../../hooks/useNow';
+import { useShallowStable } from '../../../../hooks/useShallowStable';
 import { BookingsView } from '../Bookings';
 import { useWaitEstimates } from '../shared/useWaitEstimates';
 import { BarberQueue } from './BarberQueue';
@@ -15,20 +16,28 @@ import { CashierQueue } from './CashierQueue';
 
 const VIEW_NAMES = ['now', 'bookings'];
 
+/** Passes on what it derives from `now`, so a tick that changes no value renders no ticket. */
 function NowView({ viewSwitch }) {
   const Queue = usePermission('manageQueue') ? CashierQueue : BarberQueue;
   const tickets = useQueueTickets();
   const estimates = useWaitEstimates(tickets);
   const now = useNow();
   const branch = useActiveBranch();
-  const bookings = useVisibleBookings().filter((booking) => isBookedToday(booking, branch, now));
+  const bookings = useVisibleBookings();
+  const todayBookings = useShallowStable(
+    bookings.filter((booking) => isBookedToday(booking, branch, now)),
+  );
+  const orderedTickets = useShallowStable(prioritizeBookedTickets(tickets, now));
+  const elapsedMinutesById = useShallowStable(
+    new Map(tickets.map((ticket) => [ticket.id, countMinutesInStatus(ticket, now)])),
+  );
 
   return (
     <Queue
-      tickets={prioritizeBookedTickets(tickets, now)}
-      bookings={bookings}
+      tickets={orderedTickets}
+      bookings={todayBookings}
       estimates={estimates}
-      now={now}
+      elapsedMinutesById={elapsedMinutesById}
       viewSwitch={viewSwitch}
     />
   );

@@ -9,6 +9,7 @@ import { useBarbers } from '../../../../hooks/staff';
 import { useColleagueIntervals, useOffDutyBarberIds } from '../../../../hooks/timeOff';
 import { useDates } from '../../../../hooks/useDates';
 import { useNow } from '../../../../hooks/useNow';
+import { useShallowStable } from '../../../../hooks/useShallowStable';
 
 function useAllBranchBookings() {
   const branch = useActiveBranch();
@@ -39,6 +40,7 @@ export function useWaitEstimates(tickets) {
     offDutyBarberIds,
     now,
   });
+  const waitMinutesById = useShallowStable(waitMinutesByTicketId);
 
   function formatWait(minutes) {
     if (minutes === null) return null;
@@ -47,6 +49,6 @@ export function useWaitEstimates(tickets) {
 
   return {
     nextWait: formatWait(nextWaitMinutes),
-    getWait: (ticket) => formatWait(waitMinutesByTicketId.get(ticket.id) ?? null),
+    getWait: (ticket) => formatWait(waitMinutesById.get(ticket.id) ?? null),
   };
 }
