@@ -1,10 +1,9 @@
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 
 import { getInitials } from '../../../domain/text';
 import { useTheme } from '../../../theme';
 import { Icon } from '../Icon/Icon';
 import { Picture } from '../Picture/Picture';
-import { Text } from '../Text/Text';
 import { useStyles } from './styles';
 
 const RING_WIDTH = 2;
@@ -56,10 +55,8 @@ export function IconTile({
         <Icon name={icon} size={size / 2} color={tone} />
       ) : (
         <Text
-          weight="extraBold"
-          color={tone}
           allowFontScaling={false}
-          style={[styles.text, textSize]}
+          style={[styles.text, textSize, { color: tones[tone].color }]}
         >
           {name ? getInitials(name) : number}
         </Text>

@@ -1,7 +1,7 @@
 import { createStyles } from '../../../theme';
 
-export const useStyles = createStyles(() => ({
+export const useStyles = createStyles(({ fonts }) => ({
   tile: { alignItems: 'center', justifyContent: 'center' },
   numberTile: { paddingHorizontal: 4 },
-  text: { fontVariant: ['tabular-nums'] },
+  text: { fontFamily: fonts.extraBold, fontVariant: ['tabular-nums'] },
 }));

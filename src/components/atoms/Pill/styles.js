@@ -1,6 +1,6 @@
 import { createStyles } from '../../../theme';
 
-export const useStyles = createStyles(({ radius, spacing }) => ({
+export const useStyles = createStyles(({ fonts, radius, spacing }) => ({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -9,5 +9,5 @@ export const useStyles = createStyles(({ radius, spacing }) => ({
     paddingVertical: 3,
     borderRadius: radius.pill,
   },
-  label: { flexShrink: 1, fontSize: 12, lineHeight: 17 },
+  label: { flexShrink: 1, fontFamily: fonts.bold, fontSize: 12, lineHeight: 17 },
 }));

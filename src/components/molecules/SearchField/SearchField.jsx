@@ -5,6 +5,13 @@ import { InputButton } from '../../atoms/Input/InputButton';
 
 export function SearchField({ value, onChange, placeholder, ...inputProps }) {
   const { t } = useTranslation();
+  const clearButton = (
+    <InputButton
+      icon="close-circle"
+      accessibilityLabel={t('clearText')}
+      onPress={() => onChange('')}
+    />
+  );
 
   return (
     <Input
@@ -16,15 +23,7 @@ export function SearchField({ value, onChange, placeholder, ...inputProps }) {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
-      trailing={
-        value !== '' && (
-          <InputButton
-            icon="close-circle"
-            accessibilityLabel={t('clearText')}
-            onPress={() => onChange('')}
-          />
-        )
-      }
+      trailing={value !== '' && clearButton}
       {...inputProps}
     />
   );
