@@ -30,6 +30,7 @@ const COMPONENT_HOOKS = [
   './runtime.js',
   './useDraftText.js',
   './usePendingAction.js',
+  './useScrollReset.js',
   './useSubmit.js',
 ];
 

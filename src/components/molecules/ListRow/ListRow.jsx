@@ -68,13 +68,13 @@ export function ListRow({
         <Touchable
           aria-selected={selected}
           onPress={() => onPress()}
-          style={styles.row}
+          style={[styles.row, styles.fill]}
           {...touchableProps}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.row}>{content}</View>
+        <View style={[styles.row, styles.fill]}>{content}</View>
       )}
       {action}
     </Row>

@@ -2,13 +2,13 @@ import { createStyles } from '../../../theme';
 
 export const useStyles = createStyles(({ colors, radius, spacing }) => ({
   row: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: 56,
     paddingVertical: 11,
   },
+  fill: { flex: 1 },
   // The margin and the padding cancel out, so the row's content stays in place.
   selected: {
     marginHorizontal: -spacing.sm,

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from '../../atoms/Column/Column';
 import { RefreshControl } from '../../atoms/RefreshControl/RefreshControl';
+import { ScreenToolbar } from './ScreenToolbar';
 import { useStyles } from './styles';
 import { TabBarHeightContext } from './TabBarHeightContext';
 
@@ -29,7 +30,7 @@ export function ScreenBody({ toolbar, footer, scroll = true, fullWidth, refresh,
           !footer && { paddingBottom: bottomInset },
         ]}
       >
-        {toolbar && <Column style={[styles.toolbar, column]}>{toolbar}</Column>}
+        {toolbar && <ScreenToolbar style={column}>{toolbar}</ScreenToolbar>}
         {scroll ? (
           <KeyboardAwareScrollView
             bottomOffset={FOCUSED_FIELD_MARGIN + (footer ? footerHeight : 0)}

@@ -27,6 +27,7 @@ export const useStyles = createStyles(({ centeredColumn, colors, sizes, spacing 
   // It overlaps the content's top padding, so that scrolled content stops short of its controls.
   toolbar: {
     zIndex: 1,
+    gap: spacing.md,
     marginBottom: -spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

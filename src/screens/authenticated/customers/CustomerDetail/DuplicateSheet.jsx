@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import {
   EmptyState,
-  List,
   NoResults,
   SearchField,
+  SearchResultList,
   SectionLabel,
   Sheet,
 } from '../../../../components';
 import { isOnServer, listLikelyDuplicates } from '../../../../domain/customers/customers';
 import { useCustomers } from '../../../../hooks/customers';
 import { useCustomerSearch } from '../../../../hooks/customerSearch';
-import { useScrollReset } from '../../../../hooks/useScrollReset';
 import { CustomerRow } from '../shared/CustomerRow';
 
 /** Chooses the duplicate of `customer`. Until the Admin searches, it lists the likely ones. */
@@ -22,7 +21,6 @@ export function DuplicateSheet({ customer, onSelect, onClose }) {
   const query = searchText.trim();
   const customers = useCustomers();
   const matches = useCustomerSearch({ query });
-  const listRef = useScrollReset(query);
   const likelyDuplicates = listLikelyDuplicates(customers, customer);
   const candidates = (query ? matches : likelyDuplicates).filter(
     (candidate) => candidate.id !== customer.id && isOnServer(candidate),
@@ -38,9 +36,8 @@ export function DuplicateSheet({ customer, onSelect, onClose }) {
         <SearchField value={searchText} onChange={setSearchText} placeholder={t('search')} />
       }
     >
-      <List
-        grouped
-        ref={listRef}
+      <SearchResultList
+        searchKey={query}
         data={candidates}
         header={!query && candidates.length > 0 && <SectionLabel>{t('merge.likely')}</SectionLabel>}
         empty={

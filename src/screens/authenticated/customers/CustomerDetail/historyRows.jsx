@@ -7,7 +7,7 @@ import { formatRupiah } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
 import { useActiveBranch } from '../../../../hooks/branches';
 import { useDates } from '../../../../hooks/useDates';
-import { PointsPill } from '../shared/PointsPill';
+import { getPointsPillProps } from '../shared/getPointsPillProps';
 
 const REASON_TILES = {
   earn: { icon: 'star-outline', tone: 'warning' },
@@ -26,7 +26,7 @@ function VisitPill({ visit: { total, refundTotal, pointsEarned } }) {
     const label = t(refundTotal < total ? 'statuses.partlyRefunded' : 'statuses.refunded');
     return <Pill label={label} icon="return-down-back-outline" tone="warning" />;
   }
-  return pointsEarned > 0 && <PointsPill signed pointCount={pointsEarned} />;
+  return pointsEarned > 0 && <Pill {...getPointsPillProps(pointsEarned, { signed: true })} />;
 }
 
 export function VisitRow({ item: visit }) {
@@ -56,7 +56,7 @@ export function LedgerRow({ item: entry }) {
       {...getEnumStyle(REASON_TILES, entry.reason)}
       title={translateEnum(t, 'ledger.reasons', entry.reason)}
       subtitle={dates.formatDateTime(entry.createdAt)}
-      trailing={<PointsPill signed pointCount={entry.delta} />}
+      trailing={<Pill {...getPointsPillProps(entry.delta, { signed: true })} />}
     />
   );
 }

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '../../../../components';
+import { IconButton, ListRow } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import { useDates } from '../../../../hooks/useDates';
-import { CustomerRow } from '../shared/CustomerRow';
 
 export function AbsentCustomerRow({ customer, onMessage, ...rowProps }) {
   const { t } = useTranslation('customers');
@@ -19,11 +18,11 @@ export function AbsentCustomerRow({ customer, onMessage, ...rowProps }) {
   ];
 
   return (
-    <CustomerRow
+    <ListRow
       {...rowProps}
-      customer={customer}
+      name={name}
+      title={name}
       subtitle={details.filter(Boolean).join('\n')}
-      trailing={null}
       action={
         <IconButton
           icon={isMessaged ? 'checkmark' : 'logo-whatsapp'}

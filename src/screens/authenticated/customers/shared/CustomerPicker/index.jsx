@@ -4,15 +4,14 @@ import { useTranslation } from 'react-i18next';
 import {
   Card,
   EmptyState,
-  List,
   ListRow,
   ListSkeleton,
   NoResults,
   SearchField,
+  SearchResultList,
   Sheet,
 } from '../../../../../components';
 import { useCustomerSearch } from '../../../../../hooks/customerSearch';
-import { useScrollReset } from '../../../../../hooks/useScrollReset';
 import { CustomerRow } from '../CustomerRow';
 import { QuickAddSheet } from './QuickAddSheet';
 import { RestoreDialog } from './RestoreDialog';
@@ -48,7 +47,6 @@ function PickerSheet({ noCustomerRow, onSelect, onClose }) {
   const [archivedChoice, setArchivedChoice] = useState(null);
   const query = searchText.trim();
   const customers = useCustomerSearch({ query });
-  const listRef = useScrollReset(query);
 
   if (isAdding) {
     return <QuickAddSheet query={query} onSelect={onSelect} onClose={() => setIsAdding(false)} />;
@@ -62,9 +60,8 @@ function PickerSheet({ noCustomerRow, onSelect, onClose }) {
         <SearchField value={searchText} onChange={setSearchText} placeholder={t('search')} />
       }
     >
-      <List
-        grouped
-        ref={listRef}
+      <SearchResultList
+        searchKey={query}
         data={customers}
         header={
           <Card rows>
