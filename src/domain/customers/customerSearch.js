@@ -58,12 +58,20 @@ function splitQuery(query) {
     .split(' ');
 }
 
+/** Maps an array of entries to the `{ word, matches }` of its last `filterByWord` call. */
+const lastFilters = new WeakMap();
+
 /** Keeps the entries that contain `word`, or its stored form if it is a phone number. */
 function filterByWord(entries, word) {
   const phone = normalizePhone(word);
-  return entries.filter(
+  const lastFilter = lastFilters.get(entries);
+  // A longer word matches a subset of the last matches, but its stored form may not.
+  const isNarrower = lastFilter && !phone && word.startsWith(lastFilter.word);
+  const matches = (isNarrower ? lastFilter.matches : entries).filter(
     ({ searchText }) => searchText.includes(word) || (phone && searchText.includes(phone)),
   );
+  lastFilters.set(entries, { word, matches });
+  return matches;
 }
 
 /** Puts the customers who have spent the most first, and then those with the most visits. */

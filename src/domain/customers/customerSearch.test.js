@@ -41,6 +41,20 @@ test.each([
   expect(searchNames({ query })).toEqual([expectedName]);
 });
 
+test.each([
+  ['sa', 'santo'],
+  ['santo', 'sa'],
+  ['budi', 'emir'],
+  ['62081', '62081234567890'],
+])('a search for "%s" does not affect the next one, for "%s"', (previousQuery, query) => {
+  const index = buildCustomerIndex(CUSTOMERS);
+  searchCustomers(index, { query: previousQuery });
+
+  const names = searchCustomers(index, { query }).map(({ name }) => name);
+
+  expect(names).toEqual(searchNames({ query }));
+});
+
 test('matches the digit groups of a phone only in order', () => {
   expect(searchNames({ query: '0812 7890' })).toEqual([]);
 });
