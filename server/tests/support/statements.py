@@ -24,7 +24,7 @@ def record_statements(app):
 def record_read_row_counts(app, table_name):
     """Yield a list of how many rows of `table_name` each transaction that commits has read.
 
-    Sequential scans are off, since they are cheapest only while a table is as small as a test's.
+    Sequential and bitmap scans are off, since a table as small as a test's makes them the cheapest.
     """
     row_counts = []
     query = f"""
@@ -34,6 +34,7 @@ def record_read_row_counts(app, table_name):
 
     def store_initial_count(session, _transaction, connection):
         connection.exec_driver_sql("SET LOCAL enable_seqscan = off")
+        connection.exec_driver_sql("SET LOCAL enable_bitmapscan = off")
         session.info["initial_count"] = connection.exec_driver_sql(query).scalar()
 
     def append_row_count(session):
@@ -41,8 +42,6 @@ def record_read_row_counts(app, table_name):
         row_counts.append(final_count - session.info["initial_count"])
 
     with app.state.engine.begin() as connection:
-        # Earlier tests leave many businesses of one row each, for which any index looks as good.
-        connection.exec_driver_sql(f"ALTER TABLE {table_name} ALTER business_id SET (n_distinct=1)")
         connection.exec_driver_sql(f"ANALYZE {table_name}")
     event.listen(app.state.session_factory, "after_begin", store_initial_count)
     event.listen(app.state.session_factory, "before_commit", append_row_count)
