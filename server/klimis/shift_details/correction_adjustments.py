@@ -98,6 +98,8 @@ def generate_movement_voids(shift: Shift, movements: Iterable[CashMovement]) -> 
 
 def generate_refunds_after_count(context: RequestContext, shift: Shift) -> Adjustments:
     """An Admin can pay from a shift between its offline count and the arrival of its close."""
+    if shift.counted_at is None:
+        return
     cash_amount = func.sum(Payment.amount)
     query = (
         select(Payment.transaction_id, Payment.moved_at, func.max(Payment.receipt_no), cash_amount)
