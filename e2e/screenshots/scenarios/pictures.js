@@ -61,7 +61,7 @@ export const PICTURES_SCENARIO = [
   },
   {
     route: 'PaymentDetails',
-    state: 'damaged-file',
+    state: 'corrupt-file',
     steps: [pickDamagedFile, waitForLabel('pictures:field.unreadable')],
   },
   {
