@@ -9,6 +9,7 @@ from klimis.corrections.errors import PayingShiftBranchError
 from klimis.database.context import RequestContext
 from klimis.shifts.errors import ShiftClosedError
 from klimis.shifts.models import Shift, ShiftStatus
+from klimis.shifts.separated_shifts import is_separable_time
 from klimis.shifts.service import get_shift
 from klimis.transactions.models import Transaction
 from klimis.transactions.payments import Payment, PaymentMethod, PaymentPurpose
@@ -80,6 +81,14 @@ def split_hand_back(sale: Transaction, method: PaymentMethod | None) -> Counter[
     return amounts
 
 
+def get_reversal_time(row: Payment, hand_back: HandBack | None) -> datetime:
+    """With the hand-back's time, what a shift received and what it returns net to one row."""
+    if hand_back is None or hand_back.shift.id != row.shift_id:
+        return row.moved_at
+    # A separation moves rows by their time, and must move `row` together with its reversal.
+    return row.moved_at if is_separable_time(hand_back.shift, row.moved_at) else hand_back.moved_at
+
+
 def void_payments(
     context: RequestContext,
     sale: Transaction,
@@ -91,8 +100,7 @@ def void_payments(
     balances = Counter[PaymentKey]()
     for row in sale.payments:
         shift = context.get_record(Shift, row.shift_id)
-        # With the hand-back's time, what a shift received and what it returns net to one row.
-        moved_at = hand_back.moved_at if hand_back and shift is hand_back.shift else row.moved_at
+        moved_at = get_reversal_time(row, hand_back)
         balances[PaymentKey(shift, row.purpose, row.method, moved_at)] += row.amount
 
     purpose = PaymentPurpose.VOIDED_SALE

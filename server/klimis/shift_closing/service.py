@@ -21,7 +21,9 @@ def close_shift(context: RequestContext, *, values: ShiftClose) -> Shift:
     """Close the shift. Repeating a close with the same count returns the stored shift."""
     closed_at = resolve_device_time(values.closed_at)
     named_shift = get_shift(context, shift_id=values.shift_id)
-    shift = resolve_closed_shift(context, named_shift, closed_at=closed_at)
+    shift = resolve_closed_shift(
+        context, named_shift, closed_at=closed_at, cashier_id=context.caller.staff_id
+    )
     if shift.is_closed:
         if shift.counted_cash != values.counted_cash:
             raise errors.ShiftClosedError

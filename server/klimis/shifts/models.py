@@ -67,16 +67,17 @@ class Shift(SyncedMixin, TenantModel):
     business_date: Mapped[date]
     opened_at: Mapped[datetime]
     opening_cash: Mapped[int]
-    # The opening that an earlier one from a 1.0 phone has replaced in a merge.
-    later_opened_at: Mapped[datetime | None]
-    later_opening_cash: Mapped[int | None]
+    # The openings that merged with an earlier one from a 1.0 phone, as cash by ISO time.
+    later_openings: Mapped[dict[str, Any] | None]
+    # The shift into which this one was first merged, and whose id its phone still sends.
+    separated_from_id: Mapped[UUID | None]
     closed_at: Mapped[datetime | None]
     closed_by_id: Mapped[UUID | None]
     close_reason: Mapped[str | None]
     counted_cash: Mapped[int | None]
     # The part of `counted_cash` that stayed in the drawer. Release 1.0 does not send it.
     left_cash: Mapped[int | None]
-    # Stored once, at closing.
+    # Stored at closing. Only the separation of a merged shift replaces it.
     closing_summary: Mapped[dict[str, Any] | None]
 
     # A trigger lets a request change only these three columns of a closed shift.

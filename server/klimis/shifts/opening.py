@@ -12,6 +12,7 @@ from klimis.database.context import RequestContext
 from klimis.shifts.errors import ShiftBranchArchivedError
 from klimis.shifts.models import Shift, ShiftStatus
 from klimis.shifts.schemas import ShiftOpen
+from klimis.shifts.separated_shifts import get_openings, set_openings
 from klimis.shifts.service import resolve_entry_time
 from klimis.staff.models import Staff
 
@@ -48,13 +49,13 @@ def open_shift(context: RequestContext, *, values: ShiftOpen) -> Shift:
 
 
 def merge_opening(new_shift: Shift, current_shift: Shift, *, is_release_1_0: bool) -> Shift:
-    if new_shift.opened_at < current_shift.opened_at:
-        if is_release_1_0:
-            # The new shift's close may still show that it had ended before this opening.
-            current_shift.later_opened_at = current_shift.opened_at
-            current_shift.later_opening_cash = current_shift.opening_cash
-        current_shift.opened_at = new_shift.opened_at
-        current_shift.opening_cash = new_shift.opening_cash
+    current_openings = get_openings(current_shift)
+    if new_shift.opened_at < max(current_openings):
+        openings = get_openings(new_shift)
+        if is_release_1_0 or current_shift.later_openings:
+            # The close of a 1.0 phone may still show that its shift ended between two openings.
+            openings |= current_openings
+        set_openings(current_shift, openings)
     if current_shift.is_shared:
         # A 1.0 phone must pull the shift again, to receive it as its own.
         flag_modified(current_shift, "is_shared")

@@ -1,30 +1,45 @@
-"""Finds a shift that was separated from a later one, whose id its 1.0 phone still sends."""
+"""The openings that a merged shift keeps, and the shifts that were separated from it."""
 
 from datetime import datetime
-from uuid import UUID, uuid5
 
 from sqlalchemy import select
 
 from klimis.database.context import RequestContext
 from klimis.shifts.models import Shift
 
+# Maps the time of each opening to its opening cash.
+Openings = dict[datetime, int]
 
-def build_separated_shift_id(later_shift: Shift, closed_at: datetime) -> UUID:
-    """The id is the only link between the two shifts."""
-    return uuid5(later_shift.id, str(closed_at.timestamp()))
+
+def get_openings(shift: Shift) -> Openings:
+    later_openings = (shift.later_openings or {}).items()
+    return {shift.opened_at: shift.opening_cash} | {
+        datetime.fromisoformat(opened_at): cash for opened_at, cash in later_openings
+    }
+
+
+def set_openings(shift: Shift, openings: Openings) -> None:
+    """The earliest of `openings` becomes the shift's own."""
+    (shift.opened_at, shift.opening_cash), *later_openings = sorted(openings.items())
+    shift.later_openings = {time.isoformat(): cash for time, cash in later_openings} or None
+
+
+def is_separable_time(shift: Shift, entry_time: datetime) -> bool:
+    """Whether a close that has yet to arrive can move a row of `entry_time` out of `shift`."""
+    return shift.later_openings is not None and entry_time < max(get_openings(shift))
 
 
 def resolve_entry_shift(context: RequestContext, shift: Shift, *, entry_time: datetime) -> Shift:
-    """Return the shift that was separated from `shift` and covers `entry_time`, or else `shift`."""
+    """Return the shift that was separated from `shift` and covers `entry_time`, or else `shift`.
+
+    A phone keeps sending the id of the shift into which its opening was merged.
+    """
     if entry_time >= shift.opened_at:
         return shift
     query = select(Shift).where(
         Shift.branch_id == shift.branch_id,
         Shift.business_date == shift.business_date,
+        Shift.separated_from_id == (shift.separated_from_id or shift.id),
         Shift.opened_at <= entry_time,
-        Shift.closed_at >= entry_time,
     )
-    for other in context.session.scalars(query):
-        if other.closed_at and other.id == build_separated_shift_id(shift, other.closed_at):
-            return other
-    return shift
+    return context.session.scalar(query.order_by(Shift.opened_at.desc()).limit(1)) or shift

@@ -51,7 +51,7 @@ class Payment(SyncedMixin, TenantModel):
     amount: Mapped[int]
     # Without these rows, a voided sale still shows how it was paid.
     is_void_reversal: Mapped[bool] = mapped_column(default=False)
-    # A row that cancels or replaces another has that row's time, unless it hands the money back.
+    # A row that cancels or replaces another has that row's time, unless it nets with a hand-back.
     moved_at: Mapped[datetime]
     # Set on the rows added after the sale, which the paying cashier may be unable to read.
     receipt_no: Mapped[str | None]

@@ -14,6 +14,7 @@ from klimis.roles import ADMIN_OR_CASHIER
 from klimis.shift_closing import service
 from klimis.shift_closing.recount import should_apply_recount
 from klimis.shift_closing.summary import update_adjusted_summary
+from klimis.shift_closing.unmerging import resolve_closed_shift
 from klimis.shift_details.schemas import ShiftDetailRead
 from klimis.shift_details.service import build_shift_detail
 from klimis.shifts.models import Shift
@@ -51,7 +52,10 @@ def find_closed_shift(context: RequestContext, review: Review) -> Shift | None:
 def store_reviewed_close(context: RequestContext, review: Review) -> Shift:
     """On a closed shift the review is a recount."""
     values = parse_payload(review, ShiftClose, {})
-    shift = get_or_create_shift(context, review)
+    named_shift = get_or_create_shift(context, review)
+    shift = resolve_closed_shift(
+        context, named_shift, closed_at=review.created_at, cashier_id=review.staff_id
+    )
     if not shift.is_closed:
         service.mark_shift_closed(
             context,
