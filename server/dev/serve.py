@@ -37,6 +37,7 @@ def serve_api(arguments: Namespace) -> None:
         raise SystemExit("DATABASE_URL must end with a database name, such as /klimis_dev")
 
     os.environ["DATABASE_URL"] = prepare_database(database_name)
+    os.environ.setdefault("PUBLIC_URL", f"http://localhost:{arguments.port}")
     if arguments.demo == "wait":
         subprocess.run(DEMO_LOADER_COMMAND, check=True)
     elif arguments.demo == "background":

@@ -51,13 +51,16 @@ def is_current_or_recent_admin(staff: Staff) -> bool:
     return removed_at is not None and get_current_time() - removed_at <= RECENT_REMOVAL_WINDOW
 
 
-def get_server_url(
+def find_server_url(
     session: Session, auth: AuthContext, deletion: BusinessDeletion, *, recipient: Staff
-) -> str:
-    """The requester controls the Host header, so it never starts another Admin's link."""
-    if auth.settings.public_url or recipient.id == deletion.requester_id:
+) -> str | None:
+    """Without PUBLIC_URL, trust only a Host header that the owner of the mailbox has sent."""
+    if auth.settings.public_url:
         return auth.public_url
-    return session.scalar(select(User.server_url).filter_by(id=recipient.user_id)) or ""
+    user = session.scalar(select(User).filter_by(id=recipient.user_id, email_verified=True))
+    if user is None:
+        return None
+    return auth.public_url if recipient.id == deletion.requester_id else user.server_url or None
 
 
 def send_cancellation_link(
@@ -67,17 +70,22 @@ def send_cancellation_link(
     session.add(
         CancellationLink(token_hash=hash_token(token), deletion=deletion, staff_id=admin.id)
     )
-    server_url = get_server_url(session, auth, deletion, recipient=admin)
+    if server_url := find_server_url(session, auth, deletion, recipient=admin):
+        template = "business_deletion"
+        values = {"url": f"{server_url}/cancel-deletion/{token}?lang={auth.language}"}
+    else:
+        template = "business_deletion_code"
+        values = {"code": token}
     mail = build_mail(
         auth.language,
-        "business_deletion",
+        template,
         recipient=email,
         staff_name=admin.name,
         requester_name=session.get_one(Staff, (admin.business_id, deletion.requester_id)).name,
         business_name=get_business_name(session, admin),
         deadline=format_deadline(deletion),
-        url=f"{server_url}/cancel-deletion/{token}?lang={auth.language}",
         operator_email=auth.settings.operator.email,
+        **values,
     )
     enqueue_mail(session, mail, settings=auth.settings, expires_at=deletion.erase_at)
 

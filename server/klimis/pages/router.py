@@ -1,8 +1,8 @@
 from dataclasses import replace
 from http import HTTPStatus
 
-from fastapi import APIRouter
-from fastapi.responses import HTMLResponse
+from fastapi import APIRouter, Response
+from fastapi.responses import HTMLResponse, RedirectResponse
 
 from klimis.accounts import business_deletion
 from klimis.accounts.dependencies import Auth
@@ -34,6 +34,15 @@ async def show_privacy_policy(language: PageLanguage, settings: AppSettings) -> 
 @router.api_route("/account-deletion", methods=["GET", "HEAD"])
 async def show_deletion_instructions(language: PageLanguage, settings: AppSettings) -> HTMLResponse:
     return render_document("account_deletion", language, settings)
+
+
+@router.get("/cancel-deletion")
+def redirect_to_cancellation_form(auth: Auth, language: PageLanguage, code: str = "") -> Response:
+    """Takes the token from a mail that has no link."""
+    token = code.strip()
+    if business_deletion.find_pending_deletion(auth, token=token) is None:
+        return render_invalid_link(language)
+    return RedirectResponse(f"/cancel-deletion/{token}?lang={language}", HTTPStatus.SEE_OTHER)
 
 
 @router.get("/cancel-deletion/{token}")

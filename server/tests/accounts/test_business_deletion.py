@@ -1,9 +1,12 @@
+import re
 from datetime import timedelta
 from functools import partial
 
 import pytest
 from pydantic import HttpUrl
+from sqlalchemy import update
 
+from klimis.accounts.models import User
 from klimis.clock import get_current_time
 from klimis.roles import Role
 from klimis.staff.models import Staff
@@ -31,6 +34,16 @@ def removed_admin_url(shop, admin, second_admin, mailer):
     admin.patch(f"/staff/{second_admin.id}", json={"role": "barber", "active": False})
     delete_business(shop)
     return read_cancellation_url(mailer, second_admin.email)
+
+
+@pytest.fixture
+def unknown_server_mail(shop, admin, mailer):
+    """The mail to a removed Admin who has not signed in since the upgrade from release 1.0."""
+    member = shop.add_member(Role.ADMIN, name="Eko")
+    admin.patch(f"/staff/{member.id}", json={"active": False})
+    delete_business(shop)
+    [mail] = [mail for mail in mailer.sent_mails if mail.recipient == member.email]
+    return mail
 
 
 def list_recipients(mailer):
@@ -89,6 +102,38 @@ def test_host_header_does_not_change_another_admins_link(shop, admin, second_adm
 
     url = read_cancellation_url(mailer, second_admin.email)
     assert url.startswith("http://testserver/cancel-deletion/")
+
+
+def test_mail_has_no_link_if_the_server_url_is_unknown(unknown_server_mail):
+    assert "/cancel-deletion" not in unknown_server_mail.body
+
+
+def test_code_of_a_mail_without_a_link_cancels_the_deletion(client, cashier, unknown_server_mail):
+    code = re.search(r"^[\w-]{43}$", unknown_server_mail.body, re.MULTILINE).group()
+
+    form_page = client.get("/cancel-deletion", params={"code": f" {code} "})
+    client.post(form_page.url)
+
+    assert sign_in(client, cashier.email).status_code == 200
+
+
+@pytest.mark.parametrize("code", ["", "unknown", "//other.invalid"])
+def test_unknown_code_gets_an_explanation(client, code):
+    response = client.get("/cancel-deletion", params={"code": code})
+
+    assert (response.status_code, response.history) == (404, [])
+
+
+def test_host_header_of_an_unverified_user_is_in_no_mail(shop, admin, mailer):
+    """Anyone can register another person's address."""
+    with shop.begin_write() as session:
+        session.execute(update(User).filter_by(email=admin.email).values(email_verified=False))
+    body = {"password": PASSWORD, "businessName": shop.business.name}
+
+    admin.post("/auth/delete-account", json=body, headers={"Host": "other.invalid"})
+
+    [mail] = mailer.sent_mails
+    assert "other.invalid" not in mail.body
 
 
 def test_opening_the_link_cancels_nothing(client, cashier, cancellation_url):

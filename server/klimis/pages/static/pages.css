@@ -197,6 +197,31 @@ button.danger {
   color: var(--danger);
 }
 
+.field {
+  display: grid;
+  gap: 6px;
+  color: var(--text-secondary);
+  font-size: 0.8125rem;
+  font-weight: 700;
+}
+
+.field input {
+  min-width: 0;
+  min-height: 48px;
+  padding-inline: 14px;
+  border: 1px solid var(--text-secondary);
+  border-radius: 12px;
+  background: var(--surface);
+  color: var(--title);
+  font-family: inherit;
+  font-size: 1rem;
+}
+
+.field input:focus {
+  outline: 2px solid var(--primary);
+  outline-offset: -1px;
+}
+
 button.soft {
   background: var(--primary-soft);
   color: var(--primary);

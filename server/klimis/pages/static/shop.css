@@ -23,8 +23,7 @@ main > * + h2 {
 }
 
 h3,
-legend,
-.field {
+legend {
   padding: 0;
   color: var(--text-secondary);
   font-size: 0.8125rem;
@@ -300,28 +299,6 @@ fieldset {
 .times input:focus-visible + .chip {
   outline: 2px solid var(--primary);
   outline-offset: 2px;
-}
-
-.field {
-  display: grid;
-  gap: 6px;
-}
-
-.field input {
-  min-width: 0;
-  min-height: 48px;
-  padding-inline: 14px;
-  border: 1px solid var(--text-secondary);
-  border-radius: 12px;
-  background: var(--surface);
-  color: var(--title);
-  font-family: inherit;
-  font-size: 1rem;
-}
-
-.field input:focus {
-  outline: 2px solid var(--primary);
-  outline-offset: -1px;
 }
 
 .field input[aria-invalid] {

@@ -28,4 +28,5 @@
   <p class="notice warning">Everyone's access ends at once. All of its data is erased after 14 days.</p>
   <p>Until then, you and anyone who was an Admin in the last 30 days can cancel with the link that we e-mail. Your address is kept for those 14 days for this purpose.</p>
 </section>
+{% include "cancellation_code.html" %}
 {% endblock %}

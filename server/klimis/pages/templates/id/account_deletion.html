@@ -28,4 +28,5 @@
   <p class="notice warning">Akses semua orang langsung berakhir. Semua datanya dimusnahkan setelah 14 hari.</p>
   <p>Sebelum itu, Anda dan siapa pun yang menjadi Admin dalam 30 hari terakhir dapat membatalkannya lewat tautan yang kami kirim. Untuk itu, alamat e-mail Anda disimpan selama 14 hari tersebut.</p>
 </section>
+{% include "cancellation_code.html" %}
 {% endblock %}
