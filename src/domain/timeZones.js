@@ -21,3 +21,8 @@ const ABBREVIATIONS = {
 export function formatTimeZone(timeZone) {
   return ABBREVIATIONS[timeZone] ?? timeZone.split('/').pop().replaceAll('_', ' ');
 }
+
+/** Returns `timeText` followed by the name of `timeZone`, such as "09:00 WITA". */
+export function appendTimeZone(timeText, timeZone) {
+  return `${timeText}\u00a0${formatTimeZone(timeZone)}`;
+}

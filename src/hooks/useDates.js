@@ -13,11 +13,15 @@ import {
   getBusinessDate,
   isSameYear,
 } from '../domain/dates';
+import { appendTimeZone } from '../domain/timeZones';
 import { useActiveBranch } from './branches';
 import { useClock } from './runtime';
 import { subscribeToClock } from './useNow';
 
-/** Returns `today` and the date formatters, bound to the language and the active branch's zone. */
+/**
+ * Returns `today` and the date formatters, bound to the language and the active branch's zone.
+ * A time that is formatted in another zone is followed by that zone's name.
+ */
 export function useDates() {
   const { t, i18n } = useTranslation();
   const { language } = i18n;
@@ -31,16 +35,23 @@ export function useDates() {
     return formatDate(isoDate, language, isSameYear(isoDate, today) ? 'weekday' : 'medium');
   }
 
+  function appendOtherZone(timeText, zone) {
+    return zone === timeZone ? timeText : appendTimeZone(timeText, zone);
+  }
+
   return {
     today,
     timeZone,
+    appendOtherZone,
     getBusinessDate: (instant, zone = timeZone) => getBusinessDate(instant, zone),
     formatDate: (isoDate, style) => formatDate(isoDate, language, style),
     formatDay,
     formatDateRange: (from, to) => formatDateRange(from, to, language, today),
-    formatTime: (instant, zone = timeZone) => formatTime(instant, zone),
-    formatTimeRange: (start, end, zone = timeZone) => formatTimeRange(start, end, zone, language),
-    formatDateTime: (instant, zone = timeZone) => formatDateTime(instant, zone, language),
+    formatTime: (instant, zone = timeZone) => appendOtherZone(formatTime(instant, zone), zone),
+    formatTimeRange: (start, end, zone = timeZone) =>
+      appendOtherZone(formatTimeRange(start, end, zone, language), zone),
+    formatDateTime: (instant, zone = timeZone) =>
+      appendOtherZone(formatDateTime(instant, zone, language), zone),
     formatDuration: (minutes) => formatDuration(minutes, language),
   };
 }

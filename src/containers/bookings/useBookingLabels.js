@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { formatTime, formatTimeRange } from '../../domain/dates';
 import { getEnumStyle, translateEnum } from '../../domain/enums';
 import { isBookingExpected } from '../../domain/queue/bookings';
 import { listTicketServices } from '../../domain/queue/queue';
@@ -20,7 +21,7 @@ const STATUS_STYLES = {
 
 /** Returns the texts of `booking` in its own branch's time zone, and the props of its status pill. */
 export function useBookingLabels(booking) {
-  const { t } = useTranslation('bookings');
+  const { t, i18n } = useTranslation('bookings');
   const dates = useDates();
   const now = useNow();
   const { timeZone, name: branchName } = useRecordBranch(booking.branchId);
@@ -35,8 +36,8 @@ export function useBookingLabels(booking) {
     serviceNames: services.map(({ name }) => name).join(', '),
     day: dates.formatDay(calendarDate),
     longDate: dates.formatDate(calendarDate, 'long'),
-    time: dates.formatTime(booking.startsAt, timeZone),
-    timeRange: dates.formatTimeRange(booking.startsAt, booking.endsAt, timeZone),
+    time: formatTime(booking.startsAt, timeZone),
+    timeRange: formatTimeRange(booking.startsAt, booking.endsAt, timeZone, i18n.language),
     zone: formatTimeZone(timeZone),
     isLate,
     pill: { ...getEnumStyle(STATUS_STYLES, status), label: translateEnum(t, 'statuses', status) },

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card, Column, Row, Text, TrendChart } from '../../../../components';
+import { formatTime as formatClockTime } from '../../../../domain/dates';
 import { formatRupiah } from '../../../../domain/money';
 import { buildTodayTrend } from '../../../../domain/reports/todayTrend';
 import { joinDetails } from '../../../../domain/text';
@@ -34,7 +35,7 @@ export function TodaySalesCard({ today }) {
           })}
         </Text>
       </Column>
-      <TrendChart {...buildTodayTrend(today.hours, dates.formatTime(today.asOf, timeZone))} />
+      <TrendChart {...buildTodayTrend(today.hours, formatClockTime(today.asOf, timeZone))} />
     </Card>
   );
 }

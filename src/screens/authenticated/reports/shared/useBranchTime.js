@@ -1,4 +1,5 @@
-import { formatTimeZone } from '../../../../domain/timeZones';
+import { formatTime as formatClockTime } from '../../../../domain/dates';
+import { appendTimeZone } from '../../../../domain/timeZones';
 import { useBranches } from '../../../../hooks/branches';
 import { useDates } from '../../../../hooks/useDates';
 
@@ -10,8 +11,8 @@ export function useBranchTime(branchId) {
   const spansZones = branches.some((branch) => branch.timeZone !== timeZone);
 
   function formatTime(instant) {
-    const time = dates.formatTime(instant, timeZone);
-    return spansZones ? `${time}\u00a0${formatTimeZone(timeZone)}` : time;
+    const time = formatClockTime(instant, timeZone);
+    return spansZones ? appendTimeZone(time, timeZone) : time;
   }
 
   /** Adds the day, unless that is today. */

@@ -9,7 +9,6 @@ import {
   listBarberNames,
 } from '../../../../domain/selling/transactions';
 import { joinDetails } from '../../../../domain/text';
-import { formatTimeZone } from '../../../../domain/timeZones';
 import { useRecordBranch } from '../../../../hooks/branches';
 import { useDates } from '../../../../hooks/useDates';
 import { PAYMENT_METHOD_STYLES } from '../shared/paymentMethods';
@@ -20,7 +19,6 @@ export function SaleRow({ sale, showBranch, selected, onPress }) {
   const dates = useDates();
   const branch = useRecordBranch(sale.branchId);
   const { icon, tone } = getEnumStyle(PAYMENT_METHOD_STYLES, sale.method);
-  const time = dates.formatTime(sale.createdAt, branch.timeZone);
   const isVoid = sale.status === 'void';
 
   return (
@@ -30,7 +28,7 @@ export function SaleRow({ sale, showBranch, selected, onPress }) {
       tone={isVoid ? 'neutral' : tone}
       title={joinDetails([sale.customerName, describeLines(sale.lines)])}
       subtitle={joinDetails([
-        branch.timeZone === dates.timeZone ? time : `${time} ${formatTimeZone(branch.timeZone)}`,
+        dates.formatTime(sale.createdAt, branch.timeZone),
         formatShortReceiptNumber(sale),
         listBarberNames(sale).join(', '),
         showBranch && branch.name,

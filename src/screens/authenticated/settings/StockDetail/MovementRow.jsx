@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../../components';
-import { formatTime } from '../../../../domain/dates';
 import { getEnumStyle, translateEnum } from '../../../../domain/enums';
 import { formatNumber, formatSignedNumber } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
 import { useStaffName } from '../../../../hooks/staff';
+import { useDates } from '../../../../hooks/useDates';
 
 const REASON_TILES = {
   receive: { icon: 'download-outline', tone: 'success' },
@@ -20,6 +20,7 @@ const REASON_TILES = {
 export function MovementRow({ movement, timeZone }) {
   const { t } = useTranslation('stock');
   const navigation = useNavigation();
+  const { formatTime } = useDates();
   const { reason, delta, countedQuantity, note, transactionId, staffId, createdAt } = movement;
   const staffName = useStaffName(staffId);
   const openSale = () => navigation.navigate('TransactionDetail', { transactionId });

@@ -50,6 +50,21 @@ test('shows the closing date of a shift of several days', async () => {
   expect(await screen.findByText('09:00 – 6 Jan, 21:00')).toBeOnTheScreen();
 });
 
+test.each([
+  ['an open', { closedAt: null }, /since 4 Jan, 22:00 WITA/],
+  ['an overnight', { closedAt: '2027-01-04T16:30:00Z' }, '22:00 – 5 Jan, 00:30 WITA'],
+])('names the zone of %s shift of another branch', async (_, fields, expectedText) => {
+  const denpasar = buildBranch({ name: 'Denpasar', code: 'B2', timeZone: 'Asia/Makassar' });
+  const opening = { businessDate: '2027-01-04', openedAt: '2027-01-04T14:00:00Z' };
+
+  await renderHistory([{ ...OPEN_SHIFT, branchId: denpasar.id, ...opening, ...fields }], {
+    records: { branches: [BRANCH, denpasar] },
+    prepare: ({ runtime }) => runtime.sessionActions.selectBranch(BRANCH.id),
+  });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
 test('opens the summary of a shift', async () => {
   const { getCurrentRoute } = await renderHistory([OPEN_SHIFT]);
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildReview } from '../../../../test/builders';
+import { BRANCH, buildBranch, buildReview } from '../../../../test/builders';
 import { renderScreen } from '../../../../test/renderScreen';
 import { ReviewsScreen } from '.';
 
@@ -30,6 +30,21 @@ test('lists resolved reviews separately', async () => {
 
   expect(screen.getByText(/Tono/)).toBeOnTheScreen();
   expect(screen.queryByText(/Wati/)).not.toBeOnTheScreen();
+});
+
+test("names the zone of only another branch's time", async () => {
+  const denpasar = buildBranch({ name: 'Denpasar', code: 'B2', timeZone: 'Asia/Makassar' });
+  const reviews = [BRANCH, denpasar].map(({ id }) =>
+    buildReview({ branchId: id, createdAt: '2027-01-04T16:30:00Z' }),
+  );
+
+  await renderScreen(ReviewsScreen, {
+    records: { branches: [BRANCH, denpasar], reviews },
+    prepare: ({ runtime }) => runtime.sessionActions.selectBranch(BRANCH.id),
+  });
+
+  expect(screen.getByText(/00:30 WITA/)).toBeOnTheScreen();
+  expect(screen.getByText(/23:30(?! WI)/)).toBeOnTheScreen();
 });
 
 test('opens a review', async () => {

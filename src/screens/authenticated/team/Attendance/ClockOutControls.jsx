@@ -11,12 +11,14 @@ import { useRecordDetails } from '../shared/AttendanceRecord/useRecordDetails';
 export function ClockOutControls({ record, now, isFromEarlierDate }) {
   const { t } = useTranslation('attendance');
   const toast = useToast();
-  const { formatDateTime, formatDuration } = useDates();
+  const { formatDateTime, formatDuration, formatTime } = useDates();
   const { recordClockOut } = useClockActions();
-  const { branchName, timeZone, times } = useRecordDetails(record);
+  const { branchName, timeZone } = useRecordDetails(record);
   const [isConfirming, setIsConfirming] = useState(false);
   const duration = formatDuration(countElapsedMinutes(record.clockIn, now));
-  const startTime = isFromEarlierDate ? formatDateTime(record.clockIn, timeZone) : times.clockIn;
+  const startTime = isFromEarlierDate
+    ? formatDateTime(record.clockIn, timeZone)
+    : formatTime(record.clockIn, timeZone);
   const noticeProps = isFromEarlierDate
     ? { tone: 'neutral', icon: 'moon-outline', title: t('working.nightShiftTitle') }
     : { tone: 'success', icon: 'stopwatch-outline', title: t('working.title', { duration }) };

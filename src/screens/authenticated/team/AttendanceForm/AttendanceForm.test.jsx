@@ -59,3 +59,9 @@ test('keeps the form open when the day overlaps another record', async () => {
   expect(await screen.findByText('Times overlap.')).toBeOnTheScreen();
   expect(screen.getByText('8 h')).toBeOnTheScreen();
 });
+
+test("names another branch's zone beneath the times", async () => {
+  await renderForm({});
+
+  expect(screen.getByText('Times are in WITA, the branch’s time zone.')).toBeOnTheScreen();
+});

@@ -48,7 +48,22 @@ test('shows who is in now as soon as a sync follows their clock-in', async () =>
 test('shows a record in the time zone of its own branch', async () => {
   await renderLog([buildAttendance({ branchId: DENPASAR.id })]);
 
-  expect(await screen.findByText('09:51 – 19:05 · Denpasar')).toBeOnTheScreen();
+  expect(await screen.findByText('09:51 – 19:05 WITA · Denpasar')).toBeOnTheScreen();
+});
+
+test("names the zone of another branch's clock-in", async () => {
+  await renderLog([{ ...buildUnclosedAttendance('open'), branchId: DENPASAR.id }]);
+
+  const tile = await screen.findByRole('button', { name: 'Agus · Since 09:51 WITA' });
+  expect(tile).toHaveTextContent(/09:51WITA$/);
+});
+
+test("names the zone in the details of another branch's record", async () => {
+  await renderLog([buildAttendance({ branchId: DENPASAR.id })]);
+
+  await pressButton(/09:51/);
+
+  expect(screen.getByText('19:05 WITA')).toBeOnTheScreen();
 });
 
 test('filters by date', async () => {

@@ -4,20 +4,23 @@ import { Column, Row, SectionCard, Skeleton, Text, Touchable } from '../../../..
 import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { LIMITS } from '../../../../domain/limits';
 import { joinDetails } from '../../../../domain/text';
+import { formatTimeZone } from '../../../../domain/timeZones';
 import { useAttendanceRecords } from '../../../../hooks/attendance';
+import { useDates } from '../../../../hooks/useDates';
 import { useRecordDetails } from '../shared/AttendanceRecord/useRecordDetails';
 import { useStyles } from './styles';
 
 function Person({ record, onPress }) {
   const { t } = useTranslation('attendance');
   const styles = useStyles();
-  const { staffName, times } = useRecordDetails(record);
+  const dates = useDates();
+  const { staffName, timeZone, times } = useRecordDetails(record);
 
   return (
     <Touchable
       accessibilityLabel={joinDetails([
         staffName,
-        t('working.since', { time: times.clockIn }),
+        t('working.since', { time: dates.formatTime(record.clockIn, timeZone) }),
         record.isSentLate && t('sentLate'),
       ])}
       onPress={onPress}
@@ -29,6 +32,7 @@ function Person({ record, onPress }) {
           {staffName}
         </Text>
         <Text variant="meta">{times.clockIn}</Text>
+        {timeZone !== dates.timeZone && <Text variant="meta">{formatTimeZone(timeZone)}</Text>}
         {record.isSentLate && (
           <Text variant="meta" color="warning" align="center">
             {t('sentLate')}

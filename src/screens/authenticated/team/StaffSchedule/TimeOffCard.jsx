@@ -8,11 +8,11 @@ import {
   ListRow,
   SectionCard,
 } from '../../../../components';
-import { addDaysToDate } from '../../../../domain/dates';
+import { addDaysToDate, formatTime, formatTimeRange } from '../../../../domain/dates';
 import { compareStarts } from '../../../../domain/queue/bookings';
 import { canWorkInBranch } from '../../../../domain/team/staffBranches';
 import { joinDetails } from '../../../../domain/text';
-import { formatTimeZone } from '../../../../domain/timeZones';
+import { appendTimeZone } from '../../../../domain/timeZones';
 import { useActiveBranch, useRecordBranch } from '../../../../hooks/branches';
 import { useDeleteTimeOff, useTimeOff } from '../../../../hooks/timeOff';
 import { useDates } from '../../../../hooks/useDates';
@@ -21,17 +21,18 @@ import { TimeOffSheet } from './TimeOffSheet';
 import { MIDNIGHT } from './timeOffValues';
 
 function TimeOffRow({ timeOff: { id, startsAt, endsAt, label }, timeZone }) {
-  const { t } = useTranslation('bookings');
+  const { t, i18n } = useTranslation('bookings');
   const dates = useDates();
   const deleteTimeOff = useDeleteTimeOff(id);
   const [isConfirming, setIsConfirming] = useState(false);
-  const isAllDay = [startsAt, endsAt].every(
-    (time) => dates.formatTime(time, timeZone) === MIDNIGHT,
-  );
+  const isAllDay = [startsAt, endsAt].every((time) => formatTime(time, timeZone) === MIDNIGHT);
   const from = dates.getBusinessDate(startsAt, timeZone);
   const to = isAllDay ? addDaysToDate(dates.getBusinessDate(endsAt, timeZone), -1) : from;
   const period = dates.formatDateRange(from, to);
-  const hours = `${dates.formatTimeRange(startsAt, endsAt, timeZone)} ${formatTimeZone(timeZone)}`;
+  const hours = appendTimeZone(
+    formatTimeRange(startsAt, endsAt, timeZone, i18n.language),
+    timeZone,
+  );
 
   return (
     <>

@@ -4,12 +4,14 @@ import { ListRow } from '../../../../../components';
 import { StaffAvatar } from '../../../../../containers/pictures/StaffAvatar';
 import { formatClockTimes } from '../../../../../domain/team/attendance';
 import { joinDetails } from '../../../../../domain/text';
+import { useDates } from '../../../../../hooks/useDates';
 import { HoursPill } from './HoursPill';
 import { useRecordDetails } from './useRecordDetails';
 
 export function AttendanceRow({ record, name, showBranch, ...rowProps }) {
   const { t } = useTranslation('attendance');
-  const { branchName, times } = useRecordDetails(record);
+  const { appendOtherZone } = useDates();
+  const { branchName, timeZone, times } = useRecordDetails(record);
   const isCorrected = record.corrections.length > 0;
 
   return (
@@ -17,7 +19,7 @@ export function AttendanceRow({ record, name, showBranch, ...rowProps }) {
       {...rowProps}
       leading={name && <StaffAvatar staffId={record.staffId} name={name} />}
       subtitle={joinDetails([
-        formatClockTimes(times, t),
+        appendOtherZone(formatClockTimes(times, t), timeZone),
         showBranch && branchName,
         record.addedById && t('added'),
         record.isSentLate && t('sentLate'),

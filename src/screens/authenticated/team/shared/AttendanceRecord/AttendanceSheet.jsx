@@ -18,7 +18,7 @@ import { useRecordDetails } from './useRecordDetails';
 
 function CorrectionCard({ correction, timeZone }) {
   const { t } = useTranslation('attendance');
-  const { formatDateTime } = useDates();
+  const { appendOtherZone, formatDateTime } = useDates();
   const authorName = useStaffName(correction.correctedById);
   const previousTimes = getClockTimes(
     { clockIn: correction.previousClockIn, clockOut: correction.previousClockOut },
@@ -29,7 +29,9 @@ function CorrectionCard({ correction, timeZone }) {
     <Card>
       <Column gap="xs">
         <Text variant="label">
-          {t('record.previousTimes', { times: formatClockTimes(previousTimes, t) })}
+          {t('record.previousTimes', {
+            times: appendOtherZone(formatClockTimes(previousTimes, t), timeZone),
+          })}
         </Text>
         <Text>{correction.reason}</Text>
         <Text variant="meta">
@@ -63,8 +65,8 @@ function SentLateNotice({ record, timeZone }) {
 
 export function AttendanceSheet({ record, ...sheetProps }) {
   const { t } = useTranslation('attendance');
-  const { formatDate, formatDuration } = useDates();
-  const { staffName, branchName, timeZone, times } = useRecordDetails(record);
+  const { formatDate, formatDuration, formatTime } = useDates();
+  const { staffName, branchName, timeZone } = useRecordDetails(record);
   const addedByName = useStaffName(record.addedById);
 
   return (
@@ -86,8 +88,11 @@ export function AttendanceSheet({ record, ...sheetProps }) {
         />
       )}
       <Card>
-        <AmountRow label={t('record.clockIn')} value={times.clockIn} />
-        <AmountRow label={t('record.clockOut')} value={times.clockOut ?? '–'} />
+        <AmountRow label={t('record.clockIn')} value={formatTime(record.clockIn, timeZone)} />
+        <AmountRow
+          label={t('record.clockOut')}
+          value={record.clockOut ? formatTime(record.clockOut, timeZone) : '–'}
+        />
         {record.distanceM !== null && (
           <AmountRow label={t('record.distance')} value={formatDistance(record.distanceM)} />
         )}

@@ -1,9 +1,10 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AmountRow, DateField, Notice, Row } from '../../../../../components';
+import { AmountRow, DateField, Notice, Row, Text } from '../../../../../components';
 import { countElapsedMinutes } from '../../../../../domain/elapsedTime';
 import { isOvernight, resolveClockTimes } from '../../../../../domain/team/attendance';
+import { formatTimeZone } from '../../../../../domain/timeZones';
 import { useDates } from '../../../../../hooks/useDates';
 
 function HoursPreview({ control, record, timeZone }) {
@@ -30,6 +31,7 @@ function HoursPreview({ control, record, timeZone }) {
 /** The `clockIn` and `clockOut` fields of a form, as 'HH:mm' from `record.businessDate` on. */
 export function ClockTimeFields({ control, record, timeZone }) {
   const { t } = useTranslation('attendance');
+  const isOtherZone = timeZone !== useDates().timeZone;
 
   return (
     <>
@@ -51,6 +53,9 @@ export function ClockTimeFields({ control, record, timeZone }) {
           rules={{ required: record.status !== 'open' }}
         />
       </Row>
+      {isOtherZone && (
+        <Text variant="meta">{t('record.timeZone', { zone: formatTimeZone(timeZone) })}</Text>
+      )}
       <HoursPreview control={control} record={record} timeZone={timeZone} />
     </>
   );
