@@ -3,10 +3,11 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
+from datetime import datetime
 from typing import Annotated, Any, Generic, TypeVar
 
 from fastapi import Depends, Query
-from pydantic import TypeAdapter
+from pydantic import AwareDatetime, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import Select, literal, tuple_
 from sqlalchemy.exc import DataError
@@ -48,11 +49,17 @@ def encode_cursor(record: object, sort_columns: SortColumns) -> str:
     return urlsafe_b64encode(to_json(sort_values)).decode()
 
 
+def parse_sort_value(json_value: object, value_type: type) -> object:
+    """A time without a zone could not be compared with a stored one."""
+    schema = AwareDatetime if value_type is datetime else value_type
+    return TypeAdapter[object](schema).validate_python(json_value)
+
+
 def decode_cursor(cursor: str, sort_columns: SortColumns) -> list[Any]:
     try:
         json_values = TypeAdapter(list[Any]).validate_json(urlsafe_b64decode(cursor))
         return [
-            TypeAdapter(column.type.python_type).validate_python(value)
+            parse_sort_value(value, column.type.python_type)
             for column, value in zip(sort_columns, json_values, strict=True)
         ]
     except ValueError as error:

@@ -77,6 +77,7 @@ export function buildExpense(fields) {
     note: '',
     repeatsMonthly: false,
     isRepeat: false,
+    createdAt: '2027-01-05T02:00:00Z',
     shiftId: null,
     ...fields,
   };

@@ -24,6 +24,7 @@ EXPENSE_COLUMNS = (
     CashMovement.business_date,
     CashMovement.amount,
     CashMovement.note,
+    CashMovement.created_at,
 )
 
 

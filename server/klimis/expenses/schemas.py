@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID, uuid4
 
@@ -41,6 +41,7 @@ class ExpenseRead(ApiModel):
     repeats_monthly: bool = False
     is_repeat: bool = Field(default=False, description="A later month of a monthly expense.")
     shift_id: UUID | None = Field(default=None, description="Set for a drawer expense.")
+    created_at: datetime = Field(description="Orders the expenses of one date.")
 
 
 class DrawerExpenseUpdate(ApiModel):

@@ -17,7 +17,7 @@ from klimis.payroll.periods import Period
 MAX_MONTH_LENGTH = timedelta(days=31)
 COPIED_COLUMNS = (
     *("business_id", "series_id", "branch_id", "category", "amount", "note"),
-    *("last_date", "repeats_monthly", "day_of_month"),
+    *("last_date", "repeats_monthly", "day_of_month", "created_at"),
 )
 
 

@@ -1,6 +1,7 @@
 """An Admin's expenses and those from the drawers, as one sum and as one list."""
 
 from collections import Counter
+from operator import attrgetter
 from uuid import UUID
 
 from sqlalchemy import func, select, tuple_
@@ -16,7 +17,8 @@ from klimis.payroll.periods import Period
 from klimis.reports.profit.schemas import CategoryExpensesRead
 from klimis.reports.scope import ReportScope, validate_scope
 
-SORT_COLUMNS = (CashMovement.business_date, CashMovement.id)
+SORT_COLUMNS = (CashMovement.business_date, CashMovement.created_at, CashMovement.id)
+get_sort_key = attrgetter(*(column.key for column in SORT_COLUMNS))
 
 
 def list_entered_expenses(context: RequestContext, scope: ReportScope) -> list[ExpenseRead]:
@@ -57,12 +59,12 @@ def list_expenses(
     query = select_drawer_expenses(context).where(scope.build_filter(CashMovement))
     if page.cursor:
         last_key = tuple(decode_cursor(page.cursor, SORT_COLUMNS))
-        expenses = [each for each in expenses if (each.business_date, each.id) < last_key]
+        expenses = [each for each in expenses if get_sort_key(each) < last_key]
         query = query.where(tuple_(*SORT_COLUMNS) < last_key)
     query = query.order_by(*(column.desc() for column in SORT_COLUMNS)).limit(page.limit + 1)
     expenses += map(ExpenseRead.model_validate, context.session.execute(query))
 
-    expenses.sort(key=lambda each: (each.business_date, each.id), reverse=True)
+    expenses.sort(key=get_sort_key, reverse=True)
     items = expenses[: page.limit]
     has_more = len(expenses) > page.limit
     return Page(
