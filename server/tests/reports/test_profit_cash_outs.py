@@ -6,6 +6,7 @@ from functools import partial
 import pytest
 
 from klimis.clock import get_current_time
+from tests.support.corrections import refund_items
 from tests.support.payroll import pay_period
 from tests.support.profit import get_profit, list_expenses, put_expense_category
 from tests.support.responses import list_values
@@ -102,6 +103,35 @@ def test_void_that_a_drawer_handed_back_explains_no_refund(
     record_refund()
 
     assert get_profit(shop)["expenseTotal"] == 50_000
+
+
+@pytest.mark.parametrize("category", ["refund", "voided_sale"])
+@pytest.mark.parametrize("index", [0, 1])
+def test_voided_sale_explains_one_of_two_refunds_whichever_the_admin_categorizes(
+    shop, admin, closed_sale, record_refund, category, index
+):
+    void_sale(admin, closed_sale)
+    movements = [record_refund(), record_refund()]
+
+    put_expense_category(admin, movements[index], category)
+
+    assert get_profit(shop)["expenseTotal"] == 50_000
+
+
+@pytest.mark.parametrize(("amount", "expected_total"), [(50_000, 0), (100_000, 100_000)])
+def test_voided_sale_explains_only_what_its_refunds_left(
+    shop, admin, cashier, shift, haircut, barber, create_sale, amount, expected_total
+):
+    sale = create_sale(lines=[build_line(haircut, barber, qty=2)])
+    refund_items(admin, sale)
+    close_shift(cashier, shift)
+    void_sale(admin, sale)
+
+    record_cash_movement(
+        cashier, open_shift(cashier, shop.branch), category="refund", amount=amount
+    )
+
+    assert get_profit(shop)["expenseTotal"] == expected_total
 
 
 def test_admin_assigns_a_refund_to_a_voided_sale(shop, admin, record_refund):
