@@ -1,6 +1,7 @@
 """Maintenance commands: `python -m klimis.commands --help`. They read the server's settings."""
 
 from argparse import ArgumentParser
+from pathlib import Path
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session, sessionmaker
@@ -9,7 +10,9 @@ import klimis.metadata  # noqa: F401
 from klimis.accounts.account_deletion import delete_account
 from klimis.accounts.context import AuthContext
 from klimis.accounts.credentials import Credentials, find_user
+from klimis.accounts.deletion_log import parse_deleted_user_ids
 from klimis.accounts.errors import BusinessNameRequiredError
+from klimis.accounts.models import User
 from klimis.business.models import Business
 from klimis.database.engine import create_database_engine, create_session_factory
 from klimis.http.client import Client
@@ -35,6 +38,16 @@ def finish_restore(session_factory: sessionmaker[Session]) -> None:
         print(f"business_id={restore.business_id} backup_at={restore.backup_at.isoformat()}")
 
 
+def build_auth_context(session_factory: sessionmaker[Session], settings: Settings) -> AuthContext:
+    return AuthContext(
+        session_factory=session_factory,
+        settings=settings,
+        language="id",
+        client=Client("command", is_remote=False),
+        public_url=str(settings.public_url or "").rstrip("/"),
+    )
+
+
 def delete_requested_account(
     session_factory: sessionmaker[Session], *, email: str, business_name: str | None
 ) -> None:
@@ -47,13 +60,7 @@ def delete_requested_account(
     if user is None:
         raise SystemExit(f"no account has email={email}")
 
-    auth = AuthContext(
-        session_factory=session_factory,
-        settings=settings,
-        language="id",
-        client=Client("command", is_remote=False),
-        public_url=str(settings.public_url or "").rstrip("/"),
-    )
+    auth = build_auth_context(session_factory, settings)
     try:
         delete_account(
             auth, Credentials(user.email, user.password_hash), business_name=business_name
@@ -62,10 +69,29 @@ def delete_requested_account(
         raise SystemExit(f"a last Admin needs --business-name: {error}") from error
 
 
+def repeat_deletions(session_factory: sessionmaker[Session], *, log_path: Path) -> None:
+    """After a restore, delete again the accounts whose deletion is in the server's log."""
+    auth = build_auth_context(session_factory, Settings())
+    with log_path.open(errors="replace") as log_file:
+        user_ids = parse_deleted_user_ids(log_file)
+    with session_factory() as session:
+        users = session.scalars(select(User).where(User.id.in_(user_ids))).all()
+
+    for user in users:
+        try:
+            delete_account(auth, Credentials(user.email, user.password_hash), business_name=None)
+        except BusinessNameRequiredError as error:
+            # The restore may also have undone a cancellation, or the promotion of another Admin.
+            print(f"skipped a last Admin: email={user.email} {error}")
+        else:
+            print(f"deleted user_id={user.id}")
+
+
 COMMANDS = {
     "delete-account": delete_requested_account,
     "finish-restore": finish_restore,
     "rebuild-summaries": rebuild_all_summaries,
+    "repeat-deletions": repeat_deletions,
 }
 
 
@@ -80,6 +106,7 @@ def build_parser() -> ArgumentParser:
     deletion_parser.add_argument(
         "--business-name", help="confirms deleting a last Admin's business"
     )
+    subparsers.choices["repeat-deletions"].add_argument("log_path", type=Path)
     return parser
 
 

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 from klimis.accounts.business_deletion import schedule_deletion
 from klimis.accounts.context import AuthContext
 from klimis.accounts.credentials import Credentials
+from klimis.accounts.deletion_log import log_deletion
 from klimis.accounts.email_codes import delete_email_codes
 from klimis.accounts.errors import BusinessNameRequiredError
 from klimis.accounts.memberships import (
@@ -84,6 +85,7 @@ def delete_account(
         for admin in last_admin_rows:
             schedule_deletion(session, auth, requester=admin)
         delete_user(session, user)
+    log_deletion(user.id)
 
 
 def delete_own_account(auth: AuthContext, *, auth_session_id: UUID, values: AccountDelete) -> None:

@@ -5,8 +5,9 @@ from uuid import UUID
 from sqlalchemy import ColumnClause, Table, any_, column, delete, exists, func, select, update
 from sqlalchemy.orm import Session, sessionmaker
 
+from klimis.accounts.business_deletion import ERASURE_DELAY
 from klimis.accounts.models import BusinessDeletion, User
-from klimis.business.models import Business, SyncCounter
+from klimis.business.models import Business, Restore, SyncCounter
 from klimis.clock import get_current_time
 from klimis.database.base import Base
 from klimis.database.changes import lock_business
@@ -56,6 +57,19 @@ def finish_erasure(session: Session, deletion: BusinessDeletion) -> None:
     logger.info("business erased: business_id=%s", deletion.business_id)
 
 
+def postpone_after_restore(session: Session, deletion: BusinessDeletion) -> None:
+    """A restore may have undone a cancellation, so the Admins get the whole delay again."""
+    restored_at = session.scalar(
+        select(func.max(Restore.restored_at)).where(
+            Restore.business_id == deletion.business_id,
+            # A later backup can hold a business that is partly erased.
+            Restore.backup_at < deletion.erase_at,
+        )
+    )
+    if restored_at:
+        deletion.erase_at = max(deletion.erase_at, restored_at + ERASURE_DELAY)
+
+
 def erase_next_batch(session_factory: sessionmaker[Session]) -> bool:
     """Return False if no business is due."""
     with session_factory.begin() as session:
@@ -69,6 +83,9 @@ def erase_next_batch(session_factory: sessionmaker[Session]) -> bool:
         if deletion is None:
             return False
         lock_business(session, deletion.business_id, notify_everybody=False)
+        postpone_after_restore(session, deletion)
+        if deletion.erase_at > get_current_time():
+            return True
         detach_pictures(session, deletion.business_id)
         for table in list_tenant_tables():
             if delete_batch(session, table, deletion.business_id) >= BATCH_ROW_COUNT:

@@ -1,6 +1,10 @@
+from datetime import timedelta
+
 from sqlalchemy import func, select
 
 from klimis.accounts import erasure
+from klimis.business.models import Restore
+from klimis.clock import get_current_time
 from klimis.metadata import metadata
 from tests.routes.scenario import Scenario
 from tests.support.auth import sign_in
@@ -95,3 +99,40 @@ def test_account_with_another_business_stays(
     erase_due_businesses(app)
 
     assert sign_in(client, barber.email).json()["business"] == second_sign_in.json()["business"]
+
+
+class TestAfterRestore:
+    """The backup has the deletion, and may lack its cancellation."""
+
+    def restore_backup(self, shop, *, backup_age):
+        now = get_current_time()
+        shop.insert_record(Restore, backup_at=now - backup_age, restored_at=now)
+
+    def test_link_cancels_the_deletion_again(self, app, client, shop, admin, mailer, advance_time):
+        delete_business(shop)
+        advance_time(days=20)
+        self.restore_backup(shop, backup_age=timedelta(days=19))
+
+        erase_due_businesses(app)
+
+        assert client.post(read_cancellation_url(mailer, admin.email)).status_code == 200
+
+    def test_erasure_follows_14_days_later(self, app, shop, advance_time):
+        delete_business(shop)
+        advance_time(days=20)
+        self.restore_backup(shop, backup_age=timedelta(days=19))
+        erase_due_businesses(app)
+        advance_time(days=14)
+
+        erase_due_businesses(app)
+
+        assert count_rows_by_table(app, shop) == {}
+
+    def test_erasure_that_may_have_begun_is_not_postponed(self, app, shop, advance_time):
+        delete_business(shop)
+        advance_time(days=20)
+        self.restore_backup(shop, backup_age=timedelta(days=5))
+
+        erase_due_businesses(app)
+
+        assert count_rows_by_table(app, shop) == {}
