@@ -1,4 +1,5 @@
 import pytest
+from sqlalchemy import func, select
 
 from klimis.payroll.terms import calculate_top_up
 from klimis.roles import Role
@@ -20,6 +21,17 @@ def test_shared_case(case):
     top_up = calculate_top_up(case["input"]["dailyMinimum"], case["input"]["commission"])
 
     assert top_up == case["expected"]["topUp"]
+
+
+@parametrize_cases(load_cases("top-up-cases.json"))
+def test_shared_case_in_sql(app, case):
+    """The trigger that flags an overpaid wage uses this function."""
+    query = select(
+        func.calculate_top_up(case["input"]["dailyMinimum"], case["input"]["commission"])
+    )
+
+    with app.state.session_factory() as session:
+        assert session.scalar(query) == case["expected"]["topUp"]
 
 
 def test_day_without_a_clock_in_is_not_topped_up(admin, barber, create_sale):
