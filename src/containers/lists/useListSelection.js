@@ -4,8 +4,9 @@ import { useState } from 'react';
 import { useTheme } from '../../theme';
 
 /**
- * Returns `[selection, openDetail]`. `openDetail(params)` opens the route `detailRouteName` in a
- * narrow window. In a wide one, `params` becomes the `selection` to show beside the list.
+ * `openDetail(params)` opens the route `detailRouteName` in a narrow window. In a wide one, `params`
+ * becomes the `selection` to show beside the list. It outlasts a resize, so mark its row only while
+ * `isDetailVisible`.
  */
 export function useListSelection(detailRouteName) {
   const navigation = useNavigation();
@@ -21,5 +22,5 @@ export function useListSelection(detailRouteName) {
     }
   }
 
-  return [selection, openDetail];
+  return { selection, isDetailVisible: hasTwoColumns, openDetail };
 }

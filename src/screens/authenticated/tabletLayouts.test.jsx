@@ -129,6 +129,14 @@ describe('Customers', () => {
     expect(screen.getByRole('button', { name: /Yoga/, selected: true })).toBeOnTheScreen();
   });
 
+  test('unmarks the row when the window narrows', async () => {
+    await renderWithSelection();
+
+    await resizeWindow(SPLIT_SCREEN);
+
+    expect(screen.getByRole('button', { name: /Budi Santoso/ })).not.toBeSelected();
+  });
+
   test('keeps a typed search when the window narrows', async () => {
     await renderWithSelection();
     await fillFields({ 'Search by name or phone': 'Bud' });
@@ -210,6 +218,14 @@ describe('Transactions', () => {
     expect(screen.getByRole('button', { name: /Rp90.000/, selected: true })).toBeOnTheScreen();
   });
 
+  test('unmarks the row when the window narrows', async () => {
+    await renderWithSelection();
+
+    await resizeWindow(SPLIT_SCREEN);
+
+    expect(screen.getByRole('button', { name: /Rp90.000/ })).not.toBeSelected();
+  });
+
   test('returns from a void to the list, with the voided sale beside it', async () => {
     const { getCurrentRoute } = await renderWithSelection();
     await pressButton('Correct this sale');
@@ -245,14 +261,23 @@ describe('Activity', () => {
 
     await pressControl('radio', 'Everything');
 
-    expect(await screen.findByText('Choose an event')).toBeOnTheScreen();
+    await screen.findByText('No activity yet');
+    expect(screen.queryByRole('button', { name: 'Open sale' })).toBeNull();
+  });
+
+  test('does not ask to choose an event from an empty list', async () => {
+    await renderTablet({ route: { name: 'Activity' }, stubs: { 'GET /activity': buildPage([]) } });
+
+    await screen.findByText('No activity yet');
+
+    expect(screen.queryByText('Choose an event')).toBeNull();
   });
 
   test('opens no sheet for an event that left the list before the window narrowed', async () => {
     const { server } = await renderWithSelection();
     server.stubRoute('GET /activity', buildPage([]));
     await pressControl('radio', 'Everything');
-    await screen.findByText('Choose an event');
+    await screen.findByText('No activity yet');
 
     await resizeWindow(SPLIT_SCREEN);
 

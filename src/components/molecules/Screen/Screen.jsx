@@ -19,6 +19,7 @@ export function Screen({
   banner,
   detail,
   detailPlaceholder,
+  isListEmpty,
   ...bodyProps
 }) {
   const styles = useStyles();
@@ -36,7 +37,12 @@ export function Screen({
       />
       {banner}
       {detailPlaceholder ? (
-        <ListDetail list={body} detail={detail} placeholder={detailPlaceholder} />
+        <ListDetail
+          list={body}
+          detail={detail}
+          placeholder={detailPlaceholder}
+          isListEmpty={isListEmpty}
+        />
       ) : (
         body
       )}

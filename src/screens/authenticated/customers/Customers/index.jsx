@@ -10,7 +10,7 @@ import { CustomerList } from './CustomerList';
 export function CustomersScreen({ navigation }) {
   const { t } = useTranslation('customers');
   const hasCustomers = useCustomers().length > 0;
-  const [selection, openDetail] = useListSelection('CustomerDetail');
+  const { selection, isDetailVisible, openDetail } = useListSelection('CustomerDetail');
   // A merge moves the selection to the surviving customer, and a deletion clears it.
   const selectedCustomer = useResolvedCustomer(selection?.customerId);
 
@@ -32,17 +32,16 @@ export function CustomersScreen({ navigation }) {
           />
         )
       }
-      detailPlaceholder={
-        hasCustomers && {
-          icon: 'person-outline',
-          title: t('noSelection.title'),
-          message: t('noSelection.message'),
-        }
-      }
+      detailPlaceholder={{
+        icon: 'person-outline',
+        title: t('noSelection.title'),
+        message: t('noSelection.message'),
+      }}
+      isListEmpty={!hasCustomers}
     >
       <CustomerList
         hasToolbar={hasCustomers}
-        selectedId={selectedCustomer?.id}
+        selectedId={isDetailVisible ? selectedCustomer?.id : undefined}
         onOpen={(customerId) => openDetail({ customerId })}
         onAdd={(query) => navigation.navigate('CustomerForm', { query })}
       />

@@ -96,6 +96,7 @@ export function ActivityScreen({ route }) {
         title: t('noSelection.title'),
         message: t('noSelection.message'),
       }}
+      isListEmpty={query.isSuccess && query.items.length === 0}
     >
       <QueryState padded query={query}>
         {() => (

@@ -34,7 +34,7 @@ export function TransactionsScreen() {
   const [filters, setFilters] = useState(NO_FILTERS);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const [searchText, setSearchText] = useState('');
-  const [selection, openDetail] = useListSelection('TransactionDetail');
+  const { selection, isDetailVisible, openDetail } = useListSelection('TransactionDetail');
   const search = useDebouncedValue(searchText.trim());
 
   // The server sets a cashier's dates, and a search covers all of them.
@@ -43,12 +43,15 @@ export function TransactionsScreen() {
   const params = { ...dateParams, ...filters, branch: branchFilter.branchId, search };
   const saleList = useSaleList(params);
   const listRef = useScrollReset(JSON.stringify(params));
+  // The panes stay during a search, so that its field does not move while the user types.
+  const isListEmpty =
+    searchText === '' && saleList.query.isSuccess && saleList.records.length === 0;
 
   const renderSale = (sale) => (
     <SaleRow
       sale={sale}
       showBranch={branchFilter.spansBranches}
-      selected={sale.clientId === selection?.clientId}
+      selected={isDetailVisible && sale.clientId === selection?.clientId}
       onPress={() => openDetail({ transactionId: sale.id, clientId: sale.clientId })}
     />
   );
@@ -91,6 +94,7 @@ export function TransactionsScreen() {
         title: t('noSelection.title'),
         message: t('noSelection.message'),
       }}
+      isListEmpty={isListEmpty}
     >
       <HistoryList
         {...saleList}
