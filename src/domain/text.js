@@ -1,6 +1,8 @@
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 // ASCII punctuation, then the typographic dashes and quotes that phone keyboards substitute.
 const PUNCTUATION = /[!-/:-@[-`{-~\u2010-\u2027]/g;
+const RECEIPT_NUMBERS = /\b[A-Z\d]+-\d{8}(-[A-Z\d]+)+/g;
+const WORD_JOINER = '\u2060';
 
 // Hermes creates a native collator for every call of `localeCompare`, so sorting shares this one.
 const COLLATOR = new Intl.Collator();
@@ -50,4 +52,12 @@ export function getInitials(name) {
 /** Joins the non-empty `details` into one line of metadata. */
 export function joinDetails(details) {
   return details.filter(Boolean).join(' · ');
+}
+
+/**
+ * Keeps each receipt number in `text` on one line, with an invisible character after its hyphens.
+ * The result is for display only, since a search for it would match no receipt.
+ */
+export function preventReceiptNumberBreaks(text) {
+  return text.replace(RECEIPT_NUMBERS, (number) => number.replace(/-/g, `-${WORD_JOINER}`));
 }

@@ -1,4 +1,10 @@
-import { getInitials, joinDetails, matchesSearch, normalizeSearchText } from './text';
+import {
+  getInitials,
+  joinDetails,
+  matchesSearch,
+  normalizeSearchText,
+  preventReceiptNumberBreaks,
+} from './text';
 
 test.each([
   ['André', 'andre'],
@@ -27,4 +33,12 @@ test.each([
 
 test('leaves empty details out of a line of metadata', () => {
   expect(joinDetails(['Dimas', null, '', '24 min'])).toBe('Dimas · 24 min');
+});
+
+test.each([
+  ['Paid on receipt B1-20270109-0142.', 'Paid on receipt B1-\u206020270109-\u20600142.'],
+  ['B1-20270109-0142-R1', 'B1-\u206020270109-\u20600142-\u2060R1'],
+  ['Walk-in · 0812-3456-7890', 'Walk-in · 0812-3456-7890'],
+])('prevents line breaks only inside the receipt number of "%s"', (text, expected) => {
+  expect(preventReceiptNumberBreaks(text)).toBe(expected);
 });

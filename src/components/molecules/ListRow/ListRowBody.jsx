@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { preventReceiptNumberBreaks } from '../../../domain/text';
 import { useTheme } from '../../../theme';
 import { Text } from '../../atoms/Text/Text';
 import { useStyles } from './styles';
@@ -62,7 +63,9 @@ export function ListRowBody({
           {title}
         </Text>
       }
-      subtitle={Boolean(subtitle) && <Text variant="meta">{subtitle}</Text>}
+      subtitle={
+        Boolean(subtitle) && <Text variant="meta">{preventReceiptNumberBreaks(subtitle)}</Text>
+      }
       value={
         hasValue && (
           <Text variant="label" color={valueColor}>

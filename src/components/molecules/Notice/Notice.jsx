@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { preventReceiptNumberBreaks } from '../../../domain/text';
 import { useTheme } from '../../../theme';
 import { Icon } from '../../atoms/Icon/Icon';
 import { Text } from '../../atoms/Text/Text';
@@ -26,12 +27,12 @@ export function Notice({ tone = 'info', icon = TONE_ICONS[tone], title, message,
         <View accessible role={tone === 'danger' ? 'alert' : undefined} aria-live="polite">
           {Boolean(title) && (
             <Text variant="meta" weight="bold" color={tone}>
-              {title}
+              {preventReceiptNumberBreaks(title)}
             </Text>
           )}
           {Boolean(message) && (
             <Text variant="meta" weight="medium" color={tone}>
-              {message}
+              {preventReceiptNumberBreaks(message)}
             </Text>
           )}
         </View>

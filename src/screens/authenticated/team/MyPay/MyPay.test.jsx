@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { preventReceiptNumberBreaks } from '../../../../domain/text';
 import { BARBER, BRANCH } from '../../../../test/builders';
 import { fillFields, pressButton, setSwitch } from '../../../../test/interactions';
 import {
@@ -71,7 +72,8 @@ test('marks a tip that a payslip has settled', async () => {
 test('names the sale behind a correction', async () => {
   await renderPay({ corrections: [PAY_CORRECTION] });
 
-  expect(await screen.findByText('Haircut · B1-20250303-0007')).toBeOnTheScreen();
+  const detail = preventReceiptNumberBreaks('Haircut · B1-20250303-0007');
+  expect(await screen.findByText(detail)).toBeOnTheScreen();
 });
 
 test('opens a payslip', async () => {

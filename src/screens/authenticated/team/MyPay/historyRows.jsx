@@ -74,6 +74,7 @@ export function PayCorrectionRow({ item: correction }) {
       tone="info"
       title={label}
       subtitle={detail}
+      hasLongSubtitle
       value={formatSignedRupiah(amount)}
       valueColor={amount > 0 ? 'success' : 'danger'}
       trailing={correction.payslipId && <SettledPill />}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AmountRow, Column, Divider, SectionCard, Text } from '../../../../components';
+import { preventReceiptNumberBreaks } from '../../../../domain/text';
 
 export function LinesCard({ icon, section: { title, lines, total } }) {
   const { t } = useTranslation('payroll');
@@ -13,7 +14,7 @@ export function LinesCard({ icon, section: { title, lines, total } }) {
           <AmountRow label={label} amount={amount} />
           {detail && (
             <Text variant="caption" weight="medium">
-              {detail}
+              {preventReceiptNumberBreaks(detail)}
             </Text>
           )}
         </Column>
