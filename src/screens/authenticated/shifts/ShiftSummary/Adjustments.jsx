@@ -48,6 +48,7 @@ function AdjustmentRow({ item: adjustment }) {
         {...getAdjustmentStyle(adjustment)}
         title={title}
         subtitle={detail ? `${effect}\n${detail}` : effect}
+        hasLongSubtitle
         value={amount === null ? null : formatRupiah(amount)}
         valueColor={amount < 0 ? 'danger' : 'title'}
         onPress={hasRecord ? openRecord : undefined}

@@ -22,6 +22,7 @@ function RefundRow({ item: refund }) {
       {...CASH_CATEGORY_STYLES.refund}
       title={describeLines(refund.lines)}
       subtitle={[translateEnum(t, 'methods', refund.method), refund.receiptNo].join('\n')}
+      hasLongSubtitle
       value={formatRupiah(-refund.amount)}
       valueColor="danger"
       onPress={canOpenSale ? () => navigation.navigate('RefundReceipt', params) : undefined}

@@ -57,6 +57,7 @@ export function ShiftRow({ shift, showBranch }) {
       }
       title={joinDetails([name, showBranch && branch.name])}
       subtitle={closingText ? `${period}\n${closingText}` : period}
+      hasLongSubtitle={Boolean(closingText)}
       value={summary && formatRupiah(summary.salesTotal)}
       trailing={
         summary ? (
