@@ -7,10 +7,14 @@ import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { countMinutesUntil } from '../../../../domain/elapsedTime';
 import { sumBy } from '../../../../domain/money';
 import { isBookingDue } from '../../../../domain/queue/bookings';
-import { filterByStatus, isTicketFinished } from '../../../../domain/queue/queue';
+import { filterByStatus } from '../../../../domain/queue/queue';
 import { getRemainingMinutes } from '../../../../domain/queue/waitEstimates';
+import { listWorkingBarberIds } from '../../../../domain/queue/workingBarbers';
+import { useClockedInBarberIds } from '../../../../hooks/attendance';
+import { useActiveBranch } from '../../../../hooks/branches';
 import { useServices } from '../../../../hooks/services';
 import { useBarbers } from '../../../../hooks/staff';
+import { useOffDutyBarberIds } from '../../../../hooks/timeOff';
 import { useDates } from '../../../../hooks/useDates';
 import { useNow } from '../../../../hooks/useNow';
 import { useTheme } from '../../../../theme';
@@ -19,6 +23,16 @@ import { useStyles } from './styles';
 import { useVisibleStatuses } from './useVisibleStatuses';
 
 const MIN_COLUMN_WIDTH = 216;
+
+function useIsWorking(barber) {
+  const barbers = useBarbers();
+  const clockedInBarberIds = useClockedInBarberIds(useActiveBranch().id);
+  const offDutyBarberIds = useOffDutyBarberIds(useNow());
+  const barberIds = barbers.map(({ id }) => id);
+  return listWorkingBarberIds({ barberIds, clockedInBarberIds, offDutyBarberIds }).includes(
+    barber.id,
+  );
+}
 
 function useFreeLabel(bookings) {
   const { t } = useTranslation('queue');
@@ -45,22 +59,32 @@ function useBusyLabel(tickets) {
   return minutes > 0 ? t('board.freeIn', { duration: formatDuration(minutes) }) : null;
 }
 
-function ColumnHeader({ barber, tickets, bookings }) {
+function AnyBarberHeader({ tickets }) {
   const { t } = useTranslation('queue');
+  const subtitle = t('board.waiting', { waitingCount: filterByStatus(tickets, 'waiting').length });
+
+  return <ListRow icon="people-outline" title={t('anyBarber')} subtitle={subtitle} />;
+}
+
+function BarberHeader({ barber, tickets, bookings }) {
+  const { t } = useTranslation('queue');
+  const isWorking = useIsWorking(barber);
   const freeLabel = useFreeLabel(bookings);
   const busyLabel = useBusyLabel(tickets);
-  const activeCount = tickets.filter((ticket) => !isTicketFinished(ticket)).length;
-  const waitingLabel = t('board.waiting', { waitingCount: activeCount });
+  const waitingCount = filterByStatus(tickets, 'waiting').length;
+  const calledCount = filterByStatus(tickets, 'called').length;
 
-  if (!barber) {
-    return <ListRow icon="people-outline" title={t('anyBarber')} subtitle={waitingLabel} />;
+  function getIdleLabel() {
+    if (waitingCount > 0) return t('board.waiting', { waitingCount });
+    if (calledCount > 0) return t('board.called', { calledCount });
+    return isWorking ? freeLabel : t('board.notWorking');
   }
-  const idleLabel = activeCount > 0 ? waitingLabel : freeLabel;
+
   return (
     <ListRow
       leading={<StaffAvatar staffId={barber.id} name={barber.name} />}
       title={barber.name}
-      subtitle={busyLabel ?? idleLabel}
+      subtitle={busyLabel ?? getIdleLabel()}
     />
   );
 }
@@ -88,7 +112,11 @@ export function TicketBoard({ tickets, bookings, header, empty, renderTicket }) 
         accessibilityLabel={barber?.name ?? t('anyBarber')}
         style={{ width }}
       >
-        <ColumnHeader barber={barber} tickets={columnTickets} bookings={columnBookings} />
+        {barber ? (
+          <BarberHeader barber={barber} tickets={columnTickets} bookings={columnBookings} />
+        ) : (
+          <AnyBarberHeader tickets={columnTickets} />
+        )}
         {columnTickets.map((ticket) => (
           <Fragment key={ticket.id}>{renderTicket(ticket)}</Fragment>
         ))}

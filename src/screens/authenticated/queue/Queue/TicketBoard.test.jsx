@@ -1,17 +1,18 @@
 import { screen, within } from '@testing-library/react-native';
 import { subMinutes } from 'date-fns/subMinutes';
 
+import { buildOpenRecord } from '../../../../test/attendance';
 import { BARBER } from '../../../../test/builders';
 import { pressButton } from '../../../../test/interactions';
 import { buildTicket, STAFF_WITH_TWO_BARBERS } from '../../../../test/queue';
 import { renderScreen } from '../../../../test/renderScreen';
 import { QueueScreen } from '.';
 
-function renderBoard(ticketFields) {
+function renderBoard(ticketFields, records) {
   const queue = [buildTicket({ name: 'Yoga', ...ticketFields })];
   return renderScreen(QueueScreen, {
     role: 'cashier',
-    records: { queue, staff: STAFF_WITH_TWO_BARBERS },
+    records: { queue, staff: STAFF_WITH_TWO_BARBERS, ...records },
     windowSize: { width: 1180, height: 820 },
   });
 }
@@ -43,6 +44,19 @@ test('names the status of a called ticket', async () => {
   await renderBoard({ status: 'called', calledAt: subMinutes(Date.now(), 3).toISOString() });
 
   expect(getColumn('Any barber').getByText('Called · 3 min ago')).toBeOnTheScreen();
+});
+
+test('does not count a called ticket as waiting', async () => {
+  await renderBoard({ barberId: BARBER.id, status: 'called' });
+
+  expect(getColumn('Agus').getByText('1 called')).toBeOnTheScreen();
+});
+
+test('shows a barber as not in while only a colleague is clocked in', async () => {
+  await renderBoard({}, { openAttendance: [buildOpenRecord({ staffId: BARBER.id })] });
+
+  expect(getColumn('Agus').getByText('Free')).toBeOnTheScreen();
+  expect(getColumn('Rizky').getByText('Not in')).toBeOnTheScreen();
 });
 
 test.each([
