@@ -70,6 +70,14 @@ test('the Customers tab waits instead of showing an empty shop', async () => {
   expect(await screen.findByText('Budi')).toBeOnTheScreen();
 });
 
+test('a waiting tab has no Back button', async () => {
+  await startWithHeldRead();
+
+  await fireEventAsync.press(screen.getByRole('tab', { name: 'Customers' }));
+
+  expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
+});
+
 test('the picker offers a new customer only once it can check their phone', async () => {
   const { finishRead } = await startWithHeldRead();
 

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,9 +7,11 @@ import { AppScreen } from '../containers/layout/AppScreen';
 
 function WaitingScreen() {
   const { t } = useTranslation();
+  // A tab's boundary lies outside the tab's own route, so `AppScreen` takes it for a stacked screen.
+  const isTab = useRoute().name === 'Home';
 
   return (
-    <AppScreen title={t('loading')}>
+    <AppScreen title={t('loading')} hideBack={isTab}>
       <ListSkeleton />
     </AppScreen>
   );

@@ -14,6 +14,7 @@ import { FORMS_SCENARIO } from './forms';
 import { GUEST_SCENARIO } from './guest';
 import { IMPORT_SCENARIO } from './imports';
 import { LATE_SHIFT_SCENARIO } from './lateShifts';
+import { LOADING_CUSTOMERS_SCENARIO } from './loadingCustomers';
 import { NEW_BUSINESS_SCENARIO } from './newBusiness';
 import { OVERNIGHT_SCENARIO } from './overnight';
 import { OWNER_SCENARIO, REASONS_SCENARIO } from './owner';
@@ -61,6 +62,7 @@ export const SCENARIOS = {
   profit: PROFIT_SCENARIO,
   'doubled-wages': DOUBLED_WAGES_SCENARIO,
   faults: FAULT_SCENARIO,
+  'loading-customers': LOADING_CUSTOMERS_SCENARIO,
   restore: RESTORE_SCENARIO,
   'tablet-cart': TABLET_CART_SCENARIO,
   'tablet-layouts': TABLET_LAYOUT_SCENARIO,
