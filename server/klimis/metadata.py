@@ -29,3 +29,5 @@ import klimis.vouchers.models
 from klimis.database.base import Base
 
 metadata = Base.metadata
+# Otherwise the first query does this, which the child process of every import would repeat.
+Base.registry.configure()

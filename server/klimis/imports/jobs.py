@@ -28,19 +28,21 @@ class ImportJob:
     options: ImportOptions
 
     def preview_file(self) -> ImportPreviewRead:
-        parsed_file = self._parse_content()
-        with self._connect_database() as database, database.begin_read(ADMIN_ONLY) as context:
-            changes = service.plan_import(context, parsed_file=parsed_file)
+        with self._connect_database() as database:
+            parsed_file = self._parse_content(database)
+            with database.begin_read(ADMIN_ONLY) as context:
+                changes = service.plan_import(context, parsed_file=parsed_file)
         return build_preview(parsed_file, changes, self.language)
 
     def import_file(self) -> ImportResultRead:
-        parsed_file = self._parse_content()
-        with self._connect_database() as database, database.begin_write(ADMIN_ONLY) as context:
-            action_counts = service.apply_import(context, parsed_file=parsed_file)
+        with self._connect_database() as database:
+            parsed_file = self._parse_content(database)
+            with database.begin_write(ADMIN_ONLY) as context:
+                action_counts = service.apply_import(context, parsed_file=parsed_file)
         return build_result(parsed_file, action_counts, self.language)
 
-    def _parse_content(self) -> ParsedFile:
-        with self._connect_database() as database, database.begin_read(ADMIN_ONLY) as context:
+    def _parse_content(self, database: CallerDatabase) -> ParsedFile:
+        with database.begin_read(ADMIN_ONLY) as context:
             branches = service.list_target_branches(context, branch_id=self.options.branch_id)
         with limit_cpu_time(MAX_PARSING_CPU_SECONDS):
             return parse_file(self.content, options=self.options, branches=branches)
