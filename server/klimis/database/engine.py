@@ -32,6 +32,8 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
         pool_pre_ping=True,
         # The connection that was used last has the most prepared statements and cached plans.
         pool_use_lifo=True,
+        # The API has more distinct statements than the default of 500.
+        query_cache_size=2_000,
         hide_parameters=True,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
