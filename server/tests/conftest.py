@@ -1,5 +1,6 @@
+import gc
+
 import pytest
-from fastapi.testclient import TestClient
 from hypothesis import HealthCheck, Phase
 from hypothesis import settings as hypothesis_settings
 
@@ -9,10 +10,12 @@ from klimis.database import engine
 from klimis.http import admission
 from klimis.main import create_app
 from klimis.roles import Role
+from tests.support.client import open_client
 from tests.support.loopback import TIMEOUT_SECONDS
 from tests.support.mailer import RecordingMailer, clear_mail_queue, deliver_due_mails
+from tests.support.prepared_statements import keep_prepared_statements
 from tests.support.responses import get_success_body
-from tests.support.sales import build_line, build_sale, open_shift
+from tests.support.sales import build_line, build_sale
 from tests.support.shop import Shop
 
 hypothesis_settings.register_profile(
@@ -26,6 +29,23 @@ hypothesis_settings.register_profile(
 hypothesis_settings.load_profile("seeded")
 
 
+def pytest_configure():
+    # At the default of 700 allocations, garbage collection takes a tenth of the suite's time.
+    gc.set_threshold(20_000)
+
+
+@pytest.hookimpl(tryfirst=True)
+def pytest_collection_modifyitems(items):
+    """Keep a directory on one worker, so that its fixtures and statements are prepared once."""
+    for item in items:
+        item.add_marker(pytest.mark.xdist_group(item.path.parent.name))
+
+
+def pytest_collection_finish():
+    """Modules and test items live until the end, so the garbage collector need not scan them."""
+    gc.freeze()
+
+
 @pytest.fixture(scope="session", autouse=True)
 def _extend_database_timeouts():
     """On a busy machine, simultaneous requests can wait longer than production allows."""
@@ -33,6 +53,13 @@ def _extend_database_timeouts():
         monkeypatch.setattr(engine, "POOL_TIMEOUT_SECONDS", TIMEOUT_SECONDS)
         monkeypatch.setattr(admission, "SLOT_TIMEOUT_SECONDS", TIMEOUT_SECONDS)
         monkeypatch.setitem(engine.SESSION_SETTINGS, "lock_timeout", f"{TIMEOUT_SECONDS}s")
+        yield
+
+
+@pytest.fixture(scope="session", autouse=True)
+def _omit_request_logs():
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        monkeypatch.setenv("LOG_LEVEL", "WARNING")
         yield
 
 
@@ -44,14 +71,16 @@ def database_url():
 
 @pytest.fixture(scope="session")
 def app(database_url):
-    return create_app(build_dev_settings(database_url), RecordingMailer())
+    app = create_app(build_dev_settings(database_url), RecordingMailer())
+    keep_prepared_statements(app.state.engine)
+    return app
 
 
 @pytest.fixture(scope="session")
 def client(app):
     """A client without an access token."""
-    with TestClient(app) as test_client:
-        yield test_client
+    with open_client(app) as app_client:
+        yield app_client
 
 
 @pytest.fixture
@@ -103,7 +132,7 @@ def customer(shop):
 @pytest.fixture
 def shift(shop, cashier):
     """The cashier's open shift, with 100,000 opening cash."""
-    return open_shift(cashier, shop.branch)
+    return shop.add_open_shift(cashier)
 
 
 @pytest.fixture

@@ -11,7 +11,7 @@ from tests.support.auth import (
     read_last_code,
     register_business,
 )
-from tests.support.member import Member
+from tests.support.member import sign_in_staff
 
 
 @pytest.fixture
@@ -35,6 +35,6 @@ def second_sign_in(client, barber, other_shop, mailer):
 @pytest.fixture
 def registrant(client, mailer, email):
     """The Admin of Pangkas Baru, who has registered with `email` and not verified it."""
-    return Member(
+    return sign_in_staff(
         client, StaffRead.model_validate(register_business(client, email).json()["staff"])
     )

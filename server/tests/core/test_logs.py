@@ -1,5 +1,14 @@
+import logging
+
+import pytest
+
 from tests.support.auth import accept_invitation, generate_email, invite_staff, read_last_code
 from tests.support.shop import PASSWORD
+
+
+@pytest.fixture(autouse=True)
+def _log_requests(app, caplog):
+    caplog.set_level(logging.INFO, logger="klimis")
 
 
 def test_log_line_carries_the_id_from_the_response_header(admin, caplog):

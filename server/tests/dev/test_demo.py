@@ -17,7 +17,7 @@ from klimis.main import create_app
 from klimis.shifts.models import Shift, ShiftStatus
 from klimis.staff.models import Staff
 from tests.support.attendance import post_clock
-from tests.support.member import Member
+from tests.support.member import sign_in_staff
 from tests.support.sales import build_line, open_shift, record_sale
 
 NOW = "2026-03-02T11:00:00+07:00"
@@ -52,7 +52,7 @@ def get_named_record(client, model, name):
 
 
 def sign_in(client, name):
-    return Member(client, get_named_record(client, Staff, name))
+    return sign_in_staff(client, get_named_record(client, Staff, name))
 
 
 def list_shifts(client, branch_name):

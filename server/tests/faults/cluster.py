@@ -33,7 +33,7 @@ class Cluster:
     def __init__(self, directory):
         self.directory = directory
         self._port = find_free_port()
-        self._password = secrets.token_hex()
+        self._password = (directory / "password").read_text()
         self._program_directory = Path(
             subprocess.check_output(["pg_config", "--bindir"], text=True).strip()
         )
@@ -52,7 +52,6 @@ class Cluster:
         )
 
     def initialize(self):
-        (self.directory / "password").write_text(self._password)
         options = ["--pwfile=password", "--auth=scram-sha-256", "--encoding=UTF8", "--no-sync"]
         self.run_program("initdb", "--username", SUPERUSER, *options)
 
@@ -90,12 +89,28 @@ class Cluster:
 
 
 @contextmanager
-def run_cluster():
+def create_cluster_directory():
     with TemporaryDirectory(prefix="klimis_cluster_") as directory:
         if SYSTEM_USER:
             shutil.chown(directory, SYSTEM_USER)
-        cluster = Cluster(Path(directory))
-        cluster.initialize()
+        yield Path(directory)
+
+
+@contextmanager
+def create_cluster_template():
+    """Yield the directory of a cluster that has never run. Copying it is cheaper than initdb."""
+    with create_cluster_directory() as directory:
+        (directory / "password").write_text(secrets.token_hex())
+        Cluster(directory).initialize()
+        yield directory
+
+
+@contextmanager
+def run_cluster(template_directory):
+    with create_cluster_directory() as directory:
+        # Unlike shutil.copytree, this keeps the files' owner.
+        subprocess.run(["cp", "-pR", *template_directory.iterdir(), directory], check=True)
+        cluster = Cluster(directory)
         cluster.start()
         try:
             yield cluster

@@ -1,19 +1,24 @@
 """Moves the shared fixtures to a private cluster, one per test module."""
 
 import pytest
-from fastapi.testclient import TestClient
 
 from dev.databases import migrate_database
 from dev.main import build_dev_settings
 from klimis.main import create_app
-from tests.faults.cluster import run_cluster
+from tests.faults.cluster import create_cluster_template, run_cluster
+from tests.support.client import open_client
 from tests.support.mailer import RecordingMailer
-from tests.support.server_process import run_server_process
+
+
+@pytest.fixture(scope="session")
+def cluster_template():
+    with create_cluster_template() as directory:
+        yield directory
 
 
 @pytest.fixture(scope="module")
-def cluster():
-    with run_cluster() as private_cluster:
+def cluster(cluster_template):
+    with run_cluster(cluster_template) as private_cluster:
         yield private_cluster
 
 
@@ -27,14 +32,8 @@ def database_url(cluster):
 @pytest.fixture(scope="module")
 def client(database_url):
     app = create_app(build_dev_settings(database_url), RecordingMailer())
-    with TestClient(app) as test_client:
-        yield test_client
-
-
-@pytest.fixture(scope="module")
-def server(database_url):
-    with run_server_process(database_url) as server_process:
-        yield server_process
+    with open_client(app) as app_client:
+        yield app_client
 
 
 @pytest.fixture

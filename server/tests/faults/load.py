@@ -24,12 +24,14 @@ class SalesLoad:
         self._build_sale = build_sale
 
     def run_device(self, address, cashier):
+        sync_params = {}
         with create_http_client(address, cashier) as http_client:
             for _ in range(MAX_SALES_PER_DEVICE):
                 if self.stop_event.is_set():
                     return
                 self._push_sale(http_client, to_jsonable_python(self._build_sale()))
-                self._send_request(http_client, "GET", "/sync")
+                if page := self._send_request(http_client, "GET", "/sync", params=sync_params):
+                    sync_params = {"since": page["cursor"]}
 
     def wait_for_sales(self, sale_count):
         expected_count = len(self.acknowledged_sales) + sale_count

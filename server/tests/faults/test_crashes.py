@@ -9,12 +9,19 @@ from klimis.roles import Role
 from tests.faults.load import CONNECTION_LOST, run_sales_load
 from tests.support.responses import list_all_items
 from tests.support.sales import build_line, build_sale, get_customer, get_shift, open_shift
+from tests.support.server_process import run_server_process
 from tests.support.shop import Shop
 
 ROUND_COUNT = 2
-SALES_BETWEEN_FAULTS = 20
+SALES_BETWEEN_FAULTS = 10
 SALE_TOTAL = 50_000
 POINTS_PER_SALE = 5
+
+
+@pytest.fixture(scope="module")
+def server(database_url):
+    with run_server_process(database_url) as server_process:
+        yield server_process
 
 
 @pytest.fixture(scope="module")

@@ -12,9 +12,9 @@ from tests.support.shop import Shop
 
 
 @pytest.fixture
-def cluster():
+def cluster(cluster_template):
     """Roles belong to the cluster, so each test needs a new one."""
-    with run_cluster() as private_cluster:
+    with run_cluster(cluster_template) as private_cluster:
         yield private_cluster
 
 

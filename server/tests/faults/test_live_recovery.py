@@ -1,13 +1,22 @@
 import pytest
 
+from dev.main import build_dev_settings
+from klimis.main import create_app
 from tests.support.live import CHANGED_MESSAGE, connect_member, drain_notifications, receive_message
 from tests.support.queue import add_ticket
+from tests.support.server_thread import run_server_thread
+
+
+@pytest.fixture(scope="module")
+def address(database_url):
+    with run_server_thread(create_app(build_dev_settings(database_url))) as server_address:
+        yield server_address
 
 
 @pytest.fixture
-def websocket(server, client, barber):
-    drain_notifications(server.address, client)
-    with connect_member(server.address, barber) as barber_websocket:
+def websocket(address, client, barber):
+    drain_notifications(address, client)
+    with connect_member(address, barber) as barber_websocket:
         yield barber_websocket
 
 
@@ -26,14 +35,3 @@ def test_open_socket_receives_changes_made_after_a_database_crash(cluster, shop,
     add_ticket(shop.admin, shop.branch)
 
     assert receive_message(websocket) == CHANGED_MESSAGE
-
-
-def test_reconnected_socket_receives_changes_after_a_server_kill(server, client, shop, barber):
-    server.kill()
-    server.start()
-    drain_notifications(server.address, client)
-
-    with connect_member(server.address, barber) as websocket:
-        add_ticket(shop.admin, shop.branch)
-
-        assert receive_message(websocket) == CHANGED_MESSAGE

@@ -38,10 +38,7 @@ class TokenHolder:
 class Member(TokenHolder):
     """A staff member signed in on one device."""
 
-    def __init__(self, client, staff):
-        state = client.app.state
-        with state.session_factory.begin() as session:
-            access_token = issue_access_token(session, staff=staff, settings=state.settings)
+    def __init__(self, client, staff, access_token):
         super().__init__(client, access_token)
         self.id = staff.id
         self.name = staff.name
@@ -54,3 +51,14 @@ class Member(TokenHolder):
         with self._state.session_factory() as session:
             enter_staff_context(session, business_id=self._business_id, staff_id=self.id)
             yield session
+
+
+def sign_in_staff(client, staff):
+    with client.app.state.session_factory.begin() as session:
+        return create_member(client, session, staff)
+
+
+def create_member(client, session, staff):
+    """Sign `staff` in as part of the transaction of `session`."""
+    access_token = issue_access_token(session, staff=staff, settings=client.app.state.settings)
+    return Member(client, staff, access_token)

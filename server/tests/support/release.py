@@ -7,11 +7,11 @@ from pathlib import Path
 
 import psycopg
 import time_machine
-from fastapi.testclient import TestClient
 
 from dev.databases import create_temporary_database, migrate_database
 from dev.main import build_dev_settings
 from klimis.main import create_app
+from tests.support.client import open_client
 from tests.support.mailer import RecordingMailer
 
 RELEASE_DIRECTORY = Path(__file__).parents[1] / "upgrade" / "release_1_0"
@@ -28,6 +28,10 @@ ADMIN_HEADERS = {"Authorization": f"Bearer {DEVICES['adminAccessToken']}"}
 CASHIER_HEADERS = {"Authorization": f"Bearer {DEVICES['cashierAccessToken']}"}
 
 
+def travel_to_dump_time():
+    return time_machine.travel(datetime.fromisoformat(DEVICES["capturedAt"]).timestamp())
+
+
 def insert_release_rows(database_url, extra_sql=""):
     """The dump already holds the summary rows, so the triggers must not add them again."""
     with psycopg.connect(database_url) as connection:
@@ -40,17 +44,22 @@ def insert_release_rows(database_url, extra_sql=""):
 
 
 @contextmanager
+def create_upgraded_database(name_prefix, *, extra_sql=""):
+    with create_temporary_database(name_prefix, revision=RELEASE_REVISION) as database_url:
+        with travel_to_dump_time():
+            insert_release_rows(database_url, extra_sql)
+            migrate_database(database_url)
+        yield database_url
+
+
+@contextmanager
 def serve_upgraded_database(*, extra_sql=""):
-    """Yield a client of the upgraded database, with the clock at the time of the dump."""
-    captured_at = datetime.fromisoformat(DEVICES["capturedAt"])
+    """Run `extra_sql` on the rows of release 1.0, upgrade them, and yield a client."""
     with (
-        time_machine.travel(captured_at.timestamp()),
-        create_temporary_database("klimis_upgrade", revision=RELEASE_REVISION) as database_url,
+        create_upgraded_database("klimis_upgrade", extra_sql=extra_sql) as database_url,
+        open_client(create_app(build_dev_settings(database_url), RecordingMailer())) as client,
     ):
-        insert_release_rows(database_url, extra_sql)
-        migrate_database(database_url)
-        with TestClient(create_app(build_dev_settings(database_url), RecordingMailer())) as client:
-            yield client
+        yield client
 
 
 def remove_added_fields(actual, expected):

@@ -12,12 +12,15 @@ from klimis.catalog.models import Service, ServicePrice, ServiceType
 from klimis.clock import get_business_date, get_current_time
 from klimis.customers.models import Customer, PointsLedgerEntry, PointsReason
 from klimis.database.changes import lock_business
+from klimis.database.context import enter_staff_context
 from klimis.roles import Role
+from klimis.shifts.opening import build_shift
+from klimis.shifts.schemas import ShiftOpen, ShiftRead
 from klimis.staff.models import InvitationStatus, Staff
 from klimis.text import normalize_name
 from klimis.vouchers.models import Voucher, VoucherKind
 from tests.support.counter import Counter, build_device
-from tests.support.member import Member
+from tests.support.member import create_member
 from tests.support.responses import get_success_body
 
 PASSWORD = "gunting-dan-sisir"
@@ -48,10 +51,10 @@ class Shop:
                 branch_name="Kemang",
                 time_zone=time_zone,
             )
+            self.admin = create_member(client, session, new_business.admin)
         self.id = new_business.business.id
         self.business = new_business.business
         self.branch = new_business.branch
-        self.admin = Member(client, new_business.admin)
 
     @property
     def today(self):
@@ -78,17 +81,28 @@ class Shop:
         return self.insert_record(Branch, name=name, code=code, **values)
 
     def add_member(self, role, *, name, **values):
-        with self._session_factory.begin() as session:
+        with self.begin_write() as session:
             user = create_user(session)
-        defaults = {
-            "user_id": user.id,
-            "email": user.email,
-            "branch_ids": [self.branch.id],
-            "performs_services": role == Role.BARBER,
-            "invitation_status": InvitationStatus.ACCEPTED,
-        }
-        staff = self.insert_record(Staff, role=role, name=name, **defaults | values)
-        return Member(self._client, staff)
+            defaults = {
+                "user_id": user.id,
+                "email": user.email,
+                "branch_ids": [self.branch.id],
+                "performs_services": role == Role.BARBER,
+                "invitation_status": InvitationStatus.ACCEPTED,
+            }
+            staff = Staff(business_id=self.id, role=role, name=name, **defaults | values)
+            session.add(staff)
+            session.flush()
+            return create_member(self._client, session, staff)
+
+    def add_open_shift(self, cashier):
+        """Return the first shift of `cashier`, with 100,000 opening cash, as the API lists it."""
+        values = ShiftOpen(id=uuid4(), branch_id=self.branch.id, opening_cash=100_000)
+        with self.begin_write() as session:
+            context = enter_staff_context(session, business_id=self.id, staff_id=cashier.id)
+            shift = build_shift(context, values=values, cashier_id=cashier.id)
+            session.add(shift)
+        return ShiftRead.model_validate(shift).model_dump(mode="json", by_alias=True)
 
     def add_counter(self, branch=None):
         response = self.admin.post("/devices", json=build_device(branch or self.branch))
@@ -96,14 +110,17 @@ class Shop:
 
     def add_service(self, *, name="Haircut", price=50_000, **values):
         defaults = {"type": ServiceType.SERVICE, "duration_min": 30, "commission_pct": 40}
-        service = self.insert_record(
-            Service,
+        service = Service(
+            business_id=self.id,
             name=name,
             normalized_name=normalize_name(name),
             price=price,
             **defaults | values,
         )
-        self.insert_record(ServicePrice, service_id=service.id, price=price)
+        with self.begin_write() as session:
+            session.add(service)
+            session.flush()
+            session.add(ServicePrice(business_id=self.id, service_id=service.id, price=price))
         return service
 
     def add_product(self, *, name="Pomade", price=85_000, **values):

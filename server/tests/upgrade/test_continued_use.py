@@ -2,14 +2,11 @@
 
 from uuid import uuid4
 
-import pytest
-
 from tests.support.release import (
     ADMIN_HEADERS,
     CASHIER_HEADERS,
     DEVICES,
     load_release_file,
-    serve_upgraded_database,
 )
 from tests.support.responses import get_success_body, list_values, pick_fields
 
@@ -17,12 +14,6 @@ RESPONSES = load_release_file("responses.json")
 [OPEN_SHIFT] = [shift for shift in RESPONSES["/shifts"]["items"] if shift["status"] == "open"]
 # The open shift's only sale: 195,000, of which 95,000 in cash and the rest by transfer.
 SPLIT_SALE = RESPONSES["/transactions"]["items"][0]
-
-
-@pytest.fixture
-def upgraded_client():
-    with serve_upgraded_database() as client:
-        yield client
 
 
 def sell_haircut(client):

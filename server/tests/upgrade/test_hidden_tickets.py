@@ -1,13 +1,12 @@
 from sqlalchemy import select
 
 from klimis.queue.models import QueueTicket
-from tests.support.release import serve_upgraded_database
 
 
-def test_upgrade_cancels_only_the_active_tickets_of_earlier_dates():
+def test_upgrade_cancels_only_the_active_tickets_of_earlier_dates(shared_client):
     query = select(QueueTicket).order_by(QueueTicket.business_date, QueueTicket.status)
 
-    with serve_upgraded_database() as client, client.app.state.session_factory() as session:
+    with shared_client.app.state.session_factory() as session:
         tickets = [(str(ticket.business_date), ticket.status) for ticket in session.scalars(query)]
 
     assert tickets == [

@@ -2,27 +2,14 @@
 
 from uuid import uuid4
 
-import pytest
 from sqlalchemy import text
 
 from klimis.imports.customers.parsing import build_import_key
 from tests.support.release import (
     ADMIN_HEADERS,
     CASHIER_HEADERS,
-    serve_upgraded_database,
 )
 from tests.support.responses import get_success_body
-
-
-@pytest.fixture(scope="module")
-def upgraded_client():
-    with serve_upgraded_database() as client:
-        yield client
-
-
-@pytest.fixture(scope="module")
-def snapshot(upgraded_client):
-    return get_success_body(upgraded_client.get("/sync", headers=ADMIN_HEADERS))
 
 
 def run_sql(client, statement):
@@ -30,29 +17,31 @@ def run_sql(client, statement):
         return connection.execute(text(statement))
 
 
-def test_stored_review_has_its_cause_in_indonesian(snapshot):
+def test_stored_review_has_its_cause_in_indonesian(shared_client):
+    snapshot = get_success_body(shared_client.get("/sync", headers=ADMIN_HEADERS))
+
     [review] = [each for each in snapshot["reviews"] if each["errorCode"] == "forbidden"]
 
     assert review["cause"]["id"] == "Karyawan yang membuat data ini bukan lagi kasir atau Admin."
 
 
-def test_stored_sale_knows_its_ticket(upgraded_client):
+def test_stored_sale_knows_its_ticket(shared_client):
     query = "SELECT id, transaction_id FROM queue_tickets WHERE transaction_id IS NOT NULL"
-    ticket = run_sql(upgraded_client, query).first()
+    ticket = run_sql(shared_client, query).first()
 
-    sale = upgraded_client.get(f"/transactions/{ticket.transaction_id}", headers=ADMIN_HEADERS)
+    sale = shared_client.get(f"/transactions/{ticket.transaction_id}", headers=ADMIN_HEADERS)
 
     assert str(ticket.id) in sale.json()["queueTicketIds"]
 
 
-def test_stored_level_has_the_time_of_its_latest_count(upgraded_client):
+def test_stored_level_has_the_time_of_its_latest_count(shared_client):
     level_query = "SELECT max(counted_at) FROM stock_levels"
     count_query = "SELECT max(created_at) FROM stock_movements WHERE reason = 'count'"
 
-    counted_at = run_sql(upgraded_client, level_query).scalar_one()
+    counted_at = run_sql(shared_client, level_query).scalar_one()
 
     assert counted_at is not None
-    assert counted_at == run_sql(upgraded_client, count_query).scalar_one()
+    assert counted_at == run_sql(shared_client, count_query).scalar_one()
 
 
 def test_cashier_demoted_without_a_history_can_upload_a_review(upgraded_client):
@@ -77,8 +66,8 @@ def test_cashier_demoted_without_a_history_can_upload_a_review(upgraded_client):
     assert upgraded_client.post("/reviews", json=body, headers=CASHIER_HEADERS).status_code == 201
 
 
-def test_stored_customer_has_the_key_by_which_an_import_finds_them(upgraded_client):
-    customers = run_sql(upgraded_client, "SELECT * FROM customers").mappings().all()
+def test_stored_customer_has_the_key_by_which_an_import_finds_them(shared_client):
+    customers = run_sql(shared_client, "SELECT * FROM customers").mappings().all()
 
     assert customers
     assert [row["import_key"] for row in customers] == list(map(build_import_key, customers))

@@ -2,19 +2,17 @@ from collections import Counter
 
 import pytest
 
-from tests.support.release import ADMIN_HEADERS, serve_upgraded_database
+from tests.support.release import ADMIN_HEADERS
 from tests.support.responses import get_success_body
 
 
-@pytest.fixture(scope="module")
-def list_items():
-    with serve_upgraded_database() as client:
+@pytest.fixture
+def list_items(shared_client):
+    def list_upgraded_items(path, **params):
+        response = shared_client.get(path, params={"limit": 200} | params, headers=ADMIN_HEADERS)
+        return get_success_body(response)["items"]
 
-        def list_upgraded_items(path, **params):
-            response = client.get(path, params={"limit": 200} | params, headers=ADMIN_HEADERS)
-            return get_success_body(response)["items"]
-
-        yield list_upgraded_items
+    return list_upgraded_items
 
 
 def test_pending_reviews_need_a_look(list_items):

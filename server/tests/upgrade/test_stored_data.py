@@ -10,7 +10,6 @@ from tests.support.release import (
     ADMIN_HEADERS,
     load_release_file,
     remove_added_fields,
-    serve_upgraded_database,
 )
 from tests.support.responses import get_success_body
 
@@ -19,28 +18,22 @@ EXPORTS = load_release_file("exports.json")
 RELEASED_MIGRATIONS_HASH = "4006241ea5dbae9b3f2615e73c796269e546dfb3cfd6f9c4709ca5a18c9b2078"
 
 
-@pytest.fixture(scope="module")
-def upgraded_client():
-    with serve_upgraded_database() as client:
-        yield client
-
-
 def parse_csv(text):
     return list(csv.DictReader(text.splitlines()))
 
 
 @pytest.mark.parametrize("path", RESPONSES)
-def test_response_keeps_its_values(upgraded_client, path):
-    body = get_success_body(upgraded_client.get(path, headers=ADMIN_HEADERS))
+def test_response_keeps_its_values(shared_client, path):
+    body = get_success_body(shared_client.get(path, headers=ADMIN_HEADERS))
 
     assert remove_added_fields(body, RESPONSES[path]) == RESPONSES[path]
 
 
 @pytest.mark.parametrize("path", EXPORTS)
-def test_export_keeps_its_cells(upgraded_client, path):
+def test_export_keeps_its_cells(shared_client, path):
     expected = parse_csv(EXPORTS[path])
 
-    content = upgraded_client.get(path, headers=ADMIN_HEADERS).content
+    content = shared_client.get(path, headers=ADMIN_HEADERS).content
 
     assert remove_added_fields(parse_csv(content.decode("utf-8-sig")), expected) == expected
 

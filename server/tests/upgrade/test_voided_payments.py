@@ -5,11 +5,10 @@ from klimis.shift_closing.summary import calculate_summary
 from klimis.shifts.models import Shift, ShiftStatus
 from klimis.shifts.schemas import ShiftSummaryRead
 from klimis.transactions.models import Transaction
-from tests.support.release import serve_upgraded_database
 
 
-def test_ledger_of_release_1_0_sums_to_each_stored_shift_summary():
-    with serve_upgraded_database() as client, client.app.state.session_factory() as session:
+def test_ledger_of_release_1_0_sums_to_each_stored_shift_summary(shared_client):
+    with shared_client.app.state.session_factory() as session:
         voided_sale = session.scalar(select(Transaction).filter_by(voided_after_close=True))
         context = enter_staff_context(
             session, business_id=voided_sale.business_id, staff_id=voided_sale.voided_by_id
