@@ -2,6 +2,7 @@ import csv
 from io import BytesIO, StringIO
 from zipfile import ZipFile
 
+import pytest
 from sqlalchemy import func, select
 
 from klimis.database.base import Base
@@ -38,6 +39,18 @@ def parse_rows(content):
     return list(csv.DictReader(StringIO(content.decode("utf-8-sig"), newline="")))
 
 
+@pytest.fixture(scope="module")
+def full_shop(client):
+    """One of two businesses that have a row in every tenant table."""
+    Scenario(client)
+    return Scenario(client).shop
+
+
+@pytest.fixture(scope="module")
+def full_files(full_shop):
+    return download_files(full_shop.admin)
+
+
 def test_every_tenant_table_is_exported_or_deliberately_omitted():
     tenant_tables = {
         name for name, table in Base.metadata.tables.items() if "business_id" in table.c
@@ -48,22 +61,17 @@ def test_every_tenant_table_is_exported_or_deliberately_omitted():
     assert omitted_tables == SECRET_TABLES | DERIVED_TABLES | INTERNAL_TABLES
 
 
-def test_each_file_has_the_rows_of_its_own_business_only(app, client):
-    shop = Scenario(client).shop
-    Scenario(client)
-
-    files = download_files(shop.admin)
-
+def test_each_file_has_the_rows_of_its_own_business_only(app, full_shop, full_files):
     with app.state.session_factory() as session:
         for table_name, file_name in RECORD_FILE_NAMES.items():
             columns = Base.metadata.tables[table_name].c
             id_column = columns.id if table_name == "businesses" else columns.business_id
-            row_count = session.scalar(select(func.count()).where(id_column == shop.id))
-            assert len(parse_rows(files[f"records/{file_name}.csv"])) == row_count > 0, table_name
+            row_count = session.scalar(select(func.count()).where(id_column == full_shop.id))
+            rows = parse_rows(full_files[f"records/{file_name}.csv"])
+            assert len(rows) == row_count > 0, table_name
 
 
-def test_no_stored_secret_is_in_any_file(app, client):
-    shop = Scenario(client).shop
+def test_no_stored_secret_is_in_any_file(app, full_shop, full_files):
     secret_columns = [
         column
         for table in Base.metadata.tables.values()
@@ -71,10 +79,10 @@ def test_no_stored_secret_is_in_any_file(app, client):
         if "business_id" in table.c and any(word in column.name for word in SECRET_WORDS)
     ]
     with app.state.session_factory() as session:
-        queries = (select(column).filter_by(business_id=shop.id) for column in secret_columns)
+        queries = (select(column).filter_by(business_id=full_shop.id) for column in secret_columns)
         secrets = [str(value) for query in queries for value in session.scalars(query) if value]
 
-    content = b"".join(download_files(shop.admin).values())
+    content = b"".join(full_files.values())
 
     assert secrets
     assert [secret for secret in secrets if secret.encode() in content] == []

@@ -1,16 +1,30 @@
 """Every export adds up to the report, on a day whose closed shift is changed afterwards."""
 
+from functools import partial
+
 import pytest
 
 from klimis.roles import Role
 from tests.support.corrections import change_barber, correct_sale, refund_items, void_refund
 from tests.support.reports import get_report, list_export_rows, sum_field
 from tests.support.responses import pick_fields
-from tests.support.sales import build_line, close_shift, open_shift, void_sale
+from tests.support.sales import build_line, close_shift, open_shift, record_sale, void_sale
+from tests.support.shop import Shop
 
 
-@pytest.fixture
-def report(shop, admin, cashier, barber, shift, create_sale):
+@pytest.fixture(scope="module")
+def shop(client):
+    return Shop(client)
+
+
+@pytest.fixture(scope="module")
+def report(shop):
+    admin, cashier = shop.admin, shop.add_member(Role.CASHIER, name="Sari")
+    barber = shop.add_member(Role.BARBER, name="Dimas")
+    shift = shop.add_open_shift(cashier)
+    create_sale = partial(
+        record_sale, cashier, shift, lines=[build_line(shop.add_service(), barber)]
+    )
     tip = {"tipAmount": 5_000, "tipBarberId": barber.id, "amountPaid": 100_000}
     voided_sale, reassigned_sale, transfer_sale = (create_sale(**tip) for _ in range(3))
     refunded_sale, kept_sale = create_sale(), create_sale()

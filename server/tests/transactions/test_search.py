@@ -1,23 +1,35 @@
 import pytest
 
+from klimis.roles import Role
 from klimis.transactions import search
 from klimis.transactions.models import ReceiptCounter
 from klimis.transactions.number_search import list_counters_containing
 from tests.support.cases import load_cases, parametrize_cases
 from tests.support.sale_lists import list_sale_counters
+from tests.support.sales import build_line, record_sale
+from tests.support.shop import Shop
 
 CASES = load_cases("search-cases.json")
 
 
-@parametrize_cases(CASES["searches"])
-def test_search_finds_the_same_sales_as_the_app(shop, admin, create_sale, case):
+@pytest.fixture(scope="module")
+def case_shop(client):
+    """A business with the cases' sales, which the tests only read."""
+    shop = Shop(client)
+    shift = shop.add_open_shift(shop.admin)
+    lines = [build_line(shop.add_service(), shop.add_member(Role.BARBER, name="Dimas"))]
     for sale in CASES["sales"]:
         customer_id = sale["customerName"] and shop.add_customer(name=sale["customerName"]).id
-        create_sale(clientId=sale["clientId"], customerId=customer_id)
+        record_sale(shop.admin, shift, lines, clientId=sale["clientId"], customerId=customer_id)
+    return shop
 
-    text = case["text"].format(date=f"{shop.today:%Y%m%d}", monthAndDay=f"{shop.today:%m%d}")
 
-    assert list_sale_counters(admin, search=text) == case["expectedCounters"]
+@parametrize_cases(CASES["searches"])
+def test_search_finds_the_same_sales_as_the_app(case_shop, case):
+    today = case_shop.today
+    text = case["text"].format(date=f"{today:%Y%m%d}", monthAndDay=f"{today:%m%d}")
+
+    assert list_sale_counters(case_shop.admin, search=text) == case["expectedCounters"]
 
 
 @pytest.mark.parametrize("text", ["310", "014", "142", "0142", "-3101", "310142"])
