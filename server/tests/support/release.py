@@ -54,7 +54,10 @@ def create_upgraded_database(name_prefix, *, extra_sql=""):
 
 @contextmanager
 def serve_upgraded_database(*, extra_sql=""):
-    """Run `extra_sql` on the rows of release 1.0, upgrade them, and yield a client."""
+    """Run `extra_sql` on the rows of release 1.0, upgrade them, and yield a client.
+
+    The tokens in `DEVICES` are valid only within `travel_to_dump_time`.
+    """
     with (
         create_upgraded_database("klimis_upgrade", extra_sql=extra_sql) as database_url,
         open_client(create_app(build_dev_settings(database_url), RecordingMailer())) as client,
