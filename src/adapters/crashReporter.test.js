@@ -43,6 +43,10 @@ async function reportFailedCustomerRequest(crashReporter) {
     .catch(crashReporter.captureError);
 }
 
+// `Sentry.init` starts intervals that `Sentry.close` does not stop. Real ones would keep Jest running.
+beforeAll(() => jest.useFakeTimers({ advanceTimers: true }));
+afterAll(() => jest.useRealTimers());
+
 beforeEach(() => {
   mockSendEnvelope.mockReset().mockResolvedValue({});
   Sentry.getIsolationScope().clear();
