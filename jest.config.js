@@ -18,12 +18,17 @@ const NODE_TESTS = '/(src/(api|domain|printing|runtime|stores|sync)|dev|plugins)
 /** The tests of the source files that branch on `Platform.OS`. They run under both presets. */
 const PLATFORM_TESTS = ['**/src/adapters/{DateTimePicker,printer}/*.test.{js,jsx}'];
 
+const JAVASCRIPT = { syntax: 'ecmascript', jsx: true };
 const FLOW = { syntax: 'flow', all: true, jsx: true, enums: true, components: true };
 const TYPESCRIPT = { syntax: 'typescript' };
 
 /** With `isLazy`, an import loads on its first use, so a test loads only the modules that it runs. */
-function createSwcTransformer(platform, { parser = FLOW, isLazy = true } = {}) {
+function createSwcTransformer(
+  platform,
+  { parser = JAVASCRIPT, isLazy = true, reactCompiler } = {},
+) {
   const transform = {
+    reactCompiler,
     react: { runtime: 'automatic' },
     // The next two options, and `strictMode`, match babel-preset-expo.
     useDefineForClassFields: false,
@@ -43,34 +48,36 @@ function createSwcTransformer(platform, { parser = FLOW, isLazy = true } = {}) {
   ];
 }
 
-/** SWC compiles the packages and the tests. `sourceTransformer` compiles the rest. */
-function createProject(platform, sourceTransformer) {
+/** `reactCompiler` applies to the app's source, and not to packages or tests. */
+function createProject(platform, { reactCompiler } = {}) {
   return {
     displayName: platform,
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/plugins'],
     transform: {
-      '/node_modules/.+\\.jsx?$': createSwcTransformer(platform),
+      '/node_modules/.+\\.jsx?$': createSwcTransformer(platform, { parser: FLOW }),
       '/node_modules/.+\\.tsx?$': createSwcTransformer(platform, { parser: TYPESCRIPT }),
       // Some imports of a test register hooks, which Jest rejects once a test is running.
       '(/src/test/.+|\\.test)\\.jsx?$': createSwcTransformer(platform, { isLazy: false }),
-      '\\.[jt]sx?$': sourceTransformer,
+      '\\.[jt]sx?$': createSwcTransformer(platform, { reactCompiler }),
     },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGE_PREFIXES.join('|')})`],
   };
 }
 
 function createNativeProject(platform) {
-  // The preset's caller, with what Metro adds for Hermes and `experiments.reactCompiler`.
-  const caller = {
-    name: 'metro',
-    bundler: 'jest',
-    platform,
-    engine: 'hermes',
-    supportsReactCompiler: true,
-  };
+  const project = createProject(platform, { reactCompiler: { panicThreshold: 'all_errors' } });
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
   return {
-    ...createProject(platform, ['babel-jest', { caller }]),
+    ...project,
+    transform: {
+      // The web build checks that Babel's React Compiler accepts every component but these.
+      '/src/adapters/[^.]+\\.jsx$': ['babel-jest', { caller }],
+      ...project.transform,
+    },
     preset: `jest-expo/${platform}`,
+    moduleFileExtensions: ['js', 'jsx', 'ts', 'tsx', 'json'],
+    // Metro bundles the source of these packages too. Their CommonJS builds load every module.
+    moduleNameMapper: { '^react-native-(gesture-handler|screens|svg)$': 'react-native-$1/src' },
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/src/test/setup.js'],
   };
@@ -81,7 +88,7 @@ module.exports = {
     { ...createNativeProject('ios'), testPathIgnorePatterns: [NODE_TESTS] },
     { ...createNativeProject('android'), testMatch: PLATFORM_TESTS },
     {
-      ...createProject('node', createSwcTransformer('node')),
+      ...createProject('node'),
       testRegex: NODE_TESTS,
       testEnvironmentOptions: { customExportConditions: ['react-native'] },
       setupFilesAfterEnv: ['<rootDir>/src/test/setupNode.js'],

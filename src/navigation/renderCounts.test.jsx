@@ -2,8 +2,8 @@ import { StackActions } from '@react-navigation/native';
 import { act, screen } from '@testing-library/react-native';
 import { addMinutes } from 'date-fns/addMinutes';
 
-import * as listRowModule from '../components/molecules/ListRow/ListRow';
-import * as catalogModule from '../domain/selling/catalog';
+import { ListRow as renderListRow } from '../components/molecules/ListRow/ListRow';
+import { listCatalogItems } from '../domain/selling/catalog';
 import { buildCustomer, buildQueueTicket, buildService } from '../test/builders';
 import { buildCart, HAIRCUT } from '../test/carts';
 import { pressButton, pressControl } from '../test/interactions';
@@ -13,8 +13,15 @@ import { SHOP_RECORDS } from '../test/saleScreens';
 const TICKET = buildQueueTicket({ name: 'Rudi' });
 const CUSTOMER = buildCustomer({ name: 'Budi' });
 
-const renderListRow = jest.spyOn(listRowModule, 'ListRow');
-const listCatalogItems = jest.spyOn(catalogModule, 'listCatalogItems');
+jest.mock('../components/molecules/ListRow/ListRow', () => {
+  const actual = jest.requireActual('../components/molecules/ListRow/ListRow');
+  return { ...actual, ListRow: jest.fn(actual.ListRow) };
+});
+
+jest.mock('../domain/selling/catalog', () => {
+  const actual = jest.requireActual('../domain/selling/catalog');
+  return { ...actual, listCatalogItems: jest.fn(actual.listCatalogItems) };
+});
 
 /** Opens each of `tabNames` in turn, and then resets the counts. */
 async function visitTabs(...tabNames) {

@@ -12,6 +12,17 @@ Error.stackTraceLimit = 10;
 // React reads this clock for each component, and the preset's mock function records every call.
 performance.now = Date.now;
 
+// Each export of React Native is a getter that calls `require`, which is slow under Jest.
+jest.mock('react-native', () => {
+  const cache = {};
+  return new Proxy(jest.requireActual('react-native'), {
+    get: (exports, name) => (cache[name] ??= exports[name]),
+  });
+});
+
+// The real library needs its Babel plugin.
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );

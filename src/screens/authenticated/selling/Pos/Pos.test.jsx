@@ -25,9 +25,14 @@ import { listShownPictures } from '../../../../test/pictures';
 import { renderApp } from '../../../../test/renderApp';
 import { recordSale } from '../../../../test/sales';
 import { renderSaleScreen, SHOP_RECORDS } from '../../../../test/saleScreens';
-import * as itemPriceModule from './useItemPrice';
+import { useItemPrice } from './useItemPrice';
 
 jest.mock('expo-keep-awake');
+
+jest.mock('./useItemPrice', () => {
+  const actual = jest.requireActual('./useItemPrice');
+  return { ...actual, useItemPrice: jest.fn(actual.useItemPrice) };
+});
 
 const renderPos = (options) => renderSaleScreen('Pos', options);
 const queryTile = (name) => screen.queryByRole('button', { name: new RegExp(`^${name}, `) });
@@ -183,7 +188,6 @@ describe('the grid', () => {
   });
 
   test('re-renders only the tile whose quantity changed', async () => {
-    const useItemPrice = jest.spyOn(itemPriceModule, 'useItemPrice');
     await renderPos({ cart: buildCart([HAIRCUT]) });
     useItemPrice.mockClear();
 
