@@ -1,6 +1,7 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { fillField, getButton, getText, openTab, signIn } from './support/app';
+import { test } from './support/fixtures';
 import { createShop } from './support/shop';
 
 const BRANCH_POSITION = { lat: -6.2607, lng: 106.8137 };

@@ -1,6 +1,7 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { fillField, getButton, openTab, signIn } from './support/app';
+import { test } from './support/fixtures';
 import { chooseOption, saveForm } from './support/flows';
 import { createShop, openShift } from './support/shop';
 

@@ -1,8 +1,9 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { API_URL } from './support/addresses';
 import { fillField, getButton, getText, goOnline, openTab, signIn } from './support/app';
 import { unlockCounter } from './support/counter';
+import { test } from './support/fixtures';
 import { chooseOption, openMenuItem, saveForm } from './support/flows';
 import { addService, registerBusiness } from './support/shop';
 
@@ -12,7 +13,7 @@ const SARI = { name: 'Sari', role: 'cashier', pin: '2580' };
 const BAYU = { name: 'Bayu', role: 'cashier', performsServices: true, pin: '1470' };
 const DIMAS = { name: 'Dimas', role: 'barber', pin: '0036' };
 
-test.use({ viewport: { width: 1180, height: 820 } });
+const TABLET_VIEWPORT = { width: 1180, height: 820 };
 
 async function createCounterShop() {
   const shop = await registerBusiness();
@@ -99,6 +100,7 @@ test('a Saturday on one tablet with no connection reaches the server to the rupi
   test.slow();
   const { admin, branch, staffIds } = await createCounterShop();
   const listItems = async (path) => (await admin.api.get(`${path}?branch=${branch.id}`)).items;
+  await page.setViewportSize(TABLET_VIEWPORT);
   await setUpCounter(page, admin);
   await context.setOffline(true);
 

@@ -1,6 +1,7 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { getButton, getText, openTab, signIn } from './support/app';
+import { test } from './support/fixtures';
 import { findNoonTimeZone, publishBranch } from './support/pages';
 import { createShop, openShift } from './support/shop';
 
@@ -54,7 +55,7 @@ test('a booking made without JavaScript ends in a paid receipt', async ({ browse
     .toMatchObject([{ total: 50_000, status: 'paid' }]);
 });
 
-test("a ticket's page shows its call by itself", async ({ page }) => {
+test("a ticket's page shows its call by itself", async ({ freshPage: page }) => {
   const { shop, ticket } = await openTicketPage(page);
 
   await shop.cashier.api.patch(`/queue/${ticket.id}`, { status: 'called' });
@@ -63,10 +64,10 @@ test("a ticket's page shows its call by itself", async ({ page }) => {
   await expect(page.getByText('It is your turn')).toBeVisible();
 });
 
-test("a ticket's page stays and warns when the connection is lost", async ({ context, page }) => {
+test("a ticket's page stays and warns when the connection is lost", async ({ freshPage: page }) => {
   await openTicketPage(page);
 
-  await context.setOffline(true);
+  await page.context().setOffline(true);
   await page.clock.runFor(20_000);
 
   await expect(page.getByText(/No connection/)).toBeVisible();

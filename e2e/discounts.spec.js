@@ -1,6 +1,7 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { fillField, getButton, getText, signIn } from './support/app';
+import { test } from './support/fixtures';
 import { addService, createShop, openShift, recordSale } from './support/shop';
 
 function addVoucher({ admin }, values) {

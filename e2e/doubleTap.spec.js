@@ -1,6 +1,7 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
-import { fillField, getButton } from './support/app';
+import { getButton, signIn } from './support/app';
+import { test } from './support/fixtures';
 import { createShop, openShift } from './support/shop';
 
 const TAP_INTERVAL_S = 0.25;
@@ -23,14 +24,12 @@ async function tapRepeatedly(page, locator, tapCount) {
   }
 }
 
-test('fast taps count on a tile and a stepper, and stop short of Trash', async ({ page }) => {
+test('fast taps count on a tile and a stepper, and stop short of Trash', async ({
+  freshPage: page,
+}) => {
   const shop = await createShop();
   await openShift(shop);
-  // Unlike `signIn`, this leaves the timestamps of taps as they are.
-  await page.goto('/');
-  await fillField(page, 'E-mail', shop.cashier.email);
-  await fillField(page, 'Password', shop.cashier.password);
-  await getButton(page, 'Sign in').tap();
+  await signIn(page, shop.cashier);
 
   await tapRepeatedly(page, getButton(page, /^Haircut, /), 3);
   await getButton(page, /3 items/).tap();

@@ -1,13 +1,14 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { getAmount } from './support/amounts';
-import { fillField, getButton, getText, openApp, openTab, signIn } from './support/app';
+import { fillField, getButton, getText, openTab, signIn } from './support/app';
+import { test } from './support/fixtures';
 import { readMailedCode } from './support/mailbox';
 import { addService, buildCredentials, createShop, openShift, recordSale } from './support/shop';
 
 async function registerOwner(page) {
   const { email, password } = buildCredentials();
-  await openApp(page);
+  await page.goto('/');
   await getButton(page, 'New business').tap();
   await fillField(page, 'Business name', 'Pangkas Senja');
   await fillField(page, 'First branch', 'Kemang');
@@ -43,7 +44,7 @@ async function addBarberAndInviteCashier(page, cashierEmail) {
 }
 
 async function acceptInvitation(page, { email, password }) {
-  await openApp(page);
+  await page.goto('/');
   await getButton(page, 'I have an invite').tap();
   await fillField(page, 'Invitation code', await readMailedCode(email));
   await fillField(page, 'E-mail', email);
@@ -62,17 +63,15 @@ async function closeShift(page, countedCash) {
 
 test('a new business goes from registration to its first closed shift', async ({
   page,
-  browser,
+  secondPage: ownerPage,
 }) => {
   test.slow();
   const cashier = buildCredentials();
 
   await test.step('the owner sets up the shop on their own phone', async () => {
-    const ownerPage = await browser.newPage();
     await registerOwner(ownerPage);
     await addHaircut(ownerPage);
     await addBarberAndInviteCashier(ownerPage, cashier.email);
-    await ownerPage.close();
   });
 
   await test.step('the cashier accepts the invitation and finds POS blocked', async () => {

@@ -1,6 +1,7 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { fillField, getButton, getText, openTab, signIn } from './support/app';
+import { test } from './support/fixtures';
 import { chooseOption, openMenuItem, saveForm } from './support/flows';
 import { readMailedCode } from './support/mailbox';
 import {

@@ -1,7 +1,8 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { API_URL } from './support/addresses';
-import { fillField, getButton, getText, goOnline, openTab, signIn } from './support/app';
+import { fillField, getButton, getText, goOnline, openTab, signIn, spaceTaps } from './support/app';
+import { test } from './support/fixtures';
 import { createShop, openShift } from './support/shop';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -78,7 +79,10 @@ for (const [description, applyChange] of Object.entries(CHANGES_BEFORE_SYNC)) {
   });
 }
 
-test("a phone whose clock is a day behind records the server's time", async ({ page }) => {
+test("a phone whose clock is a day behind records the server's time", async ({
+  freshPage: page,
+}) => {
+  await spaceTaps(page);
   await page.clock.setSystemTime(Date.now() - DAY_MS);
   const { shop } = await sellOffline(page);
 
@@ -89,7 +93,10 @@ test("a phone whose clock is a day behind records the server's time", async ({ p
   expect(Date.now() - Date.parse(sale.createdAt)).toBeLessThan(DAY_MS / 2);
 });
 
-test('an Admin records a rejected sale from their own phone', async ({ page, browser }) => {
+test('an Admin records a rejected sale from their own phone', async ({
+  page,
+  secondPage: adminPage,
+}) => {
   const { shop, shift } = await sellOffline(page);
   await shop.admin.api.post('/shifts/close', {
     shiftId: shift.id,
@@ -98,7 +105,6 @@ test('an Admin records a rejected sale from their own phone', async ({ page, bro
   });
   await goOnline(page);
   await expect(getButton(page, '1 sale needs an Admin’s review')).toBeVisible();
-  const adminPage = await browser.newPage();
   await signIn(adminPage, shop.admin);
 
   await openTab(adminPage, 'More');
@@ -110,7 +116,6 @@ test('an Admin records a rejected sale from their own phone', async ({ page, bro
   await expect(getText(adminPage, 'Nothing to review')).toBeVisible();
   await expect(getText(page, /^B1-\d{8}-0001$/)).toBeVisible();
   expect(await listSales(shop)).toMatchObject([{ cashierId: shop.cashier.id, isAdjustment: true }]);
-  await adminPage.close();
 });
 
 test('a whole shift worked offline reaches the server', async ({ page, context }) => {

@@ -1,6 +1,7 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { getButton, getText, openTab, signIn } from './support/app';
+import { test } from './support/fixtures';
 import { chooseOption, openMenuItem, saveForm } from './support/flows';
 import { choosePicture, waitForStoredPicture } from './support/pictures';
 import { createShop, openShift } from './support/shop';

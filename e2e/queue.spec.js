@@ -1,6 +1,7 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { fillField, getButton, getText, goOnline, openTab, signIn } from './support/app';
+import { test } from './support/fixtures';
 import { createShop, openShift } from './support/shop';
 
 function addTicket({ cashier, barber, branch, haircut }, name) {

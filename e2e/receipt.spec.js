@@ -1,13 +1,14 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { getButton, getText, openTab, signIn } from './support/app';
+import { test } from './support/fixtures';
 import { uploadPicture, waitForStoredPicture } from './support/pictures';
 import { addService, createShop, openShift, recordSale } from './support/shop';
 
 const POINTS_PER_INCH = 72;
 
-async function countPdfPages(context, { html, widthPt, heightPt }) {
-  const page = await context.newPage();
+async function countPdfPages(page, { html, widthPt, heightPt }) {
+  await page.goto('about:blank');
   await page.setContent(html);
   const pdf = await page.pdf({
     width: `${widthPt / POINTS_PER_INCH}in`,
@@ -46,7 +47,7 @@ for (const { name, lineCount, hasLogo } of [
   { name: 'a 40-line sale', lineCount: 40 },
   { name: 'a sale with a logo', lineCount: 1, hasLogo: true },
 ]) {
-  test(`the PDF of ${name} is a single page`, async ({ context, page }) => {
+  test(`the PDF of ${name} is a single page`, async ({ page }) => {
     const shop = await createShop();
     const logoId = hasLogo ? await uploadPicture(page, shop, 'logo') : null;
     await shop.admin.api.patch('/business', { logoId });
@@ -80,6 +81,6 @@ for (const { name, lineCount, hasLogo } of [
     const pdfPage = await page.waitForFunction(
       () => globalThis.klimisDev.adapters.pdf.documents[0],
     );
-    expect(await countPdfPages(context, await pdfPage.jsonValue())).toBe(1);
+    expect(await countPdfPages(page, await pdfPage.jsonValue())).toBe(1);
   });
 }

@@ -1,6 +1,7 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { getButton, getText, signIn } from './support/app';
+import { test } from './support/fixtures';
 import { createShop, openShift, recordSale } from './support/shop';
 
 /** Records a cash sale, a QRIS sale with 20,000 in cash, and a voided sale. */

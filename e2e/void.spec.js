@@ -1,7 +1,8 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { getAmount } from './support/amounts';
 import { fillField, getButton, getText, openTab, signIn } from './support/app';
+import { test } from './support/fixtures';
 import { createShop, openShift, recordSale } from './support/shop';
 
 /** Records a cash haircut at 50,000, which earns its customer 5 points, in an open shift. */
@@ -41,13 +42,14 @@ test('acceptance check 9: a void reverses the points and leaves the report', asy
   expect(await admin.api.get('/reports', { params })).toMatchObject({ salesTotal: 0 });
 });
 
-test('a void and Sell again correct the payment method', async ({ page, browser }) => {
+test('a void and Sell again correct the payment method', async ({
+  page,
+  secondPage: adminPage,
+}) => {
   const { admin, cashier, customer } = await createShopWithSale();
   await openSale(page, cashier);
-  const adminPage = await browser.newPage();
   await openSale(adminPage, admin);
   await voidSale(adminPage);
-  await adminPage.close();
 
   await getButton(page, 'Sell again').tap();
   await getButton(page, 'Pay').tap();

@@ -17,8 +17,12 @@ function spaceTapTimestamps(intervalMs) {
 }
 
 /** Playwright taps faster than a finger, so the app would take two of its steps for a double tap. */
+export function spaceTaps(page) {
+  return page.addInitScript(spaceTapTimestamps, DOUBLE_TAP_INTERVAL_MS);
+}
+
 export async function openApp(page) {
-  await page.addInitScript(spaceTapTimestamps, DOUBLE_TAP_INTERVAL_MS);
+  await spaceTaps(page);
   await page.goto('/');
 }
 
@@ -39,7 +43,7 @@ export function openTab(page, name) {
 }
 
 export async function signIn(page, { email, password }) {
-  await openApp(page);
+  await page.goto('/');
   await fillField(page, 'E-mail', email);
   await fillField(page, 'Password', password);
   await getButton(page, 'Sign in').tap();
