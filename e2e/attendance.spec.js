@@ -2,14 +2,14 @@ import { expect } from '@playwright/test';
 
 import { fillField, getButton, getText, openTab, signIn } from './support/app';
 import { test } from './support/fixtures';
-import { createShop } from './support/shop';
+import { addMember, registerBusiness } from './support/shop';
 
 const BRANCH_POSITION = { lat: -6.2607, lng: 106.8137 };
 
 async function createShopWithLocation() {
-  const shop = await createShop();
+  const shop = await registerBusiness();
   await shop.admin.api.patch(`/branches/${shop.branch.id}`, BRANCH_POSITION);
-  return shop;
+  return { ...shop, barber: await addMember(shop, { name: 'Dimas', role: 'barber' }) };
 }
 
 async function clockInFrom(page, distanceM) {

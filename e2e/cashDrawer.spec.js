@@ -3,11 +3,11 @@ import { expect } from '@playwright/test';
 import { fillField, getButton, openTab, signIn } from './support/app';
 import { test } from './support/fixtures';
 import { chooseOption, saveForm } from './support/flows';
-import { createShop, openShift } from './support/shop';
+import { createCashierShop, openShift } from './support/shop';
 
 /** Signs in to a shift with 100,000 opening cash. Returns a function that fetches its summary. */
 async function signInToShift(page) {
-  const shop = await createShop();
+  const shop = await createCashierShop();
   const shift = await openShift(shop, 100_000);
   await signIn(page, shop.cashier);
   return async () => (await shop.admin.api.get(`/shifts/${shift.id}`)).summary;

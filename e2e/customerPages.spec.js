@@ -3,10 +3,10 @@ import { expect } from '@playwright/test';
 import { getButton, getText, openTab, signIn } from './support/app';
 import { test } from './support/fixtures';
 import { findNoonTimeZone, publishBranch } from './support/pages';
-import { createShop, openShift } from './support/shop';
+import { createCashierShop, openShift } from './support/shop';
 
 async function createPublishedShop() {
-  const shop = await createShop();
+  const shop = await createCashierShop();
   const values = { opensAt: '09:00', closesAt: '21:00', timeZone: findNoonTimeZone() };
   return { ...shop, url: await publishBranch(shop, values) };
 }

@@ -2,7 +2,13 @@ import { expect } from '@playwright/test';
 
 import { fillField, getButton, getText, openTab, signIn } from './support/app';
 import { test } from './support/fixtures';
-import { addService, createShop, openShift, recordSale, registerBusiness } from './support/shop';
+import {
+  addService,
+  createCashierShop,
+  openShift,
+  recordSale,
+  registerBusiness,
+} from './support/shop';
 
 function getStatTile(page, label) {
   return getText(page, label).locator('..');
@@ -19,7 +25,7 @@ async function openReturningCustomer(page, shop) {
 }
 
 test('acceptance check 5: paying 55,000 earns 5 points and counts a visit', async ({ page }) => {
-  const shop = await createShop();
+  const shop = await createCashierShop();
   await openShift(shop);
   await addService(shop, { name: 'Skin fade', price: 55_000 });
   await signIn(page, shop.cashier);
@@ -41,7 +47,7 @@ test('acceptance check 5: paying 55,000 earns 5 points and counts a visit', asyn
 });
 
 test("Repeat last visit charges today's price", async ({ page }) => {
-  const shop = await createShop();
+  const shop = await createCashierShop();
   await shop.admin.api.patch(`/services/${shop.haircut.id}`, { price: 60_000 });
   await openReturningCustomer(page, shop);
 
@@ -52,7 +58,7 @@ test("Repeat last visit charges today's price", async ({ page }) => {
 });
 
 test('a customer with a sale is archived instead of deleted', async ({ page }) => {
-  await openReturningCustomer(page, await createShop());
+  await openReturningCustomer(page, await createCashierShop());
 
   await getButton(page, 'Edit').tap();
   await getButton(page, 'Archive customer').tap();

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { fillField, getButton, getText, signIn } from './support/app';
 import { test } from './support/fixtures';
-import { addService, createShop, openShift, recordSale } from './support/shop';
+import { addService, createCashierShop, openShift, recordSale } from './support/shop';
 
 function addVoucher({ admin }, values) {
   return admin.api.post('/vouchers', {
@@ -45,7 +45,7 @@ async function confirmPayment(page) {
 test('the server records a discount, a voucher and points as Payment showed them', async ({
   page,
 }) => {
-  const shop = await createShop();
+  const shop = await createCashierShop();
   const shift = await openShift(shop);
   const customer = await shop.cashier.api.post('/customers', { name: 'Budi Santoso' });
   await recordSale(shop, { shift, customerId: customer.id });
@@ -75,7 +75,7 @@ test('the server records a discount, a voucher and points as Payment showed them
 test('a sale continues without a voucher whose last use went to another device', async ({
   page,
 }) => {
-  const shop = await createShop();
+  const shop = await createCashierShop();
   const shift = await openShift(shop);
   const voucher = await addVoucher(shop, { maxUses: 1 });
   await signIn(page, shop.cashier);

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { getButton, signIn } from './support/app';
 import { test } from './support/fixtures';
-import { createShop, openShift } from './support/shop';
+import { createCashierShop, openShift } from './support/shop';
 
 const TAP_INTERVAL_S = 0.25;
 
@@ -24,11 +24,11 @@ async function tapRepeatedly(page, locator, tapCount) {
   }
 }
 
-test('fast taps count on a tile and a stepper, and stop short of Trash', async ({
-  freshPage: page,
-}) => {
-  const shop = await createShop();
+test('fast taps count on a tile and a stepper, and stop short of Trash', async ({ browser }) => {
+  const shop = await createCashierShop();
   await openShift(shop);
+  // Unlike the fixtures' pages, this one leaves the timestamps of taps as they are.
+  const page = await browser.newPage();
   await signIn(page, shop.cashier);
 
   await tapRepeatedly(page, getButton(page, /^Haircut, /), 3);
@@ -37,4 +37,5 @@ test('fast taps count on a tile and a stepper, and stop short of Trash', async (
 
   await getButton(page, 'Add one Haircut').tap();
   await expect(getButton(page, /^Pay.*100\.000/)).toBeVisible();
+  await page.close();
 });

@@ -4,7 +4,13 @@ import { getAmount } from './support/amounts';
 import { fillField, getButton, getText, openTab, signIn } from './support/app';
 import { test } from './support/fixtures';
 import { readMailedCode } from './support/mailbox';
-import { addService, buildCredentials, createShop, openShift, recordSale } from './support/shop';
+import {
+  addService,
+  buildCredentials,
+  createCashierShop,
+  openShift,
+  recordSale,
+} from './support/shop';
 
 async function registerOwner(page) {
   const { email, password } = buildCredentials();
@@ -63,7 +69,7 @@ async function closeShift(page, countedCash) {
 
 test('a new business goes from registration to its first closed shift', async ({
   page,
-  secondPage: ownerPage,
+  freshPage: ownerPage,
 }) => {
   test.slow();
   const cashier = buildCredentials();
@@ -110,7 +116,7 @@ test('a new business goes from registration to its first closed shift', async ({
 });
 
 test('a walk-in paying exact cash takes four taps with several barbers', async ({ page }) => {
-  const shop = await createShop();
+  const shop = await createCashierShop();
   await openShift(shop);
   await signIn(page, shop.cashier);
 
@@ -133,7 +139,7 @@ test('a walk-in paying exact cash takes four taps with several barbers', async (
 });
 
 test('acceptance check 6: 40% of 60,000 shows as 24,000 commission', async ({ page }) => {
-  const shop = await createShop();
+  const shop = await createCashierShop();
   const service = await addService(shop, { name: 'Skin fade', price: 60_000, commissionPct: 40 });
   await recordSale(shop, { shift: await openShift(shop, 100_000), service });
   await signIn(page, shop.cashier);
@@ -146,7 +152,7 @@ test('acceptance check 6: 40% of 60,000 shows as 24,000 commission', async ({ pa
 test('acceptance check 7: a cash sale and a QRIS sale close with no difference', async ({
   page,
 }) => {
-  const shop = await createShop();
+  const shop = await createCashierShop();
   const shift = await openShift(shop, 100_000);
   const shave = await addService(shop, { name: 'Shave', price: 30_000 });
   await recordSale(shop, { shift });
@@ -163,7 +169,7 @@ test('acceptance check 7: a cash sale and a QRIS sale close with no difference',
 });
 
 test("an Admin closes a cashier's shift with a reason", async ({ page }) => {
-  const shop = await createShop();
+  const shop = await createCashierShop();
   await openShift(shop, 100_000);
   await signIn(page, shop.admin);
   await openTab(page, 'Shift');

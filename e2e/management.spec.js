@@ -8,7 +8,7 @@ import {
   addService,
   buildCredentials,
   createApi,
-  createShop,
+  createCashierShop,
   openShift,
   recordSale,
   registerBusiness,
@@ -87,7 +87,7 @@ test('an invitation gives an account to a barber who was added by name', async (
 });
 
 test("an owner pays a barber's commission with a payslip", async ({ page }) => {
-  const shop = await createShop();
+  const shop = await createCashierShop();
   await recordSale(shop, { shift: await openShift(shop) });
   await signIn(page, shop.admin);
   await openMenuItem(page, 'More', 'Payslips');

@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
 
 import { API_URL } from './support/addresses';
-import { fillField, getButton, getText, goOnline, openTab, signIn, spaceTaps } from './support/app';
+import { fillField, getButton, getText, goOnline, openTab, signIn } from './support/app';
 import { test } from './support/fixtures';
-import { createShop, openShift } from './support/shop';
+import { createCashierShop, openShift } from './support/shop';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -13,7 +13,7 @@ async function listSales({ admin }) {
 
 /** Signs the cashier in on an open shift, goes offline, and sells a haircut for cash. */
 async function sellOffline(page) {
-  const shop = await createShop();
+  const shop = await createCashierShop();
   const shift = await openShift(shop);
   await signIn(page, shop.cashier);
   await page.getByRole('radio', { name: 'Dimas' }).tap();
@@ -82,7 +82,6 @@ for (const [description, applyChange] of Object.entries(CHANGES_BEFORE_SYNC)) {
 test("a phone whose clock is a day behind records the server's time", async ({
   freshPage: page,
 }) => {
-  await spaceTaps(page);
   await page.clock.setSystemTime(Date.now() - DAY_MS);
   const { shop } = await sellOffline(page);
 
@@ -95,7 +94,7 @@ test("a phone whose clock is a day behind records the server's time", async ({
 
 test('an Admin records a rejected sale from their own phone', async ({
   page,
-  secondPage: adminPage,
+  freshPage: adminPage,
 }) => {
   const { shop, shift } = await sellOffline(page);
   await shop.admin.api.post('/shifts/close', {
@@ -119,7 +118,7 @@ test('an Admin records a rejected sale from their own phone', async ({
 });
 
 test('a whole shift worked offline reaches the server', async ({ page, context }) => {
-  const shop = await createShop();
+  const shop = await createCashierShop();
   await signIn(page, shop.cashier);
   await openTab(page, 'Shift');
   await context.setOffline(true);

@@ -4,10 +4,10 @@ import { getButton, getText, openTab, signIn } from './support/app';
 import { test } from './support/fixtures';
 import { chooseOption, openMenuItem, saveForm } from './support/flows';
 import { choosePicture, waitForStoredPicture } from './support/pictures';
-import { createShop, openShift } from './support/shop';
+import { createCashierShop, openShift } from './support/shop';
 
 test('the QRIS picture from Settings is shown offline at payment', async ({ page }) => {
-  const shop = await createShop();
+  const shop = await createCashierShop();
   await openShift({ ...shop, cashier: shop.admin });
   await signIn(page, shop.admin);
   await openMenuItem(page, 'Settings', 'Payment details');

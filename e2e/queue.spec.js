@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { fillField, getButton, getText, goOnline, openTab, signIn } from './support/app';
 import { test } from './support/fixtures';
-import { createShop, openShift } from './support/shop';
+import { createCashierShop, createShop, openShift } from './support/shop';
 
 function addTicket({ cashier, barber, branch, haircut }, name) {
   return cashier.api.post('/queue', {
@@ -37,7 +37,7 @@ async function payExactCash(page) {
 }
 
 test('a walk-in is added, called and started', async ({ page }) => {
-  const shop = await createShop();
+  const shop = await createCashierShop();
   await openCashierQueue(page, shop);
 
   await getButton(page, 'Add to queue').tap();
@@ -52,7 +52,7 @@ test('a walk-in is added, called and started', async ({ page }) => {
 });
 
 test('a cash sale from a ticket takes three taps and finishes the ticket', async ({ page }) => {
-  const shop = await createShop();
+  const shop = await createCashierShop();
   await addTicketInService(shop, 'Yoga');
   await openCashierQueue(page, shop);
 
@@ -63,7 +63,7 @@ test('a cash sale from a ticket takes three taps and finishes the ticket', async
 });
 
 test('one offline sale pays for two tickets', async ({ page, context }) => {
-  const shop = await createShop();
+  const shop = await createCashierShop();
   await addTicketInService(shop, 'Yoga');
   await addTicketInService(shop, 'Andi');
   await openCashierQueue(page, shop);

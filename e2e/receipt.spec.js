@@ -1,9 +1,12 @@
 import { expect } from '@playwright/test';
 
+import { buildPdfPage } from '../src/printing/pdfPage';
+import { buildTransactionLine } from '../src/test/builders';
+import { buildReceipt } from '../src/test/documents';
 import { getButton, getText, openTab, signIn } from './support/app';
 import { test } from './support/fixtures';
 import { uploadPicture, waitForStoredPicture } from './support/pictures';
-import { addService, createShop, openShift, recordSale } from './support/shop';
+import { createCashierShop, openShift, recordSale } from './support/shop';
 
 const POINTS_PER_INCH = 72;
 
@@ -20,7 +23,7 @@ async function countPdfPages(page, { html, widthPt, heightPt }) {
 test("a printer paired before a restart prints each sale with the server's number", async ({
   page,
 }) => {
-  const shop = await createShop();
+  const shop = await createCashierShop();
   await openShift(shop);
   await signIn(page, shop.cashier);
   await openTab(page, 'More');
@@ -42,45 +45,32 @@ test("a printer paired before a restart prints each sale with the server's numbe
     .toEqual([expect.stringMatching(/No\. +B1-\d{8}-0001/)]);
 });
 
-for (const { name, lineCount, hasLogo } of [
-  { name: 'a 1-line sale', lineCount: 1 },
-  { name: 'a 40-line sale', lineCount: 40 },
-  { name: 'a sale with a logo', lineCount: 1, hasLogo: true },
-]) {
-  test(`the PDF of ${name} is a single page`, async ({ page }) => {
-    const shop = await createShop();
-    const logoId = hasLogo ? await uploadPicture(page, shop, 'logo') : null;
-    await shop.admin.api.patch('/business', { logoId });
-    const service = await addService(shop, {
+for (const lineCount of [1, 40]) {
+  test(`the PDF of a ${lineCount}-line sale is a single page`, async ({ page }) => {
+    const line = buildTransactionLine({
       name: 'Paket Potong Rambut Keramas dan Pijat',
-      price: 90_000,
+      unitPrice: 90_000,
     });
-    const line = {
-      serviceId: service.id,
-      unitPrice: service.price,
-      qty: 1,
-      barberId: shop.barber.id,
-    };
-    const total = service.price * lineCount;
-    const { clientId } = await recordSale(shop, {
-      shift: await openShift(shop),
-      lines: Array(lineCount).fill(line),
-      total,
-      amountPaid: total,
-    });
-    await signIn(page, shop.cashier);
-    await openTab(page, 'POS');
-    if (hasLogo) await waitForStoredPicture(page);
-    await page.evaluate(
-      (params) => globalThis.klimisDev.navigationRef.navigate('Receipt', params),
-      { clientId },
-    );
 
-    await getButton(page, 'Share PDF').tap();
+    const pdfPage = buildPdfPage(buildReceipt({ lines: Array(lineCount).fill(line) }));
 
-    const pdfPage = await page.waitForFunction(
-      () => globalThis.klimisDev.adapters.pdf.documents[0],
-    );
-    expect(await countPdfPages(page, await pdfPage.jsonValue())).toBe(1);
+    expect(await countPdfPages(page, pdfPage)).toBe(1);
   });
 }
+
+test('the shared PDF of a sale with a logo is a single page', async ({ page }) => {
+  const shop = await createCashierShop();
+  await shop.admin.api.patch('/business', { logoId: await uploadPicture(page, shop, 'logo') });
+  const { clientId } = await recordSale(shop, { shift: await openShift(shop) });
+  await signIn(page, shop.cashier);
+  await openTab(page, 'POS');
+  await waitForStoredPicture(page);
+  await page.evaluate((params) => globalThis.klimisDev.navigationRef.navigate('Receipt', params), {
+    clientId,
+  });
+
+  await getButton(page, 'Share PDF').tap();
+
+  const pdfPage = await page.waitForFunction(() => globalThis.klimisDev.adapters.pdf.documents[0]);
+  expect(await countPdfPages(page, await pdfPage.jsonValue())).toBe(1);
+});

@@ -2,11 +2,17 @@ import { expect } from '@playwright/test';
 
 import { getButton, getText, signIn } from './support/app';
 import { test } from './support/fixtures';
-import { createShop, openShift, recordSale } from './support/shop';
+import {
+  addMember,
+  createCashierShop,
+  openShift,
+  recordSale,
+  registerBusiness,
+} from './support/shop';
 
 /** Records a cash sale, a QRIS sale with 20,000 in cash, and a voided sale. */
 async function openReportsWithSales(page) {
-  const shop = await createShop();
+  const shop = await createCashierShop();
   const shift = await openShift(shop);
   const paidSales = [
     await recordSale(shop, { shift }),
@@ -20,13 +26,13 @@ async function openReportsWithSales(page) {
 }
 
 test('acceptance check 12: a barber has no Reports tab and gets no report', async ({ page }) => {
-  const shop = await createShop();
+  const barber = await addMember(await registerBusiness(), { name: 'Dimas', role: 'barber' });
 
-  await signIn(page, shop.barber);
+  await signIn(page, barber);
 
   await expect(page.getByRole('tab', { name: 'Queue' })).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Reports' })).toHaveCount(0);
-  const request = shop.barber.api.get('/reports?from=2025-03-01&to=2025-03-31');
+  const request = barber.api.get('/reports?from=2025-03-01&to=2025-03-31');
   await expect(request).rejects.toMatchObject({ status: 403 });
 });
 

@@ -3,11 +3,11 @@ import { expect } from '@playwright/test';
 import { getAmount } from './support/amounts';
 import { fillField, getButton, getText, openTab, signIn } from './support/app';
 import { test } from './support/fixtures';
-import { createShop, openShift, recordSale } from './support/shop';
+import { createCashierShop, openShift, recordSale } from './support/shop';
 
 /** Records a cash haircut at 50,000, which earns its customer 5 points, in an open shift. */
 async function createShopWithSale() {
-  const shop = await createShop();
+  const shop = await createCashierShop();
   const customer = await shop.admin.api.post('/customers', { name: 'Budi Santoso' });
   const shift = await openShift(shop, 100_000);
   const sale = await recordSale(shop, { shift, customerId: customer.id });
@@ -42,14 +42,11 @@ test('acceptance check 9: a void reverses the points and leaves the report', asy
   expect(await admin.api.get('/reports', { params })).toMatchObject({ salesTotal: 0 });
 });
 
-test('a void and Sell again correct the payment method', async ({
-  page,
-  secondPage: adminPage,
-}) => {
-  const { admin, cashier, customer } = await createShopWithSale();
+test('a void and Sell again correct the payment method', async ({ page }) => {
+  const { admin, cashier, customer, sale } = await createShopWithSale();
   await openSale(page, cashier);
-  await openSale(adminPage, admin);
-  await voidSale(adminPage);
+  await expect(getAmount(page, 'Points earned: +5')).toBeVisible();
+  await admin.api.post(`/transactions/${sale.id}/void`, { reason: 'Paid by QRIS' });
 
   await getButton(page, 'Sell again').tap();
   await getButton(page, 'Pay').tap();

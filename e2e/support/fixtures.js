@@ -1,6 +1,6 @@
 /**
- * A new page spends longer compiling the app than most tests run, so each worker keeps its pages
- * and resets them after every test.
+ * A new page spends longer compiling the app than most tests run, so each worker keeps one page and
+ * resets it after every test.
  */
 import { test as base } from '@playwright/test';
 
@@ -10,13 +10,13 @@ import { spaceTaps } from './app';
 async function resetPage(page, viewport) {
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.context().setOffline(false);
-  // Any document of the app's origin that runs no script gives access to its storage.
+  // This file of the export runs no script, and shares the app's origin and thus its storage.
   await page.goto('/metadata.json');
   await page.evaluate(() => globalThis.localStorage.clear());
   await page.setViewportSize(viewport);
 }
 
-async function provideWorkerPage({ browser }, provide) {
+async function provideNewPage({ browser }, provide) {
   const page = await browser.newPage();
   await spaceTaps(page);
   await provide(page);
@@ -24,26 +24,15 @@ async function provideWorkerPage({ browser }, provide) {
 }
 
 export const test = base.extend({
-  workerPage: [provideWorkerPage, { scope: 'worker' }],
-  secondWorkerPage: [provideWorkerPage, { scope: 'worker' }],
+  workerPage: [provideNewPage, { scope: 'worker' }],
 
   async page({ workerPage, viewport }, provide) {
     await provide(workerPage);
     await resetPage(workerPage, viewport);
   },
 
-  /** Another phone, which shares no storage with `page`. */
-  async secondPage({ secondWorkerPage, viewport }, provide) {
-    await provide(secondWorkerPage);
-    await resetPage(secondWorkerPage, viewport);
-  },
-
-  /** For a change that `resetPage` cannot undo, such as the clock's. Its taps are not spaced. */
-  async freshPage({ browser }, provide) {
-    const page = await browser.newPage();
-    await provide(page);
-    await page.close();
-  },
-
   context: ({ page }, provide) => provide(page.context()),
+
+  /** For a second phone, or for a change that `resetPage` cannot undo, such as the clock's. */
+  freshPage: provideNewPage,
 });

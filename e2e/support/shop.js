@@ -68,6 +68,20 @@ export async function createShop() {
   };
 }
 
+/** Like `createShop`, but cheaper: its barbers have no account. */
+export async function createCashierShop() {
+  const business = await registerBusiness();
+  const addBarber = (name) =>
+    business.admin.api.post('/staff', { name, role: 'barber', branchIds: [business.branch.id] });
+  return {
+    ...business,
+    cashier: await addMember(business, { name: 'Sari', role: 'cashier' }),
+    barber: await addBarber('Dimas'),
+    secondBarber: await addBarber('Rizky'),
+    haircut: await addService(business, { name: 'Haircut', price: 50_000 }),
+  };
+}
+
 export function openShift({ cashier, branch }, openingCash = 100_000) {
   return cashier.api.post('/shifts/open', { id: randomUUID(), branchId: branch.id, openingCash });
 }
