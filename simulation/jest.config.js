@@ -9,6 +9,7 @@ const { transform, transformIgnorePatterns } = projects.find(
 module.exports = {
   rootDir: '..',
   roots: ['<rootDir>/simulation'],
+  maxWorkers: 1,
   testEnvironment: 'node',
   testTimeout: ONE_HOUR_MS,
   transform,
