@@ -76,8 +76,12 @@ function createNativeProject(platform) {
     },
     preset: `jest-expo/${platform}`,
     moduleFileExtensions: ['js', 'jsx', 'ts', 'tsx', 'json'],
-    // Metro bundles the source of these packages too. Their CommonJS builds load every module.
-    moduleNameMapper: { '^react-native-(gesture-handler|screens|svg)$': 'react-native-$1/src' },
+    moduleNameMapper: {
+      // The preset maps this to a directory, whose package.json Jest reads again for each import.
+      '^react-native$': require.resolve('react-native'),
+      // Metro bundles the source of these packages too. Their CommonJS builds load every module.
+      '^react-native-(gesture-handler|screens|svg)$': 'react-native-$1/src',
+    },
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/src/test/setup.js'],
   };

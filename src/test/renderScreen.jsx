@@ -1,9 +1,7 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act } from '@testing-library/react-native';
 
 import { renderDevice } from './renderDevice';
-
-const Stack = createNativeStackNavigator();
+import { TestStack } from './TestStack';
 
 const ROUTE_NAMES = `
   Home Pos Queue Customers Shift Reports Settings More Attendance MyCommission Cart Payment Receipt
@@ -36,11 +34,11 @@ export async function renderScreen(
 
   const device = await renderDevice(
     () => (
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <TestStack.Navigator>
         {Object.keys(components).map((routeName) => (
-          <Stack.Screen key={routeName} name={routeName} component={components[routeName]} />
+          <TestStack.Screen key={routeName} name={routeName} component={components[routeName]} />
         ))}
-      </Stack.Navigator>
+      </TestStack.Navigator>
     ),
     options,
   );

@@ -20,6 +20,9 @@ jest.mock('react-native', () => {
   });
 });
 
+// The preset wraps this host component in a class, for ref methods that the app does not call.
+jest.mock('react-native/Libraries/Text/Text', () => ({ __esModule: true, default: 'Text' }));
+
 // The real library needs its Babel plugin.
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 
