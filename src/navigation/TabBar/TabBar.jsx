@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,8 +29,16 @@ function calculateLabelFontSize(labels, { width, fontScale }) {
   return Math.min(LABEL_FONT_SIZE * Math.min(fontScale, MAX_LABEL_SCALE), maxFontSize);
 }
 
-function Tab({ name, label, fontSize, badgeCount, isActive, navigation }) {
-  const { t } = useTranslation();
+/** React Compiler caches a mapped list as a whole, so `memo` skips the tabs that a switch leaves. */
+const Tab = memo(function Tab({
+  name,
+  label,
+  accessibilityLabel,
+  badgeCount,
+  fontSize,
+  isActive,
+  navigation,
+}) {
   const styles = useStyles();
   const color = isActive ? 'primary' : 'textSecondary';
 
@@ -37,7 +46,7 @@ function Tab({ name, label, fontSize, badgeCount, isActive, navigation }) {
     <Touchable
       role="tab"
       aria-selected={isActive}
-      accessibilityLabel={badgeCount ? t('tabWithBadge', { label, badgeCount }) : label}
+      accessibilityLabel={accessibilityLabel}
       onPress={() => navigation.navigate(name)}
       style={[styles.tab, isActive && styles.activeTab]}
     >
@@ -59,13 +68,13 @@ function Tab({ name, label, fontSize, badgeCount, isActive, navigation }) {
       </Text>
     </Touchable>
   );
-}
+});
 
 export function TabBar({ state, descriptors, navigation, onHeightChange }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const labels = state.routes.map((route) => t(`tabs.${route.name}`));
+  const labels = state.routeNames.map((name) => t(`tabs.${name}`));
   const fontSize = calculateLabelFontSize(labels, useWindowDimensions());
 
   return (
@@ -74,17 +83,22 @@ export function TabBar({ state, descriptors, navigation, onHeightChange }) {
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map(({ key, name }, index) => (
-          <Tab
-            key={key}
-            name={name}
-            label={labels[index]}
-            fontSize={fontSize}
-            badgeCount={descriptors[key].options.tabBarBadge}
-            isActive={index === state.index}
-            navigation={navigation}
-          />
-        ))}
+        {state.routes.map(({ key, name }, index) => {
+          const label = labels[index];
+          const badgeCount = descriptors[key].options.tabBarBadge;
+          return (
+            <Tab
+              key={key}
+              name={name}
+              label={label}
+              accessibilityLabel={badgeCount ? t('tabWithBadge', { label, badgeCount }) : label}
+              badgeCount={badgeCount}
+              fontSize={fontSize}
+              isActive={index === state.index}
+              navigation={navigation}
+            />
+          );
+        })}
       </View>
     </View>
   );

@@ -1,7 +1,6 @@
 import { TabRouter, useNavigationBuilder } from '@react-navigation/native';
-import { useState } from 'react';
-import { View } from 'react-native';
-import { ScreenContainer } from 'react-native-screens';
+import { useEffect, useState } from 'react';
+import { Keyboard, View } from 'react-native';
 
 import { TabBarHeightContext } from '../../components';
 import { TabBar } from '../TabBar/TabBar';
@@ -29,16 +28,19 @@ export function TabNavigator(navigatorProps) {
   const visitedKeys = useVisitedKeys(selectedKey);
   const visitedRoutes = state.routes.filter(({ key }) => visitedKeys.includes(key));
 
+  // A field of the tab that is left would otherwise keep the focus, and receive what is typed.
+  useEffect(() => () => Keyboard.dismiss(), [selectedKey]);
+
   return render(
     <View style={styles.navigator}>
       <TabBarHeightContext value={tabBarHeight}>
-        <ScreenContainer hasTwoStates style={styles.scenes}>
+        <View style={styles.scenes}>
           {visitedRoutes.map(({ key }) => (
             <TabScene key={key} isSelected={key === selectedKey}>
               {descriptors[key].render()}
             </TabScene>
           ))}
-        </ScreenContainer>
+        </View>
       </TabBarHeightContext>
       <TabBar
         state={state}

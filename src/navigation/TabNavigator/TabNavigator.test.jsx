@@ -1,7 +1,7 @@
 import { createNavigatorFactory, useFocusEffect } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useContext } from 'react';
-import { Text, TextInput } from 'react-native';
+import { Keyboard, Text, TextInput } from 'react-native';
 
 import { TabBarHeightContext } from '../../components';
 import { fillFields, pressControl } from '../../test/interactions';
@@ -61,6 +61,15 @@ test('keeps the state of a hidden tab', async () => {
   await visitTabs('POS', 'Queue');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Rudi');
+});
+
+test('closes the keyboard on a switch', async () => {
+  await renderTabs(NoteScreen);
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await visitTabs('Queue');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 test('reports focus and blur to a tab', async () => {
