@@ -44,27 +44,39 @@ export function useIsCartCustomerLoading() {
   return useIsCustomerLoading(useCart((cart) => cart.customerId));
 }
 
-/** Returns the `catalog` argument of the functions in `domain/selling/cart`. */
-export function useCatalog() {
+/** The vouchers change with every sale, so the actions that need none do not subscribe to them. */
+function useCatalogWithoutVouchers() {
   const branchId = useActiveBranch()?.id;
   const services = useServices();
   const barbers = useBarbers();
-  const vouchers = useVouchers({ excludedClientId: useCart((cart) => cart.clientId) });
   const pointValue = useBusiness()?.pointValue;
-  return { branchId, services, barbers, vouchers, pointValue };
+  return { branchId, services, barbers, pointValue };
+}
+
+/** Returns the `catalog` argument of the functions in `domain/selling/cart`. */
+export function useCatalog() {
+  const catalog = useCatalogWithoutVouchers();
+  const vouchers = useVouchers({ excludedClientId: useCart((cart) => cart.clientId) });
+  return { ...catalog, vouchers };
+}
+
+/** Returns a function that fills the cart with the lines and discounts of a sale. */
+export function useRefillCart() {
+  const { cartStore } = useRuntime();
+  const catalog = useCatalog();
+  return (sale) => cartStore.getState().updateCart((cart) => refillCart(cart, sale, catalog));
 }
 
 /** The actions keep their identity while the cart changes, so they re-render no tile. */
 export function useCartActions() {
   const { cartStore } = useRuntime();
-  const catalog = useCatalog();
+  const catalog = useCatalogWithoutVouchers();
   const { updateCart, clearCart } = cartStore.getState();
   return {
     addService: (serviceId, enteredPrice) =>
       updateCart((cart) => addService(cart, serviceId, catalog, enteredPrice)),
     addTicket: (ticket) => updateCart((cart) => addTicket(cart, ticket, catalog)),
     removeTicket: (ticketId) => updateCart((cart) => removeTicket(cart, ticketId)),
-    refillCart: (sale) => updateCart((cart) => refillCart(cart, sale, catalog)),
     repeatVisit: (visit) => updateCart((cart) => repeatVisit(cart, visit, catalog)),
     replaceBarber: (previousBarberId, barberId) =>
       updateCart((cart) => replaceBarber(cart, previousBarberId, barberId)),

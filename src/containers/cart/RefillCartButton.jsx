@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components';
 import { isCartEmpty } from '../../domain/selling/cart';
-import { useCart, useCartActions } from '../../hooks/cart';
+import { useCart, useRefillCart } from '../../hooks/cart';
 import { StartSaleButton } from './StartSaleButton';
 
 /**
@@ -11,7 +11,7 @@ import { StartSaleButton } from './StartSaleButton';
  */
 export function RefillCartButton({ sale, customerName, changes = [], ...buttonProps }) {
   const { t } = useTranslation('customers');
-  const { refillCart } = useCartActions();
+  const refillCart = useRefillCart();
   const hasSaleInProgress = !useCart(isCartEmpty);
   const changesNotice = changes.length > 0 && (
     <Notice tone="warning" message={changes.join('\n')} />
