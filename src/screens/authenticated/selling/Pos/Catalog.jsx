@@ -28,6 +28,8 @@ const MIN_PHONE_COLUMN_WIDTH = 112;
 const MIN_TABLET_COLUMN_WIDTH = 135;
 /** Applies until the grid has been measured. */
 const DEFAULT_GRID_WIDTH = 390;
+/** By default FlashList mounts two rows at a time, and lays out the whole grid after each batch. */
+const FIRST_SCREEN_IN_ONE_BATCH = { initialDrawBatchSize: 8 };
 
 function useColumnCount(gridWidth) {
   const { fontScale } = useWindowDimensions();
@@ -74,6 +76,7 @@ function ServiceGrid({ items, empty }) {
         renderItem={({ item }) => <ServiceTile item={item} onPress={handlePress} />}
         ListEmptyComponent={empty}
         refresh={refresh}
+        overrideProps={FIRST_SCREEN_IN_ONE_BATCH}
         contentContainerStyle={styles.grid}
       />
       {openPriceItem && (
