@@ -9,6 +9,7 @@ import { ThemedNavigationContainer } from './navigation/ThemedNavigationContaine
 import { RuntimeProvider } from './runtime/RuntimeContext';
 import { CounterLock } from './screens/CounterLock';
 import { ErrorBoundary } from './screens/ErrorBoundary';
+import { SplashGate } from './SplashGate';
 import { ThemeProvider } from './theme';
 
 /** A new key closes every screen and overlay, so none outlives its user, role or branch. */
@@ -16,9 +17,24 @@ function getSessionKey({ staff, activeBranchId }) {
   return [staff?.id, staff?.role, activeBranchId].join('/');
 }
 
+function SessionProviders({ runtime, children }) {
+  const sessionKey = useStore(runtime.sessionStore, getSessionKey);
+
+  return (
+    <ToastProvider haptics={runtime.adapters.haptics}>
+      <ErrorBoundary onError={runtime.adapters.crashReporter.captureError}>
+        <ThemedNavigationContainer key={sessionKey}>
+          <CounterLock>
+            <OverlayHost>{children}</OverlayHost>
+          </CounterLock>
+        </ThemedNavigationContainer>
+      </ErrorBoundary>
+    </ToastProvider>
+  );
+}
+
 export function AppProviders({ runtime, children }) {
   const { appearance, language } = useStore(runtime.preferencesStore);
-  const sessionKey = useStore(runtime.sessionStore, getSessionKey);
 
   return (
     <RuntimeProvider runtime={runtime}>
@@ -27,15 +43,9 @@ export function AppProviders({ runtime, children }) {
           <KeyboardProvider>
             <ThemeProvider appearance={appearance}>
               <LanguageProvider preference={language}>
-                <ToastProvider haptics={runtime.adapters.haptics}>
-                  <ErrorBoundary onError={runtime.adapters.crashReporter.captureError}>
-                    <ThemedNavigationContainer key={sessionKey}>
-                      <CounterLock>
-                        <OverlayHost>{children}</OverlayHost>
-                      </CounterLock>
-                    </ThemedNavigationContainer>
-                  </ErrorBoundary>
-                </ToastProvider>
+                <SplashGate>
+                  <SessionProviders runtime={runtime}>{children}</SessionProviders>
+                </SplashGate>
               </LanguageProvider>
             </ThemeProvider>
           </KeyboardProvider>

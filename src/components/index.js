@@ -5,7 +5,7 @@ export { Chip } from './atoms/Chip/Chip';
 export { Column } from './atoms/Column/Column';
 export { Divider } from './atoms/Divider/Divider';
 export { Gradient } from './atoms/Gradient/Gradient';
-export { Icon } from './atoms/Icon/Icon';
+export { Icon, ICON_FONT_FILES, ItemGlyph } from './atoms/Icon/Icon';
 export { IconButton } from './atoms/IconButton/IconButton';
 export { IconTile } from './atoms/IconTile/IconTile';
 export { DateInput } from './atoms/Input/DateInput';

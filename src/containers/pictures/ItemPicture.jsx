@@ -1,7 +1,6 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { View } from 'react-native';
 
-import { Picture } from '../../components';
+import { ItemGlyph, Picture } from '../../components';
 import { getItemAppearance } from '../../domain/selling/itemGlyphs';
 import { usePictureUri } from '../../hooks/pictures';
 import { useTheme } from '../../theme';
@@ -13,15 +12,16 @@ export function ItemPicture({ item, draftUri, glyphSize, style }) {
   const styles = useStyles();
   const storedUri = usePictureUri(item.pictureId);
   const pictureUri = draftUri ?? storedUri;
-  const { glyph, tone } = getItemAppearance(item);
-  const { color, background } = tones[item.archived ? 'neutral' : tone];
+  const appearance = getItemAppearance(item);
+  const tone = item.archived ? 'neutral' : appearance.tone;
+  const backgroundColor = tones[tone].background;
 
   return (
-    <View aria-hidden style={[styles.itemPicture, { backgroundColor: background }, style]}>
+    <View aria-hidden style={[styles.itemPicture, { backgroundColor }, style]}>
       {pictureUri ? (
         <Picture uri={pictureUri} style={styles.fill} />
       ) : (
-        <MaterialCommunityIcons name={glyph} size={glyphSize} color={color} />
+        <ItemGlyph name={appearance.glyph} size={glyphSize} tone={tone} />
       )}
     </View>
   );

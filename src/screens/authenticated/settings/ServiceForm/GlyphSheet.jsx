@@ -1,7 +1,15 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Column, FieldFrame, Row, Sheet, SwitchRow } from '../../../../components';
+import {
+  Button,
+  Card,
+  Column,
+  FieldFrame,
+  ItemGlyph,
+  Row,
+  Sheet,
+  SwitchRow,
+} from '../../../../components';
 import { SwatchGrid } from '../../../../containers/pictures/SwatchGrid';
 import { TonePicker } from '../../../../containers/pictures/TonePicker';
 import { getItemAppearance, ITEM_GLYPHS } from '../../../../domain/selling/itemGlyphs';
@@ -12,12 +20,12 @@ import { TilePreview } from './TilePreview';
 export function GlyphSheet({ item, isSuggested, onChange, onClose }) {
   const { t } = useTranslation('pictures');
   const { glyph, tone } = getItemAppearance(item);
-  const { color, background } = useTheme().tones[tone];
+  const { background } = useTheme().tones[tone];
   const glyphOptions = ITEM_GLYPHS.map((name) => ({
     value: name,
     label: t(`glyphs.${name}`),
     fill: background,
-    content: <MaterialCommunityIcons name={name} size={22} color={color} aria-hidden />,
+    content: <ItemGlyph name={name} size={22} tone={tone} />,
   }));
 
   function handleSuggestionChange(isOn) {
