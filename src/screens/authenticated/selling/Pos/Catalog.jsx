@@ -9,7 +9,7 @@ import {
   listCategories,
 } from '../../../../domain/selling/catalog';
 import { useActiveBranch } from '../../../../hooks/branches';
-import { useCartActions } from '../../../../hooks/cart';
+import { useCart, useCartActions } from '../../../../hooks/cart';
 import { useAdapters } from '../../../../hooks/runtime';
 import { useServices } from '../../../../hooks/services';
 import { useStockLevels } from '../../../../hooks/stock';
@@ -18,17 +18,17 @@ import { useTheme } from '../../../../theme';
 import { OpenPriceSheet } from '../Cart/OpenPriceSheet';
 import { BarberStrip } from './BarberStrip';
 import { CatalogSearch } from './CatalogSearch';
-import { ServiceTile } from './ServiceTile';
 import { useStyles } from './styles';
+import { splitIntoRows, TileRow } from './TileRow';
 import { useCatalogFilter } from './useCatalogFilter';
-import { useItemPrice } from './useItemPrice';
+import { usePriceSelector } from './usePriceSelector';
 
 const MIN_COLUMN_COUNT = 2;
 const MIN_PHONE_COLUMN_WIDTH = 112;
 const MIN_TABLET_COLUMN_WIDTH = 135;
 /** Applies until the grid has been measured. */
 const DEFAULT_GRID_WIDTH = 390;
-/** By default FlashList mounts two rows at a time, and lays out the whole grid after each batch. */
+/** By default FlashList mounts two rows at a time, and lays out all rows after each batch. */
 const FIRST_SCREEN_IN_ONE_BATCH = { initialDrawBatchSize: 8 };
 
 function useColumnCount(gridWidth) {
@@ -40,11 +40,13 @@ function useColumnCount(gridWidth) {
 function ItemPriceSheet({ item, onClose }) {
   const { t } = useTranslation('pos');
   const { addService } = useCartActions();
+  const selectPrice = usePriceSelector();
+  const minPrice = useCart((cart) => selectPrice(cart, item));
 
   return (
     <OpenPriceSheet
       name={item.name}
-      minPrice={useItemPrice(item)}
+      minPrice={minPrice}
       submitLabel={t('openPrice.add')}
       onSubmit={(price) => addService(item.id, price)}
       onClose={onClose}
@@ -70,10 +72,9 @@ function ServiceGrid({ items, empty }) {
   return (
     <View onLayout={(event) => setGridWidth(event.nativeEvent.layout.width)} style={styles.fill}>
       <BaseList
-        data={items}
-        numColumns={columnCount}
-        keyExtractor={(item) => item.id}
-        renderItem={({ item }) => <ServiceTile item={item} onPress={handlePress} />}
+        data={splitIntoRows(items, columnCount)}
+        keyExtractor={([firstItem]) => firstItem.id}
+        renderItem={({ item: rowItems }) => <TileRow items={rowItems} onPress={handlePress} />}
         ListEmptyComponent={empty}
         refresh={refresh}
         overrideProps={FIRST_SCREEN_IN_ONE_BATCH}

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, FittedText, Row, Text } from '../../../../components';
@@ -8,7 +7,6 @@ import { isLowOnStock } from '../../../../domain/selling/catalog';
 import { useCart } from '../../../../hooks/cart';
 import { useStyles } from './styles';
 import { TilePicture } from './TilePicture';
-import { useItemPrice } from './useItemPrice';
 
 function describeItem(item, t) {
   if (item.stockCount === null) {
@@ -26,11 +24,10 @@ function getStockColor(item) {
 }
 
 /** Subscribes to its own quantity and price, so a cart change re-renders only the tiles it affects. */
-export function ServiceTile({ item, onPress }) {
-  const { t } = useTranslation('pos');
+export function ServiceTile({ item, selectPrice, t, onPress }) {
   const styles = useStyles();
   const quantity = useCart((cart) => countServiceItems(cart.lines, item.id));
-  const price = useItemPrice(item);
+  const price = useCart((cart) => selectPrice(cart, item));
   const describePrice = (amount) => (item.isOpenPrice ? t('openPrice.from', { amount }) : amount);
   const detail = describeItem(item, t);
   const labelParts = [

@@ -1,6 +1,6 @@
 import { createStyles } from '../../../../theme';
 
-const TILE_MARGIN = 4;
+const TILE_GAP = 8;
 
 export const useStyles = createStyles(({ colors, fonts, isTablet, radius, sizes, spacing }) => ({
   fill: { flex: 1 },
@@ -43,8 +43,11 @@ export const useStyles = createStyles(({ colors, fonts, isTablet, radius, sizes,
     fontSize: 13,
     color: colors.title,
   },
-  grid: { paddingHorizontal: spacing.lg - TILE_MARGIN, paddingBottom: spacing.md },
-  gridTile: { margin: TILE_MARGIN },
+  grid: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  tileRow: { flexDirection: 'row', gap: TILE_GAP, paddingVertical: TILE_GAP / 2 },
+  gridTile: { flex: 1, flexBasis: 0 },
+  // Its border is as wide as a tile's, so that both get the same width.
+  emptyColumn: { flex: 1, borderWidth: 1, borderColor: 'transparent' },
   tile: { flexGrow: 1, gap: 0, padding: 0 },
   picture: {
     height: isTablet ? 84 : 58,
