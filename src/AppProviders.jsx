@@ -1,4 +1,3 @@
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -39,17 +38,15 @@ export function AppProviders({ runtime, children }) {
   return (
     <RuntimeProvider runtime={runtime}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <GestureHandlerRootView>
-          <KeyboardProvider>
-            <ThemeProvider appearance={appearance}>
-              <LanguageProvider preference={language}>
-                <SplashGate>
-                  <SessionProviders runtime={runtime}>{children}</SessionProviders>
-                </SplashGate>
-              </LanguageProvider>
-            </ThemeProvider>
-          </KeyboardProvider>
-        </GestureHandlerRootView>
+        <KeyboardProvider>
+          <ThemeProvider appearance={appearance}>
+            <LanguageProvider preference={language}>
+              <SplashGate>
+                <SessionProviders runtime={runtime}>{children}</SessionProviders>
+              </SplashGate>
+            </LanguageProvider>
+          </ThemeProvider>
+        </KeyboardProvider>
       </SafeAreaProvider>
     </RuntimeProvider>
   );

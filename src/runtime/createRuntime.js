@@ -83,8 +83,7 @@ export function createRuntime(adapters) {
   const { outboxStore, pinFailuresStore, preferencesStore, sessionStore } = state;
   const { captureError } = adapters.crashReporter;
   const getLanguage = () => resolveLanguage(preferencesStore.getState().language);
-  const i18n = createI18n('en');
-  const translate = (key, values) => i18n.t(key, { ...values, lng: getLanguage() });
+  const translate = (key, values) => createI18n(getLanguage()).t(key, values);
   const apiClient = createApiClient({
     adapters,
     getLanguage,

@@ -1,5 +1,6 @@
 import { createContext, Suspense, useContext, useId, useLayoutEffect, useState } from 'react';
 import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useStyles } from './styles';
 
@@ -7,7 +8,8 @@ const SetOverlaysContext = createContext(null);
 
 /**
  * Draws sheets and dialogs above `children`, in the order in which they opened. They are plain
- * views because iOS does not present a native modal while another one is being dismissed.
+ * views because iOS does not present a native modal while another one is being dismissed. Only
+ * a sheet uses Gesture Handler, so its root view is here, and a start does not load that library.
  */
 export function OverlayHost({ children }) {
   const styles = useStyles();
@@ -25,7 +27,9 @@ export function OverlayHost({ children }) {
           aria-hidden={index < overlays.size - 1}
           style={styles.layer}
         >
-          <Suspense>{overlay}</Suspense>
+          <GestureHandlerRootView>
+            <Suspense>{overlay}</Suspense>
+          </GestureHandlerRootView>
         </View>
       ))}
     </SetOverlaysContext>
