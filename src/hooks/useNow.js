@@ -1,8 +1,8 @@
-import { useEffectEvent, useLayoutEffect, useState } from 'react';
+import { useContext, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useClock } from './runtime';
-import { useIsPaused } from './useStore';
+import { PauseStoreContext } from './useStore';
 
 const MINUTE_MS = 60_000;
 
@@ -19,7 +19,7 @@ export function subscribeToClock(listener, intervalMs = MINUTE_MS) {
 /** Returns the server-corrected time, updated every `intervalMs` except in a hidden tab. */
 export function useNow(intervalMs = MINUTE_MS) {
   const clock = useClock();
-  const isPaused = useIsPaused();
+  const pauseStore = useContext(PauseStoreContext);
   const [now, setNow] = useState(clock.getNow);
 
   const catchUp = useEffectEvent(() => {
@@ -28,11 +28,16 @@ export function useNow(intervalMs = MINUTE_MS) {
   });
 
   useLayoutEffect(() => {
-    if (isPaused) return undefined;
-    // eslint-disable-next-line react-hooks/set-state-in-effect -- The clock is an external system.
-    catchUp();
-    return subscribeToClock(() => setNow(clock.getNow()), intervalMs);
-  }, [clock, intervalMs, isPaused]);
+    return subscribeToClock(() => {
+      if (!pauseStore.getState()) setNow(clock.getNow());
+    }, intervalMs);
+  }, [clock, intervalMs, pauseStore]);
+
+  useLayoutEffect(() => {
+    return pauseStore.subscribe((isPaused) => {
+      if (!isPaused) catchUp();
+    });
+  }, [pauseStore]);
 
   return now;
 }

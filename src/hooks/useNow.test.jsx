@@ -1,9 +1,10 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
+import { createStore } from 'zustand';
 
 import { RuntimeContext } from '../runtime/RuntimeContext';
 import { useNow } from './useNow';
-import { IsPausedContext } from './useStore';
+import { PauseStoreContext } from './useStore';
 
 const RUNTIME = { clock: { getNow: () => new Date() } };
 
@@ -14,17 +15,17 @@ function Minute() {
   return <Text>{useNow().getUTCMinutes()}</Text>;
 }
 
-const buildTab = ({ isPaused }) => (
-  <RuntimeContext value={RUNTIME}>
-    <IsPausedContext value={isPaused}>
-      <Minute />
-    </IsPausedContext>
-  </RuntimeContext>
-);
-
 function renderAfterThreeMinutes({ isPaused }) {
-  render(buildTab({ isPaused }));
+  const pauseStore = createStore(() => isPaused);
+  render(
+    <RuntimeContext value={RUNTIME}>
+      <PauseStoreContext value={pauseStore}>
+        <Minute />
+      </PauseStoreContext>
+    </RuntimeContext>,
+  );
   act(() => jest.advanceTimersByTime(3 * 60_000));
+  return pauseStore;
 }
 
 test('advances in a visible tab', () => {
@@ -40,9 +41,9 @@ test('does not advance in a hidden tab', () => {
 });
 
 test('catches up when its tab returns', () => {
-  renderAfterThreeMinutes({ isPaused: true });
+  const pauseStore = renderAfterThreeMinutes({ isPaused: true });
 
-  screen.rerender(buildTab({ isPaused: false }));
+  act(() => pauseStore.setState(false, true));
 
   expect(screen.getByText('3')).toBeOnTheScreen();
 });

@@ -6,10 +6,10 @@ import { useRuntime } from './runtime';
 /** Maps each store of the runtime to the copy that a tab renders from. Empty outside the tabs. */
 export const StoreCopiesContext = createContext(new Map());
 
-export const IsPausedContext = createContext(false);
+/** A store that holds true inside a hidden tab, which must not render. */
+export const PauseStoreContext = createContext(createStore(() => false));
 
-/** Returns true inside a hidden tab, which must not subscribe to anything that renders. */
-export const useIsPaused = () => useContext(IsPausedContext);
+export const useIsPaused = () => useZustandStore(useContext(PauseStoreContext));
 
 /** zustand's `useStore`, except that a hidden tab keeps the state that it last showed. */
 export function useStore(store, selector) {
@@ -31,15 +31,17 @@ function followStore([store, copy]) {
 export function useStoreCopies({ isHidden }) {
   const runtime = useRuntime();
   const [copies] = useState(() => createCopies(runtime));
+  const [pauseStore] = useState(() => createStore(() => false));
   // A tab that paused meanwhile would take the customers for loaded, and find none.
   const isLoaded = useZustandStore(runtime.recordsStore, (state) => state.customersLoad === null);
   const isPaused = isHidden && isLoaded;
 
   useLayoutEffect(() => {
+    pauseStore.setState(isPaused, true);
     if (isPaused) return undefined;
     const unsubscribers = [...copies].map(followStore);
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
-  }, [copies, isPaused]);
+  }, [copies, isPaused, pauseStore]);
 
-  return { copies, isPaused };
+  return { copies, pauseStore };
 }

@@ -7,6 +7,7 @@ import { useOnlineBookingNotice } from '../screens/authenticated/queue/Queue/use
 import { useQueueCallNotice } from '../screens/authenticated/queue/Queue/useQueueCallNotice';
 import { useTicketAssignmentNotice } from '../screens/authenticated/queue/Queue/useTicketAssignmentNotice';
 import { TAB_SCREENS } from './routes';
+import { renderScreenBoundary } from './ScreenBoundary';
 import { TabNavigator } from './TabNavigator/TabNavigator';
 import { useInitialTabName } from './useInitialTabName';
 
@@ -38,7 +39,11 @@ export function HomeTabs() {
   useTicketAssignmentNotice();
 
   return (
-    <Tabs.Navigator initialRouteName={initialTabName} backBehavior="initialRoute">
+    <Tabs.Navigator
+      initialRouteName={initialTabName}
+      backBehavior="initialRoute"
+      screenLayout={renderScreenBoundary}
+    >
       {listTabNames(staff).map((name) => (
         <Tabs.Screen
           key={name}

@@ -7,7 +7,7 @@ import { useCurrentStaff } from '../hooks/session';
 import { useTheme } from '../theme';
 import { HomeTabs } from './HomeTabs';
 import { STACK_SCREENS } from './routes';
-import { ScreenBoundary } from './ScreenBoundary';
+import { renderScreenBoundary } from './ScreenBoundary';
 
 const Stack = createNativeStackNavigator();
 
@@ -57,7 +57,7 @@ export function RootNavigator() {
 
   return (
     <Stack.Navigator
-      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      screenLayout={renderScreenBoundary}
       screenOptions={{ headerShown: false, orientation }}
     >
       {Object.entries(screens).map(([name, getComponent]) => (

@@ -1,4 +1,3 @@
-import { useRoute } from '@react-navigation/native';
 import { Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,17 +6,15 @@ import { AppScreen } from '../containers/layout/AppScreen';
 
 function WaitingScreen() {
   const { t } = useTranslation();
-  // A tab's boundary lies outside the tab's own route, so `AppScreen` takes it for a stacked screen.
-  const isTab = useRoute().name === 'Home';
 
   return (
-    <AppScreen title={t('loading')} hideBack={isTab}>
+    <AppScreen title={t('loading')}>
       <ListSkeleton />
     </AppScreen>
   );
 }
 
-/** Shows a skeleton while the screen inside waits for the customers. See `useCustomers`. */
-export function ScreenBoundary({ children }) {
+/** A navigator's `screenLayout`. It shows a skeleton while a screen waits in `useCustomers`. */
+export function renderScreenBoundary({ children }) {
   return <Suspense fallback={<WaitingScreen />}>{children}</Suspense>;
 }

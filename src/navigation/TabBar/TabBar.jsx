@@ -74,8 +74,9 @@ export function TabBar({ state, descriptors, navigation, onHeightChange }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const windowDimensions = useWindowDimensions();
   const labels = state.routeNames.map((name) => t(`tabs.${name}`));
-  const fontSize = calculateLabelFontSize(labels, useWindowDimensions());
+  const fontSize = calculateLabelFontSize(labels, windowDimensions);
 
   return (
     <View

@@ -1,8 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { IsPausedContext, StoreCopiesContext, useStoreCopies } from '../../hooks/useStore';
-import { ScreenBoundary } from '../ScreenBoundary';
+import { PauseStoreContext, StoreCopiesContext, useStoreCopies } from '../../hooks/useStore';
 import { useStyles } from './styles';
 
 /**
@@ -12,7 +11,7 @@ import { useStyles } from './styles';
  */
 function Scene({ isSelected, children }) {
   const styles = useStyles();
-  const { copies, isPaused } = useStoreCopies({ isHidden: !isSelected });
+  const { copies, pauseStore } = useStoreCopies({ isHidden: !isSelected });
 
   return (
     <View
@@ -21,9 +20,7 @@ function Scene({ isSelected, children }) {
       style={[styles.scene, !isSelected && styles.hiddenScene]}
     >
       <StoreCopiesContext value={copies}>
-        <IsPausedContext value={isPaused}>
-          <ScreenBoundary>{children}</ScreenBoundary>
-        </IsPausedContext>
+        <PauseStoreContext value={pauseStore}>{children}</PauseStoreContext>
       </StoreCopiesContext>
     </View>
   );
