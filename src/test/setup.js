@@ -20,8 +20,22 @@ jest.mock('react-native', () => {
   });
 });
 
-// The preset wraps this host component in a class, for ref methods that the app does not call.
+// The preset wraps each of these host components in a class, which doubles the depth of a tree.
 jest.mock('react-native/Libraries/Text/Text', () => ({ __esModule: true, default: 'Text' }));
+jest.mock('react-native/Libraries/Components/View/View', () => ({
+  __esModule: true,
+  default: 'View',
+}));
+
+// The ref of a host component is null without `createNodeMock`, and FlashList waits for its refs.
+jest.mock('react-test-renderer', () => {
+  const renderer = jest.requireActual('react-test-renderer');
+  const createNodeMock = () => ({ measure() {}, measureInWindow() {}, measureLayout() {} });
+  return {
+    ...renderer,
+    create: (element, options) => renderer.create(element, { createNodeMock, ...options }),
+  };
+});
 
 // The real library needs its Babel plugin.
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
