@@ -7,7 +7,7 @@ import {
   buildService,
   buildStaff,
 } from './builders';
-import { QUEUE_STUBS, STAFF_WITH_TWO_BARBERS } from './queue';
+import { STAFF_WITH_TWO_BARBERS } from './queue';
 import { createRecordStubs } from './recordStubs';
 
 export const FADE = buildService({ name: 'Skin fade', price: 65_000, durationMin: 30 });
@@ -48,7 +48,6 @@ export function buildBookingShop({ records, stubs, ...options } = {}) {
       ...records,
     },
     stubs: {
-      ...QUEUE_STUBS,
       ...createRecordStubs('branches', buildBranch),
       ...createRecordStubs('staff', buildStaff),
       ...stubs,

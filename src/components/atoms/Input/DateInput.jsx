@@ -65,6 +65,7 @@ export function DateInput({
       {isOpen && (
         <DateTimePicker
           mode={mode}
+          // oxlint-disable-next-line react/purity -- The picker mounts anew each time it opens.
           value={value ? parse(value, pattern, new Date()) : new Date()}
           minimumDate={minimumDate ? parseISO(minimumDate) : undefined}
           maximumDate={maximumDate ? parseISO(maximumDate) : undefined}

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { BRANCH, buildCustomer } from '../../../../test/builders';
 import { pressButton } from '../../../../test/interactions';
-import { buildTicket, QUEUE_STUBS } from '../../../../test/queue';
+import { buildTicket } from '../../../../test/queue';
 import { renderScreen } from '../../../../test/renderScreen';
 import { QueueScreen } from '.';
 
@@ -13,7 +13,6 @@ async function openTicket(publicSlug) {
   const device = await renderScreen(QueueScreen, {
     role: 'cashier',
     records: { queue, customers: [CUSTOMER], branches: [{ ...BRANCH, publicSlug }] },
-    stubs: QUEUE_STUBS,
   });
   await device.goOffline();
   await pressButton(/Yoga/);
