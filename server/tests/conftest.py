@@ -8,6 +8,7 @@ from dev.databases import create_temporary_database
 from dev.main import build_dev_settings
 from klimis.database import engine
 from klimis.http import admission
+from klimis.imports.child_process import PRELOADED_MODULES, PROCESS_CONTEXT
 from klimis.main import create_app
 from klimis.roles import Role
 from tests.support.client import open_client
@@ -32,6 +33,7 @@ hypothesis_settings.load_profile("seeded")
 def pytest_configure():
     # At the default of 700 allocations, garbage collection takes a tenth of the suite's time.
     gc.set_threshold(20_000)
+    PROCESS_CONTEXT.set_forkserver_preload([*PRELOADED_MODULES, "tests.support.frozen_heap"])
 
 
 @pytest.hookimpl(tryfirst=True)

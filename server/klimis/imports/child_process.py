@@ -20,12 +20,13 @@ from klimis.limits import MEGABYTE
 MAX_MEMORY_BYTES = 320 * MEGABYTE
 MAX_PARSING_CPU_SECONDS = 25.0
 NICENESS = 10
+PRELOADED_MODULES = ["klimis.metadata", "klimis.imports.jobs"]
 
 ResultT = TypeVar("ResultT")
 
 # Children are forked from a process that has imported the code, but has no threads or connections.
 PROCESS_CONTEXT = multiprocessing.get_context("forkserver")
-PROCESS_CONTEXT.set_forkserver_preload(["klimis.metadata", "klimis.imports.jobs"])
+PROCESS_CONTEXT.set_forkserver_preload(PRELOADED_MODULES)
 
 
 def restrict_process() -> None:

@@ -1,24 +1,49 @@
 """An HTTP client that enters the app's event loop once per request. TestClient does so 8 times."""
 
+import asyncio
 from contextlib import contextmanager
 
 import httpx2
 from fastapi.testclient import TestClient
 
 
+def build_scope(request):
+    return {
+        "type": "http",
+        "http_version": "1.1",
+        "method": request.method,
+        "scheme": request.url.scheme,
+        "path": request.url.path,
+        "query_string": request.url.query,
+        "headers": [(name.lower(), value) for name, value in request.headers.raw],
+        "client": ("testclient", 50_000),
+    }
+
+
+async def call_app(app, request):
+    incoming_messages, outgoing_messages = asyncio.Queue(), []
+    incoming_messages.put_nowait({"type": "http.request", "body": request.read()})
+
+    async def send_message(message):
+        outgoing_messages.append(message)
+
+    await app(build_scope(request), incoming_messages.get, send_message)
+
+    start, *chunks = outgoing_messages
+    assert not chunks[-1].get("more_body"), "the response body is unfinished"
+    body = b"".join(chunk["body"] for chunk in chunks)
+    return httpx2.Response(
+        start["status"], headers=start["headers"], stream=httpx2.ByteStream(body)
+    )
+
+
 class PortalTransport(httpx2.BaseTransport):
     def __init__(self, app, portal):
-        self._asgi_transport = httpx2.ASGITransport(app, client=("testclient", 50_000))
+        self._app = app
         self._portal = portal
 
     def handle_request(self, request):
-        request.read()  # ASGITransport cannot read a body from a synchronous generator.
-        return self._portal.call(self._send_request, request)
-
-    async def _send_request(self, request):
-        response = await self._asgi_transport.handle_async_request(request)
-        stream = httpx2.ByteStream(b"".join([chunk async for chunk in response.stream]))
-        return httpx2.Response(response.status_code, headers=response.headers, stream=stream)
+        return self._portal.call(call_app, self._app, request)
 
 
 class AppClient(httpx2.Client):
