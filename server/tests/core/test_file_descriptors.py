@@ -19,7 +19,6 @@ async def test_watchdog_reconnects_after_a_lack_of_descriptors(database_url, mon
         raise OSError(errno.EMFILE, "Too many open files")
 
     monkeypatch.setattr(os, "dup", fail_duplication)
-    monkeypatch.setattr(watchdog, "PROBE_INTERVAL_SECONDS", 0.01)
     database_watchdog = watchdog.DatabaseWatchdog(database_url)
 
     async with asyncio.timeout(TIMEOUT_SECONDS), database_watchdog.run_checks():
