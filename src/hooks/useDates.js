@@ -1,5 +1,4 @@
 import { useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   addDaysToDate,
@@ -14,6 +13,7 @@ import {
   isSameYear,
 } from '../domain/dates';
 import { appendTimeZone } from '../domain/timeZones';
+import { useTranslation } from '../i18n/useTranslation';
 import { useActiveBranch } from './branches';
 import { useClock } from './runtime';
 import { subscribeToClock } from './useNow';

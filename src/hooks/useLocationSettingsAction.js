@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '../i18n/useTranslation';
 import { useAdapters } from './runtime';
 
 const CODES_FIXED_IN_APP_SETTINGS = ['permission_denied', 'approximate_only'];

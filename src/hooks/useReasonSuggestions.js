@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n/useTranslation';
 
 /** Returns the usual reasons for a `discount`, an `expense`, or a `ticket` that ends unpaid. */
 export function useReasonSuggestions(subject) {

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { getErrorMessage } from '../i18n/errorMessages';
+import { useTranslation } from '../i18n/useTranslation';
 import { useAdapters } from './runtime';
 import { usePendingAction } from './usePendingAction';
 

@@ -1,8 +1,8 @@
 import { Suspense } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListSkeleton } from '../components';
 import { AppScreen } from '../containers/layout/AppScreen';
+import { useTranslation } from '../i18n/useTranslation';
 
 function WaitingScreen() {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
 
 import { createI18n } from '../../i18n/createI18n';
+import { I18nContext } from '../../i18n/useTranslation';
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { IosDateTimePicker } from './IosDateTimePicker';
 
@@ -51,9 +51,9 @@ describe('on Android', () => {
 describe('on iOS', () => {
   function selectDate() {
     render(
-      <I18nextProvider i18n={createI18n('en')}>
+      <I18nContext value={createI18n('en')}>
         <IosDateTimePicker {...props} />
-      </I18nextProvider>,
+      </I18nContext>,
     );
     fireEvent(screen.UNSAFE_getByType('NativeDateTimePicker'), 'valueChange', {}, SELECTED_DATE);
   }

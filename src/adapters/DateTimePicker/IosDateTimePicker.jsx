@@ -1,9 +1,9 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { useTheme } from '../../theme';
 import { useStyles } from './styles';
 

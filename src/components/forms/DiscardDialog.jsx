@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '../../i18n/useTranslation';
 import { ConfirmDialog } from '../molecules/ConfirmDialog/ConfirmDialog';
 
 export function DiscardDialog(dialogProps) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LIMITS, RULES } from '../../domain/limits';
+import { useTranslation } from '../../i18n/useTranslation';
 import { BaseInput } from '../atoms/Input/BaseInput';
 import { InputButton } from '../atoms/Input/InputButton';
 import { FieldFrame } from './FieldFrame';

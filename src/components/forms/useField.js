@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { formatNumber } from '../../domain/money';
+import { useTranslation } from '../../i18n/useTranslation';
 
 /** Binds a field to its form. A failed rule without its own message gets the one for its name. */
 export function useField({ control, name, rules, formatLimit = formatNumber }) {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components';
 import { useBookingConflicts } from '../../hooks/bookings';
+import { useTranslation } from '../../i18n/useTranslation';
 
 /** Counts the bookings that no longer fit, if any. For `filter`, see `useBookingConflicts`. */
 export function ConflictNotice({ filter = {} }) {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components';
 import { usePermission } from '../../hooks/session';
 import { useIsOnline } from '../../hooks/sync';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useTheme } from '../../theme';
 
 /** Returns the action whose `onPress(params)` opens a new booking, or null for a barber. */

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { formatTime, formatTimeRange } from '../../domain/dates';
 import { getEnumStyle, translateEnum } from '../../domain/enums';
 import { isBookingExpected } from '../../domain/queue/bookings';
@@ -10,6 +8,7 @@ import { useServices } from '../../hooks/services';
 import { useStaffName } from '../../hooks/staff';
 import { useDates } from '../../hooks/useDates';
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../i18n/useTranslation';
 
 const STATUS_STYLES = {
   booked: { tone: 'info' },

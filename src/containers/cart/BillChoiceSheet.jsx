@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { OptionSheet } from '../../components';
 import { joinDetails } from '../../domain/text';
 import { useCart } from '../../hooks/cart';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useBillDescription } from './useBillDescription';
 
 /** Calls `onSelect` with 'sameBill' or 'newBill'. */

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '../../components';
 import { isCartEmpty } from '../../domain/selling/cart';
 import { useCart, useRefillCart } from '../../hooks/cart';
+import { useTranslation } from '../../i18n/useTranslation';
 import { StartSaleButton } from './StartSaleButton';
 
 /**

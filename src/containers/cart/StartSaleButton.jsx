@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmDialog } from '../../components';
+import { useTranslation } from '../../i18n/useTranslation';
 
 /** Calls `fillCart` and opens POS. With `dialog`, props for a ConfirmDialog, it asks first. */
 export function StartSaleButton({ fillCart, dialog, ...buttonProps }) {

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { formatRupiah } from '../../domain/money';
 import { calculateTotals } from '../../domain/selling/pricing';
 import { useResolvedCustomer } from '../../hooks/customers';
+import { useTranslation } from '../../i18n/useTranslation';
 
 /** Returns the texts that identify `cart`. It goes by its customer's name, or else its ticket's. */
 export function useBillDescription(cart) {

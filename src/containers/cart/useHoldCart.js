@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useToast } from '../../components';
 import { useHeldBillActions } from '../../hooks/heldBills';
+import { useTranslation } from '../../i18n/useTranslation';
 
 /** Returns a function that holds the cart, and says whether the bill will survive a restart. */
 export function useHoldCart() {

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '../../components';
 import { useAdapters } from '../../hooks/runtime';
+import { useTranslation } from '../../i18n/useTranslation';
 
 /** Explains the printer adapter's `errorCode`, with the action that resolves it. */
 export function PrinterErrorNotice({ errorCode, onRetry, onOpenSettings }) {

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useRecordBranch } from '../../hooks/branches';
 import { useBusiness } from '../../hooks/business';
+import { useTranslation } from '../../i18n/useTranslation';
 
 /** Returns the arguments that every document builder takes. */
 export function useDocumentContext(branchId) {

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DeviceError } from '../../adapters/DeviceError';
 import { useToast } from '../../components';
 import { usePreferences } from '../../hooks/preferences';
 import { useAdapters } from '../../hooks/runtime';
 import { usePendingAction } from '../../hooks/usePendingAction';
+import { useTranslation } from '../../i18n/useTranslation';
 import { encodeEscPos } from '../../printing/escPos';
 
 /**

@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components';
 import { filterByName } from '../../domain/text';
+import { useTranslation } from '../../i18n/useTranslation';
 
 const isInUse = (record) => !record.archived && record.active !== false;
 

@@ -1,8 +1,8 @@
 import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button, FormError, OfflineNotice } from '../../components';
 import { useIsOnline } from '../../hooks/sync';
+import { useTranslation } from '../../i18n/useTranslation';
 
 /** A form's submit button, beneath the reason why saving is disabled or has failed. */
 export function SaveFooter({ control, onSubmit, submitLabel, variant, worksOffline }) {

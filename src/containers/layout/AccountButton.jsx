@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { HeaderAction } from '../../components';
 import { useCounter } from '../../hooks/devices';
+import { useTranslation } from '../../i18n/useTranslation';
 import { LockButton } from './LockButton';
 
 /** A barber has no account on a counter, so there the button locks the device. */

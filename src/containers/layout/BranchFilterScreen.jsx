@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { OptionSheet } from '../../components';
 import { useSortedBranches } from '../../hooks/branches';
 import { useBusiness } from '../../hooks/business';
+import { useTranslation } from '../../i18n/useTranslation';
 import { AppScreen } from './AppScreen';
 
 /** An Admin's AppScreen whose subtitle chooses a branch. A null `branchId` means all branches. */

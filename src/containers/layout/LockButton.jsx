@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { HeaderAction } from '../../components';
 import { useCounterActions } from '../../hooks/devices';
+import { useTranslation } from '../../i18n/useTranslation';
 
 export function LockButton() {
   const { t } = useTranslation('counter');

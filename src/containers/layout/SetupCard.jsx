@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow, Pill, SectionCard } from '../../components';
 import { useActiveBranch } from '../../hooks/branches';
 import { useServices } from '../../hooks/services';
 import { usePermission } from '../../hooks/session';
 import { useBarbers } from '../../hooks/staff';
+import { useTranslation } from '../../i18n/useTranslation';
 
 function useSetupSteps() {
   const navigation = useNavigation();

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { List, SectionCard, Sheet } from '../../components';
+import { useTranslation } from '../../i18n/useTranslation';
 
 const EXCERPT_ROW_COUNT = 4;
 

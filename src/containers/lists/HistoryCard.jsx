@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { EmptyState, ErrorState, ListSkeleton, Notice, SectionCard } from '../../components';
 import { getErrorMessage } from '../../i18n/errorMessages';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ExcerptCard } from './ExcerptCard';
 
 /** The ExcerptCard of a paged `query`, with its loading, empty and error states. */

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice, QueryState } from '../../components';
 import { useIsOnline, usePullToRefresh } from '../../hooks/sync';
 import { getErrorMessage } from '../../i18n/errorMessages';
+import { useTranslation } from '../../i18n/useTranslation';
 import { DayList } from './DayList';
 
 /** Lists the `records` of a paged `query`, or `deviceRecords` while the server cannot be read. */

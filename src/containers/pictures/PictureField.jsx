@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Column, FieldFrame, ProgressBar, Row, Text } from '../../components';
 import { useField } from '../../components/forms/useField';
 import { useDraftPictureUri } from '../../hooks/pictures';
+import { useTranslation } from '../../i18n/useTranslation';
 import { PictureFrame } from './PictureFrame';
 
 const NOUNS_BY_KIND = { item: 'photo', staff: 'photo', logo: 'logo', qris: 'qris' };

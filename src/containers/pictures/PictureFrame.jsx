@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, Picture } from '../../components';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useStyles } from './styles';
 
 const EMPTY_ICONS = { logo: 'image-outline', qris: 'qr-code-outline' };

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { FieldFrame, Icon } from '../../components';
 import { PALETTE_TONES } from '../../domain/palette';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useTheme } from '../../theme';
 import { SwatchGrid } from './SwatchGrid';
 

@@ -1,5 +1,4 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Icon, Text, Touchable } from '../../components';
 import { formatRupiah } from '../../domain/money';
@@ -15,6 +14,7 @@ import {
   useOtherStaffEntries,
   useOutboxEntries,
 } from '../../hooks/sync';
+import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles, useTheme } from '../../theme';
 import { describeSyncState } from './describeSyncState';
 

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { Pill } from '../../components';
+import { useTranslation } from '../../i18n/useTranslation';
 
 export const SYNC_STATUS_STYLES = {
   pending: { icon: 'cloud-upload-outline', tone: 'warning' },

@@ -1,10 +1,10 @@
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { EmailField, Notice, PasswordField, Sheet } from '../../components';
 import { SaveFooter } from '../../containers/forms/SaveFooter';
 import { useCounterActions } from '../../hooks/devices';
 import { useSubmit } from '../../hooks/useSubmit';
+import { useTranslation } from '../../i18n/useTranslation';
 
 export function AdminSignInSheet({ onClose }) {
   const { t } = useTranslation('counter');

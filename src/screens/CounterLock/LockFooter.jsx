@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Column, Pill, Row } from '../../components';
 import { describeSyncState } from '../../containers/sync/describeSyncState';
 import { useConnectionStatus, useHasSyncError, useOutboxEntries } from '../../hooks/sync';
+import { useTranslation } from '../../i18n/useTranslation';
 import { AdminSignInSheet } from './AdminSignInSheet';
 import { useStyles } from './styles';
 

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +8,7 @@ import { useActiveBranch } from '../../hooks/branches';
 import { useBusiness } from '../../hooks/business';
 import { useCounter } from '../../hooks/devices';
 import { useCurrentStaff } from '../../hooks/session';
+import { useTranslation } from '../../i18n/useTranslation';
 import { LockFooter } from './LockFooter';
 import { NoOperatorsState } from './NoOperatorsState';
 import { OperatorPicker } from './OperatorPicker';

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { Column, EmptyState, ErrorState, Skeleton } from '../../components';
 import { useActiveBranch } from '../../hooks/branches';
 import { useCounter } from '../../hooks/devices';
 import { usePullToRefresh, useSyncState } from '../../hooks/sync';
+import { useTranslation } from '../../i18n/useTranslation';
 
 export function NoOperatorsState() {
   const { t } = useTranslation('counter');

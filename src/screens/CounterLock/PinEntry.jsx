@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Column, PinPad, Text } from '../../components';
 import { MAX_PIN_ATTEMPT_COUNT, PIN_LENGTH } from '../../domain/team/pins';
 import { useCounterActions, usePinFailures } from '../../hooks/devices';
 import { useAdapters } from '../../hooks/runtime';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useStyles } from './styles';
 
 function formatCountdown(durationMs) {

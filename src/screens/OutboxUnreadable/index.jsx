@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { EmptyState, Screen } from '../../components';
+import { useTranslation } from '../../i18n/useTranslation';
 
 export function OutboxUnreadableScreen({ onRetry }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
+import { useTranslation } from '../../../i18n/useTranslation';
 import { useTheme } from '../../../theme';
 import { Icon } from '../Icon/Icon';
 import { MAX_FONT_SCALE, Text } from '../Text/Text';

@@ -2,11 +2,11 @@ import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { formatDate, ISO_DATE_PATTERN, TIME_PATTERN } from '../../../domain/dates';
 import { useAdapters } from '../../../hooks/runtime';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { Icon } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 import { acceptTap } from '../Touchable/tapFilter';

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   formatDecimal,
   formatNumber,
@@ -8,6 +6,7 @@ import {
   regroupAmountText,
 } from '../../../domain/money';
 import { useDraftText } from '../../../hooks/useDraftText';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { BaseInput } from './BaseInput';
 
 const WHOLE_NUMBER = {

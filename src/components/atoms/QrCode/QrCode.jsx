@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
-import { useTranslation } from 'react-i18next';
 
 import { createQrCodeUri } from '../../../domain/qrCode';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { useTheme } from '../../../theme';
 
 export function QrCode({ text, size = 200 }) {

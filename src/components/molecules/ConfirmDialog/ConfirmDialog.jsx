@@ -1,8 +1,8 @@
 import { useForm, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useSubmit } from '../../../hooks/useSubmit';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { Button } from '../../atoms/Button/Button';
 import { Column } from '../../atoms/Column/Column';
 import { IconTile } from '../../atoms/IconTile/IconTile';

@@ -1,9 +1,9 @@
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { countDays, getPresetRange } from '../../../domain/dates';
 import { LIMITS } from '../../../domain/limits';
 import { formatNumber } from '../../../domain/money';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { Button } from '../../atoms/Button/Button';
 import { Chip } from '../../atoms/Chip/Chip';
 import { Row } from '../../atoms/Row/Row';

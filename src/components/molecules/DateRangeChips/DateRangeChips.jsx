@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { formatDateRange, getPresetRange } from '../../../domain/dates';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { ChipRow } from '../ChipRow/ChipRow';
 import { CustomRangeSheet } from './CustomRangeSheet';
 

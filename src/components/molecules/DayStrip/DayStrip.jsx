@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { formatDate, getMonthStart } from '../../../domain/dates';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { Text } from '../../atoms/Text/Text';
 import { Touchable } from '../../atoms/Touchable/Touchable';
 import { useStyles as useChipRowStyles } from '../ChipRow/styles';

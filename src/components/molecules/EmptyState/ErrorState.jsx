@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { getErrorMessage } from '../../../i18n/errorMessages';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { EmptyState } from './EmptyState';
 
 export function ErrorState({ error, onRetry, ...emptyStateProps }) {

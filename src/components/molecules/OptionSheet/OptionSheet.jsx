@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { matchesSearch } from '../../../domain/text';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { Card } from '../../atoms/Card/Card';
 import { NoResults } from '../EmptyState/NoResults';
 import { List } from '../List/List';

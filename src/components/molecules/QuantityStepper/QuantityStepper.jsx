@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { LIMITS } from '../../../domain/limits';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { IconButton } from '../../atoms/IconButton/IconButton';
 import { Row } from '../../atoms/Row/Row';
 import { Text } from '../../atoms/Text/Text';

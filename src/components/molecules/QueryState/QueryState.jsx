@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '../../../i18n/errorMessages';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { ErrorState } from '../EmptyState/ErrorState';
 import { Notice } from '../Notice/Notice';
 import { ListSkeleton } from '../Skeletons/ListSkeleton';

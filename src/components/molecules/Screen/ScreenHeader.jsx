@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { joinDetails } from '../../../domain/text';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { Gradient } from '../../atoms/Gradient/Gradient';
 import { Icon } from '../../atoms/Icon/Icon';
 import { Row } from '../../atoms/Row/Row';

@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '../../../i18n/useTranslation';
 import { Input } from '../../atoms/Input/Input';
 import { InputButton } from '../../atoms/Input/InputButton';
 

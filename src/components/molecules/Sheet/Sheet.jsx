@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTranslation } from '../../../i18n/useTranslation';
 import { Column } from '../../atoms/Column/Column';
 import { IconButton } from '../../atoms/IconButton/IconButton';
 import { Row } from '../../atoms/Row/Row';

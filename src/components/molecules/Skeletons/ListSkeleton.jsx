@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '../../../i18n/useTranslation';
 import { Card } from '../../atoms/Card/Card';
 import { Column } from '../../atoms/Column/Column';
 import { Row } from '../../atoms/Row/Row';

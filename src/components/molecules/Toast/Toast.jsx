@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTranslation } from '../../../i18n/useTranslation';
 import { Button } from '../../atoms/Button/Button';
 import { IconTile } from '../../atoms/IconTile/IconTile';
 import { Text } from '../../atoms/Text/Text';

@@ -1,8 +1,8 @@
 import { createContext, useContext, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { getErrorMessage } from '../../../i18n/errorMessages';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { Toast } from './Toast';
 
 const DURATIONS_MS = { success: 2_500, info: 4_500, danger: 5_000 };

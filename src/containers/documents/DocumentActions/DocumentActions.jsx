@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Column, Row, useToast } from '../../../components';
 import { markAsCopy } from '../../../domain/receiptBlocks';
@@ -7,6 +6,7 @@ import { useBusiness } from '../../../hooks/business';
 import { usePictureUri } from '../../../hooks/pictures';
 import { useAdapters } from '../../../hooks/runtime';
 import { usePermission } from '../../../hooks/session';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { formatMessageText } from '../../../printing/messageText';
 import { buildPdfPage } from '../../../printing/pdfPage';
 import { PrinterErrorNotice } from '../PrinterErrorNotice';

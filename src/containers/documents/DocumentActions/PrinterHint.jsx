@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, Icon, Text, Touchable } from '../../../components';
 import { useAdapters } from '../../../hooks/runtime';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { useStyles } from './styles';
 
 /** Says why Print is disabled, and opens a dialog with the remedy. */

@@ -1,11 +1,11 @@
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { DiscardGuard, EmailField, FormCard, PasswordField } from '../../../components';
 import { LIMITS } from '../../../domain/limits';
 import { useSessionActions } from '../../../hooks/session';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { useClaimEmail } from '../../../hooks/account';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { AuthFormScreen } from '../shared/AuthFormScreen';
 import { OwnershipSheet } from '../shared/OwnershipSheet';
 import { useOwnershipQuestion } from '../shared/useOwnershipQuestion';

@@ -1,9 +1,9 @@
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button, EmailField, FormCard } from '../../../components';
 import { useRequestPasswordReset } from '../../../hooks/session';
 import { useSubmit } from '../../../hooks/useSubmit';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { AuthFormScreen } from '../shared/AuthFormScreen';
 
 export function ForgotPasswordScreen({ navigation, route }) {

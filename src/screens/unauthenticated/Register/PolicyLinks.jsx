@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button, Row, useToast } from '../../../components';
 import { usePublicPages } from '../../../hooks/account';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 export function PolicyLinks() {
   const { t } = useTranslation('account');

@@ -1,6 +1,5 @@
 import { getCalendars } from 'expo-localization';
 import { useForm, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import {
   Button,
@@ -13,6 +12,7 @@ import {
 import { DEFAULT_TIME_ZONE } from '../../../domain/dates';
 import { useSessionActions } from '../../../hooks/session';
 import { useSubmit } from '../../../hooks/useSubmit';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { AuthFormScreen } from '../shared/AuthFormScreen';
 import { PolicyLinks } from './PolicyLinks';
 

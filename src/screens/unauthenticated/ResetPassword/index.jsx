@@ -1,10 +1,10 @@
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button, DiscardGuard, FormCard, PasswordField, useToast } from '../../../components';
 import { useRequestPasswordReset, useSessionActions } from '../../../hooks/session';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { useClaimEmail } from '../../../hooks/account';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { AuthFormScreen } from '../shared/AuthFormScreen';
 import { OwnershipSheet } from '../shared/OwnershipSheet';
 import { useOwnershipQuestion } from '../shared/useOwnershipQuestion';

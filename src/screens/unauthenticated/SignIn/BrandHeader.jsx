@@ -1,10 +1,10 @@
 import { Image } from 'expo-image';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import logo from '../../../assets/logo.png';
 import { Gradient, Text } from '../../../components';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { useStyles } from './styles';
 
 export function BrandHeader() {

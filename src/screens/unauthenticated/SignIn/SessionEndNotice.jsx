@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '../../../components';
 import { useIsSessionExpired, useSessionField } from '../../../hooks/session';
 import { usePendingCounterEntries } from '../../../hooks/sync';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 /** Explains why the device shows Sign in, unless the user signed out. */
 export function SessionEndNotice() {

@@ -1,5 +1,4 @@
 import { useForm, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, EmailField, FormError, PasswordField, Row, Text } from '../../../components';
 import { useSessionActions } from '../../../hooks/session';
 import { useSubmit } from '../../../hooks/useSubmit';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { BrandHeader } from './BrandHeader';
 import { SessionEndNotice } from './SessionEndNotice';
 import { useStyles } from './styles';

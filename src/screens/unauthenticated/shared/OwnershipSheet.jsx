@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { Column, Divider, ListRow, Notice, Sheet } from '../../../components';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 /** Shows the `question` of `useOwnershipQuestion`, if there is one. */
 export function OwnershipSheet({ question }) {

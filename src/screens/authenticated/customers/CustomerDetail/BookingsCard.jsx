@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, ListRow, SectionCard } from '../../../../components';
 import { BookingRow } from '../../../../containers/bookings/BookingRow';
@@ -10,6 +9,7 @@ import { sortNewestFirst } from '../../../../domain/history';
 import { joinDetails } from '../../../../domain/text';
 import { useBookings, useCustomerBookings } from '../../../../hooks/bookings';
 import { getErrorMessage } from '../../../../i18n/errorMessages';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const EXCERPT_ROW_COUNT = 3;
 

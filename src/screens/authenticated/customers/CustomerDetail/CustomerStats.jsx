@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { StatTiles } from '../../../../components';
 import { countDays } from '../../../../domain/dates';
 import { formatNumber } from '../../../../domain/money';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const MAX_DAYS_WITHOUT_YEAR = 365;
 

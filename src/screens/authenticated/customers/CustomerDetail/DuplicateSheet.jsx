@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   EmptyState,
@@ -12,6 +11,7 @@ import {
 import { isOnServer, listLikelyDuplicates } from '../../../../domain/customers/customers';
 import { useCustomers } from '../../../../hooks/customers';
 import { useCustomerSearch } from '../../../../hooks/customerSearch';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { CustomerRow } from '../shared/CustomerRow';
 
 /** Chooses the duplicate of `customer`. Until the Admin searches, it lists the likely ones. */

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card, ListRow } from '../../../../components';
 import { useIsOnline } from '../../../../hooks/sync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { DuplicateSheet } from './DuplicateSheet';
 import { MergeDialog } from './MergeDialog';
 

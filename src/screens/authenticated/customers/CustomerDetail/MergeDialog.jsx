@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { AmountRow, Card, ConfirmDialog, useToast } from '../../../../components';
 import { formatNumber } from '../../../../domain/money';
 import { formatPhone } from '../../../../domain/phone';
 import { useMergeCustomer } from '../../../../hooks/customers';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function MergeDialog({ customer, duplicate, onClose }) {
   const { t } = useTranslation('customers');

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card, Column, IconButton, IconTile, Notice, Row, Text } from '../../../../components';
 import { formatPhone } from '../../../../domain/phone';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { CustomerMessageSheet } from '../shared/CustomerMessageSheet';
 
 const MAX_HEADING_LENGTH = 30;

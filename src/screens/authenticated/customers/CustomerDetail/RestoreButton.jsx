@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button, OfflineNotice, useToast } from '../../../../components';
 import { useUpdateCustomer } from '../../../../hooks/customers';
 import { useIsOnline } from '../../../../hooks/sync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function RestoreButton({ customer }) {
   const { t } = useTranslation('customers');

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Row } from '../../../../components';
 import { StartSaleButton } from '../../../../containers/cart/StartSaleButton';
@@ -8,6 +7,7 @@ import { isCartEmpty } from '../../../../domain/selling/cart';
 import { findVisitTicket } from '../../../../domain/selling/cartRefill';
 import { useCart, useCartActions } from '../../../../hooks/cart';
 import { useQueueTickets, useTicketIdsInReview } from '../../../../hooks/queue';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 function useUnpaidTicket(customerId) {
   const ticketIdsInReview = useTicketIdsInReview();

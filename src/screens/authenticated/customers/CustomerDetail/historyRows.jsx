@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { ListRow, Pill } from '../../../../components';
 import { listBarberNames, describeLines } from '../../../../domain/selling/transactions';
 import { getEnumStyle, translateEnum } from '../../../../domain/enums';
@@ -7,6 +5,7 @@ import { formatRupiah } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
 import { useActiveBranch } from '../../../../hooks/branches';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { getPointsPillProps } from '../shared/getPointsPillProps';
 
 const REASON_TILES = {

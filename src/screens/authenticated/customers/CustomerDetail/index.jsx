@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Notice } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
@@ -9,6 +8,7 @@ import { useShowsBookings } from '../../../../hooks/bookings';
 import { usePointsLedger, useResolvedCustomer, useVisits } from '../../../../hooks/customers';
 import { usePermission } from '../../../../hooks/session';
 import { usePullToRefresh } from '../../../../hooks/sync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { BookingsCard } from './BookingsCard';
 import { CustomerStats } from './CustomerStats';
 import { LedgerRow, VisitRow } from './historyRows';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, useToast } from '../../../../components';
 import { useDeleteCustomer } from '../../../../hooks/customers';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** Predicts the server's choice. It also archives a customer whose only sales were voided. */
 export function getRemoval(customer) {

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button, FormCard, TextField, useToast } from '../../../../components';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
@@ -16,6 +15,7 @@ import { useCustomer, useUpdateCustomer } from '../../../../hooks/customers';
 import { useIsOnline, useOutboxActions } from '../../../../hooks/sync';
 import { useChangeTracker } from '../../../../hooks/useChangeTracker';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { CustomerFields } from '../shared/CustomerFields';
 import { DeleteCustomerDialog, getRemoval } from './DeleteCustomerDialog';
 

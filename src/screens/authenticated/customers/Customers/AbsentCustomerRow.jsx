@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { IconButton, ListRow } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function AbsentCustomerRow({ customer, onMessage, ...rowProps }) {
   const { t } = useTranslation('customers');

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   ChipRow,
@@ -12,6 +11,7 @@ import {
 import { formatNumber } from '../../../../domain/money';
 import { useCustomerSearch } from '../../../../hooks/customerSearch';
 import { usePullToRefresh } from '../../../../hooks/sync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { CustomerMessageSheet } from '../shared/CustomerMessageSheet';
 import { CustomerRow } from '../shared/CustomerRow';
 import { AbsentCustomerRow } from './AbsentCustomerRow';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState } from '../../../../components';
 import { usePermission } from '../../../../hooks/session';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const FILTER_ICONS = { absent: 'happy-outline', archived: 'archive-outline' };
 

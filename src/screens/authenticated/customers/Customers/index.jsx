@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { DetailPane } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { useListSelection } from '../../../../containers/lists/useListSelection';
 import { useCustomers, useResolvedCustomer } from '../../../../hooks/customers';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { CustomerDetail } from '../CustomerDetail';
 import { CustomerList } from './CustomerList';
 

@@ -1,9 +1,9 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow, Notice, SectionCard, Text } from '../../../../components';
 import { calculateLoyaltyExample, findLoyaltyWarning } from '../../../../domain/customers/loyalty';
 import { formatNumber, formatPercent, formatRupiah } from '../../../../domain/money';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const MIN_EXAMPLE_TOTAL = 100_000;
 

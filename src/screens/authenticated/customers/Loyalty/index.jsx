@@ -1,5 +1,4 @@
 import { useForm, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FormCard, MoneyField, Notice } from '../../../../components';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
@@ -8,6 +7,7 @@ import { RULES } from '../../../../domain/limits';
 import { useBusiness, useUpdateBusiness } from '../../../../hooks/business';
 import { useChangeTracker } from '../../../../hooks/useChangeTracker';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { WorkedExample } from './WorkedExample';
 
 export function LoyaltyScreen() {

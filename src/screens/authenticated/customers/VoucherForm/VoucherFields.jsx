@@ -1,5 +1,4 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import {
   ChoiceField,
@@ -13,6 +12,7 @@ import {
 } from '../../../../components';
 import { LIMITS, RULES } from '../../../../domain/limits';
 import { formatNumber } from '../../../../domain/money';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const KINDS = ['percent', 'amount'];
 

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmDialog } from '../../../../components';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
@@ -9,6 +8,7 @@ import { useIsOnline } from '../../../../hooks/sync';
 import { useDates } from '../../../../hooks/useDates';
 import { useSubmit } from '../../../../hooks/useSubmit';
 import { useDeleteVoucher, useSaveVoucher, useVouchers } from '../../../../hooks/vouchers';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { convertToFormValues, convertToRequestBody, createFormValues } from './formValues';
 import { DiscountFields, ValidityFields } from './VoucherFields';
 

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   Card,
   Column,
@@ -15,6 +13,7 @@ import { getVoucherStatus } from '../../../../domain/customers/vouchers';
 import { formatNumber, formatRupiah } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { formatVoucherValue } from '../shared/formatVoucherValue';
 
 const STATUS_TONES = {

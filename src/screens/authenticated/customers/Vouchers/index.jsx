@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, List, NoResults, SearchField } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
@@ -8,6 +7,7 @@ import { compareTexts, matchesSearch } from '../../../../domain/text';
 import { usePullToRefresh } from '../../../../hooks/sync';
 import { useDates } from '../../../../hooks/useDates';
 import { useVouchers } from '../../../../hooks/vouchers';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { VoucherCard } from './VoucherCard';
 
 const STATUS_ORDER = ['active', 'not_started', 'used_up', 'inactive', 'expired'];

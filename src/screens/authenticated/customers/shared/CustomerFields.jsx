@@ -1,10 +1,10 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { NameField, Notice, TextField } from '../../../../components';
 import { findCustomerByPhone } from '../../../../domain/customers/customers';
 import { normalizePhone } from '../../../../domain/phone';
 import { useCustomers } from '../../../../hooks/customers';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /**
  * The name and phone fields. If another customer has the phone, a notice names them and offers

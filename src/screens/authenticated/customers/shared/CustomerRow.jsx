@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, IconTile, Pill, Text, Touchable, useListRowStyles } from '../../../../components';
 import { formatPhone } from '../../../../domain/phone';
 import { joinDetails } from '../../../../domain/text';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { getPointsPillProps } from './getPointsPillProps';
 
 /** Looks like a ListRow, without its layout layers: a search renders each row on each keystroke. */

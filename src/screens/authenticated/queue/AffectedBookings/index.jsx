@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { EmptyState, List, Notice, QueryState } from '../../../../components';
 import { BookingRow } from '../../../../containers/bookings/BookingRow';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { translateEnum } from '../../../../domain/enums';
 import { useBookingConflicts } from '../../../../hooks/bookings';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function AffectedBookingsScreen({ navigation, route }) {
   const { t } = useTranslation('bookings');

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card, ListRow, useToast } from '../../../../components';
 import { useBusiness } from '../../../../hooks/business';
 import { useAdapters } from '../../../../hooks/runtime';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const MESSAGE_NAMES = ['confirmation', 'reminder'];
 

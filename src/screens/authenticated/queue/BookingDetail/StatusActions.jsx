@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { useToast } from '../../../../components';
 import { ConfirmedAction } from '../../../../containers/forms/ConfirmedAction';
 import { isHoldingSlot } from '../../../../domain/queue/bookings';
 import { useSaveBooking } from '../../../../hooks/bookings';
 import { useNow } from '../../../../hooks/useNow';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const ACTION_STYLES = {
   booked: { icon: 'arrow-undo-outline', tone: 'primary' },

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Card, ListRow, OfflineNotice, Pill } from '../../../../components';
 import { useBookingLabels } from '../../../../containers/bookings/useBookingLabels';
@@ -19,6 +18,7 @@ import { usePermission } from '../../../../hooks/session';
 import { useIsOnline } from '../../../../hooks/sync';
 import { useDates } from '../../../../hooks/useDates';
 import { useNow } from '../../../../hooks/useNow';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { ArrivedButton } from '../shared/ArrivedButton';
 import { BookingLoader } from '../shared/BookingLoader';
 import { MessagesCard } from './MessagesCard';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Card, FormCard, ListRow } from '../../../../components';
 import { formatPhone } from '../../../../domain/phone';
 import { listTicketServices } from '../../../../domain/queue/queue';
 import { useServices } from '../../../../hooks/services';
 import { useStaffName } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { CustomerFields } from '../../customers/shared/CustomerFields';
 import { CustomerPicker } from '../../customers/shared/CustomerPicker';
 

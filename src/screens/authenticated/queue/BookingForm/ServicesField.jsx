@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Card, ChipRow, FieldFrame, ListRow } from '../../../../components';
 import { ItemThumbnail } from '../../../../containers/pictures/ItemPicture';
@@ -11,6 +10,7 @@ import { getServicePrice } from '../../../../domain/selling/linePrices';
 import { joinDetails } from '../../../../domain/text';
 import { useServices } from '../../../../hooks/services';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** Shows prefilled services as one row, which a tap expands into the choice of `offeredServices`. */
 export function ServicesField({ control, draft, offeredServices }) {

@@ -1,11 +1,11 @@
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip, ErrorState, FieldFrame, Notice, Row, Skeleton } from '../../../../components';
 import { formatTime } from '../../../../domain/dates';
 import { joinDetails } from '../../../../domain/text';
 import { formatTimeZone } from '../../../../domain/timeZones';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useStyles } from './styles';
 
 function TimeChoices({ query, timeZone, value, onChange }) {

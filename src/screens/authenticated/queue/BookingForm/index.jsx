@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ChipRow, DayStrip, FieldFrame, TextField, useToast } from '../../../../components';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
@@ -15,6 +14,7 @@ import { useBranchBarbers } from '../../../../hooks/staff';
 import { useOutboxActions } from '../../../../hooks/sync';
 import { useDates } from '../../../../hooks/useDates';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { BookingLoader } from '../shared/BookingLoader';
 import { useBookingDates } from '../shared/useBookingDates';
 import { CustomerCard } from './CustomerCard';

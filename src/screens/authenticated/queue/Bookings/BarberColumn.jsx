@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, Row, Text, Touchable } from '../../../../components';
@@ -9,6 +8,7 @@ import { getInterval, listAbsences, listGaps, listHours } from '../../../../doma
 import { joinDetails } from '../../../../domain/text';
 import { useTimeOff } from '../../../../hooks/timeOff';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useTheme } from '../../../../theme';
 import { getMissingHeight, getPosition, HOUR_HEIGHT, useStyles } from './styles';
 

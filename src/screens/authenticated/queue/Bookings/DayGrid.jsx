@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Card, Row, Text } from '../../../../components';
@@ -10,6 +9,7 @@ import { getStaffTone } from '../../../../domain/team/staffTones';
 import { formatTimeZone } from '../../../../domain/timeZones';
 import { useDates } from '../../../../hooks/useDates';
 import { useNow } from '../../../../hooks/useNow';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { BarberColumn } from './BarberColumn';
 import { getOffset, HOUR_HEIGHT, TIME_AXIS_WIDTH, useStyles } from './styles';
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Sheet } from '../../../../components';
 import { BookingRow } from '../../../../containers/bookings/BookingRow';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** Lists a day's cancelled `bookings` and no-shows, whose time is free again on the grid. */
 export function ReleasedBookings({ bookings }) {

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Column, DayStrip, EmptyState } from '../../../../components';
 import { ConflictNotice } from '../../../../containers/bookings/ConflictNotice';
@@ -12,6 +11,7 @@ import { useVisibleBookings } from '../../../../hooks/bookings';
 import { useActiveBranch } from '../../../../hooks/branches';
 import { useCurrentStaff, usePermission } from '../../../../hooks/session';
 import { useBarbers, useStaffList } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useTheme } from '../../../../theme';
 import { QueueToolbar } from '../shared/QueueToolbar';
 import { useBookingDates } from '../shared/useBookingDates';

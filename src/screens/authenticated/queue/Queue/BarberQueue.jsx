@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { HAIRCUT_NOTES_KEY } from '../../../../hooks/haircutNotes';
 import { useCurrentStaff } from '../../../../hooks/session';
 import { useRefetchAfterSync } from '../../../../hooks/useRefetchAfterSync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useTheme } from '../../../../theme';
 import { QueueToolbar } from '../shared/QueueToolbar';
 import { BarberTicketSheet } from './BarberTicketSheet';

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button, TextField, useToast } from '../../../../components';
 import { SaveSheet } from '../../../../containers/forms/SaveSheet';
 import { RULES } from '../../../../domain/limits';
 import { useHaircutNote, useSaveHaircutNote } from '../../../../hooks/haircutNotes';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { TicketSheet } from './TicketSheet';
 
 function NoteSheet({ ticket, notes, onClose }) {

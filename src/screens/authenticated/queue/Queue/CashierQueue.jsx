@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../../components';
 import { useBookAction } from '../../../../containers/bookings/useBookAction';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useTheme } from '../../../../theme';
 import { QueueToolbar } from '../shared/QueueToolbar';
 import { CashierSummary } from './QueueSummary';

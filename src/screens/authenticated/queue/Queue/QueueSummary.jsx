@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice, StatTiles } from '../../../../components';
 import { filterByStatus, findNextTicket } from '../../../../domain/queue/queue';
 import { joinDetails } from '../../../../domain/text';
 import { useCurrentStaff } from '../../../../hooks/session';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useTheme } from '../../../../theme';
 
 export function CashierSummary({ tickets, bookings, estimates }) {

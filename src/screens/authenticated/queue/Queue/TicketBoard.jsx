@@ -1,5 +1,4 @@
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { Column, ListRow } from '../../../../components';
@@ -17,6 +16,7 @@ import { useBarbers } from '../../../../hooks/staff';
 import { useOffDutyBarberIds } from '../../../../hooks/timeOff';
 import { useDates } from '../../../../hooks/useDates';
 import { useNow } from '../../../../hooks/useNow';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useTheme } from '../../../../theme';
 import { BookingCard } from './BookingCard';
 import { useStyles } from './styles';

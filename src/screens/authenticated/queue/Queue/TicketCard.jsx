@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   Button,
   Card,
@@ -17,6 +15,7 @@ import { joinDetails } from '../../../../domain/text';
 import { useHaircutNote } from '../../../../hooks/haircutNotes';
 import { useServices } from '../../../../hooks/services';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useStyles } from './styles';
 import { STATUS_TONES } from './ticketStatuses';
 import { useBarberLabel } from './useBarberLabel';

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { RecordSections } from '../../../../containers/lists/RecordSections';
 import { translateEnum } from '../../../../domain/enums';
 import { filterByStatus, FINISHED_STATUSES } from '../../../../domain/queue/queue';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { BookingCard } from './BookingCard';
 import { useVisibleStatuses } from './useVisibleStatuses';
 

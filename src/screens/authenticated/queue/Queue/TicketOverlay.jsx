@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { ConfirmDialog, OptionSheet } from '../../../../components';
 import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { filterByStatus } from '../../../../domain/queue/queue';
 import { useChangeTicket, useQueueTickets } from '../../../../hooks/queue';
 import { usePermission } from '../../../../hooks/session';
 import { useBarbers } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { BarberTicketSheet } from './BarberTicketSheet';
 import { ShareTicketSheet } from './ShareTicketSheet';
 import { useReasonSuggestions } from '../../../../hooks/useReasonSuggestions';

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { AmountRow, Card, ListRow, Notice, Pill, Row, Sheet } from '../../../../components';
 import { translateEnum } from '../../../../domain/enums';
 import { listTicketServices } from '../../../../domain/queue/queue';
@@ -7,6 +5,7 @@ import { joinDetails } from '../../../../domain/text';
 import { useHaircutNote } from '../../../../hooks/haircutNotes';
 import { useServices } from '../../../../hooks/services';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { STATUS_TONES } from './ticketStatuses';
 import { useBarberLabel } from './useBarberLabel';
 

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { SegmentedControl } from '../../../../components';
 import { isBookedToday } from '../../../../domain/queue/bookings';
 import { countMinutesInStatus, prioritizeBookedTickets } from '../../../../domain/queue/queue';
@@ -9,6 +7,7 @@ import { useQueueTickets } from '../../../../hooks/queue';
 import { usePermission } from '../../../../hooks/session';
 import { useNow } from '../../../../hooks/useNow';
 import { useShallowStable } from '../../../../hooks/useShallowStable';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { BookingsView } from '../Bookings';
 import { useWaitEstimates } from '../shared/useWaitEstimates';
 import { BarberQueue } from './BarberQueue';

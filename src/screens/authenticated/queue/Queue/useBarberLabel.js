@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useStaffName } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function useBarberLabel({ barberId }) {
   const { t } = useTranslation('queue');

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { joinDetails } from '../../../../domain/text';
 import { useBranches } from '../../../../hooks/branches';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useChangeNotice } from './useChangeNotice';
 
 /** Announces a booking that was made on the shop's page, and its cancellation. */

@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../../../components';
 import { filterByStatus } from '../../../../domain/queue/queue';
@@ -7,6 +6,7 @@ import { joinDetails } from '../../../../domain/text';
 import { useQueueTickets } from '../../../../hooks/queue';
 import { useAdapters } from '../../../../hooks/runtime';
 import { useCurrentStaff } from '../../../../hooks/session';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 function listCalledTickets(tickets, barberId) {
   return filterByStatus(tickets, 'called').filter((ticket) => ticket.barberId === barberId);

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useToast } from '../../../../components';
@@ -9,6 +8,7 @@ import { useCart } from '../../../../hooks/cart';
 import { useChangeTicket, useTicketIdsInReview } from '../../../../hooks/queue';
 import { usePermission } from '../../../../hooks/session';
 import { useBarbers } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { ACTIONS, STATUS_ACTIONS } from './ticketStatuses';
 
 /** `openOverlay(name, ticket)` shows one of the sheets and dialogs of `TicketOverlay`. */

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { isTicketFinished } from '../../../../domain/queue/queue';
 import { joinDetails } from '../../../../domain/text';
 import { useCurrentStaff } from '../../../../hooks/session';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useChangeNotice } from './useChangeNotice';
 
 /** Start now assigns a ticket before any other device has seen it. */

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../../components';
 import { FINISHED_STATUSES, isTicketFinished } from '../../../../domain/queue/queue';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const ACTIVE_STATUSES = ['in_service', 'called', 'waiting', 'unknown'];
 

@@ -1,5 +1,4 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ChoiceField, FormCard, MultiChoiceField, Notice } from '../../../../components';
 import { listCatalogItems } from '../../../../domain/selling/catalog';
@@ -8,6 +7,7 @@ import { useQueueTickets } from '../../../../hooks/queue';
 import { useServices } from '../../../../hooks/services';
 import { useBarbers } from '../../../../hooks/staff';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useWaitEstimates } from '../shared/useWaitEstimates';
 
 const createOption = ({ id, name }) => ({ value: id, label: name });

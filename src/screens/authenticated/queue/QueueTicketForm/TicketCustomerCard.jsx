@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Card, FormCard, IconButton, ListRow, NameField } from '../../../../components';
 import { LIMITS } from '../../../../domain/limits';
 import { formatPhone } from '../../../../domain/phone';
 import { usePermission } from '../../../../hooks/session';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { CustomerPicker } from '../../customers/shared/CustomerPicker';
 
 /** Takes either a registered `customer` or the form's `name`. */

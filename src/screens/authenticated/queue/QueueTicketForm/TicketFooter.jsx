@@ -1,5 +1,4 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button, FormError } from '../../../../components';
 import { findFreeBarber } from '../../../../domain/queue/freeBarber';
@@ -11,6 +10,7 @@ import { useCurrentStaff } from '../../../../hooks/session';
 import { useBarbers } from '../../../../hooks/staff';
 import { useOffDutyBarberIds } from '../../../../hooks/timeOff';
 import { useNow } from '../../../../hooks/useNow';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** Returns the chosen barber, or for "Any barber" one who is free, or null. */
 function useStartingBarber(control) {

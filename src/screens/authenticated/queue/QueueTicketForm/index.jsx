@@ -1,5 +1,4 @@
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { DiscardGuard, useToast } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
@@ -7,6 +6,7 @@ import { useCustomer } from '../../../../hooks/customers';
 import { useCreateTicket } from '../../../../hooks/queue';
 import { useNewRecordId } from '../../../../hooks/useNewRecordId';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { TicketChoicesCard } from './TicketChoicesCard';
 import { TicketCustomerCard } from './TicketCustomerCard';
 import { TicketFooter } from './TicketFooter';

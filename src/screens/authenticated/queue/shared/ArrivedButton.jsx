@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button, useToast } from '../../../../components';
 import { useRecordArrival } from '../../../../hooks/bookings';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function ArrivedButton({ booking, onArrived, ...buttonProps }) {
   const { t } = useTranslation('bookings');

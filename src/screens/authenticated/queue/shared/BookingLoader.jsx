@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { QueryState } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { useBooking } from '../../../../hooks/bookings';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** Renders the screen `children(booking)`, or a loading or error screen until there is a booking. */
 export function BookingLoader({ bookingId, children }) {

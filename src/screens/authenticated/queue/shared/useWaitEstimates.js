@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { estimateWaits, listTicketsToEstimate } from '../../../../domain/queue/waitEstimates';
 import { useClockedInBarberIds } from '../../../../hooks/attendance';
 import { useBranchBookings } from '../../../../hooks/bookings';
@@ -10,6 +8,7 @@ import { useColleagueIntervals, useOffDutyBarberIds } from '../../../../hooks/ti
 import { useDates } from '../../../../hooks/useDates';
 import { useNow } from '../../../../hooks/useNow';
 import { useShallowStable } from '../../../../hooks/useShallowStable';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 function useAllBranchBookings() {
   const branch = useActiveBranch();

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import {
   AmountRow,
@@ -14,6 +13,7 @@ import { useBranches } from '../../../../hooks/branches';
 import { useServices } from '../../../../hooks/services';
 import { useIsOnline } from '../../../../hooks/sync';
 import { useVouchers } from '../../../../hooks/vouchers';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useBranchTime } from '../shared/useBranchTime';
 import { describeEvent } from './describeEvent';
 import { useChangeTexts } from './useChangeTexts';

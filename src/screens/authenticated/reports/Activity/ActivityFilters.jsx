@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip, OptionSheet, Row, SegmentedControl } from '../../../../components';
 import { compareNames } from '../../../../domain/text';
 import { useStaffList } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { FLAG_TYPES, LOG_TYPES } from './describeEvent';
 
 function FilterChip({ name, icon, options, filters, onChange }) {

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { ListRow } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
 import { useBranches } from '../../../../hooks/branches';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useBranchTime } from '../shared/useBranchTime';
 import { describeEvent, isCreation } from './describeEvent';
 import { FlagPill } from './FlagPill';

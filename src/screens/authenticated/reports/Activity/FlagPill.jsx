@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { Pill } from '../../../../components';
 import { getEnumStyle, translateEnum } from '../../../../domain/enums';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const STATUS_STYLES = {
   open: { tone: 'warning' },

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, DetailPane, EmptyState, QueryState, Sheet } from '../../../../components';
 import { BranchFilterScreen } from '../../../../containers/layout/BranchFilterScreen';
@@ -8,6 +7,7 @@ import { ACTIVITY_KEY, MAX_DISMISSAL_COUNT, useActivity } from '../../../../hook
 import { useIsOnline } from '../../../../hooks/sync';
 import { useRefetchAfterSync } from '../../../../hooks/useRefetchAfterSync';
 import { useScrollReset } from '../../../../hooks/useScrollReset';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useTheme } from '../../../../theme';
 import { ActivityDetail } from './ActivityDetail';
 import { ActivityFilters } from './ActivityFilters';

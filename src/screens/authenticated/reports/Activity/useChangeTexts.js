@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { translateEnum } from '../../../../domain/enums';
 import { formatNumber, formatPercent, formatRupiah } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
@@ -7,6 +5,7 @@ import { useBranches } from '../../../../hooks/branches';
 import { useServices } from '../../../../hooks/services';
 import { useStaffList } from '../../../../hooks/staff';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useBranchTime } from '../shared/useBranchTime';
 
 // The server logs every column, also those that are newer than this app, so names decide formats.

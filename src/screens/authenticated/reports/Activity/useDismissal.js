@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useToast } from '../../../../components';
 import { useDismissFlags } from '../../../../hooks/activity';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** Returns a function that dismisses the flags with `ids` and offers Undo, or restores them. */
 export function useDismissal() {

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   ChoiceField,
   DateField,
@@ -11,6 +9,7 @@ import {
 import { ENUMS } from '../../../../domain/enums';
 import { RULES } from '../../../../domain/limits';
 import { useSortedBranches } from '../../../../hooks/branches';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { listCategoryOptions } from '../shared/expenses';
 
 export function ExpenseFields({ control, hasFixedDate }) {

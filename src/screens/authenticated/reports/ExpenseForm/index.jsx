@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../../components';
 import { ConfirmedAction } from '../../../../containers/forms/ConfirmedAction';
@@ -10,6 +9,7 @@ import { useActiveBranch } from '../../../../hooks/branches';
 import { useDeleteExpense, useSaveExpense } from '../../../../hooks/profit';
 import { useDates } from '../../../../hooks/useDates';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { ExpenseFields } from './ExpenseFields';
 
 function convertToFormValues({

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button, ChoiceField, Notice, useToast } from '../../../../components';
 import { SaveSheet } from '../../../../containers/forms/SaveSheet';
@@ -10,6 +9,7 @@ import { joinDetails } from '../../../../domain/text';
 import { useRecategorizeExpenses } from '../../../../hooks/profit';
 import { useDates } from '../../../../hooks/useDates';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { listCategoryOptions } from '../shared/expenses';
 
 const CATEGORIES = [...ENUMS.ExpenseCategory, ...ENUMS.ExcludedCategory];

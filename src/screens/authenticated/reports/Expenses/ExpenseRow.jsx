@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { ListRow, Pill } from '../../../../components';
 import { getEnumStyle, isKnownValue, translateEnum } from '../../../../domain/enums';
 import { formatRupiah } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
 import { useBranches } from '../../../../hooks/branches';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { EXPENSE_CATEGORY_STYLES } from '../shared/expenses';
 
 export function ExpenseRow({ expense, onPress }) {

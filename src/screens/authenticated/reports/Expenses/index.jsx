@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DateRangeChips, EmptyState, QueryState } from '../../../../components';
 import { BranchFilterScreen } from '../../../../containers/layout/BranchFilterScreen';
@@ -7,6 +6,7 @@ import { PagedDayList } from '../../../../containers/lists/PagedDayList';
 import { useExpenses } from '../../../../hooks/profit';
 import { useDateRange } from '../../../../hooks/useDateRange';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { MONTH_PRESETS, useAddExpenseAction } from '../shared/expenses';
 import { DrawerExpenseSheet } from './DrawerExpenseSheet';
 import { ExpenseRow } from './ExpenseRow';

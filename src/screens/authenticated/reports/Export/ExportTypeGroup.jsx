@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card, RadioRow, SectionLabel } from '../../../../components';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function ExportTypeGroup({ label, iconsByType, value, onChange }) {
   const { t } = useTranslation('reports');

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, DateRangeChips, Notice, OfflineNotice, TwoColumns } from '../../../../components';
 import { BranchFilterScreen } from '../../../../containers/layout/BranchFilterScreen';
@@ -9,6 +8,7 @@ import { useShareExport } from '../../../../hooks/reports';
 import { useIsOnline } from '../../../../hooks/sync';
 import { useDateRange } from '../../../../hooks/useDateRange';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { ExportTypeGroup } from './ExportTypeGroup';
 import { buildExportRequest, BUSINESS_EXPORT_ICONS, PERIOD_EXPORT_ICONS } from './exportTypes';
 

@@ -1,5 +1,4 @@
 import { useForm, useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { DateField, FormCard, PercentField, QueryState, SwitchField } from '../../../../components';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
@@ -10,6 +9,7 @@ import { useFeeRates, useSetFeeRates } from '../../../../hooks/profit';
 import { useChangeTracker } from '../../../../hooks/useChangeTracker';
 import { useDates } from '../../../../hooks/useDates';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 function FeeRatesForm({ rates }) {
   const { t } = useTranslation('profit');

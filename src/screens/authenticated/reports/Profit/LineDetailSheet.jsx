@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { AmountRow, Button, Card, ListRow, Notice, Sheet } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import { formatProfitPeriod, listLineRows } from '../../../../domain/reports/profit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** Lists what one line of the profit consists of. `action` leads to where it is changed. */
 export function LineDetailSheet({ report, line, action, onClose }) {

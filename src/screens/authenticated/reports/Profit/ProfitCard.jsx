@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   AmountRow,
   Card,
@@ -15,6 +13,7 @@ import {
 import { formatRupiah } from '../../../../domain/money';
 import { COST_LINES, describeMargin, formatProfitPeriod } from '../../../../domain/reports/profit';
 import { joinDetails } from '../../../../domain/text';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useStyles } from './styles';
 
 const LINE_TONES = {

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   Card,
@@ -12,6 +11,7 @@ import {
   TwoColumns,
 } from '../../../../components';
 import { hasAmounts, listBranchRows, listLineRows } from '../../../../domain/reports/profit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { LineDetailSheet } from './LineDetailSheet';
 import { ProfitCard } from './ProfitCard';
 import { SharePdfButton } from './SharePdfButton';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Card, ListRow, Notice, Row, Sheet, Text, useToast } from '../../../../components';
 import { formatRupiah, sumBy } from '../../../../domain/money';
 import { useRecategorizeExpenses } from '../../../../hooks/profit';
 import { useDates } from '../../../../hooks/useDates';
 import { getErrorMessage } from '../../../../i18n/errorMessages';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 function SuspectedWagesSheet({ expenses, onClose }) {
   const { t } = useTranslation('profit');

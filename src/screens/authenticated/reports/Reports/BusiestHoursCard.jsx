@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { BarChart, SectionCard } from '../../../../components';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { listHourBars } from './chartBars';
 import { formatReceiptCount } from './formatReceiptCount';
 

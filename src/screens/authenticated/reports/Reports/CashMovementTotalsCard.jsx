@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { AmountRow, SectionCard } from '../../../../components';
 import { translateEnum } from '../../../../domain/enums';
 import { formatNumber } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function CashMovementTotalsCard({ totals }) {
   const { t } = useTranslation('reports');

@@ -1,10 +1,10 @@
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AmountRow, Divider, Row, SectionCard, Text } from '../../../../components';
 import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { formatNumber } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { formatReceiptCount } from './formatReceiptCount';
 
 function LossRow({ label, count, amount }) {

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Pill } from '../../../../components';
 import { calculateChangePercent } from '../../../../domain/reports/reports';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const TRENDS_BY_SIGN = {
   1: { name: 'up', icon: 'trending-up', tone: 'success' },

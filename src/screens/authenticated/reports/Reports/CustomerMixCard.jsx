@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   AmountRow,
   Divider,
@@ -10,6 +8,7 @@ import {
 } from '../../../../components';
 import { formatNumber } from '../../../../domain/money';
 import { useCustomerMix } from '../../../../hooks/reports';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const GROUPS = [
   { key: 'returningCount', tone: 'primary' },

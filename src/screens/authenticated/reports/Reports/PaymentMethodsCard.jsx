@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { AmountRow, Divider, SectionCard, ShareBar } from '../../../../components';
 import { getEnumStyle, translateEnum } from '../../../../domain/enums';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { PAYMENT_METHOD_STYLES } from '../../selling/shared/paymentMethods';
 
 export function PaymentMethodsCard({ methods, tipTotal }) {

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RankedBars, SectionCard } from '../../../../components';
 import { formatNumber, formatRupiah } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
 import { useServices } from '../../../../hooks/services';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { formatReceiptCount } from './formatReceiptCount';
 
 const COLLAPSED_ROW_COUNT = 5;

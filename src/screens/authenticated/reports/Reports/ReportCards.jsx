@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, TwoColumns } from '../../../../components';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { BusiestHoursCard } from './BusiestHoursCard';
 import { CashierLossesCard } from './CashierLossesCard';
 import { CashMovementTotalsCard } from './CashMovementTotalsCard';

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { BarChart, Card, Column, Row, Text } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { ChangePill } from './ChangePill';
 import { listSalesBars } from './chartBars';
 

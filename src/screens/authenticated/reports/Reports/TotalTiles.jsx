@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { StatTiles } from '../../../../components';
 import { formatNumber, formatRupiah } from '../../../../domain/money';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useTheme } from '../../../../theme';
 import { ChangePill } from './ChangePill';
 

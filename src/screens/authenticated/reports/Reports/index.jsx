@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '../../../../components';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { ProfitView } from '../Profit';
 import { TodayView } from '../Today';
 import { SalesView } from './SalesView';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card, ListRow } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useBranchTime } from '../shared/useBranchTime';
 import { BranchStatusSheet } from './BranchStatusSheet';
 

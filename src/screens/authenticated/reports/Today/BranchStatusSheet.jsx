@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card, ListRow, Notice, SectionLabel, Sheet, StatTiles } from '../../../../components';
 import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { formatNumber, formatRupiah } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { formatReceiptCount } from '../Reports/formatReceiptCount';
 import { useBranchTime } from '../shared/useBranchTime';
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card, ListRow, SectionCard, Sheet } from '../../../../components';
 import { joinDetails } from '../../../../domain/text';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { ActivityDetail } from '../Activity/ActivityDetail';
 import { ActivityRow } from '../Activity/ActivityRow';
 

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card, Column, Row, Text, TrendChart } from '../../../../components';
 import { formatTime as formatClockTime } from '../../../../domain/dates';
 import { formatRupiah } from '../../../../domain/money';
 import { buildTodayTrend } from '../../../../domain/reports/todayTrend';
 import { joinDetails } from '../../../../domain/text';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { ChangePill } from '../Reports/ChangePill';
 import { formatReceiptCount } from '../Reports/formatReceiptCount';
 import { useBranchTime } from '../shared/useBranchTime';

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { TwoColumns } from '../../../../components';
 import { BranchFilterScreen } from '../../../../containers/layout/BranchFilterScreen';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** One view of the Reports tab. `viewSwitch` and the branch props come from ReportsScreen. */
 export function ReportScreen({ viewSwitch, toolbar, ...screenProps }) {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function useExportAction({ range, branchId }) {
   const { t } = useTranslation('reports');

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button, Row, Sheet } from '../../../../components';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** A sheet that applies a discount, voucher, points or tip, and removes one that `isApplied`. */
 export function AdjustmentSheet({ isApplied, onApply, onRemove, ...sheetProps }) {

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card, EmptyState, ListSkeleton } from '../../../../components';
 import { useCart, useIsCartCustomerLoading } from '../../../../hooks/cart';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { CartLine } from './CartLine';
 import { CartNotices } from './CartNotices';
 import { CartRevalidation } from './CartRevalidation';

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button, Row } from '../../../../components';
 import { useHoldCart } from '../../../../containers/cart/useHoldCart';
 import { isCartEmpty } from '../../../../domain/selling/cart';
 import { useCart } from '../../../../hooks/cart';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { PayButton } from './PayButton';
 
 export function CartFooter({ onHeld }) {

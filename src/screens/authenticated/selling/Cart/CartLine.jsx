@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { Column, QuantityStepper, Row, Text, useToast } from '../../../../components';
 import { useCartActions, useCartGetter } from '../../../../hooks/cart';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { LineBarberPicker } from './LineBarberPicker';
 import { LinePrice } from './LinePrice';
 import { useStyles } from './styles';

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '../../../../components';
 import { useCart, useCartActions } from '../../../../hooks/cart';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useCartMessages } from './useCartMessages';
 
 /** Lists the changes to the cart that the cashier did not make, until they are dismissed. */

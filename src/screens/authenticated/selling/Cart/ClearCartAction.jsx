@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, HeaderAction } from '../../../../components';
 import { isCartEmpty } from '../../../../domain/selling/cart';
 import { useCart, useCartActions } from '../../../../hooks/cart';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function ClearCartAction({ onCleared }) {
   const { t } = useTranslation('pos');

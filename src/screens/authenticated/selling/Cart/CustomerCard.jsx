@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card, Chip, IconButton, ListRow, Row } from '../../../../components';
 import { joinDetails } from '../../../../domain/text';
 import { useCart, useCartActions, useCartCustomer } from '../../../../hooks/cart';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { CartCustomerPicker } from './CartCustomerPicker';
 import { useCartMessages } from './useCartMessages';
 

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { ConfirmDialog } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import { calculateTotals } from '../../../../domain/selling/pricing';
 import { useCart, useCartActions } from '../../../../hooks/cart';
 import { useReasonSuggestions } from '../../../../hooks/useReasonSuggestions';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** For a discount that passed the limit after it was applied, as when an item was removed. */
 export function DiscountReasonDialog({ onAnswered, onClose }) {

@@ -1,5 +1,4 @@
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import {
   AmountRow,
@@ -17,6 +16,7 @@ import { calculateTotals } from '../../../../domain/selling/pricing';
 import { useFlagLimits } from '../../../../hooks/business';
 import { useCart, useCartActions } from '../../../../hooks/cart';
 import { useReasonSuggestions } from '../../../../hooks/useReasonSuggestions';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { AdjustmentSheet } from './AdjustmentSheet';
 
 const DISCOUNT_KINDS = {

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card, Chip, ListRow, Row, useToast } from '../../../../components';
 import { findPointsError } from '../../../../domain/customers/points';
@@ -7,6 +6,7 @@ import { formatPercent, formatRupiah } from '../../../../domain/money';
 import { calculateTotals } from '../../../../domain/selling/pricing';
 import { joinDetails } from '../../../../domain/text';
 import { useCart } from '../../../../hooks/cart';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { DiscountSheet } from './DiscountSheet';
 import { PointsSheet } from './PointsSheet';
 import { useCartMessages } from './useCartMessages';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Icon, OptionSheet, Text, Touchable } from '../../../../components';
 import { needsBarber } from '../../../../domain/selling/cart';
 import { describeLines } from '../../../../domain/selling/transactions';
 import { useCartActions } from '../../../../hooks/cart';
 import { useBarbers, useStaffName } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { listLineBarberOptions } from './barberOptions';
 import { useStyles } from './styles';
 

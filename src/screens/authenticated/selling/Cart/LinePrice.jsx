@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Icon, Row, Text, Touchable } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import { hasOpenPrice, needsPrice } from '../../../../domain/selling/linePrices';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { LinePriceSheet } from './OpenPriceSheet';
 
 /** A cart line's price. An open price is a button that changes it. */

@@ -1,11 +1,11 @@
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button, ChipRow, MoneyField, Sheet } from '../../../../components';
 import { RULES } from '../../../../domain/limits';
 import { formatNumber, formatRupiah } from '../../../../domain/money';
 import { getListedPrice, needsPrice } from '../../../../domain/selling/linePrices';
 import { useCartActions } from '../../../../hooks/cart';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const PRESET_SURCHARGES = [0, 30_000, 50_000, 100_000];
 

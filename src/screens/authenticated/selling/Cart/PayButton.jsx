@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, OptionSheet } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
@@ -16,6 +15,7 @@ import {
   useIsCartCustomerLoading,
 } from '../../../../hooks/cart';
 import { useBarbers } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { listBarberOptions } from './barberOptions';
 import { DiscountReasonDialog } from './DiscountReasonDialog';
 import { LinePriceSheet } from './OpenPriceSheet';

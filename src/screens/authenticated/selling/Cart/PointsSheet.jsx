@@ -1,5 +1,4 @@
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { AmountRow, Button, Divider, IntegerField } from '../../../../components';
 import { calculateRedeemablePoints, findPointsError } from '../../../../domain/customers/points';
@@ -7,6 +6,7 @@ import { formatRupiah } from '../../../../domain/money';
 import { calculateTotals } from '../../../../domain/selling/pricing';
 import { joinDetails } from '../../../../domain/text';
 import { useCart, useCartActions } from '../../../../hooks/cart';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { AdjustmentSheet } from './AdjustmentSheet';
 import { useCartMessages } from './useCartMessages';
 import { useRevalidationContext } from './useRevalidationContext';

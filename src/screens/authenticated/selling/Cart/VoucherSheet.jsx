@@ -1,10 +1,10 @@
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { OfflineNotice, TextField } from '../../../../components';
 import { findVoucherByCode } from '../../../../domain/customers/vouchers';
 import { findCartVoucherError } from '../../../../domain/selling/cartRevalidation';
 import { useCart, useCartActions } from '../../../../hooks/cart';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { AdjustmentSheet } from './AdjustmentSheet';
 import { useCartMessages } from './useCartMessages';
 import { useRevalidationContext } from './useRevalidationContext';

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { OptionSheet } from '../../../../components';
 import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { findFirstBarberId, getLineBarbers } from '../../../../domain/selling/cart';
 import { describeLines } from '../../../../domain/selling/transactions';
 import { useCart, useCartActions } from '../../../../hooks/cart';
 import { useBarbers, useStaffName } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** Asks whether the selected barber, who has no line, replaces a barber who has. */
 export function WhoServedSheet({ onAnswered, onClose }) {

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { isCartEmpty } from '../../../../domain/selling/cart';
 import { useCart } from '../../../../hooks/cart';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { CartContents } from './CartContents';
 import { CartFooter } from './CartFooter';
 import { ClearCartAction } from './ClearCartAction';

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { LIMITS } from '../../../../domain/limits';
 import { formatNumber, formatRupiah } from '../../../../domain/money';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const LIMIT_VALUES = { ...LIMITS, maxAmount: formatRupiah(LIMITS.maxAmount) };
 

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { Column, Text } from '../../../../components';
 import { useBusiness } from '../../../../hooks/business';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useStyles } from './styles';
 
 /** Groups of four are easier to copy, and let a long number wrap. No digit stands alone. */

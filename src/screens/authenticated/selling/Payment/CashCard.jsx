@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ChipRow, FieldFrame, NumberInput, SectionCard } from '../../../../components';
 import { formatNumber } from '../../../../domain/money';
 import { suggestCashAmounts } from '../../../../domain/selling/payment';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { ChangeRow } from './ChangeRow';
 
 /** An empty input stands for the exact amount, so the plain sale needs no typing. */

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { AmountHighlight } from '../../../../components';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function ChangeRow({ payment: { method, change, error } }) {
   const { t } = useTranslation('pos');

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button, Notice } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import { useCartActions } from '../../../../hooks/cart';
 import { getErrorMessage } from '../../../../i18n/errorMessages';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { ChangeRow } from './ChangeRow';
 import { useBlockingNotice } from './useBlockingNotice';
 

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   AmountHighlight,
   FieldFrame,
@@ -7,6 +5,7 @@ import {
   SectionCard,
   SwitchRow,
 } from '../../../../components';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { BankAccount } from './BankAccount';
 import { QrisRow } from './QrisRow';
 

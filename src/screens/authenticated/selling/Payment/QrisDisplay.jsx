@@ -1,12 +1,12 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, Column, FittedText, Picture, Text } from '../../../../components';
 import { Overlay } from '../../../../components/molecules/Overlay/Overlay';
 import { formatRupiah } from '../../../../domain/money';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useStyles } from './styles';
 
 /** Faces the customer. It is white in the dark theme too, since a scanner needs the contrast. */

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow, Notice } from '../../../../components';
 import { getQrisPictureId } from '../../../../domain/pictures';
 import { useActiveBranch } from '../../../../hooks/branches';
 import { useBusiness } from '../../../../hooks/business';
 import { usePictureUri } from '../../../../hooks/pictures';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { QrisDisplay } from './QrisDisplay';
 
 /** Offers only the current picture: an earlier one, or another branch's, may pay another account. */

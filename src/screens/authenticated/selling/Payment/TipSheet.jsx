@@ -1,5 +1,4 @@
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button, ChipRow, ChoiceField, MoneyField } from '../../../../components';
 import { RULES } from '../../../../domain/limits';
@@ -7,6 +6,7 @@ import { formatNumber, formatRupiah } from '../../../../domain/money';
 import { getLineBarbers, resolveBarberId } from '../../../../domain/selling/cart';
 import { useCart, useCartActions } from '../../../../hooks/cart';
 import { useBarbers } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { AdjustmentSheet } from '../Cart/AdjustmentSheet';
 import { listBarberOptions } from '../Cart/barberOptions';
 

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { AmountRow, Card, Column, Divider, Icon, Row, Text } from '../../../../components';
 import { calculatePointsEarned } from '../../../../domain/customers/points';
 import { useBusiness } from '../../../../hooks/business';
 import { useCartCustomer } from '../../../../hooks/cart';
 import { useStaffName } from '../../../../hooks/staff';
 import { useIsOnline } from '../../../../hooks/sync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useCartMessages } from '../Cart/useCartMessages';
 import { PaymentLine } from './PaymentLine';
 

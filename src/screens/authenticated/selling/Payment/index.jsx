@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Column, OptionTiles, SectionCard, TwoColumns } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
@@ -10,6 +9,7 @@ import { calculateTotals } from '../../../../domain/selling/pricing';
 import { useCart, useCartActions } from '../../../../hooks/cart';
 import { useOpenShift } from '../../../../hooks/shifts';
 import { useBarbers } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { CartNotices } from '../Cart/CartNotices';
 import { NoShiftState } from '../Pos/NoShiftState';
 import { listPaymentMethodOptions } from '../shared/paymentMethods';

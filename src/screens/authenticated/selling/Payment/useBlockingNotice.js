@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { findLimitError } from '../../../../domain/selling/cart';
 import { revalidateDuringPayment } from '../../../../domain/selling/cartRevalidation';
 import { listFinishedTickets } from '../../../../domain/selling/cartTickets';
 import { useCartActions } from '../../../../hooks/cart';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useCartMessages } from '../Cart/useCartMessages';
 import { useRevalidationContext } from '../Cart/useRevalidationContext';
 

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ChipRow, Notice } from '../../../../components';
@@ -7,6 +6,7 @@ import { resolveBarberId } from '../../../../domain/selling/cart';
 import { useCart, useCartActions } from '../../../../hooks/cart';
 import { usePermission } from '../../../../hooks/session';
 import { useBarbers } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { listBarberOptions } from '../Cart/barberOptions';
 import { useStyles } from './styles';
 

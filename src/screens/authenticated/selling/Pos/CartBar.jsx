@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { Icon, Row, Text, Touchable } from '../../../../components';
@@ -14,6 +13,7 @@ import { calculateTotals } from '../../../../domain/selling/pricing';
 import { joinDetails } from '../../../../domain/text';
 import { useCart, useIsCartCustomerLoading } from '../../../../hooks/cart';
 import { useBarbers } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { CartNotices } from '../Cart/CartNotices';
 import { CartRevalidation } from '../Cart/CartRevalidation';
 import { PayButton } from '../Cart/PayButton';

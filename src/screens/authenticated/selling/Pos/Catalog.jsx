@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { BaseList, ChipRow, NoResults, Row } from '../../../../components';
@@ -14,6 +13,7 @@ import { useAdapters } from '../../../../hooks/runtime';
 import { useServices } from '../../../../hooks/services';
 import { useStockLevels } from '../../../../hooks/stock';
 import { usePullToRefresh } from '../../../../hooks/sync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useTheme } from '../../../../theme';
 import { OpenPriceSheet } from '../Cart/OpenPriceSheet';
 import { BarberStrip } from './BarberStrip';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, TextInput, View } from 'react-native';
 
 import { Icon, InputButton, MAX_FONT_SCALE, Row } from '../../../../components';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useTheme } from '../../../../theme';
 import { useStyles } from './styles';
 

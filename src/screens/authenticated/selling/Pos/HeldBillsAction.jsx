@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card, ConfirmDialog, HeaderAction, IconButton, Sheet } from '../../../../components';
 import { HeldBillRow } from '../../../../containers/cart/HeldBillRow';
 import { useBillDescription } from '../../../../containers/cart/useBillDescription';
 import { useHeldBillActions, useHeldBills } from '../../../../hooks/heldBills';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 function DiscardButton({ bill }) {
   const { t } = useTranslation('pos');

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { EmptyState } from '../../../../components';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function NoShiftState({ onGoToShift }) {
   const { t } = useTranslation('pos');

@@ -1,9 +1,9 @@
 import { Suspense, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { HeaderAction } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { useCartCustomer } from '../../../../hooks/cart';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { CartCustomerPicker } from '../Cart/CartCustomerPicker';
 import { CartBar } from './CartBar';
 import { Catalog } from './Catalog';

@@ -1,5 +1,4 @@
 import { Suspense } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { Card, ListRow, ListSkeleton, SectionLabel } from '../../../../components';
@@ -12,6 +11,7 @@ import { useCart } from '../../../../hooks/cart';
 import { useHeldBillActions, useHeldBills } from '../../../../hooks/heldBills';
 import { useQueueTickets, useTicketIdsInReview } from '../../../../hooks/queue';
 import { useStaffName } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useStyles } from './styles';
 
 /** In a narrower window, the panel would leave the grid less than two columns. */

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { LockButton } from '../../../../containers/layout/LockButton';
 import { useCounter } from '../../../../hooks/devices';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { CartContents } from '../Cart/CartContents';
 import { CartFooter } from '../Cart/CartFooter';
 import { ClearCartAction } from '../Cart/ClearCartAction';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { ServiceTile } from './ServiceTile';
 import { useStyles } from './styles';
 import { usePriceSelector } from './usePriceSelector';

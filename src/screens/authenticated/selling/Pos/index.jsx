@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
@@ -9,6 +8,7 @@ import { useServices } from '../../../../hooks/services';
 import { usePermission } from '../../../../hooks/session';
 import { useOpenShift } from '../../../../hooks/shifts';
 import { usePullToRefresh } from '../../../../hooks/sync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useTheme } from '../../../../theme';
 import { NoShiftState } from './NoShiftState';
 import { PhonePos } from './PhonePos';

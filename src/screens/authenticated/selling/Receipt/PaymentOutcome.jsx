@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, Row, Text } from '../../../../components';
 import { getEnumStyle, translateEnum } from '../../../../domain/enums';
 import { formatRupiah } from '../../../../domain/money';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useTheme } from '../../../../theme';
 import { useStyles } from './styles';
 

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '../../../../components';
 import { DocumentActions } from '../../../../containers/documents/DocumentActions/DocumentActions';
 import { DocumentPreview } from '../../../../containers/documents/DocumentPreview/DocumentPreview';
@@ -9,6 +7,7 @@ import { SYNC_STATUS_STYLES } from '../../../../containers/sync/SyncPill';
 import { buildSaleReceipt } from '../../../../domain/selling/receipt';
 import { usePreferences } from '../../../../hooks/preferences';
 import { useOutboxActions } from '../../../../hooks/sync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useSaleReceipt } from '../shared/useSaleReceipt';
 import { PaymentOutcome } from './PaymentOutcome';
 

@@ -1,10 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 
 import { Button, EmptyState } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { useLocalSale } from '../../../../hooks/transactions';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { SaleReceipt } from './SaleReceipt';
 
 export function ReceiptScreen({ navigation, route }) {

@@ -1,9 +1,9 @@
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FieldFrame, ListRow, Pill, QuantityStepper, SectionCard } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import { calculateRefundAmount, countRefundableUnits } from '../../../../domain/selling/refunds';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 function ItemRow({ sale, line, qty, onChange }) {
   const { t } = useTranslation('corrections');

@@ -1,5 +1,4 @@
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Card, ChoiceField, EmptyState, FormCard, SwitchField } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
@@ -15,6 +14,7 @@ import {
 import { useCreateRefund } from '../../../../hooks/corrections';
 import { useServices } from '../../../../hooks/services';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { listPaymentMethodOptions } from '../shared/paymentMethods';
 import { SaleFormScreen } from '../shared/SaleFormScreen';
 import { useSaleWithOpenShifts } from '../shared/saleQueries';

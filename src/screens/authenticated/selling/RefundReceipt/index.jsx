@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { AmountHighlight, Button, Notice, useToast } from '../../../../components';
 import { DocumentActions } from '../../../../containers/documents/DocumentActions/DocumentActions';
 import { DocumentPreview } from '../../../../containers/documents/DocumentPreview/DocumentPreview';
@@ -16,6 +14,7 @@ import { useVoidRefund } from '../../../../hooks/corrections';
 import { useCustomer } from '../../../../hooks/customers';
 import { usePreferences } from '../../../../hooks/preferences';
 import { usePermission } from '../../../../hooks/session';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useSaleDetail } from '../shared/useSaleDetail';
 
 function VoidRefundAction({ refund }) {

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile, ListRow, Notice, OptionSheet, SectionCard } from '../../../../components';
 import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
@@ -8,6 +7,7 @@ import { formatRupiah } from '../../../../domain/money';
 import { describeLines } from '../../../../domain/selling/transactions';
 import { useServices } from '../../../../hooks/services';
 import { useBranchBarbers } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { SaleFormScreen } from '../shared/SaleFormScreen';
 import { useSubmitCorrection } from './useSubmitCorrection';
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow, Notice, SectionCard } from '../../../../components';
 import { formatNumber } from '../../../../domain/money';
 import { useCustomer } from '../../../../hooks/customers';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { CustomerPicker } from '../../customers/shared/CustomerPicker';
 import { SaleFormScreen } from '../shared/SaleFormScreen';
 import { useSubmitCorrection } from './useSubmitCorrection';

@@ -1,10 +1,10 @@
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { AmountRow, ChoiceField, FormCard, MoneyField, Notice } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import { getMaxSplitCash } from '../../../../domain/selling/payment';
 import { calculateDrawerCash } from '../../../../domain/shifts/shiftSummary';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { listPaymentMethodOptions } from '../shared/paymentMethods';
 import { SaleFormScreen } from '../shared/SaleFormScreen';
 import { useSubmitCorrection } from './useSubmitCorrection';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { LoadingScreen } from '../../../../containers/layout/LoadingScreen';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useLatestSale } from '../shared/saleQueries';
 import { BarberForm } from './BarberForm';
 import { CustomerForm } from './CustomerForm';

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToast';
 import { describeChange } from '../../../../domain/selling/saleHistory';
 import { joinDetails } from '../../../../domain/text';
 import { useCorrectTransaction } from '../../../../hooks/corrections';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** `buildFields(values)` returns the fields of the correction, apart from its id and reason. */
 export function useSubmitCorrection(form, sale, buildFields) {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, OfflineNotice, OptionSheet } from '../../../../components';
 import { listRefundableLines } from '../../../../domain/selling/refunds';
 import { useIsOnline } from '../../../../hooks/sync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const ACTIONS = {
   barber: { routeName: 'SaleCorrection', icon: 'cut-outline', tone: 'primary' },

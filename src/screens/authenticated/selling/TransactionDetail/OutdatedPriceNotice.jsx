@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function OutdatedPriceNotice({ lines }) {
   const { t } = useTranslation('transactions');

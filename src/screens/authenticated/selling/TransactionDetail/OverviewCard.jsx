@@ -1,11 +1,11 @@
 import { describeVoidedMoney } from '../../../../domain/selling/saleHistory';
-import { useTranslation } from 'react-i18next';
 
 import { AmountRow, Card, Divider, Notice, Row, Text } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import { getReceiptNumber, getSaleReference } from '../../../../domain/selling/receiptNumber';
 import { useRecordBranch } from '../../../../hooks/branches';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { SaleStatusPill } from '../shared/SaleStatusPill';
 
 export function OverviewCard({ sale }) {

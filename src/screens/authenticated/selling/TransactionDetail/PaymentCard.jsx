@@ -1,9 +1,9 @@
 import { calculateKeptPoints, sumRefunds } from '../../../../domain/selling/refunds';
-import { useTranslation } from 'react-i18next';
 
 import { AmountRow, Divider, SectionCard } from '../../../../components';
 import { formatNumber } from '../../../../domain/money';
 import { listSaleDiscounts, listSalePayments } from '../../../../domain/selling/receipt';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const renderAmountRow = (row) => <AmountRow key={row.label} {...row} />;
 

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow, SectionCard } from '../../../../components';
 import { listSaleEvents } from '../../../../domain/selling/saleHistory';
 import { joinDetails } from '../../../../domain/text';
 import { useRecordBranch } from '../../../../hooks/branches';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const EVENT_TILES = {
   correction: { icon: 'create-outline', tone: 'info' },

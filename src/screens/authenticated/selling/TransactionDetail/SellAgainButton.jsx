@@ -1,8 +1,8 @@
 import { describeResaleChanges } from '../../../../domain/selling/resale';
 import { useCatalog } from '../../../../hooks/cart';
-import { useTranslation } from 'react-i18next';
 
 import { RefillCartButton } from '../../../../containers/cart/RefillCartButton';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function SellAgainButton({ sale }) {
   const { t } = useTranslation('transactions');

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, QueryState, SegmentedControl } from '../../../../components';
 import { DocumentActions } from '../../../../containers/documents/DocumentActions/DocumentActions';
@@ -10,6 +9,7 @@ import { LoadingScreen } from '../../../../containers/layout/LoadingScreen';
 import { useBranchSubtitle } from '../../../../containers/layout/useBranchSubtitle';
 import { usePermission } from '../../../../hooks/session';
 import { usePullToRefresh } from '../../../../hooks/sync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { SaleLinesCard } from '../shared/SaleLinesCard';
 import { useSaleReceipt } from '../shared/useSaleReceipt';
 import { OutdatedPriceNotice } from './OutdatedPriceNotice';

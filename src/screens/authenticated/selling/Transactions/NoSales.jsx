@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, NoResults } from '../../../../components';
 import { usePermission } from '../../../../hooks/session';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function NoSales({ search, filters, onClearSearch, onClearFilters }) {
   const { t } = useTranslation('transactions');

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { ListRow } from '../../../../components';
 import { getEnumStyle, translateEnum } from '../../../../domain/enums';
 import { formatRupiah } from '../../../../domain/money';
@@ -11,6 +9,7 @@ import {
 import { joinDetails } from '../../../../domain/text';
 import { useRecordBranch } from '../../../../hooks/branches';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { PAYMENT_METHOD_STYLES } from '../shared/paymentMethods';
 import { SaleStatusPill } from '../shared/SaleStatusPill';
 

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button, Chip, ChipRow, FieldFrame, Row, Sheet } from '../../../../components';
 import { hasPermission } from '../../../../domain/permissions';
 import { canWorkInBranch } from '../../../../domain/team/staffBranches';
@@ -7,6 +5,7 @@ import { compareNames } from '../../../../domain/text';
 import { useActiveBranch } from '../../../../hooks/branches';
 import { usePermission } from '../../../../hooks/session';
 import { useStaffList } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { listPaymentMethodOptions } from '../shared/paymentMethods';
 
 export const NO_FILTERS = {

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   Column,
@@ -19,6 +18,7 @@ import { useDateRange } from '../../../../hooks/useDateRange';
 import { useDates } from '../../../../hooks/useDates';
 import { useDebouncedValue } from '../../../../hooks/useDebouncedValue';
 import { useScrollReset } from '../../../../hooks/useScrollReset';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { TransactionDetail } from '../TransactionDetail';
 import { ActiveFilters, FilterSheet, NO_FILTERS } from './filters';
 import { NoSales } from './NoSales';

@@ -1,5 +1,4 @@
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { AlreadySavedError } from '../../../../api/errors';
 import { Card, Notice, SwitchField } from '../../../../components';
@@ -15,6 +14,7 @@ import { useVoidTransaction } from '../../../../hooks/corrections';
 import { useLocalRecords } from '../../../../hooks/records';
 import { useServices } from '../../../../hooks/services';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { SaleFormScreen } from '../shared/SaleFormScreen';
 import { useSaleWithOpenShifts } from '../shared/saleQueries';
 import { DuplicateNotice, HandBackField, HandBackNotice, ReceivedField } from './moneyFields';

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import { calculateHandBackTotal } from '../../../../domain/selling/voids';
 import { calculateDrawerCash } from '../../../../domain/shifts/shiftSummary';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { RadioCardField } from '../shared/RadioCardField';
 
 const HAND_BACK_TILES = {

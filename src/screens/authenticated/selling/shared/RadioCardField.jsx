@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FieldFrame, RadioRow, SectionCard } from '../../../../components';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** A required choice. Each of `options` has a `value` and the props of its row. */
 export function RadioCardField({ control, name, options, ...cardProps }) {

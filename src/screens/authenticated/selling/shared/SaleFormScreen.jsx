@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, FormCard, TextField } from '../../../../components';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { RULES } from '../../../../domain/limits';
 import { describeVoidedMoney } from '../../../../domain/selling/saleHistory';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** The form of an Admin's change to `sale`. It ends with the required `reason` field. */
 export function SaleFormScreen({ sale, title, control, onSubmit, children, ...screenProps }) {

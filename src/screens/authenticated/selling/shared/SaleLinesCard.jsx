@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { ListRow, SectionCard } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import { calculateSubtotal } from '../../../../domain/selling/pricing';
 import { joinDetails } from '../../../../domain/text';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function SaleLinesCard({ lines }) {
   const { t } = useTranslation('transactions');

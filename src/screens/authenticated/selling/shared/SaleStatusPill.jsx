@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { Pill } from '../../../../components';
 import { SyncPill } from '../../../../containers/sync/SyncPill';
 import { getEnumStyle, translateEnum } from '../../../../domain/enums';
 import { listPaidRefunds, listRefundableLines } from '../../../../domain/selling/refunds';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const STATUS_STYLES = {
   paid: { icon: 'checkmark', tone: 'success' },

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { ListRow, Notice, SectionCard } from '../../../../components';
 import { ConflictNotice } from '../../../../containers/bookings/ConflictNotice';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
@@ -8,6 +6,7 @@ import { formatWeekday } from '../../../../domain/dates';
 import { compareNames } from '../../../../domain/text';
 import { useAvailableBranches } from '../../../../hooks/branches';
 import { useStaffList } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { OpeningHoursRow } from '../shared/OpeningHoursRow';
 
 export function BookingSettingsScreen({ navigation }) {

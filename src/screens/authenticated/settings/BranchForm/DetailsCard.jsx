@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { FormCard, NameField, TextField } from '../../../../components';
 import { DuplicateNameNotice } from '../../../../containers/forms/DuplicateNameNotice';
 import { RULES } from '../../../../domain/limits';
 import { useBranches } from '../../../../hooks/branches';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { TimeZoneField } from './TimeZoneField';
 
 const CODE_PATTERN = /^\s*[a-z0-9]{0,6}\s*$/i;

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FormCard, Notice, SwitchField } from '../../../../components';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function DrawerCard({ control, branch }) {
   const { t } = useTranslation('branches');

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Notice } from '../../../../components';
 import { formatNumber } from '../../../../domain/money';
 import { useAdapters } from '../../../../hooks/runtime';
 import { useLocationSettingsAction } from '../../../../hooks/useLocationSettingsAction';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const MAX_RELIABLE_ACCURACY_M = 50;
 

@@ -1,5 +1,4 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FormCard, IntegerField, TextField } from '../../../../components';
 import { LIMITS } from '../../../../domain/limits';
@@ -8,6 +7,7 @@ import {
   formatCoordinates,
   parseCoordinates,
 } from '../../../../domain/settings/coordinates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { LocationButton } from './LocationButton';
 
 const RADIUS_RULES = {

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { FormCard } from '../../../../components';
 import { PictureField } from '../../../../containers/pictures/PictureField';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function QrisCard({ control, qrisDraft }) {
   const { t } = useTranslation('pictures');

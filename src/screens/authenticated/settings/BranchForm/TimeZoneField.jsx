@@ -1,7 +1,6 @@
 import { getCalendars } from 'expo-localization';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ChipRow, FieldFrame, OptionSheet } from '../../../../components';
 import { formatTime } from '../../../../domain/dates';
@@ -12,6 +11,7 @@ import {
   NEARBY_TIME_ZONES,
 } from '../../../../domain/timeZones';
 import { useNow } from '../../../../hooks/useNow';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const OTHER = 'other';
 

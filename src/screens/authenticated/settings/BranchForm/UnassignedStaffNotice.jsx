@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '../../../../components';
 import { listAssignedStaff, listAvailableBranches } from '../../../../domain/team/staffBranches';
 import { useAvailableBranches } from '../../../../hooks/branches';
 import { useStaffList } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** Names the staff who would have no branch left after `branch` is archived. */
 export function UnassignedStaffNotice({ branch }) {

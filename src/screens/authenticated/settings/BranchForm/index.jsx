@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Card, Notice } from '../../../../components';
 import { useCloseWithConflicts } from '../../../../containers/bookings/useCloseWithConflicts';
@@ -14,6 +13,7 @@ import {
 } from '../../../../hooks/branches';
 import { usePictureDraft } from '../../../../hooks/pictures';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { OpeningHoursRow } from '../shared/OpeningHoursRow';
 import { DetailsCard } from './DetailsCard';
 import { DrawerCard } from './DrawerCard';

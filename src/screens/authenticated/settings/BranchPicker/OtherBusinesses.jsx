@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, ListRow, Notice, SectionCard } from '../../../../components';
 import { translateEnum } from '../../../../domain/enums';
 import { useCurrentStaff, useMemberships, useSessionActions } from '../../../../hooks/session';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function OtherBusinesses() {
   const { t } = useTranslation('account');

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { EmptyState, Notice, RadioRow, SectionCard, useToast } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { joinDetails } from '../../../../domain/text';
@@ -7,6 +5,7 @@ import { useActiveBranch, useAvailableBranches } from '../../../../hooks/branche
 import { useBusiness } from '../../../../hooks/business';
 import { useSessionActions } from '../../../../hooks/session';
 import { usePullToRefresh } from '../../../../hooks/sync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { SignOutButton } from '../shared/SignOutButton';
 import { OtherBusinesses } from './OtherBusinesses';
 

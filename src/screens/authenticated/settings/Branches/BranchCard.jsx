@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card, Column, Divider, Icon, IconTile, Pill, Row, Text } from '../../../../components';
 import { formatNumber } from '../../../../domain/money';
 import { listAssignedStaff } from '../../../../domain/team/staffBranches';
 import { formatTimeZone } from '../../../../domain/timeZones';
 import { useStaffList } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 function BranchPills({ branch }) {
   const { t } = useTranslation('branches');

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { RecordSections } from '../../../../containers/lists/RecordSections';
 import { useBranches } from '../../../../hooks/branches';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { BranchCard } from './BranchCard';
 
 export function BranchesScreen({ navigation }) {

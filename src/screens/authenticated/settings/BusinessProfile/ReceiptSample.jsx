@@ -1,5 +1,4 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { SectionLabel } from '../../../../components';
 import { DocumentPreview } from '../../../../containers/documents/DocumentPreview/DocumentPreview';
@@ -11,6 +10,7 @@ import {
   joinSections,
 } from '../../../../domain/receiptBlocks';
 import { useActiveBranch } from '../../../../hooks/branches';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const SAMPLE_PRICE = 50_000;
 

@@ -1,5 +1,4 @@
 import { useForm, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FormCard, NameField, SwitchField, TextField } from '../../../../components';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
@@ -10,6 +9,7 @@ import { useBusiness, useUpdateBusiness } from '../../../../hooks/business';
 import { usePictureDraft } from '../../../../hooks/pictures';
 import { useChangeTracker } from '../../../../hooks/useChangeTracker';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { ReceiptSample } from './ReceiptSample';
 
 export function BusinessProfileScreen() {

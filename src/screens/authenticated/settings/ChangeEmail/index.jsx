@@ -1,5 +1,4 @@
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { EmailField, FormCard, PasswordField } from '../../../../components';
 import { Introduction } from '../../../../containers/account/Introduction';
@@ -7,6 +6,7 @@ import { FormScreen } from '../../../../containers/forms/FormScreen';
 import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToast';
 import { useChangeEmail } from '../../../../hooks/account';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function ChangeEmailScreen() {
   const { t } = useTranslation('account');

@@ -1,11 +1,11 @@
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FormCard, Notice, PasswordField } from '../../../../components';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
 import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToast';
 import { useSessionActions } from '../../../../hooks/session';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function ChangePasswordScreen() {
   const { t } = useTranslation('account');

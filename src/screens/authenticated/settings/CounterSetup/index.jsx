@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, FormCard, Notice, QueryState, SwitchField } from '../../../../components';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
@@ -11,6 +10,7 @@ import { useStaffList } from '../../../../hooks/staff';
 import { useUnsentEntriesOutsideBranch } from '../../../../hooks/sync';
 import { useNewRecordId } from '../../../../hooks/useNewRecordId';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { DeviceFields } from '../shared/DeviceFields';
 import { PinsCard } from '../shared/PinsCard';
 

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card, ListRow, QrCode, Text, useToast } from '../../../../components';
 import { buildDisplayUrl, buildShopUrl } from '../../../../domain/queue/pageLinks';
 import { useBusiness } from '../../../../hooks/business';
 import { useAdapters } from '../../../../hooks/runtime';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { buildPosterPage } from '../../../../printing/posterPage';
 
 export function SharingCard({ branch }) {

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import {
   ChipRow,
@@ -16,6 +15,7 @@ import { suggestSlug } from '../../../../domain/queue/pageLinks';
 import { useAvailableBranches, useRecordBranch, useSaveBranch } from '../../../../hooks/branches';
 import { useBusiness } from '../../../../hooks/business';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { SharingCard } from './SharingCard';
 
 function PublishingForm({ branch, onBranchChange, navigation }) {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow, Notice, SectionCard } from '../../../../components';
 import { useBusiness } from '../../../../hooks/business';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 function RemovedDataRow() {
   const { t } = useTranslation('account');

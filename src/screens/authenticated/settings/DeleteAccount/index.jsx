@@ -1,5 +1,4 @@
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FormCard, NameField, Notice, PasswordField, useToast } from '../../../../components';
 import { SaveFooter } from '../../../../containers/forms/SaveFooter';
@@ -10,6 +9,7 @@ import { useAccount } from '../../../../hooks/account';
 import { useSessionActions } from '../../../../hooks/session';
 import { useUnsentEntries } from '../../../../hooks/sync';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { AccountConsequences, BusinessConsequences } from './Consequences';
 
 export function DeleteAccountScreen({ navigation }) {

@@ -1,5 +1,4 @@
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FormCard, Notice } from '../../../../components';
 import { ConfirmedAction } from '../../../../containers/forms/ConfirmedAction';
@@ -8,6 +7,7 @@ import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToas
 import { useBranchSubtitle } from '../../../../containers/layout/useBranchSubtitle';
 import { useRevokeDevice, useSaveDevice } from '../../../../hooks/devices';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { DeviceFields } from '../shared/DeviceFields';
 
 export function DeviceFormScreen({ route }) {

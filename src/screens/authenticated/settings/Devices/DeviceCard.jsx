@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card, Column, Divider, Icon, IconTile, Pill, Row, Text } from '../../../../components';
 import { SYNC_STATUS_STYLES } from '../../../../containers/sync/SyncPill';
 import { useRecordBranch } from '../../../../hooks/branches';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 function SyncPills({ device: { lastSyncedAt, unsentCount } }) {
   const { t } = useTranslation('counter');

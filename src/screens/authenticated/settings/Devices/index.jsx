@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button, Card, EmptyState, QueryState } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { useDevices, usePinHolderIds } from '../../../../hooks/devices';
 import { useStaffList } from '../../../../hooks/staff';
 import { usePullToRefresh } from '../../../../hooks/sync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { PinsCard } from '../shared/PinsCard';
 import { DeviceCard } from './DeviceCard';
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../../components';
 import { ExcerptCard } from '../../../../containers/lists/ExcerptCard';
 import { formatNumber, formatPercent } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { CategorySheet } from './CategorySheet';
 
 const DEFAULT_SETTING = { type: 'service', commissionPct: null };

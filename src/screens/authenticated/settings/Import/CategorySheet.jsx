@@ -1,8 +1,8 @@
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button, ChoiceField, FormSheet, PercentField } from '../../../../components';
 import { RULES } from '../../../../domain/limits';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const ITEM_TYPES = ['service', 'product'];
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Card, ListRow, OptionTiles, SectionCard, Text } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { useIsOnline } from '../../../../hooks/sync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { ExampleTable } from './ExampleTable';
 import { ImportNotice } from './ImportNotice';
 

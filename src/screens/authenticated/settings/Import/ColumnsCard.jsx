@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, ListRow, Notice, OptionSheet, SectionCard } from '../../../../components';
 import { translateEnum } from '../../../../domain/enums';
 import { joinDetails } from '../../../../domain/text';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { SelectRow } from './SelectRow';
 
 export const isMissingColumn = (field) => field.isRequired && field.columnIndex === null;

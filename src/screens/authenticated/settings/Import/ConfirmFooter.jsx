@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button, ProgressBar } from '../../../../components';
 import { formatNumber } from '../../../../domain/money';
 import { useIsOnline } from '../../../../hooks/sync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { isMissingColumn } from './ColumnsCard';
 import { ImportNotice } from './ImportNotice';
 

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '../../../../components';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useStyles } from './styles';
 
 const EXAMPLE_COLUMNS = {

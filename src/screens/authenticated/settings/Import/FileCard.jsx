@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button, Card, ListRow } from '../../../../components';
 import { formatNumber } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
 import { useSortedBranches } from '../../../../hooks/branches';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { SelectRow } from './SelectRow';
 
 export function FileCard({ flow, disabled }) {

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { isTransportError } from '../../../../api/errors';
 import { Notice, OfflineNotice } from '../../../../components';
 import { useIsOnline } from '../../../../hooks/sync';
 import { getErrorMessage } from '../../../../i18n/errorMessages';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** Says why the last request failed, or that none can be sent. */
 export function ImportNotice({ error, onRetry }) {

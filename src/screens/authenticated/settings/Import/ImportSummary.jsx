@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { ListRow, StatTiles } from '../../../../components';
 import { ExcerptCard } from '../../../../containers/lists/ExcerptCard';
 import { formatNumber } from '../../../../domain/money';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export const getRowKey = (row) => String(row.rowNumber);
 

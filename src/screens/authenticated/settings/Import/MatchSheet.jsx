@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Card, List, ListRow, RadioRow, Sheet } from '../../../../components';
 import { formatPhone } from '../../../../domain/phone';
 import { joinDetails } from '../../../../domain/text';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { getRowKey } from './ImportSummary';
 import { listCustomerDetails } from './previewRows';
 

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { ExcerptCard } from '../../../../containers/lists/ExcerptCard';
 import { useIsOnline } from '../../../../hooks/sync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { CategoriesCard } from './CategoriesCard';
 import { ColumnsCard, isMissingColumn } from './ColumnsCard';
 import { ConfirmFooter } from './ConfirmFooter';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow, SectionCard } from '../../../../components';
 import { formatNumber } from '../../../../domain/money';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { MatchSheet } from './MatchSheet';
 import { SelectRow } from './SelectRow';
 

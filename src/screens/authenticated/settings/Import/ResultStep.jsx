@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Card, EmptyState } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { ImportSummary } from './ImportSummary';
 
 export function ResultStep({ importType, result, onRestart }) {

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { Column, Text } from '../../../../components';
 import { formatDuration } from '../../../../domain/dates';
 import { translateEnum } from '../../../../domain/enums';
 import { formatPercent, formatRupiah } from '../../../../domain/money';
 import { formatPhone } from '../../../../domain/phone';
 import { joinDetails } from '../../../../domain/text';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useStyles } from './styles';
 
 // A number in any other field is an amount.

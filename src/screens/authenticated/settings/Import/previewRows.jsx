@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { ListRow, Pill } from '../../../../components';
 import { formatDuration } from '../../../../domain/dates';
 import { translateEnum } from '../../../../domain/enums';
@@ -7,6 +5,7 @@ import { formatNumber, formatPercent, formatRupiah } from '../../../../domain/mo
 import { formatPhone } from '../../../../domain/phone';
 import { joinDetails } from '../../../../domain/text';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const ACTION_TONES = { create: 'success', update: 'info', keep: 'neutral' };
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../../../components';
 import { LIMITS } from '../../../../domain/limits';
 import { useImportFile, usePreviewImport } from '../../../../hooks/imports';
 import { useAdapters } from '../../../../hooks/runtime';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 // Android apps report a CSV or vCard file under any of these types.
 const MIME_TYPES = [

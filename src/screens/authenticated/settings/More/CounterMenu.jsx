@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button, Notice, SectionCard, TwoColumns } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { useCounterActions } from '../../../../hooks/devices';
 import { useCurrentStaff } from '../../../../hooks/session';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { MenuRow } from '../shared/MenuRow';
 import { DeviceSection } from './DeviceSection';
 import { ProfileCard } from './ProfileCard';

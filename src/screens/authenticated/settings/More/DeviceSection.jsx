@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { Badge, SectionCard } from '../../../../components';
 import { usePreferences } from '../../../../hooks/preferences';
 import { useOutboxEntries } from '../../../../hooks/sync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { MenuRow } from '../shared/MenuRow';
 import { PreferenceRow } from './PreferenceRow';
 

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { Icon, ListRow, SectionCard, useToast } from '../../../../components';
 import { usePublicPages } from '../../../../hooks/account';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { MenuRow } from '../shared/MenuRow';
 
 export function PrivacySection() {

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card, Column, Pill, Row, Text } from '../../../../components';
 import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { translateEnum } from '../../../../domain/enums';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function ProfileCard({ staff, email }) {
   const { t } = useTranslation();

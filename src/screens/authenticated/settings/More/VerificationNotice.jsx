@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../../components';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** `email` is null after the mailbox's owner has claimed the address. */
 export function VerificationNotice({ email }) {

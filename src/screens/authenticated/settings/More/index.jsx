@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { Badge, SectionCard, TwoColumns } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { hasPermission } from '../../../../domain/permissions';
@@ -8,6 +6,7 @@ import { useActiveBranch } from '../../../../hooks/branches';
 import { useCounter } from '../../../../hooks/devices';
 import { usePendingReviewCount } from '../../../../hooks/reviews';
 import { useCurrentStaff } from '../../../../hooks/session';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { MenuRow } from '../shared/MenuRow';
 import { SignOutButton } from '../shared/SignOutButton';
 import { CounterMenu } from './CounterMenu';

@@ -1,5 +1,4 @@
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   Button,
@@ -12,6 +11,7 @@ import {
 } from '../../../../components';
 import { LIMITS } from '../../../../domain/limits';
 import { endsNextDay } from '../../../../domain/queue/openingHours';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { addBreak, canSplitPeriod, DEFAULT_PERIOD, removeBreak } from './periods';
 
 const MAX_DAY_PERIOD_COUNT = LIMITS.maxOpeningPeriodCount / 7;

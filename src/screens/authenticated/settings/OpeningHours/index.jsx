@@ -1,5 +1,4 @@
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Notice, useToast } from '../../../../components';
 import { useCloseWithConflicts } from '../../../../containers/bookings/useCloseWithConflicts';
@@ -11,6 +10,7 @@ import { formatTimeZone } from '../../../../domain/timeZones';
 import { useRecordBranch, useSaveBranch } from '../../../../hooks/branches';
 import { useChangeTracker } from '../../../../hooks/useChangeTracker';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { DayCard } from './DayCard';
 import { replacePeriods } from './periods';
 

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { FormCard, NameField, TextField } from '../../../../components';
 import { LIMITS } from '../../../../domain/limits';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { BANK_FIELD_NAMES } from './formValues';
 
 const ACCOUNT_NUMBER_PATTERN = new RegExp(`^\\d{1,${LIMITS.maxAccountNumberLength}}$`);

@@ -1,5 +1,4 @@
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FormCard, Notice } from '../../../../components';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
@@ -11,6 +10,7 @@ import { useBusiness, useUpdateBusiness } from '../../../../hooks/business';
 import { usePictureDraft } from '../../../../hooks/pictures';
 import { useChangeTracker } from '../../../../hooks/useChangeTracker';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { BankCard } from './BankCard';
 import { BANK_FIELD_NAMES, convertToFormValues, convertToRequestBody } from './formValues';
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmDialog, ListRow, Pill, Row, SectionCard } from '../../../../components';
 import { PrinterErrorNotice } from '../../../../containers/documents/PrinterErrorNotice';
 import { useDocumentContext } from '../../../../containers/documents/useDocumentContext';
 import { usePrintJob } from '../../../../containers/documents/usePrintJob';
 import { buildTestPageDocument } from '../../../../domain/settings/testPageDocument';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function PairedPrinterCard({ printer, onForget }) {
   const { t } = useTranslation('printer');

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   Divider,
   FieldFrame,
@@ -8,6 +6,7 @@ import {
   SwitchRow,
 } from '../../../../components';
 import { usePreferences } from '../../../../hooks/preferences';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const PAPER_WIDTH_OPTIONS = [58, 80].map((value) => ({ value, label: `${value} mm` }));
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import {
@@ -14,6 +13,7 @@ import {
   Text,
 } from '../../../../components';
 import { useAdapters } from '../../../../hooks/runtime';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useTheme } from '../../../../theme';
 import { usePrinterScan } from './usePrinterScan';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, useToast } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { usePreferences } from '../../../../hooks/preferences';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { PairedPrinterCard } from './PairedPrinterCard';
 import { PrintOptionsCard } from './PrintOptionsCard';
 import { ScanSheet } from './ScanSheet';

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow, Pill, SectionCard } from '../../../../components';
 import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { formatRupiah } from '../../../../domain/money';
 import { compareNames } from '../../../../domain/text';
 import { useStaffList } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { calculateBarberExample, setBarberTerms } from './barberTerms';
 import { BarberTermsSheet } from './BarberTermsSheet';
 

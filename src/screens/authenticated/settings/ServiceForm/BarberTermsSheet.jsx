@@ -1,10 +1,10 @@
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button, FormSheet, MoneyField, Notice } from '../../../../components';
 import { getBarberTerms } from '../../../../domain/changes';
 import { RULES } from '../../../../domain/limits';
 import { formatRupiah } from '../../../../domain/money';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { calculateBarberExample, setBarberTerms } from './barberTerms';
 
 export function BarberTermsSheet({ barber, serviceValues, onApply, onClose }) {

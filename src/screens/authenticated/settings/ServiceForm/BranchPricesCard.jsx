@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { FormCard, MoneyField } from '../../../../components';
 import { RULES } from '../../../../domain/limits';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function BranchPricesCard({ control, branches }) {
   const { t } = useTranslation('services');

@@ -1,10 +1,10 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ChipRow, ChoiceField, Column, FormCard, TextField } from '../../../../components';
 import { DuplicateNameNotice } from '../../../../containers/forms/DuplicateNameNotice';
 import { LIMITS, RULES } from '../../../../domain/limits';
 import { useServices } from '../../../../hooks/services';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const TYPE_ICONS = { service: 'cut-outline', product: 'cube-outline' };
 

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   Button,
   Card,
@@ -13,6 +11,7 @@ import {
 import { SwatchGrid } from '../../../../containers/pictures/SwatchGrid';
 import { TonePicker } from '../../../../containers/pictures/TonePicker';
 import { getItemAppearance, ITEM_GLYPHS } from '../../../../domain/selling/itemGlyphs';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useTheme } from '../../../../theme';
 import { TilePreview } from './TilePreview';
 

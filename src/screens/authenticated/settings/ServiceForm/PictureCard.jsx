@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Column, Divider, ListRow, SectionCard } from '../../../../components';
 import { ItemThumbnail } from '../../../../containers/pictures/ItemPicture';
 import { PictureField } from '../../../../containers/pictures/PictureField';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { GlyphSheet } from './GlyphSheet';
 import { TilePreview } from './TilePreview';
 

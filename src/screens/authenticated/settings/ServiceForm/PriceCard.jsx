@@ -1,5 +1,4 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import {
   ChoiceField,
@@ -13,6 +12,7 @@ import {
 import { LIMITS, RULES } from '../../../../domain/limits';
 import { formatRupiah } from '../../../../domain/money';
 import { calculateCommission, selectItemRate } from '../../../../domain/selling/commission';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { getCommissionFields } from './formValues';
 
 const DURATION_RULES = { required: true, max: LIMITS.maxDurationMin };

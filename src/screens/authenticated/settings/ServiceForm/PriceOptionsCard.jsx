@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Card, Icon, ListRow, SwitchField } from '../../../../components';
 import { joinDetails } from '../../../../domain/text';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { BarberTermsCard } from './BarberTermsCard';
 
 /** The open price and the barbers' own terms, behind one row. */

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { Row } from '../../../../components';
 import { ArchiveAction } from '../../../../containers/forms/ArchiveAction';
 import { ConfirmedAction } from '../../../../containers/forms/ConfirmedAction';
 import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToast';
 import { useSaveService } from '../../../../hooks/services';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function ServiceActions({ service, onDelete }) {
   const { t } = useTranslation('services');

@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { IntegerField, SectionCard, SwitchField } from '../../../../components';
 import { LIMITS } from '../../../../domain/limits';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const THRESHOLD_RULES = { required: true, max: LIMITS.maxLowStockThreshold };
 

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, FittedText, Text } from '../../../../components';
 import { formatNumber } from '../../../../domain/money';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useStyles as usePosStyles } from '../../selling/Pos/styles';
 import { TilePicture } from '../../selling/Pos/TilePicture';
 import { useStyles } from './styles';

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../../components';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
@@ -10,6 +9,7 @@ import { useAvailableBranches } from '../../../../hooks/branches';
 import { usePictureDraft } from '../../../../hooks/pictures';
 import { useDeleteService, useSaveService, useServices } from '../../../../hooks/services';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { BranchPricesCard } from './BranchPricesCard';
 import { DetailsCard } from './DetailsCard';
 import { convertToFormValues, convertToRequestBody } from './formValues';

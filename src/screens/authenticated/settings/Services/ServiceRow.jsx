@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { ListRow, Text } from '../../../../components';
 import { ItemThumbnail } from '../../../../containers/pictures/ItemPicture';
 import { formatDuration } from '../../../../domain/dates';
 import { formatPercent, formatRupiah } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** Returns null for an item that pays no commission. */
 function formatCommissionRate({ commissionAmount, commissionPct }, language) {

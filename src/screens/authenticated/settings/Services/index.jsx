@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, ChipRow, EmptyState, NoResults, SearchField } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
@@ -7,6 +6,7 @@ import { RecordSections } from '../../../../containers/lists/RecordSections';
 import { normalizeEnumValue, translateEnum } from '../../../../domain/enums';
 import { filterCatalogItems, listCategories } from '../../../../domain/selling/catalog';
 import { useServices } from '../../../../hooks/services';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { ServiceRow } from './ServiceRow';
 
 const SECTION_NAMES = ['service', 'product', 'unknown', 'archived'];

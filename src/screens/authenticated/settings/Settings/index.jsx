@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { SectionCard, TwoColumns } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { SetupCard } from '../../../../containers/layout/SetupCard';
 import { usePreferences } from '../../../../hooks/preferences';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useTheme } from '../../../../theme';
 import { MenuRow } from '../shared/MenuRow';
 import { SignOutButton } from '../shared/SignOutButton';

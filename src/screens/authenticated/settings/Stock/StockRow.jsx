@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { ListRow } from '../../../../components';
 import { ItemThumbnail } from '../../../../containers/pictures/ItemPicture';
 import { formatNumber, formatRupiah } from '../../../../domain/money';
 import { isLowOnStock } from '../../../../domain/selling/catalog';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { StockPill } from '../shared/StockPill';
 
 export function StockRow({ item, onPress }) {

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ChipRow, EmptyState, NoResults, SearchField } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { RecordSections } from '../../../../containers/lists/RecordSections';
 import { filterCatalogItems, isLowOnStock } from '../../../../domain/selling/catalog';
 import { useActiveBranch, useAvailableBranches } from '../../../../hooks/branches';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useStockItems } from '../shared/useStockItems';
 import { StockRow } from './StockRow';
 

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card, Column, Divider, Notice, Row, Text } from '../../../../components';
 import { ItemThumbnail } from '../../../../containers/pictures/ItemPicture';
 import { formatNumber } from '../../../../domain/money';
 import { isLowOnStock } from '../../../../domain/selling/catalog';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { StockPill } from '../shared/StockPill';
 
 export function LevelCard({ item }) {

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { EmptyState, QueryState, SectionLabel } from '../../../../components';
 import { PagedDayList } from '../../../../containers/lists/PagedDayList';
 import { STOCK_MOVEMENTS_KEY, useStockMovements } from '../../../../hooks/stock';
 import { useDates } from '../../../../hooks/useDates';
 import { useRefetchAfterSync } from '../../../../hooks/useRefetchAfterSync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { MovementRow } from './MovementRow';
 
 /** The query's state is drawn beneath `header`, which is synced and so stays visible offline. */

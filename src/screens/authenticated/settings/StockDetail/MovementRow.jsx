@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../../components';
 import { getEnumStyle, translateEnum } from '../../../../domain/enums';
@@ -7,6 +6,7 @@ import { formatNumber, formatSignedNumber } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
 import { useStaffName } from '../../../../hooks/staff';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const REASON_TILES = {
   receive: { icon: 'download-outline', tone: 'success' },

@@ -1,5 +1,4 @@
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { IntegerField, TextField, useToast } from '../../../../components';
 import { SaveSheet } from '../../../../containers/forms/SaveSheet';
@@ -8,6 +7,7 @@ import { formatNumber, formatSignedNumber } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
 import { useCreateStockMovement } from '../../../../hooks/stock';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const REASON_RULES = {
   receive: { minQuantity: 1, getNextCount: (stockCount, quantity) => stockCount + quantity },

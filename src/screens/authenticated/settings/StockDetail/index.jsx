@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, OfflineNotice, Row } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { useBranchSubtitle } from '../../../../containers/layout/useBranchSubtitle';
 import { useRecordBranch } from '../../../../hooks/branches';
 import { useIsOnline } from '../../../../hooks/sync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useStockItems } from '../shared/useStockItems';
 import { LevelCard } from './LevelCard';
 import { MovementList } from './MovementList';

@@ -1,5 +1,4 @@
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button, FormCard, useToast } from '../../../../components';
 import { CodeField } from '../../../../containers/account/CodeField';
@@ -10,6 +9,7 @@ import { LoadingScreen } from '../../../../containers/layout/LoadingScreen';
 import { useAccount, useResendVerification, useVerifyEmail } from '../../../../hooks/account';
 import { useIsOnline } from '../../../../hooks/sync';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function VerifyEmailScreen({ navigation }) {
   const { t } = useTranslation('account');

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { ChoiceField, NameField } from '../../../../components';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const IDLE_LOCK_MINUTES = [1, 5, 15];
 

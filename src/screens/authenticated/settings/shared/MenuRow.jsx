@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../../components';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const DESTINATIONS = {
   AttendanceLog: { icon: 'calendar-outline', tone: 'info' },

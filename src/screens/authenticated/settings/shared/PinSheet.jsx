@@ -1,5 +1,4 @@
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { TextField, useToast } from '../../../../components';
 import { ConfirmedAction } from '../../../../containers/forms/ConfirmedAction';
@@ -8,6 +7,7 @@ import { hasPermission } from '../../../../domain/permissions';
 import { isValidPin, PIN_LENGTH } from '../../../../domain/team/pins';
 import { useDeletePin, useSetPin } from '../../../../hooks/devices';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function PinSheet({ staff, hasPin, onClose }) {
   const { t } = useTranslation('counter');

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow, Pill, SectionCard } from '../../../../components';
 import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { translateEnum } from '../../../../domain/enums';
 import { compareNames } from '../../../../domain/text';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { PinSheet } from './PinSheet';
 
 /** Lists the active members of `staffList`. A row opens the sheet that sets that person's PIN. */

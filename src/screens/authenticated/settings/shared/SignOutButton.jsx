@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmDialog, Notice } from '../../../../components';
 import { CONNECTION_STYLES } from '../../../../containers/sync/describeSyncState';
 import { useSessionActions } from '../../../../hooks/session';
 import { useConnectionStatus, useOutboxEntries, useUnsentEntries } from '../../../../hooks/sync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 function describeEntries(entries, t) {
   const types = [...new Set(entries.map((entry) => entry.type))];

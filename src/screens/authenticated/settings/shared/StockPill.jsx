@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { Pill } from '../../../../components';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** The pill of a product for which `isLowOnStock` is true. */
 export function StockPill({ stockCount }) {

@@ -1,11 +1,11 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '../../../../components';
 import { CASH_CATEGORIES, requiresRecipient } from '../../../../domain/shifts/cashMovements';
 import { listAssignedStaff } from '../../../../domain/team/staffBranches';
 import { useActiveBranch } from '../../../../hooks/branches';
 import { useBarbers, useStaffList } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** Returns everyone who performs services in the branch, followed by its other staff. */
 function useRecipients() {

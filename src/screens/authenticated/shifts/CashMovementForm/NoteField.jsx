@@ -1,9 +1,9 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ReasonField } from '../../../../components';
 import { RULES } from '../../../../domain/limits';
 import { useReasonSuggestions } from '../../../../hooks/useReasonSuggestions';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** An expense must say what it was for. The other categories speak for themselves. */
 export function NoteField({ form, onSubmit }) {

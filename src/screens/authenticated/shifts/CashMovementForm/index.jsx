@@ -1,5 +1,4 @@
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, FormCard, MoneyField, Notice } from '../../../../components';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
@@ -12,6 +11,7 @@ import { useLocalShiftDetail, useOpenShift } from '../../../../hooks/shifts';
 import { useOutboxActions } from '../../../../hooks/sync';
 import { useNewRecordId } from '../../../../hooks/useNewRecordId';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { CategoryFields } from './CategoryFields';
 import { NoteField } from './NoteField';
 

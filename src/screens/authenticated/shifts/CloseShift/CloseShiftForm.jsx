@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FormCard, MoneyField, Notice, TextField } from '../../../../components';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
@@ -8,6 +7,7 @@ import { useBranchSubtitle } from '../../../../containers/layout/useBranchSubtit
 import { RULES } from '../../../../domain/limits';
 import { calculateCashDifference } from '../../../../domain/shifts/shiftSummary';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { DifferenceRow } from '../shared/DifferenceRow';
 import { DrawerCard } from '../shared/DrawerCard';
 import { ReviewNotice } from '../shared/ReviewNotice';

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { ConfirmDialog } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import { classifyCashDifference } from '../../../../domain/shifts/shiftSummary';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** A closed shift is final, so a count that may be mistyped is confirmed first. */
 export function DifferenceDialog({ cashDifference, onConfirm, onClose }) {

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card, Notice } from '../../../../components';
 import { HeldBillRow } from '../../../../containers/cart/HeldBillRow';
 import { useHeldBills } from '../../../../hooks/heldBills';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function HeldBillsCard({ branchId }) {
   const { t } = useTranslation('shifts');

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { MoneyField } from '../../../../components';
 import { RULES } from '../../../../domain/limits';
 import { formatRupiah } from '../../../../domain/money';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** Until it is edited, the field suggests the opening cash, or the count if that is lower. */
 export function LeftCashField({ form, openingCash }) {

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, useToast } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
@@ -9,6 +8,7 @@ import { useCurrentStaff } from '../../../../hooks/session';
 import { SHIFTS_KEY, useCloseOtherShift, useShiftDetail } from '../../../../hooks/shifts';
 import { useOutboxActions } from '../../../../hooks/sync';
 import { useRefetchAfterSync } from '../../../../hooks/useRefetchAfterSync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useShiftEntryToast } from '../shared/useShiftEntryToast';
 import { CloseShiftForm } from './CloseShiftForm';
 

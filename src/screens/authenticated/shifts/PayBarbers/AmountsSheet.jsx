@@ -1,9 +1,9 @@
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button, FormSheet, MoneyField } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function AmountsSheet({ wages, onChange, onClose }) {
   const { t } = useTranslation('payroll');

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   Card,
   Column,
@@ -13,6 +11,7 @@ import {
 import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { formatRupiah } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useStyles } from './styles';
 
 function describeWage(wage, t) {

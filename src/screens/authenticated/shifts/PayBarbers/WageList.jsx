@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Column, ListRow, Notice, Text, useToast } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
@@ -9,6 +8,7 @@ import { compareNames, joinDetails } from '../../../../domain/text';
 import { useBarbers, useStaffList } from '../../../../hooks/staff';
 import { useIsOnline, usePullToRefresh } from '../../../../hooks/sync';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { AmountsSheet } from './AmountsSheet';
 import { useWagePayment } from './useWagePayment';
 import { WageCard } from './WageCard';

@@ -1,9 +1,9 @@
 import { CommonActions } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { useLocalShiftDetail } from '../../../../hooks/shifts';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { WageList } from './WageList';
 
 function removeRoute(state, routeKey) {

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow, Sheet } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import { sumAmounts } from '../../../../domain/shifts/shiftSummary';
 import { joinDetails } from '../../../../domain/text';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { CommissionRows } from '../shared/CommissionRows';
 
 export function CommissionRow({ commissions }) {

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card, Column, SectionLabel } from '../../../../components';
 import { sortNewestFirst } from '../../../../domain/history';
 import { canUseShift } from '../../../../domain/shifts/sharedDrawer';
@@ -9,6 +7,7 @@ import { SHIFTS_KEY, useLocalShifts, useShifts } from '../../../../hooks/shifts'
 import { useIsOnline } from '../../../../hooks/sync';
 import { useDates } from '../../../../hooks/useDates';
 import { useRefetchAfterSync } from '../../../../hooks/useRefetchAfterSync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { ShiftRow } from '../shared/ShiftRow';
 
 /** Shows nothing while loading or after an error, because opening a shift does not depend on it. */

@@ -1,5 +1,4 @@
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import {
@@ -20,6 +19,7 @@ import { useActiveBranch } from '../../../../hooks/branches';
 import { useLeftCash } from '../../../../hooks/shifts';
 import { useOutboxActions } from '../../../../hooks/sync';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useShiftEntryToast } from '../shared/useShiftEntryToast';
 import { LastShift } from './LastShift';
 import { OtherOpenShifts } from './OtherOpenShifts';

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card, Column, SectionLabel } from '../../../../components';
 import { hasPermission } from '../../../../domain/permissions';
 import { useActiveBranch } from '../../../../hooks/branches';
@@ -7,6 +5,7 @@ import { useCurrentStaff } from '../../../../hooks/session';
 import { SHIFTS_KEY, useOpenShift, useShifts } from '../../../../hooks/shifts';
 import { useIsOnline } from '../../../../hooks/sync';
 import { useRefetchAfterSync } from '../../../../hooks/useRefetchAfterSync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { ShiftRow } from '../shared/ShiftRow';
 
 /** Shows an Admin the branch's open shifts of any date, so that a forgotten one can be closed. */

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Card, ListRow, Row, TwoColumns } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { CashierSalesCard } from '../shared/CashierSalesCard';
 import { DrawerCard } from '../shared/DrawerCard';
 import { MovementsCard } from '../shared/MovementsCard';

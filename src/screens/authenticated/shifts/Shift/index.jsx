@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useLocalShiftDetail, useOpenShift } from '../../../../hooks/shifts';
 import { usePullToRefresh } from '../../../../hooks/sync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { OpenShiftForm } from './OpenShiftForm';
 import { RunningShift } from './RunningShift';
 

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { DateRangeChips, EmptyState } from '../../../../components';
 import { HistoryList } from '../../../../containers/lists/HistoryList';
 import { HistoryScreen, useBranchFilter } from '../../../../containers/lists/HistoryScreen';
@@ -9,6 +7,7 @@ import { useIsOnline } from '../../../../hooks/sync';
 import { useDateRange } from '../../../../hooks/useDateRange';
 import { useDates } from '../../../../hooks/useDates';
 import { useRefetchAfterSync } from '../../../../hooks/useRefetchAfterSync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { ShiftRow } from '../shared/ShiftRow';
 
 const PRESETS = ['today', 'last7Days', 'last30Days'];

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../../components';
 import { ExcerptCard } from '../../../../containers/lists/ExcerptCard';
@@ -8,6 +7,7 @@ import { getEnumStyle } from '../../../../domain/enums';
 import { formatRupiah } from '../../../../domain/money';
 import { describeAdjustment } from '../../../../domain/shifts/shiftAdjustments';
 import { joinDetails } from '../../../../domain/text';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { PAYMENT_METHOD_STYLES } from '../../selling/shared/paymentMethods';
 import { CASH_CATEGORY_STYLES } from '../shared/cashCategories';
 import { CashMovementSheet } from '../shared/CashMovementSheet';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { SectionCard, Text } from '../../../../components';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { CommissionRows } from '../shared/CommissionRows';
 
 export function CommissionCard({ commissions }) {

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, Column, Row, Text } from '../../../../components';
 import { formatNumber, formatRupiah } from '../../../../domain/money';
 import { listComparisonRows } from '../../../../domain/shifts/shiftFigures';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useStyles } from './styles';
 
 function Cell(textProps) {

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { AmountRow, Notice, SectionCard } from '../../../../components';
 import { useRecordBranch } from '../../../../hooks/branches';
 import { useStaffName } from '../../../../hooks/staff';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function DetailsCard({ shift }) {
   const { t } = useTranslation('shifts');

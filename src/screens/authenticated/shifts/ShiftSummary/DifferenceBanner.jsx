@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { Column, Icon, Row, Text } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import {
@@ -8,6 +6,7 @@ import {
   getCountedCash,
 } from '../../../../domain/shifts/shiftFigures';
 import { classifyCashDifference } from '../../../../domain/shifts/shiftSummary';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useTheme } from '../../../../theme';
 import { DIFFERENCE_TONES } from '../shared/shiftStyles';
 import { useStyles } from './styles';

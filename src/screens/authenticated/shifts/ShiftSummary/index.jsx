@@ -1,5 +1,5 @@
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { RefundsCard } from '../shared/RefundsCard';
-import { useTranslation } from 'react-i18next';
 
 import { AmountRow, Button, Notice, QueryState } from '../../../../components';
 import { DocumentActions } from '../../../../containers/documents/DocumentActions/DocumentActions';

@@ -1,6 +1,6 @@
 import { usePermission } from '../../../../hooks/session';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { VoidMovementAction } from './VoidMovementAction';
-import { useTranslation } from 'react-i18next';
 
 import { AmountRow, Column, Notice, Sheet } from '../../../../components';
 import { translateEnum } from '../../../../domain/enums';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { RankedBars, SectionCard } from '../../../../components';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** Shows nothing for a personal shift, whose summary lists nobody. */
 export function CashierSalesCard({ shift }) {

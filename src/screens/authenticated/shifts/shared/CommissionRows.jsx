@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { AmountRow, Divider, RankedBars } from '../../../../components';
 import { sumAmounts } from '../../../../domain/shifts/shiftSummary';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function CommissionRows({ commissions }) {
   const { t } = useTranslation();

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { AmountHighlight } from '../../../../components';
 import { classifyCashDifference } from '../../../../domain/shifts/shiftSummary';
 import { joinDetails } from '../../../../domain/text';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { DIFFERENCE_TONES } from './shiftStyles';
 
 export function DifferenceRow({ cashDifference }) {

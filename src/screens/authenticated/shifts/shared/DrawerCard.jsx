@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { AmountRow, Divider, SectionCard } from '../../../../components';
 import { listDrawerRows } from '../../../../domain/shifts/shiftFigures';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** Shows how expected cash adds up, followed by `children`. */
 export function DrawerCard({ shift, children }) {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { CashMovementSheet } from './CashMovementSheet';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow, Pill } from '../../../../components';
 import { ExcerptCard } from '../../../../containers/lists/ExcerptCard';

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../../components';
 import { ExcerptCard } from '../../../../containers/lists/ExcerptCard';
@@ -9,6 +8,7 @@ import { formatRupiah } from '../../../../domain/money';
 import { listPaidRefunds } from '../../../../domain/selling/refunds';
 import { describeLines } from '../../../../domain/selling/transactions';
 import { usePermission } from '../../../../hooks/session';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { CASH_CATEGORY_STYLES } from './cashCategories';
 
 function RefundRow({ item: refund }) {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import { usePermission } from '../../../../hooks/session';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** `amount` is the signed cash of the entries that await review. */
 export function ReviewNotice({ amount }) {

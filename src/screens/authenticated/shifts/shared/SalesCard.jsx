@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { AmountRow, Card, Divider, Row, ShareBar, Text } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { PAYMENT_METHOD_STYLES } from '../../selling/shared/paymentMethods';
 import { ShiftStatusPill } from './ShiftStatusPill';
 import { useOpeningLabel } from './useOpeningLabel';

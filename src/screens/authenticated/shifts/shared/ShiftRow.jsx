@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile, ListRow, Pill } from '../../../../components';
 import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
@@ -12,6 +11,7 @@ import { classifyCashDifference, getAdjustedSummary } from '../../../../domain/s
 import { joinDetails } from '../../../../domain/text';
 import { useRecordBranch } from '../../../../hooks/branches';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { ShiftStatusPill } from './ShiftStatusPill';
 import { DIFFERENCE_TONES } from './shiftStyles';
 import { useOpeningLabel } from './useOpeningLabel';

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { Pill } from '../../../../components';
 import { getEnumStyle, translateEnum } from '../../../../domain/enums';
 import { isSummaryProvisional } from '../../../../domain/shifts/shiftSummary';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { SHIFT_STATUS_STYLES } from './shiftStyles';
 
 export function ShiftStatusPill({ shift }) {

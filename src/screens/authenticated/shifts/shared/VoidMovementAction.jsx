@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { useToast } from '../../../../components';
 import { ConfirmedAction } from '../../../../containers/forms/ConfirmedAction';
 import { formatRupiah } from '../../../../domain/money';
 import { useVoidCashMovement } from '../../../../hooks/corrections';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function VoidMovementAction({ movement, recipientName, onVoided }) {
   const { t } = useTranslation('corrections');

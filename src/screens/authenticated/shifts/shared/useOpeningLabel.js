@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useRecordBranch } from '../../../../hooks/branches';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** Returns "since 09:00", with the date if the shift was opened before today. */
 export function useOpeningLabel({ branchId, businessDate, openedAt }) {

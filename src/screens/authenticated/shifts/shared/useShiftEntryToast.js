@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useToast } from '../../../../components';
 import { useOutboxActions } from '../../../../hooks/sync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const TEXT_PREFIXES = { open_shift: 'open', close_shift: 'close' };
 

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { ErrorState, SummarySkeleton } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { usePullToRefresh, useSyncState } from '../../../../hooks/sync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { SignOutButton } from '../../settings/shared/SignOutButton';
 
 /** Shown after sign-in until the first pull is stored, so no screen mistakes loading for empty. */

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { AmountRow, QueryState, SectionCard } from '../../../../components';
 import { translateEnum } from '../../../../domain/enums';
 import { useFullReview } from '../../../../hooks/reviews';
 import { useStaffList } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { SaleDetails } from './SaleDetails';
 
 /** The body may be the input that the server rejected as malformed. */

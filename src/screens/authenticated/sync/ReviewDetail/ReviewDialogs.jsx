@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, useToast } from '../../../../components';
 import { useDiscardReview, useRecordReview } from '../../../../hooks/reviews';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { describeReview } from '../shared/describeEntry';
 
 export function RecordDialog({ review, onResolved, onClose }) {

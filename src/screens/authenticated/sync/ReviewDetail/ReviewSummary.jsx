@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { AmountRow, Card, Divider, Notice, Row, Text } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import { getReviewCause } from '../../../../domain/sync/reviews';
 import { useBranches } from '../../../../hooks/branches';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { describeReview } from '../shared/describeEntry';
 import { ReviewPill } from '../shared/ReviewRow';
 

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { AmountRow, Divider, SectionCard } from '../../../../components';
 import { translateEnum } from '../../../../domain/enums';
 import { formatNumber, sumBy } from '../../../../domain/money';
@@ -8,6 +6,7 @@ import { useCustomer } from '../../../../hooks/customers';
 import { useServices } from '../../../../hooks/services';
 import { useStaffList } from '../../../../hooks/staff';
 import { useVouchers } from '../../../../hooks/vouchers';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { SaleLinesCard } from '../../selling/shared/SaleLinesCard';
 
 const findById = (records, id) => records.find((record) => record.id === id);

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, Notice, OfflineNotice, Row } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { getEnumStyle, translateEnum } from '../../../../domain/enums';
 import { useReviews } from '../../../../hooks/reviews';
 import { useIsOnline, usePullToRefresh } from '../../../../hooks/sync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { REVIEW_STATUS_STYLES } from '../shared/ReviewRow';
 import { EntryDetails } from './EntryDetails';
 import { DiscardDialog, RecordDialog } from './ReviewDialogs';

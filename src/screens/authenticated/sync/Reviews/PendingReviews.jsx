@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
@@ -17,6 +16,7 @@ import { getReviewCause, groupReviewsByShift } from '../../../../domain/sync/rev
 import { joinDetails } from '../../../../domain/text';
 import { useReviews } from '../../../../hooks/reviews';
 import { useIsOnline, usePullToRefresh } from '../../../../hooks/sync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { ReviewRow } from '../shared/ReviewRow';
 import { RecordAllDialog } from './RecordAllDialog';
 import { useStyles } from './styles';

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   AmountRow,
   Column,
@@ -10,6 +8,7 @@ import {
 } from '../../../../components';
 import { formatNumber, sumBy } from '../../../../domain/money';
 import { useRecordReviews } from '../../../../hooks/reviews';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { describeReview } from '../shared/describeEntry';
 
 /** One row per kind of entry that has an amount, such as all sales or all cash paid out. */

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { EmptyState, List } from '../../../../components';
 import { joinDetails } from '../../../../domain/text';
 import { useReviews } from '../../../../hooks/reviews';
 import { usePullToRefresh } from '../../../../hooks/sync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { ReviewRow } from '../shared/ReviewRow';
 import { useReviewOrigin } from './useReviewOrigin';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { PendingReviews } from './PendingReviews';
 import { ResolvedReviews } from './ResolvedReviews';
 

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button, ListRow, SectionCard, Text, useToast } from '../../../../components';
 import { ConfirmedAction } from '../../../../containers/forms/ConfirmedAction';
 import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { formatRupiah } from '../../../../domain/money';
 import { useIsOnline, useOutboxActions } from '../../../../hooks/sync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** The unsent entries of a revoked counter. `groups` has one item for each operator. */
 export function CounterEntriesCard({ groups, canUpload }) {

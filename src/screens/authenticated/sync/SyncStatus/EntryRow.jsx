@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ListRow, Notice } from '../../../../components';
@@ -10,6 +9,7 @@ import { joinDetails } from '../../../../domain/text';
 import { useReviews } from '../../../../hooks/reviews';
 import { usePermission } from '../../../../hooks/session';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { describeEntry } from '../shared/describeEntry';
 import { useStyles } from './styles';
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   Button,
@@ -12,6 +11,7 @@ import {
 import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { formatRupiah, sumBy } from '../../../../domain/money';
 import { useIsOnline, useOutboxActions } from '../../../../hooks/sync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { CounterEntriesCard } from './CounterEntriesCard';
 
 function groupByStaff(entries) {

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmDialog, ListRow, Notice, SectionCard, Text } from '../../../../components';
 import { takesBookings } from '../../../../domain/queue/openingHours';
 import { useBranches } from '../../../../hooks/branches';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const TASKS = [
   { name: 'phones', icon: 'phone-portrait-outline', tone: 'info' },

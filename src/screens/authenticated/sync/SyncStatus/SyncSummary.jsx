@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card, ListRow, Notice, Pill, Row, Text } from '../../../../components';
 import { CONNECTION_STYLES } from '../../../../containers/sync/describeSyncState';
 import { formatRupiah, sumBy } from '../../../../domain/money';
 import { useConnectionStatus, useOutboxEntries, useSyncState } from '../../../../hooks/sync';
 import { useDates } from '../../../../hooks/useDates';
 import { getErrorMessage } from '../../../../i18n/errorMessages';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function SyncSummary() {
   const { t } = useTranslation('sync');

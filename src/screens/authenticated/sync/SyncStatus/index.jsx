@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button, EmptyState, List, SectionLabel, useToast } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { useRestoreNotice } from '../../../../hooks/restores';
@@ -13,6 +11,7 @@ import {
   usePullToRefresh,
   useRunSync,
 } from '../../../../hooks/sync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { ReviewRow } from '../shared/ReviewRow';
 import { EntryRow } from './EntryRow';
 import { OtherStaffEntries } from './OtherStaffEntries';

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { ListRow, Pill } from '../../../../components';
 import { getEnumStyle, translateEnum } from '../../../../domain/enums';
 import { formatRupiah } from '../../../../domain/money';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { describeReview } from './describeEntry';
 
 export const REVIEW_STATUS_STYLES = {

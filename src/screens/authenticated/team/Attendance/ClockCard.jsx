@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card, Column, Divider, OfflineNotice, Pill, Text } from '../../../../components';
 import { mayBeForgotten } from '../../../../domain/team/attendance';
 import { useOwnOpenRecord } from '../../../../hooks/attendance';
 import { useIsOnline } from '../../../../hooks/sync';
 import { useDates } from '../../../../hooks/useDates';
 import { useNow } from '../../../../hooks/useNow';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useRecordDetails } from '../shared/AttendanceRecord/useRecordDetails';
 import { ClockInControls } from './ClockInControls';
 import { ClockOutControls } from './ClockOutControls';

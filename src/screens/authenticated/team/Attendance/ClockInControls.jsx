@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Notice } from '../../../../components';
 import { formatDistance } from '../../../../domain/team/distance';
 import { useActiveBranch } from '../../../../hooks/branches';
 import { usePermission } from '../../../../hooks/session';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { ClockInErrorNotice } from './ClockInErrorNotice';
 import { useClockIn } from './useClockIn';
 

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { DeviceError } from '../../../../adapters/DeviceError';
 import { Notice } from '../../../../components';
 import { formatDistance } from '../../../../domain/team/distance';
 import { useLocationSettingsAction } from '../../../../hooks/useLocationSettingsAction';
 import { getErrorMessage } from '../../../../i18n/errorMessages';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function ClockInErrorNotice({ rejection: { distanceM, error }, branch }) {
   const { t } = useTranslation('attendance');

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmDialog, Notice, useToast } from '../../../../components';
 import { countElapsedMinutes } from '../../../../domain/elapsedTime';
 import { joinDetails } from '../../../../domain/text';
 import { useClockActions } from '../../../../hooks/attendance';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useRecordDetails } from '../shared/AttendanceRecord/useRecordDetails';
 
 export function ClockOutControls({ record, now, isFromEarlierDate }) {

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice, QueryState, StatTiles } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { HistoryCard } from '../../../../containers/lists/HistoryCard';
@@ -13,6 +11,7 @@ import { useCurrentStaff } from '../../../../hooks/session';
 import { useIsOnline, usePullToRefresh } from '../../../../hooks/sync';
 import { useDates } from '../../../../hooks/useDates';
 import { useRefetchAfterSync } from '../../../../hooks/useRefetchAfterSync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { ClockCard } from './ClockCard';
 import { DayRow } from './DayRow';
 

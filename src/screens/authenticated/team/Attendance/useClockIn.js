@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../../../components';
 import { calculateDistanceM } from '../../../../domain/team/distance';
 import { useClockActions } from '../../../../hooks/attendance';
 import { useAdapters } from '../../../../hooks/runtime';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** `rejection` is null, `{ distanceM }` for a position outside the radius, or `{ error }`. */
 export function useClockIn(branch) {

@@ -1,5 +1,4 @@
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Card, FormCard, TextField } from '../../../../components';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
@@ -10,6 +9,7 @@ import { joinDetails } from '../../../../domain/text';
 import { useCorrectAttendance } from '../../../../hooks/attendance';
 import { useDates } from '../../../../hooks/useDates';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { AttendanceRow } from '../shared/AttendanceRecord/AttendanceRow';
 import { ClockTimeFields } from '../shared/AttendanceRecord/ClockTimeFields';
 import { useRecordDetails } from '../shared/AttendanceRecord/useRecordDetails';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card, FieldFrame, ListRow } from '../../../../components';
 import { useField } from '../../../../components/forms/useField';
 import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { useStaffName } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { StaffSheet } from '../shared/StaffSheet';
 
 export function PersonField({ control }) {

@@ -1,5 +1,4 @@
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ChoiceField, DateField, FormCard, TextField } from '../../../../components';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
@@ -17,6 +16,7 @@ import { useActiveBranch, useRecordBranch, useSortedBranches } from '../../../..
 import { useStaffList } from '../../../../hooks/staff';
 import { useDates } from '../../../../hooks/useDates';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { ClockTimeFields } from '../shared/AttendanceRecord/ClockTimeFields';
 import { PersonField } from './PersonField';
 

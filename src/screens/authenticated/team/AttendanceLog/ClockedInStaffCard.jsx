@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { Column, Row, SectionCard, Skeleton, Text, Touchable } from '../../../../components';
 import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { LIMITS } from '../../../../domain/limits';
@@ -7,6 +5,7 @@ import { joinDetails } from '../../../../domain/text';
 import { formatTimeZone } from '../../../../domain/timeZones';
 import { useAttendanceRecords } from '../../../../hooks/attendance';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useRecordDetails } from '../shared/AttendanceRecord/useRecordDetails';
 import { useStyles } from './styles';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip, Row } from '../../../../components';
 import { useStaffName } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { StaffSheet } from '../shared/StaffSheet';
 
 /** A null `staffId` means everyone. */

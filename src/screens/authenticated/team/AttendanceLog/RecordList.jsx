@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { EmptyState } from '../../../../components';
 import { PagedDayList } from '../../../../containers/lists/PagedDayList';
 import { useStaffName } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { AttendanceRow } from '../shared/AttendanceRecord/AttendanceRow';
 
 function StaffRecordRow({ record, ...rowProps }) {

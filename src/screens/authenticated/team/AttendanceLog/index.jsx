@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, DateRangeChips, QueryState } from '../../../../components';
 import { BranchFilterScreen } from '../../../../containers/layout/BranchFilterScreen';
@@ -8,6 +7,7 @@ import { useBranches } from '../../../../hooks/branches';
 import { useDateRange } from '../../../../hooks/useDateRange';
 import { useDates } from '../../../../hooks/useDates';
 import { useRefetchAfterSync } from '../../../../hooks/useRefetchAfterSync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { AttendanceSheet } from '../shared/AttendanceRecord/AttendanceSheet';
 import { ClockedInStaffCard } from './ClockedInStaffCard';
 import { PersonFilter } from './PersonFilter';

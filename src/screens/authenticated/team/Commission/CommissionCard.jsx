@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { BarChart, Card, Column, Text } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import { buildCommissionBars } from '../../../../domain/team/commissionChart';
 import { joinDetails } from '../../../../domain/text';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function CommissionCard({ summary, range }) {
   const { t, i18n } = useTranslation('payroll');

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { EmptyState, SectionLabel } from '../../../../components';
 import { PagedDayList } from '../../../../containers/lists/PagedDayList';
 import { formatRupiah } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { CommissionCard } from './CommissionCard';
 import { CommissionRow } from './CommissionRow';
 

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { ListRow } from '../../../../components';
 import { ItemThumbnail } from '../../../../containers/pictures/ItemPicture';
 import { formatPercent, formatRupiah } from '../../../../domain/money';
@@ -7,6 +5,7 @@ import { joinDetails } from '../../../../domain/text';
 import { useRecordBranch } from '../../../../hooks/branches';
 import { useServices } from '../../../../hooks/services';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function CommissionRow({ line }) {
   const { t, i18n } = useTranslation('payroll');

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { DateRangeChips, QueryState, SummarySkeleton } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { PAYROLL_KEY, useCommissionLines, useCommissionSummary } from '../../../../hooks/payroll';
 import { useDateRange } from '../../../../hooks/useDateRange';
 import { useDates } from '../../../../hooks/useDates';
 import { useRefetchAfterSync } from '../../../../hooks/useRefetchAfterSync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { usePayee } from '../shared/usePayee';
 import { CommissionList } from './CommissionList';
 

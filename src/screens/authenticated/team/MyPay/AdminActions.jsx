@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Row } from '../../../../components';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { AdvanceSheet } from './AdvanceSheet';
 
 export function AdminActions({ payee, summary }) {

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AmountRow, Column, ListRow, Notice, Pill, Sheet, useToast } from '../../../../components';
 import { ConfirmedAction } from '../../../../containers/forms/ConfirmedAction';
@@ -7,6 +6,7 @@ import { formatRupiah } from '../../../../domain/money';
 import { useVoidAdvance } from '../../../../hooks/payroll';
 import { usePermission } from '../../../../hooks/session';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 function AdvanceDetailSheet({ advance, onClose }) {
   const { t } = useTranslation('payroll');

@@ -1,5 +1,4 @@
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { DateField, MoneyField, TextField, useToast } from '../../../../components';
 import { SaveSheet } from '../../../../containers/forms/SaveSheet';
@@ -8,6 +7,7 @@ import { formatRupiah } from '../../../../domain/money';
 import { useCreateAdvance } from '../../../../hooks/payroll';
 import { useDates } from '../../../../hooks/useDates';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function AdvanceSheet({ payee, currentInstalment, onClose }) {
   const { t } = useTranslation('payroll');

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { AmountRow, Card, Column, Divider, Text } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function BalanceCard({ summary, children }) {
   const { t } = useTranslation('payroll');

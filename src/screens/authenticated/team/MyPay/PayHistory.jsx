@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { HistoryCard } from '../../../../containers/lists/HistoryCard';
 import {
   useAdvances,
@@ -8,6 +6,7 @@ import {
   usePayslips,
   useTips,
 } from '../../../../hooks/payroll';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { AdvanceRow } from './AdvanceRow';
 import { PayCorrectionRow, PayoutRow, PayslipRow, TipRow } from './historyRows';
 

@@ -1,6 +1,5 @@
 import { describePayCorrection } from '../../../../domain/team/payCorrections';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow, Pill } from '../../../../components';
 import { translateEnum } from '../../../../domain/enums';
@@ -9,6 +8,7 @@ import { formatPayPeriod } from '../../../../domain/team/payslip';
 import { joinDetails } from '../../../../domain/text';
 import { useRecordBranch } from '../../../../hooks/branches';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { PayslipStatusPill } from '../shared/PayslipStatusPill';
 
 function SettledPill() {

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button, QueryState, SummarySkeleton } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { PAYROLL_KEY, usePaySummary } from '../../../../hooks/payroll';
 import { usePullToRefresh } from '../../../../hooks/sync';
 import { useRefetchAfterSync } from '../../../../hooks/useRefetchAfterSync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { PayRatesCard } from '../shared/PayRatesCard/PayRatesCard';
 import { UnpaidPeriodsNotice } from '../shared/UnpaidPeriodsNotice';
 import { usePayee } from '../shared/usePayee';

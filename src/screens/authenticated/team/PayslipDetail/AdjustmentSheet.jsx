@@ -1,5 +1,4 @@
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ChoiceField, MoneyField, TextField } from '../../../../components';
 import { SaveSheet } from '../../../../containers/forms/SaveSheet';
@@ -7,6 +6,7 @@ import { RULES } from '../../../../domain/limits';
 import { formatRupiah } from '../../../../domain/money';
 import { useAddAdjustment } from '../../../../hooks/payroll';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function AdjustmentSheet({ payslip, onClose }) {
   const { t } = useTranslation('payroll');

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   AmountRow,
@@ -11,6 +10,7 @@ import {
   useToast,
 } from '../../../../components';
 import { useRemoveAdjustment, useRestoreAdjustment } from '../../../../hooks/payroll';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { AdjustmentSheet } from './AdjustmentSheet';
 
 export function AdjustmentsCard({ payslip, isEditable }) {

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { AmountRow, Column, Divider, RadioRow, SectionCard, Text } from '../../../../components';
 import { listEarlierPayAnswers } from '../../../../domain/team/payslip';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useDraftChange } from './useDraftChange';
 
 /** Asks, on a person's first draft, whether the amounts before its period were already paid. */

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { AmountRow, Column, Divider, SectionCard, Text } from '../../../../components';
 import { preventReceiptNumberBreaks } from '../../../../domain/text';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function LinesCard({ icon, section: { title, lines, total } }) {
   const { t } = useTranslation('payroll');

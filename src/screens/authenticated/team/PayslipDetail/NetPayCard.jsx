@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card, Column, Divider, Notice, Row, Text } from '../../../../components';
 import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { formatRupiah } from '../../../../domain/money';
 import { formatPayPeriod } from '../../../../domain/team/payslip';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { PayslipStatusPill } from '../shared/PayslipStatusPill';
 
 export function NetPayCard({ payslip }) {

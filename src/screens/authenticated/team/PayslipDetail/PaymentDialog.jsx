@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Column, ConfirmDialog, ListSkeleton, Notice, RadioRow } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import { formatPayPeriod } from '../../../../domain/team/payslip';
 import { useRecordBranch } from '../../../../hooks/branches';
 import { useShifts } from '../../../../hooks/shifts';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { FuturePeriodNotice } from '../shared/FuturePeriodNotice';
 
 function DrawerRow({ shift, ...rowProps }) {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, OfflineNotice, useToast } from '../../../../components';
 import { usePayPayslip } from '../../../../hooks/payroll';
 import { useIsOnline } from '../../../../hooks/sync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { PaymentDialog } from './PaymentDialog';
 
 const isNetPayChange = (error) => error?.code === 'net_pay_changed';

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '../../../../components';
 import { ConfirmedAction } from '../../../../containers/forms/ConfirmedAction';
 import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToast';
 import { buildCorrectionsSection } from '../../../../domain/team/payCorrections';
 import { buildPayslipSections, listSkippedPeriods } from '../../../../domain/team/payslip';
 import { useDeletePayslip, usePaySummary } from '../../../../hooks/payroll';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { FuturePeriodNotice } from '../shared/FuturePeriodNotice';
 import { PayRatesCard } from '../shared/PayRatesCard/PayRatesCard';
 import { UnpaidPeriodsNotice } from '../shared/UnpaidPeriodsNotice';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { AmountRow, Column, Divider, Notice, SectionCard, SwitchRow } from '../../../../components';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { usePayee } from '../shared/usePayee';
 import { useDraftChange } from './useDraftChange';
 

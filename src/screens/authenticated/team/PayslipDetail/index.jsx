@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { EmptyState, QueryState, SummarySkeleton } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
 import { PAYROLL_KEY, usePayslip } from '../../../../hooks/payroll';
 import { usePullToRefresh } from '../../../../hooks/sync';
 import { useRefetchAfterSync } from '../../../../hooks/useRefetchAfterSync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { PaymentFooter } from './PaymentFooter';
 import { PayslipContents } from './PayslipContents';
 import { ShareFooter } from './ShareFooter';

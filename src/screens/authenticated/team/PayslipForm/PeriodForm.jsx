@@ -1,5 +1,4 @@
 import { useForm, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Card, ListRow, Notice } from '../../../../components';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
@@ -8,6 +7,7 @@ import { suggestPayPeriod } from '../../../../domain/team/payslip';
 import { useCreatePayslip } from '../../../../hooks/payroll';
 import { useDates } from '../../../../hooks/useDates';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { PeriodFields } from '../shared/PeriodFields';
 import { UnpaidPeriodsNotice } from '../shared/UnpaidPeriodsNotice';
 

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { LoadingScreen } from '../../../../containers/layout/LoadingScreen';
 import { usePaySummary } from '../../../../hooks/payroll';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { usePayee } from '../shared/usePayee';
 import { PeriodForm } from './PeriodForm';
 

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, ListRow, QueryState, SectionLabel } from '../../../../components';
 import { PagedDayList } from '../../../../containers/lists/PagedDayList';
@@ -9,6 +8,7 @@ import { formatRupiah } from '../../../../domain/money';
 import { PAYROLL_KEY, usePayslips } from '../../../../hooks/payroll';
 import { useDates } from '../../../../hooks/useDates';
 import { useRefetchAfterSync } from '../../../../hooks/useRefetchAfterSync';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { PayslipStatusPill } from '../shared/PayslipStatusPill';
 
 export function PayslipList({ onCreate }) {

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../../components';
 import { RecordSections } from '../../../../containers/lists/RecordSections';
 import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { translateEnum } from '../../../../domain/enums';
 import { useStaffList } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function TeamList() {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, OptionSheet, SegmentedControl } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
@@ -7,6 +6,7 @@ import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { translateEnum } from '../../../../domain/enums';
 import { compareNames, joinDetails } from '../../../../domain/text';
 import { useStaffList } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { PayslipList } from './PayslipList';
 import { TeamList } from './TeamList';
 

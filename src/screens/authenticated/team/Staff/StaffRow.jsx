@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { ListRow, Pill } from '../../../../components';
 import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { translateEnum } from '../../../../domain/enums';
@@ -11,6 +9,7 @@ import { joinDetails } from '../../../../domain/text';
 import { useAvailableBranches } from '../../../../hooks/branches';
 import { useCurrentStaff } from '../../../../hooks/session';
 import { useNow } from '../../../../hooks/useNow';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const STATUS_TONES = {
   current: 'primary',

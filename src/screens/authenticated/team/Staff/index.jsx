@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState, NoResults, SearchField } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
@@ -7,6 +6,7 @@ import { RecordSections } from '../../../../containers/lists/RecordSections';
 import { normalizeEnumValue, translateEnum } from '../../../../domain/enums';
 import { matchesSearch } from '../../../../domain/text';
 import { useStaffList } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { InvitationNotice } from '../shared/InvitationNotice';
 import { StaffRow } from './StaffRow';
 

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '../../../../components';
 import { useRecordBranch } from '../../../../hooks/branches';
 import { useCurrentStaff } from '../../../../hooks/session';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 function BlockedShiftNotice({ shift }) {
   const { t } = useTranslation('staff');

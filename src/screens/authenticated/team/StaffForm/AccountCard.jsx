@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { EmailField, FormCard, ListRow, SectionCard } from '../../../../components';
 import { RULES } from '../../../../domain/limits';
 import { hasPermission } from '../../../../domain/permissions';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { InvitationNotice } from '../shared/InvitationNotice';
 
 export function AccountCard({ control, staff, role, sendsInvitation }) {

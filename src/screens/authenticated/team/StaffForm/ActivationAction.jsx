@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useCloseWithConflicts } from '../../../../containers/bookings/useCloseWithConflicts';
 import { ConfirmedAction } from '../../../../containers/forms/ConfirmedAction';
 import { useSaveStaff } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { AccessLossNotices } from './AccessLossNotices';
 import { useAccessCheck } from './useAccessCheck';
 

@@ -1,9 +1,9 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { PercentField, SectionCard, SwitchField } from '../../../../components';
 import { LIMITS, RULES } from '../../../../domain/limits';
 import { alwaysPerformsServices } from '../../../../domain/permissions';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { OverrideExample } from './OverrideExample';
 
 export function CommissionCard({ control, role, onSubmit }) {

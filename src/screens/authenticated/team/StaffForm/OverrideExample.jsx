@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '../../../../components';
 import { formatRupiah } from '../../../../domain/money';
 import { listCatalogItems } from '../../../../domain/selling/catalog';
 import { calculateCommission, selectCommissionRate } from '../../../../domain/selling/commission';
 import { useServices } from '../../../../hooks/services';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 /** Shows what the override in `terms` pays on one of the shop's services and one of its products. */
 export function OverrideExample({ terms }) {

@@ -1,11 +1,11 @@
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FormCard, IconTile } from '../../../../components';
 import { PictureField } from '../../../../containers/pictures/PictureField';
 import { TonePicker } from '../../../../containers/pictures/TonePicker';
 import { PALETTE_TONES } from '../../../../domain/palette';
 import { getStaffTone } from '../../../../domain/team/staffTones';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function PhotoCard({ control, photoDraft }) {
   const { t } = useTranslation('pictures');

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { ChoiceField, FormCard, MultiChoiceField, NameField } from '../../../../components';
 import { DuplicateNameNotice } from '../../../../containers/forms/DuplicateNameNotice';
 import { hasPermission } from '../../../../domain/permissions';
 import { useAvailableBranches } from '../../../../hooks/branches';
 import { useStaffList } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const ROLE_ICONS = {
   barber: 'cut-outline',

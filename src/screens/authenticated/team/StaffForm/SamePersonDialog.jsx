@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button, Card, ConfirmDialog } from '../../../../components';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { StaffRow } from '../Staff/StaffRow';
 
 function getMessageKey({ active, userId }) {

@@ -1,5 +1,4 @@
 import { useForm, useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, Notice } from '../../../../components';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
@@ -8,6 +7,7 @@ import { suggestStaffColor } from '../../../../domain/team/staffTones';
 import { useActiveBranch } from '../../../../hooks/branches';
 import { usePictureDraft } from '../../../../hooks/pictures';
 import { useStaffList } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { AccessLossNotices } from './AccessLossNotices';
 import { AccountCard } from './AccountCard';
 import { ActivationAction } from './ActivationAction';

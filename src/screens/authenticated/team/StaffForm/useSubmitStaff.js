@@ -1,6 +1,5 @@
 import { useFormState } from 'react-hook-form';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useCloseWithConflicts } from '../../../../containers/bookings/useCloseWithConflicts';
 import { useCloseWithToast } from '../../../../containers/forms/useCloseWithToast';
@@ -8,6 +7,7 @@ import { pickChangedFields } from '../../../../domain/changes';
 import { findPossibleInvitee, isNewEmail } from '../../../../domain/team/invitations';
 import { useInviteStaff, useSaveStaff, useStaffList } from '../../../../hooks/staff';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { convertToRequestBody } from './formValues';
 import { useAccessCheck } from './useAccessCheck';
 

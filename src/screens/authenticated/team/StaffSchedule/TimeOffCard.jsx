@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   ConfirmDialog,
@@ -17,6 +16,7 @@ import { useActiveBranch, useRecordBranch } from '../../../../hooks/branches';
 import { useDeleteTimeOff, useTimeOff } from '../../../../hooks/timeOff';
 import { useDates } from '../../../../hooks/useDates';
 import { useNow } from '../../../../hooks/useNow';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { TimeOffSheet } from './TimeOffSheet';
 import { MIDNIGHT } from './timeOffValues';
 

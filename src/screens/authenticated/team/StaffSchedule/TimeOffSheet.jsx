@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { DateField, Row, SwitchField, TextField, useToast } from '../../../../components';
 import { SaveSheet } from '../../../../containers/forms/SaveSheet';
@@ -11,6 +10,7 @@ import { useConflictCheck } from '../../../../hooks/bookings';
 import { useClock } from '../../../../hooks/runtime';
 import { useCreateTimeOff } from '../../../../hooks/timeOff';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { convertToInstants, createFormValues } from './timeOffValues';
 
 function DayFields({ control }) {

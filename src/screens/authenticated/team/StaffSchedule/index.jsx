@@ -1,5 +1,4 @@
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FormCard, MultiChoiceField } from '../../../../components';
 import { useCloseWithConflicts } from '../../../../containers/bookings/useCloseWithConflicts';
@@ -7,6 +6,7 @@ import { FormScreen } from '../../../../containers/forms/FormScreen';
 import { formatWeekday, WEEKDAYS } from '../../../../domain/dates';
 import { useSaveStaff, useStaffList } from '../../../../hooks/staff';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { TimeOffCard } from './TimeOffCard';
 
 export function StaffScheduleScreen({ route }) {

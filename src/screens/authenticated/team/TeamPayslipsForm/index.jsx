@@ -1,5 +1,4 @@
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow, Notice, SectionCard } from '../../../../components';
 import { FormScreen } from '../../../../containers/forms/FormScreen';
@@ -9,6 +8,7 @@ import { suggestTeamPeriod } from '../../../../domain/team/payslip';
 import { useCreateTeamPayslips } from '../../../../hooks/payroll';
 import { useDates } from '../../../../hooks/useDates';
 import { useSubmit } from '../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { PeriodFields } from '../shared/PeriodFields';
 
 export function TeamPayslipsFormScreen({ navigation }) {

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '../../../../components';
 import { countFutureDays } from '../../../../domain/team/payslip';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function FuturePeriodNotice({ period }) {
   const { t } = useTranslation('payroll');

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice, useToast } from '../../../../components';
 import { getEnumStyle } from '../../../../domain/enums';
 import { getInvitationStatus } from '../../../../domain/team/invitations';
@@ -7,6 +5,7 @@ import { useInviteStaff } from '../../../../hooks/staff';
 import { useIsOnline } from '../../../../hooks/sync';
 import { useNow } from '../../../../hooks/useNow';
 import { usePendingAction } from '../../../../hooks/usePendingAction';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const STATUS_STYLES = {
   none: { tone: 'warning', icon: 'mail-outline' },

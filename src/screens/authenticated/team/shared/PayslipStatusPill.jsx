@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { Pill } from '../../../../components';
 import { translateEnum } from '../../../../domain/enums';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const STATUS_TONES = { draft: 'warning', paid: 'success' };
 

@@ -1,9 +1,9 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ChipRow, DateField, FormCard } from '../../../../components';
 import { getPresetRange } from '../../../../domain/dates';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { FuturePeriodNotice } from './FuturePeriodNotice';
 
 const PRESETS = ['last7Days', 'thisMonth', 'lastMonth'];

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { OptionSheet } from '../../../../components';
 import { StaffAvatar } from '../../../../containers/pictures/StaffAvatar';
 import { compareNames } from '../../../../domain/text';
 import { useStaffList } from '../../../../hooks/staff';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const compareStaff = (first, second) => second.active - first.active || compareNames(first, second);
 

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '../../../../components';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 export function UnpaidPeriodsNotice({ periods }) {
   const { t } = useTranslation('payroll');

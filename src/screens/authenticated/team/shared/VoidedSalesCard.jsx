@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AmountRow, Column, Divider, ListRow, Notice, Sheet } from '../../../../components';
 import { ExcerptCard } from '../../../../containers/lists/ExcerptCard';
@@ -7,6 +6,7 @@ import { formatRupiah, sumBy } from '../../../../domain/money';
 import { joinDetails } from '../../../../domain/text';
 import { useRecordBranch } from '../../../../hooks/branches';
 import { useDates } from '../../../../hooks/useDates';
+import { useTranslation } from '../../../../i18n/useTranslation';
 
 const sumEarnings = (sale) => sumBy(sale.lines, (line) => line.commissionAmount) + sale.tipAmount;
 

@@ -1,5 +1,4 @@
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button, FormError, FormSheet } from '../../../../../components';
 import {
@@ -8,6 +7,7 @@ import {
 } from '../../../../../domain/customers/customers';
 import { useOutboxActions } from '../../../../../hooks/sync';
 import { useSubmit } from '../../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { CustomerFields } from '../CustomerFields';
 
 export function QuickAddSheet({ query, onSelect, onClose }) {

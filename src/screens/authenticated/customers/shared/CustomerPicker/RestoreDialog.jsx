@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { ConfirmDialog } from '../../../../../components';
 import { useUpdateCustomer } from '../../../../../hooks/customers';
 import { useIsOnline } from '../../../../../hooks/sync';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 
 /** Offline, the customer is chosen but stays archived. The server credits their sale either way. */
 export function RestoreDialog({ customer, onSelect, onClose }) {

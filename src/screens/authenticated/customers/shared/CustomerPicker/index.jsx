@@ -1,5 +1,4 @@
 import { Suspense, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   Card,
@@ -12,6 +11,7 @@ import {
   Sheet,
 } from '../../../../../components';
 import { useCustomerSearch } from '../../../../../hooks/customerSearch';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { CustomerRow } from '../CustomerRow';
 import { QuickAddSheet } from './QuickAddSheet';
 import { RestoreDialog } from './RestoreDialog';

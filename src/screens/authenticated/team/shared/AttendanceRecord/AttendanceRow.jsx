@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { ListRow } from '../../../../../components';
 import { StaffAvatar } from '../../../../../containers/pictures/StaffAvatar';
 import { formatClockTimes } from '../../../../../domain/team/attendance';
 import { joinDetails } from '../../../../../domain/text';
 import { useDates } from '../../../../../hooks/useDates';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { HoursPill } from './HoursPill';
 import { useRecordDetails } from './useRecordDetails';
 

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   AmountRow,
   Card,
@@ -14,6 +12,7 @@ import { formatDistance } from '../../../../../domain/team/distance';
 import { joinDetails } from '../../../../../domain/text';
 import { useStaffName } from '../../../../../hooks/staff';
 import { useDates } from '../../../../../hooks/useDates';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { useRecordDetails } from './useRecordDetails';
 
 function CorrectionCard({ correction, timeZone }) {

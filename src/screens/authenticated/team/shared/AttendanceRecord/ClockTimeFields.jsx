@@ -1,11 +1,11 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { AmountRow, DateField, Notice, Row, Text } from '../../../../../components';
 import { countElapsedMinutes } from '../../../../../domain/elapsedTime';
 import { isOvernight, resolveClockTimes } from '../../../../../domain/team/attendance';
 import { formatTimeZone } from '../../../../../domain/timeZones';
 import { useDates } from '../../../../../hooks/useDates';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 
 function HoursPreview({ control, record, timeZone }) {
   const { t } = useTranslation('attendance');

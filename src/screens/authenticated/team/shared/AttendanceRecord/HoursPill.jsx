@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { Pill } from '../../../../../components';
 import { useDates } from '../../../../../hooks/useDates';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 
 export function HoursPill({ record }) {
   const { t } = useTranslation('attendance');

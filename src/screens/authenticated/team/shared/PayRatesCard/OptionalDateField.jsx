@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Column, DateField } from '../../../../../components';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 
 export function OptionalDateField({ control, name, label, ...fieldProps }) {
   const { t } = useTranslation('payroll');

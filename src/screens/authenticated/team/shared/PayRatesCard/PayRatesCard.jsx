@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AmountRow, Column, Divider, ListRow, SectionCard, Text } from '../../../../../components';
 import { describePaySettings, hasDatedRates } from '../../../../../domain/team/payRates';
 import { usePermission } from '../../../../../hooks/session';
 import { useDates } from '../../../../../hooks/useDates';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { PayRatesSheet } from './PayRatesSheet';
 import { PaySettingsSheet } from './PaySettingsSheet';
 import { RateHistoryRow } from './RateHistoryRow';

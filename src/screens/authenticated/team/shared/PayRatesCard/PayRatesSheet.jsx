@@ -1,5 +1,4 @@
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { DateField, MoneyField, Notice, useToast } from '../../../../../components';
 import { SaveSheet } from '../../../../../containers/forms/SaveSheet';
@@ -8,6 +7,7 @@ import { RATE_NAMES } from '../../../../../domain/team/payRates';
 import { useUpdatePayRates } from '../../../../../hooks/payroll';
 import { useChangeTracker } from '../../../../../hooks/useChangeTracker';
 import { useSubmit } from '../../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { OptionalDateField } from './OptionalDateField';
 
 const mapRates = (getValue) => Object.fromEntries(RATE_NAMES.map((name) => [name, getValue(name)]));

@@ -1,5 +1,4 @@
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { MoneyField, SwitchField, useToast } from '../../../../../components';
 import { SaveSheet } from '../../../../../containers/forms/SaveSheet';
@@ -7,6 +6,7 @@ import { RULES } from '../../../../../domain/limits';
 import { useUpdatePaySettings } from '../../../../../hooks/payroll';
 import { useChangeTracker } from '../../../../../hooks/useChangeTracker';
 import { useSubmit } from '../../../../../hooks/useSubmit';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { OptionalDateField } from './OptionalDateField';
 
 export function PaySettingsSheet({ staffId, staffName, settings, onClose }) {

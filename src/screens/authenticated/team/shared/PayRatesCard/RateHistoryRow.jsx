@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card, ListRow, Sheet } from '../../../../../components';
 import { describeEffectiveDate, describeRates } from '../../../../../domain/team/payRates';
 import { joinDetails } from '../../../../../domain/text';
+import { useTranslation } from '../../../../../i18n/useTranslation';
 import { PayRatesSheet } from './PayRatesSheet';
 
 /** Lists a person's rates by effective date. With `canEdit`, each opens for correction. */
