@@ -1,9 +1,10 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Badge, Icon, Text, Touchable } from '../../components';
+import { useTranslation } from '../../i18n/useTranslation';
+import { useTheme } from '../../theme';
 import { useStyles } from './styles';
 
 const TAB_ICONS = {
@@ -17,6 +18,9 @@ const TAB_ICONS = {
   Attendance: 'time',
   MyCommission: 'cash',
 };
+
+/** As in each platform's own tab bar, a press ripples on Android and only selects on iOS. */
+const RIPPLE = { borderless: true, radius: 32 };
 
 const LABEL_FONT_SIZE = 11;
 const MAX_LABEL_SCALE = 1.3;
@@ -39,6 +43,7 @@ const Tab = memo(function Tab({
   isActive,
   navigation,
 }) {
+  const { colors } = useTheme();
   const styles = useStyles();
   const color = isActive ? 'primary' : 'textSecondary';
 
@@ -47,6 +52,7 @@ const Tab = memo(function Tab({
       role="tab"
       aria-selected={isActive}
       accessibilityLabel={accessibilityLabel}
+      android_ripple={{ ...RIPPLE, color: colors.primarySoft }}
       onPress={() => navigation.navigate(name)}
       style={[styles.tab, isActive && styles.activeTab]}
     >
