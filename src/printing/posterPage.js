@@ -11,7 +11,7 @@ const STYLES = `
   h1, h2, p { margin: 0; overflow-wrap: anywhere; }
   h1 { font-size: 44px; }
   h2 { margin-top: 36px; font-size: 36px; color: #4a58dc; }
-  img { display: block; width: 460px; margin: 8px auto; image-rendering: pixelated; }
+  img { display: block; width: 460px; margin: 8px auto; }
 `;
 
 /** Returns the argument of the PDF adapter's `createFile`: a poster with the QR code of `url`. */

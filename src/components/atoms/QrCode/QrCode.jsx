@@ -1,20 +1,22 @@
-import { Image } from 'expo-image';
+import { View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
 
-import { createQrCodeUri } from '../../../domain/qrCode';
+import { createQrCodeSvg } from '../../../domain/qrCode';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useTheme } from '../../../theme';
 
 export function QrCode({ text, size = 200 }) {
   const { t } = useTranslation('pages');
   const { radius } = useTheme();
-  const uri = createQrCodeUri(text);
 
   return (
-    <Image
+    <View
       accessible
+      role="img"
       accessibilityLabel={t('qrCode')}
-      source={{ uri }}
-      style={{ width: size, height: size, alignSelf: 'center', borderRadius: radius.control }}
-    />
+      style={{ alignSelf: 'center', overflow: 'hidden', borderRadius: radius.control }}
+    >
+      <SvgXml xml={createQrCodeSvg(text)} width={size} height={size} />
+    </View>
   );
 }
