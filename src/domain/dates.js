@@ -3,6 +3,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
 import { getISODay } from 'date-fns/getISODay';
+import { lightFormat } from 'date-fns/lightFormat';
 import { enUS } from 'date-fns/locale/en-US';
 import { id } from 'date-fns/locale/id';
 import { parseISO } from 'date-fns/parseISO';
@@ -20,7 +21,8 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 /** The dates of one arbitrary week, from Monday. */
 export const WEEK_DATES = WEEKDAYS.map((weekday) => `2024-01-0${weekday}`);
 
-const LOCALES = { en: enUS, id };
+/** A function, so that only the locale in use loads, and none during a start. */
+const getLocale = (language) => (language === 'id' ? id : enUS);
 
 const DATE_PATTERNS = {
   short: 'd MMM',
@@ -42,7 +44,7 @@ const DURATION_UNITS = {
 
 /** The function of this name in date-fns-tz imports all of date-fns, about 250 modules. */
 function formatInTimeZone(date, timeZone, pattern) {
-  return format(toZonedTime(date, timeZone), pattern);
+  return lightFormat(toZonedTime(date, timeZone), pattern);
 }
 
 export function getBusinessDate(instant, timeZone) {
@@ -55,7 +57,7 @@ export function createInstant(isoDate, time, timeZone) {
 }
 
 export function addDaysToDate(isoDate, dayCount) {
-  return format(addDays(parseISO(isoDate), dayCount), ISO_DATE_PATTERN);
+  return lightFormat(addDays(parseISO(isoDate), dayCount), ISO_DATE_PATTERN);
 }
 
 /** Returns the number of days from `from` to `to`, both included. */
@@ -72,7 +74,7 @@ export function getMonthStart(isoDate) {
 }
 
 export function getMonthEnd(isoDate) {
-  return format(endOfMonth(parseISO(isoDate)), ISO_DATE_PATTERN);
+  return lightFormat(endOfMonth(parseISO(isoDate)), ISO_DATE_PATTERN);
 }
 
 function getYearStart(isoDate) {
@@ -101,7 +103,7 @@ export function getPresetRange(preset, today) {
 }
 
 export function formatDate(isoDate, language, style = 'medium') {
-  return format(parseISO(isoDate), DATE_PATTERNS[style], { locale: LOCALES[language] });
+  return format(parseISO(isoDate), DATE_PATTERNS[style], { locale: getLocale(language) });
 }
 
 export function formatWeekday(weekday, language) {

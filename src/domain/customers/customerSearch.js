@@ -93,13 +93,12 @@ export function searchCustomers(
 ) {
   const words = splitQuery(query);
   const prefix = words.join(' ');
+  const entries = words.reduce(filterByWord, index);
   const prefixMatches = [];
   const otherMatches = [];
   const archivedMatches = [];
-  for (const { customer, searchText, isArchived, lastSeenTime } of words.reduce(
-    filterByWord,
-    index,
-  )) {
+  for (let entryIndex = 0; entryIndex < entries.length; entryIndex += 1) {
+    const { customer, searchText, isArchived, lastSeenTime } = entries[entryIndex];
     if ((archived !== null && isArchived !== archived) || lastSeenTime > lastSeenBy) continue;
     if (isArchived) archivedMatches.push(customer);
     else (searchText.startsWith(prefix) ? prefixMatches : otherMatches).push(customer);
