@@ -8,7 +8,7 @@ export default defineConfig({
   outputDir: 'build/e2e',
   reporter: 'list',
   forbidOnly: true,
-  workers: '50%',
+  workers: '100%',
   timeout: 180_000,
   expect: { timeout: 30_000 },
   use: {

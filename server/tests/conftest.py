@@ -19,18 +19,6 @@ from tests.support.responses import get_success_body
 from tests.support.sales import build_line, build_sale
 from tests.support.shop import Shop
 
-# These start first, so that no worker is left with one of them while the others are idle.
-SLOW_DIRECTORIES = {
-    "dev",
-    "faults",
-    "imports",
-    "live",
-    "payroll",
-    "routes",
-    "transactions",
-    "upgrade",
-}
-
 hypothesis_settings.register_profile(
     "seeded",
     derandomize=True,
@@ -53,7 +41,6 @@ def pytest_collection_modifyitems(items):
     """Keep a directory on one worker, so that its fixtures and statements are prepared once."""
     for item in items:
         item.add_marker(pytest.mark.xdist_group(item.path.parent.name))
-    items.sort(key=lambda item: item.path.parent.name not in SLOW_DIRECTORIES)
 
 
 def pytest_collection_finish():
