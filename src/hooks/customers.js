@@ -80,6 +80,7 @@ export function useIsCustomerLoading(customerId) {
 
 export function useCustomer(customerId) {
   const customers = useCustomers({ isNeeded: Boolean(customerId) });
+  if (!customerId) return null;
   return customers.find((customer) => customer.id === customerId) ?? null;
 }
 

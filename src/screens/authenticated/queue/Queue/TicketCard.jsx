@@ -66,6 +66,11 @@ function ServiceProgress({ ticket, elapsedMinutes }) {
   return <ProgressBar tone="success" fraction={fraction} />;
 }
 
+function HaircutNotice({ ticket }) {
+  const notes = useHaircutNote(ticket);
+  return Boolean(notes) && <Notice tone="primary" icon="cut-outline" message={notes} />;
+}
+
 function useDateLabel(ticket) {
   const { today, formatDay } = useDates();
   return ticket.date !== today && formatDay(ticket.date);
@@ -106,7 +111,6 @@ export function BoardTicketCard({
   const timeLabel = useTimeLabel(ticket, { wait, elapsedMinutes });
   const dateLabel = useDateLabel(ticket);
   const serviceNames = listTicketServices(ticket, useServices()).map((service) => service.name);
-  const notes = useHaircutNote(ticket);
   const styles = useStyles();
   const isInService = ticket.status === 'in_service';
   // The board has no section per status, so the card names it. A progress bar marks a service.
@@ -127,9 +131,7 @@ export function BoardTicketCard({
         {Boolean(isInService || pill || action) && (
           <Column gap="sm" style={styles.boardCardDetails}>
             {isInService && <ServiceProgress ticket={ticket} elapsedMinutes={elapsedMinutes} />}
-            {isInService && Boolean(notes) && (
-              <Notice tone="primary" icon="cut-outline" message={notes} />
-            )}
+            {isInService && <HaircutNotice ticket={ticket} />}
             {pill && (
               <Row>
                 <Pill {...pill} />
