@@ -52,7 +52,7 @@ function removeUnusedTip(cart) {
 
 /** Like a discount, a payment method that stayed would reach the next customer. */
 function resetUnusedPayment(cart) {
-  if (cart.lines.length > 0 || cart.payment === DEFAULT_PAYMENT_INPUT) return cart;
+  if (cart.lines.length > 0 || isSameValue(cart.payment, DEFAULT_PAYMENT_INPUT)) return cart;
   const resetCart = { ...cart, payment: DEFAULT_PAYMENT_INPUT };
   return cart.payment.method === 'cash'
     ? resetCart

@@ -138,6 +138,12 @@ test('resets the payment method with the last line', () => {
   expect(cart).toMatchObject({ payment: { method: 'cash' }, notices: [{ code: 'method_reset' }] });
 });
 
+test('leaves an empty cart that was read from storage unchanged', () => {
+  const storedCart = JSON.parse(JSON.stringify(EMPTY_CART));
+
+  expect(revalidateCart(storedCart, CONTEXT)).toBe(storedCart);
+});
+
 test('undoing the removal of the last line brings back the payment method', () => {
   const cart = updatePayment(buildCart([HAIRCUT]), { method: 'qris' });
   const emptiedCart = revalidateCart(setLineQuantity(cart, 0, 0), CONTEXT);
