@@ -52,9 +52,26 @@ function createState(adapters) {
   };
 }
 
+/** The app may have been killed after storing a sale, with a write of the cart outstanding. */
+function removePaidCarts({ cartStore, localRecordsStore, outboxStore }) {
+  const { cart, clearCart, removeBills } = cartStore.getState();
+  const isPaid = ({ clientId }) =>
+    outboxStore.getState().entries.some(({ id }) => id === clientId) ||
+    findLocalSale(localRecordsStore.getState(), clientId) !== null;
+  if (isPaid(cart)) clearCart();
+  removeBills((bill) => isPaid(bill.cart));
+}
+
+async function openSession(state, session) {
+  removePaidCarts(state);
+  if (!session) return;
+  const { branches } = state.localRecordsStore.getState();
+  await state.sessionStore.getState().activateSession({ ...session, branches });
+}
+
 /** Restores the stored state once the outbox is loaded. It needs no connection. */
 async function loadState(state, captureError) {
-  const { cartStore, clock, localRecordsStore, recordsStore, restoresStore, sessionStore } = state;
+  const { cartStore, clock, recordsStore, restoresStore, sessionStore } = state;
   await Promise.all([
     clock.load(),
     state.pinFailuresStore.getState().load(),
@@ -63,18 +80,11 @@ async function loadState(state, captureError) {
   ]);
   const session = await sessionStore.getState().readSession();
   await Promise.all([cartStore.getState().load(session), recordsStore.getState().load(session)]);
-  recordsStore.getState().loadCustomers(session).catch(captureError);
 
-  const records = localRecordsStore.getState();
-  const { cart, clearCart, removeBills } = cartStore.getState();
-  // The app may have been killed after storing a sale, with a write of the cart outstanding.
-  const isPaid = ({ clientId }) =>
-    state.outboxStore.getState().entries.some(({ id }) => id === clientId) ||
-    findLocalSale(records, clientId) !== null;
-  if (isPaid(cart)) clearCart();
-  removeBills((bill) => isPaid(bill.cart));
-  if (session)
-    await sessionStore.getState().activateSession({ ...session, branches: records.branches });
+  // No `await` may separate these calls, or a screen would take the unread customers for none.
+  const sessionOpening = openSession(state, session);
+  recordsStore.getState().loadCustomers(session, sessionOpening).catch(captureError);
+  await sessionOpening;
 }
 
 /** Creates the state and services of one device from its `adapters`. */

@@ -8,6 +8,7 @@ import {
   startOfflineDevice,
 } from '../test/sales';
 import { startDevice } from '../test/startDevice';
+import { createRuntime } from './createRuntime';
 
 const getCart = ({ runtime }) => runtime.cartStore.getState().cart;
 const getRecords = ({ runtime }) => runtime.localRecordsStore.getState();
@@ -23,6 +24,24 @@ describe('a cold start', () => {
     expect(findOpenShift(shifts, { staffId: staff.id, branchId: activeBranchId }).id).toBe(
       OPEN_SHIFT.id,
     );
+  });
+
+  test('opens the session before it reads any customer', async () => {
+    const device = await startDevice({ records: { customers: [buildCustomer()] } });
+    const runtime = createRuntime(device.runtime.adapters);
+    const { keyValueStorage } = device.adapters;
+    const readValues = keyValueStorage.multiGet.bind(keyValueStorage);
+    const statusesAtRead = [];
+    keyValueStorage.multiGet = (keys) => {
+      const isCustomersRead = keys[0].startsWith('klimis.records.customers.');
+      if (isCustomersRead) statusesAtRead.push(runtime.sessionStore.getState().status);
+      return readValues(keys);
+    };
+
+    await runtime.start();
+    runtime.stop();
+
+    expect(statusesAtRead).toEqual(['signedIn']);
   });
 
   test('works with 20,000 customers and 500 pending sales on storage limited to 1 MB a value', async () => {

@@ -19,9 +19,11 @@ export function createChunkedCollection({ storage, keyPrefix, chunkSize }) {
   }
 
   return {
-    /** Reads the stored chunks. Returns false if one of them is unreadable. */
-    async load() {
-      const pairs = await storage.readValues(keyPrefix);
+    /** Reads its chunks among `storedKeys`. Returns false if one of them is unreadable. */
+    async load(storedKeys) {
+      const pairs = await storage.readValuesByKeys(
+        storedKeys.filter((key) => key.startsWith(keyPrefix)),
+      );
       const loadedIds = new Set();
       for (const [key, records] of pairs) {
         const index = Number(key.slice(keyPrefix.length));

@@ -40,15 +40,19 @@ export function createDeviceStorage({ keyValueStorage, crashReporter }) {
     return (await keyValueStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
   }
 
-  /** Returns `[key, value]` for each key that starts with `prefix`. */
-  async function readValues(prefix) {
-    const keys = await listKeys(prefix);
+  /** Returns `[key, value]` for each of `keys`. */
+  async function readValuesByKeys(keys) {
     const values = [];
     for (let index = 0; index < keys.length; index += READ_BATCH_SIZE) {
       const pairs = await keyValueStorage.multiGet(keys.slice(index, index + READ_BATCH_SIZE));
       values.push(...pairs.map(([key, text]) => [key, parseValue(key, text)]));
     }
     return values;
+  }
+
+  /** Returns `[key, value]` for each key that starts with `prefix`. */
+  async function readValues(prefix) {
+    return readValuesByKeys(await listKeys(prefix));
   }
 
   async function writeValue(key, value) {
@@ -71,5 +75,13 @@ export function createDeviceStorage({ keyValueStorage, crashReporter }) {
     for (const key of await listKeys(prefix)) await removeValue(key);
   }
 
-  return { listKeys, readValue, readValues, writeValue, removeValue, removeValues };
+  return {
+    listKeys,
+    readValue,
+    readValues,
+    readValuesByKeys,
+    writeValue,
+    removeValue,
+    removeValues,
+  };
 }

@@ -104,7 +104,10 @@ export function createRecordsStore(storage) {
     async function loadSnapshot(account) {
       const storedHeader = await storage.readValue(HEADER_KEY);
       const { customers, ...otherCollections } = collections;
-      const results = await Promise.all(Object.values(otherCollections).map(({ load }) => load()));
+      const storedKeys = await storage.listKeys(CHUNK_KEY_PREFIX);
+      const results = await Promise.all(
+        Object.values(otherCollections).map(({ load }) => load(storedKeys)),
+      );
       if (account && storedHeader?.staffId === getOwnerId(account) && results.every(Boolean)) {
         header = storedHeader;
         publishSnapshot();
@@ -116,7 +119,7 @@ export function createRecordsStore(storage) {
     async function readCustomers(account) {
       let isReadable = false;
       try {
-        isReadable = await collections.customers.load();
+        isReadable = await collections.customers.load(await storage.listKeys(CHUNK_KEY_PREFIX));
       } finally {
         // The cursor covers the unread customers, so only a new snapshot brings them back.
         if (isReadable) publishSnapshot();
@@ -124,8 +127,11 @@ export function createRecordsStore(storage) {
       }
     }
 
-    function loadCustomers(account) {
-      const task = enqueueTask(() => readCustomers(account));
+    function loadCustomers(account, sessionOpening) {
+      const task = enqueueTask(async () => {
+        await Promise.allSettled([sessionOpening]);
+        await readCustomers(account);
+      });
       set({ customersLoad: Promise.allSettled([task]).then(() => set({ customersLoad: null })) });
       return task;
     }
@@ -141,7 +147,10 @@ export function createRecordsStore(storage) {
       getCursor: () => header.cursor,
       /** `account` is `{staff or counter, business, branches}`, or null when nobody is signed in. */
       load: (account) => enqueueTask(() => loadSnapshot(account)),
-      /** Must follow `load`, which omits the customers so that POS need not wait for them. */
+      /**
+       * Must follow `load`, which omits the customers so that POS need not wait for them. Parsing
+       * them blocks the thread, so the read starts once the promise `sessionOpening` has settled.
+       */
       loadCustomers,
       reset: (account) => enqueueTask(() => resetSnapshot(account)),
       applyPage: (page) => enqueueTask(() => applyPage(page)),
