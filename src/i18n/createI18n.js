@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules, which i18next needs for counts.
-import 'intl-pluralrules';
+import './pluralRules';
 
 import { createInstance } from 'i18next';
 
@@ -10,9 +9,10 @@ export function createI18n(language) {
   const i18n = createInstance();
   i18n.init({
     lng: language,
-    fallbackLng: 'en',
+    // locales.test.js checks that both languages have every key.
+    fallbackLng: false,
     defaultNS: 'common',
-    resources: { en, id },
+    resources: language === 'id' ? { id } : { en },
     initAsync: false,
     // React Native renders strings as text. Code that builds HTML escapes its own values.
     interpolation: { escapeValue: false },

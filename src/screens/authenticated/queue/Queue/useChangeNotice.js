@@ -28,7 +28,7 @@ export function useChangeNotice(collection, describeChange) {
   });
 
   useEffect(() => {
-    announceChanges(previousRecordsRef.current);
+    if (records !== previousRecordsRef.current) announceChanges(previousRecordsRef.current);
     previousRecordsRef.current = records;
   }, [records]);
 }
