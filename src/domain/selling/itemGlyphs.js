@@ -30,7 +30,7 @@ function findRule(rules, text) {
 
 /**
  * Infers `{glyph, kind}` from English and Indonesian keywords in the name, or else in the category.
- * `glyph` is a MaterialCommunityIcons name.
+ * `glyph` is the name of a Material Design Icon.
  */
 export function suggestGlyph({ type, name, category }) {
   const { rules, fallback } = GLYPHS_BY_TYPE[type] ?? GLYPHS_BY_TYPE.service;

@@ -1,25 +1,24 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { Text } from 'react-native';
 
+import ITEM_CODE_POINTS from '../../../assets/item-glyphs.json';
+import ITEM_FONT_FILE from '../../../assets/item-glyphs.ttf';
 import { useTheme } from '../../../theme';
 
-export const ICON_FONT_FILES = { ...Ionicons.font, ...MaterialCommunityIcons.font };
+const ITEM_FONT_FAMILY = 'item-glyphs';
+
+export const ICON_FONT_FILES = { ...Ionicons.font, [ITEM_FONT_FAMILY]: ITEM_FONT_FILE };
 
 /**
- * An icon is one character of its set's font. The sets' own components wrap that text twice to load
+ * An icon is one character of its set's font. Ionicons' own component wraps that text twice to load
  * the font, which the app does at its start. The control around an icon carries its label.
  */
-function renderCharacter(iconSet, { name, size, color }) {
-  const codePoint = iconSet.glyphMap[name];
+function renderCharacter({ codePoints, name, ...style }) {
+  const codePoint = codePoints[name];
+  if (__DEV__ && !codePoint) throw new Error(`${style.fontFamily} has no icon with name=${name}`);
 
   return (
-    <Text
-      aria-hidden
-      allowFontScaling={false}
-      selectable={false}
-      style={{ fontFamily: iconSet.getFontFamily(), fontSize: size, color }}
-    >
+    <Text aria-hidden allowFontScaling={false} selectable={false} style={style}>
       {codePoint ? String.fromCodePoint(codePoint) : '?'}
     </Text>
   );
@@ -28,11 +27,23 @@ function renderCharacter(iconSet, { name, size, color }) {
 /** `color` is the name of a theme color. */
 export function Icon({ name, size = 20, color = 'text' }) {
   const { colors } = useTheme();
-  return renderCharacter(Ionicons, { name, size, color: colors[color] });
+  return renderCharacter({
+    codePoints: Ionicons.glyphMap,
+    name,
+    fontFamily: Ionicons.getFontFamily(),
+    fontSize: size,
+    color: colors[color],
+  });
 }
 
-/** The icon of a service or product, from the set that has a barbershop's tools. */
+/** The icon of a service or product, from a font of a barbershop's tools. */
 export function ItemGlyph({ name, size, tone }) {
   const { tones } = useTheme();
-  return renderCharacter(MaterialCommunityIcons, { name, size, color: tones[tone].color });
+  return renderCharacter({
+    codePoints: ITEM_CODE_POINTS,
+    name,
+    fontFamily: ITEM_FONT_FAMILY,
+    fontSize: size,
+    color: tones[tone].color,
+  });
 }
