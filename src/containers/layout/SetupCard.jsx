@@ -35,13 +35,19 @@ function useSetupSteps() {
   ];
 }
 
+export function useIsSetupCardShown() {
+  const canManageSettings = usePermission('manageSettings');
+  const steps = useSetupSteps();
+  return canManageSettings && steps.some((step) => !step.isDone);
+}
+
 /** Shows an Admin what the active branch still needs before its staff can sell and clock in. */
 export function SetupCard() {
   const { t } = useTranslation('account');
-  const canManageSettings = usePermission('manageSettings');
+  const isShown = useIsSetupCardShown();
   const steps = useSetupSteps();
   const doneCount = steps.filter((step) => step.isDone).length;
-  if (!canManageSettings || doneCount === steps.length) return null;
+  if (!isShown) return null;
 
   return (
     <SectionCard

@@ -3,7 +3,6 @@ import { useKeepAwake } from 'expo-keep-awake';
 
 import { EmptyState } from '../../../../components';
 import { AppScreen } from '../../../../containers/layout/AppScreen';
-import { SetupCard } from '../../../../containers/layout/SetupCard';
 import { useServices } from '../../../../hooks/services';
 import { usePermission } from '../../../../hooks/session';
 import { useOpenShift } from '../../../../hooks/shifts';
@@ -50,7 +49,6 @@ export function PosScreen({ navigation }) {
   if (!hasShift || !hasServices) {
     return (
       <AppScreen title={t('title')} refresh={refresh}>
-        {!hasShift && <SetupCard />}
         {hasShift ? (
           <NoServicesState onAddService={() => navigation.navigate('ServiceForm')} />
         ) : (
