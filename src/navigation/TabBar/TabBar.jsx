@@ -20,7 +20,7 @@ const TAB_ICONS = {
 };
 
 /** As in each platform's own tab bar, a press ripples on Android and only selects on iOS. */
-const RIPPLE = { borderless: true, radius: 32 };
+const RIPPLE = { borderless: true, radius: 32, alpha: 0.2 };
 
 const LABEL_FONT_SIZE = 11;
 const MAX_LABEL_SCALE = 1.3;
@@ -52,7 +52,7 @@ const Tab = memo(function Tab({
       role="tab"
       aria-selected={isActive}
       accessibilityLabel={accessibilityLabel}
-      android_ripple={{ ...RIPPLE, color: colors.primarySoft }}
+      android_ripple={{ ...RIPPLE, color: colors.primary }}
       onPress={() => navigation.navigate(name)}
       style={[styles.tab, isActive && styles.activeTab]}
     >

@@ -4,6 +4,9 @@ import { View } from 'react-native';
 import { PauseStoreContext, StoreCopiesContext, useStoreCopies } from '../../hooks/useStore';
 import { useStyles } from './styles';
 
+/** On Android, a hardware keyboard can focus and click a transparent control. */
+const blockClick = (event) => event.stopPropagation();
+
 /**
  * Hides and pauses a tab while another is selected. Beneath a stacked screen it runs on, since a
  * swipe back uncovers it. On React 19.2, `freezeOnBlur` can leave React retrying the frozen tabs
@@ -17,6 +20,7 @@ function Scene({ isSelected, children }) {
     <View
       aria-hidden={!isSelected}
       collapsable={false}
+      onClickCapture={isSelected ? undefined : blockClick}
       style={[styles.scene, !isSelected && styles.hiddenScene]}
     >
       <StoreCopiesContext value={copies}>
