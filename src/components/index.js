@@ -15,6 +15,7 @@ export { Picture } from './atoms/Picture/Picture';
 export { Pill } from './atoms/Pill/Pill';
 export { ProgressBar } from './atoms/ProgressBar/ProgressBar';
 export { QrCode } from './atoms/QrCode/QrCode';
+export { RefreshControl } from './atoms/RefreshControl/RefreshControl';
 export { Row } from './atoms/Row/Row';
 export { SectionLabel } from './atoms/SectionLabel/SectionLabel';
 export { Skeleton } from './atoms/Skeleton/Skeleton';

@@ -8,12 +8,13 @@ import { useStyles } from './styles';
 
 /** An item's photo, or else its glyph on its color. `draftUri` is a photo that is not saved yet. */
 export function ItemPicture({ item, draftUri, glyphSize, style }) {
-  const { tones } = useTheme();
+  const { isTablet, tones } = useTheme();
   const styles = useStyles();
   const storedUri = usePictureUri(item.pictureId);
   const pictureUri = draftUri ?? storedUri;
   const appearance = getItemAppearance(item);
   const tone = item.archived ? 'neutral' : appearance.tone;
+  const tileGlyphSize = isTablet ? 46 : 32;
   const backgroundColor = tones[tone].background;
 
   return (
@@ -21,7 +22,7 @@ export function ItemPicture({ item, draftUri, glyphSize, style }) {
       {pictureUri ? (
         <Picture uri={pictureUri} style={styles.fill} />
       ) : (
-        <ItemGlyph name={appearance.glyph} size={glyphSize} tone={tone} />
+        <ItemGlyph name={appearance.glyph} size={glyphSize ?? tileGlyphSize} tone={tone} />
       )}
     </View>
   );

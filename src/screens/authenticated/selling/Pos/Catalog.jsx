@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 
-import { BaseList, ChipRow, NoResults, Row } from '../../../../components';
+import { ChipRow, NoResults, RefreshControl, Row } from '../../../../components';
 import {
   filterCatalogItems,
   listCatalogItems,
@@ -28,8 +28,9 @@ const MIN_PHONE_COLUMN_WIDTH = 112;
 const MIN_TABLET_COLUMN_WIDTH = 135;
 /** Applies until the grid has been measured. */
 const DEFAULT_GRID_WIDTH = 390;
-/** By default FlashList mounts two rows at a time, and lays out all rows after each batch. */
-const FIRST_SCREEN_IN_ONE_BATCH = { initialDrawBatchSize: 8 };
+const FIRST_SCREEN_ROW_COUNT = 5;
+/** The visible screen, one above it and one below it. */
+const MOUNTED_SCREEN_COUNT = 3;
 
 function useColumnCount(gridWidth) {
   const { fontScale } = useWindowDimensions();
@@ -54,6 +55,10 @@ function ItemPriceSheet({ item, onClose }) {
   );
 }
 
+/**
+ * A FlatList draws its first screen in one pass, where the other lists' FlashList takes three. A
+ * catalog is too short to need recycling. Rows are keyed by index, so a filter reuses them.
+ */
 function ServiceGrid({ items, empty }) {
   const styles = useStyles();
   const { haptics } = useAdapters();
@@ -71,13 +76,15 @@ function ServiceGrid({ items, empty }) {
 
   return (
     <View onLayout={(event) => setGridWidth(event.nativeEvent.layout.width)} style={styles.fill}>
-      <BaseList
+      <FlatList
         data={splitIntoRows(items, columnCount)}
-        keyExtractor={([firstItem]) => firstItem.id}
         renderItem={({ item: rowItems }) => <TileRow items={rowItems} onPress={handlePress} />}
         ListEmptyComponent={empty}
-        refresh={refresh}
-        overrideProps={FIRST_SCREEN_IN_ONE_BATCH}
+        refreshControl={<RefreshControl {...refresh} />}
+        initialNumToRender={FIRST_SCREEN_ROW_COUNT}
+        windowSize={MOUNTED_SCREEN_COUNT}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.grid}
       />
       {openPriceItem && (

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 
-import { BaseList } from '../../../../components';
 import { addTicket } from '../../../../domain/selling/cartTickets';
 import {
   ADMIN,
@@ -134,7 +134,7 @@ describe('the grid', () => {
   ])('at font scale %d has %d columns', async (fontScale, expected) => {
     await renderPos({ windowSize: { width: 390, height: 844, fontScale } });
 
-    expect(screen.UNSAFE_getByType(BaseList).props.data[0]).toHaveLength(expected);
+    expect(screen.UNSAFE_getByType(FlatList).props.data[0]).toHaveLength(expected);
   });
 
   test('filters by search text', async () => {

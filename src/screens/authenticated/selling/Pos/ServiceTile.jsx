@@ -1,17 +1,19 @@
 import { View } from 'react-native';
 
 import { Card, FittedText, Row, Text } from '../../../../components';
+import { ItemPicture } from '../../../../containers/pictures/ItemPicture';
+import { formatDuration } from '../../../../domain/dates';
 import { formatNumber, formatRupiah } from '../../../../domain/money';
 import { countServiceItems } from '../../../../domain/selling/cart';
 import { isLowOnStock } from '../../../../domain/selling/catalog';
 import { useCart } from '../../../../hooks/cart';
+import { useTranslation } from '../../../../i18n/useTranslation';
 import { useStyles } from './styles';
-import { TilePicture } from './TilePicture';
 
-function describeItem(item, t) {
+function describeItem(item, t, language) {
   if (item.stockCount === null) {
     const hasDuration = item.type === 'service' && item.durationMin > 0;
-    return hasDuration ? t('grid.duration', { minutes: item.durationMin }) : null;
+    return hasDuration ? formatDuration(item.durationMin, language) : null;
   }
   if (item.stockCount <= 0) return t('grid.outOfStock');
   const quantity = formatNumber(item.stockCount);
@@ -24,12 +26,13 @@ function getStockColor(item) {
 }
 
 /** Subscribes to its own quantity and price, so a cart change re-renders only the tiles it affects. */
-export function ServiceTile({ item, selectPrice, t, onPress }) {
+export function ServiceTile({ item, selectPrice, onPress }) {
+  const { t, i18n } = useTranslation('pos');
   const styles = useStyles();
   const quantity = useCart((cart) => countServiceItems(cart.lines, item.id));
   const price = useCart((cart) => selectPrice(cart, item));
   const describePrice = (amount) => (item.isOpenPrice ? t('openPrice.from', { amount }) : amount);
-  const detail = describeItem(item, t);
+  const detail = describeItem(item, t, i18n.language);
   const labelParts = [
     item.name,
     describePrice(formatRupiah(price)),
@@ -50,7 +53,7 @@ export function ServiceTile({ item, selectPrice, t, onPress }) {
       onPress={() => onPress(item)}
       style={[styles.tile, styles.gridTile]}
     >
-      <TilePicture item={item} />
+      <ItemPicture item={item} style={styles.picture} />
       <View style={styles.tileTexts}>
         <Text variant="label" numberOfLines={2} style={styles.tileName}>
           {item.name}

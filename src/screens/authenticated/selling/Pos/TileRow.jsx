@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { useTranslation } from '../../../../i18n/useTranslation';
 import { ServiceTile } from './ServiceTile';
 import { useStyles } from './styles';
 import { usePriceSelector } from './usePriceSelector';
@@ -14,10 +13,9 @@ export function splitIntoRows(items, columnCount) {
 
 /**
  * The list lays out whole rows, which costs it less than a grid of single tiles. A row also makes
- * the subscriptions that its tiles share. Their keys are indexes, so a recycled row reuses them.
+ * the subscriptions that its tiles share. Their keys are indexes, so a filter reuses them.
  */
 export function TileRow({ items, onPress }) {
-  const { t } = useTranslation('pos');
   const styles = useStyles();
   const selectPrice = usePriceSelector();
 
@@ -25,7 +23,7 @@ export function TileRow({ items, onPress }) {
     <View style={styles.tileRow}>
       {items.map((item, index) =>
         item ? (
-          <ServiceTile key={index} item={item} selectPrice={selectPrice} t={t} onPress={onPress} />
+          <ServiceTile key={index} item={item} selectPrice={selectPrice} onPress={onPress} />
         ) : (
           <View key={index} style={styles.emptyColumn} />
         ),

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
 import { Card, FittedText, Text } from '../../../../components';
+import { ItemPicture } from '../../../../containers/pictures/ItemPicture';
 import { formatNumber } from '../../../../domain/money';
 import { useTranslation } from '../../../../i18n/useTranslation';
 import { useStyles as usePosStyles } from '../../selling/Pos/styles';
-import { TilePicture } from '../../selling/Pos/TilePicture';
 import { useStyles } from './styles';
 
 /** The POS tile of `item`, which holds the form's unsaved values. */
@@ -17,7 +17,7 @@ export function TilePreview({ item, draftUri }) {
   return (
     <View accessible accessibilityLabel={t('item.preview')} style={styles.preview}>
       <Card style={posStyles.tile}>
-        <TilePicture item={item} draftUri={draftUri} />
+        <ItemPicture item={item} draftUri={draftUri} style={posStyles.picture} />
         <View style={posStyles.tileTexts}>
           <Text variant="label" numberOfLines={2} style={posStyles.tileName}>
             {item.name.trim() || t('common:name')}
