@@ -41,5 +41,6 @@ def resolve_entry_shift(context: RequestContext, shift: Shift, *, entry_time: da
         Shift.business_date == shift.business_date,
         Shift.separated_from_id == (shift.separated_from_id or shift.id),
         Shift.opened_at <= entry_time,
+        Shift.closed_at >= entry_time,
     )
     return context.session.scalar(query.order_by(Shift.opened_at.desc()).limit(1)) or shift

@@ -1,6 +1,6 @@
 """Two 1.0 phones each merge a finished shift into a third, and the closes arrive in any order."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from itertools import permutations
 from uuid import UUID
 
@@ -210,6 +210,28 @@ def test_separation_keeps_a_recount(
     close_periods(MORNING)
 
     assert list_closed_figures("adjustedSummary")[-1] == (300_000, 4_000, 500)
+
+
+def test_entry_from_a_slow_clock_stays_in_the_open_shift(
+    cashier, evening_shift, merge_periods, close_periods, get_past_time
+):
+    merge_periods(MORNING)
+    close_periods(MORNING)
+
+    movement = record_cash_movement(cashier, evening_shift, createdAt=get_past_time(14))
+
+    assert movement["shiftId"] == evening_shift["id"]
+
+
+def test_close_from_a_slow_clock_closes_the_open_shift(
+    merge_periods, close_periods, list_closed_figures
+):
+    merge_periods(MORNING)
+    close_periods(MORNING)
+
+    close_periods(replace(EVENING, closing_hour=14))
+
+    assert list_closed_figures() == [(70_000, 1_000, 0), (300_000, 4_000, 0)]
 
 
 def test_database_function_does_not_reopen_a_shift_without_later_openings(
