@@ -7,11 +7,12 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session, sessionmaker
 
 import klimis.metadata  # noqa: F401
-from klimis.accounts.account_deletion import delete_account
+from klimis.accounts.account_deletion import delete_account, has_remaining_admins
 from klimis.accounts.context import AuthContext
 from klimis.accounts.credentials import Credentials, find_user
-from klimis.accounts.deletion_log import parse_deleted_user_ids
+from klimis.accounts.deletion_log import LoggedDeletion, parse_deletions
 from klimis.accounts.errors import BusinessNameRequiredError
+from klimis.accounts.memberships import list_last_admin_rows
 from klimis.accounts.models import User
 from klimis.business.models import Business
 from klimis.database.engine import create_database_engine, create_session_factory
@@ -52,15 +53,14 @@ def delete_requested_account(
     session_factory: sessionmaker[Session], *, email: str, business_name: str | None
 ) -> None:
     """Delete the account of a user who has asked for it by e-mail."""
-    settings = Settings()
-    if business_name and settings.public_url is None:
-        raise SystemExit("PUBLIC_URL must be set, for the cancellation link")
     with session_factory() as session:
         user = find_user(session, email.lower())
-    if user is None:
-        raise SystemExit(f"no account has email={email}")
+        if user is None:
+            raise SystemExit(f"no account has email={email}")
+        if business_name and not list_last_admin_rows(session, user):
+            raise SystemExit(f"--business-name needs a last Admin, which email={email} is not")
 
-    auth = build_auth_context(session_factory, settings)
+    auth = build_auth_context(session_factory, Settings())
     try:
         delete_account(
             auth, Credentials(user.email, user.password_hash), business_name=business_name
@@ -69,22 +69,31 @@ def delete_requested_account(
         raise SystemExit(f"a last Admin needs --business-name: {error}") from error
 
 
+def repeat_deletion(auth: AuthContext, deletion: LoggedDeletion) -> None:
+    with auth.session_factory() as session:
+        user = session.get(User, deletion.user_id)
+        if user is None:
+            return
+        can_leave_businesses = has_remaining_admins(session, user, deletion)
+
+    if deletion.is_business_closed:
+        # The deletion of the business may have been cancelled since.
+        print(f"skipped the deletion of a business: email={user.email}")
+    elif not can_leave_businesses:
+        print(f"skipped an Admin without a successor: email={user.email}")
+    else:
+        delete_account(auth, Credentials(user.email, user.password_hash), business_name=None)
+        print(f"deleted user_id={user.id}")
+
+
 def repeat_deletions(session_factory: sessionmaker[Session], *, log_path: Path) -> None:
     """After a restore, delete again the accounts whose deletion is in the server's log."""
     auth = build_auth_context(session_factory, Settings())
     with log_path.open(errors="replace") as log_file:
-        user_ids = parse_deleted_user_ids(log_file)
-    with session_factory() as session:
-        users = session.scalars(select(User).where(User.id.in_(user_ids))).all()
-
-    for user in users:
-        try:
-            delete_account(auth, Credentials(user.email, user.password_hash), business_name=None)
-        except BusinessNameRequiredError as error:
-            # The restore may also have undone a cancellation, or the promotion of another Admin.
-            print(f"skipped a last Admin: email={user.email} {error}")
-        else:
-            print(f"deleted user_id={user.id}")
+        deletions = parse_deletions(log_file)
+    print(f"logged_deletion_count={len(deletions)}")
+    for deletion in deletions:
+        repeat_deletion(auth, deletion)
 
 
 COMMANDS = {

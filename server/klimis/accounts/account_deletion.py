@@ -8,12 +8,15 @@ from sqlalchemy.orm import Session
 from klimis.accounts.business_deletion import schedule_deletion
 from klimis.accounts.context import AuthContext
 from klimis.accounts.credentials import Credentials
-from klimis.accounts.deletion_log import log_deletion
+from klimis.accounts.deletion_log import LoggedDeletion, log_deletion
 from klimis.accounts.email_codes import delete_email_codes
 from klimis.accounts.errors import BusinessNameRequiredError
 from klimis.accounts.memberships import (
+    CAN_ADMINISTER,
     get_business_name,
+    has_colleague,
     list_last_admin_rows,
+    list_other_admin_ids,
     list_staff_rows,
     lock_user_and_businesses,
 )
@@ -82,10 +85,28 @@ def delete_account(
         user = lock_user_and_businesses(session, credentials)
         last_admin_rows = list_last_admin_rows(session, user)
         require_business_names(session, last_admin_rows, business_name or "")
+        deletion = LoggedDeletion(
+            user_id=user.id,
+            is_business_closed=bool(last_admin_rows),
+            remaining_admin_ids=list_other_admin_ids(session, user),
+        )
         for admin in last_admin_rows:
             schedule_deletion(session, auth, requester=admin)
         delete_user(session, user)
-    log_deletion(user.id)
+    log_deletion(deletion)
+
+
+def has_remaining_admins(session: Session, user: User, deletion: LoggedDeletion) -> bool:
+    """Whether each business that `user` administers has an Admin to whom `deletion` left it.
+
+    A restore can undo the promotion of such an Admin, and the dismissal of another.
+    """
+    is_remaining_admin = CAN_ADMINISTER & Staff.id.in_(deletion.remaining_admin_ids)
+    return all(
+        has_colleague(session, staff, is_remaining_admin)
+        for staff in list_staff_rows(session, user)
+        if staff.can_administer
+    )
 
 
 def delete_own_account(auth: AuthContext, *, auth_session_id: UUID, values: AccountDelete) -> None:

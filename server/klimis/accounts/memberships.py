@@ -1,6 +1,7 @@
 """A user's staff rows across businesses. These queries run outside row-level security."""
 
 from collections.abc import Sequence
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, exists, select
 from sqlalchemy.orm import Session
@@ -12,6 +13,8 @@ from klimis.business.models import Business
 from klimis.database.changes import lock_business
 from klimis.roles import Role
 from klimis.staff.models import Staff
+
+CAN_ADMINISTER = (Staff.role == Role.ADMIN) & Staff.active & Staff.user_id.is_not(None)
 
 
 def list_staff_rows(session: Session, user: User) -> Sequence[Staff]:
@@ -45,12 +48,20 @@ def has_colleague(session: Session, staff: Staff, *conditions: ColumnElement[boo
 
 def list_last_admin_rows(session: Session, user: User) -> list[Staff]:
     """Return `user`'s rows in the businesses where no other Admin can sign in."""
-    can_administer = (Staff.role == Role.ADMIN) & Staff.active & Staff.user_id.is_not(None)
     return [
         staff
         for staff in list_staff_rows(session, user)
-        if staff.can_administer and not has_colleague(session, staff, can_administer)
+        if staff.can_administer and not has_colleague(session, staff, CAN_ADMINISTER)
     ]
+
+
+def list_other_admin_ids(session: Session, user: User) -> list[UUID]:
+    """Return the staff ids of the other Admins who can sign in to `user`'s businesses."""
+    business_ids = [staff.business_id for staff in list_staff_rows(session, user)]
+    query = select(Staff.id).where(
+        Staff.business_id.in_(business_ids), CAN_ADMINISTER, Staff.user_id != user.id
+    )
+    return list(session.scalars(query))
 
 
 def get_business_name(session: Session, staff: Staff) -> str:

@@ -137,7 +137,7 @@ class TestOperatorCommand:
     def _set_environment(self, monkeypatch, database_url):
         monkeypatch.setenv("DATABASE_URL", database_url)
         monkeypatch.setenv("JWT_SECRET", DEV_JWT_SECRET.get_secret_value())
-        monkeypatch.setenv("PUBLIC_URL", "https://klimis.example.com")
+        monkeypatch.delenv("PUBLIC_URL", raising=False)
 
     def test_deletes_an_account_without_its_password(self, client, barber):
         run_command(["delete-account", barber.email.upper()])
@@ -147,3 +147,14 @@ class TestOperatorCommand:
     def test_needs_the_business_name_for_a_last_admin(self, admin):
         with pytest.raises(SystemExit, match="business_name=Pangkas Senja"):
             run_command(["delete-account", admin.email])
+
+    def test_deletes_a_business_without_public_url(self, client, admin, cashier):
+        run_command(["delete-account", admin.email, "--business-name", "Pangkas Senja"])
+
+        assert get_error(sign_in(client, cashier.email)) == (401, "business_deleted")
+
+    def test_rejects_a_business_name_while_another_admin_remains(self, shop, admin):
+        shop.add_member(Role.ADMIN, name="Eko")
+
+        with pytest.raises(SystemExit, match="needs a last Admin"):
+            run_command(["delete-account", admin.email, "--business-name", "Pangkas Senja"])
