@@ -7,7 +7,10 @@ from klimis.cash_movements.models import CashMovement
 from klimis.clock import resolve_device_time
 from klimis.database.context import RequestContext
 from klimis.roles import ADMIN_OR_CASHIER, Role
-from klimis.shift_closing.summary import calculate_summary
+from klimis.shift_closing.closing_summaries import (
+    calculate_closing_summaries,
+    set_closing_summaries,
+)
 from klimis.shift_closing.unmerging import resolve_closed_shift
 from klimis.shifts import errors
 from klimis.shifts.models import Shift, ShiftStatus
@@ -59,8 +62,8 @@ def mark_shift_closed(
     if shift.is_shared:
         shift.member_ids = list_member_ids(context, shift)
     # The summary's queries come first: they flush, and a closed row accepts no second closing.
-    summary = calculate_summary(context, shift=shift, counted_cash=counted_cash)
-    shift.closing_summary = summary.model_dump(mode="json")
+    summaries = calculate_closing_summaries(context, shift, counted_cash=counted_cash)
+    set_closing_summaries(shift, summaries)
     shift.status = ShiftStatus.CLOSED
     shift.counted_cash = counted_cash
     shift.left_cash = None if left_cash is None else min(left_cash, counted_cash)

@@ -1,6 +1,6 @@
 from collections import Counter
 from datetime import datetime
-from functools import cache
+from functools import lru_cache
 from uuid import UUID
 
 from sqlalchemy import (
@@ -19,6 +19,7 @@ from klimis.cash_movements.models import IS_MOVEMENT_COUNTED, CashDirection, Cas
 from klimis.database.context import RequestContext
 from klimis.shifts.models import Shift
 from klimis.shifts.schemas import CashierTotalRead, CommissionTotalRead, ShiftSummaryRead
+from klimis.shifts.separated_shifts import get_openings
 from klimis.staff.models import Staff
 from klimis.transactions.models import IS_PAID, Transaction, TransactionLine
 from klimis.transactions.payments import Payment, PaymentMethod, PaymentPurpose
@@ -33,16 +34,26 @@ def update_adjusted_summary(context: RequestContext, shift: Shift) -> None:
 
 
 def calculate_summary(
-    context: RequestContext, *, shift: Shift, counted_cash: int | None
+    context: RequestContext,
+    *,
+    shift: Shift,
+    counted_cash: int | None,
+    since: datetime | None = None,
 ) -> ShiftSummaryRead:
-    """Sum the sales, refunds and cash movements that `shift` has now."""
-    count_query = select(func.count()).where(Transaction.shift_id == shift.id, IS_PAID)
-    payments, payment_cash = sum_payments(context, shift)
+    """Sum the sales, refunds and cash movements that `shift` has now.
+
+    With `since`, the time of one of its merged openings, sum as if `shift` had begun with that.
+    """
+    count_query = select(func.count()).where(
+        Transaction.shift_id == shift.id, IS_PAID, match_since(since, Transaction.created_at)
+    )
+    payments, payment_cash = sum_payments(context, shift, since)
     refunds, tips = payments[PaymentPurpose.REFUND], payments[PaymentPurpose.TIP]
     sales = payments[PaymentPurpose.SALE]
     sales.update(refunds)
-    movements, movement_cash = sum_cash_movements(context, shift)
-    expected_cash = shift.opening_cash + payment_cash + movement_cash
+    movements, movement_cash = sum_cash_movements(context, shift, since)
+    opening_cash = get_openings(shift)[since] if since else shift.opening_cash
+    expected_cash = opening_cash + payment_cash + movement_cash
     return ShiftSummaryRead(
         transaction_count=context.session.scalars(count_query).one(),
         sales_total=sales.total(),
@@ -58,9 +69,13 @@ def calculate_summary(
         cash_out_total=movements[CashDirection.OUT],
         expected_cash=expected_cash,
         cash_difference=None if counted_cash is None else counted_cash - expected_cash,
-        commissions=sum_commissions(context, shift),
-        cashier_sales=sum_cashier_sales(context, shift) if shift.is_shared else [],
+        commissions=sum_commissions(context, shift, since),
+        cashier_sales=sum_cashier_sales(context, shift, since) if shift.is_shared else [],
     )
+
+
+def match_since(since: datetime | None, time: SQLColumnExpression[datetime]) -> ColumnElement[bool]:
+    return time >= since if since else true()
 
 
 def match_until_count(shift: Shift, moved_at: SQLColumnExpression[datetime]) -> ColumnElement[bool]:
@@ -69,14 +84,14 @@ def match_until_count(shift: Shift, moved_at: SQLColumnExpression[datetime]) -> 
 
 
 def sum_payments(
-    context: RequestContext, shift: Shift
+    context: RequestContext, shift: Shift, since: datetime | None
 ) -> tuple[dict[PaymentPurpose, Counter[PaymentMethod]], int]:
     """Return the totals, and what the payments add to the expected cash."""
     amount = func.sum(Payment.amount)
     amount_until_count = amount.filter(match_until_count(shift, Payment.moved_at))
     query = (
         select(Payment.purpose, Payment.method, amount, amount_until_count)
-        .where(Payment.shift_id == shift.id)
+        .where(Payment.shift_id == shift.id, match_since(since, Payment.moved_at))
         .group_by(Payment.purpose, Payment.method)
     )
     totals = {purpose: Counter[PaymentMethod]() for purpose in PaymentPurpose}
@@ -88,13 +103,16 @@ def sum_payments(
     return totals, expected_cash
 
 
-def sum_cash_movements(context: RequestContext, shift: Shift) -> tuple[Counter[CashDirection], int]:
+def sum_cash_movements(
+    context: RequestContext, shift: Shift, since: datetime | None
+) -> tuple[Counter[CashDirection], int]:
     """Return the totals, and what the movements add to the expected cash."""
     amount = func.sum(CashMovement.amount)
     amount_until_count = amount.filter(match_until_count(shift, CashMovement.created_at))
     query = (
         select(CashMovement.direction, amount, amount_until_count)
         .where(CashMovement.shift_id == shift.id, IS_MOVEMENT_COUNTED)
+        .where(match_since(since, CashMovement.created_at))
         .group_by(CashMovement.direction)
     )
     totals, totals_until_count = Counter[CashDirection](), Counter[CashDirection]()
@@ -104,18 +122,20 @@ def sum_cash_movements(context: RequestContext, shift: Shift) -> tuple[Counter[C
     return totals, totals_until_count[CashDirection.IN] - totals_until_count[CashDirection.OUT]
 
 
-@cache
-def select_commissions() -> Select[UUID | None, str, int]:
+@lru_cache(maxsize=8)
+def select_commissions(since: datetime | None) -> Select[UUID | None, str, int]:
     """Cached, since building this statement takes longer than running it."""
     sold = (
         select(TransactionLine.barber_id, TransactionLine.commission_amount)
         .join_from(Transaction, Transaction.lines)
         .where(Transaction.shift_id == bindparam("shift_id"), IS_PAID)
+        .where(match_since(since, Transaction.created_at))
     )
     refunded = (
         select(RefundLine.barber_id, -RefundLine.commission_amount)
         .join_from(Refund, Refund.lines)
         .where(Refund.shift_id == bindparam("shift_id"), IS_REFUND_PAID)
+        .where(match_since(since, Refund.created_at))
     )
     lines = union_all(sold, refunded).subquery()
     amount = func.sum(lines.c.commission_amount).label("amount")
@@ -129,22 +149,26 @@ def select_commissions() -> Select[UUID | None, str, int]:
     )
 
 
-def sum_commissions(context: RequestContext, shift: Shift) -> list[CommissionTotalRead]:
+def sum_commissions(
+    context: RequestContext, shift: Shift, since: datetime | None
+) -> list[CommissionTotalRead]:
     """Return each barber's commission, net of the refunds that `shift` paid, highest first."""
-    rows = context.session.execute(select_commissions(), {"shift_id": shift.id})
+    rows = context.session.execute(select_commissions(since), {"shift_id": shift.id})
     return [CommissionTotalRead.model_validate(row) for row in rows]
 
 
-def sum_cashier_sales(context: RequestContext, shift: Shift) -> list[CashierTotalRead]:
+def sum_cashier_sales(
+    context: RequestContext, shift: Shift, since: datetime | None
+) -> list[CashierTotalRead]:
     """Return each person's sales, net of the refunds that `shift` paid, highest first."""
     sold = select(
         Transaction.cashier_id,
         Transaction.cashier_name,
         literal(1).label("sale_count"),
         Transaction.total,
-    ).where(Transaction.shift_id == shift.id, IS_PAID)
+    ).where(Transaction.shift_id == shift.id, IS_PAID, match_since(since, Transaction.created_at))
     refunded = select(Refund.cashier_id, Refund.cashier_name, literal(0), -Refund.amount).where(
-        Refund.shift_id == shift.id, IS_REFUND_PAID
+        Refund.shift_id == shift.id, IS_REFUND_PAID, match_since(since, Refund.created_at)
     )
     rows = union_all(sold, refunded).subquery()
     name = func.max(rows.c.cashier_name).label("name")

@@ -9,7 +9,8 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from klimis.database.context import RequestContext
-from klimis.shift_closing.summary import calculate_summary, update_adjusted_summary
+from klimis.shift_closing.closing_summaries import get_closing_summaries, set_closing_summaries
+from klimis.shift_closing.summary import update_adjusted_summary
 from klimis.shifts.models import Shift, ShiftStatus
 from klimis.shifts.separated_shifts import (
     Openings,
@@ -29,12 +30,22 @@ def resolve_closed_shift(
     is_separable = closed_at >= shift.opened_at and is_separable_time(shift, closed_at)
     if not is_separable or not shift.is_usable_by(cashier_id):
         return shift
-    if not shift.is_closed:
-        return separate_shift(context, shift, closed_at=closed_at, cashier_id=cashier_id)
+    if shift.is_closed:
+        return separate_closed_shift(context, shift, closed_at=closed_at, cashier_id=cashier_id)
+    return separate_shift(context, shift, closed_at=closed_at, cashier_id=cashier_id)
 
+
+def separate_closed_shift(
+    context: RequestContext, shift: Shift, *, closed_at: datetime, cashier_id: UUID
+) -> Shift:
+    """`shift` keeps its count, and the adjustments of the entries that stay."""
+    summaries = get_closing_summaries(shift)
     reopen_shift(context, shift)
     earlier_shift = separate_shift(context, shift, closed_at=closed_at, cashier_id=cashier_id)
-    close_reopened_shift(context, shift)
+
+    set_closing_summaries(shift, summaries)
+    shift.status = ShiftStatus.CLOSED
+    update_adjusted_summary(context, shift)
     return earlier_shift
 
 
@@ -78,11 +89,3 @@ def reopen_shift(context: RequestContext, shift: Shift) -> None:
     """The summary of a merged shift includes entries that the separated shift is about to count."""
     context.session.execute(select(func.reopen_merged_shift(shift.id)))
     context.session.refresh(shift)
-
-
-def close_reopened_shift(context: RequestContext, shift: Shift) -> None:
-    summary = calculate_summary(context, shift=shift, counted_cash=shift.counted_cash)
-    shift.closing_summary = summary.model_dump(mode="json")
-    shift.status = ShiftStatus.CLOSED
-    if shift.recounted_cash is not None:
-        update_adjusted_summary(context, shift)

@@ -79,6 +79,8 @@ class Shift(SyncedMixin, TenantModel):
     left_cash: Mapped[int | None]
     # Stored at closing. Only the separation of a merged shift replaces it.
     closing_summary: Mapped[dict[str, Any] | None]
+    # The replacements of `closing_summary`, by the ISO time of the opening from which each sums.
+    later_summaries: Mapped[dict[str, Any] | None]
 
     # A trigger lets a request change only these three columns of a closed shift.
     adjusted_summary: Mapped[dict[str, Any] | None]

@@ -73,6 +73,7 @@ OMITTED_COLUMN_NAMES = frozenset(
         "created_version",
         "change_ids",
         "normalized_name",
+        "later_summaries",
         "import_key",
         "imported_notes",
         "imported_last_visit_at",

@@ -1,0 +1,51 @@
+-- These shifts closed without `later_summaries`, which a separation needs.
+UPDATE shifts SET later_openings = NULL WHERE status = 'closed' AND later_openings IS NOT NULL;
+
+-- A cashier cannot update these rows. This function bypasses the policies, so it checks the
+-- business, the caller's right to the drawer, and that neither shift is closed. The target has yet
+-- to close, so no moved row stays marked as an adjustment.
+CREATE OR REPLACE FUNCTION move_shift_entries(
+    source_id uuid, target_id uuid, next_opened_at timestamptz
+) RETURNS void SECURITY DEFINER SET search_path = pg_catalog, pg_temp
+BEGIN ATOMIC
+    WITH source AS (
+        SELECT source.business_id, source.id
+        FROM shifts AS source JOIN shifts AS target USING (business_id, branch_id)
+        WHERE (business_id, source.id, target.id) = (get_caller_business_id(), source_id, target_id)
+            AND 'closed' NOT IN (source.status, target.status)
+            AND next_opened_at IN (SELECT jsonb_object_keys(source.later_openings)::timestamptz)
+            AND (is_admin() OR target.cashier_id = get_caller_id())
+            AND (source.is_shared OR source.cashier_id = target.cashier_id)
+    ), moved_sales AS (
+        UPDATE transactions
+        SET shift_id = target_id, is_adjustment = false, voided_after_close = false,
+            sync_version = current_setting('klimis.sync_version')::bigint
+        WHERE (business_id, shift_id) IN (TABLE source) AND created_at < next_opened_at
+        RETURNING business_id, id
+    ), moved_corrections AS (
+        UPDATE sale_corrections SET is_adjustment = false
+        WHERE (business_id, transaction_id) IN (TABLE moved_sales)
+    ), moved_payments AS (
+        UPDATE payments
+        SET shift_id = target_id, sync_version = current_setting('klimis.sync_version')::bigint
+        WHERE (business_id, shift_id) IN (TABLE source) AND moved_at < next_opened_at
+    ), moved_reviews AS (
+        UPDATE reviews
+        SET shift_id = target_id, sync_version = current_setting('klimis.sync_version')::bigint
+        WHERE (business_id, shift_id) IN (TABLE source) AND created_at < next_opened_at
+    )
+    UPDATE cash_movements
+    SET shift_id = target_id, is_adjustment = false, voided_after_close = false,
+        sync_version = current_setting('klimis.sync_version')::bigint
+    WHERE (business_id, shift_id) IN (TABLE source) AND created_at < next_opened_at;
+END;
+
+-- Removes the summaries of a closed shift that has several openings, and keeps its count.
+CREATE OR REPLACE FUNCTION reopen_merged_shift(target_id uuid)
+RETURNS void SECURITY DEFINER SET search_path = pg_catalog, pg_temp
+BEGIN ATOMIC
+    UPDATE shifts SET status = 'uncounted', closing_summary = NULL, adjusted_summary = NULL
+    WHERE (business_id, id, status) = (get_caller_business_id(), target_id, 'closed')
+        AND later_openings IS NOT NULL
+        AND (is_admin() OR get_caller_id() = ANY (member_ids || cashier_id));
+END;
