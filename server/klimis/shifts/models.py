@@ -67,8 +67,6 @@ class Shift(SyncedMixin, TenantModel):
     business_date: Mapped[date]
     opened_at: Mapped[datetime]
     opening_cash: Mapped[int]
-    # The openings that merged with an earlier one from a 1.0 phone, as cash by ISO time.
-    later_openings: Mapped[dict[str, Any] | None]
     # The shift into which this one was first merged, and whose id its phone still sends.
     separated_from_id: Mapped[UUID | None]
     closed_at: Mapped[datetime | None]
@@ -82,12 +80,15 @@ class Shift(SyncedMixin, TenantModel):
     # The replacements of `closing_summary`, by the ISO time of the opening from which each sums.
     later_summaries: Mapped[dict[str, Any] | None]
 
-    # A trigger lets a request change only these three columns of a closed shift.
+    # A trigger lets a request change only these four columns of a closed shift.
     adjusted_summary: Mapped[dict[str, Any] | None]
     # A later count, recorded from review.
     recounted_cash: Mapped[int | None]
     # The time of the latest count. Cash that moved after it is not part of the expected cash.
     counted_at: Mapped[datetime | None]
+    # The other openings of a merge that involved a 1.0 phone, as cash by ISO time. Only one that
+    # arrived after the close can precede `opened_at`.
+    merged_openings: Mapped[dict[str, Any] | None]
 
     @property
     def is_closed(self) -> bool:

@@ -38,28 +38,50 @@ def open_shift(context: RequestContext, *, values: ShiftOpen) -> Shift:
         raise ShiftBranchArchivedError
 
     new_shift = build_shift(context, values=values, cashier_id=context.caller.staff_id)
-    for current_shift in list_open_shifts(context, new_shift=new_shift):
-        if is_mergeable(context, new_shift, current_shift):
-            return merge_opening(new_shift, current_shift, is_release_1_0=values.is_shared is None)
-    return (
-        find_enclosing_shift(context, new_shift)
+    merged_shift = (
+        find_shift_with_opening(context, new_shift)
+        or find_mergeable_open_shift(context, new_shift)
+        or find_enclosing_shift(context, new_shift)
         or find_overlapping_shared_shift(context, new_shift)
-        or insert_shift(context, new_shift)
     )
+    if merged_shift is None:
+        return insert_shift(context, new_shift)
+    merge_opening(new_shift, merged_shift, is_release_1_0=values.is_shared is None)
+    return merged_shift
 
 
-def merge_opening(new_shift: Shift, current_shift: Shift, *, is_release_1_0: bool) -> Shift:
-    current_openings = get_openings(current_shift)
-    if new_shift.opened_at < max(current_openings):
-        openings = get_openings(new_shift)
-        if is_release_1_0 or current_shift.later_openings:
-            # The close of a 1.0 phone may still show that its shift ended between two openings.
-            openings |= current_openings
-        set_openings(current_shift, openings)
-    if current_shift.is_shared:
+def merge_opening(new_shift: Shift, shift: Shift, *, is_release_1_0: bool) -> None:
+    openings = get_openings(new_shift) | get_openings(shift)
+    # The close of a 1.0 phone may still show that its shift ended between two openings.
+    is_separable = is_release_1_0 or shift.merged_openings is not None
+    if not shift.is_closed:
+        first_time = min(openings)
+        kept_openings = openings if is_separable else {first_time: openings[first_time]}
+        set_openings(shift, kept_openings, opened_at=first_time)
+    elif is_separable and new_shift.opened_at < max(openings):
+        # The count belongs to the last opening, so a new last one would take it over.
+        set_openings(shift, openings, opened_at=shift.opened_at)
+    if shift.is_shared:
         # A 1.0 phone must pull the shift again, to receive it as its own.
-        flag_modified(current_shift, "is_shared")
-    return current_shift
+        flag_modified(shift, "is_shared")
+
+
+def find_shift_with_opening(context: RequestContext, new_shift: Shift) -> Shift | None:
+    """The response to an earlier merge of `new_shift` may have been lost."""
+    query = select(Shift).where(
+        match_same_drawer(new_shift),
+        Shift.business_date == new_shift.business_date,
+        or_(Shift.closed_at.is_(None), Shift.closed_at > new_shift.opened_at),
+    )
+    for shift in context.session.scalars(query):
+        if get_openings(shift).get(new_shift.opened_at) == new_shift.opening_cash:
+            return shift
+    return None
+
+
+def find_mergeable_open_shift(context: RequestContext, new_shift: Shift) -> Shift | None:
+    open_shifts = list_open_shifts(context, new_shift=new_shift)
+    return next((shift for shift in open_shifts if is_mergeable(context, new_shift, shift)), None)
 
 
 def is_mergeable(context: RequestContext, new_shift: Shift, current_shift: Shift) -> bool:
@@ -84,19 +106,15 @@ def has_continuous_cash(context: RequestContext, shift: Shift, other_shift: Shif
 
 def find_enclosing_shift(context: RequestContext, new_shift: Shift) -> Shift | None:
     """Return the ended shift whose count includes the cash of `new_shift`."""
-    # The response to an earlier merge may have been lost.
-    is_match = and_(
-        Shift.opened_at == new_shift.opened_at, Shift.opening_cash == new_shift.opening_cash
-    )
-    if new_shift.closed_at is None:
-        # Before an Admin's close, the cashier may have closed offline and begun the next shift.
-        is_match |= func.coalesce(Shift.closed_by_id, Shift.cashier_id) == Shift.cashier_id
+    if new_shift.closed_at is not None:
+        return None
     query = select(Shift).where(
         match_same_drawer(new_shift),
         Shift.business_date == new_shift.business_date,
         Shift.opened_at <= new_shift.opened_at,
         Shift.closed_at > new_shift.opened_at,
-        is_match,
+        # Before an Admin's close, the cashier may have closed offline and begun the next shift.
+        func.coalesce(Shift.closed_by_id, Shift.cashier_id) == Shift.cashier_id,
     )
     return context.session.scalar(query.order_by(Shift.opened_at.desc()).limit(1))
 

@@ -12,21 +12,23 @@ Openings = dict[datetime, int]
 
 
 def get_openings(shift: Shift) -> Openings:
-    later_openings = (shift.later_openings or {}).items()
+    merged_openings = (shift.merged_openings or {}).items()
     return {shift.opened_at: shift.opening_cash} | {
-        datetime.fromisoformat(opened_at): cash for opened_at, cash in later_openings
+        datetime.fromisoformat(opened_at): cash for opened_at, cash in merged_openings
     }
 
 
-def set_openings(shift: Shift, openings: Openings) -> None:
-    """The earliest of `openings` becomes the shift's own."""
-    (shift.opened_at, shift.opening_cash), *later_openings = sorted(openings.items())
-    shift.later_openings = {time.isoformat(): cash for time, cash in later_openings} or None
+def set_openings(shift: Shift, openings: Openings, *, opened_at: datetime) -> None:
+    """The opening of `opened_at` becomes the shift's own."""
+    shift.opened_at, shift.opening_cash = opened_at, openings[opened_at]
+    shift.merged_openings = {
+        time.isoformat(): cash for time, cash in openings.items() if time != opened_at
+    } or None
 
 
 def is_separable_time(shift: Shift, entry_time: datetime) -> bool:
     """Whether a close that has yet to arrive can move a row of `entry_time` out of `shift`."""
-    return shift.later_openings is not None and entry_time < max(get_openings(shift))
+    return shift.merged_openings is not None and entry_time < max(get_openings(shift))
 
 
 def resolve_entry_shift(context: RequestContext, shift: Shift, *, entry_time: datetime) -> Shift:

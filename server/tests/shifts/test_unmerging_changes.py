@@ -2,6 +2,7 @@
 
 import pytest
 
+from klimis.clock import get_current_time
 from tests.support.activity import list_activity
 from tests.support.corrections import (
     correct_sale,
@@ -169,3 +170,17 @@ def test_changes_after_the_afternoons_close_are_in_the_mornings_closing_figures(
     morning = close_morning()
 
     assert [get_shift(admin, shift)["adjustments"] for shift in (morning, afternoon)] == [[], []]
+
+
+def test_refund_paid_before_a_later_opening_moves_with_its_shift(
+    shop, admin, cashier, shift, create_sale
+):
+    refund = refund_items(admin, create_sale())
+    closed_at = get_current_time()
+    later_opening = build_shift_opening(shop.branch, openedAt=get_current_time())
+    assert cashier.post("/shifts/open", json=later_opening).status_code == 409
+
+    earlier_shift = close_shift(cashier, shift, closedAt=closed_at)
+
+    assert [row["id"] for row in earlier_shift["refunds"]] == [refund["id"]]
+    assert get_shift(cashier, shift)["refunds"] == []

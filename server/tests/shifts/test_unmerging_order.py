@@ -234,7 +234,7 @@ def test_close_from_a_slow_clock_closes_the_open_shift(
     assert list_closed_figures() == [(70_000, 1_000, 0), (300_000, 4_000, 0)]
 
 
-def test_database_function_does_not_reopen_a_shift_without_later_openings(
+def test_database_function_does_not_reopen_a_shift_without_merged_openings(
     cashier, evening_shift, close_periods
 ):
     close_periods(EVENING)

@@ -1,4 +1,4 @@
-"""Keep a closed shift's closing figures and adjustments when a merged shift is separated."""
+"""Let a closed shift record a merged opening, and keep its adjustments in a separation."""
 
 from pathlib import Path
 
@@ -11,5 +11,6 @@ down_revision = "0051"
 
 
 def upgrade() -> None:
+    op.alter_column("shifts", "later_openings", new_column_name="merged_openings")
     op.add_column("shifts", sa.Column("later_summaries", JSONB()))
     op.execute(Path(__file__).with_suffix(".sql").read_text())

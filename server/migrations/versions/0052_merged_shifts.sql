@@ -1,5 +1,5 @@
 -- These shifts closed without `later_summaries`, which a separation needs.
-UPDATE shifts SET later_openings = NULL WHERE status = 'closed' AND later_openings IS NOT NULL;
+UPDATE shifts SET merged_openings = NULL WHERE status = 'closed' AND merged_openings IS NOT NULL;
 
 -- A cashier cannot update these rows. This function bypasses the policies, so it checks the
 -- business, the caller's right to the drawer, and that neither shift is closed. The target has yet
@@ -13,7 +13,11 @@ BEGIN ATOMIC
         FROM shifts AS source JOIN shifts AS target USING (business_id, branch_id)
         WHERE (business_id, source.id, target.id) = (get_caller_business_id(), source_id, target_id)
             AND 'closed' NOT IN (source.status, target.status)
-            AND next_opened_at IN (SELECT jsonb_object_keys(source.later_openings)::timestamptz)
+            AND source.merged_openings IS NOT NULL
+            AND next_opened_at IN (
+                SELECT jsonb_object_keys(source.merged_openings)::timestamptz
+                UNION SELECT source.opened_at
+            )
             AND (is_admin() OR target.cashier_id = get_caller_id())
             AND (source.is_shared OR source.cashier_id = target.cashier_id)
     ), moved_sales AS (
@@ -25,6 +29,11 @@ BEGIN ATOMIC
     ), moved_corrections AS (
         UPDATE sale_corrections SET is_adjustment = false
         WHERE (business_id, transaction_id) IN (TABLE moved_sales)
+    ), moved_refunds AS (
+        UPDATE refunds
+        SET shift_id = target_id, voided_after_close = false,
+            sync_version = current_setting('klimis.sync_version')::bigint
+        WHERE (business_id, shift_id) IN (TABLE source) AND created_at < next_opened_at
     ), moved_payments AS (
         UPDATE payments
         SET shift_id = target_id, sync_version = current_setting('klimis.sync_version')::bigint
@@ -46,6 +55,18 @@ RETURNS void SECURITY DEFINER SET search_path = pg_catalog, pg_temp
 BEGIN ATOMIC
     UPDATE shifts SET status = 'uncounted', closing_summary = NULL, adjusted_summary = NULL
     WHERE (business_id, id, status) = (get_caller_business_id(), target_id, 'closed')
-        AND later_openings IS NOT NULL
+        AND merged_openings IS NOT NULL
         AND (is_admin() OR get_caller_id() = ANY (member_ids || cashier_id));
 END;
+
+CREATE OR REPLACE FUNCTION keep_closing_record() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+    mutable_columns text[] :=
+        '{adjusted_summary,recounted_cash,counted_at,merged_openings,sync_version}';
+BEGIN
+    IF to_jsonb(NEW) - mutable_columns = to_jsonb(OLD) - mutable_columns THEN
+        RETURN NEW;
+    END IF;
+    RETURN NULL;
+END
+$$;
