@@ -47,12 +47,17 @@ def open_shift(context: RequestContext, *, values: ShiftOpen) -> Shift:
     if merged_shift is None:
         return insert_shift(context, new_shift)
     merge_opening(new_shift, merged_shift, is_release_1_0=values.is_shared is None)
+    if merged_shift.merged_openings is not None:
+        context.session.execute(
+            select(func.split_void_reversals(merged_shift.id, new_shift.opened_at))
+        )
     return merged_shift
 
 
 def merge_opening(new_shift: Shift, shift: Shift, *, is_release_1_0: bool) -> None:
     openings = get_openings(new_shift) | get_openings(shift)
-    # The close of a 1.0 phone may still show that its shift ended between two openings.
+    # The close of a 1.0 phone may still show that its shift ended between two openings. A later
+    # app reports that itself, so only a wrong clock would separate its shift.
     is_separable = is_release_1_0 or shift.merged_openings is not None
     if not shift.is_closed:
         first_time = min(openings)

@@ -70,3 +70,40 @@ BEGIN
     RETURN NULL;
 END
 $$;
+
+-- A void's reversal has the time of its hand-back, so that the two net. Once the shift may end
+-- before `opened_at`, each earlier row needs a reversal of its own time. The new rows sum to zero.
+CREATE FUNCTION split_void_reversals(target_id uuid, opened_at timestamptz)
+RETURNS void SECURITY DEFINER SET search_path = pg_catalog, pg_temp
+BEGIN ATOMIC
+    WITH balances AS (
+        SELECT business_id, transaction_id, purpose, method,
+            min(moved_at) AS moved_at, sum(amount) AS amount
+        FROM payments
+        WHERE (business_id, shift_id) = (get_caller_business_id(), target_id)
+            AND purpose <> 'voided_sale' AND moved_at < split_void_reversals.opened_at
+        GROUP BY business_id, transaction_id, purpose, method
+        HAVING sum(amount) <> 0
+    )
+    INSERT INTO payments (
+        business_id, id, transaction_id, shift_id, method, purpose, amount, is_void_reversal,
+        moved_at, receipt_no, cashier_id, branch_id, business_date, sync_version
+    )
+    SELECT sale.business_id, gen_random_uuid(), sale.id, shift.id, balances.method,
+        new_rows.purpose, new_rows.amount, new_rows.purpose <> 'voided_sale', new_rows.moved_at,
+        sale.receipt_no, CASE WHEN shift.is_shared THEN sale.cashier_id ELSE shift.cashier_id END,
+        sale.branch_id, sale.business_date, current_setting('klimis.sync_version')::bigint
+    FROM balances
+    JOIN transactions AS sale
+        ON (sale.business_id, sale.id) = (balances.business_id, balances.transaction_id)
+    JOIN shifts AS shift ON (shift.business_id, shift.id) = (balances.business_id, target_id)
+    CROSS JOIN LATERAL (VALUES
+        (balances.purpose, -balances.amount, balances.moved_at),
+        ('voided_sale', balances.amount, balances.moved_at),
+        (balances.purpose, balances.amount, sale.voided_at),
+        ('voided_sale', -balances.amount, sale.voided_at)
+    ) AS new_rows (purpose, amount, moved_at)
+    WHERE sale.status = 'void' AND (is_admin() OR shift.is_shared OR shift.cashier_id = get_caller_id());
+END;
+REVOKE ALL ON FUNCTION split_void_reversals FROM PUBLIC;
+GRANT EXECUTE ON FUNCTION split_void_reversals TO klimis_request;

@@ -184,3 +184,20 @@ def test_refund_paid_before_a_later_opening_moves_with_its_shift(
 
     assert [row["id"] for row in earlier_shift["refunds"]] == [refund["id"]]
     assert get_shift(cashier, shift)["refunds"] == []
+
+
+@pytest.mark.parametrize("request_count", [1, 2], ids=["once", "retried"])
+def test_void_before_the_later_opening_arrives_is_handed_back_by_the_later_shift(
+    shop, admin, cashier, haircut, barber, get_past_time, request_count
+):
+    shift = open_shift(cashier, shop.branch, opening_cash=70_000, openedAt=get_past_time(9))
+    lines = [build_line(haircut, barber)]
+    void_sale(admin, record_sale(cashier, shift, lines, createdAt=get_past_time(10)))
+    opening = build_shift_opening(shop.branch, opening_cash=200_000, openedAt=get_past_time(12))
+    for _ in range(request_count):
+        cashier.post("/shifts/open", json=opening)
+
+    morning = close_shift(cashier, shift, closedAt=get_past_time(11))
+
+    summaries = [get_adjusted_summary(admin, each) for each in (morning, shift)]
+    assert pick_fields(summaries, "salesTotal", "expectedCash") == [(0, 120_000), (0, 150_000)]
