@@ -36,13 +36,6 @@ def pytest_configure():
     PROCESS_CONTEXT.set_forkserver_preload([*PRELOADED_MODULES, "tests.support.frozen_heap"])
 
 
-@pytest.hookimpl(tryfirst=True)
-def pytest_collection_modifyitems(items):
-    """Keep a directory on one worker, so that its fixtures and statements are prepared once."""
-    for item in items:
-        item.add_marker(pytest.mark.xdist_group(item.path.parent.name))
-
-
 def pytest_collection_finish():
     """Modules and test items live until the end, so the garbage collector need not scan them."""
     gc.freeze()
