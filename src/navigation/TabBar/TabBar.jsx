@@ -76,12 +76,18 @@ const Tab = memo(function Tab({
   );
 });
 
+/** A hook of its own, so that a switch of tabs translates nothing. */
+function useLabels(routeNames) {
+  const { t } = useTranslation();
+  return routeNames.map((name) => t(`tabs.${name}`));
+}
+
 export function TabBar({ state, descriptors, navigation, onHeightChange }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const windowDimensions = useWindowDimensions();
-  const labels = state.routeNames.map((name) => t(`tabs.${name}`));
+  const labels = useLabels(state.routeNames);
   const fontSize = calculateLabelFontSize(labels, windowDimensions);
 
   return (
