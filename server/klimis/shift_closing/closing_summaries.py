@@ -9,7 +9,7 @@ from typing import Any
 from klimis.database.context import RequestContext
 from klimis.shift_closing.summary import calculate_summary
 from klimis.shifts.models import Shift
-from klimis.shifts.separated_shifts import get_openings
+from klimis.shifts.separated_shifts import get_closing_opening, get_openings
 
 # Maps the time of each opening to the closing summary of a shift that begins with it.
 ClosingSummaries = dict[datetime, Any]
@@ -28,14 +28,18 @@ def calculate_closing_summaries(
 
 def get_closing_summaries(shift: Shift) -> ClosingSummaries:
     later_summaries = (shift.later_summaries or {}).items()
-    return {shift.opened_at: shift.closing_summary} | {
+    return dict.fromkeys(get_closing_opening(shift), shift.closing_summary) | {
         datetime.fromisoformat(opened_at): summary for opened_at, summary in later_summaries
     }
 
 
 def set_closing_summaries(shift: Shift, summaries: ClosingSummaries) -> None:
     """Drop the summaries of the openings before the shift's own."""
-    shift.closing_summary = summaries[shift.opened_at]
+    # An opening that arrived after the close has no summary.
+    first_time = min(time for time in summaries if time >= shift.opened_at)
+    shift.closing_opened_at = first_time
+    shift.closing_opening_cash = get_openings(shift)[first_time]
+    shift.closing_summary = summaries[first_time]
     shift.later_summaries = {
-        time.isoformat(): summary for time, summary in summaries.items() if time > shift.opened_at
+        time.isoformat(): summary for time, summary in summaries.items() if time > first_time
     } or None

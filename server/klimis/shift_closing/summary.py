@@ -27,7 +27,7 @@ from klimis.transactions.refunds import IS_REFUND_PAID, Refund, RefundLine
 
 
 def update_adjusted_summary(context: RequestContext, shift: Shift) -> None:
-    """Call after each change to the sales, cash movements or count of `shift`."""
+    """Call after each change to the opening, sales, cash movements or count of `shift`."""
     if shift.is_closed:
         summary = calculate_summary(context, shift=shift, counted_cash=shift.latest_counted_cash)
         shift.adjusted_summary = summary.model_dump(mode="json")

@@ -27,7 +27,7 @@ def resolve_closed_shift(
 ) -> Shift:
     """Return the shift that ended at `closed_at`: `named_shift`, or one that was merged into it."""
     shift = resolve_entry_shift(context, named_shift, entry_time=closed_at)
-    is_separable = closed_at >= min(get_openings(shift)) and is_separable_time(shift, closed_at)
+    is_separable = closed_at >= shift.opened_at and is_separable_time(shift, closed_at)
     if not is_separable or not shift.is_usable_by(cashier_id):
         return shift
     if shift.is_closed:
@@ -43,9 +43,6 @@ def separate_closed_shift(
     reopen_shift(context, shift)
     earlier_shift = separate_shift(context, shift, closed_at=closed_at, cashier_id=cashier_id)
 
-    # An opening that arrived after the close has no summary, and so cannot be the shift's own.
-    opened_at = min(time for time in summaries if time > closed_at)
-    set_openings(shift, get_openings(shift), opened_at=opened_at)
     set_closing_summaries(shift, summaries)
     shift.status = ShiftStatus.CLOSED
     update_adjusted_summary(context, shift)
@@ -65,7 +62,7 @@ def separate_shift(
     context.session.execute(
         select(func.move_shift_entries(shift.id, earlier_shift.id, next_opened_at))
     )
-    set_openings(shift, later_openings, opened_at=next_opened_at)
+    set_openings(shift, later_openings)
     return earlier_shift
 
 
@@ -82,7 +79,7 @@ def insert_earlier_shift(
         status=ShiftStatus.UNCOUNTED,
         business_date=shift.business_date,
     )
-    set_openings(earlier_shift, openings, opened_at=min(openings))
+    set_openings(earlier_shift, openings)
     context.session.add(earlier_shift)
     context.session.flush()
     return earlier_shift

@@ -1,6 +1,6 @@
 """What was recorded or changed after a shift closed, or was made after its count."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 
 from sqlalchemy import select
 
@@ -20,6 +20,7 @@ from klimis.shift_details.records import list_adjusting_sales
 from klimis.shift_details.schemas import AdjustmentKind, ShiftAdjustmentRead
 from klimis.shifts.models import Shift
 from klimis.shifts.schemas import ShiftSummaryRead
+from klimis.shifts.separated_shifts import get_closing_opening
 from klimis.transactions.models import Transaction
 from klimis.transactions.refunds import Refund
 
@@ -34,6 +35,17 @@ def is_late_movement(shift: Shift, movement: CashMovement) -> bool:
     return movement.is_adjustment or (
         not movement.is_voided and shift.is_after_count(movement.created_at)
     )
+
+
+def generate_earlier_opening(shift: Shift) -> Iterator[ShiftAdjustmentRead]:
+    for opened_at, opening_cash in get_closing_opening(shift).items():
+        if shift.opened_at < opened_at:
+            yield ShiftAdjustmentRead(
+                id=f"opening:{shift.id}",
+                kind=AdjustmentKind.OPENING,
+                created_at=shift.opened_at,
+                cash_amount=shift.opening_cash - opening_cash,
+            )
 
 
 def build_sale_adjustment(shift: Shift, sale: Transaction) -> ShiftAdjustmentRead:
@@ -105,6 +117,7 @@ def list_adjustments(
         )
     )
     adjustments = [
+        *generate_earlier_opening(shift),
         *(build_sale_adjustment(shift, sale) for sale in sales if is_late_sale(shift, sale)),
         *generate_sale_corrections(shift, sales),
         *generate_sale_voids(shift, sales),

@@ -21,6 +21,7 @@ class AdjustmentKind(StrEnum):
     REFUND = auto()
     REFUND_VOID = auto()
     CASH_MOVEMENT_VOID = auto()
+    OPENING = auto()
 
 
 class ShiftAdjustmentRead(ApiModel):

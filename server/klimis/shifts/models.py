@@ -79,15 +79,18 @@ class Shift(SyncedMixin, TenantModel):
     closing_summary: Mapped[dict[str, Any] | None]
     # The replacements of `closing_summary`, by the ISO time of the opening from which each sums.
     later_summaries: Mapped[dict[str, Any] | None]
+    # The opening from which `closing_summary` sums. An earlier one can arrive after the close.
+    closing_opened_at: Mapped[datetime | None]
+    closing_opening_cash: Mapped[int | None]
 
-    # A trigger lets a request change only these four columns of a closed shift.
+    # On a closed shift, a trigger lets a request change only these four columns, and replace the
+    # opening with an earlier one.
     adjusted_summary: Mapped[dict[str, Any] | None]
     # A later count, recorded from review.
     recounted_cash: Mapped[int | None]
     # The time of the latest count. Cash that moved after it is not part of the expected cash.
     counted_at: Mapped[datetime | None]
-    # The other openings of a merge that involved a 1.0 phone, as cash by ISO time. Only one that
-    # arrived after the close can precede `opened_at`.
+    # The other openings of a merge that involved a 1.0 phone, as cash by ISO time.
     merged_openings: Mapped[dict[str, Any] | None]
 
     @property

@@ -12,7 +12,7 @@ from klimis.database.context import RequestContext
 from klimis.shifts.errors import ShiftBranchArchivedError
 from klimis.shifts.models import Shift, ShiftStatus
 from klimis.shifts.schemas import ShiftOpen
-from klimis.shifts.separated_shifts import get_openings, set_openings
+from klimis.shifts.separated_shifts import get_closing_opening, get_openings, set_openings
 from klimis.shifts.service import resolve_entry_time
 from klimis.staff.models import Staff
 
@@ -55,17 +55,15 @@ def open_shift(context: RequestContext, *, values: ShiftOpen) -> Shift:
 
 
 def merge_opening(new_shift: Shift, shift: Shift, *, is_release_1_0: bool) -> None:
-    openings = get_openings(new_shift) | get_openings(shift)
+    openings = get_openings(shift) | get_closing_opening(shift)
+    # The count of a closed shift belongs to its last opening, so a new last one would take it over.
+    if not shift.is_closed or new_shift.opened_at < max(openings):
+        openings = get_openings(new_shift) | openings
     # The close of a 1.0 phone may still show that its shift ended between two openings. A later
     # app reports that itself, so only a wrong clock would separate its shift.
     is_separable = is_release_1_0 or shift.merged_openings is not None
-    if not shift.is_closed:
-        first_time = min(openings)
-        kept_openings = openings if is_separable else {first_time: openings[first_time]}
-        set_openings(shift, kept_openings, opened_at=first_time)
-    elif is_separable and new_shift.opened_at < max(openings):
-        # The count belongs to the last opening, so a new last one would take it over.
-        set_openings(shift, openings, opened_at=shift.opened_at)
+    first_time = min(openings)
+    set_openings(shift, openings if is_separable else {first_time: openings[first_time]})
     if shift.is_shared:
         # A 1.0 phone must pull the shift again, to receive it as its own.
         flag_modified(shift, "is_shared")

@@ -18,8 +18,16 @@ def get_openings(shift: Shift) -> Openings:
     }
 
 
-def set_openings(shift: Shift, openings: Openings, *, opened_at: datetime) -> None:
-    """The opening of `opened_at` becomes the shift's own."""
+def get_closing_opening(shift: Shift) -> Openings:
+    """Return the opening from which the closing summary sums. It is empty before the close."""
+    if shift.closing_opened_at is None or shift.closing_opening_cash is None:
+        return {}
+    return {shift.closing_opened_at: shift.closing_opening_cash}
+
+
+def set_openings(shift: Shift, openings: Openings) -> None:
+    """The first opening becomes the shift's own."""
+    opened_at = min(openings)
     shift.opened_at, shift.opening_cash = opened_at, openings[opened_at]
     shift.merged_openings = {
         time.isoformat(): cash for time, cash in openings.items() if time != opened_at

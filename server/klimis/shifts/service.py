@@ -10,7 +10,7 @@ from klimis.pagination import Page, PageRequest, fetch_page
 from klimis.shifts import errors
 from klimis.shifts.models import Shift, ShiftStatus
 from klimis.shifts.schemas import ShiftRead
-from klimis.shifts.separated_shifts import get_openings, resolve_entry_shift
+from klimis.shifts.separated_shifts import resolve_entry_shift
 
 
 def get_shift(context: RequestContext, *, shift_id: UUID) -> Shift:
@@ -32,8 +32,8 @@ def require_writable_shift(
 
 
 def resolve_entry_time(shift: Shift, device_time: datetime | None) -> datetime:
-    """Return the time of an entry of `shift`, which is never before its first opening."""
-    return max(resolve_device_time(device_time), min(get_openings(shift)))
+    """Return the time of an entry of `shift`, which is never before its opening."""
+    return max(resolve_device_time(device_time), shift.opened_at)
 
 
 def list_shifts(

@@ -1,6 +1,9 @@
 -- These shifts closed without `later_summaries`, which a separation needs.
 UPDATE shifts SET merged_openings = NULL WHERE status = 'closed' AND merged_openings IS NOT NULL;
 
+UPDATE shifts SET closing_opened_at = opened_at, closing_opening_cash = opening_cash
+WHERE status = 'closed';
+
 -- A cashier cannot update these rows. This function bypasses the policies, so it checks the
 -- business, the caller's right to the drawer, and that neither shift is closed. The target has yet
 -- to close, so no moved row stays marked as an adjustment.
@@ -64,6 +67,9 @@ DECLARE
     mutable_columns text[] :=
         '{adjusted_summary,recounted_cash,counted_at,merged_openings,sync_version}';
 BEGIN
+    IF NEW.opened_at < OLD.opened_at THEN
+        mutable_columns := mutable_columns || '{opened_at,opening_cash}'::text[];
+    END IF;
     IF to_jsonb(NEW) - mutable_columns = to_jsonb(OLD) - mutable_columns THEN
         RETURN NEW;
     END IF;

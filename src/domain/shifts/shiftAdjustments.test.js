@@ -29,6 +29,11 @@ test.each([
     { title: 'Second cash count', amount: 149_000, effect: 'Replaces the closing count' },
   ],
   [
+    'an earlier opening',
+    { kind: 'opening', cashAmount: -50_000 },
+    { title: 'Earlier opening cash', amount: -50_000, effect: 'Drawer −Rp50.000' },
+  ],
+  [
     'a correction that moves no money',
     { kind: 'correction' },
     { title: 'Corrected sale', amount: null, effect: 'Drawer unchanged' },

@@ -16,6 +16,7 @@ from klimis.reviews.models import EntryType, Review
 from klimis.reviews.payloads import parse_field, parse_payload
 from klimis.reviews.resolution import find_pending_review, mark_review_recorded
 from klimis.roles import ADMIN_OR_CASHIER
+from klimis.shift_closing.summary import update_adjusted_summary
 from klimis.shift_details.schemas import ShiftDetailRead
 from klimis.shift_details.service import build_shift_detail
 from klimis.shifts import opening
@@ -43,7 +44,8 @@ def open_shift(body: ShiftOpen, response: Response, database: Database) -> Shift
         if shift.id == body.id:
             response.status_code = get_creation_status(is_created)
             return build_shift_detail(context, shift)
-    # Raised after the commit, because a merge can change the open shift's opening.
+        update_adjusted_summary(context, shift)
+    # Raised after the commit, because a merge can change the shift's opening.
     raise ShiftAlreadyOpenError(shift_id=shift.id, opening_cash=shift.opening_cash)
 
 

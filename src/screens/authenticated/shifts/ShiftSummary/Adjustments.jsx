@@ -20,6 +20,7 @@ const KIND_STYLES = {
   correction: { icon: 'create-outline', tone: 'info' },
   refund: CASH_CATEGORY_STYLES.refund,
   recount: { icon: 'calculator-outline', tone: 'warning' },
+  opening: { icon: 'wallet-outline', tone: 'info' },
 };
 
 function getAdjustmentStyle({ kind, method, category }) {
