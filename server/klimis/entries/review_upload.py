@@ -13,7 +13,7 @@ from klimis.entries.review_replay import find_entry_error
 from klimis.errors import ForbiddenError
 from klimis.reviews.authors import require_past_assignment, require_review_quota
 from klimis.reviews.causes import NO_ERROR_CODE, translate_error
-from klimis.reviews.models import Review
+from klimis.reviews.models import EntryType, Review
 from klimis.reviews.payloads import extract_entry_fields, parse_amount, parse_field
 from klimis.reviews.resolution import find_review, mark_review_recorded
 from klimis.reviews.schemas import ReviewCreate
@@ -45,6 +45,7 @@ def create_review(context: RequestContext, *, values: ReviewCreate) -> tuple[Rev
     review = build_review(values, author, branch)
     if review.shift_id and (shift := context.find_record(Shift, review.shift_id)):
         review.shift_id = resolve_entry_shift(context, shift, entry_time=review.created_at).id
+        review.created_at = resolve_review_time(review, shift, device_time=get_device_time(values))
     if lost_names:
         review.lost_names = {str(record_id): name for record_id, name in lost_names.items()}
         review.commission_amounts = values.commission_amounts
@@ -90,7 +91,6 @@ def get_author(
 def build_review(values: ReviewCreate, author: Staff, branch: Branch) -> Review:
     handler = ENTRY_HANDLERS[values.entry_type]
     payload = extract_entry_fields(values.payload, handler.payload_schema)
-    entry_time = parse_field(payload, handler.time_field, TIME_ADAPTER) or values.created_at
     return Review(
         business_id=author.business_id,
         client_id=values.client_id,
@@ -101,5 +101,23 @@ def build_review(values: ReviewCreate, author: Staff, branch: Branch) -> Review:
         shift_id=parse_field(payload, handler.shift_id_field, ID_ADAPTER),
         payload=payload,
         amount=parse_amount(payload, handler.amount_field),
-        created_at=resolve_device_time(entry_time),
+        created_at=resolve_device_time(get_device_time(values)),
     )
+
+
+def get_device_time(values: ReviewCreate) -> datetime | None:
+    time_field = ENTRY_HANDLERS[values.entry_type].time_field
+    return parse_field(values.payload, time_field, TIME_ADAPTER) or values.created_at
+
+
+def resolve_review_time(review: Review, shift: Shift, *, device_time: datetime | None) -> datetime:
+    """Return the time of the count if `device_time` was replaced, and otherwise the review's.
+
+    A device sends its close before it uploads the entries that were rejected, so the time of the
+    upload would put their cash after the count that included it.
+    """
+    is_replaced = device_time is not None and device_time != review.created_at
+    is_cash_entry = review.entry_type in (EntryType.SALE, EntryType.CASH_MOVEMENT)
+    if is_replaced and is_cash_entry and shift.counted_at:
+        return shift.counted_at
+    return review.created_at

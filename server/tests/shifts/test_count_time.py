@@ -118,6 +118,37 @@ def test_close_at_the_replaced_time_of_a_sale_counts_it(cashier, shift, create_s
     assert closed_shift["summary"]["cashDifference"] == 0
 
 
+def test_rejected_sale_from_a_fast_clock_precedes_the_count(
+    cashier, shift, build_haircut_sale, record_entry, get_past_time
+):
+    tomorrow = get_past_time(10, days_ago=-1)
+    close_shift(cashier, shift, counted_cash=150_000, closedAt=tomorrow)
+
+    record_entry("sale", build_haircut_sale(createdAt=tomorrow))
+
+    assert get_shift(cashier, shift)["adjustedSummary"]["cashDifference"] == 0
+
+
+def test_rejected_cash_movement_from_a_fast_clock_precedes_the_count(
+    cashier, shift, record_entry, get_past_time
+):
+    tomorrow = get_past_time(10, days_ago=-1)
+    close_shift(cashier, shift, counted_cash=80_000, closedAt=tomorrow)
+
+    record_entry("cash_movement", build_cash_movement(shiftId=shift["id"], createdAt=tomorrow))
+
+    assert get_shift(cashier, shift)["adjustedSummary"]["cashDifference"] == 0
+
+
+def test_recount_from_a_fast_clock_follows_the_count(cashier, shift, record_entry, get_past_time):
+    close_shift(cashier, shift, counted_cash=100_000, closedAt=get_past_time(17))
+    recount = {"countedCash": 99_000, "closedAt": get_past_time(10, days_ago=-1)}
+
+    record_entry("close_shift", recount | {"shiftId": shift["id"]})
+
+    assert get_shift(cashier, shift)["adjustedSummary"]["cashDifference"] == -1_000
+
+
 def test_sale_made_and_voided_after_the_count_lists_both_moves(
     admin, cashier, shift, create_sale, get_past_time
 ):
