@@ -73,6 +73,7 @@ const ACTIONS = {
   recordFinishedShiftFromReview: [1, scenarios.recordFinishedShiftFromReview, hasReliableClock],
   openOnBothPhones: [1, scenarios.openOnBothDevices, isAtPersonalDrawer],
   openOnPhoneAndCounter: [1, scenarios.openOnBothDevices, isAtSharedDrawer],
+  syncEarlierOpeningAfterClose: [1, scenarios.syncEarlierOpeningAfterClose, isAtSharedDrawer],
 
   changeOperator: [12, counter.changeOperator, isCounter],
   killCounter: [1, cashier.killAppDuringConfirm, isCounter],

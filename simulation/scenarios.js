@@ -86,6 +86,13 @@ export async function openOnBothDevices(step) {
   await runActions(step, second, [goOffline, confirmSale, payExpense]);
 }
 
+export async function syncEarlierOpeningAfterClose(step) {
+  const [first, second] = await prepareSharedDevices(step);
+  await runActions(step, first, [goOffline, confirmSale, payExpense]);
+  await runActions(step, second, [confirmSale, closeShift, reconnect]);
+  await runActions(step, first, [reconnect, admin.recordReviews]);
+}
+
 /** Two offline devices issue one number, charge one ticket, and disagree about another. */
 export async function changeQueueOnBothDevices(step) {
   const devices = step.random.shuffleItems(listDrawerDevices(step));
