@@ -9,6 +9,8 @@ import { calculateTotals } from '../src/domain/selling/pricing';
 import { buildSale } from '../src/domain/selling/sale';
 import { findOpenShift, listLocalShifts } from '../src/sync/localRecords';
 
+const MAX_EXPENSE_AMOUNT = 30_000;
+
 const getCart = ({ runtime }) => runtime.cartStore.getState().cart;
 
 export function findDeviceShift(device) {
@@ -131,19 +133,21 @@ export async function recordExpense(step) {
     shiftId: (await ensureOpenShift(step)).id,
     direction: 'out',
     category: 'expense',
-    amount: step.random.getInteger(1_000, 30_000),
+    amount: step.random.getInteger(1_000, MAX_EXPENSE_AMOUNT),
     note: 'Supplies',
   });
 }
 
 export async function payExpense(step) {
+  await ensureOpenShift(step);
+  if (step.device.drawer.getCash() < MAX_EXPENSE_AMOUNT) return;
   const expense = await recordExpense(step);
   step.device.drawer.moveCash(-expense.amount, expense);
 }
 
 /** A real shortage, such as too much change. */
-export function loseCash({ device, random }) {
-  device.drawer.moveCash(-random.getInteger(1, 50) * 1_000);
+export function loseCash({ device: { drawer }, random }) {
+  drawer.moveCash(-Math.min(random.getInteger(1, 50) * 1_000, drawer.getCash()));
 }
 
 export async function closeShift({ device }) {

@@ -29,13 +29,15 @@ async function pickRecentSale({ shop, random, mistakes }, isEligible = () => tru
 
 /**
  * Posts `body` with an open shift of the sale's branch, whose phone may have closed it offline.
- * Returns `{}` if there is none, or if its close arrives first.
+ * Returns `{}` if no drawer holds the sale's amount, or if its close arrives first.
  */
 async function postFromOpenShift({ shop, random, devices }, { sale, path, body }) {
   const { items } = await shop.api.get('/shifts', { params: { status: 'open' } });
   const findDevice = (shift) => findShiftDevice(devices, shift);
+  const canPayBack = ({ hasReliableClock, drawer }) =>
+    hasReliableClock && drawer.getCash() >= sale.total + sale.tipAmount;
   const shift = random.pickItem(
-    items.filter((item) => item.branchId === sale.branchId && findDevice(item).hasReliableClock),
+    items.filter((item) => item.branchId === sale.branchId && canPayBack(findDevice(item))),
   );
   if (!shift) return {};
   try {

@@ -12,6 +12,7 @@ export function createDrawer({ isShared = false } = {}) {
 
   /** `amount` is signed. `record` is `{id, shiftId}`, and is omitted if nobody recorded the move. */
   function moveCash(amount, record = {}) {
+    if (cash + amount < 0) throw new Error(`amount=${amount} overdraws the drawer's cash=${cash}`);
     cash += amount;
     events.push({ type: 'move', amount, id: record.id, shiftId: record.shiftId });
   }
@@ -20,6 +21,7 @@ export function createDrawer({ isShared = false } = {}) {
     isShared,
     events,
     moveCash,
+    getCash: () => cash,
 
     /** Returns the opening cash. `float` replaces the contents unless a session is running. */
     openShift({ shiftId, float }) {
