@@ -111,13 +111,14 @@ def get_device_time(values: ReviewCreate) -> datetime | None:
 
 
 def resolve_review_time(review: Review, shift: Shift, *, device_time: datetime | None) -> datetime:
-    """Return the time of the count if `device_time` was replaced, and otherwise the review's.
+    """Return the time of the author's count if `device_time` was replaced, or else the review's.
 
     A device sends its close before it uploads the entries that were rejected, so the time of the
     upload would put their cash after the count that included it.
     """
     is_replaced = device_time is not None and device_time != review.created_at
     is_cash_entry = review.entry_type in (EntryType.SALE, EntryType.CASH_MOVEMENT)
-    if is_replaced and is_cash_entry and shift.counted_at:
+    is_own_count = shift.closed_by_id == review.staff_id
+    if is_replaced and is_cash_entry and is_own_count and shift.counted_at:
         return shift.counted_at
     return review.created_at

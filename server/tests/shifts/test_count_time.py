@@ -140,6 +140,16 @@ def test_rejected_cash_movement_from_a_fast_clock_precedes_the_count(
     assert get_shift(cashier, shift)["adjustedSummary"]["cashDifference"] == 0
 
 
+def test_sale_from_a_fast_clock_follows_an_admins_count(
+    admin, shift, build_haircut_sale, record_entry, get_past_time
+):
+    close_shift(admin, shift, reason="The phone is offline")
+
+    record_entry("sale", build_haircut_sale(createdAt=get_past_time(10, days_ago=-1)))
+
+    assert get_shift(admin, shift)["adjustedSummary"]["cashDifference"] == 0
+
+
 def test_recount_from_a_fast_clock_follows_the_count(cashier, shift, record_entry, get_past_time):
     close_shift(cashier, shift, counted_cash=100_000, closedAt=get_past_time(17))
     recount = {"countedCash": 99_000, "closedAt": get_past_time(10, days_ago=-1)}
